@@ -1,0 +1,69 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const SCREENS = ['apps/mobile/**/*.{js,jsx}', 'apps/console/**/*.{js,jsx}'];
+
+export default [
+  {
+    ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'data/', 'test-results/', 'playwright-report/'],
+  },
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals['shared-node-browser'] },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-var': 'error',
+      'object-shorthand': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: [
+      '*.{js,cjs}',
+      '{apps/server,bench,e2e,scripts}/**',
+      'packages/*/test/**',
+      'apps/*/*.config.{js,cjs,mjs}',
+      'apps/*/{scripts,plugins}/**',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    // Browser tests hand functions to the page.
+    files: ['apps/console/src/**', 'apps/mobile/**/*.web.js', 'e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: SCREENS,
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    settings: { react: { version: '19' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react/no-unescaped-entities': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['apps/mobile/**'],
+    languageOptions: {
+      globals: {
+        __DEV__: 'readonly',
+        process: 'readonly',
+        require: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
+    },
+  },
+  {
+    files: ['apps/mobile/{test,__mocks__}/**', 'apps/mobile/**/*.test.js', 'apps/mobile/jest*.js'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+];

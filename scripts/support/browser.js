@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { npm, step } from './run.js';
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+
+/** The browser named by CHROMIUM_PATH or found on PATH. Without one, Playwright uses its own. */
+export function findBrowser() {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH.split(delimiter);
+  return BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+}
+
+export async function ensureBrowser() {
+  const browserPath = findBrowser();
+  if (!browserPath) {
+    await step('Installing Chromium', () =>
+      npm(['exec', '--', 'playwright', 'install', '--only-shell', 'chromium']),
+    );
+  } else if (!existsSync(browserPath)) {
+    throw new Error(`CHROMIUM_PATH is ${browserPath}, but there is no such file.`);
+  }
+}
