@@ -1,0 +1,86 @@
+import { CITIES } from '@bus-ticket-running/rules';
+import { z } from 'zod';
+import { Id, Instant, OPERATOR_ROLES, typedText } from '../common.js';
+
+export const CODE_LENGTH = 6;
+
+const looksLikePhone = (text) => /^[+(]*\d[\d\s().\-\p{Pd}\p{Cf}]{6,}$/u.test(text.replace(/^\p{Cf}+/u, ''));
+const looksLikeEmail = (text) => z.email().safeParse(text).success;
+
+export const Email = typedText(1, 254).toLowerCase().refine(looksLikeEmail, 'email');
+export const Phone = typedText(1, 40).refine(looksLikePhone, 'phone');
+/** A phone number or e-mail address as typed. The server brings it to one spelling. */
+export const Identifier = typedText(1, 254).refine(
+  (text) => looksLikePhone(text) || looksLikeEmail(text),
+  'identifier',
+);
+export const SignInCode = z
+  .string('required')
+  .max(20, 'code')
+  .transform((typed) => typed.replace(/[\s-]/g, ''))
+  .pipe(z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'code'));
+export const NewPassword = z.string('required').min(8, 'password_short').max(200, 'too_long');
+export const DisplayName = typedText(2, 40);
+export const City = z.enum(CITIES, 'required');
+
+/** Made once by each install of the app, so that signing in again is still the same phone. */
+export const InstallId = z.string().regex(/^[\w-]{16,64}$/);
+
+export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const Session = Tokens.extend({ userId: Id, deviceId: Id, scanKey: z.string() });
+
+export const Progress = z.object({
+  points: z.int(),
+  xp: z.int(),
+  level: z.int(),
+  levelStartXp: z.int(),
+  nextLevelXp: z.int(),
+});
+
+export const User = Progress.extend({
+  id: Id,
+  authId: z.string(),
+  displayName: z.string().nullable().describe('Null until the first profile is saved'),
+  avatarUrl: z.string().nullable(),
+  city: City,
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  role: z.enum(['rider', ...OPERATOR_ROLES]),
+  hasPassword: z.boolean(),
+  createdAt: Instant,
+});
+
+export const Operator = z.object({
+  id: Id,
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(OPERATOR_ROLES),
+  disabled: z.boolean(),
+  createdAt: Instant,
+});
+
+export const PointsEntry = z.object({
+  id: z.int(),
+  userId: Id,
+  delta: z.int(),
+  balanceAfter: z.int(),
+  reason: z.enum(['trip', 'run', 'event', 'redeem', 'booking', 'refund']),
+  refId: Id,
+  createdAt: Instant,
+});
+
+/**
+ * The app words each kind from its `data`:
+ * `payment_paid`, `payment_failed`, `payment_refunded` `{paymentId, purpose, amountIdr, reason?}`;
+ * `low_balance` `{networkCode, balanceIdr}`; `balance_adjusted` `{networkCode, amountIdr, reason}`;
+ * `ticket_expiring` `{ticketId, name, networkCode, validUntil, ridesLeft}`;
+ * `ride_owed`, `owed_ride_paid`, `trip_refunded` `{tripId, networkCode, routeCode, amountIdr}`;
+ * `problem_answered` `{tripId, networkCode, routeCode, reply}`; `test` `{}`; and the events' own kinds.
+ */
+export const Notification = z.object({
+  id: Id,
+  kind: z.string(),
+  data: z.record(z.string(), z.unknown()),
+  readAt: Instant.nullable(),
+  createdAt: Instant,
+});

@@ -1,0 +1,65 @@
+import { MAX_TOP_UP_IDR, MIN_TOP_UP_IDR, NETWORK_CODES, parseIdr } from '@bus-ticket-running/rules';
+import { z } from 'zod';
+
+// A schema's own error messages are keys of `fields` in packages/text, so forms can translate them.
+
+export const OPERATOR_ROLES = ['admin', 'organiser', 'staff'];
+export const ADMINS = ['admin'];
+export const STAFF = ['admin', 'staff'];
+
+export const MAX_PAGE_SIZE = 100;
+const MAX_AMOUNT_IDR = 100_000_000;
+
+export const Id = z.guid().toLowerCase();
+export const ById = z.object({ id: Id });
+export const NetworkCode = z.enum(NETWORK_CODES);
+
+/** An instant in a reply. The server wrote it, so only OpenAPI needs to know the format. */
+export const Instant = z.string().meta({ format: 'date-time' });
+
+const isInOurTime = (text) => text >= '2000' && text < '2200';
+export const InstantInput = z.iso.datetime({ offset: true, error: 'date' }).refine(isInOurTime, 'date');
+export const DateInput = z.iso.date('date').refine(isInOurTime, 'date');
+export const MonthInput = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'date')
+  .refine(isInOurTime, 'date');
+
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+const isStorable = (text) => !/[\0\p{Cs}]/u.test(text);
+
+/** Trimmed text that a person typed. */
+export const typedText = (min, max) =>
+  z
+    .string('required')
+    .trim()
+    .min(min, min === 1 ? 'required' : 'too_short')
+    .max(max, 'too_long')
+    .refine(isStorable, 'characters');
+
+/** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */
+export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_range' } = {}) =>
+  z
+    .union([z.number(), z.string().max(30)], 'amount')
+    .transform((amount) => (typeof amount === 'string' ? parseIdr(amount) : amount))
+    .pipe(z.int('amount').min(min, rangeError).max(max, rangeError));
+
+export const TopUpAmount = rupiah({ min: MIN_TOP_UP_IDR, max: MAX_TOP_UP_IDR, rangeError: 'top_up_range' });
+
+export const Reason = typedText(3, 300);
+
+export const PageQuery = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(30),
+  cursor: z.string().max(300).optional(),
+});
+
+export const pageOf = (item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export const ErrorReply = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    details: z.record(z.string(), z.unknown()).optional(),
+  }),
+});

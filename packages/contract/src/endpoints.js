@@ -1,0 +1,29 @@
+import { accountEndpoints } from './account/endpoints.js';
+import { boardingEndpoints } from './boarding/endpoints.js';
+import { eventsEndpoints } from './events/index.js';
+import { networkEndpoints } from './networks/endpoints.js';
+import { operationsEndpoints } from './operations/endpoints.js';
+import { passEndpoints } from './pass/endpoints.js';
+import { paymentEndpoints } from './payments/endpoints.js';
+
+/**
+ * Every call of the API, by name. An entry has:
+ *
+ * - `method`, `path` and `summary`
+ * - `access`: `'public'` or a list of roles; without it, anyone signed in
+ * - `params`, `query`, `body`, `reply`: zod schemas; no `reply` means 204
+ * - `idempotent`: needs an `Idempotency-Key`
+ * - `upload`: takes a multipart `file`, of at most this many bytes
+ * - `download`: replies with a file of this media type
+ * - `resource`: what a read shows, in the words of the socket's `stale` messages
+ * - `audited: false`: an operator's POST that changes nothing worth logging
+ */
+export const endpoints = {
+  ...accountEndpoints,
+  ...networkEndpoints,
+  ...paymentEndpoints,
+  ...passEndpoints,
+  ...boardingEndpoints,
+  ...eventsEndpoints,
+  ...operationsEndpoints,
+};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { ADMINS, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
+import { AuditEntry, FinanceReport } from './schemas.js';
+
+const FinanceQuery = z.object({
+  networkCode: NetworkCode,
+  from: DateInput,
+  to: DateInput,
+  by: z.enum(['day', 'month']).default('day'),
+});
+
+export const operationsEndpoints = {
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: '200 when the server and its database are ready',
+    access: 'public',
+    reply: z.object({ status: z.literal('ok'), mode: z.enum(['demo', 'production']) }),
+  },
+  checkBooks: {
+    method: 'GET',
+    path: '/admin/books',
+    summary: 'Check every ledger, quota and BIB invariant now',
+    access: ADMINS,
+    reply: z.object({
+      balanced: z.boolean(),
+      checks: z.array(z.string()),
+      problems: z.array(z.object({ check: z.string(), id: z.string() })).describe('At most 20 a check'),
+    }),
+  },
+  getFinanceReport: {
+    method: 'GET',
+    path: '/admin/reports/finance',
+    summary: "A network's money by day or month, both dates included; a year at most",
+    access: ADMINS,
+    query: FinanceQuery,
+    reply: FinanceReport,
+  },
+  exportFinanceReport: {
+    method: 'GET',
+    path: '/admin/reports/finance.csv',
+    summary: 'The finance report for a spreadsheet',
+    access: ADMINS,
+    query: FinanceQuery,
+    download: 'text/csv',
+  },
+  listAuditLog: {
+    method: 'GET',
+    path: '/admin/audit',
+    summary: 'What operators did, newest first',
+    access: ADMINS,
+    query: PageQuery.extend({ operatorId: Id.optional() }),
+    reply: pageOf(AuditEntry),
+  },
+};

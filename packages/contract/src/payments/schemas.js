@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { Id, Instant, NetworkCode } from '../common.js';
+
+export const PaymentPurpose = z.enum(['topup', 'ticket', 'attraction', 'event']);
+export const PaymentStatus = z.enum(['pending', 'paid', 'failed', 'refunded']);
+
+export const Payment = z.object({
+  id: Id,
+  userId: Id,
+  purpose: PaymentPurpose,
+  description: z.string().describe("What it is for: the network's, product's or event's name"),
+  refId: Id.nullable().describe('The ticket or registration that it buys'),
+  networkCode: NetworkCode.nullable(),
+  amountIdr: z.int(),
+  refundedIdr: z.int().describe('The status becomes refunded once this is the whole amount'),
+  method: z.enum(['checkout', 'counter']),
+  providerRef: z.string(),
+  status: PaymentStatus,
+  failure: z.enum(['declined', 'expired', 'abandoned']).nullable(),
+  checkoutUrl: z.string().nullable().describe('Where to resume, while pending'),
+  expiresAt: Instant,
+  paidAt: Instant.nullable(),
+  createdAt: Instant,
+});
+
+export const OperatorPayment = Payment.extend({
+  payerName: z.string().nullable(),
+  recordedByName: z.string().nullable().describe('The staff member who took the cash'),
+  refundableIdr: z.int().describe('The most that could be refunded from here'),
+  unsentRefundIdr: z.int().describe('Refunded here, but not yet accepted by the provider'),
+});
+
+/** The part of a reply that sends the rider to pay. */
+export const Checkout = z.object({ payment: Payment, checkoutUrl: z.string() });

@@ -1,0 +1,54 @@
+import { eventsRefusals } from './events/index.js';
+
+/** Every refusal's code and HTTP status. Its wording is under `refusals` in packages/text. */
+export const refusalStatuses = {
+  invalid_input: 400,
+  idempotency_key_missing: 400,
+  sign_in_needed: 401,
+  forbidden: 403,
+  not_found: 404,
+  already_exists: 409,
+  too_large: 413,
+  idempotency_key_reused: 422,
+  too_many_attempts: 429,
+
+  wrong_code: 401,
+  wrong_password: 401,
+  current_password_needed: 403,
+  own_account: 409,
+
+  bad_signature: 401,
+  wrong_amount: 422,
+  payment_not_pending: 409,
+  too_many_pending_payments: 409,
+  not_refundable: 409,
+  already_refunded: 409,
+  refund_too_large: 409,
+
+  over_pass_limit: 409,
+  insufficient_balance: 409,
+  price_changed: 409,
+  not_on_sale: 409,
+  start_too_far: 422,
+  ticket_used: 409,
+  ticket_expired: 409,
+  ticket_was_free: 409,
+  ticket_already_here: 409,
+  ticket_moved_today: 409,
+
+  date_in_past: 422,
+  already_started: 409,
+  bad_feed: 422,
+
+  unknown_validator: 404,
+  validator_revoked: 410,
+  forged_scan: 403,
+  fare_not_set: 409,
+  ticket_on_other_phone: 409,
+  ticket_not_usable: 409,
+  ride_over: 409,
+  too_many_companions: 409,
+  already_answered: 409,
+
+  ...eventsRefusals,
+};

@@ -1,0 +1,34 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Indonesia keeps no daylight saving, so fixed offsets are exact and need no Intl on the phone.
+export const WIB = { name: 'WIB', offsetMs: 7 * HOUR_MS };
+export const WITA = { name: 'WITA', offsetMs: 8 * HOUR_MS };
+
+export const CITIES = ['bali', 'jogja', 'other'];
+export const zoneOfCity = (city) => (city === 'bali' ? WITA : WIB);
+
+/** Rules take instants as milliseconds; stored and sent records hold them as ISO text. */
+export const toIso = (ms) => new Date(ms).toISOString();
+
+/** The calendar date, `YYYY-MM-DD`, on which an instant falls in a zone. */
+export const localDate = (ms, zone) => toIso(ms + zone.offsetMs).slice(0, 10);
+
+export const startOfDate = (date, zone) => Date.parse(`${date}T00:00:00Z`) - zone.offsetMs;
+
+export const startOfDay = (ms, zone) => Math.floor((ms + zone.offsetMs) / DAY_MS) * DAY_MS - zone.offsetMs;
+
+/** The instants `[from, until)` of a month written `YYYY-MM`. */
+export function monthSpan(month, zone) {
+  const from = startOfDate(`${month}-01`, zone);
+  const nextMonth = localDate(from + 31 * DAY_MS, zone).slice(0, 7);
+  return { from, until: startOfDate(`${nextMonth}-01`, zone) };
+}
+
+/** The instants `[from, until)` that cover both dates whole. */
+export const dateSpan = (firstDate, lastDate, zone) => ({
+  from: startOfDate(firstDate, zone),
+  until: startOfDate(lastDate, zone) + DAY_MS,
+});

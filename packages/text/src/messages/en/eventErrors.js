@@ -1,0 +1,3 @@
+export const eventFields = {};
+
+export const eventRefusals = {};
