@@ -1,8 +1,10 @@
 import { ensureBuilds } from './support/builds.js';
 import { ensureDependencies } from './support/dependencies.js';
+import { undoLinkToTemporaryClone } from './support/globalGitInstall.js';
 import { main } from './support/run.js';
 
 await main(async () => {
+  await undoLinkToTemporaryClone();
   await ensureDependencies();
   await ensureBuilds();
 });
