@@ -1,0 +1,11 @@
+import { messages } from '@bus-ticket-running/text';
+import { defaultI18nProvider } from 'react-admin';
+
+const { fields } = messages.en;
+
+/** The contract's field errors are keys, which react-admin's inputs pass through here. */
+export const i18nProvider = {
+  ...defaultI18nProvider,
+  translate: (key, options) =>
+    Object.hasOwn(fields, key) ? fields[key] : defaultI18nProvider.translate(key, options),
+};

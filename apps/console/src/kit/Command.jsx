@@ -1,0 +1,166 @@
+import { endpoints } from '@bus-ticket-running/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Alert, Box, Button, Dialog, DialogTitle, Stack, Typography } from '@mui/material';
+import { useState } from 'react';
+import { Form, useNotify } from 'react-admin';
+import { z } from 'zod';
+import { mayCall } from '../api/session.js';
+import { Row } from './layout.jsx';
+import { useCommand } from './useCommand.js';
+import { describeError } from './wording.js';
+
+const BYTES_IN_MB = 1024 * 1024;
+
+function schemaOf({ body = z.object({}), upload }) {
+  if (!upload) return body;
+  return z.object({
+    file: z.file('Choose a file.').max(upload, `Choose a file of ${upload / BYTES_IN_MB} MB or less.`),
+  });
+}
+
+function CommandForm({
+  endpoint,
+  input,
+  defaults,
+  prepare,
+  confirm,
+  action,
+  danger,
+  onSent,
+  onClose,
+  command,
+  children,
+}) {
+  const [record] = useState(defaults ?? {});
+  const [reviewed, setReviewed] = useState(children ? null : {});
+  const schema = z.preprocess(
+    (values) => ({ ...(prepare?.(values) ?? values), ...input }),
+    schemaOf(endpoints[endpoint]),
+  );
+  const asked = command.unanswered ?? (confirm && reviewed);
+  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  const canGoBack = Boolean(asked && children && !command.unanswered);
+
+  async function submit(values) {
+    if (confirm && !asked) {
+      command.reset();
+      return setReviewed(values);
+    }
+    try {
+      onSent(await command.mutateAsync(values), command.unanswered ?? values);
+    } catch (error) {
+      if (error.isAnswer && children) setReviewed(null);
+      return error.fields;
+    }
+  }
+
+  const sendLabel = confirm && !asked ? 'Review' : action;
+  return (
+    <Form
+      record={record}
+      resolver={command.unanswered ? undefined : zodResolver(schema)}
+      onSubmit={submit}
+      noValidate
+      disableInvalidFormNotification
+    >
+      <Stack gap={2} sx={{ px: 3, pb: 3 }}>
+        {children && <Box hidden={Boolean(asked)}>{children}</Box>}
+        {asked && confirm && (
+          <Typography component="div" sx={{ overflowWrap: 'anywhere' }}>
+            {confirm(asked)}
+          </Typography>
+        )}
+        {isInDoubt ? (
+          <Alert severity="warning">
+            No answer came, so this may or may not have gone through. Try again to find out: it cannot happen
+            twice.
+          </Alert>
+        ) : (
+          command.isError && <Alert severity="error">{describeError(command.error)}</Alert>
+        )}
+        <Row sx={{ justifyContent: 'end' }}>
+          <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
+            {canGoBack ? 'Back' : isInDoubt ? 'Close' : 'Cancel'}
+          </Button>
+          <Button
+            // A double click on Review must not also confirm.
+            onClick={(event) => event.detail > 1 && event.preventDefault()}
+            type="submit"
+            variant="contained"
+            color={danger && asked ? 'error' : 'primary'}
+            loading={command.isPending}
+          >
+            {isInDoubt ? 'Try again' : sendLabel}
+          </Button>
+        </Row>
+      </Stack>
+    </Form>
+  );
+}
+
+function CommandDialog({ title, ...form }) {
+  const command = useCommand(form.endpoint, form.input);
+  // A stray click beside a form must not lose what was typed.
+  const dismiss = (_event, cause) => {
+    if (!command.isPending && (cause === 'escapeKeyDown' || !form.children)) form.onClose();
+  };
+  return (
+    <Dialog open fullWidth maxWidth="xs" scroll="body" onClose={dismiss}>
+      <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1.5, overflowWrap: 'anywhere' }}>
+        {title}
+      </DialogTitle>
+      <CommandForm command={command} {...form} />
+    </Dialog>
+  );
+}
+
+/**
+ * A button that opens a dialog and calls one endpoint. It is hidden from roles that may not make the
+ * call, checks its inputs with the endpoint's own schema, and reloads the page's data afterwards.
+ *
+ * @param input the fixed part of the call, such as `{ id }`
+ * @param children react-admin inputs for the rest, starting from `defaults`
+ * @param prepare reshapes what was typed before it is checked
+ * @param confirm `(values) => sentence` adds a step that asks first; all that moves money has one
+ * @param action the final button's words, `label` unless given
+ * @param done what to announce afterwards; `onDone(reply, values)` hears of it too
+ * @param button props for the opening button
+ */
+export function Command({ label, title = label, action = label, done, onDone, button, ...dialog }) {
+  const [isOpen, setOpen] = useState(false);
+  const notify = useNotify();
+  if (!mayCall(dialog.endpoint)) return null;
+
+  function finish(reply, values) {
+    setOpen(false);
+    if (done) notify(done, { type: 'success' });
+    onDone?.(reply, values);
+  }
+
+  return (
+    <>
+      <Button
+        size="small"
+        color={dialog.danger ? 'error' : 'primary'}
+        onClick={() => setOpen(true)}
+        {...button}
+      >
+        {label}
+      </Button>
+      {isOpen && (
+        <CommandDialog
+          {...dialog}
+          title={title}
+          action={action}
+          onSent={finish}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The look of a page's main `Command`. */
+export const MAIN_BUTTON = { variant: 'contained', size: 'medium' };
+/** The look of a `Command` that stands beside the main one. */
+export const SIDE_BUTTON = { size: 'medium' };

@@ -1,0 +1,41 @@
+import { alpha, Box } from '@mui/material';
+import { toneColors } from './colors.js';
+import { asLabel } from './wording.js';
+
+const STATUS_TONES = {
+  active: 'good',
+  answered: 'good',
+  paid: 'good',
+  open: 'warn',
+  pending: 'warn',
+  failed: 'bad',
+  owed: 'bad',
+  refunded: 'info',
+  upcoming: 'info',
+};
+
+/** @param tone good, info, warn, bad or plain */
+export function Pill({ tone = 'plain', children }) {
+  return (
+    <Box
+      component="span"
+      sx={{
+        display: 'inline-block',
+        px: 1.25,
+        borderRadius: 999,
+        bgcolor: alpha(toneColors[tone], 0.12),
+        color: toneColors[tone],
+        fontSize: '0.6875rem',
+        fontWeight: 700,
+        letterSpacing: 0.6,
+        lineHeight: 2,
+        textTransform: 'uppercase',
+        whiteSpace: 'nowrap',
+      }}
+    >
+      {children}
+    </Box>
+  );
+}
+
+export const StatusPill = ({ status }) => <Pill tone={STATUS_TONES[status]}>{asLabel(status)}</Pill>;

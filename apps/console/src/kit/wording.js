@@ -1,0 +1,26 @@
+import { localDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { formatCount, formatDateTime, formatIdr, formatSignedIdr, messages } from '@bus-ticket-running/text';
+import { serverNow } from '../api/client.js';
+
+export const NETWORK_NAMES = { jogja_bus: 'Jogja', bali_bus: 'Bali' };
+export const ROLE_NAMES = { admin: 'Admin', organiser: 'Organiser', staff: 'Staff' };
+
+export const idr = (amountIdr) => formatIdr(amountIdr, 'en');
+export const signedIdr = (amountIdr) => formatSignedIdr(amountIdr, 'en');
+export const count = (number) => formatCount(number, 'en');
+export const counted = (number, noun) => `${count(number)} ${noun}${number === 1 ? '' : 's'}`;
+
+/** `counter_top_up` and `refundTopUp` as a label: "Counter top up", "Refund top up". */
+export function asLabel(code) {
+  const words = code.replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ').toLowerCase();
+  return words[0].toUpperCase() + words.slice(1);
+}
+
+/** What belongs to no network is shown in WIB. The browser's own zone is never used. */
+const zoneOf = (networkCode) => (networkCode ? zoneOfNetwork(networkCode) : WIB);
+export const dateTime = (instant, networkCode) => formatDateTime(instant, zoneOf(networkCode), 'en');
+export const today = (networkCode) => localDate(serverNow(), zoneOf(networkCode));
+
+/** The server's own sentence may name a file, line or amount; a call that got none is worded here. */
+export const describeError = (error) =>
+  (error.status ? null : messages.en.refusals[error.code]) ?? error.message;

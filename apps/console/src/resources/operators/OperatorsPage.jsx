@@ -1,0 +1,112 @@
+import { WIB } from '@bus-ticket-running/rules';
+import { formatDate } from '@bus-ticket-running/text';
+import { PasswordInput, TextInput } from 'react-admin';
+import { currentOperator } from '../../api/session.js';
+import {
+  ChoiceInput,
+  Command,
+  MAIN_BUTTON,
+  Noted,
+  Page,
+  PagedTable,
+  Pill,
+  ROLE_NAMES,
+} from '../../kit/index.js';
+
+const columns = [
+  { label: 'Name', render: (operator) => <Noted note={operator.email}>{operator.displayName}</Noted> },
+  { label: 'Role', render: (operator) => ROLE_NAMES[operator.role] },
+  {
+    label: 'Status',
+    render: (operator) =>
+      operator.disabled ? <Pill tone="bad">Disabled</Pill> : <Pill tone="good">Active</Pill>,
+  },
+  { label: 'Added', render: (operator) => formatDate(operator.createdAt, WIB, 'en') },
+];
+
+const RoleInput = () => (
+  <ChoiceInput
+    source="role"
+    label="Role"
+    choices={ROLE_NAMES}
+    helperText="Staff check codes and run counters. Organisers run their own events. Admins do everything."
+  />
+);
+
+function OperatorActions({ operator }) {
+  const { id, displayName, role, disabled } = operator;
+  const isSelf = id === currentOperator()?.id;
+  return (
+    <>
+      <Command
+        endpoint="updateOperator"
+        input={{ id }}
+        label="Edit"
+        title={`Edit ${displayName}`}
+        action="Save"
+        defaults={isSelf ? { displayName } : { displayName, role }}
+        prepare={({ password, ...others }) => (password ? { ...others, password } : others)}
+        done="Operator saved"
+      >
+        <TextInput source="displayName" label="Name" />
+        {!isSelf && <RoleInput />}
+        <PasswordInput
+          source="password"
+          label="New password"
+          autoComplete="new-password"
+          helperText="Leave empty to keep the current one."
+        />
+      </Command>
+      {!isSelf && (
+        <Command
+          endpoint="updateOperator"
+          input={{ id, disabled: !disabled }}
+          label={disabled ? 'Enable' : 'Disable'}
+          title={`${disabled ? 'Enable' : 'Disable'} ${displayName}?`}
+          danger={!disabled}
+          confirm={() =>
+            disabled
+              ? 'They can sign in again with their password.'
+              : 'They are signed out and cannot sign in. What they did stays in the audit log.'
+          }
+          done={disabled ? 'Operator enabled' : 'Operator disabled'}
+        />
+      )}
+    </>
+  );
+}
+
+export default function OperatorsPage() {
+  return (
+    <Page
+      title="Operators"
+      intro="Everyone who can sign in to this console. Give each person their own account, so that the audit log names them."
+      actions={
+        <Command
+          endpoint="createOperator"
+          label="Add operator"
+          defaults={{ role: 'staff' }}
+          button={MAIN_BUTTON}
+          done="Operator added"
+        >
+          <TextInput source="displayName" label="Name" autoFocus />
+          <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
+          <PasswordInput
+            source="password"
+            label="Password"
+            autoComplete="new-password"
+            helperText="8 characters or more."
+          />
+          <RoleInput />
+        </Command>
+      }
+    >
+      <PagedTable
+        label="Operators"
+        endpoint="listOperators"
+        columns={columns}
+        actions={(operator) => <OperatorActions operator={operator} />}
+      />
+    </Page>
+  );
+}
