@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/CrashGuard';
+import { startApp, useStarted } from './src/context/startup';
+import Root from './src/navigation/Root';
+import { queryClient } from './src/services/queryCache';
+import { colors } from './src/styles/colors';
+import { COLUMN_WIDTH } from './src/styles/metrics';
+
+startApp();
+
+export default function App() {
+  const started = useStarted();
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar style="light" />
+      <View style={styles.column}>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <CrashGuard>{started && <Root />}</CrashGuard>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { colors, fades, inks, tints } from '../styles/colors';
+import { radii, TOUCH_TARGET } from '../styles/metrics';
+import Icon from './Icon';
+import Text from './Text';
+
+const flat = (color) => [color, color];
+
+const KINDS = {
+  primary: { fill: fades.accent, tone: 'onAccent' },
+  secondary: { fill: flat(colors.control), tone: 'plain' },
+  quiet: { fill: flat('transparent'), tone: 'accent' },
+  danger: { fill: flat(tints.bad), tone: 'bad' },
+};
+const DISABLED = { fill: flat(colors.control), tone: 'soft' };
+const HEIGHTS = { small: TOUCH_TARGET, regular: 52, tall: 64 };
+const SPRING = { damping: 18, stiffness: 420, mass: 0.6 };
+
+export default function Button({
+  label,
+  icon,
+  kind = 'primary',
+  size = 'regular',
+  busy = false,
+  disabled = false,
+  onPress,
+  style,
+  ...rest
+}) {
+  const scale = useSharedValue(1);
+  const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { fill, tone } = disabled ? DISABLED : KINDS[kind];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      onPressIn={() => scale.set(withSpring(0.96, SPRING))}
+      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      style={[styles.pill, style]}
+      {...rest}
+    >
+      <Animated.View style={springing}>
+        <LinearGradient
+          colors={fill}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={[styles.pill, styles.face, { minHeight: HEIGHTS[size] }]}
+        >
+          {busy && <ActivityIndicator aria-hidden color={inks[tone]} />}
+          {!busy && icon && <Icon name={icon} tone={tone} size={size === 'tall' ? 26 : 20} />}
+          <Text
+            variant={size === 'small' ? 'bodyStrong' : 'strong'}
+            tone={tone}
+            centered
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </LinearGradient>
+      </Animated.View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radii.pill },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+  },
+  label: { flexShrink: 1, fontWeight: '700' },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import Line from './Line';
+import Text from './Text';
+
+/** A labelled value on a summary card. `total` sets it large and gold. */
+export default function Fact({ label, value, tone, total, ...rest }) {
+  return (
+    <Line spread wrap {...rest}>
+      <Text tone="soft" style={styles.label}>
+        {label}
+      </Text>
+      <Text
+        variant={total ? 'heading' : 'bodyStrong'}
+        tone={tone ?? (total ? 'accent' : 'plain')}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { tints } from '../styles/colors';
+import { radii } from '../styles/metrics';
+import Icon from './Icon';
+import Text from './Text';
+
+const ICONS = {
+  info: 'information-circle-outline',
+  good: 'checkmark-circle-outline',
+  accent: 'time-outline',
+  bad: 'alert-circle-outline',
+};
+
+/** A tinted message in the flow of a page, with its buttons as children. Without a message it is nothing. */
+export default function Notice({ tone = 'info', icon = ICONS[tone], title, message, children }) {
+  if (!message) return null;
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: tints[tone] }]}
+    >
+      <View style={styles.line}>
+        <Icon name={icon} tone={tone} size={20} />
+        <View style={styles.words}>
+          {title && <Text variant="bodyStrong">{title}</Text>}
+          <Text>{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.field, padding: 14, gap: 12 },
+  line: { flexDirection: 'row', gap: 10 },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '../styles/metrics';
+import Line from './Line';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A label in spaced capitals over its content, with an optional `action` ({ label, onPress }). */
+export default function Section({ title, action, children }) {
+  return (
+    <View>
+      <Line spread style={styles.head}>
+        <Text role="heading" aria-level={2} variant="label" tone="soft" style={styles.title}>
+          {title}
+        </Text>
+        {action && (
+          <Touchable aria-label={`${title}: ${action.label}`} onPress={action.onPress} style={styles.action}>
+            <Text variant="bodyStrong" tone="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Line>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH_TARGET, marginTop: -4, paddingHorizontal: 4 },
+  title: { flexShrink: 1 },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+  },
+  content: { gap: 10 },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../styles/colors';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Underlined tabs over a list. */
+export default function Tabs({ options, value, onChange }) {
+  return (
+    <View role="tablist" style={styles.bar}>
+      {options.map((option) => {
+        const current = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={current}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, current && styles.current]}
+          >
+            <Text variant="bodyStrong" tone={current ? 'accent' : 'soft'} centered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  tab: {
+    flex: 1,
+    minHeight: 48,
+    justifyContent: 'center',
+    marginBottom: -1,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  current: { borderBottomColor: colors.accent },
+});

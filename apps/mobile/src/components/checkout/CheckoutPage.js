@@ -1,0 +1,28 @@
+import { Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { colors } from '../../styles/colors';
+import { placeOfLink, plainLink } from '../../utils/checkoutLinks';
+
+/** The provider's page. It keeps to the checkout's own site and hands other links, such as a wallet's, to the system. */
+export default function CheckoutPage({ url, label, onLinkRefused, onLoadFailed }) {
+  function follow(link) {
+    const place = placeOfLink(link, url);
+    if (place === 'outside') Linking.openURL(plainLink(link)).catch(onLinkRefused);
+    return place === 'inside';
+  }
+
+  return (
+    <WebView
+      aria-label={label}
+      source={{ uri: url }}
+      // Every link comes to `follow`; the default would pass some to the system unseen.
+      originWhitelist={['*']}
+      // A frame inside the page, such as a bank's 3-D Secure, is the provider's own business.
+      onShouldStartLoadWithRequest={(request) => request.isTopFrame === false || follow(request.url)}
+      onOpenWindow={({ nativeEvent }) => follow(nativeEvent.targetUrl)}
+      onError={onLoadFailed}
+      allowFileAccess={false}
+      style={{ backgroundColor: colors.page }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+import { colors, inks } from '../../styles/colors';
+import { fitToFrame } from '../../utils/mapFrame';
+import Text from '../Text';
+
+const GRID_STEP = 32;
+const SCALE_BARS_M = [10_000, 5000, 2000, 1000, 500, 200, 100, 50];
+const LONGEST_BAR = 80;
+
+function gridPath(width, height) {
+  let path = '';
+  for (let x = GRID_STEP; x < width; x += GRID_STEP) path += `M${x} 0V${height}`;
+  for (let y = GRID_STEP; y < height; y += GRID_STEP) path += `M0 ${y}H${width}`;
+  return path;
+}
+
+/** The route drawn to scale with no map under it, so it needs neither a key nor a connection. */
+export default function DrawnMap({ path, pins, chosenPin, height }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {width > 0 && <Drawing {...{ path, pins, chosenPin, width, height }} />}
+    </View>
+  );
+}
+
+function Drawing({ path, pins, chosenPin, width, height }) {
+  const { place, metresPerPoint } = fitToFrame([...path, ...pins], { width, height, margin: 28 });
+  const line = path
+    .map(place)
+    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+    .join(' ');
+  const barM = SCALE_BARS_M.find((metres) => metres / metresPerPoint <= LONGEST_BAR);
+  const stroke = {
+    points: line,
+    fill: 'none',
+    stroke: colors.accent,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+  const dot = (pin) => {
+    const { x, y } = place(pin);
+    return { cx: x, cy: y };
+  };
+
+  return (
+    <>
+      <Svg width={width} height={height}>
+        <Path d={gridPath(width, height)} stroke={colors.hairline} strokeOpacity={0.6} />
+        <Polyline {...stroke} strokeWidth={10} strokeOpacity={0.14} />
+        <Polyline {...stroke} strokeWidth={3} />
+        {pins.map((pin, index) => (
+          <Circle
+            key={index}
+            {...dot(pin)}
+            r={pin.major ? 6 : 3}
+            fill={pin.major ? inks.plain : colors.panel}
+            stroke={pin.major ? colors.panel : colors.accentBright}
+            strokeWidth={pin.major ? 2.5 : 1.5}
+          />
+        ))}
+        {chosenPin && <Circle {...dot(chosenPin)} r={15} fill={inks.info} fillOpacity={0.25} />}
+        {chosenPin && (
+          <Circle {...dot(chosenPin)} r={6} fill={inks.info} stroke={inks.plain} strokeWidth={2} />
+        )}
+      </Svg>
+      {barM && (
+        <View style={[styles.scaleBar, { width: barM / metresPerPoint }]}>
+          <Text variant="caption" tone="soft" maxFontSizeMultiplier={1} style={styles.scaleWords}>
+            {barM >= 1000 ? `${barM / 1000} km` : `${barM} m`}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scaleBar: { position: 'absolute', left: 14, bottom: 10, borderBottomWidth: 1, borderColor: inks.soft },
+  scaleWords: { width: LONGEST_BAR },
+});

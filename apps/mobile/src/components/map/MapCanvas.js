@@ -1,0 +1,39 @@
+import { Platform } from 'react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+import { settings } from '../../config/settings';
+import { colors, inks } from '../../styles/colors';
+import { boundsOf } from '../../utils/mapFrame';
+import DrawnMap from './DrawnMap';
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const withMargin = (span) => Math.max(span * 1.3, 0.01);
+
+export default function MapCanvas({ path, pins, chosenPin, height }) {
+  // Apple's map needs no key; Google's crashes without one.
+  if (Platform.OS === 'android' && !settings.hasGoogleMapsKey) {
+    return <DrawnMap {...{ path, pins, chosenPin, height }} />;
+  }
+  const bounds = boundsOf([...path, ...pins]);
+  return (
+    <MapView
+      style={{ height }}
+      userInterfaceStyle="dark"
+      toolbarEnabled={false}
+      initialRegion={{
+        ...toCoordinate(bounds),
+        latitudeDelta: withMargin(bounds.latSpan),
+        longitudeDelta: withMargin(bounds.lngSpan),
+      }}
+    >
+      <Polyline coordinates={path.map(toCoordinate)} strokeColor={colors.accent} strokeWidth={4} />
+      {pins
+        .filter((pin) => pin.major)
+        .map((pin, index) => (
+          <Marker key={index} coordinate={toCoordinate(pin)} title={pin.name} pinColor={colors.accent} />
+        ))}
+      {chosenPin && (
+        <Marker coordinate={toCoordinate(chosenPin)} title={chosenPin.name} pinColor={inks.info} />
+      )}
+    </MapView>
+  );
+}

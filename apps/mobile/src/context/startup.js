@@ -1,0 +1,25 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import * as SplashScreen from 'expo-splash-screen';
+import { create } from 'zustand';
+import { watchConnectivity } from '../services/connectivity';
+import { startCrashReports } from '../services/crashReports';
+import { restoreServerClock } from '../services/serverClock';
+import { restoreAccount } from './account';
+import { restorePreferences } from './preferences';
+
+export const useStarted = create(() => false);
+
+/** Reads what the phone has stored, behind the splash. Nothing here waits for the network. */
+export async function startApp() {
+  SplashScreen.preventAutoHideAsync();
+  // Before the crash reporter, which would start NetInfo with its default address.
+  watchConnectivity();
+  startCrashReports();
+  Ionicons.loadFont();
+  try {
+    await Promise.all([restorePreferences(), restoreServerClock().then(restoreAccount)]);
+  } finally {
+    useStarted.setState(true, true);
+    SplashScreen.hide();
+  }
+}

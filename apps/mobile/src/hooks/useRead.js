@@ -1,0 +1,21 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { pagedReadOptions, readOptions } from '../services/reads';
+import { watchTopic } from '../services/realtime';
+
+/** A read of the endpoint table, by name: shown at once from the phone's copy, then kept fresh. */
+export function useRead(name, input, queryOptions) {
+  return useQuery({ ...readOptions(name, input), ...queryOptions });
+}
+
+/** A list that comes in pages, with all that has come so far as `items`. `PagedList` draws it. */
+export function usePagedRead(name, input, queryOptions) {
+  const list = useInfiniteQuery({ ...pagedReadOptions(name, input), ...queryOptions });
+  const items = useMemo(() => list.data?.pages.flatMap((page) => page.items) ?? [], [list.data]);
+  return { ...list, items };
+}
+
+/** Keeps reads of something shared fresh while the caller is mounted. The rider's own need no asking. */
+export function useWatch(resource, id) {
+  useEffect(() => watchTopic(resource, id), [resource, id]);
+}

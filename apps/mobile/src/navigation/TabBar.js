@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import { inks } from '../styles/colors';
+import { areas } from './areas';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 58;
+
+export const tabs = areas.flatMap((area) => area.tab ?? []);
+
+export default function TabBar() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: inks.accent,
+        tabBarInactiveTintColor: inks.faint,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {tabs.map(({ name, icon, label, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(label),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'faint'} size={24} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

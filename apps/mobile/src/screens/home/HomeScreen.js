@@ -1,0 +1,55 @@
+import { HOUR_MS, startOfDay } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import Avatar from '../../components/Avatar';
+import Loaded from '../../components/Loaded';
+import ScanButton from '../../components/ScanButton';
+import Screen from '../../components/Screen';
+import Touchable from '../../components/Touchable';
+import { useHomeZone, useMe } from '../../hooks/useMe';
+import { useNow } from '../../hooks/useNow';
+import { useRead } from '../../hooks/useRead';
+import PassNotices from '../pass/PassNotices';
+import BalanceCard from './BalanceCard';
+import ProgressCard from './ProgressCard';
+import { homeSections } from './sections';
+
+// The hours at which an Indonesian greeting changes.
+function partOfDay(now, zone) {
+  const hour = (now - startOfDay(now, zone)) / HOUR_MS;
+  if (hour < 3 || hour >= 18) return 'evening';
+  if (hour < 11) return 'morning';
+  return hour < 15 ? 'midday' : 'afternoon';
+}
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const pass = useRead('getPass');
+  const part = partOfDay(useNow(60_000), useHomeZone());
+
+  return (
+    <Screen
+      eyebrow={t(`account.home.greeting.${part}`)}
+      title={me.displayName}
+      actions={
+        <Touchable
+          aria-label={t('account.profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+          style={{ padding: 4, marginRight: 4 }}
+        >
+          <Avatar name={me.displayName} />
+        </Touchable>
+      }
+    >
+      <Loaded query={pass} skeleton={[174]}>
+        {(data) => <BalanceCard pass={data} />}
+      </Loaded>
+      <ScanButton size="tall" />
+      {pass.data && <PassNotices pass={pass.data} />}
+      <ProgressCard me={me} />
+      {homeSections.map((HomeSection, index) => (
+        <HomeSection key={index} />
+      ))}
+    </Screen>
+  );
+}

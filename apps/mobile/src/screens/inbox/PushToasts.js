@@ -1,0 +1,26 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../context/overlays';
+import { useFormat } from '../../hooks/useFormat';
+import { PushChannel } from '../../services/pushChannel';
+import { presentNotification } from './kinds';
+
+/** Shows a notification that arrives while the app is open, unless the screen in front already says it. */
+export default function PushToasts() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useContext(NavigationContainerRefContext);
+
+  useEffect(() => PushChannel.register(), []);
+  useEffect(
+    () =>
+      PushChannel.onMessage((message) => {
+        if (['Inbox', 'Checkout', 'Ticket'].includes(navigation.getCurrentRoute()?.name)) return;
+        const { title, body } = presentNotification(message, t, format);
+        toast(`${title}. ${body}`);
+      }),
+    [t, format, navigation],
+  );
+  return null;
+}

@@ -1,0 +1,35 @@
+import { zoneOfNetwork } from '@bus-ticket-running/rules';
+import { passKinds } from '../pass/notificationKinds';
+
+/**
+ * How each kind of notification shows: { icon, tone, words, target? }. An area adds its table here.
+ * `words` is the wording's key that holds `title` and `body`, or a function of the data that gives it.
+ * `target(data)` gives the arguments of `navigate`.
+ */
+const KINDS = {
+  test: { icon: 'notifications-outline', tone: 'info', words: 'account.inbox.test' },
+  ...passKinds,
+};
+
+// A newer server may send a kind that this app has not heard of.
+const UNKNOWN = { icon: 'notifications-outline', tone: 'soft', words: 'account.inbox.unknown' };
+
+/** Wording may use the data's own fields, and `amount`, `balance`, `network` and `until` already formatted. */
+export function presentNotification({ kind, data }, t, format) {
+  const { icon, tone, words, target } = KINDS[kind] ?? UNKNOWN;
+  const key = typeof words === 'function' ? words(data) : words;
+  const replace = {
+    ...data,
+    amount: format.idr(data.amountIdr ?? 0),
+    balance: format.idr(data.balanceIdr ?? 0),
+    network: data.networkCode && format.network(data.networkCode),
+    until: data.validUntil && format.dateTime(data.validUntil, zoneOfNetwork(data.networkCode)),
+  };
+  return {
+    icon,
+    tone,
+    title: t(`${key}.title`, { replace }),
+    body: t(`${key}.body`, { replace }),
+    target: target?.(data),
+  };
+}

@@ -1,0 +1,5 @@
+import UnansweredNotices from '../../components/UnansweredNotices';
+
+export default function PassNotices() {
+  return <UnansweredNotices />;
+}

@@ -1,0 +1,30 @@
+import { messages } from '@bus-ticket-running/text';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+export const LANGUAGES = [
+  { value: 'id', label: 'Bahasa Indonesia' },
+  { value: 'en', label: 'English' },
+];
+
+/** Older Android calls Indonesian `in`. Visitors whose phone speaks neither language get English. */
+function phoneLanguage() {
+  const codes = getLocales().map(({ languageCode }) => (languageCode === 'in' ? 'id' : languageCode));
+  return codes.find((code) => code in messages) ?? 'en';
+}
+
+export const i18n = createInstance();
+
+i18n.on('languageChanged', (language) => globalThis.document?.documentElement.setAttribute('lang', language));
+i18n.use(initReactI18next).init({
+  resources: { en: { translation: messages.en }, id: { translation: messages.id } },
+  lng: phoneLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  nsSeparator: false,
+  // React keeps values as text, and so does `html` for receipts.
+  interpolation: { escapeValue: false },
+});
+
+export const describeError = (error) => i18n.t([`refusals.${error.code}`, 'refusals.server_error']);

@@ -1,0 +1,37 @@
+import { endpoints } from '@bus-ticket-running/contract';
+import { api } from './api';
+import { queryClient } from './queryCache';
+
+// Routes and fares change seldom, and the socket says when they do.
+const SLOW_RESOURCE = 'networks';
+const SLOW_STALE_MS = 10 * 60_000;
+
+/** The react-query options of a read. Its key starts with the resource that the socket names when it goes stale. */
+export function readOptions(name, input = {}) {
+  const { resource = name } = endpoints[name];
+  return {
+    queryKey: [resource, name, input],
+    queryFn: ({ signal }) => api[name](input, { signal }),
+    ...(resource === SLOW_RESOURCE && { staleTime: SLOW_STALE_MS }),
+  };
+}
+
+export function pagedReadOptions(name, input = {}) {
+  const options = readOptions(name, input);
+  return {
+    ...options,
+    queryKey: [...options.queryKey, 'pages'],
+    queryFn: ({ pageParam, signal }) => api[name]({ ...input, cursor: pageParam ?? undefined }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Fetches again what is on screen of one resource, or of all; the rest waits until it is next shown. */
+export const markStale = (resource) => queryClient.invalidateQueries(resource && { queryKey: [resource] });
+
+/** After a command, anything of the rider's own may have changed. */
+export const markOwnDataStale = () =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey: [resource] }) => resource !== SLOW_RESOURCE && resource !== 'getHealth',
+  });

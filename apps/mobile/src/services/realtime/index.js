@@ -1,0 +1,26 @@
+import { settings } from '../../config/settings';
+import { markStale } from '../reads';
+import { openLocalChannel } from './localChannel';
+import { openSocketChannel } from './socketChannel';
+
+const topics = new Set();
+let channel = null;
+
+/** Keeps reads fresh until the returned function is called. `ready` names no resource, so all are refetched. */
+export function startRealtime() {
+  const open = settings.usesLocalRealtime ? openLocalChannel : openSocketChannel;
+  channel = open({ topics, onEvent: (event) => markStale(event.resource) });
+  return channel.close;
+}
+
+/** Hears of something shared, such as an event's places, until the returned function is called. */
+export function watchTopic(resource, id) {
+  const topic = { resource, id };
+  topics.add(topic);
+  channel?.send({ type: 'watch', ...topic });
+  return () => {
+    topics.delete(topic);
+    const stillWatched = [...topics].some((other) => other.resource === resource && other.id === id);
+    if (!stillWatched) channel?.send({ type: 'unwatch', ...topic });
+  };
+}

@@ -1,0 +1,41 @@
+import { randomId } from './randomId';
+import { vault } from './vault';
+
+let current = null;
+let onAccountChange = () => {};
+
+async function adopt(next) {
+  const changed = next?.userId !== current?.userId;
+  current = next;
+  if (changed) await onAccountChange(next?.userId ?? null);
+}
+
+/** The sign-in: { userId, deviceId, scanKey, accessToken, refreshToken }, kept in the keychain. */
+export const session = {
+  read: () => current,
+  async write(next) {
+    await vault.write('session', next);
+    await adopt(next);
+  },
+  async clear() {
+    await vault.erase('session');
+    await adopt(null);
+  },
+};
+
+/** Loads the stored sign-in. `listener` hears whose it is, now and whenever that changes. */
+export async function restoreSession(listener) {
+  onAccountChange = listener;
+  vault.watch('session', adopt);
+  // A keychain entry that cannot be read any more means signing in again.
+  await adopt(await vault.read('session').catch(() => null));
+}
+
+/** Made once and kept through sign-outs, so that a day ticket still knows this phone. */
+export async function readInstallId() {
+  const known = await vault.read('install').catch(() => null);
+  if (known) return known;
+  const installId = randomId();
+  await vault.write('install', installId);
+  return installId;
+}

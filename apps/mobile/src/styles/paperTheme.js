@@ -1,0 +1,18 @@
+import { MD3DarkTheme } from 'react-native-paper';
+import { colors, inks } from './colors';
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: inks.onAccent,
+    background: colors.page,
+    surface: colors.panel,
+    onSurface: inks.plain,
+    inverseSurface: colors.control,
+    inverseOnSurface: inks.plain,
+    backdrop: colors.scrim,
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.card },
+  },
+};
