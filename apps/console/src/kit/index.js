@@ -2,6 +2,7 @@ export * from './colors.js';
 export * from './Command.jsx';
 export * from './download.js';
 export * from './filters.jsx';
+export * from './Grid.jsx';
 export * from './inputs.jsx';
 export * from './layout.jsx';
 export * from './Loaded.jsx';

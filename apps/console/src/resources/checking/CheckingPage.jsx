@@ -1,0 +1,117 @@
+import { messages } from '@bus-ticket-running/text';
+import { Backdrop, Button, CircularProgress, Stack, TextField, Typography } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { api } from '../../api/client.js';
+import { describeError, Page, Panel, Row } from '../../kit/index.js';
+import { verdictOfSubject } from './subjects.js';
+import { useThisBus } from './thisBus.js';
+import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
+import { Viewfinder } from './Viewfinder.jsx';
+
+const CHECK_TIMEOUT_MS = 6000;
+// Time to move the camera off the code that was just answered.
+const SAME_CODE_REST_MS = 2000;
+// All that the server takes, and far longer than any code of ours.
+const MAX_CODE_LENGTH = 2000;
+
+function NoAnswer({ error, onRetry, onNext }) {
+  const english = describeError(error);
+  return (
+    <Verdict
+      tone="info"
+      headline={{ id: 'Belum diperiksa', en: 'Not checked' }}
+      reason={{ id: messages.id.refusals[error.code] ?? messages.id.refusals.server_error, en: english }}
+      onNext={onNext}
+    >
+      <Button {...VERDICT_BUTTON} onClick={onRetry}>
+        Coba lagi · Try again
+      </Button>
+    </Verdict>
+  );
+}
+
+/** For a handheld scanner, which types the code and presses Enter. */
+function TypedCode({ onCode }) {
+  const [text, setText] = useState('');
+  function submit(event) {
+    event.preventDefault();
+    if (text.trim()) onCode(text);
+    setText('');
+  }
+  return (
+    <Stack component="form" direction="row" gap={1} onSubmit={submit}>
+      <TextField
+        label="Pemindai · Scanner input"
+        size="small"
+        margin="none"
+        autoComplete="off"
+        value={text}
+        onChange={(event) => setText(event.target.value)}
+      />
+      <Button type="submit" sx={{ flexShrink: 0 }}>
+        Cek · Check
+      </Button>
+    </Stack>
+  );
+}
+
+function ThisBus() {
+  const [bus, setBus] = useThisBus();
+  return (
+    bus && (
+      <Panel sx={{ py: { xs: 1, sm: 1 } }}>
+        <Row sx={{ flexWrap: 'nowrap' }}>
+          <Typography variant="body2" sx={{ flex: 1, overflowWrap: 'anywhere' }}>
+            Bus: <b>{bus.name}</b>
+          </Typography>
+          <Button size="small" onClick={() => setBus(null)}>
+            Ganti · Change
+          </Button>
+        </Row>
+      </Panel>
+    )
+  );
+}
+
+export default function CheckingPage() {
+  const [result, setResult] = useState(null);
+  const resting = useRef({ qr: null, until: 0 });
+  const check = useMutation({
+    mutationFn: (qr) => api.checkCode({ qr: qr.slice(0, MAX_CODE_LENGTH) }, { timeoutMs: CHECK_TIMEOUT_MS }),
+    onSuccess: (answer) => setResult(answer),
+  });
+  const qr = check.variables;
+
+  function see(text) {
+    if (text !== resting.current.qr || performance.now() > resting.current.until) check.mutate(text);
+  }
+  function next() {
+    resting.current = { qr, until: performance.now() + SAME_CODE_REST_MS };
+    setResult(null);
+    check.reset();
+  }
+
+  const SubjectVerdict = result && verdictOfSubject[result.subject];
+  return (
+    <Page
+      title="Check codes"
+      intro={
+        <>
+          <span lang="id">Arahkan kamera ke kode QR.</span> Point the camera at the QR code.
+        </>
+      }
+    >
+      <Stack gap={2} sx={{ maxWidth: 560 }}>
+        <Viewfinder isPaused={!check.isIdle} onCode={see} />
+        <ThisBus />
+        <TypedCode onCode={check.mutate} />
+      </Stack>
+      <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>
+        <CircularProgress aria-label="Checking" size={64} />
+      </Backdrop>
+      {check.isError && <NoAnswer error={check.error} onRetry={() => check.mutate(qr)} onNext={next} />}
+      {result && <SubjectVerdict qr={qr} result={result} onResult={setResult} onNext={next} />}
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import { TextInput } from 'react-admin';
+import { Command, dateTime, NETWORK_NAMES } from '../../kit/index.js';
+import { CONCESSION_CARDS, people, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
+import { useThisBus } from './thisBus.js';
+import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
+
+const tripFacts = (trip) => ({
+  'Rute · Route': `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`,
+  'Bus atau halte · Bus or stop': trip.validatorLabel,
+  'Naik · Boarded': dateTime(trip.boardedAt, trip.networkCode),
+});
+
+function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUntil }) {
+  return {
+    'Tiket · Ticket': `${name}, ${NETWORK_NAMES[networkCode]}`,
+    'Sisa · Rides left': ridesLeft,
+    'Mulai · From': phase === 'upcoming' && dateTime(validFrom, networkCode),
+    'Sampai · Until': dateTime(validUntil, networkCode),
+  };
+}
+
+function TakeRide({ ticket, onResult }) {
+  const [bus, setBus] = useThisBus();
+  function finish(result, { validator }) {
+    if (result.trip)
+      setBus({ code: validator, name: `${result.trip.routeCode} · ${result.trip.validatorLabel}` });
+    onResult(result);
+  }
+  return (
+    <Command
+      endpoint="takeRideFromTicket"
+      input={{ ticketId: ticket.id, ...(bus && { validator: bus.code }) }}
+      label="Pakai tiket · Take the ride"
+      action="Pakai · Take"
+      button={VERDICT_BUTTON}
+      confirm={({ validator = bus?.code }) => {
+        const where = validator === bus?.code ? bus.name : validator;
+        return (
+          <Both
+            id={`Pakai ${ticket.name} untuk naik di ${where}?`}
+            en={`Take a ride from ${ticket.name} on ${where}?`}
+          />
+        );
+      }}
+      onDone={(result, values) => finish(result, { validator: bus?.code, ...values })}
+    >
+      {!bus && (
+        <TextInput
+          source="validator"
+          label="Kode bus ini · This bus's code"
+          placeholder="ABCD-1234"
+          helperText="Tercetak di bawah QR bus. · Printed under the bus's QR."
+          autoComplete="off"
+          autoFocus
+        />
+      )}
+    </Command>
+  );
+}
+
+/** A proof of boarding, a ticket, or a code that is not ours. */
+export function RideVerdict({ result, onResult, onNext }) {
+  const { verdict, reason, riders, trip, ticket, concession, canTakeRide } = result;
+  return (
+    <Verdict
+      {...RIDE_VERDICTS[verdict]}
+      figure={verdict === 'boarded' && people(riders)}
+      reason={RIDE_REASONS[reason] ?? CONCESSION_CARDS[concession]}
+      facts={trip ? tripFacts(trip) : ticket && ticketFacts(ticket)}
+      onNext={onNext}
+    >
+      {canTakeRide && <TakeRide ticket={ticket} onResult={onResult} />}
+    </Verdict>
+  );
+}

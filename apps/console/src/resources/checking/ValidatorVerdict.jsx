@@ -1,0 +1,30 @@
+import { readValidatorQr } from '@bus-ticket-running/contract';
+import { Button } from '@mui/material';
+import { mayCall } from '../../api/session.js';
+import { useThisBus } from './thisBus.js';
+import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
+
+/** A bus's own sign. It proves nothing about a rider, but tells this phone which bus it is on. */
+export function ValidatorVerdict({ qr, onNext }) {
+  const [, setBus] = useThisBus();
+  const sign = readValidatorQr(qr);
+  function choose() {
+    setBus({ code: qr, name: `${sign.routeCode} · ${sign.label}` });
+    onNext();
+  }
+  return (
+    <Verdict
+      tone="info"
+      headline={{ id: 'Kode bus', en: 'Bus code' }}
+      reason={{ id: 'Ini bukan bukti naik.', en: 'This is not proof of boarding.' }}
+      facts={sign && { 'Rute · Route': sign.routeCode, 'Bus atau halte · Bus or stop': sign.label }}
+      onNext={onNext}
+    >
+      {sign && mayCall('takeRideFromTicket') && (
+        <Button {...VERDICT_BUTTON} onClick={choose}>
+          Saya di bus ini · I am on this bus
+        </Button>
+      )}
+    </Verdict>
+  );
+}

@@ -1,0 +1,14 @@
+import Icon from '@mui/icons-material/QrCodeScanner';
+import { lazy } from 'react';
+
+export default {
+  name: 'checking',
+  label: 'Check codes',
+  icon: Icon,
+  group: 'Service',
+  needs: 'checkCode',
+  homeOf: 'staff',
+  pages: {
+    '': lazy(() => import('./CheckingPage.jsx')),
+  },
+};

@@ -1,0 +1,48 @@
+export const RIDE_VERDICTS = {
+  boarded: { tone: 'good', headline: { id: 'Sudah naik', en: 'Boarded' } },
+  not_boarded: { tone: 'warn', headline: { id: 'Belum naik', en: 'Not boarded' } },
+  expired: { tone: 'bad', headline: { id: 'Kedaluwarsa', en: 'Expired' } },
+  not_valid: { tone: 'bad', headline: { id: 'Tidak sah', en: 'Not valid' } },
+};
+
+export const RIDE_REASONS = {
+  not_ours: { id: 'Ini bukan kode kami.', en: 'This is not one of our codes.' },
+  forged: {
+    id: 'Kode ini tidak dibuat oleh ponsel penumpang.',
+    en: "This code was not made by the rider's phone.",
+  },
+  old_picture: {
+    id: 'Ini gambar lama. Minta bukti yang bergerak di aplikasi.',
+    en: 'This is an old picture. Ask for the moving proof in the app.',
+  },
+  ride_over: {
+    id: 'Perjalanan ini sudah selesai. Minta pindai lagi.',
+    en: 'This ride is over. Ask them to scan again.',
+  },
+  refunded: { id: 'Uangnya sudah dikembalikan.', en: 'This was refunded.' },
+  fare_owed: {
+    id: 'Saldo tidak cukup, jadi tarifnya masih terutang.',
+    en: 'The balance was too low, so the fare is still owed.',
+  },
+  not_settled: {
+    id: 'Pindaian ini tidak diterima. Minta pindai lagi.',
+    en: 'This scan was not accepted. Ask them to scan again.',
+  },
+  ticket_only: {
+    id: 'Tiketnya berlaku, tetapi belum dipakai untuk naik.',
+    en: 'The ticket is good, but it is not proof of boarding.',
+  },
+  not_started: { id: 'Tiket ini belum mulai berlaku.', en: 'This ticket has not started yet.' },
+  no_rides_left: { id: 'Jatah perjalanan tiket ini sudah habis.', en: 'This ticket has no rides left.' },
+  ticket_expired: { id: 'Masa berlaku tiket ini sudah habis.', en: 'This ticket has ended.' },
+};
+
+export const CONCESSION_CARDS = {
+  student: { id: 'Tarif pelajar: minta kartu pelajar.', en: 'Student fare: ask for the student card.' },
+  senior: { id: 'Tarif lansia: minta KTP.', en: 'Senior fare: ask for the identity card.' },
+};
+
+export const people = (riders) => ({
+  id: `${riders} orang`,
+  en: riders === 1 ? '1 person' : `${riders} people`,
+});

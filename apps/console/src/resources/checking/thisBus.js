@@ -1,0 +1,4 @@
+import { useStore } from 'react-admin';
+
+/** The validator of the bus that this phone is checking, `{ code, name }`: rides are taken on it. */
+export const useThisBus = () => useStore('checking.bus', null);

@@ -1,0 +1,27 @@
+import { changeInForce, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { formatDay } from '@bus-ticket-running/text';
+import { DateInput } from 'react-admin';
+import { serverNow } from '../../api/client.js';
+import { Pill } from '../../kit/index.js';
+
+// What fares and ticket prices share: a change starts on a date, and the past stays on record.
+
+export const isPlanned = (change) => Date.parse(change.startsAt) > serverNow();
+
+/** @param history the changes of the same fare or price, latest first, as the API lists them */
+export function ChangePill({ change, history }) {
+  if (isPlanned(change)) return <Pill tone="info">Planned</Pill>;
+  const isInForce = changeInForce(history.toReversed(), serverNow()) === change;
+  return isInForce ? <Pill tone="good">In force</Pill> : <Pill>Past</Pill>;
+}
+
+export const StartsOnInput = ({ networkCode }) => (
+  <DateInput
+    source="startsOn"
+    label="Starts on"
+    helperText={`At 00:00 ${zoneOfNetwork(networkCode).name}. Empty starts it now.`}
+  />
+);
+
+export const describeStart = (startsOn, networkCode) =>
+  startsOn ? `from 00:00 ${zoneOfNetwork(networkCode).name} on ${formatDay(startsOn, 'en')}` : 'from now';

@@ -1,0 +1,172 @@
+import { BALANCE_MOVEMENTS } from '@bus-ticket-running/contract';
+import { startOfDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { formatInZone } from '@bus-ticket-running/text';
+import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
+import { Button } from '@mui/material';
+import { useRead } from '../../api/reads.js';
+import { Chart } from '../../kit/Chart.jsx';
+import {
+  Chips,
+  colors,
+  Columns,
+  count,
+  Facts,
+  Figure,
+  FilterBar,
+  Grid,
+  idr,
+  Loaded,
+  NetworkChips,
+  Page,
+  Panel,
+  Section,
+  signedIdr,
+  useDownload,
+} from '../../kit/index.js';
+import { describeSettlement, MOVEMENT_NAMES, salesIdr, toppedUpIdr } from './figures.js';
+import { PeriodFilter, useReportFilters } from './period.jsx';
+
+const FLOW_SERIES = [
+  { key: 'toppedUpIdr', name: 'Topped up', color: colors.accentBright },
+  { key: 'salesIdr', name: 'Sales', color: colors.info },
+];
+const BALANCE_SERIES = [{ key: 'closingIdr', name: 'Closing balance', color: colors.good }];
+
+function periodName(period) {
+  const isMonth = period.length === 'YYYY-MM'.length;
+  return formatInZone(
+    startOfDate(isMonth ? `${period}-01` : period, WIB),
+    WIB,
+    'en',
+    isMonth ? 'MMM YYYY' : 'D MMM',
+  );
+}
+
+const balanceLines = (row) => ({
+  'Opening balance': idr(row.openingIdr),
+  ...Object.fromEntries(BALANCE_MOVEMENTS.map((name) => [MOVEMENT_NAMES[name], signedIdr(row[name])])),
+  'Closing balance': idr(row.closingIdr),
+});
+
+const otherLines = (row) => ({
+  'Tickets by checkout': idr(row.checkoutTicketsIdr),
+  'Checkout tickets refunded': idr(row.checkoutTicketRefundsIdr),
+  'Owed to other network': idr(row.owedToOtherNetworkIdr),
+  'Free event tickets': count(row.eventTickets),
+  'Rides on event tickets': count(row.eventTicketRides),
+});
+
+const allLines = (row) => ({ ...balanceLines(row), ...otherLines(row) });
+const cellsOf = (row) =>
+  Object.values(allLines(row)).map((text) => ({
+    text,
+    sx: /[1-9]/.test(text) ? null : { color: colors.muted },
+  }));
+
+function Report({ report: { networkCode, rows, total }, by }) {
+  const points = rows.map((row) => ({
+    name: periodName(row.period),
+    toppedUpIdr: toppedUpIdr(row),
+    salesIdr: salesIdr(row),
+    closingIdr: row.closingIdr,
+  }));
+  return (
+    <>
+      <Columns minWidth={190}>
+        <Figure
+          gold
+          label="Sales"
+          value={idr(salesIdr(total))}
+          note="Fares and tickets, less their refunds"
+        />
+        <Figure
+          label="Topped up"
+          value={idr(toppedUpIdr(total))}
+          note={`${idr(total.counterTopUpsIdr)} of it in cash`}
+        />
+        <Figure label="Held for riders" value={idr(total.closingIdr)} note="All balances at the end" />
+        <Figure {...describeSettlement(networkCode, total)} note="From riders' moves in this period" />
+      </Columns>
+      <Columns>
+        <Section title="Top-ups and sales">
+          <Chart
+            label={`Top-ups and sales by ${by}, as in the table below`}
+            rows={points}
+            series={FLOW_SERIES}
+            format={idr}
+          />
+        </Section>
+        <Section title="Held for riders">
+          <Chart
+            label={`Closing balance by ${by}, as in the table below`}
+            rows={points}
+            series={BALANCE_SERIES}
+            format={idr}
+            lines
+          />
+        </Section>
+      </Columns>
+      <Columns>
+        <Section title="Riders' balances">
+          <Panel sx={{ py: 1 }}>
+            <Facts of={balanceLines(total)} />
+          </Panel>
+        </Section>
+        <Section title="Outside the balances">
+          <Panel sx={{ py: 1 }}>
+            <Facts of={otherLines(total)} />
+          </Panel>
+        </Section>
+      </Columns>
+      <Section title={`By ${by}`}>
+        <Grid
+          label={`Figures by ${by}`}
+          corner={by}
+          headings={Object.keys(allLines(total))}
+          rows={[
+            ...rows.map((row) => ({ id: row.period, heading: periodName(row.period), cells: cellsOf(row) })),
+            { id: 'total', heading: 'Total', cells: cellsOf(total), strong: true },
+          ]}
+        />
+      </Section>
+    </>
+  );
+}
+
+export default function FinancePage() {
+  const [filters, setFilters] = useReportFilters({ by: 'day' });
+  const { networkCode, from, to, by } = filters;
+  const query = useRead('getFinanceReport', filters);
+  const download = useDownload('exportFinanceReport');
+  return (
+    <Page
+      title="Finance report"
+      intro={`Where every rupiah on one network came from and went. Days end at midnight ${zoneOfNetwork(networkCode).name}.`}
+      actions={
+        <Button
+          variant="contained"
+          startIcon={<DownloadIcon />}
+          disabled={!query.data}
+          loading={download.isPending}
+          onClick={() =>
+            download.mutate({ input: filters, fileName: `finance-${networkCode}-${from}-to-${to}.csv` })
+          }
+        >
+          Download CSV
+        </Button>
+      }
+    >
+      <FilterBar>
+        <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
+        <Chips
+          label="Rows"
+          choices={{ day: 'Daily', month: 'Monthly' }}
+          value={by}
+          onChange={(value) => setFilters({ by: value })}
+        />
+        <PeriodFilter filters={filters} setFilters={setFilters} />
+      </FilterBar>
+      <Loaded query={query}>{(report) => <Report report={report} by={by} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { DateInput } from '@bus-ticket-running/contract';
+import { DAY_MS, localDate, monthSpan, WIB } from '@bus-ticket-running/rules';
+import { useState } from 'react';
+import { Chips, DateFilter, Row, today, useNetworkFilters } from '../../kit/index.js';
+
+function presetsOf(lastDate) {
+  const month = lastDate.slice(0, 7);
+  const endOfLastMonth = localDate(monthSpan(month, WIB).from - DAY_MS, WIB);
+  return {
+    Today: { from: lastDate, to: lastDate },
+    'This month': { from: `${month}-01`, to: lastDate },
+    'Last month': { from: `${endOfLastMonth.slice(0, 7)}-01`, to: endOfLastMonth },
+    'This year': { from: `${lastDate.slice(0, 4)}-01-01`, to: lastDate },
+  };
+}
+
+/** A report's filters: a network and its dates, this month unless chosen. */
+export function useReportFilters(defaults) {
+  const [{ from, to, ...others }, setFilters] = useNetworkFilters({
+    from: undefined,
+    to: undefined,
+    ...defaults,
+  });
+  const thisMonth = presetsOf(today(others.networkCode))['This month'];
+  return [{ ...others, from: from ?? thisMonth.from, to: to ?? thisMonth.to }, setFilters];
+}
+
+/** Holds a half-typed date, such as the year 0020 on the way to 2027, without asking for its report. */
+function WholeDateFilter({ value, onChange, ...props }) {
+  const [draft, setDraft] = useState({ over: value, text: value });
+  function type(text) {
+    const isWhole = DateInput.safeParse(text).success;
+    setDraft({ over: isWhole ? text : value, text });
+    if (isWhole) onChange(text);
+  }
+  return <DateFilter {...props} value={draft.over === value ? draft.text : value} onChange={type} />;
+}
+
+export function PeriodFilter({ filters: { networkCode, from, to }, setFilters }) {
+  const presets = presetsOf(today(networkCode));
+  const names = Object.keys(presets);
+  return (
+    <>
+      <Chips
+        label="Period"
+        choices={Object.fromEntries(names.map((name) => [name, name]))}
+        value={names.find((name) => presets[name].from === from && presets[name].to === to)}
+        onChange={(name) => setFilters(presets[name])}
+      />
+      <Row sx={{ flex: { xs: 1, sm: 'none' }, minWidth: 'min(100%, 280px)' }}>
+        <WholeDateFilter label="From" value={from} onChange={(date) => setFilters({ from: date })} />
+        <WholeDateFilter label="To" value={to} onChange={(date) => setFilters({ to: date })} />
+      </Row>
+    </>
+  );
+}

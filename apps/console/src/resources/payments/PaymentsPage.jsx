@@ -1,0 +1,51 @@
+import { PaymentStatus } from '@bus-ticket-running/contract';
+import {
+  asLabel,
+  FilterBar,
+  NetworkChips,
+  Page,
+  SelectFilter,
+  toChoices,
+  useFilters,
+} from '../../kit/index.js';
+import { PaymentTable, PURPOSE_NAMES } from './PaymentTable.jsx';
+
+const STATUSES = PaymentStatus.options.map((status) => ({ id: status, name: asLabel(status) }));
+
+export default function PaymentsPage() {
+  const [filters, setFilters] = useFilters({ networkCode: undefined, purpose: undefined, status: undefined });
+  return (
+    <Page
+      title="Payments"
+      intro="Money paid by checkout or in cash, newest first. Open a top-up to refund it."
+    >
+      <FilterBar>
+        <NetworkChips
+          all="All"
+          value={filters.networkCode}
+          onChange={(networkCode) => setFilters({ networkCode })}
+        />
+        <SelectFilter
+          label="For"
+          all="Anything"
+          choices={toChoices(PURPOSE_NAMES)}
+          value={filters.purpose}
+          onChange={(purpose) => setFilters({ purpose })}
+        />
+        <SelectFilter
+          label="Status"
+          all="Any"
+          choices={STATUSES}
+          value={filters.status}
+          onChange={(status) => setFilters({ status })}
+        />
+      </FilterBar>
+      <PaymentTable
+        filters={filters}
+        empty={
+          Object.values(filters).some(Boolean) ? 'No payment matches these filters.' : 'Nobody has paid yet.'
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,120 @@
+import { balanceOn, WIB } from '@bus-ticket-running/rules';
+import { formatDate } from '@bus-ticket-running/text';
+import { Alert, Stack, Tab, Tabs, Typography } from '@mui/material';
+import { useParams } from 'react-router-dom';
+import { useRead } from '../../api/reads.js';
+import { mayCall } from '../../api/session.js';
+import {
+  Columns,
+  count,
+  counted,
+  Figure,
+  idr,
+  Loaded,
+  NETWORK_NAMES,
+  Page,
+  Panel,
+  Row,
+  useFilters,
+} from '../../kit/index.js';
+import { AdjustBalance, CashTopUp, CONCESSION_NAMES, ConcessionCommands } from './riderCommands.jsx';
+import { riderName } from './RiderLink.jsx';
+import { riderTabs } from './riderTabs.jsx';
+
+function describeConcession(concession) {
+  if (!concession) return 'No concession: pays the full fare.';
+  const lastDay = formatDate(Date.parse(concession.validUntil) - 1, WIB, 'en');
+  return `${CONCESSION_NAMES[concession.kind]} concession through ${lastDay}.`;
+}
+
+function PassSummary({ rider }) {
+  const { user, pass } = rider;
+  return (
+    <>
+      {pass.owedIdr > 0 && (
+        <Alert severity="warning">
+          Owes {idr(pass.owedIdr)} for riding offline. The next top-up pays it.
+        </Alert>
+      )}
+      {pass.pendingPayments.length > 0 && (
+        <Alert severity="info">
+          {counted(pass.pendingPayments.length, 'payment')} waiting for the provider to confirm.
+        </Alert>
+      )}
+      <Columns minWidth={136}>
+        <Figure gold label="Total" value={idr(pass.totalIdr)} />
+        {Object.entries(NETWORK_NAMES).map(([code, name]) => (
+          <Figure key={code} label={name} value={idr(balanceOn(pass.accounts, code))} />
+        ))}
+        <Figure label="Points" value={count(user.points)} note={`Level ${user.level}`} />
+      </Columns>
+      <Panel sx={{ py: 1.5 }}>
+        <Row sx={{ justifyContent: 'space-between' }}>
+          <Typography>{describeConcession(pass.concession)}</Typography>
+          <Row>
+            <ConcessionCommands rider={rider} />
+          </Row>
+        </Row>
+      </Panel>
+    </>
+  );
+}
+
+function History({ userId }) {
+  const tabs = riderTabs.filter((tab) => mayCall(tab.needs));
+  const [filters, setFilters] = useFilters({ tab: undefined });
+  const { label, Content } = tabs.find((tab) => tab.label === filters.tab) ?? tabs[0];
+  return (
+    <>
+      <Tabs
+        value={label}
+        onChange={(_event, tab) => setFilters({ tab })}
+        variant="scrollable"
+        sx={{ borderBottom: 1, borderColor: 'divider' }}
+      >
+        {tabs.map((tab) => (
+          <Tab key={tab.label} value={tab.label} label={tab.label} sx={{ px: { xs: 1, sm: 2 } }} />
+        ))}
+      </Tabs>
+      <Stack role="tabpanel" aria-label={label} gap={2}>
+        <Content userId={userId} />
+      </Stack>
+    </>
+  );
+}
+
+export default function RiderPage() {
+  const { userId } = useParams();
+  const query = useRead('getRider', { userId });
+  const { data: rider } = query;
+  const user = rider?.user;
+  return (
+    <Page
+      title={user ? riderName(user.displayName) : 'Rider'}
+      back={{ to: '/riders', label: 'Find another rider' }}
+      intro={
+        user &&
+        [user.phone, user.email, `Joined ${formatDate(user.createdAt, WIB, 'en')}`]
+          .filter(Boolean)
+          .join(' · ')
+      }
+      actions={
+        rider && (
+          <>
+            <AdjustBalance rider={rider} />
+            <CashTopUp rider={rider} />
+          </>
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <>
+            <PassSummary rider={rider} />
+            <History userId={userId} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,158 @@
+import { Box } from '@mui/material';
+import { mayCall } from '../../api/session.js';
+import {
+  colors,
+  Command,
+  DateFilter,
+  dateTime,
+  FilterBar,
+  idr,
+  NETWORK_NAMES,
+  NetworkChips,
+  Noted,
+  PagedTable,
+  ReasonInput,
+  signedIdr,
+  StatusPill,
+  useFilters,
+} from '../../kit/index.js';
+import { PaymentTable } from '../payments/PaymentTable.jsx';
+import { RefundTrip, tripColumns } from './trips.jsx';
+
+const ENTRY_NAMES = {
+  top_up: 'Top-up',
+  counter_top_up: 'Cash top-up',
+  top_up_refund: 'Top-up refunded',
+  move_in: 'Moved in',
+  move_out: 'Moved out',
+  fare: 'Fare',
+  fare_refund: 'Fare refunded',
+  ticket: 'Ticket',
+  ticket_refund: 'Ticket refunded',
+  adjustment: 'Adjustment',
+};
+
+const statementColumns = [
+  { label: 'Entry', render: (entry) => <Noted note={entry.note}>{ENTRY_NAMES[entry.kind]}</Noted> },
+  { label: 'When', render: (entry) => dateTime(entry.occurredAt, entry.networkCode) },
+  { label: 'Network', render: (entry) => NETWORK_NAMES[entry.networkCode] },
+  {
+    label: 'Amount',
+    numeric: true,
+    render: ({ deltaIdr }) => (
+      <Box sx={{ color: deltaIdr > 0 ? colors.good : null, fontWeight: 600 }}>{signedIdr(deltaIdr)}</Box>
+    ),
+  },
+  { label: 'Balance after', numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
+];
+
+function Statement({ userId }) {
+  const [filters, setFilters] = useFilters({ networkCode: undefined, month: undefined });
+  return (
+    <>
+      <FilterBar>
+        <NetworkChips
+          all="Both"
+          value={filters.networkCode}
+          onChange={(networkCode) => setFilters({ networkCode })}
+        />
+        <DateFilter
+          label="Month"
+          type="month"
+          value={filters.month}
+          onChange={(month) => setFilters({ month })}
+        />
+      </FilterBar>
+      <PagedTable
+        label="Statement"
+        endpoint="listRiderStatement"
+        input={{ userId, ...filters }}
+        columns={statementColumns}
+        empty="No money has moved here."
+      />
+    </>
+  );
+}
+
+const ticketColumns = [
+  {
+    label: 'Ticket',
+    render: (ticket) => <Noted note={NETWORK_NAMES[ticket.networkCode]}>{ticket.name}</Noted>,
+  },
+  {
+    label: 'Runs',
+    render: ({ validFrom, validUntil, networkCode }) => (
+      <Noted note={`until ${dateTime(validUntil, networkCode)}`}>{dateTime(validFrom, networkCode)}</Noted>
+    ),
+  },
+  {
+    label: 'Rides',
+    render: ({ ridesTaken, ridesLeft }) =>
+      `${ridesTaken} taken${ridesLeft === null ? '' : `, ${ridesLeft} left`}`,
+  },
+  {
+    label: 'Price',
+    numeric: true,
+    render: (ticket) => (ticket.paidWith === 'grant' ? 'Free' : idr(ticket.priceIdr)),
+  },
+  {
+    label: 'Status',
+    render: (ticket) => <StatusPill status={ticket.phase === 'upcoming' ? 'upcoming' : ticket.status} />,
+  },
+];
+
+// An operator may also refund an unused ticket that has expired, which its rider may not.
+const refundButton = (ticket) =>
+  (ticket.canRefund || ticket.whyNotRefundable === 'ticket_expired') && (
+    <Command
+      endpoint="refundRiderTicket"
+      input={{ id: ticket.id }}
+      label="Refund"
+      title={`Refund ${ticket.name}`}
+      confirm={() =>
+        `The ticket stops working, and ${idr(ticket.priceIdr)} goes back ${ticket.paidWith === 'balance' ? 'to the balance' : 'the way it was paid'}.`
+      }
+      done="Ticket refunded"
+    >
+      <ReasonInput autoFocus />
+    </Command>
+  );
+
+const Tickets = ({ userId }) => (
+  <PagedTable
+    label="Tickets"
+    endpoint="listRiderTickets"
+    input={{ userId }}
+    columns={ticketColumns}
+    actions={mayCall('refundRiderTicket') && refundButton}
+    empty="This rider has bought no tickets."
+  />
+);
+
+const riderTripColumns = [
+  ...tripColumns,
+  { label: 'Points', numeric: true, render: (trip) => trip.pointsEarned },
+  { label: 'Status', render: (trip) => <StatusPill status={trip.status} /> },
+];
+
+const Trips = ({ userId }) => (
+  <PagedTable
+    label="Trips"
+    endpoint="listRiderTrips"
+    input={{ userId }}
+    columns={riderTripColumns}
+    actions={(trip) => <RefundTrip trip={trip} />}
+    empty="This rider has not boarded yet."
+  />
+);
+
+const Payments = ({ userId }) => (
+  <PaymentTable filters={{ userId }} empty="This rider has made no payments." />
+);
+
+export const riderTabs = [
+  { label: 'Statement', needs: 'listRiderStatement', Content: Statement },
+  { label: 'Tickets', needs: 'listRiderTickets', Content: Tickets },
+  { label: 'Trips', needs: 'listRiderTrips', Content: Trips },
+  { label: 'Payments', needs: 'listAllPayments', Content: Payments },
+];

@@ -1,0 +1,119 @@
+import { sumOf, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { alpha } from '@mui/material';
+import { useRead } from '../../api/reads.js';
+import { Chart } from '../../kit/Chart.jsx';
+import {
+  colors,
+  Columns,
+  count,
+  counted,
+  Empty,
+  Figure,
+  FilterBar,
+  Grid,
+  Loaded,
+  NetworkChips,
+  Page,
+  Section,
+} from '../../kit/index.js';
+import { PeriodFilter, useReportFilters } from '../finance/period.jsx';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const SERIES = [{ key: 'riders', name: 'People boarding', color: colors.accentBright }];
+// Light text keeps its contrast on gold up to this strength.
+const STRONGEST_TINT = 0.5;
+
+const twoDigits = (hour) => String(hour).padStart(2, '0');
+const ridersIn = (cells) => sumOf(cells, (cell) => cell.riders);
+const busiestFirst = (one, other) => other.riders - one.riders;
+
+function Ridership({ cells, zoneName }) {
+  const hours = HOURS.map((hour) => ({
+    name: `${twoDigits(hour)}:00`,
+    riders: ridersIn(cells.filter((cell) => cell.hour === hour)),
+  }));
+  const routes = [...new Set(cells.map((cell) => cell.routeCode))]
+    .map((code) => {
+      const own = cells.filter((cell) => cell.routeCode === code);
+      return {
+        code,
+        riders: ridersIn(own),
+        byHour: HOURS.map((hour) => ridersIn(own.filter((cell) => cell.hour === hour))),
+      };
+    })
+    .sort(busiestFirst);
+  const [peak] = hours.toSorted(busiestFirst);
+  const most = Math.max(...routes.flatMap((route) => route.byHour));
+  const tinted = (riders) => ({
+    text: riders > 0 ? count(riders) : '',
+    sx: { bgcolor: alpha(colors.accent, STRONGEST_TINT * (riders / most)) },
+  });
+  return (
+    <>
+      <Columns minWidth={190}>
+        <Figure
+          gold
+          label="People boarding"
+          value={count(ridersIn(cells))}
+          note={`From ${counted(
+            sumOf(cells, (cell) => cell.rides),
+            'scan',
+          )}, with companions`}
+        />
+        <Figure label="Busiest route" value={routes[0].code} note={counted(routes[0].riders, 'boarding')} />
+        <Figure
+          label="Busiest hour"
+          value={`${peak.name} ${zoneName}`}
+          note={counted(peak.riders, 'boarding')}
+        />
+      </Columns>
+      <Section title="By hour">
+        <Chart
+          label="People boarding by hour, as in the table below"
+          rows={hours}
+          series={SERIES}
+          format={count}
+        />
+      </Section>
+      <Section title="By route and hour">
+        <Grid
+          label="People boarding by route and hour"
+          corner="Route"
+          headings={['All', ...HOURS.map(twoDigits)]}
+          cellSx={{ px: 1, minWidth: 36, textAlign: 'center' }}
+          rows={routes.map(({ code, riders, byHour }) => ({
+            id: code,
+            heading: code,
+            cells: [{ text: count(riders), sx: { fontWeight: 700 } }, ...byHour.map(tinted)],
+          }))}
+        />
+      </Section>
+    </>
+  );
+}
+
+export default function RidershipPage() {
+  const [filters, setFilters] = useReportFilters();
+  const query = useRead('getRidership', filters);
+  const zoneName = zoneOfNetwork(filters.networkCode).name;
+  return (
+    <Page
+      title="Ridership"
+      intro={`People boarding by route and hour (${zoneName}). It holds no identities.`}
+    >
+      <FilterBar>
+        <NetworkChips value={filters.networkCode} onChange={(networkCode) => setFilters({ networkCode })} />
+        <PeriodFilter filters={filters} setFilters={setFilters} />
+      </FilterBar>
+      <Loaded query={query}>
+        {({ cells }) =>
+          cells.length === 0 ? (
+            <Empty>Nobody boarded in this period. Try a longer one.</Empty>
+          ) : (
+            <Ridership cells={cells} zoneName={zoneName} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
