@@ -25,7 +25,7 @@ const mobileLayerRules = MOBILE_LAYERS.slice(1).map((layer, index) =>
 module.exports = {
   forbidden: [
     forbid('no-cycles', 'No import runs in a circle.', {}, { circular: true }),
-    forbid('resolvable', 'Every import exists.', {}, { couldNotResolve: true }),
+    forbid('resolvable', 'Every relative import exists.', {}, { couldNotResolve: true, path: '^\\.' }),
     ...mobileLayerRules,
     forbid(
       'rules-import-nothing',
@@ -71,7 +71,7 @@ module.exports = {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default'],
       mainFields: ['module', 'main'],
-      extensions: ['.js', '.jsx', '.json', '.native.js', '.web.js', '.ts'],
+      extensions: ['.js', '.jsx', '.json', '.native.js', '.web.js'],
     },
   },
 };

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { npm, projectRoot, step } from './run.js';
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
@@ -10,6 +12,12 @@ const BUILDS = [
   { label: 'Building the console', workspace: 'apps/console', script: 'build' },
 ];
 const NOT_SOURCE = new Set(['node_modules', 'dist', '.expo', '.cache', 'android', 'ios', 'test', 'coverage']);
+
+const COMPRESSIBLE = /\.(css|js|svg|ttf|wasm)$/;
+const ENCODINGS = {
+  gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+};
 
 function sourceFiles(folder) {
   return readdirSync(folder, { withFileTypes: true })
@@ -31,12 +39,24 @@ function hashSources(workspace) {
   return hash.update(JSON.stringify(publicSettings.sort())).digest('hex');
 }
 
+/** The server sends these copies to browsers that accept them, so it compresses nothing itself. */
+async function precompress(dist) {
+  for (const file of readdirSync(dist, { recursive: true }).filter((name) => COMPRESSIBLE.test(name))) {
+    const bytes = readFileSync(join(dist, file));
+    for (const [suffix, compress] of Object.entries(ENCODINGS)) {
+      writeFileSync(join(dist, `${file}.${suffix}`), await compress(bytes));
+    }
+  }
+}
+
 async function ensureBuilt({ label, workspace, script, env }) {
+  const dist = join(projectRoot, workspace, 'dist');
   // The stamp lives in dist, so that a build made by hand, which empties the folder, drops it too.
-  const stampPath = join(projectRoot, workspace, 'dist/.source-hash');
+  const stampPath = join(dist, '.source-hash');
   const sourceHash = hashSources(workspace);
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === sourceHash) return;
   await step(label, () => npm(['run', script], { cwd: join(projectRoot, workspace), env }));
+  await precompress(dist);
   writeFileSync(stampPath, sourceHash);
 }
 
