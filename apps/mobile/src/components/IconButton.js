@@ -5,7 +5,7 @@ import Touchable from './Touchable';
 
 export default function IconButton({ icon, label, tone, children, style, ...rest }) {
   return (
-    <Touchable aria-label={label} style={[styles.target, style]} {...rest}>
+    <Touchable aria-label={label} style={[styles.target, rest.disabled && styles.disabled, style]} {...rest}>
       <Icon name={icon} tone={tone} size={24} />
       {children}
     </Touchable>
@@ -14,4 +14,5 @@ export default function IconButton({ icon, label, tone, children, style, ...rest
 
 const styles = StyleSheet.create({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.25 },
 });

@@ -1,5 +1,51 @@
+import { isOverdue } from '@bus-ticket-running/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import UnansweredNotices from '../../components/UnansweredNotices';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { purposeOf } from './purposes';
 
-export default function PassNotices() {
-  return <UnansweredNotices />;
+/** What needs the rider's attention, on both Home and Pass. */
+export default function PassNotices({ pass }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+
+  return (
+    <>
+      <UnansweredNotices />
+      {pass.owedIdr > 0 && (
+        <Notice
+          tone="bad"
+          title={t('pass.owed.title', { amount: format.idr(pass.owedIdr) })}
+          message={t('pass.owed.help')}
+        />
+      )}
+      {pass.pendingPayments
+        .filter((payment) => !isOverdue(payment, now))
+        .map((payment) => (
+          <Notice
+            key={payment.id}
+            tone="accent"
+            title={t('pass.checkout.waitingFor', { amount: format.idr(payment.amountIdr) })}
+            message={t('pass.checkout.pendingLine', {
+              purpose: t(`${purposeOf(payment).words}.name`),
+              description: payment.description,
+              left: format.span(Date.parse(payment.expiresAt) - now),
+            })}
+          >
+            <Button
+              kind="secondary"
+              size="small"
+              label={t('pass.checkout.resume')}
+              onPress={() => navigation.navigate('Checkout', { paymentId: payment.id })}
+            />
+          </Notice>
+        ))}
+    </>
+  );
 }

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { gutters, radii } from '../../styles/metrics';
+import Button from '../Button';
+import ErrorState from '../ErrorState';
+import Notice from '../Notice';
+import CheckoutPage from './CheckoutPage';
+
+/**
+ * All that the app knows of a payment provider: a hosted page at `checkoutUrl`. The page never says whether
+ * it was paid; only our server does. The server's local checkout is such a page, and confirms after a delay.
+ */
+export default function PaymentCheckout({ checkoutUrl }) {
+  const { t, i18n } = useTranslation();
+  const [trouble, setTrouble] = useState(null);
+  const url = `${checkoutUrl}${checkoutUrl.includes('?') ? '&' : '?'}lang=${i18n.language}`;
+
+  return (
+    <View style={styles.checkout}>
+      <Notice tone="bad" message={trouble === 'link' && t('pass.checkout.noWallet')} />
+      <View style={styles.page}>
+        {trouble === 'page' ? (
+          <ErrorState error={{ code: 'no_connection' }} onRetry={() => setTrouble(null)} />
+        ) : (
+          <CheckoutPage
+            url={url}
+            label={t('pass.checkout.page')}
+            onLinkRefused={() => setTrouble('link')}
+            onLoadFailed={() => setTrouble('page')}
+          />
+        )}
+      </View>
+      <Button
+        kind="quiet"
+        size="small"
+        icon="open-outline"
+        label={t('pass.checkout.openInBrowser')}
+        onPress={() => Linking.openURL(url)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkout: { flex: 1, gap: 4, paddingHorizontal: gutters.list },
+  page: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairlineStrong,
+  },
+});

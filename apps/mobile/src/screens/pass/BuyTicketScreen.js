@@ -1,0 +1,93 @@
+import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
+import IconDisc from '../../components/IconDisc';
+import Line from '../../components/Line';
+import Loaded from '../../components/Loaded';
+import NetworkChips from '../../components/NetworkChips';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useChosenNetwork, useNetwork } from '../../hooks/useNetworks';
+import { useRead } from '../../hooks/useRead';
+import PurchaseSheet from './PurchaseSheet';
+import { TICKET_ICONS, wordProduct } from './ticketWords';
+
+export default function BuyTicketScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [networkCode, chooseNetwork] = useChosenNetwork();
+  const network = useNetwork(networkCode);
+  // Prices change on their date, with no word from the socket.
+  const query = useRead('listFareProducts', { networkCode, limit: MAX_PAGE_SIZE }, { staleTime: 0 });
+  const [chosenId, setChosenId] = useState(null);
+  const chosen = query.data?.items.find((product) => product.id === chosenId);
+
+  function showPurchase({ payment, ticket }) {
+    setChosenId(null);
+    if (ticket) navigation.replace('Ticket', { ticketId: ticket.id, justBought: true });
+    else navigation.replace('Checkout', { paymentId: payment.id });
+  }
+
+  return (
+    <Screen title={t('pass.buy.title')}>
+      <NetworkChips value={networkCode} onChange={chooseNetwork} />
+      <Loaded query={query} skeleton={[124, 124, 124]}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="ticket-outline" title={t('pass.buy.empty')} message={t('pass.buy.emptyHelp')} />
+          ) : (
+            items.map((product) => (
+              <Product key={product.id} product={product} onPress={() => setChosenId(product.id)} />
+            ))
+          )
+        }
+      </Loaded>
+      {network?.fareIdr > 0 && (
+        <Text variant="caption" tone="soft" centered>
+          {t('pass.buy.withoutTicket', { network: network.name, fare: format.idr(network.fareIdr) })}
+        </Text>
+      )}
+      {chosen && <PurchaseSheet product={chosen} onBought={showPurchase} onClose={() => setChosenId(null)} />}
+    </Screen>
+  );
+}
+
+function Product({ product, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = product.paysOffFromRides;
+
+  return (
+    <Card onPress={onPress}>
+      <Line>
+        <IconDisc name={TICKET_ICONS[product.type]} />
+        <View style={styles.words}>
+          <Text variant="strong">{product.name}</Text>
+          <Text variant="caption" tone="soft">
+            {wordProduct(product, t, format)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" tone="faint" size={18} />
+      </Line>
+      <Divider />
+      <Line>
+        <Text variant="caption" tone={count ? 'good' : 'soft'} style={styles.words}>
+          {count ? t('pass.buy.paysOff', { count }) : t('pass.buy.neverPaysOff')}
+        </Text>
+        <Text variant="heading" tone="accent">
+          {format.idr(product.priceIdr)}
+        </Text>
+      </Line>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Fact from '../../components/Fact';
+import IconDisc from '../../components/IconDisc';
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import StatusPill from '../../components/StatusPill';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useHomeZone } from '../../hooks/useMe';
+import { useNow } from '../../hooks/useNow';
+import { useRead } from '../../hooks/useRead';
+import { factsOfPayment, stateOfPayment } from './paymentState';
+import { purposeOf } from './purposes';
+import ReceiptButton from './ReceiptButton';
+
+export default function PaymentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useRead('getPayment', { id: route.params.paymentId });
+  return (
+    <Screen title={t('pass.payments.one')}>
+      <Loaded query={query} skeleton={[170, 170]}>
+        {(payment) => (
+          <PaymentDetail
+            payment={payment}
+            onResume={() => navigation.navigate('Checkout', { paymentId: payment.id })}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function PaymentDetail({ payment, onResume }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const homeZone = useHomeZone();
+  const { state, tone } = stateOfPayment(payment, useNow());
+
+  return (
+    <>
+      <Card style={{ alignItems: 'center', paddingVertical: 24 }}>
+        <IconDisc name={purposeOf(payment).icon} tone={tone} size={52} />
+        <Text variant="hero">{format.idr(payment.amountIdr)}</Text>
+        <StatusPill tone={tone} label={t(`pass.payments.states.${state}`)} />
+        {!['paid', 'pending'].includes(state) && (
+          <Text tone="soft" centered>
+            {t(`pass.checkout.${state}.message`)}
+          </Text>
+        )}
+      </Card>
+      <Card label={t('pass.details')}>
+        {factsOfPayment(payment, { t, format, homeZone }).map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+      </Card>
+      {state === 'pending' && <Button label={t('pass.checkout.resume')} onPress={onResume} />}
+      <ReceiptButton payment={payment} kind={payment.paidAt ? 'primary' : 'secondary'} />
+    </>
+  );
+}

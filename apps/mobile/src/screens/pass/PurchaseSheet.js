@@ -1,0 +1,128 @@
+import {
+  balanceOn,
+  DAY_MS,
+  HOUR_MS,
+  isStartTooFar,
+  MAX_START_AHEAD_DAYS,
+  startOfDay,
+  ticketValidity,
+  toIso,
+  zoneOfNetwork,
+} from '@bus-ticket-running/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Chips from '../../components/Chips';
+import DateTimeInput from '../../components/DateTimeInput';
+import Divider from '../../components/Divider';
+import Fact from '../../components/Fact';
+import FieldFrame from '../../components/FieldFrame';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
+import { useCommand } from '../../hooks/useCommand';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { useRead } from '../../hooks/useRead';
+import { fromWallClock, toWallClock } from '../../utils/wallClock';
+import { wordProduct } from './ticketWords';
+
+const FIRST_BUS_HOUR = 6;
+
+function faultOfStart(startMs, now) {
+  if (Number.isNaN(startMs)) return 'date';
+  if (startMs < now) return 'date_in_past';
+  return isStartTooFar(toIso(startMs), now) ? 'start_too_far' : null;
+}
+
+/** Asks when the ticket starts and how it is paid, and buys it at the price shown. */
+export default function PurchaseSheet({ product, onBought, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const zone = zoneOfNetwork(product.networkCode);
+  const pass = useRead('getPass').data;
+  const buy = useCommand('buyTicket');
+
+  const balanceIdr = pass ? balanceOn(pass.accounts, product.networkCode) : 0;
+  const covered = balanceIdr >= product.priceIdr;
+  const [paidWith, setPaidWith] = useState(covered ? 'balance' : 'checkout');
+  const [later, setLater] = useState(false);
+  const [start, setStart] = useState(
+    toWallClock(startOfDay(now, zone) + DAY_MS + FIRST_BUS_HOUR * HOUR_MS, zone),
+  );
+
+  const startFault = later ? faultOfStart(fromWallClock(start, zone), now) : null;
+  const startsAt = later && !startFault ? toIso(fromWallClock(start, zone)) : undefined;
+  const { validUntil } = ticketValidity({ validHours: product.validHours, startsAt }, now);
+  const price = format.idr(product.priceIdr);
+  const network = format.network(product.networkCode);
+
+  async function pay() {
+    const { reply } = await buy.run(
+      { fareProductId: product.id, expectedPriceIdr: product.priceIdr, paidWith, startsAt },
+      { summary: `${product.name} · ${price}` },
+    );
+    if (reply) onBought(reply);
+  }
+
+  return (
+    <Sheet title={product.name} onClose={onClose}>
+      <Text tone="soft" style={{ marginTop: -8 }}>
+        {network} · {wordProduct(product, t, format)}
+      </Text>
+      <FieldFrame label={t('pass.buy.starts')} error={startFault && { message: startFault }}>
+        <Chips
+          layout="fill"
+          label={t('pass.buy.starts')}
+          value={later}
+          onChange={setLater}
+          options={[
+            { value: false, label: t('pass.buy.now') },
+            { value: true, label: t('pass.buy.later') },
+          ]}
+        />
+        {later && (
+          <DateTimeInput
+            label={t('pass.buy.startsAt', { zone: zone.name })}
+            zone={zone}
+            value={start}
+            min={toWallClock(now, zone)}
+            max={toWallClock(now + MAX_START_AHEAD_DAYS * DAY_MS, zone)}
+            onChange={setStart}
+          />
+        )}
+      </FieldFrame>
+      <FieldFrame
+        label={t('pass.buy.payWith')}
+        hint={t(covered ? 'pass.buy.balanceIs' : 'pass.buy.balanceShort', {
+          network,
+          balance: format.idr(balanceIdr),
+        })}
+      >
+        <Chips
+          layout="fill"
+          label={t('pass.buy.payWith')}
+          value={paidWith}
+          onChange={setPaidWith}
+          options={[
+            { value: 'balance', label: t('pass.paidWith.balance'), disabled: !covered },
+            { value: 'checkout', label: t('pass.paidWith.checkout') },
+          ]}
+        />
+      </FieldFrame>
+      <Divider />
+      {!startFault && <Fact label={t('pass.tickets.validUntil')} value={format.dateTime(validUntil, zone)} />}
+      <Notice tone="bad" message={buy.problem} />
+      <Button
+        label={t(paidWith === 'balance' ? 'pass.buy.payFromBalance' : 'pass.buy.payByCheckout', { price })}
+        disabled={Boolean(startFault)}
+        busy={buy.busy}
+        onPress={pay}
+      />
+      <Text variant="caption" tone="faint" centered>
+        {t('pass.buy.refundable')}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import { toast } from '../../context/overlays';
+import { useFormat } from '../../hooks/useFormat';
+import { useHomeZone, useMe } from '../../hooks/useMe';
+import { useRead } from '../../hooks/useRead';
+import { sharePdf } from '../../services/documents';
+import { serverClock } from '../../services/serverClock';
+import { factsOfPayment, stateOfPayment } from './paymentState';
+import { receiptPage } from './receipt';
+
+export default function ReceiptButton({ payment, kind }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const homeZone = useHomeZone();
+  const isDemo = useRead('getHealth').data?.mode === 'demo';
+  const [busy, setBusy] = useState(false);
+
+  async function share() {
+    const page = receiptPage({
+      language: format.language,
+      issuer: t('common.appName'),
+      title: t('pass.receipt.title'),
+      amount: format.idr(payment.amountIdr),
+      status: t(`pass.payments.states.${stateOfPayment(payment, serverClock.now()).state}`),
+      facts: [
+        { label: t('pass.receipt.payer'), value: me.displayName },
+        ...factsOfPayment(payment, { t, format, homeZone }),
+      ],
+      notes: [!payment.paidAt && t('pass.receipt.notPaid'), isDemo && t('common.demo')].filter(Boolean),
+    });
+    setBusy(true);
+    await sharePdf({ html: page, name: `${t('pass.receipt.fileName')}-${payment.providerRef}` }).catch(() =>
+      toast(t('pass.receipt.failed')),
+    );
+    setBusy(false);
+  }
+
+  return (
+    <Button kind={kind} icon="share-outline" label={t('pass.receipt.share')} busy={busy} onPress={share} />
+  );
+}

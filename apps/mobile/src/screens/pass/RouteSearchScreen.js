@@ -1,0 +1,63 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
+import Loaded from '../../components/Loaded';
+import NetworkChips from '../../components/NetworkChips';
+import RouteBadge from '../../components/RouteBadge';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import { useFormat } from '../../hooks/useFormat';
+import { useChosenNetwork } from '../../hooks/useNetworks';
+import { searchRoutes } from '../../utils/routeSearch';
+import { useRouteGuide } from './useRouteGuide';
+
+export default function RouteSearchScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [networkCode, chooseNetwork] = useChosenNetwork();
+  const [typed, setTyped] = useState('');
+  const guide = useRouteGuide(networkCode);
+  const found = useMemo(() => searchRoutes(guide.data ?? [], typed), [guide.data, typed]);
+
+  function describe(route, stop) {
+    if (stop) return t('pass.routes.callsAt', { stop: stop.name });
+    const count = route.directions[0]?.stops.length;
+    return [count && t('pass.routes.stops', { count }), route.fareIdr !== null && format.idr(route.fareIdr)]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <Screen title={t('pass.routes.title')}>
+      <NetworkChips value={networkCode} onChange={chooseNetwork} />
+      <SearchBox label={t('pass.routes.search')} onSearch={setTyped} />
+      <Loaded query={guide} skeleton={[360]}>
+        {() =>
+          found.length === 0 ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('pass.routes.empty')}
+              message={t('pass.routes.emptyHelp', { network: format.network(networkCode) })}
+            />
+          ) : (
+            <RowGroup>
+              {found.map(({ route, stop }) => (
+                <Row
+                  key={route.id}
+                  leading={<RouteBadge code={route.code} color={route.color} />}
+                  title={route.name}
+                  subtitle={describe(route, stop)}
+                  onPress={() =>
+                    navigation.navigate('Route', { networkCode, routeId: route.id, stopId: stop?.id })
+                  }
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

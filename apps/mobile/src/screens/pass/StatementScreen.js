@@ -1,0 +1,107 @@
+import { localDate, monthSpan, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import EmptyState from '../../components/EmptyState';
+import Fact from '../../components/Fact';
+import IconButton from '../../components/IconButton';
+import Line from '../../components/Line';
+import NetworkChips from '../../components/NetworkChips';
+import PagedList from '../../components/PagedList';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useMe } from '../../hooks/useMe';
+import { useChosenNetwork } from '../../hooks/useNetworks';
+import { useNow } from '../../hooks/useNow';
+import { usePagedRead, useRead } from '../../hooks/useRead';
+import EntryRow from './EntryRow';
+
+const monthOf = (ms, zone) => localDate(ms, zone).slice(0, 7);
+
+export default function StatementScreen({ route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [firstNetwork] = useChosenNetwork(route.params?.networkCode);
+  const [networkCode, setNetworkCode] = useState(firstNetwork);
+  const zone = zoneOfNetwork(networkCode);
+  const thisMonth = monthOf(useNow(60_000), zone);
+  const [month, setMonth] = useState(thisMonth);
+  const list = usePagedRead('listStatement', { networkCode, month });
+
+  return (
+    <Screen title={t('pass.statement.title')} scroll={false}>
+      <PagedList
+        list={list}
+        gap={8}
+        header={
+          <>
+            <NetworkChips value={networkCode} onChange={setNetworkCode} />
+            <MonthCard {...{ networkCode, month, thisMonth }} onChange={setMonth} />
+          </>
+        }
+        groupOf={(entry) => format.day(localDate(Date.parse(entry.createdAt), zone))}
+        renderItem={(entry) => (
+          <RowGroup>
+            <EntryRow entry={entry} />
+          </RowGroup>
+        )}
+        empty={
+          <EmptyState
+            icon="list-outline"
+            title={t('pass.statement.empty')}
+            message={t('pass.statement.emptyHelp', { network: format.network(networkCode) })}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function MonthCard({ networkCode, month, thisMonth, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zone = zoneOfNetwork(networkCode);
+  const firstMonth = monthOf(Date.parse(useMe().createdAt), zone);
+  const { from, until } = monthSpan(month, zone);
+  const summary = useRead('summariseStatement', { month }).data?.networks.find(
+    (network) => network.networkCode === networkCode,
+  );
+  const figure = (word, amountOf) => (summary ? word(amountOf(summary)) : '…');
+
+  return (
+    <Card style={{ paddingTop: 6, gap: 8 }}>
+      <Line style={{ marginHorizontal: -10 }}>
+        <IconButton
+          icon="chevron-back"
+          label={t('pass.statement.earlier')}
+          disabled={month <= firstMonth}
+          onPress={() => onChange(monthOf(from - 1, zone))}
+        />
+        <Text role="heading" aria-level={2} variant="strong" centered style={{ flex: 1 }}>
+          {format.month(month)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('pass.statement.later')}
+          disabled={month >= thisMonth}
+          onPress={() => onChange(monthOf(until, zone))}
+        />
+      </Line>
+      <Fact label={t('pass.statement.opening')} value={figure(format.idr, (sum) => sum.openingIdr)} />
+      <Fact label={t('pass.statement.in')} tone="good" value={figure(format.signedIdr, (sum) => sum.inIdr)} />
+      <Fact
+        label={t('pass.statement.out')}
+        value={figure(format.signedIdr, (sum) => -Math.abs(sum.outIdr))}
+      />
+      <Divider />
+      <Fact
+        total
+        label={t(month < thisMonth ? 'pass.statement.closing' : 'pass.statement.current')}
+        value={figure(format.idr, (sum) => sum.closingIdr)}
+      />
+    </Card>
+  );
+}

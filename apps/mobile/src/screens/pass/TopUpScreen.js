@@ -1,0 +1,88 @@
+import { endpoints, TopUpAmount } from '@bus-ticket-running/contract';
+import { balanceOn, MAX_TOP_UP_IDR, MIN_TOP_UP_IDR } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Fact from '../../components/Fact';
+import NetworkChips from '../../components/NetworkChips';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { ask } from '../../context/overlays';
+import { useCommand } from '../../hooks/useCommand';
+import { useFormat } from '../../hooks/useFormat';
+import { useChosenNetwork } from '../../hooks/useNetworks';
+import { useRead } from '../../hooks/useRead';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import AmountField from './AmountField';
+
+const PRESETS = [10_000, 20_000, 50_000, 100_000, 200_000, 500_000].map((value) => ({ value }));
+
+/** May be opened with `networkCode` and `amountIdr`, such as what a refused scan was short of. */
+export default function TopUpScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pass = useRead('getPass').data;
+  const [firstNetwork, rememberNetwork] = useChosenNetwork(params.networkCode);
+  const form = useSchemaForm(endpoints.startTopUp.body, {
+    networkCode: firstNetwork,
+    amountIdr: params.amountIdr > 0 ? format.count(Math.max(MIN_TOP_UP_IDR, params.amountIdr)) : '',
+  });
+  const topUp = useCommand('startTopUp', { form, fieldOf: { over_pass_limit: 'amountIdr' } });
+
+  const [networkCode, typed] = form.watch(['networkCode', 'amountIdr']);
+  const amountIdr = TopUpAmount.safeParse(typed).data ?? 0;
+  const network = format.network(networkCode);
+
+  const submit = form.handleSubmit(async (input) => {
+    const summary = t('pass.topUp.summary', { network, amount: format.idr(input.amountIdr) });
+    const question = {
+      title: `${summary}?`,
+      message: t('pass.topUp.next'),
+      confirmLabel: t('pass.topUp.toCheckout'),
+    };
+    if (!(await ask(question))) return;
+    const { reply } = await topUp.run(input, { summary });
+    if (!reply) return;
+    rememberNetwork(input.networkCode);
+    navigation.replace('Checkout', { paymentId: reply.payment.id });
+  });
+
+  const hint =
+    pass?.topUpRoomIdr < MAX_TOP_UP_IDR
+      ? t('pass.topUp.room', { room: format.idr(pass.topUpRoomIdr), limit: format.idr(pass.limitIdr) })
+      : t('pass.topUp.range', { min: format.idr(MIN_TOP_UP_IDR), max: format.idr(MAX_TOP_UP_IDR) });
+
+  return (
+    <Screen
+      title={t('pass.topUp.title')}
+      footer={
+        <>
+          <Notice tone="bad" message={topUp.problem} />
+          <Button label={t('common.continue')} busy={topUp.busy} onPress={submit} />
+        </>
+      }
+    >
+      <NetworkChips value={networkCode} onChange={(code) => form.setValue('networkCode', code)} />
+      <Card style={{ gap: 14 }}>
+        <AmountField
+          control={form.control}
+          name="amountIdr"
+          label={t('pass.amount')}
+          hint={hint}
+          presetsLabel={t('pass.presets')}
+          presets={PRESETS}
+          onSubmitEditing={submit}
+        />
+        <Divider />
+        <Fact total label={t('pass.topUp.youPay')} value={format.idr(amountIdr)} />
+        {pass && (
+          <Fact
+            label={t('pass.balanceAfter', { network })}
+            value={format.idr(balanceOn(pass.accounts, networkCode) + amountIdr)}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}

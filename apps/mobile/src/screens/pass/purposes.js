@@ -1,0 +1,24 @@
+/**
+ * What the one checkout needs to know of each purpose. An area that takes payments adds its line.
+ *
+ * - `words`: the wording's key that holds `name`, `paidTitle`, `paidMessage` and, with `paidTarget`, `paidAction`
+ * - `paidTarget(payment)`, `retryTarget(payment)`: the arguments of `navigate` once it is paid, or to start over.
+ *   Without one, the checkout closes to the screen that led to it.
+ */
+const PURPOSES = {
+  topup: {
+    icon: 'add-circle-outline',
+    words: 'pass.purposes.topup',
+    retryTarget: ({ networkCode, amountIdr }) => ['TopUp', { networkCode, amountIdr }],
+  },
+  ticket: {
+    icon: 'ticket-outline',
+    words: 'pass.purposes.ticket',
+    paidTarget: ({ refId }) => ['Ticket', { ticketId: refId }],
+    retryTarget: () => ['BuyTicket'],
+  },
+};
+
+const OTHER = { icon: 'card-outline', words: 'pass.purposes.other' };
+
+export const purposeOf = (payment) => PURPOSES[payment.purpose] ?? OTHER;
