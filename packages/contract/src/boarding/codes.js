@@ -52,7 +52,7 @@ const mac = (scanKey, parts) =>
 
 /** Ties a scan's body to its idempotency key and to the phone that made it. */
 export const signScan = (scanKey, idempotencyKey, { qr, companions = 0, payFare = false, scannedAt }) =>
-  mac(scanKey, ['scan', idempotencyKey, qr, companions, payFare, Date.parse(scannedAt)]);
+  mac(scanKey, ['scan', idempotencyKey, qr.trim(), companions, payFare, Date.parse(scannedAt)]);
 
 export const sealProof = (scanKey, { tripId, idempotencyKey, step }) =>
   mac(scanKey, ['proof', tripId ?? idempotencyKey, step]).slice(0, 16);

@@ -1,0 +1,72 @@
+import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
+import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
+import { boardingFeature, collectOwedRides } from './features/boarding/index.js';
+import { inboxFeature } from './features/inbox/index.js';
+import { ledgerFeature } from './features/ledger/index.js';
+import { networksFeature } from './features/networks/index.js';
+import { operationsFeature } from './features/operations/index.js';
+import { passFeature } from './features/pass/index.js';
+import { paymentsFeature } from './features/payments/index.js';
+import { forgetOldAttempts } from './platform/attempts.js';
+import { createHttpServer } from './platform/http/index.js';
+import { createRealtime } from './platform/realtime.js';
+import { createSweeper } from './platform/sweeper.js';
+import { createTransact } from './platform/work.js';
+
+const FEATURES = [
+  accountFeature,
+  ledgerFeature,
+  inboxFeature,
+  networksFeature,
+  paymentsFeature,
+  passFeature,
+  boardingFeature,
+  operationsFeature,
+];
+
+/**
+ * Wires the features together without listening. A feature gives its `routes`, and any of `sweeps`,
+ * `bookChecks`, `paymentPurposes`, `qrCheckers` and `plugins` (Fastify routes outside the endpoint table).
+ */
+export async function buildApp({ settings, database, clock, log, gateway }) {
+  const realtime = await createRealtime({ database, log });
+  const tokens = createTokens(settings.tokenSecret);
+  // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
+  const context = { settings, log, tokens, gateway, collectDebt: collectOwedRides };
+  const transact = createTransact({ database, clock, realtime, context });
+  const newCall = (extras) => ({
+    ...context,
+    ...extras,
+    db: database.db,
+    now: clock.now(),
+    transact: (action) => transact(action, extras),
+  });
+
+  const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));
+  const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
+  const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
+  Object.assign(context, {
+    paymentPurposes: merged('paymentPurposes'),
+    qrCheckers: merged('qrCheckers'),
+    bookChecks: merged('bookChecks'),
+  });
+
+  const authenticate = createAuthenticator({ database, clock, tokens });
+  const http = await createHttpServer({
+    settings,
+    clock,
+    log,
+    realtime,
+    authenticate,
+    newCall,
+    handlers: merged('routes'),
+  });
+  for (const plugin of listed('plugins')) await http.register(plugin);
+
+  const sweeps = [
+    ...listed('sweeps'),
+    { name: 'old attempts', everyMs: HOUR_MS, run: forgetOldAttempts },
+    { name: 'database upkeep', everyMs: 5 * MINUTE_MS, run: database.maintain },
+  ];
+  return { http, realtime, newCall, sweeper: createSweeper({ sweeps, newCall, log }) };
+}

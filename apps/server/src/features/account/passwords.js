@@ -1,0 +1,54 @@
+import { MINUTE_MS } from '@bus-ticket-running/rules';
+import { hash, verify } from '@node-rs/argon2';
+import { countAttempt, forgetAttempts } from '../../platform/attempts.js';
+import { Refusal } from '../../platform/refusal.js';
+import { readIdentifier } from './identifiers.js';
+import { signOutElsewhere, startSession } from './sessions.js';
+import { changeUser, findUser } from './users.js';
+
+const PASSWORD_TRIES = { limit: 10, windowMs: 15 * MINUTE_MS };
+const CODE_VOUCHES_FOR_MS = 15 * MINUTE_MS;
+
+// Keyboards differ in how they compose accents.
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+/** Takes as long with no stored hash as with one, so that timing does not tell who has an account. */
+export const isRightPassword = (passwordHash, password) =>
+  passwordHash ? verify(passwordHash, password.normalize('NFKC')) : hashPassword(password).then(() => false);
+
+async function tryPassword(call, subject, passwordHash, password) {
+  await countAttempt(call, `password ${subject}`, PASSWORD_TRIES);
+  const isRight = await isRightPassword(passwordHash, password);
+  if (isRight) await forgetAttempts(call.db, `password ${subject}`);
+  return isRight;
+}
+
+export async function signIn(call, { identifier, password, installId }) {
+  const who = readIdentifier(identifier);
+  const user = await findUser(call.db, who);
+  if (!(await tryPassword(call, who.value, user?.passwordHash, password)) || user.disabled) {
+    throw new Refusal('wrong_password');
+  }
+  return startSession(call, user.id, { installId, signedInWith: 'password' });
+}
+
+export async function setPassword(call, { password, currentPassword }) {
+  const { passwordHash, signedInWith, signedInAt } = await call.db
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['passwordHash', 'signedInWith', 'signedInAt'])
+    .where('devices.id', '=', call.caller.deviceId)
+    .executeTakeFirst();
+  const justUsedCode = signedInWith === 'code' && call.now - Date.parse(signedInAt) < CODE_VOUCHES_FOR_MS;
+  if (passwordHash && !justUsedCode) {
+    const isRight =
+      currentPassword && (await tryPassword(call, call.caller.id, passwordHash, currentPassword));
+    if (!isRight) throw new Refusal('current_password_needed');
+  }
+
+  const changes = { passwordHash: await hashPassword(password) };
+  await call.transact(async (work) => {
+    await changeUser(work, work.caller.id, changes);
+    await signOutElsewhere(work, work.caller.id);
+  });
+}

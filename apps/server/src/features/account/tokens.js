@@ -1,0 +1,42 @@
+import { createHmac } from 'node:crypto';
+import { MINUTE_MS, SECOND_MS } from '@bus-ticket-running/rules';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { isSameSecret } from '../../platform/ids.js';
+
+const ACCESS_LIFE_MS = 15 * MINUTE_MS;
+
+export function createTokens(secret) {
+  const sign = createSigner({ key: secret, algorithm: 'HS256' });
+  // Expiry is checked by our own clock.
+  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  const seal = (...parts) => createHmac('sha256', secret).update(parts.join(' ')).digest('base64url');
+
+  return {
+    seal,
+
+    /** A refresh token follows from its sign-in and its count, so a lost reply can be given again. */
+    issue({ userId, signInId, refreshCount }, now) {
+      const [iat, exp] = [now, now + ACCESS_LIFE_MS].map((ms) => Math.floor(ms / SECOND_MS));
+      return {
+        accessToken: sign({ sub: userId, sid: signInId, iat, exp }),
+        refreshToken: [signInId, refreshCount, seal('refresh', signInId, refreshCount)].join('.'),
+      };
+    },
+
+    readAccessToken(token, now) {
+      try {
+        const { sid, exp } = verify(token);
+        return now < exp * SECOND_MS ? { signInId: sid, expiresAt: exp * SECOND_MS } : null;
+      } catch {
+        return null;
+      }
+    },
+
+    readRefreshToken(token) {
+      const [signInId, count, givenSeal = ''] = token.split('.');
+      return isSameSecret(givenSeal, seal('refresh', signInId, count))
+        ? { signInId, refreshCount: Number(count) }
+        : null;
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { QR_KINDS, STAFF } from '@bus-ticket-running/contract';
+import { transactional } from '../../platform/http/index.js';
+import { createScanner } from './board.js';
+import { boardingChecks } from './books.js';
+import { checkProof, checkTicket, takeRideFromTicket } from './checks.js';
+import { addCompanions } from './companions.js';
+import { getTrip, listOwedRides, listTrips } from './history.js';
+import { answerProblem, listProblems, reportProblem } from './problems.js';
+import { refundTrip } from './refunds.js';
+import { getRidership } from './ridership.js';
+import { getBoardingSnapshot } from './snapshot.js';
+
+export { collectOwedRides } from './owed.js';
+
+export function boardingFeature(platform) {
+  const board = createScanner(platform);
+  const proofChecker = { access: STAFF, check: (call, qr) => checkProof(call, qr, board) };
+  return {
+    routes: {
+      scan: ({ caller, intent }, scan) =>
+        board({ ...scan, intent, userId: caller.id, deviceId: caller.deviceId }),
+      getBoardingSnapshot,
+      addCompanions: transactional(addCompanions),
+      listTrips: (call, input) => listTrips(call, { ...input, userId: call.caller.id }),
+      getTrip,
+      reportProblem: transactional(reportProblem),
+      takeRideFromTicket: transactional(takeRideFromTicket),
+      listRiderTrips: listTrips,
+      refundTrip: transactional(refundTrip),
+      listOwedRides,
+      listProblems,
+      answerProblem: transactional(answerProblem),
+      getRidership,
+    },
+    qrCheckers: {
+      [QR_KINDS.proof]: proofChecker,
+      [QR_KINDS.pendingProof]: proofChecker,
+      [QR_KINDS.ticket]: { access: STAFF, check: checkTicket },
+    },
+    bookChecks: boardingChecks,
+  };
+}

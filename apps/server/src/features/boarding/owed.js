@@ -1,0 +1,41 @@
+import { findShortfall, pointsForRide } from '@bus-ticket-running/rules';
+import { updateMany } from '../../platform/database/index.js';
+import { notify } from '../inbox/index.js';
+import { loadNetworks } from '../networks/index.js';
+import { fareEntry, findRecentTrips, tripMessage, trips } from './trips.js';
+
+/** Pays the owed rides that a wallet can now cover, oldest first, drawing on the other network if need be. */
+export async function collectOwedRides(work, wallet) {
+  const { db } = work;
+  const owed = await trips(db)
+    .where('userId', '=', wallet.userId)
+    .where('status', '=', 'owed')
+    .orderBy('boardedAt')
+    .execute();
+  const networks = await loadNetworks(work);
+
+  for (const trip of owed) {
+    const { id, networkCode, fareIdr } = trip;
+    if (wallet.totalIdr < fareIdr) continue;
+    const shortfall = findShortfall(wallet.accounts, networkCode, fareIdr);
+    if (shortfall) {
+      wallet.move({
+        fromNetworkCode: shortfall.moveFromNetworkCode,
+        toNetworkCode: networkCode,
+        amountIdr: shortfall.amountIdr,
+      });
+    }
+    const at = Date.parse(trip.boardedAt);
+    const pointsEarned = pointsForRide(
+      trip,
+      await findRecentTrips(db, [wallet.userId], at),
+      networks.get(networkCode),
+      at,
+    );
+    wallet.post(fareEntry(trip, fareIdr));
+    wallet.changeDebt(networkCode, -fareIdr);
+    wallet.earn(pointsEarned, 'trip', id);
+    await updateMany(db, 'trips', [{ id, status: 'paid', pointsEarned }]);
+    await notify(work, [tripMessage(trip, 'owed_ride_paid')]);
+  }
+}

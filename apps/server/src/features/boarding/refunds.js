@@ -1,0 +1,26 @@
+import { updateMany } from '../../platform/database/index.js';
+import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { notify } from '../inbox/index.js';
+import { withWallet } from '../ledger/index.js';
+import { returnTicketRide } from '../pass/index.js';
+import { findTrip, tripMessage } from './trips.js';
+
+export async function refundTrip(work, { id, reason }) {
+  const { userId } = orNotFound(await findTrip(work.db, { id }));
+  await withWallet(work, userId, async (wallet) => {
+    const trip = await findTrip(work.db, { id });
+    const { status, networkCode, fareIdr, routeCode, ticketId } = trip;
+    if (status === 'refunded') throw new Refusal('already_refunded');
+
+    if (status === 'owed') wallet.changeDebt(networkCode, -fareIdr);
+    else wallet.post({ networkCode, kind: 'fare_refund', deltaIdr: fareIdr, refId: id, note: routeCode });
+    wallet.takeBack(trip.pointsEarned, id);
+    if (ticketId) await returnTicketRide(work.db, ticketId);
+    await updateMany(work.db, 'trips', [{ id, status: 'refunded' }]);
+    await notify(work, [
+      tripMessage(trip, 'trip_refunded', { reason, amountIdr: status === 'owed' ? 0 : fareIdr }),
+    ]);
+    work.announce(userId, 'pass');
+  });
+  return findTrip(work.db, { id });
+}

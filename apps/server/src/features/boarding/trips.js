@@ -1,0 +1,38 @@
+import { BOARDING_MEMORY_MS, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../platform/database/index.js';
+
+export const trips = (db) =>
+  db.selectFrom('trips').selectAll('trips').select('trips.networkCode as networkId');
+
+export const tripsForOperators = (db) =>
+  trips(db).select(sql`(select display_name from users where id = trips.user_id)`.as('riderName'));
+
+/** By `{id}`, with or without a `userId`. */
+export const findTrip = (db, match) =>
+  trips(db)
+    .where((where) => where.and(match))
+    .executeTakeFirst();
+
+/** Every trip that can bear on a scan made at or after `at`. */
+export const findRecentTrips = (db, userIds, at) =>
+  trips(db)
+    .where(isAnyOf('userId', userIds))
+    .where('boardedAt', '>', toIso(at - BOARDING_MEMORY_MS))
+    .execute();
+
+/** The inbox message that tells a rider something about one trip. */
+export const tripMessage = ({ id, userId, networkCode, routeCode, fareIdr }, kind, more) => ({
+  userId,
+  kind,
+  data: { tripId: id, networkCode, routeCode, amountIdr: fareIdr, ...more },
+});
+
+export const fareEntry = ({ id, networkCode, routeCode, boardedAt }, fareIdr) => ({
+  networkCode,
+  kind: 'fare',
+  deltaIdr: -fareIdr,
+  refId: id,
+  note: routeCode,
+  occurredAt: boardedAt,
+});

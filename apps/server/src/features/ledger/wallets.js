@@ -1,0 +1,82 @@
+import { NETWORK_CODES, toIso } from '@bus-ticket-running/rules';
+import { insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { distinct, groupBy } from '../../platform/lists.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { Wallet } from './wallet.js';
+
+export function openAccounts({ db, now }, userId) {
+  const accounts = NETWORK_CODES.map((networkCode) => ({ userId, networkCode, updatedAt: toIso(now) }));
+  return db.insertInto('passAccounts').values(accounts).execute();
+}
+
+export const findAccounts = (db, userId) =>
+  db
+    .selectFrom('passAccounts')
+    .selectAll()
+    .select('networkCode as networkId')
+    .where('userId', '=', userId)
+    .orderBy('networkCode')
+    .execute();
+
+async function loadWallets({ db, now }, userIds) {
+  const rows = await db
+    .selectFrom('passAccounts')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'networkCode', 'balanceIdr', 'owedIdr', 'updatedAt', 'points', 'xp'])
+    .where(isAnyOf('userId', userIds))
+    .execute();
+  const accountsOf = groupBy(rows, (row) => row.userId);
+  const walletOf = (accounts) => new Wallet({ ...orNotFound(accounts[0]), accounts }, now);
+  return new Map(userIds.map((userId) => [userId, walletOf(accountsOf(userId))]));
+}
+
+async function saveWallets(work, wallets) {
+  const accounts = wallets
+    .flatMap((wallet) => [...wallet.changedAccounts])
+    .map(({ userId, networkCode, balanceIdr, owedIdr, updatedAt }) => ({
+      userId,
+      networkCode,
+      balanceIdr,
+      owedIdr,
+      updatedAt,
+    }));
+  const earners = wallets
+    .filter((wallet) => wallet.pointsEntries.length > 0)
+    .map(({ userId, points, xp }) => ({ id: userId, points, xp }));
+  await Promise.all([
+    updateMany(work.db, 'passAccounts', accounts, ['userId', 'networkCode']),
+    updateMany(work.db, 'users', earners),
+    insertMany(
+      work.db,
+      'moneyLedger',
+      wallets.flatMap((wallet) => wallet.moneyEntries),
+    ),
+    insertMany(
+      work.db,
+      'pointsLedger',
+      wallets.flatMap((wallet) => wallet.pointsEntries),
+    ),
+  ]);
+  accounts.forEach((account) => work.announce(account.userId, 'pass'));
+  earners.forEach((user) => work.announce(user.id, 'me'));
+}
+
+/**
+ * Locks these riders, hands `action` their wallets by user id, and writes what it posted. Money that
+ * reaches a rider with a debt pays it first, whatever brought it. Do not nest calls for one rider.
+ */
+export async function withWallets(work, userIds, action) {
+  await lockUsers(work, userIds);
+  const wallets = await loadWallets(work, distinct(userIds));
+  const result = await action(wallets);
+  for (const wallet of wallets.values()) {
+    const wasCredited = wallet.moneyEntries.some((entry) => entry.deltaIdr > 0);
+    if (wasCredited && wallet.owedIdr > 0) await work.collectDebt(work, wallet);
+  }
+  await saveWallets(work, [...wallets.values()]);
+  return result;
+}
+
+export const withWallet = (work, userId, action) =>
+  withWallets(work, [userId], (wallets) => action(wallets.get(userId)));

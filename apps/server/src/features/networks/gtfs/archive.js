@@ -1,0 +1,94 @@
+import { isUtf8 } from 'node:buffer';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { parse } from 'csv-parse';
+import { unzipSync } from 'fflate';
+import { Refusal } from '../../../platform/refusal.js';
+
+const MAX_UNPACKED_MB = 100;
+const MAX_LINE_BYTES = 10_000;
+const CHUNK_BYTES = 64 * 1024;
+
+export const badFeed = (problem, file, line) =>
+  new Refusal('bad_feed', {
+    message: [[file, line && `line ${line}`].filter(Boolean).join(' '), problem].filter(Boolean).join(': '),
+    details: { file, line },
+  });
+
+/** Unpacks the named files, wherever they lie: people often zip the folder rather than its contents. */
+function unpack(zip, wanted) {
+  const nameOf = (entry) => path.posix.basename(entry.replaceAll('\\', '/')).toLowerCase();
+  const found = new Set();
+  let unpackedBytes = 0;
+  function filter({ name, originalSize }) {
+    if (!wanted.includes(nameOf(name))) return false;
+    if (found.has(nameOf(name)))
+      throw badFeed('The ZIP holds this file twice. Upload one feed at a time.', nameOf(name));
+    found.add(nameOf(name));
+    unpackedBytes += originalSize;
+    if (unpackedBytes > MAX_UNPACKED_MB * 2 ** 20)
+      throw badFeed(`The feed unpacks to more than ${MAX_UNPACKED_MB} MB.`);
+    return true;
+  }
+  try {
+    return new Map(
+      Object.entries(unzipSync(zip, { filter })).map(([entry, bytes]) => [nameOf(entry), bytes]),
+    );
+  } catch (error) {
+    throw error instanceof Refusal ? error : badFeed('This is not a ZIP file that can be opened.');
+  }
+}
+
+// Hands the parser a little at a time, so that scans are answered during a large import.
+async function* inChunks(bytes) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+    await nextTurn();
+  }
+}
+
+function readHeader(file, names, needed) {
+  const columns = names.map((name) => name.trim().toLowerCase());
+  const missing = needed.find((name) => !columns.includes(name));
+  if (!missing) return columns;
+  throw badFeed(`No ${missing} column. The first line must name the columns, separated by commas.`, file, 1);
+}
+
+/**
+ * Gives `rowsOf(file, {needs, optional})`, which yields each row as `{values, fail}`.
+ * `fail(problem)` makes a refusal that names the row's file and line.
+ */
+export function openArchive(zip, wanted) {
+  const files = unpack(zip, wanted);
+
+  return async function* rowsOf(file, { needs = [], optional = false }) {
+    const bytes = files.get(file);
+    if (!bytes && optional) return;
+    if (!bytes) throw badFeed('The feed has no such file.', file);
+    if (!isUtf8(bytes) || bytes.includes(0)) throw badFeed('Save this file as UTF-8.', file);
+
+    const parser = parse({
+      bom: true,
+      info: true,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count_less: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      max_record_size: MAX_LINE_BYTES,
+      columns: (names) => readHeader(file, names, needs),
+    });
+    try {
+      for await (const { record, info } of Readable.from(inChunks(bytes)).pipe(parser)) {
+        const fail = (problem) => badFeed(problem, file, info.lines);
+        const empty = needs.find((name) => !record[name]);
+        if (empty) throw fail(`${empty} is empty.`);
+        yield { values: record, fail };
+      }
+    } catch (error) {
+      throw error instanceof Refusal ? error : badFeed(error.message, file, error.lines);
+    }
+  };
+}

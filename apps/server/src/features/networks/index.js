@@ -1,0 +1,33 @@
+import { transactional } from '../../platform/http/index.js';
+import { cancelFare, listFares, scheduleFare } from './fares.js';
+import { importGtfs } from './gtfs/import.js';
+import { getRouteGuide } from './guide.js';
+import { listNetworks, updateNetwork } from './networks.js';
+import { createRoute, getRoute, listRoutes, updateRoute } from './routes.js';
+import { createValidator, listValidators, revokeValidator } from './validators.js';
+
+export { startOfChange } from './fares.js';
+export { mergeFeed } from './gtfs/merge.js';
+export { getRouteGuide } from './guide.js';
+export { loadNetworks, updateNetwork } from './networks.js';
+export { findRouteName } from './routes.js';
+export { findValidators, listValidators } from './validators.js';
+
+export const networksFeature = () => ({
+  routes: {
+    listNetworks,
+    updateNetwork: transactional(updateNetwork),
+    getRouteGuide,
+    importGtfs,
+    listRoutes,
+    getRoute,
+    createRoute: transactional(createRoute),
+    updateRoute: transactional(updateRoute),
+    listFares,
+    scheduleFare: transactional(scheduleFare),
+    cancelFare: transactional(cancelFare),
+    listValidators,
+    createValidator: transactional(createValidator),
+    revokeValidator: transactional(revokeValidator),
+  },
+});

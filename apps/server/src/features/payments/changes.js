@@ -1,0 +1,32 @@
+import { updateMany } from '../../platform/database/index.js';
+import { notify } from '../inbox/index.js';
+
+/** Writes these payments' new state and puts a `kind` of message in each payer's inbox. */
+export function saveAndTell(work, payments, kind, detailsOf) {
+  const states = payments.map(({ id, status, failure, paidAt, refundedIdr }) => ({
+    id,
+    status,
+    failure,
+    paidAt,
+    refundedIdr,
+  }));
+  const messages = payments.map((payment, index) => ({
+    userId: payment.userId,
+    kind,
+    data: {
+      paymentId: payment.id,
+      purpose: payment.purpose,
+      amountIdr: payment.amountIdr,
+      ...detailsOf?.(payment, index),
+    },
+  }));
+  announcePayments(work, payments);
+  return Promise.all([updateMany(work.db, 'payments', states), notify(work, messages)]);
+}
+
+export function announcePayments(work, payments) {
+  for (const { id, userId } of payments) {
+    work.announce(userId, 'payments', id);
+    work.announce(userId, 'pass');
+  }
+}

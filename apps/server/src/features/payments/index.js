@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@bus-ticket-running/rules';
+import { transactional } from '../../platform/http/index.js';
+import { paymentChecks } from './books.js';
+import { abandonPayment, expireOverduePayments } from './lifeCycle.js';
+import { getAnyPayment, getPayment, listAllPayments, listPayments } from './queries.js';
+import { sendRefunds } from './refunds.js';
+import { createWebhook } from './webhook.js';
+
+export { failPayments, recordCashPayment, startPayments } from './lifeCycle.js';
+export {
+  findPaymentByRef,
+  findPayments,
+  findPendingPayments,
+  getAnyPayment,
+  presentPayment,
+  toCheckout,
+} from './queries.js';
+export { refundPayments } from './refunds.js';
+
+/**
+ * A feature sells something by naming a purpose in its `paymentPurposes`: `{onPaid, onFailed?}`, each
+ * `(work, payments)`, called with the payers locked and inside the transaction that changes the status.
+ */
+export const paymentsFeature = (platform) => ({
+  routes: {
+    listPayments,
+    getPayment,
+    abandonPayment: transactional(abandonPayment),
+    receivePaymentNotice: createWebhook(platform),
+    listAllPayments,
+    getAnyPayment,
+  },
+  sweeps: [
+    { name: 'overdue payments', everyMs: 2 * SECOND_MS, run: expireOverduePayments },
+    { name: 'refunds', everyMs: 2 * SECOND_MS, run: sendRefunds },
+  ],
+  bookChecks: paymentChecks,
+});

@@ -1,0 +1,107 @@
+import { isOverdue, PAYMENT_WINDOW_MS, toIso } from '@bus-ticket-running/rules';
+import { insertMany } from '../../platform/database/index.js';
+import { newId, newToken } from '../../platform/ids.js';
+import { distinct } from '../../platform/lists.js';
+import { Refusal } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { announcePayments, saveAndTell } from './changes.js';
+import { findOwnPayment, findPayments, payments, presentPayment } from './queries.js';
+
+// A payment changes only while its payer is locked. These functions update the rows they are handed.
+
+const SWEEP_SIZE = 200;
+
+/**
+ * Opens a pending payment for each `{userId, purpose, description, amountIdr, refId?, networkCode?, terms?}`.
+ * The provider hears of it only when its checkout is opened, so no transaction waits on the network.
+ */
+export async function startPayments(work, orders) {
+  const started = orders.map((order) => ({
+    id: newId(),
+    refId: null,
+    networkCode: null,
+    terms: null,
+    method: 'checkout',
+    recordedBy: null,
+    ...order,
+    providerRef: `pay_${newToken()}`,
+    status: 'pending',
+    failure: null,
+    refundedIdr: 0,
+    paidAt: null,
+    expiresAt: toIso(work.now + PAYMENT_WINDOW_MS),
+    createdAt: toIso(work.now),
+  }));
+  await insertMany(work.db, 'payments', started);
+  announcePayments(work, started);
+  return started;
+}
+
+async function tellPurposes(work, changed, event) {
+  for (const purpose of distinct(changed.map((payment) => payment.purpose)).sort()) {
+    await work.paymentPurposes[purpose][event]?.(
+      work,
+      changed.filter((payment) => payment.purpose === purpose),
+    );
+  }
+}
+
+export async function confirmPayments(work, paid) {
+  paid.forEach((payment) => Object.assign(payment, { status: 'paid', paidAt: toIso(work.now) }));
+  await saveAndTell(work, paid, 'payment_paid');
+  await tellPurposes(work, paid, 'onPaid');
+}
+
+/** Fails pending payments as `declined`, `expired` or `abandoned`, freeing whatever they held. */
+export async function failPayments(work, failed, failure) {
+  failed.forEach((payment) => Object.assign(payment, { status: 'failed', failure }));
+  await saveAndTell(work, failed, 'payment_failed', () => ({ reason: failure }));
+  await tellPurposes(work, failed, 'onFailed');
+}
+
+export const failOverdue = (work, candidates) =>
+  failPayments(
+    work,
+    candidates.filter((payment) => isOverdue(payment, work.now)),
+    'expired',
+  );
+
+export async function recordCashPayment(work, order) {
+  const started = await startPayments(work, [{ ...order, method: 'counter', recordedBy: work.caller.id }]);
+  await confirmPayments(work, started);
+  return presentPayment(work, started[0]);
+}
+
+export async function abandonPayment(work, { id }) {
+  await lockUsers(work, [work.caller.id]);
+  const payment = await findOwnPayment(work, id);
+  if (payment.status === 'paid' || payment.status === 'refunded') throw new Refusal('payment_not_pending');
+  if (payment.status === 'pending') {
+    await failPayments(work, [payment], isOverdue(payment, work.now) ? 'expired' : 'abandoned');
+  }
+  return presentPayment(work, payment);
+}
+
+export async function expireOverduePayments(call) {
+  const due = await payments(call.db)
+    .where('status', '=', 'pending')
+    .where('expiresAt', '<=', toIso(call.now))
+    .orderBy('expiresAt')
+    .limit(SWEEP_SIZE)
+    .execute();
+  if (due.length === 0) return false;
+  await call.transact(async (work) => {
+    await lockUsers(
+      work,
+      due.map((payment) => payment.userId),
+    );
+    await failOverdue(
+      work,
+      await findPayments(
+        work.db,
+        due.map((payment) => payment.id),
+      ),
+    );
+  });
+  return due.length === SWEEP_SIZE;
+}

@@ -1,0 +1,68 @@
+import { isOverdue, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { isAnyOf, paginate } from '../../platform/database/index.js';
+import { orNotFound } from '../../platform/refusal.js';
+
+export const payments = (db) => db.selectFrom('payments').selectAll('payments');
+
+export const findPayments = (db, ids) => payments(db).where(isAnyOf('id', ids)).execute();
+
+export const findPaymentByRef = (db, providerRef) =>
+  payments(db).where('providerRef', '=', providerRef).executeTakeFirst();
+
+export const findPendingPayments = ({ db, now }, userId) =>
+  payments(db)
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending')
+    .where('expiresAt', '>', toIso(now))
+    .orderBy('id', 'desc')
+    .execute();
+
+/** A payment past its deadline reads as failed at once, though the sweep may be a moment behind. */
+export function presentPayment({ now, origin }, payment) {
+  if (isOverdue(payment, now)) return { ...payment, status: 'failed', failure: 'expired', checkoutUrl: null };
+  const checkoutUrl = payment.status === 'pending' ? `${origin}/checkout/${payment.providerRef}` : null;
+  return { ...payment, checkoutUrl };
+}
+
+/** The `{payment, checkoutUrl}` of a reply that sends the rider to pay. */
+export function toCheckout(call, started) {
+  const payment = presentPayment(call, started);
+  return { payment, checkoutUrl: payment.checkoutUrl };
+}
+
+const ownPayments = ({ db, caller }) => payments(db).where('userId', '=', caller.id);
+
+export const listPayments = (call, page) =>
+  paginate(ownPayments(call), page, { present: (payment) => presentPayment(call, payment) });
+
+export const findOwnPayment = async (call, id) =>
+  orNotFound(await ownPayments(call).where('id', '=', id).executeTakeFirst());
+
+export const getPayment = async (call, { id }) => presentPayment(call, await findOwnPayment(call, id));
+
+const paymentsForOperators = (db) =>
+  payments(db).select([
+    sql`(select display_name from users where id = user_id)`.as('payerName'),
+    sql`(select display_name from users where id = recorded_by)`.as('recordedByName'),
+    sql`(select coalesce(sum(amount_idr), 0) from refunds where payment_id = payments.id and sent_at is null)`.as(
+      'unsentRefundIdr',
+    ),
+  ]);
+
+const presentToOperator = (call) => (payment) => ({
+  ...presentPayment(call, payment),
+  refundableIdr:
+    payment.purpose === 'topup' && payment.status === 'paid' ? payment.amountIdr - payment.refundedIdr : 0,
+});
+
+export function listAllPayments(call, { limit, cursor, ...filters }) {
+  const query = paymentsForOperators(call.db).where((where) => where.and(filters));
+  return paginate(query, { limit, cursor }, { present: presentToOperator(call) });
+}
+
+export async function getAnyPayment(call, { id }) {
+  return presentToOperator(call)(
+    orNotFound(await paymentsForOperators(call.db).where('id', '=', id).executeTakeFirst()),
+  );
+}

@@ -1,0 +1,65 @@
+import { judgeNotice, toIso } from '@bus-ticket-running/rules';
+import { Webhook } from 'standardwebhooks';
+import { createBatcher } from '../../platform/batcher.js';
+import { isAnyOf } from '../../platform/database/index.js';
+import { indexBy } from '../../platform/lists.js';
+import { Refusal } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { confirmPayments, failOverdue, failPayments } from './lifeCycle.js';
+import { payments } from './queries.js';
+import { refundPayments } from './refunds.js';
+
+async function lockPayments(work, providerRefs) {
+  const named = payments(work.db).where(isAnyOf('providerRef', providerRefs));
+  const payers = await named.clearSelect().select('userId').execute();
+  await lockUsers(
+    work,
+    payers.map((payer) => payer.userId),
+  );
+  return indexBy(await named.execute(), (payment) => payment.providerRef);
+}
+
+/** Applies the provider's notices, one a payment. Repeats and stale ones change nothing. */
+async function applyNotices(work, notices) {
+  const byRef = await lockPayments(
+    work,
+    notices.map((notice) => notice.providerRef),
+  );
+  await failOverdue(work, [...byRef.values()]);
+
+  const judged = notices.map((notice) => {
+    const payment = byRef.get(notice.providerRef);
+    return { payment, meaning: payment && judgeNotice(payment, notice) };
+  });
+  const meaning = (wanted) => judged.filter((item) => item.meaning === wanted).map((item) => item.payment);
+
+  await failPayments(work, meaning('decline'), 'declined');
+  await confirmPayments(work, meaning('confirm'));
+  const late = meaning('refund_late').map((payment) => Object.assign(payment, { paidAt: toIso(work.now) }));
+  await refundPayments(
+    work,
+    late.map((payment) => ({ payment, amountIdr: payment.amountIdr, reason: 'paid_too_late' })),
+  );
+
+  return judged.map((item) => {
+    if (!item.payment) return new Refusal('not_found');
+    return item.meaning === 'wrong_amount' ? new Refusal('wrong_amount') : { status: item.payment.status };
+  });
+}
+
+export function createWebhook({ settings, transact }) {
+  const signatures = new Webhook(settings.webhookSecret);
+  const apply = createBatcher({
+    keyOf: (notice) => notice.providerRef,
+    run: (notices) => transact((work) => applyNotices(work, notices)),
+  });
+
+  return function receivePaymentNotice({ request }, notice) {
+    try {
+      signatures.verify(request.rawBody, request.headers);
+    } catch {
+      throw new Refusal('bad_signature');
+    }
+    return apply(notice);
+  };
+}

@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import { parsers } from './parsers.js';
+
+const RELISTEN_MS = 1000;
+
+export function connectPostgres({ url, poolSize, log }) {
+  const connection = {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    types: { getTypeParser: (oid) => parsers[oid] ?? pg.types.getTypeParser(oid) },
+    // Our queries fetch a few rows by key, where compiling or scanning only ever loses.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
+  };
+  // Pipelining sends a transaction's independent statements in one round trip.
+  const pool = new pg.Pool({ ...connection, max: poolSize, pipeline: true });
+  const warn = (err) => log.warn({ err }, 'Lost a database connection');
+  pool.on('connect', (client) => client.on('error', warn));
+  pool.on('error', () => {});
+
+  const closing = new AbortController();
+  let listener;
+
+  async function listen(channel, { onMessage, onGap }) {
+    const client = new pg.Client(connection);
+    listener = client;
+    client.on('error', warn);
+    client.on('notification', ({ payload }) => onMessage(payload));
+    client.once('end', () =>
+      sleep(RELISTEN_MS, null, { signal: closing.signal })
+        .then(() => listen(channel, { onMessage, onGap }))
+        .then(onGap, () => {}),
+    );
+    await client.connect();
+    await client.query(`listen ${channel}`);
+  }
+
+  return {
+    async withConnection(action) {
+      const client = await pool.connect();
+      try {
+        return await action(async (text, values) => {
+          const result = await client.query(text, values);
+          return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
+        });
+      } finally {
+        client.release();
+      }
+    },
+    listen,
+    /** The server's own autovacuum and checkpointer do this. */
+    async maintain() {},
+    async close() {
+      closing.abort();
+      await Promise.all([pool.end(), listener?.end()]);
+    },
+  };
+}

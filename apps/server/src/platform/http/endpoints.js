@@ -1,0 +1,92 @@
+import { endpoints, ErrorReply } from '@bus-ticket-running/contract';
+import { z } from 'zod';
+import { recordOperatorAction } from '../audit.js';
+import { answerOnce, createIntent } from '../idempotency.js';
+import { invalidField, Refusal } from '../refusal.js';
+
+/** Makes a handler of a service that takes a `work`. */
+export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
+
+const isAudited = ({ access, method, audited = true }) =>
+  audited && Array.isArray(access) && method !== 'GET';
+
+function describe(name, endpoint) {
+  const { summary, access, params, query, body, reply, download } = endpoint;
+  const success = download ? { 200: { content: { [download]: { schema: z.string() } } } } : { 204: z.null() };
+  return {
+    operationId: name,
+    summary,
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(reply ? { 200: reply } : success), '4xx': ErrorReply },
+    security: access === 'public' ? [] : [{ accessToken: [] }],
+  };
+}
+
+async function readUpload(request, maxBytes) {
+  const part = request.isMultipart() && (await request.file({ limits: { fileSize: maxBytes, files: 1 } }));
+  if (part?.fieldname !== 'file') throw invalidField('file', 'required');
+  return part.toBuffer();
+}
+
+/**
+ * Serves every entry of the endpoint table with the handler of the same name: `(call, input)`, where
+ * the input is path, query and body together. `call.transact` adds the idempotency record and the audit
+ * entry that the table asks for to the handler's own transaction, so a feature cannot forget either.
+ */
+export function registerEndpoints(app, { handlers, authenticate, newCall, settings }) {
+  app.decorateRequest('caller', null);
+
+  const checkAccess = (access) => async (request) => {
+    request.caller = await authenticate(request.headers.authorization?.replace(/^bearer /i, ''));
+    if (access && !access.includes(request.caller.role)) throw new Refusal('forbidden');
+  };
+
+  function callFor(name, endpoint, request, input) {
+    const { caller, params, body } = request;
+    const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
+    const call = newCall({ caller, origin });
+    const key = request.headers['idempotency-key'];
+    const intent =
+      endpoint.idempotent && createIntent({ userId: caller.id, key, endpointName: name, params, body });
+    const audited = (action) => async (work) => {
+      const reply = await action(work);
+      if (isAudited(endpoint)) await recordOperatorAction(work, name, input, reply);
+      return reply;
+    };
+    const transact = (action) =>
+      intent ? answerOnce(call.transact, intent, audited(action)) : call.transact(audited(action));
+    return { ...call, request, intent, transact };
+  }
+
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    if (!handlers[name]) throw new Error(`No handler for the endpoint ${name}`);
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: describe(name, endpoint),
+      config: { endpoint },
+      onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint.access)],
+      async handler(request, reply) {
+        // Only what a schema has checked reaches a service.
+        const input = {
+          ...(endpoint.query && request.query),
+          ...(endpoint.body && request.body),
+          ...request.params,
+        };
+        if (endpoint.upload) input.file = await readUpload(request, endpoint.upload);
+        const result = await handlers[name](callFor(name, endpoint, request, input), input);
+        if (endpoint.reply) return result;
+        if (!endpoint.download) return reply.code(204).send();
+        return reply
+          .type(`${endpoint.download}; charset=utf-8`)
+          .header(
+            'content-disposition',
+            `attachment; filename="${result.filename.replace(/[^\w.-]+/g, '-')}"`,
+          )
+          .send(Buffer.from(result.content));
+      },
+    });
+  }
+}

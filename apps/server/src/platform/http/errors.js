@@ -1,0 +1,32 @@
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { invalidField, invalidInput, Refusal } from '../refusal.js';
+
+const MAX_FIELDS_NAMED = 20;
+const CODE_OF_STATUS = { 404: 'not_found', 413: 'too_large', 429: 'too_many_attempts' };
+const UNIQUE_VIOLATION = '23505';
+const isDataException = (error) => /^22[0-9A-Z]{3}$/.test(error.code);
+
+function toRefusal(error, request) {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const problems = error.validation.slice(0, MAX_FIELDS_NAMED).reverse();
+    const nameOf = ({ instancePath }) =>
+      instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    return invalidInput(Object.fromEntries(problems.map((problem) => [nameOf(problem), problem.message])));
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(CODE_OF_STATUS[error.statusCode] ?? 'invalid_input', { message: error.message });
+  }
+  // A cursor's values are the only input that the database is first to read.
+  if (isDataException(error) && request.query?.cursor) return invalidField('cursor', 'cursor');
+  return error.code === UNIQUE_VIOLATION ? new Refusal('already_exists') : null;
+}
+
+export function sendError(error, request, reply) {
+  const refusal = toRefusal(error, request);
+  if (refusal) return reply.code(refusal.status).send({ error: refusal.toJSON() });
+  request.log.error({ err: error, req: request }, 'A request failed');
+  return reply
+    .code(500)
+    .send({ error: { code: 'server_error', message: 'Something went wrong. Try again.' } });
+}

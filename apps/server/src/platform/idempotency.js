@@ -1,0 +1,93 @@
+import { hash } from 'node:crypto';
+import { toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { createBatcher } from './batcher.js';
+import { insertMany } from './database/index.js';
+import { indexBy } from './lists.js';
+import { Refusal } from './refusal.js';
+import { lockUsers } from './work.js';
+
+const KEY_FORMAT = /^[!-~]{1,128}$/;
+
+/** One thing that one user meant to do once. The query string is not part of it. */
+export function createIntent({ userId, key, endpointName, params, body }) {
+  if (!KEY_FORMAT.test(key ?? '')) throw new Refusal('idempotency_key_missing');
+  const fingerprint = hash('sha256', JSON.stringify([endpointName, params ?? {}, body ?? {}]), 'base64url');
+  return { userId, key, fingerprint };
+}
+
+const writeAnswer = (result) =>
+  JSON.stringify(result instanceof Refusal ? { error: result } : { reply: result });
+
+function readAnswer(intent, record) {
+  if (record.fingerprint !== intent.fingerprint) return new Refusal('idempotency_key_reused');
+  const { reply, error } = JSON.parse(record.answer);
+  return error ? new Refusal(error.code, error) : reply;
+}
+
+async function findRecords(db, intents) {
+  const { rows } = await sql`
+    select user_id, key, fingerprint, answer
+    from unnest(${intents.map((intent) => intent.userId)}::uuid[], ${intents.map((intent) => intent.key)}::text[])
+      as asked (user_id, key)
+    join idempotency_keys using (user_id, key)`.execute(db);
+  return indexBy(rows, (row) => row.userId);
+}
+
+/**
+ * Answers requests of different users, each with an `intent`. Those seen before get their first answer;
+ * the rest go to `handle`, whose answers are recorded in the same transaction as their effects.
+ */
+async function answerEach(work, requests, { handle, isReopened = () => false }) {
+  const intents = requests.map((request) => request.intent);
+  await lockUsers(
+    work,
+    intents.map((intent) => intent.userId),
+  );
+  const records = await findRecords(work.db, intents);
+
+  const answers = new Map();
+  for (const request of requests) {
+    const record = records.get(request.intent.userId);
+    const answer = record && readAnswer(request.intent, record);
+    if (record && !isReopened(request, answer)) answers.set(request, answer);
+  }
+
+  const fresh = requests.filter((request) => !answers.has(request));
+  const results = fresh.length > 0 ? await handle(work, fresh) : [];
+  fresh.forEach((request, index) => answers.set(request, results[index]));
+  const createdAt = toIso(work.now);
+  await insertMany(
+    work.db,
+    'idempotencyKeys',
+    fresh.map(({ intent }, index) => ({ ...intent, answer: writeAnswer(results[index]), createdAt })),
+    records.size > 0 ? sql`on conflict (user_id, key) do update set answer = excluded.answer` : undefined,
+  );
+  return requests.map((request) => answers.get(request));
+}
+
+/** Runs `action` in a transaction, unless the intent has been answered. It refuses by throwing. */
+export async function answerOnce(transact, intent, action) {
+  const answerWith = (handle) => transact((work) => answerEach(work, [{ intent }], { handle }));
+  const [answer] = await answerWith(async (work) => [await action(work)]).catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+    // Recorded too, or a delayed copy of the request could succeed after the user was told no.
+    return answerWith(() => [error]);
+  });
+  if (answer instanceof Refusal) throw answer;
+  return answer;
+}
+
+/**
+ * `answerOnce` for a hot path: gives a function from one request, `{intent, …}`, to its answer.
+ *
+ * @param handle `(work, requests)` gives a reply or a `Refusal` for each, and writes nothing for a refusal
+ * @param isReopened `(request, firstAnswer)` says that a repeat brings news and must be decided again
+ */
+export function answerInBatches(transact, { handle, isReopened, lanes }) {
+  return createBatcher({
+    lanes,
+    keyOf: (request) => request.intent.userId,
+    run: (requests) => transact((work) => answerEach(work, requests, { handle, isReopened })),
+  });
+}

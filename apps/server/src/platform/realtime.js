@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+
+const CHANNEL = 'stale';
+const EVERYONE = '*';
+// NOTIFY takes 8,000 bytes, and a line is under 150.
+const LINES_PER_NOTIFY = 50;
+const PERSONAL_DELAY_MS = 20;
+// Thousands may watch one event: they hear of it once in this time, however often it changes.
+const SHARED_DELAY_MS = 1000;
+
+export const watchersOf = (resource, id) => `${resource}/${id}`;
+
+/** Carries "this went stale" through the database to the sockets of every server. */
+export async function createRealtime({ database, log }) {
+  const listeners = new Map();
+  const tell = (audience, message) => listeners.get(audience)?.forEach((listener) => listener(message));
+
+  await database.listen(CHANNEL, {
+    onMessage(payload) {
+      for (const line of payload.split('\n')) {
+        const [audience, resource, id] = line.split(' ');
+        tell(audience, { type: 'stale', resource, id });
+      }
+    },
+    onGap: () => tell(EVERYONE, { type: 'ready' }),
+  });
+
+  // Sent after the commit, as NOTIFY inside it would make all commits queue. A crash between the two
+  // also drops the sockets, and a phone refetches when it reconnects.
+  function createOutbox(delayMs) {
+    const lines = new Set();
+    let timer = null;
+    function flush() {
+      const all = [...lines];
+      lines.clear();
+      timer = null;
+      const payloads = [];
+      while (all.length > 0) payloads.push(all.splice(0, LINES_PER_NOTIFY).join('\n'));
+      sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`
+        .execute(database.db)
+        .catch((err) => log.warn({ err }, 'Could not announce changes'));
+    }
+    return {
+      add(...words) {
+        lines.add(words.filter(Boolean).join(' '));
+        timer ??= setTimeout(flush, delayMs);
+      },
+      close: () => clearTimeout(timer),
+    };
+  }
+  const personal = createOutbox(PERSONAL_DELAY_MS);
+  const shared = createOutbox(SHARED_DELAY_MS);
+
+  return {
+    publish(news) {
+      for (const { userId, resource, id } of news) {
+        if (userId) personal.add(userId, resource, id);
+        else shared.add(id ? watchersOf(resource, id) : EVERYONE, resource, id);
+      }
+    },
+    /** The audience is a user's id, `watchersOf(…)` or, left out, everyone. Gives a way to stop. */
+    subscribe(listener, audience = EVERYONE) {
+      if (!listeners.has(audience)) listeners.set(audience, new Set());
+      listeners.get(audience).add(listener);
+      return () => {
+        listeners.get(audience).delete(listener);
+        if (listeners.get(audience).size === 0) listeners.delete(audience);
+      };
+    },
+    close() {
+      personal.close();
+      shared.close();
+    },
+  };
+}

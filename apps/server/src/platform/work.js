@@ -1,0 +1,44 @@
+import { isAnyOf } from './database/index.js';
+import { distinct } from './lists.js';
+
+/**
+ * Services take a `work`: one transaction (`db`), the time read once (`now`), everything in `context`,
+ * and ways to tell phones what went stale, which take effect only if the transaction commits.
+ */
+export function createTransact({ database, clock, realtime, context }) {
+  return async function transact(action, extras) {
+    let news;
+    const result = await database.transaction((db) => {
+      news = [];
+      return action({
+        ...context,
+        ...extras,
+        db,
+        now: clock.now(),
+        lockedUserIds: new Set(),
+        announce: (userId, resource, id) => news.push({ userId, resource, id }),
+        /** With an id, to those who watch it; without, to everyone. */
+        broadcast: (resource, id) => news.push({ resource, id }),
+      });
+    });
+    realtime.publish(news);
+    return result;
+  };
+}
+
+/**
+ * The one lock behind all that a user owns: balances, points, tickets, payments and idempotency keys.
+ * Take it before reading any of them, and before any other lock. Taking it in order avoids deadlocks.
+ */
+export async function lockUsers(work, userIds) {
+  const unlocked = distinct(userIds).filter((id) => !work.lockedUserIds.has(id));
+  if (unlocked.length === 0) return;
+  await work.db
+    .selectFrom('users')
+    .select('id')
+    .where(isAnyOf('id', unlocked))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  unlocked.forEach((id) => work.lockedUserIds.add(id));
+}

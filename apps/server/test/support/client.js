@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient, endpoints, signScan } from '@bus-ticket-running/contract';
+import { toIso } from '@bus-ticket-running/rules';
+
+/** The real API client, which makes a fresh idempotency key for any call that is not given one. */
+export function createTestClient(baseUrl, initialSession = null) {
+  let current = initialSession;
+  const session = { read: () => current, write: (next) => (current = next), clear: () => (current = null) };
+  const api = createApiClient({ baseUrl, session });
+  const methods = Object.keys(endpoints).map((name) => [
+    name,
+    (input, options) => api[name](input, { idempotencyKey: randomUUID(), ...options }),
+  ]);
+  return {
+    ...Object.fromEntries(methods),
+    get session() {
+      return current;
+    },
+    /** A scan as the app makes it: `{idempotencyKey, body}`, signed at the time `at`. */
+    signScan(scan, at) {
+      const idempotencyKey = randomUUID();
+      const body = { ...scan, scannedAt: toIso(at) };
+      return {
+        idempotencyKey,
+        body: { ...body, signature: signScan(current.scanKey, idempotencyKey, body) },
+      };
+    },
+  };
+}
