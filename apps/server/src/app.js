@@ -1,8 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
 import { boardingFeature, collectOwedRides } from './features/boarding/index.js';
+import { communityFeature } from './features/community/index.js';
+import { eventsFeature } from './features/events/index.js';
 import { inboxFeature } from './features/inbox/index.js';
 import { ledgerFeature } from './features/ledger/index.js';
+import { mediaFeature } from './features/media/index.js';
 import { networksFeature } from './features/networks/index.js';
 import { operationsFeature } from './features/operations/index.js';
 import { passFeature } from './features/pass/index.js';
@@ -21,6 +24,9 @@ const FEATURES = [
   paymentsFeature,
   passFeature,
   boardingFeature,
+  mediaFeature,
+  communityFeature,
+  eventsFeature,
   operationsFeature,
 ];
 

@@ -1,6 +1,8 @@
 import { accountEndpoints } from './account/endpoints.js';
 import { boardingEndpoints } from './boarding/endpoints.js';
+import { communityEndpoints } from './community/index.js';
 import { eventsEndpoints } from './events/index.js';
+import { mediaEndpoints } from './media/index.js';
 import { networkEndpoints } from './networks/endpoints.js';
 import { operationsEndpoints } from './operations/endpoints.js';
 import { passEndpoints } from './pass/endpoints.js';
@@ -24,6 +26,8 @@ export const endpoints = {
   ...paymentEndpoints,
   ...passEndpoints,
   ...boardingEndpoints,
+  ...mediaEndpoints,
+  ...communityEndpoints,
   ...eventsEndpoints,
   ...operationsEndpoints,
 };
