@@ -30,7 +30,7 @@ export const test = base.extend({
   async server({ serverOptions }, use) {
     const server = await startTestServer(serverOptions);
     await use(server);
-    await server.stop();
+    await server.close();
   },
 
   baseURL: ({ server }, use) => use(server.url),
