@@ -1,8 +1,12 @@
 module.exports = (api) => {
-  api.cache(true);
+  const forWeb = api.caller((caller) => caller?.platform === 'web');
   return {
-    presets: ['babel-preset-expo'],
-    // Rewrites imports from paper to the few components that we use.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+    plugins: [
+      // Rewrites imports from paper to the few components that we use.
+      'react-native-paper/babel',
+      // A browser has no UI thread, so it needs no second copy of each worklet as text.
+      ['react-native-worklets/plugin', { omitNativeOnlyData: forWeb }],
+    ],
   };
 };

@@ -1,4 +1,5 @@
-import { MD3DarkTheme } from 'react-native-paper';
+// The package's root would bring in every component, as its Babel plugin does not know this export.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { colors, inks } from './colors';
 
 export const paperTheme = {
