@@ -21,7 +21,7 @@ create table money_ledger (
   primary key (user_id, network_code, created_at, id),
   foreign key (user_id, network_code) references pass_accounts
 );
-create index on money_ledger using brin (created_at) with (autosummarize = on);
+create index on money_ledger using brin ((created_at at time zone 'UTC')) with (autosummarize = on);
 
 create table points_ledger (
   id bigint generated always as identity,
@@ -70,7 +70,7 @@ create table payments (
 create index on payments (user_id, id);
 create index payments_pending on payments (expires_at) where status = 'pending';
 create index payments_pending_by_user on payments (user_id) where status = 'pending';
-create index payments_for_tickets on payments (paid_at) where purpose = 'ticket';
+create index payments_for_tickets on payments ((paid_at at time zone 'UTC')) where purpose = 'ticket';
 
 -- Also the outbox: a refund is written with its cause, and sent to the provider afterwards.
 create table refunds (
@@ -83,5 +83,5 @@ create table refunds (
   created_at timestamptz not null
 );
 create index on refunds (payment_id);
-create index on refunds (created_at);
+create index on refunds ((created_at at time zone 'UTC'));
 create index refunds_unsent on refunds (next_try_at) where sent_at is null;

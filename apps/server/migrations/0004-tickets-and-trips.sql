@@ -75,7 +75,7 @@ create table trips (
   check (fare_idr = holder_fare_idr + paid_companions * full_fare_idr)
 );
 create index on trips (user_id, boarded_at, id);
-create index on trips using brin (boarded_at) with (autosummarize = on);
+create index on trips using brin ((boarded_at at time zone 'UTC')) with (autosummarize = on);
 create index trips_owed on trips (boarded_at, id) where status = 'owed';
 
 create table trip_problems (

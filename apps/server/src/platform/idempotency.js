@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { createBatcher } from './batcher.js';
-import { insertMany } from './database/index.js';
+import { compiledOnce, insertMany } from './database/index.js';
 import { indexBy } from './lists.js';
 import { Refusal } from './refusal.js';
 import { lockUsers } from './work.js';
@@ -25,26 +25,26 @@ function readAnswer(intent, record) {
   return error ? new Refusal(error.code, error) : reply;
 }
 
-async function findRecords(db, intents) {
-  const { rows } = await sql`
-    select user_id, key, fingerprint, answer
-    from unnest(${intents.map((intent) => intent.userId)}::uuid[], ${intents.map((intent) => intent.key)}::text[])
-      as asked (user_id, key)
-    join idempotency_keys using (user_id, key)`.execute(db);
-  return indexBy(rows, (row) => row.userId);
-}
+const selectRecords = compiledOnce(
+  (db, userIds, keys) => sql`
+    select user_id, fingerprint, answer
+    from unnest(${userIds}::uuid[], ${keys}::text[]) as asked (user_id, key)
+    join idempotency_keys using (user_id, key)`,
+);
 
 /**
  * Answers requests of different users, each with an `intent`. Those seen before get their first answer;
  * the rest go to `handle`, whose answers are recorded in the same transaction as their effects.
  */
 async function answerEach(work, requests, { handle, isReopened = () => false }) {
-  const intents = requests.map((request) => request.intent);
-  await lockUsers(
-    work,
-    intents.map((intent) => intent.userId),
+  const userIds = requests.map(({ intent }) => intent.userId);
+  await lockUsers(work, userIds);
+  const stored = await selectRecords(
+    work.db,
+    userIds,
+    requests.map(({ intent }) => intent.key),
   );
-  const records = await findRecords(work.db, intents);
+  const records = indexBy(stored, (record) => record.userId);
 
   const answers = new Map();
   for (const request of requests) {
@@ -61,7 +61,7 @@ async function answerEach(work, requests, { handle, isReopened = () => false }) 
     work.db,
     'idempotencyKeys',
     fresh.map(({ intent }, index) => ({ ...intent, answer: writeAnswer(results[index]), createdAt })),
-    records.size > 0 ? sql`on conflict (user_id, key) do update set answer = excluded.answer` : undefined,
+    records.size > 0 ? 'on conflict (user_id, key) do update set answer = excluded.answer' : '',
   );
   return requests.map((request) => answers.get(request));
 }

@@ -1,4 +1,5 @@
-import { isAnyOf } from './database/index.js';
+import { sql } from 'kysely';
+import { compiledOnce, isAnyOf } from './database/index.js';
 import { distinct } from './lists.js';
 
 /**
@@ -26,6 +27,15 @@ export function createTransact({ database, clock, realtime, context }) {
   };
 }
 
+const lock = compiledOnce((db, ids) =>
+  db
+    .selectFrom('users')
+    .select(sql`1`.as('locked'))
+    .where(isAnyOf('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
+
 /**
  * The one lock behind all that a user owns: balances, points, tickets, payments and idempotency keys.
  * Take it before reading any of them, and before any other lock. Taking it in order avoids deadlocks.
@@ -33,12 +43,6 @@ export function createTransact({ database, clock, realtime, context }) {
 export async function lockUsers(work, userIds) {
   const unlocked = distinct(userIds).filter((id) => !work.lockedUserIds.has(id));
   if (unlocked.length === 0) return;
-  await work.db
-    .selectFrom('users')
-    .select('id')
-    .where(isAnyOf('id', unlocked))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  lock.send(work.db, unlocked);
   unlocked.forEach((id) => work.lockedUserIds.add(id));
 }

@@ -1,24 +1,20 @@
 import { toIso } from '@bus-ticket-running/rules';
-import { isAnyOf } from '../../platform/database/index.js';
-import { indexBy } from '../../platform/lists.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 
-export async function findDevices(db, ids) {
-  if (ids.length === 0) return new Map();
-  const devices = await db
+export const findDevice = (db, id) =>
+  db
     .selectFrom('devices')
     .select(['id', 'userId', 'scanKey', 'lastContactAt'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+const advanceContact = compiledOnce((db, ids, at) =>
+  db
+    .updateTable('devices')
+    .set({ lastContactAt: at })
     .where(isAnyOf('id', ids))
-    .execute();
-  return indexBy(devices, (device) => device.id);
-}
+    .where('lastContactAt', '<', at),
+);
 
 /** From now on, these phones cannot claim to have scanned any earlier. */
-export async function recordContact({ db, now }, ids) {
-  if (ids.length === 0) return;
-  await db
-    .updateTable('devices')
-    .set({ lastContactAt: toIso(now) })
-    .where(isAnyOf('id', ids))
-    .where('lastContactAt', '<', toIso(now))
-    .execute();
-}
+export const recordContact = ({ db, now }, ids) => advanceContact.send(db, ids, toIso(now));

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { createBatcher } from '../../platform/batcher.js';
-import { isAnyOf } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { indexBy } from '../../platform/lists.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -76,19 +76,21 @@ export async function refreshSession(call, { refreshToken }) {
   return tokens.issue({ ...signIn, refreshCount }, now);
 }
 
+const selectCallers = compiledOnce((db, signInIds) =>
+  signIns(db)
+    .select(['users.id', 'role', 'signInId', 'devices.id as deviceId', 'scanKey', 'lastContactAt'])
+    .where(isAnyOf('signInId', signInIds)),
+);
+
 /** Gives `authenticate(accessToken)`. It asks the database, so a sign-out or a new role holds at once. */
 export function createAuthenticator({ database, clock, tokens }) {
   const findCaller = createBatcher({
+    lanes: 1,
     async run(claims) {
-      const rows = await signIns(database.db)
-        .select(['users.id', 'role', 'devices.id as deviceId', 'signInId'])
-        .where(
-          isAnyOf(
-            'signInId',
-            claims.map((claim) => claim.signInId),
-          ),
-        )
-        .execute();
+      const rows = await selectCallers(
+        database.db,
+        claims.map((claim) => claim.signInId),
+      );
       const callers = indexBy(rows, (row) => row.signInId);
       return claims.map((claim) => callers.get(claim.signInId));
     },

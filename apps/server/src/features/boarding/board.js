@@ -3,19 +3,19 @@ import { believedScanTime, decideBoarding } from '@bus-ticket-running/rules';
 import { answerInBatches } from '../../platform/idempotency.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
-import { findDevices, recordContact } from '../account/index.js';
+import { recordContact } from '../account/index.js';
 import { withWallets } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
 import { RideBook, scanResult } from './rideBook.js';
 import { loadPasses } from './snapshot.js';
 
 /** When a scan counts as made, or null if its signature is not its phone's. */
-function timeOf(scan, device, now) {
+function timeOf(scan, now) {
   if (!scan.signature) return now;
-  if (!isSameSecret(scan.signature, signScan(device.scanKey, scan.intent.key, scan))) return null;
+  if (!isSameSecret(scan.signature, signScan(scan.device.scanKey, scan.intent.key, scan))) return null;
   return believedScanTime({
     claimedAt: Date.parse(scan.scannedAt),
-    lastContactAt: Date.parse(device.lastContactAt),
+    lastContactAt: Date.parse(scan.device.lastContactAt),
     arrivedAt: now,
   });
 }
@@ -31,7 +31,8 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
   const whyNot = scan.at === null ? 'forged_scan' : whyNotBoardable(validator, scan);
   if (whyNot) return new Refusal(whyNot);
 
-  const { deviceId, at, companions, queued } = scan;
+  const { at, companions, queued } = scan;
+  const deviceId = scan.device.id;
   const { networkCode, routeCode } = validator;
   const decision = decideBoarding(
     { ...pass, deviceId, accounts: wallet.accounts },
@@ -58,48 +59,39 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
   return scanResult(wallet, networkCode, { status, shortfall, ...recorded });
 }
 
-/** Lock, load, decide, write: one scan each of several riders, in the same few round trips. */
+/** Lock, load, decide, write: one scan each of several riders, in the same three round trips. */
 async function boardRiders(work, requests) {
   const { db, now } = work;
-  const userIds = requests.map((request) => request.userId);
-  const deviceIds = requests.map((request) => request.deviceId);
-  const [validators, networks, devices] = await Promise.all([
+  const scans = requests.map((request) => ({ ...request, at: timeOf(request, now) }));
+  const userIds = scans.map((scan) => scan.intent.userId);
+  const loading = Promise.all([
     findValidators(
       db,
-      requests.map((request) => request.qr),
+      scans.map((scan) => scan.qr),
     ),
     loadNetworks(work),
-    findDevices(db, deviceIds),
+    loadPasses(db, userIds, Math.min(...scans.map((scan) => scan.at ?? now))),
   ]);
-  const scans = requests.map((request) => ({
-    ...request,
-    at: timeOf(request, devices.get(request.deviceId), now),
-  }));
 
-  const book = new RideBook();
-  const passesLoaded = loadPasses(db, userIds, Math.min(...scans.map((scan) => scan.at ?? now)));
-  const [answers] = await Promise.all([
-    withWallets(work, userIds, async (wallets) => {
-      const passOf = await passesLoaded;
-      const answered = scans.map((scan, index) =>
-        answerScan(scan, {
-          validator: validators[index],
-          networks,
-          wallet: wallets.get(scan.userId),
-          pass: passOf(scan.userId),
-          book,
-        }),
-      );
-      await book.save(work);
-      return answered;
-    }),
-    passesLoaded,
-    recordContact(work, deviceIds),
-  ]);
+  async function decideAndWrite(wallets) {
+    const [validators, networks, passOf] = await loading;
+    const book = new RideBook();
+    const answers = scans.map((scan, index) => {
+      const [wallet, pass] = [wallets.get(userIds[index]), passOf(userIds[index])];
+      return answerScan(scan, { validator: validators[index], networks, wallet, pass, book });
+    });
+    await book.save(work);
+    await recordContact(
+      work,
+      scans.map((scan) => scan.device.id),
+    );
+    return answers;
+  }
+  const [answers] = await Promise.all([withWallets(work, userIds, decideAndWrite), loading]);
   return answers;
 }
 
-/** Gives `board({intent, userId, deviceId, …scan})`. */
+/** Gives `board({intent, device, …scan})`. */
 export const createScanner = ({ transact }) =>
   answerInBatches(transact, {
     handle: boardRiders,

@@ -17,8 +17,8 @@ export function boardingFeature(platform) {
   const proofChecker = { access: STAFF, check: (call, qr) => checkProof(call, qr, board) };
   return {
     routes: {
-      scan: ({ caller, intent }, scan) =>
-        board({ ...scan, intent, userId: caller.id, deviceId: caller.deviceId }),
+      scan: ({ caller: { deviceId, scanKey, lastContactAt }, intent }, scan) =>
+        board({ ...scan, intent, device: { id: deviceId, scanKey, lastContactAt } }),
       getBoardingSnapshot,
       addCompanions: transactional(addCompanions),
       listTrips: (call, input) => listTrips(call, { ...input, userId: call.caller.id }),

@@ -1,6 +1,6 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { localTime } from '../../platform/database/index.js';
+import { isWithin, localTime } from '../../platform/database/index.js';
 import { reportSpan } from '../../platform/reportSpan.js';
 
 export async function getRidership({ db }, { networkCode, from, to }) {
@@ -10,8 +10,7 @@ export async function getRidership({ db }, { networkCode, from, to }) {
     select route_code, date_part('hour', ${localTime('boardedAt', zone)}) as hour,
       count(*) as rides, sum(1 + companions) as riders
     from trips
-    where network_code = ${networkCode} and status <> 'refunded'
-      and boarded_at >= ${span.from} and boarded_at < ${span.until}
+    where network_code = ${networkCode} and status <> 'refunded' and ${isWithin('boardedAt', span)}
     group by 1, 2 order by 1, 2`.execute(db);
   return { cells: rows };
 }

@@ -1,6 +1,6 @@
 import { BOARDING_MEMORY_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { isAnyOf } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 
 export const trips = (db) =>
   db.selectFrom('trips').selectAll('trips').select('trips.networkCode as networkId');
@@ -14,12 +14,12 @@ export const findTrip = (db, match) =>
     .where((where) => where.and(match))
     .executeTakeFirst();
 
+const selectSince = compiledOnce((db, userIds, since) =>
+  trips(db).where(isAnyOf('userId', userIds)).where('boardedAt', '>', since),
+);
+
 /** Every trip that can bear on a scan made at or after `at`. */
-export const findRecentTrips = (db, userIds, at) =>
-  trips(db)
-    .where(isAnyOf('userId', userIds))
-    .where('boardedAt', '>', toIso(at - BOARDING_MEMORY_MS))
-    .execute();
+export const findRecentTrips = (db, userIds, at) => selectSince(db, userIds, toIso(at - BOARDING_MEMORY_MS));
 
 /** The inbox message that tells a rider something about one trip. */
 export const tripMessage = ({ id, userId, networkCode, routeCode, fareIdr }, kind, more) => ({

@@ -1,5 +1,5 @@
 import { NETWORK_CODES, toIso } from '@bus-ticket-running/rules';
-import { insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { compiledOnce, insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { distinct, groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
@@ -19,13 +19,17 @@ export const findAccounts = (db, userId) =>
     .orderBy('networkCode')
     .execute();
 
-async function loadWallets({ db, now }, userIds) {
-  const rows = await db
+const selectAccounts = compiledOnce((db, userIds) =>
+  db
     .selectFrom('passAccounts')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'networkCode', 'balanceIdr', 'owedIdr', 'updatedAt', 'points', 'xp'])
     .where(isAnyOf('userId', userIds))
-    .execute();
+    .where(isAnyOf('users.id', userIds)),
+);
+
+async function loadWallets({ db, now }, userIds) {
+  const rows = await selectAccounts(db, userIds);
   const accountsOf = groupBy(rows, (row) => row.userId);
   const walletOf = (accounts) => new Wallet({ ...orNotFound(accounts[0]), accounts }, now);
   return new Map(userIds.map((userId) => [userId, walletOf(accountsOf(userId))]));

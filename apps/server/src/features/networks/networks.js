@@ -1,12 +1,13 @@
 import { fareAt } from '@bus-ticket-running/rules';
+import { compiledOnce } from '../../platform/database/index.js';
 import { groupBy, indexBy } from '../../platform/lists.js';
+
+const selectNetworks = compiledOnce((db) => db.selectFrom('networks').selectAll().orderBy('code'));
+const selectFares = compiledOnce((db) => db.selectFrom('fares').selectAll().orderBy('id'));
 
 /** Both networks by code, each with its settings and dated `fares`. Never cached: money rests on them. */
 export async function loadNetworks({ db, now }) {
-  const [networks, fares] = await Promise.all([
-    db.selectFrom('networks').selectAll().orderBy('code').execute(),
-    db.selectFrom('fares').selectAll().orderBy('id').execute(),
-  ]);
+  const [networks, fares] = await Promise.all([selectNetworks(db), selectFares(db)]);
   const faresOf = groupBy(fares, (fare) => fare.networkCode);
   const present = (network) => ({
     ...network,

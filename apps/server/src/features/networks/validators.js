@@ -1,6 +1,6 @@
 import { readShortCode, readValidatorQr, writeValidatorQr } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
-import { isAnyOf, paginate } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { loadFareLookup } from './networks.js';
@@ -18,18 +18,17 @@ const validators = (db) =>
     .selectAll('v')
     .select(['r.name as routeName', 'inService']);
 
+const selectAnyOf = (column) =>
+  compiledOnce((db, values) => validators(db).where(isAnyOf(`v.${column}`, values)));
+const selectBy = { id: selectAnyOf('id'), shortCode: selectAnyOf('shortCode') };
+
 /** The validator behind each scanned QR or typed short code, in order; undefined where there is none. */
 export async function findValidators(db, texts) {
   const ids = texts.map((text) => readValidatorQr(text)?.validatorId);
   const shortCodes = texts.map((text, index) => (ids[index] ? null : readShortCode(text)));
   const findBy = async (column, values) => {
     const wanted = values.filter(Boolean);
-    const rows =
-      wanted.length > 0
-        ? await validators(db)
-            .where(isAnyOf(`v.${column}`, wanted))
-            .execute()
-        : [];
+    const rows = wanted.length > 0 ? await selectBy[column](db, wanted) : [];
     return indexBy(rows, (row) => row[column]);
   };
   const [byId, byShortCode] = await Promise.all([findBy('id', ids), findBy('shortCode', shortCodes)]);

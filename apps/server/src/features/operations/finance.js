@@ -1,7 +1,7 @@
 import { BALANCE_MOVEMENTS } from '@bus-ticket-running/contract';
 import { DAY_MS, localDate, sumOf, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { localTime } from '../../platform/database/index.js';
+import { isWithin, localTime } from '../../platform/database/index.js';
 import { distinct, groupBy } from '../../platform/lists.js';
 import { reportSpan } from '../../platform/reportSpan.js';
 
@@ -23,14 +23,14 @@ const OTHER_FIGURES = ['checkoutTicketsIdr', 'checkoutTicketRefundsIdr', 'eventT
  * `{date, kind, amount}` rows, from one statement so that they agree. Money counts on the day it was
  * recorded, not the day of an offline ride, so a closed month never changes.
  */
-async function loadFigures(db, networkCode, zone, { from, until }) {
+async function loadFigures(db, networkCode, zone, span) {
   const date = (column) => sql`${localTime(column, zone)}::date`;
-  const within = (column) => sql`${sql.ref(column)} >= ${from} and ${sql.ref(column)} < ${until}`;
+  const within = (column) => isWithin(column, span);
   const { rows } = await sql`
     select null::date as date, 'openingIdr' as kind,
       (select coalesce(sum(balance_idr), 0) from pass_accounts where network_code = ${networkCode}) -
       (select coalesce(sum(delta_idr), 0) from money_ledger
-        where network_code = ${networkCode} and created_at >= ${from}) as amount
+        where network_code = ${networkCode} and ${isWithin('createdAt', { from: span.from })}) as amount
     union all
     select ${date('createdAt')}, kind, sum(delta_idr) from money_ledger
     where network_code = ${networkCode} and ${within('createdAt')} group by 1, 2

@@ -1,15 +1,13 @@
-import { isAnyOf } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 
+const selectConcessions = compiledOnce((db, userIds) =>
+  db.selectFrom('concessions').selectAll().where(isAnyOf('userId', userIds)),
+);
+
 /** By user id, running or not: a queued scan is judged at its own time. */
-export async function findConcessions(db, userIds) {
-  const concessions = await db
-    .selectFrom('concessions')
-    .selectAll()
-    .where(isAnyOf('userId', userIds))
-    .execute();
-  return indexBy(concessions, (concession) => concession.userId);
-}
+export const findConcessions = async (db, userIds) =>
+  indexBy(await selectConcessions(db, userIds), (concession) => concession.userId);
 
 export async function findRunningConcession({ db, now }, userId) {
   const concession = (await findConcessions(db, [userId])).get(userId);

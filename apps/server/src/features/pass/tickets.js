@@ -9,7 +9,7 @@ import {
   whyNotRefundable,
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { insertMany, isAnyOf, paginate, updateMany } from '../../platform/database/index.js';
+import { compiledOnce, insertMany, isAnyOf, paginate, updateMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
@@ -17,17 +17,14 @@ import { reminderTime } from './reminders.js';
 
 export const tickets = (db) => db.selectFrom('tickets').selectAll();
 
-const isLiveAt = (at) =>
-  sql`(status = 'active' and rides_left is distinct from 0 and valid_until > ${toIso(at)})`;
+const isLiveAt = (at) => sql`(status = 'active' and rides_left is distinct from 0 and valid_until > ${at})`;
+
+const selectLive = compiledOnce((db, userIds, at) =>
+  tickets(db).where(isAnyOf('userId', userIds)).where(isLiveAt(at)).orderBy('validUntil').orderBy('id'),
+);
 
 /** Tickets that could still cover a ride at or after `at`, the first to expire first. */
-export const findLiveTickets = (db, userIds, at) =>
-  tickets(db)
-    .where(isAnyOf('userId', userIds))
-    .where(isLiveAt(at))
-    .orderBy('validUntil')
-    .orderBy('id')
-    .execute();
+export const findLiveTickets = (db, userIds, at) => selectLive(db, userIds, toIso(at));
 
 /** By `{id}`, `{token}` or either with a `userId`. */
 export const findTicket = (db, match) =>
@@ -52,7 +49,7 @@ export function presentTicket({ now, caller }, ticket) {
 }
 
 export function listTickets(call, userId, { phase, ...page }) {
-  const isLive = isLiveAt(call.now);
+  const isLive = isLiveAt(toIso(call.now));
   const isInPhase = {
     active: sql`${isLive} and valid_from <= ${toIso(call.now)}`,
     upcoming: sql`${isLive} and valid_from > ${toIso(call.now)}`,

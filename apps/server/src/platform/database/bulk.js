@@ -4,37 +4,56 @@ import { sql } from 'kysely';
 
 export const isAnyOf = (column, values) => sql`${sql.ref(column)} = any(${values})`;
 
-const toColumn = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const sqlNames = new Map();
+function toSqlName(name) {
+  if (!sqlNames.has(name))
+    sqlNames.set(
+      name,
+      name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+    );
+  return sqlNames.get(name);
+}
+const quoted = (name) => `"${toSqlName(name)}"`;
 
 function recordset(table, rows) {
   const names = Object.keys(rows[0]);
-  const columns = names.map(toColumn);
+  const columns = names.map(toSqlName);
   const records = rows.map((row) => {
     const record = {};
     names.forEach((name, index) => (record[columns[index]] = row[name]));
     return record;
   });
-  const source = sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
-  return { columns: columns.map((column) => `"${column}"`), source };
+  return {
+    names,
+    source: `json_populate_recordset(null::${quoted(table)}, $1)`,
+    values: [JSON.stringify(records)],
+  };
 }
 
-/** Inserts rows that all have the first one's fields, in order. `suffix` is for `on conflict`. */
-export async function insertMany(db, table, rows, suffix = sql``) {
-  if (rows.length === 0) return [];
-  const { columns, source } = recordset(table, rows);
-  const list = sql.raw(columns.join(', '));
-  const statement = sql`insert into ${sql.table(table)} (${list}) select ${list} from ${source} ${suffix}`;
-  return (await statement.execute(db)).rows;
+function insertion(table, rows, suffix) {
+  const { names, source, values } = recordset(table, rows);
+  const list = names.map(quoted).join(', ');
+  return [`insert into ${quoted(table)} (${list}) select ${list} from ${source} ${suffix}`, values];
 }
+
+/** Inserts rows that all have the first one's fields, in order. `suffix` is SQL text for `on conflict`. */
+export async function insertMany(db, table, rows, suffix = '') {
+  if (rows.length > 0) await db.send(...insertion(table, rows, suffix));
+}
+
+/** `insertMany` for a suffix that ends in `returning`. */
+export const insertManyReturning = async (db, table, rows, suffix) =>
+  rows.length > 0 ? db.fetch(...insertion(table, rows, suffix)) : [];
 
 /** Sets the other fields of rows that all have the first one's fields, found by `keys`. */
 export async function updateMany(db, table, rows, keys = ['id']) {
   if (rows.length === 0) return;
-  const { columns, source } = recordset(table, rows);
-  const keyColumns = keys.map((key) => `"${toColumn(key)}"`);
-  const changes = columns.filter((column) => !keyColumns.includes(column));
-  const assignments = sql.raw(changes.map((column) => `${column} = fresh.${column}`).join(', '));
-  const match = sql.raw(keyColumns.map((column) => `stored.${column} = fresh.${column}`).join(' and '));
-  const statement = sql`update ${sql.table(table)} stored set ${assignments} from ${source} fresh where ${match}`;
-  await statement.execute(db);
+  const { names, source, values } = recordset(table, rows);
+  const changes = names.filter((name) => !keys.includes(name)).map(quoted);
+  const assignments = changes.map((column) => `${column} = fresh.${column}`).join(', ');
+  const match = keys.map((key) => `stored.${quoted(key)} = fresh.${quoted(key)}`).join(' and ');
+  await db.send(
+    `update ${quoted(table)} stored set ${assignments} from ${source} fresh where ${match}`,
+    values,
+  );
 }

@@ -1,60 +1,14 @@
 import path from 'node:path';
-import {
-  CamelCasePlugin,
-  DummyDriver,
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-} from 'kysely';
+import { createDb, runTransaction } from './session.js';
 
-export { insertMany, isAnyOf, updateMany } from './bulk.js';
-export { localTime } from './localTime.js';
+export { insertMany, insertManyReturning, isAnyOf, updateMany } from './bulk.js';
+export { compiledOnce } from './compiled.js';
+export { isWithin, localTime } from './localTime.js';
 export { migrate } from './migrate.js';
 export { pageQuery, paginate, toPage } from './pages.js';
 
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-
-/** Kysely only builds SQL here. Its own transactions would queue statements that we send together. */
-function queryBuilder(run) {
-  const connection = {
-    async executeQuery({ sql, parameters }) {
-      const { rows, count } = await run(sql, [...parameters]);
-      return { rows, numAffectedRows: BigInt(count) };
-    },
-  };
-  const driver = Object.assign(new DummyDriver(), { acquireConnection: async () => connection });
-  return new Kysely({
-    plugins: [camelCase],
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: () => new PostgresAdapter(),
-      createIntrospector: (db) => new PostgresIntrospector(db),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
-    },
-  });
-}
-
-async function runTransaction(run, action) {
-  let isOpen = true;
-  // A statement that outlived a failed sibling must not land in the connection's next transaction.
-  const db = queryBuilder((sql, values) =>
-    isOpen ? run(sql, values) : Promise.reject(new Error('The transaction has ended')),
-  );
-  await run('begin');
-  try {
-    const result = await action(db);
-    isOpen = false;
-    await run('commit');
-    return result;
-  } catch (error) {
-    isOpen = false;
-    await run('rollback').catch(() => {});
-    throw error;
-  }
-}
 
 async function openEngine({ databaseUrl, databasePoolSize, dataDir }, log) {
   if (databaseUrl) {
@@ -78,6 +32,6 @@ export async function openDatabase(settings, log) {
   }
 
   // Never use `db` inside a transaction: on the embedded database it waits for that transaction to end.
-  const db = queryBuilder((sql, values) => withConnection((run) => run(sql, values)));
+  const db = createDb((text, values) => withConnection((run) => run(text, values)));
   return { db, transaction, listen, maintain, close };
 }

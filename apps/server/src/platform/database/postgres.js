@@ -4,6 +4,14 @@ import { parsers } from './parsers.js';
 
 const RELISTEN_MS = 1000;
 
+/** Statements sent in one turn leave in one packet: the write costs more than the statement. */
+function holdWritesThisTurn(socket) {
+  if (socket.writableCorked) return;
+  socket.cork();
+  // A tick queued from a promise runs once every pending promise has.
+  queueMicrotask(() => process.nextTick(() => socket.uncork()));
+}
+
 export function connectPostgres({ url, poolSize, log }) {
   const connection = {
     connectionString: url,
@@ -40,6 +48,7 @@ export function connectPostgres({ url, poolSize, log }) {
       const client = await pool.connect();
       try {
         return await action(async (text, values) => {
+          holdWritesThisTurn(client.connection.stream);
           const result = await client.query(text, values);
           return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
         });

@@ -1,6 +1,6 @@
 import { fareAt, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { insertMany, isAnyOf } from '../../../platform/database/index.js';
+import { insertMany, insertManyReturning, isAnyOf } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { distinct, indexBy } from '../../../platform/lists.js';
 import { loadNetworks } from '../networks.js';
@@ -28,7 +28,7 @@ async function mergeRoutes(db, networkCode, routes) {
     db,
     'routes',
     rows,
-    sql`on conflict (id) do update set name = excluded.name, color = excluded.color`,
+    'on conflict (id) do update set name = excluded.name, color = excluded.color',
   );
   const inFeed = new Set(routes.map((route) => route.code));
   const isWholeNetwork = stored.every((route) => inFeed.has(route.code) || !route.inService);
@@ -36,11 +36,11 @@ async function mergeRoutes(db, networkCode, routes) {
 }
 
 async function mergeStops(db, networkCode, feed, routeIds) {
-  const stored = await insertMany(
+  const stored = await insertManyReturning(
     db,
     'stops',
     feed.stops.map((stop) => ({ id: newId(), networkCode, ...stop })),
-    sql`on conflict (network_code, feed_key)
+    `on conflict (network_code, feed_key)
       do update set name = excluded.name, lat = excluded.lat, lng = excluded.lng returning id, feed_key`,
   );
   const stops = indexBy(stored, (stop) => stop.feedKey);

@@ -1,0 +1,70 @@
+import {
+  CamelCasePlugin,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely';
+
+const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+/**
+ * The `db` that services use. Kysely only builds its SQL: its own transactions would wait for each
+ * statement before sending the next. Besides Kysely's methods it has two for ready-made SQL:
+ *
+ * - `fetch(text, values)` gives the rows.
+ * - `send(text, values)` is for a statement whose result nobody needs. In a transaction it does not wait:
+ *   later statements queue behind it, and if it fails, so does the transaction.
+ */
+export function createDb(run, send = run) {
+  const connection = {
+    async executeQuery({ sql, parameters }) {
+      const { rows, count } = await run(sql, [...parameters]);
+      return { rows, numAffectedRows: BigInt(count) };
+    },
+  };
+  const driver = Object.assign(new DummyDriver(), { acquireConnection: async () => connection });
+  const builder = new Kysely({
+    plugins: [camelCase],
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+  });
+  const fetch = async (text, values) =>
+    (await camelCase.transformResult({ result: await run(text, values) })).rows;
+  return Object.assign(builder, { fetch, send });
+}
+
+export async function runTransaction(runOnConnection, action) {
+  let isOpen = true;
+  let firstFailure;
+  const run = (text, values) =>
+    // A statement that outlived a failed sibling must not land in the connection's next transaction.
+    (isOpen ? runOnConnection(text, values) : Promise.reject(new Error('The transaction has ended'))).catch(
+      (error) => {
+        firstFailure ??= error;
+        throw error;
+      },
+    );
+  const send = (text, values) => void run(text, values).catch(() => {});
+
+  try {
+    send('begin');
+    const result = await action(createDb(run, send));
+    const committed = run('commit');
+    isOpen = false;
+    await committed;
+    // After a failed statement, the database answers a commit by rolling back.
+    if (firstFailure) throw firstFailure;
+    return result;
+  } catch (error) {
+    const failure = firstFailure ?? error;
+    isOpen = false;
+    await runOnConnection('rollback').catch(() => {});
+    throw failure;
+  }
+}
