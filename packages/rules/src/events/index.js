@@ -1,1 +1,2 @@
-export {};
+export * from './entries.js';
+export * from './schedule.js';

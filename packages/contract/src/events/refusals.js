@@ -1,0 +1,27 @@
+export const eventsRefusals = {
+  full: 409,
+  registration_not_open: 409,
+  registration_closed: 409,
+  already_registered: 409,
+  not_full: 409,
+  already_waiting: 409,
+  event_cancelled: 409,
+  entry_cancelled: 409,
+  entry_unpaid: 409,
+  refund_changed: 409,
+  race_started: 409,
+  pack_collected: 409,
+  already_checked_in: 409,
+
+  event_has_entries: 409,
+  event_has_results: 409,
+  event_is_draft: 409,
+  not_a_race: 409,
+  bad_course: 422,
+  results_have_problems: 422,
+
+  bad_image: 422,
+  image_too_large: 413,
+  follow_self: 422,
+  following_too_many: 409,
+};

@@ -1,0 +1,257 @@
+import { RESULT_STATUSES } from '@bus-ticket-running/rules';
+import { z } from 'zod';
+import { City } from '../account/schemas.js';
+import { Id, Instant, NetworkCode } from '../common.js';
+import { EventKind, EXTRA_DETAILS, ShirtSize } from './inputs.js';
+
+const Text = z.string().nullable();
+const WhyNot = z.string().nullable().describe('A refusal code');
+
+export const EventStatus = z.enum(['draft', 'upcoming', 'under_way', 'ended', 'cancelled']);
+export const RegistrationStatus = z.enum(['pending_payment', 'confirmed', 'cancelled', ...RESULT_STATUSES]);
+export const CancelReason = z.enum(['runner', 'unpaid', 'organiser', 'event_cancelled']);
+
+const Category = z.object({
+  code: z.string(),
+  name: Text,
+  distanceM: z.int(),
+  feeIdr: z.int(),
+  quota: z.int(),
+  placesLeft: z.int().describe('Unpaid holds and waiting-list offers count as taken'),
+  startsAt: Instant.nullable().describe("The event's start if null"),
+  cutOffMinutes: z.int().nullable(),
+  hasCourse: z.boolean(),
+  finishers: z.int().describe('How many its leaderboard ranks'),
+});
+
+/** Show its times in `zoneOfEvent(event)`. */
+export const EventHeading = z.object({
+  id: Id,
+  name: z.string(),
+  kind: EventKind,
+  city: City,
+  status: EventStatus,
+  startsAt: Instant,
+  endsAt: Instant,
+  venueName: Text,
+  coverUrl: Text,
+  postponedFrom: Instant.nullable(),
+});
+
+const Pack = { packDetails: Text, packFrom: Instant.nullable(), packUntil: Instant.nullable() };
+
+export const EventSummary = EventHeading.extend({
+  published: z.boolean(),
+  registrationOpensAt: Instant.nullable(),
+  registrationClosesAt: Instant,
+  whyNotOpen: WhyNot.describe('event_cancelled, registration_not_open, registration_closed or full'),
+  freeRides: z.boolean(),
+  categories: z.array(Category),
+});
+
+const WholeEvent = EventSummary.extend({
+  description: Text,
+  venueLat: z.number().nullable(),
+  venueLng: z.number().nullable(),
+  organiserName: Text,
+  offerHours: z.int(),
+  refundPercent: z.int(),
+  refundUntil: Instant,
+  ...Pack,
+  freeRideDates: z.array(z.string()),
+  asks: z.array(z.enum(EXTRA_DETAILS)),
+  minAge: z.int().nullable(),
+  waiverText: Text,
+  cancelMessage: Text,
+});
+
+export const Waiting = z.object({
+  categoryCode: z.string(),
+  status: z.enum(['waiting', 'offered']),
+  position: z.int().nullable().describe('1 is next; null once offered'),
+  offerUntil: Instant.nullable().describe('Register by then, as usual, to take the place'),
+});
+
+const OwnEntry = z.object({ id: Id, categoryCode: z.string(), status: RegistrationStatus, bib: Text });
+
+export const ListedEvent = EventSummary.extend({ myRegistration: OwnEntry.nullable() });
+
+export const RiderEvent = WholeEvent.extend({
+  categories: z.array(
+    Category.extend({ canRegister: z.boolean(), whyNotRegister: WhyNot, canJoinWaitingList: z.boolean() }),
+  ),
+  myRegistration: OwnEntry.nullable(),
+  myWaiting: Waiting.nullable(),
+});
+
+export const OrganiserEvent = WholeEvent.extend({
+  organiserId: Id.nullable(),
+  hasEntries: z.boolean().describe('If so, it cannot be unpublished or deleted, or change kind or city'),
+  hasResults: z.boolean().describe('If so, it cannot be postponed or cancelled'),
+});
+
+export const Course = z.object({
+  distanceM: z.int(),
+  elevGainM: z.int().nullable(),
+  path: z.array(z.array(z.number())).describe('[lat, lng] pairs'),
+  profile: z.array(z.array(z.number())).describe('[distanceM, altM] pairs; empty without altitudes'),
+});
+
+export const NearbyStops = z.object({
+  networkCode: NetworkCode.nullable(),
+  stops: z.array(
+    z.object({
+      id: Id,
+      name: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      distanceM: z.int().describe('In a straight line'),
+      routes: z.array(z.object({ code: z.string(), name: z.string(), color: Text })),
+    }),
+  ),
+});
+
+/** Those that the event does not ask for are null. */
+export const StoredDetails = z.object({
+  shirtSize: ShirtSize,
+  emergencyName: z.string(),
+  emergencyPhone: z.string(),
+  bibName: Text,
+  birthDate: Text,
+  gender: Text,
+  bloodType: Text,
+});
+
+const Entry = z.object({
+  id: Id,
+  eventId: Id,
+  categoryCode: z.string(),
+  status: RegistrationStatus,
+  bib: Text.describe('A cancelled entry keeps its number, which nobody else gets'),
+  packCollectedAt: Instant.nullable(),
+  packCollectedBy: Text.describe("The proxy's name, if it was not the runner"),
+  checkedInAt: Instant.nullable(),
+  cancelledAt: Instant.nullable(),
+  cancelReason: CancelReason.nullable(),
+});
+
+const WholeEntry = Entry.extend({
+  ...StoredDetails.shape,
+  userId: Id,
+  feeIdr: z.int(),
+  refundedIdr: z.int(),
+  paymentId: Id.nullable(),
+  waiverAcceptedAt: Instant.nullable(),
+  resultSec: z.int().nullable(),
+  rank: z.int().nullable(),
+  createdAt: Instant,
+  confirmedAt: Instant.nullable(),
+});
+
+export const Registration = WholeEntry.extend({
+  event: EventHeading.extend(Pack),
+  category: Category.pick({ name: true, distanceM: true, startsAt: true, finishers: true }),
+  holdUntil: Instant.nullable().describe('While pending: pay `paymentId` by then'),
+  qrToken: Text.describe("The text of the BIB's QR; null unless the BIB is good"),
+  pointsEarned: z.int(),
+  freeRideDates: z.array(z.string()),
+  freeRidesFrom: Instant.nullable().describe('When its day tickets will be issued; null once they are'),
+  canEdit: z.boolean(),
+  whyNotEdit: WhyNot,
+  canCancel: z.boolean(),
+  whyNotCancel: WhyNot,
+  refundIdr: z.int().describe('What cancelling now gives back'),
+});
+
+/** What a desk needs, with none of the runner's private details. */
+export const DeskEntry = Entry.extend({
+  eventName: z.string(),
+  city: City,
+  runnerName: Text,
+  bibName: Text,
+  shirtSize: ShirtSize,
+  whyNotPack: WhyNot,
+  whyNotStart: WhyNot,
+});
+
+export const Entrant = DeskEntry.extend({
+  ...WholeEntry.shape,
+  runnerPhone: Text,
+  runnerEmail: Text,
+  canCancel: z.boolean(),
+});
+
+/** What `checkCode` answers for a BIB's QR. It records nothing: `checkIn` does. */
+export const BibCheck = z.object({
+  subject: z.literal('bib'),
+  verdict: z.enum(['valid', 'not_valid']),
+  reason: z.enum(['unknown_bib', 'other_event', 'entry_cancelled', 'event_cancelled']).nullable(),
+  entry: DeskEntry.optional().describe("Left out for an unknown BIB or another organiser's"),
+});
+
+export const Announcement = z.object({
+  id: Id,
+  kind: z.enum(['news', 'postponed', 'cancelled']),
+  title: Text.describe('For news'),
+  message: z.string(),
+  createdAt: Instant,
+});
+
+export const LeaderboardEntry = z.object({
+  eventId: Id,
+  userId: Id,
+  value: z.number().describe('Seconds'),
+  rank: z.int().describe('In the whole category, also among friends; equal results share one'),
+  source: z.enum(['official']),
+  bib: z.string(),
+  displayName: Text,
+  isFollowed: z.boolean(),
+});
+
+const Counts = z.object({
+  quota: z.int(),
+  placesLeft: z.int(),
+  pending: z.int(),
+  confirmed: z.int().describe('Everyone with a good BIB, results or not'),
+  cancelled: z.int().describe('After being confirmed'),
+  offered: z.int(),
+  waiting: z.int(),
+  packsCollected: z.int(),
+  checkedIn: z.int(),
+  ...Object.fromEntries(RESULT_STATUSES.map((status) => [status, z.int()])),
+  paidIdr: z.int(),
+  refundedIdr: z.int(),
+  revenueIdr: z.int(),
+  shirts: z.record(ShirtSize, z.int()).describe('Of the confirmed'),
+});
+
+export const EventFigures = z.object({
+  categories: z.array(Counts.extend({ code: z.string() })),
+  total: Counts,
+  isWorking: z.boolean().describe('Refunds, messages, tickets or points are still going out'),
+});
+
+export const ResultsImport = z.object({
+  saved: z.boolean(),
+  columns: z.array(z.string()).describe("The file's headings, to choose from"),
+  chosen: z.object({ bibColumn: Text, timeColumn: Text, statusColumn: Text, categoryColumn: Text }),
+  rows: z.array(
+    z.object({
+      line: z.int(),
+      bib: z.string(),
+      status: z.enum(RESULT_STATUSES),
+      resultSec: z.int().nullable(),
+      runnerName: Text,
+      change: z.enum(['new', 'changed', 'same', 'unmatched']).describe('An unmatched row is never saved'),
+    }),
+  ),
+  problems: z.array(
+    z.object({
+      line: z.int(),
+      message: z.string().describe('In English'),
+      code: z.string().describe('A key of the field errors, to word it in another language'),
+      value: Text.describe('The cell or the headings in question'),
+    }),
+  ),
+  problemCount: z.int().describe('Only the first 1,000 are listed'),
+});

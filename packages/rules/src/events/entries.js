@@ -1,0 +1,86 @@
+import { localDate } from '../time.js';
+import { refundsCloseAt, whyNotOpen, zoneOfEvent } from './schedule.js';
+
+export const RESULT_STATUSES = ['finished', 'dnf', 'dns', 'disqualified'];
+const OLDEST_RUNNER_YEARS = 120;
+
+export const formatBib = (categoryCode, number) => `${categoryCode}-${String(number).padStart(4, '0')}`;
+
+export const hasResult = (entry) => RESULT_STATUSES.includes(entry.status);
+export const holdsBib = (entry) => entry.status === 'confirmed' || hasResult(entry);
+
+/**
+ * Why a runner cannot enter a category, as a refusal code, or null if they can.
+ * `standing` is their live `entry` and their `waiting`-list row in this event, if any.
+ */
+export function whyNotRegister(event, category, standing, now) {
+  const whyClosed = whyNotOpen(event, now);
+  if (whyClosed === 'event_cancelled') return whyClosed;
+  if (standing.entry) return 'already_registered';
+  if (holdsOffer(standing.waiting, category, now)) return null;
+  return whyClosed ?? (category.placesLeft > 0 ? null : 'full');
+}
+
+export const holdsOffer = (waiting, category, now) =>
+  waiting?.status === 'offered' && waiting.categoryId === category.id && now < Date.parse(waiting.offerUntil);
+
+export function whyNotWait(event, category, standing, now) {
+  const whyNot = whyNotRegister(event, category, standing, now);
+  if (whyNot !== 'full') return whyNot ?? 'not_full';
+  return standing.waiting ? 'already_waiting' : null;
+}
+
+export function whyNotCancel(event, entry, now) {
+  if (entry.status === 'cancelled') return 'entry_cancelled';
+  if (event.cancelledAt) return 'event_cancelled';
+  if (entry.status === 'pending_payment') return null;
+  if (hasResult(entry) || entry.checkedInAt) return 'race_started';
+  if (entry.packCollectedAt) return 'pack_collected';
+  // A challenge takes entries after its start, and what can be entered can be left.
+  const lastMoment = Math.max(
+    Date.parse(event.startsAt),
+    Date.parse(event.registrationClosesAt),
+    refundsCloseAt(event),
+  );
+  return now >= lastMoment ? 'race_started' : null;
+}
+
+/** What cancelling now gives back, by the event's terms. */
+export const refundOnCancelling = (event, entry, now) =>
+  entry.status === 'confirmed' && now < refundsCloseAt(event)
+    ? Math.floor((entry.feeIdr * event.refundPercent) / 100)
+    : 0;
+
+export function whyNotEdit(event, entry, now) {
+  if (entry.status === 'cancelled') return 'entry_cancelled';
+  if (event.cancelledAt) return 'event_cancelled';
+  if (entry.packCollectedAt) return 'pack_collected';
+  return now >= Date.parse(event.registrationClosesAt) ? 'registration_closed' : null;
+}
+
+/** Why this entry cannot pass a desk, `pack` or `start`, as a refusal code, or null if it can. */
+export function whyNotCheckIn(event, entry, point) {
+  if (event.cancelledAt) return 'event_cancelled';
+  if (entry.status === 'cancelled') return 'entry_cancelled';
+  if (entry.status === 'pending_payment') return 'entry_unpaid';
+  if (point === 'pack') return entry.packCollectedAt ? 'pack_collected' : null;
+  return entry.checkedInAt ? 'already_checked_in' : null;
+}
+
+/** Whole years between two dates written `YYYY-MM-DD`. */
+export const ageOn = (birthDate, date) =>
+  Number(date.slice(0, 4)) - Number(birthDate.slice(0, 4)) - (date.slice(5) < birthDate.slice(5) ? 1 : 0);
+
+/** Field errors for what this event's organiser asks beyond the usual. Age is age on race day. */
+export function findDetailProblems(event, details) {
+  const problems = Object.fromEntries(
+    event.asks.filter((name) => !details[name]).map((name) => [name, 'required']),
+  );
+  if (event.asks.includes('birthDate') && details.birthDate) {
+    const age = ageOn(details.birthDate, localDate(Date.parse(event.startsAt), zoneOfEvent(event)));
+    if (age < 0 || age > OLDEST_RUNNER_YEARS) problems.birthDate = 'date';
+    else if (age < (event.minAge ?? 0)) problems.birthDate = 'too_young';
+  }
+  if (event.waiverText && !details.waiverAccepted) problems.waiverAccepted = 'waiver';
+  return problems;
+}
