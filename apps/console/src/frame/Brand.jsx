@@ -16,7 +16,7 @@ export function Brand() {
     <Stack direction="row" spacing={1.25} alignItems="center">
       <Emblem size={36} />
       <Box>
-        <Typography fontWeight={700} lineHeight={1.3} noWrap>
+        <Typography variant="body2" fontWeight={700} noWrap>
           Bus Ticket Running
         </Typography>
         <Typography variant="caption" color="textSecondary" sx={{ mr: 1 }}>

@@ -1,3 +1,4 @@
+import { alpha } from '@mui/material';
 import { accentFade, cardFade, colors } from '../kit/colors.js';
 
 const TOUCH_TARGET = 44;
@@ -54,11 +55,13 @@ export const theme = {
     },
     MuiIconButton: { styleOverrides: { root: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET } } },
     MuiLink: { defaultProps: { underline: 'hover' }, styleOverrides: { root: { fontWeight: 600 } } },
+    MuiInputLabel: { styleOverrides: { sizeSmall: { '&:not(.MuiInputLabel-shrink)': { top: 2 } } } },
     MuiTextField: field,
     MuiFormControl: field,
     MuiOutlinedInput: {
       styleOverrides: {
-        root: { borderRadius: 14, minHeight: TOUCH_TARGET, backgroundColor: colors.control },
+        root: { borderRadius: 14, backgroundColor: colors.control },
+        inputSizeSmall: { paddingBlock: 10.5 },
         notchedOutline: { borderColor: colors.fieldEdge },
       },
     },
@@ -68,7 +71,17 @@ export const theme = {
         paperFullWidth: { width: 'calc(100% - 24px)' },
       },
     },
-    MuiAlert: { styleOverrides: { root: { borderRadius: 14, alignItems: 'center' } } },
+    MuiAlert: {
+      styleOverrides: {
+        root: ({ ownerState, theme: { palette } }) => ({
+          borderRadius: 14,
+          alignItems: 'center',
+          color: colors.text,
+          backgroundColor: alpha(palette[ownerState.severity].main, 0.15),
+        }),
+        action: { paddingTop: 0 },
+      },
+    },
     MuiTab: { styleOverrides: { root: { minWidth: 0 } } },
     MuiTableCell: {
       styleOverrides: {

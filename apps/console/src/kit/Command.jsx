@@ -32,7 +32,7 @@ function CommandForm({
   children,
 }) {
   const [record] = useState(defaults ?? {});
-  const [reviewed, setReviewed] = useState(children ? null : {});
+  const [reviewed, setReviewed] = useState(children ? null : record);
   const schema = z.preprocess(
     (values) => ({ ...(prepare?.(values) ?? values), ...input }),
     schemaOf(endpoints[endpoint]),
@@ -66,7 +66,7 @@ function CommandForm({
       <Stack gap={2} sx={{ px: 3, pb: 3 }}>
         {children && <Box hidden={Boolean(asked)}>{children}</Box>}
         {asked && confirm && (
-          <Typography component="div" sx={{ overflowWrap: 'anywhere' }}>
+          <Typography component="div" role="status" sx={{ overflowWrap: 'anywhere' }}>
             {confirm(asked)}
           </Typography>
         )}

@@ -27,9 +27,7 @@ export function useNetworkFilters(defaults = {}) {
   return [{ ...filters, networkCode }, setFilters];
 }
 
-export const FilterBar = (props) => (
-  <Row sx={{ columnGap: 3, rowGap: 1.5, displayPrint: 'none' }} {...props} />
-);
+export const FilterBar = (props) => <Row sx={{ columnGap: 3, rowGap: 2, displayPrint: 'none' }} {...props} />;
 
 /** One of a few, as pills. `choices` maps values to names; `all` names the choice of none. */
 export function Chips({ label, choices, all, value, onChange }) {
@@ -53,7 +51,7 @@ export function Chips({ label, choices, all, value, onChange }) {
 
 export const NetworkChips = (props) => <Chips label="Network" choices={NETWORK_NAMES} {...props} />;
 
-const compact = { size: 'small', margin: 'none', sx: { flex: { xs: '1 1 130px', sm: '0 0 176px' } } };
+const compact = { size: 'small', margin: 'none', sx: { flex: { xs: '1 1 160px', sm: '0 0 176px' } } };
 
 /** One of many. `choices` is a list of `{ id, name }`. */
 export function SelectFilter({ label, choices, all, value, onChange }) {
@@ -76,12 +74,11 @@ export function SelectFilter({ label, choices, all, value, onChange }) {
   );
 }
 
-/** @param type `date` or `month` */
-export function DateFilter({ label, type = 'date', value, onChange }) {
+export function DateFilter({ label, value, onChange }) {
   return (
     <TextField
       {...compact}
-      type={type}
+      type="date"
       label={label}
       value={value ?? ''}
       onChange={(event) => onChange(event.target.value)}

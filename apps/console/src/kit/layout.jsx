@@ -58,7 +58,7 @@ export function Page({ title, intro, actions, back, children }) {
             </Typography>
           )}
         </Box>
-        {actions && <Row>{actions}</Row>}
+        {actions && <Row sx={{ width: { xs: '100%', sm: 'auto' }, '& > *': { flexGrow: 1 } }}>{actions}</Row>}
       </Row>
       {children}
     </Stack>
@@ -77,7 +77,7 @@ export function Section({ title, actions, children }) {
   );
 }
 
-export const Panel = ({ sx, ...props }) => <Card sx={{ p: { xs: 2, sm: 2.5 }, ...sx }} {...props} />;
+export const Panel = ({ sx, ...props }) => <Card sx={{ px: { xs: 2, sm: 2.5 }, py: 2, ...sx }} {...props} />;
 
 /** One large number under its label; the page's main one is gold. */
 export function Figure({ label, value, note, gold = false }) {
@@ -86,17 +86,20 @@ export function Figure({ label, value, note, gold = false }) {
     <Panel
       role="group"
       aria-label={label}
-      sx={gold && { backgroundImage: accentFade, color: colors.onBright }}
+      sx={{
+        containerType: 'inline-size',
+        ...(gold && { backgroundImage: accentFade, color: colors.onBright }),
+      }}
     >
       <Typography variant="h2" component="p" sx={{ color: quiet, fontSize: '0.6875rem' }}>
         {label}
       </Typography>
       <Typography
         sx={{
-          fontSize: { xs: '1.25rem', sm: '1.625rem' },
+          // An amount shrinks to fit its card: broken over two lines, it would be misread.
+          fontSize: `clamp(0.75rem, ${135 / String(value).length}cqw, 1.625rem)`,
           fontWeight: 800,
           letterSpacing: -0.6,
-          overflowWrap: 'anywhere',
         }}
       >
         {value}

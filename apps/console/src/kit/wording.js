@@ -22,5 +22,10 @@ export const dateTime = (instant, networkCode) => formatDateTime(instant, zoneOf
 export const today = (networkCode) => localDate(serverNow(), zoneOf(networkCode));
 
 /** The server's own sentence may name a file, line or amount; a call that got none is worded here. */
-export const describeError = (error) =>
-  (error.status ? null : messages.en.refusals[error.code]) ?? error.message;
+export function describeError({ status, code, message, fields }) {
+  if (code === 'invalid_input' && fields) {
+    const problems = new Set(Object.values(fields).map((key) => messages.en.fields[key] ?? key));
+    return [...problems].join(' ');
+  }
+  return (status ? null : messages.en.refusals[code]) ?? message;
+}

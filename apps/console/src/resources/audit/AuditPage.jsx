@@ -30,8 +30,17 @@ function describeInput([name, value]) {
   return [label, typeof value === 'object' ? JSON.stringify(value) : String(value)];
 }
 
-function Details({ input }) {
-  return Object.entries(input)
+function Details({
+  entry: {
+    action,
+    input: { id, resultId, ...fields },
+  },
+}) {
+  // The entry is about the record that it names, or else the one that it made or found.
+  const recordId = id ?? resultId;
+  const subject = action === 'findRider' ? { userId: recordId } : { record: recordId };
+  const shown = { ...fields, ...(recordId && recordId !== fields.userId && subject) };
+  return Object.entries(shown)
     .map(describeInput)
     .map(([label, value]) => (
       <Box key={label} sx={{ typography: 'caption', overflowWrap: 'anywhere' }}>
@@ -52,7 +61,7 @@ const columns = [
   { label: 'Operator', render: (entry) => entry.operatorName },
   {
     label: 'Details',
-    render: (entry) => Object.keys(entry.input).length > 0 && <Details input={entry.input} />,
+    render: (entry) => <Details entry={entry} />,
   },
 ];
 
@@ -62,7 +71,7 @@ export default function AuditPage() {
   return (
     <Page
       title="Audit log"
-      intro="Everything that operators changed or looked up, newest first. Nobody can edit it here."
+      intro="Every change by an operator and every search for a rider, newest first. Nobody can edit it here."
     >
       <FilterBar>
         <SelectFilter

@@ -1,9 +1,9 @@
 import { Alert, AlertTitle, Box, Button } from '@mui/material';
 import { useRead } from '../../api/reads.js';
-import { asLabel, counted, Loaded, Page, Pill, Table } from '../../kit/index.js';
+import { counted, Loaded, Page, Pill, Table } from '../../kit/index.js';
 
 const columns = [
-  { label: 'Check', render: (check) => asLabel(check.id) },
+  { label: 'Check', render: (check) => check.id },
   {
     label: 'Result',
     render: (check) =>

@@ -42,7 +42,7 @@ function TypedCode({ onCode }) {
   return (
     <Stack component="form" direction="row" gap={1} onSubmit={submit}>
       <TextField
-        label="Pemindai · Scanner input"
+        label="Kode · Code"
         size="small"
         margin="none"
         autoComplete="off"
@@ -60,7 +60,7 @@ function ThisBus() {
   const [bus, setBus] = useThisBus();
   return (
     bus && (
-      <Panel sx={{ py: { xs: 1, sm: 1 } }}>
+      <Panel sx={{ py: 1 }}>
         <Row sx={{ flexWrap: 'nowrap' }}>
           <Typography variant="body2" sx={{ flex: 1, overflowWrap: 'anywhere' }}>
             Bus: <b>{bus.name}</b>

@@ -22,18 +22,18 @@ function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUnti
 function TakeRide({ ticket, onResult }) {
   const [bus, setBus] = useThisBus();
   function finish(result, { validator }) {
-    if (result.trip)
-      setBus({ code: validator, name: `${result.trip.routeCode} · ${result.trip.validatorLabel}` });
+    setBus({ code: validator, name: `${result.trip.routeCode} · ${result.trip.validatorLabel}` });
     onResult(result);
   }
   return (
     <Command
       endpoint="takeRideFromTicket"
-      input={{ ticketId: ticket.id, ...(bus && { validator: bus.code }) }}
+      input={{ ticketId: ticket.id }}
+      defaults={{ validator: bus?.code }}
       label="Pakai tiket · Take the ride"
       action="Pakai · Take"
       button={VERDICT_BUTTON}
-      confirm={({ validator = bus?.code }) => {
+      confirm={({ validator }) => {
         const where = validator === bus?.code ? bus.name : validator;
         return (
           <Both
@@ -42,7 +42,7 @@ function TakeRide({ ticket, onResult }) {
           />
         );
       }}
-      onDone={(result, values) => finish(result, { validator: bus?.code, ...values })}
+      onDone={finish}
     >
       {!bus && (
         <TextInput

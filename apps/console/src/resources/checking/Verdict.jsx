@@ -90,7 +90,7 @@ export function Verdict({ tone, headline, figure, reason, facts, onNext, childre
           )}
         </Stack>
         {facts && (
-          <Panel sx={{ py: { xs: 0.5, sm: 0.5 }, flexShrink: 0 }}>
+          <Panel sx={{ py: 0.5, flexShrink: 0 }}>
             <Facts of={facts} />
           </Panel>
         )}

@@ -29,7 +29,10 @@ const columnsOf = (fares) => [
   {
     label: 'Status',
     render: (fare) => (
-      <ChangePill change={fare} history={fares.filter((other) => other.routeCode === fare.routeCode)} />
+      <ChangePill
+        change={fare}
+        history={fares.filter((other) => other.routeCode === fare.routeCode).reverse()}
+      />
     ),
   },
 ];

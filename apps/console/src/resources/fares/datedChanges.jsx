@@ -8,10 +8,10 @@ import { Pill } from '../../kit/index.js';
 
 export const isPlanned = (change) => Date.parse(change.startsAt) > serverNow();
 
-/** @param history the changes of the same fare or price, latest first, as the API lists them */
+/** @param history the changes of the same fare or price, earliest first */
 export function ChangePill({ change, history }) {
   if (isPlanned(change)) return <Pill tone="info">Planned</Pill>;
-  const isInForce = changeInForce(history.toReversed(), serverNow()) === change;
+  const isInForce = changeInForce(history, serverNow()) === change;
   return isInForce ? <Pill tone="good">In force</Pill> : <Pill>Past</Pill>;
 }
 

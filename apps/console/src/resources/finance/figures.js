@@ -17,11 +17,7 @@ export const toppedUpIdr = (row) => row.topUpsIdr + row.counterTopUpsIdr;
 
 /** Fares and tickets, however they were paid, less what was refunded of them. Spending is negative in a row. */
 export const salesIdr = (row) =>
-  row.checkoutTicketsIdr -
-  Math.abs(row.checkoutTicketRefundsIdr) -
-  row.faresIdr -
-  row.ticketsIdr -
-  row.refundsInIdr;
+  row.checkoutTicketsIdr + row.checkoutTicketRefundsIdr - row.faresIdr - row.ticketsIdr - row.refundsInIdr;
 
 export function describeSettlement(networkCode, { owedToOtherNetworkIdr: owedIdr }) {
   const names = [networkCode, otherNetwork(networkCode)].map((code) => NETWORK_NAMES[code]);

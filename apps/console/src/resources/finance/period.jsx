@@ -3,9 +3,11 @@ import { DAY_MS, localDate, monthSpan, WIB } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { Chips, DateFilter, Row, today, useNetworkFilters } from '../../kit/index.js';
 
+export const lastDateBefore = (month) => localDate(monthSpan(month, WIB).from - DAY_MS, WIB);
+
 function presetsOf(lastDate) {
   const month = lastDate.slice(0, 7);
-  const endOfLastMonth = localDate(monthSpan(month, WIB).from - DAY_MS, WIB);
+  const endOfLastMonth = lastDateBefore(month);
   return {
     Today: { from: lastDate, to: lastDate },
     'This month': { from: `${month}-01`, to: lastDate },
@@ -47,7 +49,7 @@ export function PeriodFilter({ filters: { networkCode, from, to }, setFilters })
         value={names.find((name) => presets[name].from === from && presets[name].to === to)}
         onChange={(name) => setFilters(presets[name])}
       />
-      <Row sx={{ flex: { xs: 1, sm: 'none' }, minWidth: 'min(100%, 280px)' }}>
+      <Row sx={{ width: { xs: '100%', sm: 'auto' }, rowGap: 2 }}>
         <WholeDateFilter label="From" value={from} onChange={(date) => setFilters({ from: date })} />
         <WholeDateFilter label="To" value={to} onChange={(date) => setFilters({ to: date })} />
       </Row>

@@ -65,7 +65,7 @@ function PaymentDetail({ payment }) {
           <Figure
             label="Refundable"
             value={idr(payment.refundableIdr)}
-            note="Never more than the rider's balance"
+            note="As far as the rider's balance covers it"
           />
         )}
       </Columns>

@@ -88,7 +88,7 @@ function Prices({ product: { id, networkCode, prices } }) {
   return (
     <Table
       label="Price history"
-      rows={prices}
+      rows={prices.toReversed()}
       columns={columns}
       actions={prices.some(isPlanned) && dropButton}
     />

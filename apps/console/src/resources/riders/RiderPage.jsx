@@ -60,7 +60,7 @@ function PassSummary({ rider }) {
   );
 }
 
-function History({ userId }) {
+function History({ user }) {
   const tabs = riderTabs.filter((tab) => mayCall(tab.needs));
   const [filters, setFilters] = useFilters({ tab: undefined });
   const { label, Content } = tabs.find((tab) => tab.label === filters.tab) ?? tabs[0];
@@ -77,7 +77,7 @@ function History({ userId }) {
         ))}
       </Tabs>
       <Stack role="tabpanel" aria-label={label} gap={2}>
-        <Content userId={userId} />
+        <Content userId={user.id} joinedAt={user.createdAt} />
       </Stack>
     </>
   );
@@ -111,7 +111,7 @@ export default function RiderPage() {
         {() => (
           <>
             <PassSummary rider={rider} />
-            <History userId={userId} />
+            <History user={user} />
           </>
         )}
       </Loaded>

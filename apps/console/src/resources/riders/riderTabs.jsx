@@ -1,9 +1,10 @@
+import { localDate, WIB } from '@bus-ticket-running/rules';
+import { formatMonth } from '@bus-ticket-running/text';
 import { Box } from '@mui/material';
 import { mayCall } from '../../api/session.js';
 import {
   colors,
   Command,
-  DateFilter,
   dateTime,
   FilterBar,
   idr,
@@ -12,10 +13,13 @@ import {
   Noted,
   PagedTable,
   ReasonInput,
+  SelectFilter,
   signedIdr,
   StatusPill,
+  today,
   useFilters,
 } from '../../kit/index.js';
+import { lastDateBefore } from '../finance/period.jsx';
 import { PaymentTable } from '../payments/PaymentTable.jsx';
 import { RefundTrip, tripColumns } from './trips.jsx';
 
@@ -33,7 +37,14 @@ const ENTRY_NAMES = {
 };
 
 const statementColumns = [
-  { label: 'Entry', render: (entry) => <Noted note={entry.note}>{ENTRY_NAMES[entry.kind]}</Noted> },
+  {
+    label: 'Entry',
+    render: (entry) => (
+      <Noted note={entry.kind.startsWith('fare') ? `Route ${entry.note}` : entry.note}>
+        {ENTRY_NAMES[entry.kind]}
+      </Noted>
+    ),
+  },
   { label: 'When', render: (entry) => dateTime(entry.occurredAt, entry.networkCode) },
   { label: 'Network', render: (entry) => NETWORK_NAMES[entry.networkCode] },
   {
@@ -46,7 +57,17 @@ const statementColumns = [
   { label: 'Balance after', numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
 ];
 
-function Statement({ userId }) {
+function monthsSince(instant) {
+  const first = localDate(Date.parse(instant), WIB).slice(0, 7);
+  const months = [];
+  // Bali's month turns first.
+  for (let month = today('bali_bus').slice(0, 7); month >= first; month = lastDateBefore(month).slice(0, 7)) {
+    months.push({ id: month, name: formatMonth(month, 'en') });
+  }
+  return months;
+}
+
+function Statement({ userId, joinedAt }) {
   const [filters, setFilters] = useFilters({ networkCode: undefined, month: undefined });
   return (
     <>
@@ -56,9 +77,10 @@ function Statement({ userId }) {
           value={filters.networkCode}
           onChange={(networkCode) => setFilters({ networkCode })}
         />
-        <DateFilter
+        <SelectFilter
           label="Month"
-          type="month"
+          all="All months"
+          choices={monthsSince(joinedAt)}
           value={filters.month}
           onChange={(month) => setFilters({ month })}
         />

@@ -1,5 +1,6 @@
 import { Box } from '@mui/material';
 import { TextInput } from 'react-admin';
+import { useWholeList } from '../../api/reads.js';
 import {
   colors,
   Command,
@@ -8,13 +9,15 @@ import {
   NETWORK_NAMES,
   NetworkChips,
   Page,
-  PagedTable,
+  Loaded,
+  Table,
   Pill,
   SIDE_BUTTON,
   TextLink,
   useNetworkFilters,
 } from '../../kit/index.js';
 import { ImportFeed } from '../networks/ImportFeed.jsx';
+import { inRouteOrder } from './routeChoices.js';
 
 const columns = [
   {
@@ -90,6 +93,7 @@ function RouteActions({ route: { id, code, name, color, inService } }) {
 
 export default function RoutesPage() {
   const [{ networkCode }, setFilters] = useNetworkFilters();
+  const routes = useWholeList('listRoutes', { networkCode });
   return (
     <Page
       title="Routes"
@@ -117,14 +121,17 @@ export default function RoutesPage() {
       }
     >
       <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
-      <PagedTable
-        label="Routes"
-        endpoint="listRoutes"
-        input={{ networkCode }}
-        columns={columns}
-        actions={(route) => <RouteActions route={route} />}
-        empty="No routes yet. Import a GTFS feed, or add a route by hand."
-      />
+      <Loaded query={routes}>
+        {(rows) => (
+          <Table
+            label="Routes"
+            rows={inRouteOrder(rows)}
+            columns={columns}
+            actions={(route) => <RouteActions route={route} />}
+            empty="No routes yet. Import a GTFS feed, or add a route by hand."
+          />
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
 import { sumOf, zoneOfNetwork } from '@bus-ticket-running/rules';
-import { formatDay } from '@bus-ticket-running/text';
+import { formatDate } from '@bus-ticket-running/text';
 import { Button, Typography } from '@mui/material';
 import { Link } from 'react-router-dom';
+import { serverNow } from '../../api/client.js';
 import { useRead } from '../../api/reads.js';
 import {
   Columns,
@@ -26,10 +27,10 @@ function NetworkToday({ networkCode }) {
   const ridership = useRead('getRidership', period);
   return (
     <Section
-      title={`${NETWORK_NAMES[networkCode]} · ${formatDay(date, 'en')} ${zoneOfNetwork(networkCode).name}`}
+      title={NETWORK_NAMES[networkCode]}
       actions={
         <Button size="small" component={Link} to={`/finance?${new URLSearchParams(period)}`}>
-          {NETWORK_NAMES[networkCode]} report
+          Report for {formatDate(serverNow(), zoneOfNetwork(networkCode), 'en')}
         </Button>
       }
     >
@@ -57,11 +58,12 @@ function Waiting({ label, endpoint, input, to }) {
       {({ items, nextCursor }) => (
         <Panel role="group" aria-label={label}>
           <Row sx={{ flexWrap: 'nowrap', gap: 2 }}>
+            <Typography sx={{ flex: 1 }}>{label}</Typography>
             <Typography variant="h1" component="p" color={items.length > 0 ? 'primary' : 'textSecondary'}>
               {items.length}
               {nextCursor && '+'}
             </Typography>
-            <Typography sx={{ flex: 1 }}>{label}</Typography>
+
             <Button size="small" component={Link} to={to} aria-label={`See ${label.toLowerCase()}`}>
               See
             </Button>
