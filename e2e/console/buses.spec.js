@@ -92,20 +92,20 @@ test("a fare change starts at midnight in the network's zone, and a planned one 
   page,
   server,
 }) => {
-  server.clock.set('2031-03-10T09:00:00+08:00');
+  server.clock.set('2059-03-10T09:00:00+08:00');
   await signIn(page, { path: 'fares?networkCode=bali_bus' });
   await press(page, 'Change a fare');
-  await fill(page, { Fare: '5.000', 'Starts on': '2031-03-09' });
+  await fill(page, { Fare: '5.000', 'Starts on': '2059-03-09' });
   await press(dialog(page), 'Review');
   await press(dialog(page), 'Change fare');
   await expect(dialog(page).getByRole('alert')).toContainText('That date has passed.');
-  await fill(page, { 'Starts on': '2031-03-11' });
-  await confirm(page, 'Rp5,000 from 00:00 WITA on Tuesday, 11 Mar 2031', 'Change fare');
-  await expect(row(page, 'Rp5,000')).toContainText(/11 Mar 2031, 00:00 WITA.*Planned/);
+  await fill(page, { 'Starts on': '2059-03-11' });
+  await confirm(page, 'Rp5,000 from 00:00 WITA on Tuesday, 11 Mar 2059', 'Change fare');
+  await expect(row(page, 'Rp5,000')).toContainText(/11 Mar 2059, 00:00 WITA.*Planned/);
   await expect(row(page, 'Rp4,400')).toContainText('In force');
 
   await press(page, 'Change a fare');
-  await fill(page, { Route: { option: 'K1B' }, Fare: '9000', 'Starts on': '2031-03-11' });
+  await fill(page, { Route: { option: 'K1B' }, Fare: '9000', 'Starts on': '2059-03-11' });
   await confirm(page, 'route K1B will cost Rp9,000', 'Change fare');
   await press(row(page, 'Route K1B'), 'Drop');
   await finish(page, 'Drop');
@@ -119,7 +119,7 @@ test("a fare change starts at midnight in the network's zone, and a planned one 
 });
 
 test('a product goes on sale, changes price and goes off sale', async ({ page, server }) => {
-  server.clock.set('2031-03-10T09:00:00+07:00');
+  server.clock.set('2059-03-10T09:00:00+07:00');
   const rider = await server.rider();
   const onSale = async () =>
     (await rider.listFareProducts()).items.find(({ name }) => name === 'Sample Week');
@@ -141,8 +141,8 @@ test('a product goes on sale, changes price and goes off sale', async ({ page, s
   await fill(page, { 'New price': '32000' });
   await confirm(page, 'will cost Rp32,000 from now', 'Change price');
   await press(page, 'Change price');
-  await fill(page, { 'New price': '35000', 'Starts on': '2031-04-01' });
-  await confirm(page, '00:00 WIB on Tuesday, 1 Apr 2031', 'Change price');
+  await fill(page, { 'New price': '35000', 'Starts on': '2059-04-01' });
+  await confirm(page, '00:00 WIB on Tuesday, 1 Apr 2059', 'Change price');
   await expect(page.getByRole('row')).toContainText([
     /Price/,
     /35,000.*Planned/,

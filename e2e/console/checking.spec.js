@@ -18,7 +18,7 @@ async function next(page, camera) {
 }
 
 test('a live proof is boarded; an old, altered or foreign code is not', async ({ page, server, camera }) => {
-  server.clock.set('2031-03-10T07:00:00+08:00');
+  server.clock.set('2059-03-10T07:00:00+08:00');
   const rider = await server.rider({ balances: { bali_bus: 50_000 } });
   const [validator] = await server.validators('bali_bus');
   const { trip } = await rider.scan({ qr: validator.qr, companions: 3 });

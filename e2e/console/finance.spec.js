@@ -23,7 +23,7 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
   );
 
   await open(page, 'finance');
-  await expect(page.getByLabel('From', { exact: true })).toHaveValue('2031-03-01');
+  await expect(page.getByLabel('From', { exact: true })).toHaveValue('2059-03-01');
   await expect(figure(page, 'Jogja owes Bali')).toContainText('Rp30,000');
   const day =
     'Rp0 +Rp100,000 Rp0 Rp0 −Rp30,000 −Rp14,000 Rp0 Rp0 Rp0 Rp0 Rp56,000 Rp30,500 −Rp3,500 Rp30,000 0 0';
@@ -35,13 +35,13 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
   await press(page, 'Monthly');
   await press(page, 'Bali');
   await press(page, 'This year');
-  await expect(page.getByRole('rowheader')).toHaveText(['Jan 2031', 'Feb 2031', 'Mar 2031', 'Total']);
+  await expect(page.getByRole('rowheader')).toHaveText(['Jan 2059', 'Feb 2059', 'Mar 2059', 'Total']);
   await expect(figure(page, 'Jogja owes Bali')).toContainText('Rp30,000');
 
   const downloading = page.waitForEvent('download');
   await press(page, 'Download CSV');
   const download = await downloading;
-  expect(download.suggestedFilename()).toBe('finance-bali_bus-2031-01-01-to-2031-03-10.csv');
+  expect(download.suggestedFilename()).toBe('finance-bali_bus-2059-01-01-to-2059-03-10.csv');
   const text = await readFile(await download.path(), 'utf8');
   expect(text).toMatch(/^\uFEFFNetwork,/);
   expect(parse(text, { bom: true, columns: true }).at(-1)).toMatchObject({
@@ -50,7 +50,7 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
     'Closing balance (IDR)': '18000',
   });
 
-  await page.getByLabel('From', { exact: true }).fill('2029-01-01');
+  await page.getByLabel('From', { exact: true }).fill('2057-01-01');
   await expect(page.getByRole('alert')).toContainText('by a year at most');
 });
 

@@ -27,7 +27,7 @@ test('staff on a phone find a rider, take cash and grant a concession, and no mo
   server,
   openDevice,
 }) => {
-  server.clock.set('2031-03-10T09:00:00+07:00');
+  server.clock.set('2059-03-10T09:00:00+07:00');
   const rider = await server.rider({ identifier: '+62 812-0000-0001' });
   const staff = await server.operator('staff');
   const { page } = await openDevice(PHONE);
@@ -58,9 +58,9 @@ test('staff on a phone find a rider, take cash and grant a concession, and no mo
   expect(payments).toMatchObject([{ amountIdr: 50_000, method: 'counter', recordedByName: 'Sample staff' }]);
 
   await press(page, 'Grant concession');
-  await fill(page, { 'Last day': '2031-06-30' });
+  await fill(page, { 'Last day': '2059-06-30' });
   await finish(page, 'Grant concession');
-  await expect(page.getByText('Student concession through 30 Jun 2031.')).toBeVisible();
+  await expect(page.getByText('Student concession through 30 Jun 2059.')).toBeVisible();
   const [validator] = await server.validators('jogja_bus');
   expect((await rider.scan({ qr: validator.qr })).trip.fareIdr).toBe(60);
   await press(page, 'End concession');
@@ -68,7 +68,10 @@ test('staff on a phone find a rider, take cash and grant a concession, and no mo
   await expect(page.getByText('No concession')).toBeVisible();
 });
 
-test('cash whose reply is lost is counted once, even across a reload', async ({ page, server }) => {
+test('cash whose reply is lost is counted once, even across a reload and a sign-out', async ({
+  page,
+  server,
+}) => {
   const rider = await server.rider();
   await signIn(page, { path: `riders/${rider.id}` });
   const loseReply = async (route) => {
@@ -86,6 +89,9 @@ test('cash whose reply is lost is counted once, even across a reload', async ({ 
   await failedAgain;
 
   await page.reload();
+  await press(page, 'Sign out');
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+  await signIn(page, { path: `riders/${rider.id}` });
   await press(page, 'Cash top-up');
   await expect(dialog(page)).toContainText('Rp50,000');
   await finish(page, 'Try again');
@@ -126,11 +132,11 @@ test("a rider's history is in each network's zone; a ticket, a ride and a top-up
   const { rider } = await busyMorning(server);
   await buyTicket(rider, 'jogja_bus', 'multi');
   await signIn(page, { path: `riders/${rider.id}` });
-  await expect(row(page, 'Moved out')).toContainText('10 Mar 2031, 06:50 WIB');
-  await expect(row(page, 'Moved in')).toContainText('10 Mar 2031, 07:50 WITA');
+  await expect(row(page, 'Moved out')).toContainText('10 Mar 2059, 06:50 WIB');
+  await expect(row(page, 'Moved in')).toContainText('10 Mar 2059, 07:50 WITA');
   await press(page, 'Bali');
   await expect(row(page, 'Moved out')).toHaveCount(0);
-  await page.getByLabel('Month').selectOption('March 2031');
+  await page.getByLabel('Month').selectOption('March 2059');
   await expect(row(page, 'Moved in')).toBeVisible();
   await expect(figure(page, 'Jogja')).toContainText('Rp29,000');
 

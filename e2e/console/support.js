@@ -64,11 +64,11 @@ export async function oweARide(server, validator) {
 }
 
 /**
- * One rider's morning on 10 March 2031. Jogja: tops up 100,000, moves 30,000 to Bali, rides twice at
+ * One rider's morning on 10 March 2059. Jogja: tops up 100,000, moves 30,000 to Bali, rides twice at
  * 3,500, once with two companions, and reports the first ride. Bali: buys a 12,000 day ticket and rides.
  */
 export async function busyMorning(server) {
-  server.clock.set('2031-03-10T06:50:00+07:00');
+  server.clock.set('2059-03-10T06:50:00+07:00');
   const [jogja, bali] = [await server.validators('jogja_bus'), await server.validators('bali_bus')];
   const rider = await server.rider({ identifier: '0812 0000 0001' });
   const payment = await server.topUp(rider, 'jogja_bus', 100_000);

@@ -4,6 +4,7 @@ import { Alert, Box, Button, Dialog, DialogTitle, Stack, Typography } from '@mui
 import { useState } from 'react';
 import { Form, useNotify } from 'react-admin';
 import { z } from 'zod';
+import { refreshReads } from '../api/reads.js';
 import { mayCall } from '../api/session.js';
 import { Row } from './layout.jsx';
 import { useCommand } from './useCommand.js';
@@ -98,18 +99,23 @@ function CommandForm({
   );
 }
 
-function CommandDialog({ title, ...form }) {
+function CommandDialog({ title, onClose, ...form }) {
   const command = useCommand(form.endpoint, form.input);
+  function close() {
+    // A refusal or a lost reply suggests that the page behind is out of date.
+    if (command.isError) refreshReads();
+    onClose();
+  }
   // A stray click beside a form must not lose what was typed.
   const dismiss = (_event, cause) => {
-    if (!command.isPending && (cause === 'escapeKeyDown' || !form.children)) form.onClose();
+    if (!command.isPending && (cause === 'escapeKeyDown' || !form.children)) close();
   };
   return (
     <Dialog open fullWidth maxWidth="xs" scroll="body" onClose={dismiss}>
       <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1.5, overflowWrap: 'anywhere' }}>
         {title}
       </DialogTitle>
-      <CommandForm command={command} {...form} />
+      <CommandForm command={command} onClose={close} {...form} />
     </Dialog>
   );
 }

@@ -1,17 +1,35 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'react-admin';
+import { useState } from 'react';
 import { v4 as randomId } from 'uuid';
 import { api } from '../api/client.js';
 import { refreshReads } from '../api/reads.js';
+import { currentOperator } from '../api/session.js';
+
+/** Not in react-admin's store, which a sign-out empties. An idempotency key is one operator's own. */
+function useStoredAttempt(endpoint, subject) {
+  const storageKey = [
+    'bus-ticket-running.console.unanswered',
+    currentOperator()?.id,
+    endpoint,
+    ...Object.values(subject),
+  ].join('.');
+  const [, redraw] = useState();
+  function setAttempt(attempt) {
+    if (attempt) localStorage.setItem(storageKey, JSON.stringify(attempt));
+    else localStorage.removeItem(storageKey);
+    redraw(attempt);
+  }
+  return [JSON.parse(localStorage.getItem(storageKey)), setAttempt];
+}
 
 /**
  * Sends a command about `subject`. One that moves money is stored with its idempotency key until the
- * server answers, so after a lost reply, a closed dialog or a reload it is `unanswered`, and sending
+ * server answers, so after a lost reply, a closed dialog, a reload or a sign-out it is `unanswered`, and sending
  * again repeats that very request.
  */
 export function useCommand(endpoint, subject = {}) {
-  const [attempt, setAttempt] = useStore(`unanswered.${endpoint}.${Object.values(subject).join('.')}`, null);
+  const [attempt, setAttempt] = useStoredAttempt(endpoint, subject);
 
   async function send(values) {
     if (!endpoints[endpoint].idempotent) return api[endpoint]({ ...values, ...subject });
