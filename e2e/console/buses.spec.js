@@ -30,7 +30,7 @@ test("a network's transfer, cap, concession and points settings change what ride
     'Free transfers, in minutes': '999',
     'Daily cap': '10.500',
     'Senior fare': '',
-    'Free rides that earn points, a day': '0',
+    'Free rides that earn points': '0',
   });
   await press(dialog(page), 'Review');
   await expect(dialog(page)).toContainText('A transfer can last 240 minutes at most.');

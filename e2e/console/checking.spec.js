@@ -103,11 +103,11 @@ test("a ticket's QR is not boarded until staff take the ride on their bus", asyn
   await next(page, camera);
 
   await camera.showQr(second.qr);
-  await press(page, 'Saya di bus ini · I am on this bus');
+  await press(page, 'Ini bus saya · My bus');
   await camera.showQr(day.ticket.qrToken);
   await press(page, 'Pakai tiket · Take the ride');
   await press(dialog(page), 'Pakai · Take');
-  await expect(dialog(page)).toContainText(/Boarded.*Bus atau halte/);
+  await expect(verdict(page)).toHaveText('Sudah naik Boarded');
   expect((await day.rider.listTrips()).items).toMatchObject([
     { validatorId: second.id, basis: 'day_ticket' },
   ]);

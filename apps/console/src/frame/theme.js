@@ -2,7 +2,7 @@ import { alpha } from '@mui/material';
 import { accentFade, cardFade, colors } from '../kit/colors.js';
 
 const TOUCH_TARGET = 44;
-const field = { defaultProps: { variant: 'outlined', fullWidth: true, margin: 'dense' } };
+const field = { defaultProps: { variant: 'outlined', size: 'small', fullWidth: true, margin: 'dense' } };
 const label = { fontWeight: 700, textTransform: 'uppercase', color: colors.muted };
 const tone = (main) => ({ main, contrastText: colors.onBright });
 
@@ -56,11 +56,13 @@ export const theme = {
     MuiIconButton: { styleOverrides: { root: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET } } },
     MuiLink: { defaultProps: { underline: 'hover' }, styleOverrides: { root: { fontWeight: 600 } } },
     MuiInputLabel: { styleOverrides: { sizeSmall: { '&:not(.MuiInputLabel-shrink)': { top: 2 } } } },
+    MuiFormHelperText: { styleOverrides: { root: { lineHeight: 1.4, marginBottom: 6 } } },
     MuiTextField: field,
     MuiFormControl: field,
     MuiOutlinedInput: {
       styleOverrides: {
         root: { borderRadius: 14, backgroundColor: colors.control },
+        multiline: { paddingBlock: 0 },
         inputSizeSmall: { paddingBlock: 10.5 },
         notchedOutline: { borderColor: colors.fieldEdge },
       },
@@ -69,6 +71,7 @@ export const theme = {
       styleOverrides: {
         paper: { borderRadius: 28, border: `1px solid ${colors.outline}`, margin: 12 },
         paperFullWidth: { width: 'calc(100% - 24px)' },
+        paperWidthXs: { '&&&': { maxWidth: 444 } },
       },
     },
     MuiAlert: {

@@ -79,7 +79,7 @@ function CommandForm({
         ) : (
           command.isError && <Alert severity="error">{describeError(command.error)}</Alert>
         )}
-        <Row sx={{ justifyContent: 'end' }}>
+        <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
             {canGoBack ? 'Back' : isInDoubt ? 'Close' : 'Cancel'}
           </Button>

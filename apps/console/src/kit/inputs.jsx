@@ -19,7 +19,7 @@ export const RupiahInput = (props) => (
 );
 
 export const ChoiceInput = ({ choices, ...props }) => (
-  <RadioButtonGroupInput choices={toChoices(choices)} translateChoice={false} {...props} />
+  <RadioButtonGroupInput choices={toChoices(choices)} translateChoice={false} helperText={false} {...props} />
 );
 
 export const NetworkInput = () => (

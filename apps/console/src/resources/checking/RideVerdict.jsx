@@ -6,7 +6,7 @@ import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const tripFacts = (trip) => ({
   'Rute · Route': `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`,
-  'Bus atau halte · Bus or stop': trip.validatorLabel,
+  Bus: trip.validatorLabel,
   'Naik · Boarded': dateTime(trip.boardedAt, trip.networkCode),
 });
 
@@ -49,7 +49,7 @@ function TakeRide({ ticket, onResult }) {
           source="validator"
           label="Kode bus ini · This bus's code"
           placeholder="ABCD-1234"
-          helperText="Tercetak di bawah QR bus. · Printed under the bus's QR."
+          helperText="Tercetak di bawah QR bus. Printed under the bus's QR."
           autoComplete="off"
           autoFocus
         />

@@ -17,12 +17,12 @@ export function ValidatorVerdict({ qr, onNext }) {
       tone="info"
       headline={{ id: 'Kode bus', en: 'Bus code' }}
       reason={{ id: 'Ini bukan bukti naik.', en: 'This is not proof of boarding.' }}
-      facts={sign && { 'Rute · Route': sign.routeCode, 'Bus atau halte · Bus or stop': sign.label }}
+      facts={sign && { 'Rute · Route': sign.routeCode, Bus: sign.label }}
       onNext={onNext}
     >
       {sign && mayCall('takeRideFromTicket') && (
         <Button {...VERDICT_BUTTON} onClick={choose}>
-          Saya di bus ini · I am on this bus
+          Ini bus saya · My bus
         </Button>
       )}
     </Verdict>

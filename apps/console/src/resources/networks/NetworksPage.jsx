@@ -53,8 +53,8 @@ function EditSettings({ network }) {
       <RupiahInput source="seniorFareIdr" label="Senior fare" helperText="Empty charges the full fare." />
       <NumberInput
         source="freeRidesEarningPerDay"
-        label="Free rides that earn points, a day"
-        helperText="Stops a photographed validator from minting points. Full fares always earn."
+        label="Free rides that earn points"
+        helperText="Each day, so that a photographed validator cannot mint points. Full fares always earn."
       />
     </Command>
   );
