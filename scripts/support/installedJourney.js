@@ -41,7 +41,8 @@ async function rideTheBus(baseUrl) {
     { networkCode: 'jogja_bus', amountIdr: 50_000 },
     freshKey(),
   );
-  assert.equal((await fetch(checkoutUrl)).status, 200);
+  const pressPay = { method: 'POST', body: new URLSearchParams({ status: 'paid' }) };
+  assert.equal((await fetch(checkoutUrl, pressPay)).status, 200);
   await waitUntil('the payment', async () => (await rider.getPayment({ id: payment.id })).status === 'paid');
 
   const admin = clientOf(await visitor.signIn(ADMIN));
