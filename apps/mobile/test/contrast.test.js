@@ -29,6 +29,7 @@ const PAGES = ['page', 'panel', 'card'];
 const INKS_ON_DARK = Object.keys(inks).filter((tone) => !tone.startsWith('onAccent'));
 
 const textPairs = [
+  ['onAccent', 'a toast', [inks.plain]],
   ...INKS_ON_DARK.flatMap((tone) => [...PAGES, 'control'].map((ground) => [tone, ground, [colors[ground]]])),
   ...Object.keys(tints).flatMap((tint) =>
     PAGES.flatMap((ground) =>

@@ -14,7 +14,6 @@ const KINDS = {
   quiet: { fill: flat('transparent'), tone: 'accent' },
   danger: { fill: flat(tints.bad), tone: 'bad' },
 };
-const DISABLED = { fill: flat(colors.control), tone: 'soft' };
 const HEIGHTS = { small: TOUCH_TARGET, regular: 52, tall: 64 };
 const SPRING = { damping: 18, stiffness: 420, mass: 0.6 };
 
@@ -31,7 +30,8 @@ export default function Button({
 }) {
   const scale = useSharedValue(1);
   const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const { fill, tone } = disabled ? DISABLED : KINDS[kind];
+  const fill = KINDS[disabled && kind !== 'quiet' ? 'secondary' : kind].fill;
+  const tone = disabled ? 'soft' : KINDS[kind].tone;
 
   return (
     <Pressable

@@ -10,7 +10,7 @@ const STYLE = {
   borderRadius: radii.field,
   background: 'none',
   color: inks.plain,
-  font: '600 16px system-ui, sans-serif',
+  font: '600 16px -apple-system, "Segoe UI", Roboto, sans-serif',
 };
 
 export default function DateTimeInput({ label, value, min, max, onChange }) {

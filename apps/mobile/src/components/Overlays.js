@@ -30,7 +30,9 @@ export default function Overlays({ children }) {
             wrapperStyle={styles.toastPlace}
             style={styles.toast}
           >
-            <Text>{toast}</Text>
+            <Text variant="bodyStrong" tone="onAccent">
+              {toast}
+            </Text>
           </Snackbar>
         </Portal>
       )}
@@ -77,10 +79,5 @@ const styles = StyleSheet.create({
   answers: { gap: 8, marginTop: 8 },
   // Above the tab bar and a screen's main button, and never in the way of a tap.
   toastPlace: { bottom: 76, pointerEvents: 'none' },
-  toast: {
-    borderRadius: radii.field,
-    marginHorizontal: 16,
-    borderWidth: 1,
-    borderColor: colors.hairlineStrong,
-  },
+  toast: { borderRadius: radii.field, marginHorizontal: 16 },
 });

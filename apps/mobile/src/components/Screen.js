@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,11 +17,16 @@ import Header from './Header';
 export default function Screen({ form, scroll = true, header = true, footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  // In a browser, a hidden tab's buttons would otherwise stay in reach of the keyboard.
+  const inFront = useIsFocused();
   const refreshControl = usePullToRefresh();
   const gutter = { paddingHorizontal: form ? gutters.form : gutters.list };
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: inTab ? 0 : insets.bottom }]}>
+    <View
+      inert={!inFront}
+      style={[styles.page, { paddingTop: insets.top, paddingBottom: inTab ? 0 : insets.bottom }]}
+    >
       <DemoMark />
       {header && <Header back={!inTab} {...headerProps} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

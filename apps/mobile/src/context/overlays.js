@@ -26,6 +26,12 @@ export function dismissToast() {
   useOverlays.setState({ toast: null });
 }
 
+/** Nothing asked of one account may be answered by the next. */
+export function resetOverlays() {
+  useOverlays.getState().question?.answer(false);
+  dismissToast();
+}
+
 /** Counts a sheet as open until the returned function is called. */
 export function holdSheetOpen() {
   const add = (step) => useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets + step }));

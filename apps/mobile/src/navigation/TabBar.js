@@ -20,7 +20,7 @@ export default function TabBar() {
         tabBarActiveTintColor: inks.accent,
         tabBarInactiveTintColor: inks.faint,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >

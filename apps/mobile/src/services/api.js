@@ -12,7 +12,7 @@ export const isExpired = (accessToken) =>
 /** One method for each entry of the contract's endpoint table. */
 export const api = createApiClient({
   baseUrl: settings.apiUrl,
-  session,
+  session: { ...session, clear: () => session.clear({ refused: true }) },
   isExpired,
   onServerTime: serverClock.sync,
 });

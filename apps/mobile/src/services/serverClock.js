@@ -11,34 +11,42 @@ const REPLY_LAG_MS = 30_000;
  */
 export function createServerClock({ phoneMs, monotonicMs, save }) {
   let offsetMs = 0;
+  let estimateMs = 0;
+  let estimateTick = monotonicMs();
   let latestMs = 0;
-  let latestTick = monotonicMs();
-  let savedMs = 0;
+  let saved = { offsetMs, latestMs };
 
   function now() {
     const tick = monotonicMs();
     // The monotonic timer stops while a phone sleeps and the wall clock can be set back: trust the later.
-    latestMs = Math.max(latestMs + tick - latestTick, phoneMs() + offsetMs);
-    latestTick = tick;
-    if (Math.abs(latestMs - savedMs) >= SAVE_EVERY_MS) {
-      savedMs = latestMs;
-      save({ offsetMs, latestMs });
+    estimateMs = Math.max(estimateMs + tick - estimateTick, phoneMs() + offsetMs);
+    estimateTick = tick;
+    latestMs = Math.max(latestMs, Math.floor(estimateMs));
+    if (Math.max(Math.abs(latestMs - saved.latestMs), Math.abs(offsetMs - saved.offsetMs)) >= SAVE_EVERY_MS) {
+      saved = { offsetMs, latestMs };
+      save(saved);
     }
-    return Math.floor(latestMs);
+    return latestMs;
+  }
+
+  function estimateFrom(ms) {
+    estimateMs = ms;
+    estimateTick = monotonicMs();
   }
 
   return {
     now,
-    /** Only the server can take the time back, and only when ours is plainly ahead. */
+    /** A little ahead of the server, this clock waits for it. Only one that is plainly wrong is taken back. */
     sync(serverMs) {
-      if (now() - serverMs > REPLY_LAG_MS) latestMs = serverMs;
+      if (latestMs - serverMs > REPLY_LAG_MS) latestMs = serverMs;
       offsetMs = serverMs - phoneMs();
-      savedMs = 0;
+      estimateFrom(serverMs);
       now();
     },
-    restore(saved) {
-      ({ offsetMs, latestMs } = saved);
-      latestTick = monotonicMs();
+    restore(stored) {
+      saved = stored;
+      ({ offsetMs, latestMs } = stored);
+      estimateFrom(latestMs);
     },
   };
 }

@@ -4,10 +4,10 @@ import { vault } from './vault';
 let current = null;
 let onAccountChange = () => {};
 
-async function adopt(next) {
+async function adopt(next, cause = {}) {
   const changed = next?.userId !== current?.userId;
   current = next;
-  if (changed) await onAccountChange(next?.userId ?? null);
+  if (changed) await onAccountChange(next?.userId ?? null, cause);
 }
 
 /** The sign-in: { userId, deviceId, scanKey, accessToken, refreshToken }, kept in the keychain. */
@@ -17,9 +17,10 @@ export const session = {
     await vault.write('session', next);
     await adopt(next);
   },
-  async clear() {
+  /** `refused` says that the server ended it, not the user. */
+  async clear({ refused = false } = {}) {
     await vault.erase('session');
-    await adopt(null);
+    await adopt(null, { refused });
   },
 };
 

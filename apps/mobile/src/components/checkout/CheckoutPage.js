@@ -5,9 +5,11 @@ import { placeOfLink, plainLink } from '../../utils/checkoutLinks';
 
 /** The provider's page. It keeps to the checkout's own site and hands other links, such as a wallet's, to the system. */
 export default function CheckoutPage({ url, label, onLinkRefused, onLoadFailed }) {
+  const openOutside = (link) => Linking.openURL(plainLink(link)).catch(onLinkRefused);
+
   function follow(link) {
     const place = placeOfLink(link, url);
-    if (place === 'outside') Linking.openURL(plainLink(link)).catch(onLinkRefused);
+    if (place === 'outside') openOutside(link);
     return place === 'inside';
   }
 
@@ -19,7 +21,9 @@ export default function CheckoutPage({ url, label, onLinkRefused, onLoadFailed }
       originWhitelist={['*']}
       // A frame inside the page, such as a bank's 3-D Secure, is the provider's own business.
       onShouldStartLoadWithRequest={(request) => request.isTopFrame === false || follow(request.url)}
-      onOpenWindow={({ nativeEvent }) => follow(nativeEvent.targetUrl)}
+      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
+        placeOfLink(targetUrl, url) !== 'nowhere' && openOutside(targetUrl)
+      }
       onError={onLoadFailed}
       allowFileAccess={false}
       style={{ backgroundColor: colors.page }}

@@ -7,7 +7,9 @@ import Text from '../Text';
 
 const GRID_STEP = 32;
 const SCALE_BARS_M = [10_000, 5000, 2000, 1000, 500, 200, 100, 50];
-const LONGEST_BAR = 80;
+const LONGEST_BAR = 64;
+const NAME_WIDTH = 150;
+const NAME_HEIGHT = 19;
 
 function gridPath(width, height) {
   let path = '';
@@ -27,7 +29,7 @@ export default function DrawnMap({ path, pins, chosenPin, height }) {
 }
 
 function Drawing({ path, pins, chosenPin, width, height }) {
-  const { place, metresPerPoint } = fitToFrame([...path, ...pins], { width, height, margin: 28 });
+  const { place, metresPerPoint } = fitToFrame([...path, ...pins], { width, height, margin: 34 });
   const line = path
     .map(place)
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
@@ -40,6 +42,12 @@ function Drawing({ path, pins, chosenPin, width, height }) {
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   };
+  const named = chosenPin
+    ? [chosenPin]
+    : withoutCrowding(
+        pins.filter((pin) => pin.major && pin.name),
+        place,
+      );
   const dot = (pin) => {
     const { x, y } = place(pin);
     return { cx: x, cy: y };
@@ -66,6 +74,9 @@ function Drawing({ path, pins, chosenPin, width, height }) {
           <Circle {...dot(chosenPin)} r={6} fill={inks.info} stroke={inks.plain} strokeWidth={2} />
         )}
       </Svg>
+      {named.map((pin, index) => (
+        <PinName key={index} name={pin.name} at={place(pin)} width={width} height={height} />
+      ))}
       {barM && (
         <View style={[styles.scaleBar, { width: barM / metresPerPoint }]}>
           <Text variant="caption" tone="soft" maxFontSizeMultiplier={1} style={styles.scaleWords}>
@@ -77,7 +88,37 @@ function Drawing({ path, pins, chosenPin, width, height }) {
   );
 }
 
+/** The two ends of a loop are one place, and names that close would cover each other. */
+function withoutCrowding(pins, place) {
+  const isNear = (a, b) => Math.abs(a.x - b.x) < NAME_WIDTH && Math.abs(a.y - b.y) < 2 * NAME_HEIGHT;
+  return pins.filter((pin, index) => !pins.slice(0, index).some((other) => isNear(place(pin), place(other))));
+}
+
+/** On the side of its pin that faces the nearer edge, away from the route, and never outside the frame. */
+function PinName({ name, at, width, height }) {
+  const top = at.y < height / 2 ? at.y - NAME_HEIGHT - 8 : at.y + 8;
+  const left = Math.min(Math.max(at.x - NAME_WIDTH / 2, 8), width - NAME_WIDTH - 8);
+  const alignItems =
+    at.x < NAME_WIDTH / 2 ? 'flex-start' : at.x > width - NAME_WIDTH / 2 ? 'flex-end' : 'center';
+  return (
+    <View style={[styles.namePlace, { top, left, alignItems }]}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  namePlace: { position: 'absolute', width: NAME_WIDTH },
+  name: {
+    maxWidth: NAME_WIDTH,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.control,
+  },
   scaleBar: { position: 'absolute', left: 14, bottom: 10, borderBottomWidth: 1, borderColor: inks.soft },
   scaleWords: { width: LONGEST_BAR },
 });

@@ -78,7 +78,7 @@ function Product({ product, onPress }) {
       <Divider />
       <Line>
         <Text variant="caption" tone={count ? 'good' : 'soft'} style={styles.words}>
-          {count ? t('pass.buy.paysOff', { count }) : t('pass.buy.neverPaysOff')}
+          {t(`pass.buy.paysOff.${!count ? 'never' : count === 1 ? 'atOnce' : 'from'}`, { rides: count })}
         </Text>
         <Text variant="heading" tone="accent">
           {format.idr(product.priceIdr)}

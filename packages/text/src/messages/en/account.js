@@ -13,6 +13,7 @@ export default {
     identifierExample: '0812… or name@example.com',
     sendCode: 'Send code',
     submit: 'Sign in',
+    ended: 'You were signed out of this phone. Sign in again to go on.',
     usePassword: 'Use a password instead',
     useCode: 'Forgot it? Sign in with a code',
   },

@@ -13,6 +13,7 @@ export default {
     identifierExample: '0812… atau nama@example.com',
     sendCode: 'Kirim kode',
     submit: 'Masuk',
+    ended: 'Sesi Anda di HP ini berakhir. Silakan masuk lagi.',
     usePassword: 'Masuk dengan kata sandi',
     useCode: 'Lupa? Masuk dengan kode',
   },
