@@ -25,9 +25,19 @@ function describe(name, endpoint) {
 }
 
 async function readUpload(request, maxBytes) {
-  const part = request.isMultipart() && (await request.file({ limits: { fileSize: maxBytes, files: 1 } }));
-  if (part?.fieldname !== 'file') throw invalidField('file', 'required');
-  return part.toBuffer();
+  try {
+    const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    // Any other failure is a body that is not a whole multipart form.
+    if (error.statusCode === 413) {
+      throw new Refusal('too_large', {
+        message: `The file is over ${maxBytes / 2 ** 20} MB.`,
+        details: { maxBytes },
+      });
+    }
+  }
+  throw invalidField('file', 'required');
 }
 
 /**

@@ -70,6 +70,8 @@ function serve(socket, { authenticate, realtime, clock }) {
 export async function registerSocket(app, platform) {
   await app.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
+    // A phone's bad frame is not ours to log; the library has already begun to close.
+    errorHandler() {},
     // A polite close waits 30 s for a phone that has lost its signal.
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });

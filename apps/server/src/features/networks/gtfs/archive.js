@@ -48,11 +48,20 @@ async function* inChunks(bytes) {
   }
 }
 
-function readHeader(file, names, needed) {
+function readHeader(names, needed, fail) {
   const columns = names.map((name) => name.trim().toLowerCase());
   const missing = needed.find((name) => !columns.includes(name));
-  if (!missing) return columns;
-  throw badFeed(`No ${missing} column. The first line must name the columns, separated by commas.`, file, 1);
+  if (missing) throw fail(`No ${missing} column. The first line must name the columns, separated by commas.`);
+  return columns;
+}
+
+function readValues(cells, columns, needed, fail) {
+  if (cells.slice(columns.length).some(Boolean))
+    throw fail('More values than columns. Quote any text that holds a comma.');
+  const values = Object.fromEntries(columns.map((name, index) => [name, cells[index]]));
+  const empty = needed.find((name) => !values[name]);
+  if (empty) throw fail(`${empty} is empty.`);
+  return values;
 }
 
 /**
@@ -73,19 +82,18 @@ export function openArchive(zip, wanted) {
       info: true,
       trim: true,
       relax_quotes: true,
-      relax_column_count_less: true,
+      relax_column_count: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       max_record_size: MAX_LINE_BYTES,
-      columns: (names) => readHeader(file, names, needs),
     });
+    let columns;
     try {
       for await (const { record, info } of Readable.from(inChunks(bytes)).pipe(parser)) {
         const fail = (problem) => badFeed(problem, file, info.lines);
-        const empty = needs.find((name) => !record[name]);
-        if (empty) throw fail(`${empty} is empty.`);
-        yield { values: record, fail };
+        if (columns) yield { values: readValues(record, columns, needs, fail), fail };
+        else columns = readHeader(record, needs, fail);
       }
     } catch (error) {
       throw error instanceof Refusal ? error : badFeed(error.message, file, error.lines);

@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { fareAt, ridesToPayOff, toIso } from '../src/index.js';
+
+test("a route's own fare overrides its network's, from its start until it is handed back", () => {
+  const fares = [
+    [null, 3500, 100],
+    ['1A', 5000, 200],
+    [null, 3600, 300],
+    ['1A', null, 400],
+  ].map(([routeCode, fareIdr, at]) => ({ routeCode, fareIdr, startsAt: toIso(at) }));
+  const times = [99, 100, 199, 200, 300, 400];
+  assert.deepEqual(
+    times.map((at) => fareAt(fares, '1A', at)),
+    [null, 3500, 3500, 5000, 5000, 3600],
+  );
+  assert.deepEqual(
+    times.map((at) => fareAt(fares, '2B', at)),
+    [null, 3500, 3500, 3500, 3600, 3600],
+  );
+});
+
+test('a ticket pays off only if enough rides could ever be charged', () => {
+  const day = { priceIdr: 14_000, rides: null, validHours: 24 };
+  assert.equal(ridesToPayOff(day, { fareIdr: 3500, dailyCapIdr: null }), 4);
+  assert.equal(ridesToPayOff(day, { fareIdr: 4400, dailyCapIdr: 13_200 }), null);
+  const tenRides = { priceIdr: 27_000, rides: 10, validHours: 720 };
+  assert.equal(ridesToPayOff(tenRides, { fareIdr: 3500, dailyCapIdr: 13_200 }), 8);
+  assert.equal(ridesToPayOff(tenRides, { fareIdr: 60, dailyCapIdr: null }), null);
+});
