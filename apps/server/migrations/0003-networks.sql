@@ -16,6 +16,8 @@ create table routes (
   name text not null,
   color text,
   in_service boolean not null default true,
+  -- Riders expect 2A before 10.
+  sort_key text collate "C" generated always as (coalesce(lpad(substring(code from '^\d+'), 20, '0'), '') || code) stored,
   unique (network_code, code)
 );
 
@@ -67,4 +69,4 @@ create table validators (
   revoked_at timestamptz,
   foreign key (network_code, route_code) references routes (network_code, code)
 );
-create index on validators (network_code, route_code, label, id);
+create index on validators (network_code, route_code);

@@ -40,7 +40,7 @@ export const typedText = (min, max) =>
 /** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */
 export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_range' } = {}) =>
   z
-    .union([z.number(), z.string().max(30)], 'amount')
+    .union([z.number('amount'), z.string('amount').max(30, 'amount')], 'amount')
     .transform((amount) => (typeof amount === 'string' ? parseIdr(amount) : amount))
     .pipe(z.int('amount').min(min, rangeError).max(max, rangeError));
 

@@ -19,17 +19,17 @@ beforeEach(() => startNewDay(server));
 describe('a queued scan', () => {
   test('is judged at its own time: the ticket, the fare and the validator as they were', async () => {
     const [admin, rider] = [await server.admin(), await fundedRider()];
-    const bus = await admin.createValidator({ networkCode: 'jogja_bus', routeCode: '1A', label: 'Retired' });
+    const bus = await admin.createValidator({ networkCode: 'jogja_bus', routeCode: '15', label: 'Retired' });
     await buy(rider, 'jogja_bus', 'day');
     const scan = signed(rider, bus, clock.now(), { companions: 1 });
     clock.advance(MINUTE_MS);
     await admin.revokeValidator(bus);
-    await admin.scheduleFare({ networkCode: 'jogja_bus', routeCode: '1A', fareIdr: 9000 });
+    await admin.scheduleFare({ networkCode: 'jogja_bus', routeCode: '15', fareIdr: 9000 });
     clock.advance(2 * DAY_MS);
 
     const { trip } = await send(rider, scan);
     assert.deepEqual([trip.basis, trip.fareIdr, trip.boardedAt], ['day_ticket', 3500, scan.body.scannedAt]);
-    await (await server.admin()).scheduleFare({ networkCode: 'jogja_bus', routeCode: '1A', fareIdr: null });
+    await (await server.admin()).scheduleFare({ networkCode: 'jogja_bus', routeCode: '15', fareIdr: null });
   });
 
   test('is a duplicate if another phone paid for that ride', async () => {

@@ -3,14 +3,12 @@ import { groupBy } from '../../platform/lists.js';
 import { loadFareLookup } from './networks.js';
 import { routes, withFare } from './routes.js';
 
-const inRidersOrder = new Intl.Collator('id', { numeric: true }).compare;
-
 export async function getRouteGuide(call, { code }) {
   const { db } = call;
   const running = routes(db).where('networkCode', '=', code).where('inService', '=', true);
   const runningIds = running.clearSelect().select('id');
   const [routeRows, directions, stops, fareOf] = await Promise.all([
-    running.execute(),
+    running.orderBy('sortKey').execute(),
     db
       .selectFrom('routeDirections as d')
       .selectAll()
@@ -31,8 +29,6 @@ export async function getRouteGuide(call, { code }) {
   const directionsOf = groupBy(directions, (direction) => direction.routeId);
   return {
     stops,
-    routes: routeRows
-      .sort((a, b) => inRidersOrder(a.code, b.code))
-      .map((route) => ({ ...withFare(fareOf)(route), directions: directionsOf(route.id) })),
+    routes: routeRows.map((route) => ({ ...withFare(fareOf)(route), directions: directionsOf(route.id) })),
   };
 }

@@ -19,7 +19,7 @@ export async function requireRoute(db, networkCode, code) {
 
 export async function listRoutes(call, { networkCode, ...page }) {
   const query = routes(call.db).$if(networkCode, (all) => all.where('networkCode', '=', networkCode));
-  const order = { by: ['networkCode', 'code'], direction: 'asc' };
+  const order = { by: ['networkCode', 'sortKey'], direction: 'asc' };
   return paginate(query, page, { order, present: withFare(await loadFareLookup(call)) });
 }
 

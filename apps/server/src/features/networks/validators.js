@@ -7,7 +7,7 @@ import { loadFareLookup } from './networks.js';
 import { newValidator } from './newValidators.js';
 import { requireRoute } from './routes.js';
 
-const BY_ROUTE = { by: ['v.networkCode', 'routeCode', 'label', 'v.id'], direction: 'asc' };
+const BY_ROUTE = { by: ['v.networkCode', 'sortKey', 'label', 'v.id'], direction: 'asc' };
 
 const validators = (db) =>
   db
@@ -43,6 +43,7 @@ const printable = (fareOf) => (validator) => ({
 
 export async function listValidators(call, { networkCode, routeCode, revoked, ...page }) {
   const query = validators(call.db)
+    .select('sortKey')
     .where('revokedAt', revoked ? 'is not' : 'is', null)
     .$if(networkCode, (all) => all.where('v.networkCode', '=', networkCode))
     .$if(routeCode, (all) => all.where('routeCode', '=', routeCode));
