@@ -1,10 +1,14 @@
+import { HOUR_MS } from '@bus-ticket-running/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { version } from '../package.json';
 import { accountKey } from '../src/services/storage';
 import { vault } from '../src/services/vault';
 
-jest.mock('@bugsnag/expo', () => ({}));
+jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
+jest.mock('react-native-modal-datetime-picker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.config') }));
@@ -14,48 +18,57 @@ jest.mock('../src/services/api', () => {
   return { isExpired: () => true, api: new Proxy({}, { get: () => noSignal }) };
 });
 
-const stored = (queryKey, data) => ({
-  queryKey,
-  queryHash: JSON.stringify(queryKey),
-  state: { data, dataUpdatedAt: Date.now() - 2 * 3_600_000, status: 'success' },
-});
-
 const READS = [
-  stored(['me', 'getMe', {}], {
-    id: 'u1',
-    displayName: 'Sample Rider',
-    city: 'jogja',
-    points: 10,
-    xp: 10,
-    level: 1,
-    levelStartXp: 0,
-    nextLevelXp: 1500,
-  }),
-  stored(['pass', 'getPass', {}], {
-    totalIdr: 46_500,
-    accounts: [
-      { networkCode: 'bali_bus', balanceIdr: 0 },
-      { networkCode: 'jogja_bus', balanceIdr: 46_500 },
-    ],
-    concession: null,
-    tickets: [],
-    pendingPayments: [],
-    recentEntries: [],
-  }),
-  stored(['networks', 'listFareProducts', { limit: 100, networkCode: 'jogja_bus' }], {
-    items: [
-      {
-        id: 'p1',
-        networkCode: 'jogja_bus',
-        name: 'Sample Day',
-        type: 'day',
-        priceIdr: 12_000,
-        rides: null,
-        validHours: 24,
-      },
-    ],
-  }),
+  [
+    ['me', 'getMe', {}],
+    {
+      id: 'u1',
+      displayName: 'Sample Rider',
+      city: 'jogja',
+      points: 10,
+      xp: 10,
+      level: 1,
+      levelStartXp: 0,
+      nextLevelXp: 1500,
+    },
+  ],
+  [
+    ['pass', 'getPass', {}],
+    {
+      totalIdr: 46_500,
+      accounts: [
+        { networkCode: 'bali_bus', balanceIdr: 0 },
+        { networkCode: 'jogja_bus', balanceIdr: 46_500 },
+      ],
+      concession: null,
+      tickets: [],
+      pendingPayments: [],
+      recentEntries: [],
+    },
+  ],
+  [
+    ['networks', 'listFareProducts', { limit: 100, networkCode: 'jogja_bus' }],
+    {
+      items: [
+        {
+          id: 'p1',
+          networkCode: 'jogja_bus',
+          name: 'Sample Day',
+          type: 'day',
+          priceIdr: 12_000,
+          rides: null,
+          validHours: 24,
+        },
+      ],
+    },
+  ],
 ];
+
+function cacheFrom(updatedAt) {
+  const earlierRun = new QueryClient();
+  for (const [key, data] of READS) earlierRun.setQueryData(key, data, { updatedAt });
+  return JSON.stringify({ timestamp: updatedAt, buster: version, clientState: dehydrate(earlierRun) });
+}
 
 test('the whole app starts on a phone with no signal, from the keychain and its stored reads', async () => {
   jest.useFakeTimers();
@@ -67,12 +80,7 @@ test('the whole app starts on a phone with no signal, from the keychain and its 
     accessToken: 'a',
     refreshToken: 'r',
   });
-  const cache = {
-    timestamp: Date.now(),
-    buster: require('../package.json').version,
-    clientState: { queries: READS },
-  };
-  await AsyncStorage.setItem(accountKey('u1', 'reads'), JSON.stringify(cache));
+  await AsyncStorage.setItem(accountKey('u1', 'reads'), cacheFrom(Date.now() - 2 * HOUR_MS));
   const App = require('../App').default;
   render(<App />);
 

@@ -24,3 +24,5 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: jest.fn(async ({ service }) => entries.delete(service)),
   };
 });
+
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
