@@ -41,11 +41,11 @@ export async function buildApp({ settings, database, clock, log, gateway }) {
   const context = { settings, log, tokens, gateway, collectDebt: collectOwedRides };
   const transact = createTransact({ database, clock, realtime, context });
   const newCall = (extras) => ({
-    ...context,
-    ...extras,
     db: database.db,
     now: clock.now(),
     transact: (action) => transact(action, extras),
+    ...context,
+    ...extras,
   });
 
   const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));

@@ -60,7 +60,7 @@ async function answerEach(work, requests, { handle, isReopened = () => false }) 
   await insertMany(
     work.db,
     'idempotencyKeys',
-    fresh.map(({ intent }, index) => ({ ...intent, answer: writeAnswer(results[index]), createdAt })),
+    fresh.map(({ intent }, index) => ({ answer: writeAnswer(results[index]), createdAt, ...intent })),
     records.size > 0 ? 'on conflict (user_id, key) do update set answer = excluded.answer' : '',
   );
   return requests.map((request) => answers.get(request));

@@ -12,14 +12,14 @@ export function createTransact({ database, clock, realtime, context }) {
     const result = await database.transaction((db) => {
       news = [];
       return action({
-        ...context,
-        ...extras,
         db,
         now: clock.now(),
         lockedUserIds: new Set(),
         announce: (userId, resource, id) => news.push({ userId, resource, id }),
         /** With an id, to those who watch it; without, to everyone. */
         broadcast: (resource, id) => news.push({ resource, id }),
+        ...context,
+        ...extras,
       });
     });
     realtime.publish(news);

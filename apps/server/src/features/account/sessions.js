@@ -100,6 +100,6 @@ export function createAuthenticator({ database, clock, tokens }) {
     const claim = tokens.readAccessToken(accessToken, clock.now());
     const caller = claim && (await findCaller(claim));
     if (!caller) throw new Refusal('sign_in_needed');
-    return { ...caller, expiresAt: claim.expiresAt };
+    return { expiresAt: claim.expiresAt, ...caller };
   };
 }

@@ -35,7 +35,7 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
   const deviceId = scan.device.id;
   const { networkCode, routeCode } = validator;
   const decision = decideBoarding(
-    { ...pass, deviceId, accounts: wallet.accounts },
+    { deviceId, accounts: wallet.accounts, ...pass },
     networks.get(networkCode),
     {
       validatorId: validator.id,
@@ -62,7 +62,7 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
 /** Lock, load, decide, write: one scan each of several riders, in the same three round trips. */
 async function boardRiders(work, requests) {
   const { db, now } = work;
-  const scans = requests.map((request) => ({ ...request, at: timeOf(request, now) }));
+  const scans = requests.map((request) => ({ at: timeOf(request, now), ...request }));
   const userIds = scans.map((scan) => scan.intent.userId);
   const loading = Promise.all([
     findValidators(

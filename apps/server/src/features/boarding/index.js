@@ -18,7 +18,7 @@ export function boardingFeature(platform) {
   return {
     routes: {
       scan: ({ caller: { deviceId, scanKey, lastContactAt }, intent }, scan) =>
-        board({ ...scan, intent, device: { id: deviceId, scanKey, lastContactAt } }),
+        board({ intent, device: { id: deviceId, scanKey, lastContactAt }, ...scan }),
       getBoardingSnapshot,
       addCompanions: transactional(addCompanions),
       listTrips: (call, input) => listTrips(call, { ...input, userId: call.caller.id }),

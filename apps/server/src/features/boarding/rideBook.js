@@ -9,9 +9,9 @@ import { fareEntry, tripMessage } from './trips.js';
 const LOW_BALANCE_RIDES = 2;
 
 export const scanResult = (wallet, networkCode, outcome) => ({
-  ...outcome,
   balanceIdr: balanceOn(wallet.accounts, networkCode),
   progress: progressOf(wallet),
+  ...outcome,
 });
 
 /** Collects the rides of one transaction, so that they are written together. */
@@ -24,7 +24,6 @@ export class RideBook {
   record({ wallet, validator, ride, ticket, deviceId, at, isOwed }) {
     const { networkCode } = validator;
     const trip = {
-      ...ride,
       id: newId(),
       userId: wallet.userId,
       deviceId,
@@ -33,8 +32,9 @@ export class RideBook {
       validatorLabel: validator.label,
       routeCode: validator.routeCode,
       status: isOwed ? 'owed' : 'paid',
-      pointsEarned: isOwed ? 0 : ride.pointsEarned,
       boardedAt: toIso(at),
+      ...ride,
+      pointsEarned: isOwed ? 0 : ride.pointsEarned,
     };
     this.#trips.push(trip);
     if (ticket) this.#ticketRides.push({ ticket, deviceId });
@@ -47,7 +47,7 @@ export class RideBook {
       wallet.earn(trip.pointsEarned, 'trip', trip.id);
     }
     return {
-      trip: { ...trip, networkId: networkCode },
+      trip: { networkId: networkCode, ...trip },
       ticket: ticket && {
         name: ticket.name,
         validUntil: ticket.validUntil,

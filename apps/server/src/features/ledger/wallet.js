@@ -10,7 +10,7 @@ export class Wallet {
   pointsEntries = [];
   changedAccounts = new Set();
 
-  constructor({ userId, points, xp, accounts }, now) {
+  constructor({ userId, points, xp }, accounts, now) {
     Object.assign(this, { userId, points, xp, accounts, now: toIso(now) });
   }
 
@@ -64,10 +64,10 @@ export class Wallet {
     this.points += entry.delta;
     this.xp += entry.xpDelta;
     this.pointsEntries.push({
-      ...entry,
       userId: this.userId,
       balanceAfter: this.points,
       createdAt: this.now,
+      ...entry,
     });
   }
 

@@ -31,7 +31,7 @@ const selectAccounts = compiledOnce((db, userIds) =>
 async function loadWallets({ db, now }, userIds) {
   const rows = await selectAccounts(db, userIds);
   const accountsOf = groupBy(rows, (row) => row.userId);
-  const walletOf = (accounts) => new Wallet({ ...orNotFound(accounts[0]), accounts }, now);
+  const walletOf = (accounts) => new Wallet(orNotFound(accounts[0]), accounts, now);
   return new Map(userIds.map((userId) => [userId, walletOf(accountsOf(userId))]));
 }
 

@@ -23,7 +23,6 @@ export async function startPayments(work, orders) {
     terms: null,
     method: 'checkout',
     recordedBy: null,
-    ...order,
     providerRef: `pay_${newToken()}`,
     status: 'pending',
     failure: null,
@@ -31,6 +30,7 @@ export async function startPayments(work, orders) {
     paidAt: null,
     expiresAt: toIso(work.now + PAYMENT_WINDOW_MS),
     createdAt: toIso(work.now),
+    ...order,
   }));
   await insertMany(work.db, 'payments', started);
   announcePayments(work, started);

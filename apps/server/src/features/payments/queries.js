@@ -22,7 +22,7 @@ export const findPendingPayments = ({ db, now }, userId) =>
 export function presentPayment({ now, origin }, payment) {
   if (isOverdue(payment, now)) return { ...payment, status: 'failed', failure: 'expired', checkoutUrl: null };
   const checkoutUrl = payment.status === 'pending' ? `${origin}/checkout/${payment.providerRef}` : null;
-  return { ...payment, checkoutUrl };
+  return { checkoutUrl, ...payment };
 }
 
 /** The `{payment, checkoutUrl}` of a reply that sends the rider to pay. */

@@ -65,9 +65,10 @@ export function registerEndpoints(app, { handlers, authenticate, newCall, settin
       if (isAudited(endpoint)) await recordOperatorAction(work, name, input, reply);
       return reply;
     };
+    const { transact: plain } = call;
     const transact = (action) =>
-      intent ? answerOnce(call.transact, intent, audited(action)) : call.transact(audited(action));
-    return { ...call, request, intent, transact };
+      intent ? answerOnce(plain, intent, audited(action)) : plain(audited(action));
+    return Object.assign(call, { request, intent, transact });
   }
 
   for (const [name, endpoint] of Object.entries(endpoints)) {
@@ -80,11 +81,12 @@ export function registerEndpoints(app, { handlers, authenticate, newCall, settin
       onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint.access)],
       async handler(request, reply) {
         // Only what a schema has checked reaches a service.
-        const input = {
-          ...(endpoint.query && request.query),
-          ...(endpoint.body && request.body),
-          ...request.params,
-        };
+        const input = Object.assign(
+          {},
+          endpoint.query && request.query,
+          endpoint.body && request.body,
+          request.params,
+        );
         if (endpoint.upload) input.file = await readUpload(request, endpoint.upload);
         const result = await handlers[name](callFor(name, endpoint, request, input), input);
         if (endpoint.reply) return result;
