@@ -1,2 +1,4 @@
+export * from './course.js';
 export * from './entries.js';
+export * from './results.js';
 export * from './schedule.js';

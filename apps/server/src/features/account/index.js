@@ -11,7 +11,7 @@ export { normalisePhone } from './identifiers.js';
 export { ensureFirstAdmin } from './operators.js';
 export { createAuthenticator } from './sessions.js';
 export { createTokens } from './tokens.js';
-export { findUserByIdentifier, getUser } from './users.js';
+export { createUser, findUserByIdentifier, getUser } from './users.js';
 
 export const accountFeature = () => ({
   routes: {

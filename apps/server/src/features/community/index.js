@@ -1,1 +1,8 @@
-export const communityFeature = () => ({ routes: {} });
+import { transactional } from '../../platform/http/index.js';
+import { follow, listFollowing, unfollow } from './follows.js';
+
+export { followedBy } from './follows.js';
+
+export const communityFeature = () => ({
+  routes: { follow: transactional(follow), unfollow: transactional(unfollow), listFollowing },
+});

@@ -1,1 +1,78 @@
-export const eventsFeature = () => ({ routes: {} });
+import { OPERATOR_ROLES, QR_KINDS } from '@bus-ticket-running/contract';
+import { SECOND_MS } from '@bus-ticket-running/rules';
+import { transactional } from '../../platform/http/index.js';
+import { eventChecks } from './books.js';
+import { getCourse, getEvent, getNearbyStops, listAnnouncements, listEvents } from './discovery.js';
+import { eventPayments } from './lifeCycle.js';
+import { setCourse, uploadCourse } from './organiser/categories.js';
+import { checkBib, checkIn, undoCheckIn } from './organiser/desk.js';
+import { createEvent, deleteEvent, updateEvent } from './organiser/editing.js';
+import { cancelEntrant, getEntrant, listEntrants } from './organiser/entrants.js';
+import { announce, cancelEvent, postponeEvent } from './organiser/news.js';
+import { getEventFigures, getOwnEvent, listOwnEvents } from './organiser/overview.js';
+import { exportStartList } from './organiser/startList.js';
+import * as ownEntries from './ownEntries.js';
+import { createRegistrar } from './register.js';
+import { importResults, setResult } from './results/import.js';
+import { getLeaderboard } from './results/leaderboard.js';
+import { advanceTasks } from './tasks.js';
+import { joinWaitingList, leaveWaitingList, listWaiting, passOnLapsedOffers } from './waitingList.js';
+
+export { announce, createEvent, setCourse, setResult };
+export { enterRunners } from './register.js';
+
+export function eventsFeature(platform) {
+  /** Starts the tasks that a command queued before answering, so that a small event is done at once. */
+  const withTasks = (handler) => async (call, input) => {
+    const reply = await handler(call, input);
+    await advanceTasks({ ...call, transact: platform.transact }, reply.eventId ?? input.id);
+    return reply;
+  };
+
+  return {
+    routes: {
+      listEvents,
+      getEvent,
+      getCourse,
+      getNearbyStops,
+      listAnnouncements,
+      getLeaderboard,
+      register: createRegistrar(platform),
+      getRunnerDetails: ownEntries.getRunnerDetails,
+      listRegistrations: ownEntries.listRegistrations,
+      getRegistration: ownEntries.getRegistration,
+      updateRegistration: transactional(ownEntries.updateRegistration),
+      cancelRegistration: transactional(ownEntries.cancelRegistration),
+      joinWaitingList: transactional(joinWaitingList),
+      leaveWaitingList: transactional(leaveWaitingList),
+      listWaiting,
+
+      listOwnEvents,
+      getOwnEvent,
+      createEvent: transactional(createEvent),
+      updateEvent: withTasks(transactional(updateEvent)),
+      deleteEvent: transactional(deleteEvent),
+      uploadCourse,
+      removeCourse: transactional(setCourse),
+      getEventFigures,
+      announce: withTasks(transactional(announce)),
+      postponeEvent: withTasks(transactional(postponeEvent)),
+      cancelEvent: withTasks(transactional(cancelEvent)),
+      listEntrants,
+      exportStartList,
+      getEntrant,
+      cancelEntrant: transactional(cancelEntrant),
+      checkIn: transactional(checkIn),
+      undoCheckIn: transactional(undoCheckIn),
+      importResults: withTasks(importResults),
+      setResult: withTasks(transactional(setResult)),
+    },
+    paymentPurposes: { event: eventPayments },
+    qrCheckers: { [QR_KINDS.bib]: { access: OPERATOR_ROLES, check: checkBib } },
+    sweeps: [
+      { name: 'lapsed offers', everyMs: 2 * SECOND_MS, run: passOnLapsedOffers },
+      { name: 'event tasks', everyMs: SECOND_MS, run: advanceTasks },
+    ],
+    bookChecks: eventChecks,
+  };
+}

@@ -22,6 +22,7 @@ export const eventFields = {
   file_empty: 'The file holds no results.',
   file_too_long: 'A file can hold 50,000 results at most.',
   column_unknown: 'The file has no column with this heading.',
+  headings_missing: 'Add a first line that names the columns, such as BIB and Time.',
   bib_column_needed: 'Choose the column that holds the BIB.',
   time_column_needed: 'Choose the column that holds the finishing time.',
   status_column_needed: 'Choose the column that holds the status.',

@@ -22,6 +22,7 @@ export const eventFields = {
   file_empty: 'Berkas ini tidak berisi hasil.',
   file_too_long: 'Satu berkas maksimal 50.000 hasil.',
   column_unknown: 'Tidak ada kolom dengan judul ini.',
+  headings_missing: 'Tambahkan baris pertama berisi judul kolom, misalnya BIB dan Waktu.',
   bib_column_needed: 'Pilih kolom yang berisi BIB.',
   time_column_needed: 'Pilih kolom yang berisi waktu finis.',
   status_column_needed: 'Pilih kolom yang berisi status.',

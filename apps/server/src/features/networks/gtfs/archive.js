@@ -1,14 +1,13 @@
 import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { parse } from 'csv-parse';
 import { unzipSync } from 'fflate';
+import { inChunks } from '../../../platform/csv.js';
 import { Refusal } from '../../../platform/refusal.js';
 
 const MAX_UNPACKED_MB = 100;
 const MAX_LINE_BYTES = 10_000;
-const CHUNK_BYTES = 64 * 1024;
 
 export const badFeed = (problem, file, line) =>
   new Refusal('bad_feed', {
@@ -37,14 +36,6 @@ function unpack(zip, wanted) {
     );
   } catch (error) {
     throw error instanceof Refusal ? error : badFeed('This is not a ZIP file that can be opened.');
-  }
-}
-
-// Hands the parser a little at a time, so that scans are answered during a large import.
-async function* inChunks(bytes) {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
-    await nextTurn();
   }
 }
 

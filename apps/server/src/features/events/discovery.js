@@ -1,0 +1,124 @@
+import {
+  distanceBetweenM,
+  monthSpan,
+  networkOfCity,
+  toIso,
+  whyNotRegister,
+  whyNotWait,
+  WIB,
+  WITA,
+} from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { paginate } from '../../platform/database/index.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { getRouteGuide } from '../networks/index.js';
+import { withBib } from './entries.js';
+import {
+  categoryOf,
+  findEvents,
+  findPublishedEvent,
+  findVisibleEvent,
+  hasWords,
+  presentEvent,
+} from './events.js';
+import { findStanding, findStandings } from './standings.js';
+import { findOwnWaiting } from './waitingList.js';
+
+const NEARBY = { stops: 3, withinM: 2000 };
+
+function runsIn(month) {
+  const overlaps = (zone) => {
+    const { from, until } = monthSpan(month, zone);
+    return sql`starts_at < ${toIso(until)} and ends_at > ${toIso(from)}`;
+  };
+  return sql`case when city = 'bali' then ${overlaps(WITA)} else ${overlaps(WIB)} end`;
+}
+
+/** One category must meet all of these, so "10 km, open now" never shows a full 10 km. */
+const hasCategory = ({ minDistanceM = 0, maxDistanceM = null, openNow }) => sql`exists (
+  select from event_categories join quotas using (id)
+  where event_id = events.id and distance_m between ${minDistanceM} and coalesce(${maxDistanceM}, distance_m)
+    and (taken < capacity or not ${openNow}))`;
+
+const isOpenAt = (now) => sql`
+  cancelled_at is null and registration_closes_at > ${now} and coalesce(registration_opens_at <= ${now}, true)`;
+
+/** A page of whole events, from a query on `events`, in order of their start. */
+export async function pageOfEvents(db, query, input, direction) {
+  const order = { by: ['startsAt', 'id'], direction };
+  const page = await paginate(query.select(['id', 'startsAt']), input, { order });
+  const ids = page.items.map((event) => event.id);
+  const whole = await findEvents(db, ids);
+  return { ...page, items: ids.map((id) => whole.get(id)).filter(Boolean) };
+}
+
+const presentOwnEntry = (entry) => (entry ? withBib(entry) : null);
+
+export async function listEvents(call, input) {
+  const { db, caller } = call;
+  const { search, city, kind, month, openNow, past } = input;
+  const now = toIso(call.now);
+  const query = db
+    .selectFrom('events')
+    .where('published', '=', true)
+    .where('endsAt', past ? '<=' : '>', now)
+    .where(hasCategory(input))
+    .$if(city, (all) => all.where('city', '=', city))
+    .$if(kind, (all) => all.where('kind', '=', kind))
+    .$if(month, (all) => all.where(runsIn(month)))
+    .$if(search, (all) => all.where(hasWords(['name', 'venueName'], search)))
+    .$if(openNow, (all) => all.where(isOpenAt(now)));
+  const page = await pageOfEvents(db, query, input, past ? 'desc' : 'asc');
+  const standingOf = await findStandings(
+    db,
+    page.items.map((event) => ({ userId: caller.id, eventId: event.id })),
+  );
+  const present = (event) => ({
+    ...presentEvent(call, event),
+    myRegistration: presentOwnEntry(standingOf(caller.id, event).entry),
+  });
+  return { ...page, items: page.items.map(present) };
+}
+
+export async function getEvent(call, { id }) {
+  const event = await findPublishedEvent(call, id);
+  const standing = await findStanding(call, event);
+  const categories = event.categories.map((category) => {
+    const whyNot = whyNotRegister(event, category, standing, call.now);
+    const canJoinWaitingList = whyNotWait(event, category, standing, call.now) === null;
+    return { ...category, canRegister: whyNot === null, whyNotRegister: whyNot, canJoinWaitingList };
+  });
+  return {
+    ...presentEvent(call, event),
+    categories,
+    myRegistration: presentOwnEntry(standing.entry),
+    myWaiting: standing.waiting ? await findOwnWaiting(call, id) : null,
+  };
+}
+
+export async function getCourse(call, { id, categoryCode }) {
+  const category = categoryOf(await findVisibleEvent(call, id), categoryCode);
+  const stored = call.db.selectFrom('courses').select('course').where('categoryId', '=', category.id);
+  return orNotFound(await stored.executeTakeFirst()).course;
+}
+
+export async function getNearbyStops(call, { id }) {
+  const event = await findVisibleEvent(call, id);
+  const networkCode = networkOfCity(event.city) ?? null;
+  if (!networkCode || event.venueLat === null) return { networkCode, stops: [] };
+
+  const { stops, routes } = await getRouteGuide(call, { code: networkCode });
+  const venue = { lat: event.venueLat, lng: event.venueLng };
+  const callsAt = (stop) => (route) => route.directions.some(({ stopIds }) => stopIds.includes(stop.id));
+  const nearest = stops
+    .map((stop) => ({ ...stop, distanceM: Math.round(distanceBetweenM(venue, stop)) }))
+    .filter((stop) => stop.distanceM <= NEARBY.withinM)
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, NEARBY.stops);
+  return { networkCode, stops: nearest.map((stop) => ({ ...stop, routes: routes.filter(callsAt(stop)) })) };
+}
+
+export async function listAnnouncements(call, { id, ...page }) {
+  await findVisibleEvent(call, id);
+  return paginate(call.db.selectFrom('announcements').selectAll().where('eventId', '=', id), page);
+}

@@ -1,0 +1,94 @@
+import { QR_KINDS, writeQr } from '@bus-ticket-running/contract';
+import {
+  formatBib,
+  freeRideDates,
+  freeRideDatesDue,
+  holdsBib,
+  refundOnCancelling,
+  refundsCloseAt,
+  toIso,
+  whyNotCancel,
+  whyNotEdit,
+} from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { announceStanding, eventMessage, lockEvents, placeIn, presentEvent, withEvents } from './events.js';
+
+// An entry is a row of `registrations` with its `event` and `category`.
+
+export const entries = (db) => db.selectFrom('registrations').selectAll('registrations');
+
+export const isLive = sql`registrations.status <> 'cancelled'`;
+export const hasGoodBib = sql`registrations.status not in ('cancelled', 'pending_payment')`;
+/** Leaves out holds that were never paid. */
+export const isOnRecord = sql`(${isLive} or confirmed_at is not null)`;
+
+export const rankedEntries = (db) =>
+  entries(db).select(
+    sql`(select rank from leaderboard_entries board where registrations.status = 'finished'
+      and (board.user_id, board.category_id) = (registrations.user_id, registrations.category_id))`.as(
+      'rank',
+    ),
+  );
+
+export async function findEntry(db, query, id) {
+  const row = orNotFound(await query.where('registrations.id', '=', id).executeTakeFirst());
+  return (await withEvents(db, [row]))[0];
+}
+
+const selectEntries = compiledOnce((db, ids) => entries(db).where(isAnyOf('id', ids)).orderBy('id'));
+
+/** Locks the runners and events of these `{id, userId, eventId}`, and gives the entries as they now are. */
+export async function lockEntries(work, known) {
+  const each = (name) => known.map((entry) => entry[name]);
+  await lockUsers(work, each('userId'));
+  const [events, rows] = await Promise.all([
+    lockEvents(work, each('eventId')),
+    selectEntries(work.db, each('id')),
+  ]);
+  return rows.map((row) => placeIn(events.get(row.eventId), row));
+}
+
+/** Sets `changesOf(entry)`, the same fields for each, on locked entries and in the database. */
+export function changeEntries(work, changed, changesOf) {
+  const rows = changed.map((entry) => {
+    const changes = changesOf(entry);
+    announceStanding(work, Object.assign(entry, changes));
+    return { id: entry.id, ...changes };
+  });
+  return updateMany(work.db, 'registrations', rows);
+}
+
+export const bibOf = ({ category, bibNumber }) => bibNumber && formatBib(category.code, bibNumber);
+
+export const entryMessage = (entry, kind, more) =>
+  eventMessage(entry, kind, { registrationId: entry.id, ...more });
+
+export const withBib = (entry) => ({ ...entry, categoryCode: entry.category.code, bib: bibOf(entry) });
+
+export function presentRegistration(call, entry) {
+  const { event } = entry;
+  const { now } = call;
+  const isGood = holdsBib(entry) && !event.cancelledAt;
+  const rideDates = entry.status === 'cancelled' || event.cancelledAt ? [] : freeRideDates(event);
+  const areRidesToCome = rideDates.length > 0 && freeRideDatesDue(event, now).length === 0;
+  const [whyNotEditable, whyNotCancellable] = [
+    whyNotEdit(event, entry, now),
+    whyNotCancel(event, entry, now),
+  ];
+  return {
+    rank: null,
+    ...withBib(entry),
+    event: presentEvent(call, event),
+    qrToken: isGood ? writeQr(QR_KINDS.bib, entry.id, entry.token) : null,
+    freeRideDates: rideDates,
+    freeRidesFrom: areRidesToCome ? toIso(refundsCloseAt(event)) : null,
+    canEdit: whyNotEditable === null,
+    whyNotEdit: whyNotEditable,
+    canCancel: whyNotCancellable === null,
+    whyNotCancel: whyNotCancellable,
+    refundIdr: whyNotCancellable ? 0 : refundOnCancelling(event, entry, now),
+  };
+}

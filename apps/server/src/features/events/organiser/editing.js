@@ -1,0 +1,157 @@
+import { EXTRA_DETAILS } from '@bus-ticket-running/contract';
+import {
+  findEventProblems,
+  freeRideDates,
+  readVenueTime,
+  refundsCloseAt,
+  toIso,
+  zoneOfEvent,
+} from '@bus-ticket-running/rules';
+import { insertMany, updateMany } from '../../../platform/database/index.js';
+import { newId } from '../../../platform/ids.js';
+import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
+import { findMediaName } from '../../media/index.js';
+import { lockOwnEvent } from '../events.js';
+import { offerFreePlaces } from '../places.js';
+import { queueTask } from '../tasks.js';
+import { findEnteredCategories, saveCategories } from './categories.js';
+import { getOwnEvent } from './overview.js';
+
+const DEFAULTS = {
+  published: false,
+  description: null,
+  cover: null,
+  venueName: null,
+  venueLat: null,
+  venueLng: null,
+  registrationOpensAt: null,
+  offerHours: 24,
+  refundPercent: 100,
+  refundUntil: null,
+  packDetails: null,
+  packFrom: null,
+  packUntil: null,
+  freeRides: false,
+  asks: [],
+  minAge: null,
+  waiverText: null,
+  postponedFrom: null,
+};
+const TIMES = [
+  'startsAt',
+  'endsAt',
+  'registrationOpensAt',
+  'registrationClosesAt',
+  'refundUntil',
+  'packFrom',
+  'packUntil',
+];
+
+async function findCover({ db }, coverUrl) {
+  const cover = coverUrl && (await findMediaName(db, coverUrl));
+  if (cover === undefined) throw invalidField('coverUrl', 'unknown_media');
+  return cover;
+}
+
+async function checkOrganiser({ db }, id) {
+  const organiser = db.selectFrom('users').select('id').where('id', '=', id).where('role', '=', 'organiser');
+  if (!(await organiser.executeTakeFirst())) throw invalidField('organiserId', 'not_an_organiser');
+}
+
+/** The event as it would be with these changes, its times read at its venue. */
+async function applyChanges(work, before, { coverUrl, organiserId, ...changes }) {
+  const event = { ...before, ...changes };
+  const toInstant = (time) => (time ? readVenueTime(time, zoneOfEvent(event)) : null);
+  for (const name of TIMES) event[name] = toInstant(event[name]);
+  event.categories = event.categories.map((category) => ({
+    ...category,
+    startsAt: toInstant(category.startsAt),
+  }));
+  event.refundUntil ??= event.registrationClosesAt;
+  event.asks = EXTRA_DETAILS.filter(
+    (name) => event.asks.includes(name) || (name === 'birthDate' && event.minAge),
+  );
+  if (coverUrl !== undefined) event.cover = await findCover(work, coverUrl);
+  if (work.caller.role === 'admin' && organiserId !== undefined && organiserId !== before.organiserId) {
+    if (organiserId) await checkOrganiser(work, organiserId);
+    event.organiserId = organiserId;
+  }
+  return event;
+}
+
+function refuseProblems(problems) {
+  if (Object.keys(problems).length > 0) throw invalidInput(problems);
+}
+
+/** What runners entered on cannot be taken from them. */
+function findBrokenPromises(before, event) {
+  const problems = {};
+  for (const name of ['kind', 'city', 'published']) {
+    if (event[name] !== before[name]) problems[name] = 'fixed_by_entries';
+  }
+  if (before.categories.some((category) => category.feeIdr > 0)) {
+    if (event.refundPercent < before.refundPercent) problems.refundPercent = 'terms_promised';
+    else if (refundsCloseAt(event) < refundsCloseAt(before)) problems.refundUntil = 'terms_promised';
+  }
+  return problems;
+}
+
+const toRow = ({ categories, organiserName, ...row }) => row;
+
+export async function createEvent(work, input) {
+  const { caller, now } = work;
+  const organiserId = caller.role === 'organiser' ? caller.id : null;
+  const event = await applyChanges(
+    work,
+    { ...DEFAULTS, id: newId(), organiserId, createdAt: toIso(now) },
+    input,
+  );
+  refuseProblems(findEventProblems(event));
+  await insertMany(work.db, 'events', [toRow(event)]);
+  await saveCategories(work.db, event, []);
+  await scheduleFreeRides(work, null, event);
+  if (event.published) work.broadcast('events');
+  return getOwnEvent(work, event);
+}
+
+async function scheduleFreeRides(work, before, event) {
+  const planOf = (terms) => (terms?.freeRides ? [refundsCloseAt(terms), freeRideDates(terms)].join() : '');
+  if (planOf(before) === planOf(event)) return;
+  if (before) await queueTask(work, event, 'rides');
+  if (event.freeRides) await queueTask(work, event, 'rides', { dueAt: refundsCloseAt(event) });
+}
+
+/** Changes a locked event, and sets off all that follows: offers, tickets and word of a new start. */
+export async function changeEvent(work, before, changes, { message = null } = {}) {
+  if (before.cancelledAt) throw new Refusal('event_cancelled');
+  const event = await applyChanges(work, before, changes);
+  const entered = await findEnteredCategories(work.db, before);
+  const dropsEntered = entered.some(({ code }) => !event.categories.some((kept) => kept.code === code));
+  refuseProblems({
+    ...(entered.length > 0 && findBrokenPromises(before, event)),
+    ...(dropsEntered && { categories: 'category_has_entries' }),
+    ...findEventProblems(event),
+  });
+  await updateMany(work.db, 'events', [toRow(event)]);
+  await saveCategories(work.db, event, before.categories);
+
+  await offerFreePlaces(work, await lockOwnEvent(work, event.id));
+  await scheduleFreeRides(work, before, event);
+  if (event.startsAt !== before.startsAt) {
+    const data = { kind: 'event_postponed', startsAt: event.startsAt, message };
+    await queueTask(work, event, 'tell', { data });
+  }
+  if (event.published || before.published) work.broadcast('events');
+  return getOwnEvent(work, event);
+}
+
+export const updateEvent = async (work, { id, ...changes }) =>
+  changeEvent(work, await lockOwnEvent(work, id), changes);
+
+export async function deleteEvent(work, { id }) {
+  const event = await lockOwnEvent(work, id);
+  if ((await findEnteredCategories(work.db, event)).length > 0) throw new Refusal('event_has_entries');
+  await saveCategories(work.db, { id, categories: [] }, event.categories);
+  await work.db.deleteFrom('events').where('id', '=', id).execute();
+  if (event.published) work.broadcast('events');
+}

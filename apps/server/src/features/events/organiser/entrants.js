@@ -1,0 +1,85 @@
+import { hasResult, readBib, whyNotCheckIn } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { paginate } from '../../../platform/database/index.js';
+import { Refusal } from '../../../platform/refusal.js';
+import { notify } from '../../inbox/index.js';
+import { entryMessage, findEntry, isOnRecord, lockEntries, rankedEntries, withBib } from '../entries.js';
+import { categoryOf, findOwnEvent, hasWords, mayManage, placeIn } from '../events.js';
+import { cancelEntries } from '../lifeCycle.js';
+
+const PHONE_DIGITS_TO_SEARCH = 7;
+const IN_ORDER_OF_ENTRY = { by: ['registrations.id'], direction: 'asc' };
+
+export const entrants = (db) =>
+  rankedEntries(db)
+    .innerJoin('users', 'users.id', 'registrations.userId')
+    .select(['displayName as runnerName', 'phone as runnerPhone', 'email as runnerEmail']);
+
+function whyNotRemove(entry) {
+  if (entry.status === 'cancelled') return 'entry_cancelled';
+  if (entry.event.cancelledAt) return 'event_cancelled';
+  return hasResult(entry) ? 'event_has_results' : null;
+}
+
+/** The endpoint's reply schema decides how much of this its caller sees. */
+export const presentEntrant = (entry) => ({
+  ...withBib(entry),
+  eventName: entry.event.name,
+  city: entry.event.city,
+  whyNotPack: whyNotCheckIn(entry.event, entry, 'pack'),
+  whyNotStart: whyNotCheckIn(entry.event, entry, 'start'),
+  canCancel: whyNotRemove(entry) === null,
+});
+
+function matches(event, search) {
+  const digits = search.replace(/[\s().+-]/g, '');
+  if (/^\d+$/.test(digits) && digits.length >= PHONE_DIGITS_TO_SEARCH) {
+    return sql`strpos(phone, ${digits.replace(/^0+/, '')}) > 0`;
+  }
+  const bib = readBib(search, event.categories);
+  if (!bib) return hasWords(['displayName', 'bibName', 'email'], search);
+  const hasNumber = sql`bib_number = ${bib.number}`;
+  return bib.category ? sql`${hasNumber} and category_id = ${bib.category.id}` : hasNumber;
+}
+
+export async function listEntrants(
+  call,
+  { id, search, categoryCode, status, packCollected, checkedIn, ...page },
+) {
+  const event = await findOwnEvent(call, id);
+  const isSet = (wanted) => (wanted ? 'is not' : 'is');
+  const query = entrants(call.db)
+    .where('eventId', '=', id)
+    .where(isOnRecord)
+    .$if(search, (all) => all.where(matches(event, search)))
+    .$if(categoryCode, (all) => all.where('categoryId', '=', categoryOf(event, categoryCode).id))
+    .$if(status, (all) => all.where('status', '=', status))
+    .$if(packCollected !== undefined, (all) => all.where('packCollectedAt', isSet(packCollected), null))
+    .$if(checkedIn !== undefined, (all) => all.where('checkedInAt', isSet(checkedIn), null));
+  const present = (row) => presentEntrant(placeIn(event, row));
+  return paginate(query, page, { order: IN_ORDER_OF_ENTRY, present });
+}
+
+export async function findEntrant({ db, caller }, id, isAllowed = mayManage) {
+  const entry = await findEntry(db, entrants(db), id);
+  if (!isAllowed(caller, entry.event)) throw new Refusal('not_found');
+  return entry;
+}
+
+export const getEntrant = async (call, { id }) => presentEntrant(await findEntrant(call, id));
+
+export async function lockEntrant(work, id, isAllowed) {
+  const known = await findEntrant(work, id, isAllowed);
+  const [entry] = await lockEntries(work, [known]);
+  return { ...known, ...entry };
+}
+
+export async function cancelEntrant(work, { id, reason, refund }) {
+  const entry = await lockEntrant(work, id);
+  const whyNot = whyNotRemove(entry);
+  if (whyNot) throw new Refusal(whyNot);
+  await cancelEntries(work, [entry], 'organiser', () => (refund ? entry.feeIdr : 0));
+  const data = { refundIdr: entry.refundedIdr, message: reason };
+  await notify(work, [entryMessage(entry, 'registration_cancelled', data)]);
+  return presentEntrant(entry);
+}

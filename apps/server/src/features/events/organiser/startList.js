@@ -1,0 +1,61 @@
+import { formatBib, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
+import { formatDuration } from '@bus-ticket-running/text';
+import parsePhoneNumber from 'libphonenumber-js';
+import { csvFile } from '../../../platform/csv.js';
+import { hasGoodBib } from '../entries.js';
+import { categoryOf, findOwnEvent } from '../events.js';
+import { entrants } from './entrants.js';
+
+// Read a little at a time, so that scans are answered in between.
+const ROWS_AT_ONCE = 500;
+
+/** `0812-3456-7890`: with its dashes a spreadsheet takes it for text, and keeps the zero. */
+function spellPhone(number) {
+  if (!number) return null;
+  const phone = parsePhoneNumber(number);
+  return phone.countryCallingCode === '62' ? phone.formatNational() : phone.formatInternational();
+}
+
+function columnsOf(event) {
+  const zone = zoneOfEvent(event);
+  const atVenue = (instant) => instant && writeVenueTime(instant, zone).replace('T', ' ');
+  return {
+    BIB: (entry, { code }) => formatBib(code, entry.bibNumber),
+    Category: (entry, { code }) => code,
+    Name: (entry) => entry.runnerName,
+    'Name on BIB': (entry) => entry.bibName,
+    Gender: (entry) => entry.gender,
+    'Birth date': (entry) => entry.birthDate,
+    'Blood type': (entry) => entry.bloodType,
+    Shirt: (entry) => entry.shirtSize,
+    Phone: (entry) => spellPhone(entry.runnerPhone),
+    'E-mail': (entry) => entry.runnerEmail,
+    'Emergency name': (entry) => entry.emergencyName,
+    'Emergency phone': (entry) => spellPhone(entry.emergencyPhone),
+    [`Pack collected (${zone.name})`]: (entry) => atVenue(entry.packCollectedAt),
+    'Pack collected by': (entry) => entry.packCollectedBy,
+    [`Checked in (${zone.name})`]: (entry) => atVenue(entry.checkedInAt),
+    Status: (entry) => entry.status,
+    // With its hours, or a spreadsheet reads 45:28 as 45 hours.
+    'Net time': ({ resultSec }) => resultSec && formatDuration(resultSec).padStart(7, '0:00:00'),
+  };
+}
+
+export async function exportStartList(call, { id, categoryCode }) {
+  const event = await findOwnEvent(call, id);
+  const columns = columnsOf(event);
+  const rows = [Object.keys(columns)];
+  for (const category of categoryCode ? [categoryOf(event, categoryCode)] : event.categories) {
+    for (let after = 0; after < category.lastBibNumber; after += ROWS_AT_ONCE) {
+      const entries = await entrants(call.db)
+        .where('categoryId', '=', category.id)
+        .where('bibNumber', '>', after)
+        .where('bibNumber', '<=', after + ROWS_AT_ONCE)
+        .where(hasGoodBib)
+        .orderBy('bibNumber')
+        .execute();
+      rows.push(...entries.map((entry) => Object.values(columns).map((cellOf) => cellOf(entry, category))));
+    }
+  }
+  return csvFile(`start-list-${[event.name, categoryCode].filter(Boolean).join('-')}.csv`, rows);
+}

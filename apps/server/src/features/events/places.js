@@ -1,0 +1,68 @@
+import { offerDeadline, toIso, whyNotOpen } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { distinct } from '../../platform/lists.js';
+import { returnToQuota, takeFromQuota } from '../../platform/quota.js';
+import { Refusal } from '../../platform/refusal.js';
+import { notify } from '../inbox/index.js';
+import { announceStanding, eventMessage, placeIn } from './events.js';
+
+// A place is held by a live entry or by a waiting-list offer. Everything here needs the event locked.
+
+function countByCategory(holders) {
+  const counts = new Map();
+  for (const { category } of holders) counts.set(category, (counts.get(category) ?? 0) + 1);
+  return [...counts];
+}
+
+/** Takes a place for each holder, whom the caller has already counted off its category's `placesLeft`. */
+export async function takePlaces({ db }, holders) {
+  const taken = countByCategory(holders).map(([category, count]) => takeFromQuota(db, category.id, count));
+  if ((await Promise.all(taken)).includes(false)) throw new Refusal('full');
+}
+
+const selectNextInLine = compiledOnce(
+  (db, categoryId, count) => sql`
+    select * from waiting_list where category_id = ${categoryId} and status = 'waiting'
+    order by id limit ${count}`,
+);
+
+/** Offers every free place to those who have waited longest, so that nobody else can take it first. */
+export async function offerFreePlaces(work, event) {
+  if (['event_cancelled', 'registration_closed'].includes(whyNotOpen(event, work.now))) return;
+  const lines = event.categories
+    .filter((category) => category.placesLeft > 0)
+    .map((category) => selectNextInLine(work.db, category.id, category.placesLeft));
+  const chosen = (await Promise.all(lines)).flat().map((waiting) => placeIn(event, waiting));
+  const offerUntil = toIso(offerDeadline(event, work.now));
+  for (const waiting of chosen) {
+    waiting.category.placesLeft -= 1;
+    announceStanding(work, waiting);
+  }
+  await takePlaces(work, chosen);
+  const offers = chosen.map(({ id }) => ({ id, status: 'offered', offerUntil }));
+  await updateMany(work.db, 'waitingList', offers);
+  const offerTo = (waiting) =>
+    eventMessage(waiting, 'place_offered', { categoryCode: waiting.category.code, offerUntil });
+  await notify(work, chosen.map(offerTo));
+}
+
+export async function freePlaces(work, holders) {
+  for (const [category, count] of countByCategory(holders)) {
+    returnToQuota(work.db, category.id, count);
+    category.placesLeft += count;
+  }
+  for (const event of distinct(holders.map((holder) => holder.event))) await offerFreePlaces(work, event);
+}
+
+/** Takes rows off the waiting list. An offer's place goes on down the line, unless it `isUsed`. */
+export async function endWaiting(work, rows) {
+  if (rows.length === 0) return;
+  const ids = rows.map((waiting) => waiting.id);
+  await work.db.deleteFrom('waitingList').where(isAnyOf('id', ids)).execute();
+  rows.forEach((waiting) => announceStanding(work, waiting));
+  await freePlaces(
+    work,
+    rows.filter((waiting) => waiting.status === 'offered' && !waiting.isUsed),
+  );
+}

@@ -1,0 +1,154 @@
+import { EXTRA_DETAILS, Registration } from '@bus-ticket-running/contract';
+import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-ticket-running/rules';
+import { insertMany } from '../../platform/database/index.js';
+import { answerInBatches } from '../../platform/idempotency.js';
+import { newId, newToken } from '../../platform/ids.js';
+import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
+import { normalisePhone } from '../account/index.js';
+import { startPayments, toCheckout } from '../payments/index.js';
+import { presentRegistration } from './entries.js';
+import { announceStanding, lockEvents } from './events.js';
+import { confirmEntries } from './lifeCycle.js';
+import { endWaiting, takePlaces } from './places.js';
+import { findStandings } from './standings.js';
+
+const NOTHING_YET = {
+  paymentId: null,
+  holdUntil: null,
+  refundedIdr: 0,
+  bibNumber: null,
+  rideDates: [],
+  packCollectedAt: null,
+  packCollectedBy: null,
+  checkedInAt: null,
+  resultSec: null,
+  isResultNew: false,
+  pointsEarned: 0,
+  confirmedAt: null,
+  cancelledAt: null,
+  cancelReason: null,
+};
+
+/** What is kept of a runner's details: nothing that the organiser did not ask for. */
+export const detailsToKeep = (event, details) => ({
+  shirtSize: details.shirtSize,
+  emergencyName: details.emergencyName,
+  emergencyPhone: details.emergencyPhone,
+  ...Object.fromEntries(
+    EXTRA_DETAILS.map((name) => [name, event.asks.includes(name) ? details[name] : null]),
+  ),
+});
+
+export function refuseDetails(event, details) {
+  const problems = findDetailProblems(event, details);
+  return Object.keys(problems).length > 0 ? invalidInput(problems) : null;
+}
+
+/** A `Refusal`, or `{entry, waiting}` with the entry's place counted off its category. */
+function decide(request, event, standingOf, now) {
+  if (!event?.published) return new Refusal('not_found');
+  const category = event.categories.find(({ code }) => code === request.categoryCode);
+  if (!category) return invalidField('categoryCode', 'unknown_category');
+
+  const standing = standingOf(request.userId, event);
+  const whyNot = whyNotRegister(event, category, standing, now);
+  if (whyNot)
+    return new Refusal(whyNot, { details: standing.entry && { registrationId: standing.entry.id } });
+  if ((request.expectedFeeIdr ?? category.feeIdr) !== category.feeIdr) {
+    return new Refusal('price_changed', { details: { priceIdr: category.feeIdr } });
+  }
+  const refusal = refuseDetails(event, request);
+  if (refusal) return refusal;
+
+  const { waiting } = standing;
+  if (holdsOffer(waiting, category, now)) waiting.isUsed = true;
+  else category.placesLeft -= 1;
+  const entry = {
+    ...NOTHING_YET,
+    ...detailsToKeep(event, request),
+    id: newId(),
+    eventId: event.id,
+    categoryId: category.id,
+    userId: request.userId,
+    status: 'pending_payment',
+    feeIdr: category.feeIdr,
+    token: newToken(),
+    waiverAcceptedAt: event.waiverText ? toIso(now) : null,
+    createdAt: toIso(now),
+    event,
+    category,
+  };
+  return { entry, waiting };
+}
+
+async function askForFees(work, decisions) {
+  const orders = decisions.map(({ entry: { id, userId, event, category, feeIdr } }) => ({
+    userId,
+    purpose: 'event',
+    description: `${event.name} · ${category.code}`,
+    amountIdr: feeIdr,
+    refId: id,
+    terms: { eventId: event.id },
+  }));
+  (await startPayments(work, orders)).forEach((payment, index) => {
+    decisions[index].payment = payment;
+    Object.assign(decisions[index].entry, { paymentId: payment.id, holdUntil: payment.expiresAt });
+  });
+}
+
+function toReply(call, { entry, payment }) {
+  // Parsed, because the reply is stored under its idempotency key and should not carry the whole event.
+  const registration = Registration.parse(presentRegistration(call, entry));
+  return { registration, ...(payment && toCheckout(call, payment)) };
+}
+
+/** Lock, load, decide, write: one request each of several locked runners, in the same round trips. */
+export async function enterRunners(work, requests) {
+  const eventIds = requests.map((request) => request.eventId);
+  const [events, standingOf] = await Promise.all([
+    lockEvents(work, eventIds),
+    findStandings(work.db, requests),
+  ]);
+  const outcomes = requests.map((request) =>
+    decide(request, events.get(request.eventId), standingOf, work.now),
+  );
+  const accepted = outcomes.filter((outcome) => !(outcome instanceof Refusal));
+  const entriesWhere = (isWanted) => accepted.filter(isWanted).map(({ entry }) => entry);
+
+  await askForFees(
+    work,
+    accepted.filter(({ entry }) => entry.feeIdr > 0),
+  );
+  const rows = accepted.map(({ entry: { event, category, ...row } }) => row);
+  await insertMany(work.db, 'registrations', rows);
+  rows.forEach((row) => announceStanding(work, row));
+  await confirmEntries(
+    work,
+    entriesWhere(({ payment }) => !payment),
+  );
+  await takePlaces(
+    work,
+    entriesWhere(({ waiting }) => !waiting?.isUsed),
+  );
+  await endWaiting(work, accepted.map(({ waiting }) => waiting).filter(Boolean));
+
+  return outcomes.map((outcome, index) =>
+    outcome instanceof Refusal
+      ? outcome
+      : toReply({ now: work.now, origin: requests[index].origin }, outcome),
+  );
+}
+
+export function createRegistrar({ transact }) {
+  // An event's batches queue for its lock, so a second lane would only halve their size.
+  const enter = answerInBatches(transact, { handle: enterRunners, lanes: 1 });
+  return ({ caller, intent, origin }, { id, ...input }) =>
+    enter({
+      ...input,
+      emergencyPhone: normalisePhone(input.emergencyPhone, 'emergencyPhone'),
+      eventId: id,
+      userId: caller.id,
+      intent,
+      origin,
+    });
+}

@@ -1,0 +1,108 @@
+import { formatBib, hasResult, holdsBib, readResult } from '@bus-ticket-running/rules';
+import { messages } from '@bus-ticket-running/text';
+import { sql } from 'kysely';
+import { updateMany } from '../../../platform/database/index.js';
+import { distinct, indexBy } from '../../../platform/lists.js';
+import { invalidField, Refusal } from '../../../platform/refusal.js';
+import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
+import { getEntrant, lockEntrant } from '../organiser/entrants.js';
+import { queueTask } from '../tasks.js';
+import { rankCategory } from './leaderboard.js';
+import { readResultsFile } from './read.js';
+
+const MAX_PROBLEMS_LISTED = 1000;
+const MAX_VALUE_SHOWN = 80;
+
+function checkTakesResults(event) {
+  if (event.cancelledAt) throw new Refusal('event_cancelled');
+  if (event.kind !== 'race') throw new Refusal('not_a_race');
+  return event;
+}
+
+/** Saves `{entry, status, resultSec}` results in a locked event. Points and messages follow as a task. */
+export async function saveResults(work, event, results) {
+  if (results.length === 0) return;
+  const rows = results.map(({ entry, status, resultSec }) => ({
+    id: entry.id,
+    status,
+    resultSec,
+    isResultNew: true,
+  }));
+  await updateMany(work.db, 'registrations', rows);
+  for (const id of distinct(results.map(({ entry }) => entry.categoryId))) await rankCategory(work, id);
+  await queueTask(work, event, 'results');
+  work.broadcast('leaderboard', event.id);
+  work.broadcast('events', event.id);
+}
+
+async function findEntriesByBib(db, event) {
+  const codeOf = new Map(event.categories.map(({ id, code }) => [id, code]));
+  const { rows } = await sql`
+    select id, category_id, bib_number, status, result_sec,
+      (select display_name from users where id = user_id) as runner_name
+    from registrations where event_id = ${event.id} and bib_number is not null`.execute(db);
+  return indexBy(rows, (entry) => formatBib(codeOf.get(entry.categoryId), entry.bibNumber));
+}
+
+function changeOf(entry, { status, resultSec }) {
+  if (!entry || !holdsBib(entry)) return 'unmatched';
+  if (!hasResult(entry)) return 'new';
+  return entry.status === status && entry.resultSec === resultSec ? 'same' : 'changed';
+}
+
+function wordProblem({ line, code, value }) {
+  const shown = value?.slice(0, MAX_VALUE_SHOWN).toWellFormed() ?? null;
+  return { line, code, value: shown, message: [shown, messages.en.fields[code]].filter(Boolean).join(': ') };
+}
+
+async function matchWithEntries(db, event, file, { skipUnmatched }) {
+  const entryOf = await findEntriesByBib(db, event);
+  const rows = file.rows.map((row) => {
+    const entry = entryOf.get(row.bib);
+    return { ...row, entry, runnerName: entry?.runnerName ?? null, change: changeOf(entry, row) };
+  });
+  const unmatched = rows
+    .filter((row) => row.change === 'unmatched' && !skipUnmatched)
+    .map(({ line, entry, bib }) => ({ line, code: entry ? 'bib_cancelled' : 'bib_unknown', value: bib }));
+  const problems = [...file.problems, ...unmatched].sort((a, b) => a.line - b.line);
+  const listed = problems.slice(0, MAX_PROBLEMS_LISTED).map(wordProblem);
+  return { ...file, saved: false, rows, problems: listed, problemCount: problems.length };
+}
+
+export async function importResults(call, { id, file: bytes, preview, categoryCode, ...choices }) {
+  const event = checkTakesResults(await findOwnEvent(call, id));
+  const { categories } = event;
+  const onlyCategory = categories.length === 1 ? categories[0] : undefined;
+  const chosenCategory = categoryCode ? categoryOf(event, categoryCode) : onlyCategory;
+  const file = await readResultsFile(bytes, { ...choices, categories, chosenCategory });
+  if (preview) return matchWithEntries(call.db, event, file, choices);
+
+  return call.transact(async (work) => {
+    const locked = checkTakesResults(await lockOwnEvent(work, id));
+    const report = await matchWithEntries(work.db, locked, file, choices);
+    const { rows, problems, problemCount } = report;
+    if (problemCount > 0) {
+      const message = `${messages.en.refusals.results_have_problems} Line ${problems[0].line}: ${problems[0].message}`;
+      throw new Refusal('results_have_problems', { message, details: { problems, problemCount } });
+    }
+    await saveResults(
+      work,
+      locked,
+      rows.filter(({ change }) => change === 'new' || change === 'changed'),
+    );
+    return { ...report, saved: true };
+  });
+}
+
+export async function setResult(work, { id, status, time }) {
+  const entry = await lockEntrant(work, id);
+  checkTakesResults(entry.event);
+  if (!holdsBib(entry)) throw new Refusal(entry.status === 'cancelled' ? 'entry_cancelled' : 'entry_unpaid');
+  const result =
+    status === 'finished'
+      ? readResult({ time: time ?? '', status }, entry.category.distanceM)
+      : { status, resultSec: null };
+  if (result.code) throw invalidField('time', result.code === 'time_missing' ? 'required' : result.code);
+  if (changeOf(entry, result) !== 'same') await saveResults(work, entry.event, [{ entry, ...result }]);
+  return getEntrant(work, { id });
+}

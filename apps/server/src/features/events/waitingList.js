@@ -1,0 +1,107 @@
+import { toIso, whyNotWait } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { paginate } from '../../platform/database/index.js';
+import { Refusal } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { notify } from '../inbox/index.js';
+import {
+  categoryOf,
+  eventMessage,
+  lockEvents,
+  lockPublishedEvent,
+  placeIn,
+  presentEvent,
+  withEvents,
+} from './events.js';
+import { endWaiting } from './places.js';
+import { findStanding } from './standings.js';
+
+const LAPSE_AT_ONCE = 500;
+
+/** The caller's rows that can still lead to a place. */
+const ownWaiting = ({ db, caller, now }) =>
+  db
+    .selectFrom('waitingList')
+    .selectAll()
+    .select([
+      sql`(select code from event_categories where id = category_id)`.as('categoryCode'),
+      sql`case when status = 'waiting' then (
+        select count(*) from waiting_list line
+        where line.category_id = waiting_list.category_id and line.status = 'waiting' and line.id <= waiting_list.id
+      ) end`.as('position'),
+    ])
+    .where('userId', '=', caller.id)
+    .where(
+      sql`coalesce(offer_until, (select registration_closes_at from events where id = event_id))`,
+      '>',
+      toIso(now),
+    );
+
+export const findOwnWaiting = async (call, eventId) =>
+  (await ownWaiting(call).where('eventId', '=', eventId).executeTakeFirst()) ?? null;
+
+export async function listWaiting(call, input) {
+  const page = await paginate(ownWaiting(call), input);
+  const rows = await withEvents(call.db, page.items);
+  return { ...page, items: rows.map((row) => ({ ...row, event: presentEvent(call, row.event) })) };
+}
+
+async function lockStanding(work, eventId) {
+  await lockUsers(work, [work.caller.id]);
+  const event = await lockPublishedEvent(work, eventId);
+  return { event, ...(await findStanding(work, event)) };
+}
+
+export async function joinWaitingList(work, { id, categoryCode }) {
+  const { event, ...standing } = await lockStanding(work, id);
+  const category = categoryOf(event, categoryCode);
+  const current = standing.waiting?.category === category && (await findOwnWaiting(work, id));
+  if (current) return current;
+
+  const whyNot = whyNotWait(event, category, standing, work.now);
+  if (whyNot) throw new Refusal(whyNot);
+  const userId = work.caller.id;
+  await work.db
+    .insertInto('waitingList')
+    .values({ eventId: id, categoryId: category.id, userId, status: 'waiting' })
+    .execute();
+  work.announce(userId, 'registrations');
+  work.announce(userId, 'events', id);
+  return findOwnWaiting(work, id);
+}
+
+export async function leaveWaitingList(work, { id }) {
+  const { waiting } = await lockStanding(work, id);
+  if (waiting) await endWaiting(work, [waiting]);
+}
+
+export async function closeWaitingList(work, event) {
+  const rows = await work.db.selectFrom('waitingList').selectAll().where('eventId', '=', event.id).execute();
+  await endWaiting(
+    work,
+    rows.map((row) => placeIn(event, row)),
+  );
+}
+
+const lapsedOffers = ({ db, now }) =>
+  db
+    .selectFrom('waitingList')
+    .selectAll()
+    .where('status', '=', 'offered')
+    .where('offerUntil', '<=', toIso(now));
+
+export async function passOnLapsedOffers(call) {
+  const first = await lapsedOffers(call).limit(1).executeTakeFirst();
+  if (!first) return false;
+  await call.transact(async (work) => {
+    const event = (await lockEvents(work, [first.eventId])).get(first.eventId);
+    const rows = await lapsedOffers(work).where('eventId', '=', first.eventId).limit(LAPSE_AT_ONCE).execute();
+    const lapsed = rows.map((row) => placeIn(event, row));
+    await notify(
+      work,
+      lapsed.map((offer) => eventMessage(offer, 'offer_lapsed', { categoryCode: offer.category.code })),
+    );
+    await endWaiting(work, lapsed);
+  });
+  return true;
+}

@@ -1,0 +1,27 @@
+import sharp from 'sharp';
+import { Refusal } from '../../platform/refusal.js';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_PIXELS = 50_000_000;
+const MAX_SIDE = 1600;
+
+function refuseImage() {
+  throw new Refusal('bad_image');
+}
+
+/** Gives `{data, info}` of a new JPEG. Nothing but pixels is carried over, so no place or camera is. */
+export async function cleanImage(bytes) {
+  if (bytes.length === 0) refuseImage();
+  // Only the header is read here; the limit is ours to word.
+  const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+  const { format, width, height } = await image.metadata().catch(refuseImage);
+  if (!FORMATS.includes(format)) refuseImage();
+  if (width * height > MAX_PIXELS) throw new Refusal('image_too_large');
+  return image
+    .autoOrient()
+    .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseImage);
+}
