@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 // Expo's defaults already watch the workspaces and resolve their packages.
 const config = getDefaultConfig(__dirname);
 
+// The web build serves its own QR decoder.
+config.resolver.assetExts.push('wasm');
+
 // Metro bundles all that a library imports. These are large, and nothing of ours reaches them.
 const UNUSED = [
   // A second icon font, of 1.3 MB.

@@ -35,6 +35,9 @@ export const tints = {
   bad: 'rgba(231,119,119,0.15)',
 };
 
+/** The solid grounds of a proof of boarding: bright enough for sunlight, with black on them. */
+export const signals = { paid: '#2EE583', pending: '#FFC933' };
+
 export const fades = {
   card: [colors.card, colors.panel],
   accent: [colors.accent, colors.accentBright],

@@ -45,7 +45,7 @@ export const Trip = z.object({
   boardedAt: Instant,
 });
 
-export const ProblemKind = z.enum(['wrong_fare', 'did_not_ride', 'charged_twice', 'other'], 'required');
+export const ProblemKind = z.enum(['wrong_fare', 'did_not_ride', 'charged_twice', 'other'], 'choose');
 
 export const TripProblem = z.object({
   id: Id,

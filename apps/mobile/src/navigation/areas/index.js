@@ -1,4 +1,5 @@
 import account from './account';
+import boarding from './boarding';
 import pass from './pass';
 
 /**
@@ -10,4 +11,4 @@ import pass from './pass';
  *
  * Tabs stand in this order.
  */
-export const areas = [account, pass];
+export const areas = [account, pass, boarding];

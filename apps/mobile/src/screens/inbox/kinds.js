@@ -1,4 +1,5 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
+import { boardingKinds } from '../boarding/notificationKinds';
 import { passKinds } from '../pass/notificationKinds';
 
 /**
@@ -9,6 +10,7 @@ import { passKinds } from '../pass/notificationKinds';
 const KINDS = {
   test: { icon: 'notifications-outline', tone: 'info', words: 'account.inbox.test' },
   ...passKinds,
+  ...boardingKinds,
 };
 
 // A newer server may send a kind that this app has not heard of.

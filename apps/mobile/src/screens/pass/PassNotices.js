@@ -6,6 +6,7 @@ import Notice from '../../components/Notice';
 import UnansweredNotices from '../../components/UnansweredNotices';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import RideNotices from '../boarding/RideNotices';
 import { purposeOf } from './purposes';
 
 /** What needs the rider's attention, on both Home and Pass. */
@@ -17,13 +18,21 @@ export default function PassNotices({ pass }) {
 
   return (
     <>
+      <RideNotices />
       <UnansweredNotices />
       {pass.owedIdr > 0 && (
         <Notice
           tone="bad"
           title={t('pass.owed.title', { amount: format.idr(pass.owedIdr) })}
           message={t('pass.owed.help')}
-        />
+        >
+          <Button
+            kind="secondary"
+            size="small"
+            label={t('boarding.short.payOwed')}
+            onPress={() => navigation.navigate('TopUp', { amountIdr: pass.owedIdr })}
+          />
+        </Notice>
       )}
       {pass.pendingPayments
         .filter((payment) => !isOverdue(payment, now))

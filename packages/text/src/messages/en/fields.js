@@ -2,6 +2,7 @@ import { eventFields } from './eventErrors.js';
 
 export default {
   required: 'Fill this in.',
+  choose: 'Choose one.',
   too_short: 'This is too short.',
   too_long: 'This is too long.',
   characters: 'This holds a character that cannot be saved.',
@@ -21,6 +22,7 @@ export default {
   email: 'Enter an e-mail address.',
   phone: 'Check the number. Outside Indonesia, start with + and the country code.',
   code: 'Enter the 6 digits.',
+  short_code: 'Enter the 8 letters and digits printed under the QR.',
   password_short: 'Use 8 characters or more.',
   taken: 'This is already in use.',
   ...eventFields,

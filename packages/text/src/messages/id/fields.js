@@ -2,6 +2,7 @@ import { eventFields } from './eventErrors.js';
 
 export default {
   required: 'Wajib diisi.',
+  choose: 'Pilih salah satu.',
   too_short: 'Terlalu pendek.',
   too_long: 'Terlalu panjang.',
   characters: 'Ada karakter yang tidak bisa disimpan.',
@@ -21,6 +22,7 @@ export default {
   email: 'Masukkan alamat email.',
   phone: 'Periksa nomornya. Untuk nomor luar negeri, awali dengan + dan kode negara.',
   code: 'Masukkan 6 digit kode.',
+  short_code: 'Ketik 8 huruf dan angka yang tercetak di bawah kode QR.',
   password_short: 'Gunakan minimal 8 karakter.',
   taken: 'Sudah dipakai.',
   ...eventFields,

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRides } from '../context/rides';
+import { board } from '../context/scanQueue';
+import { buzzNo, buzzYes } from '../services/haptics';
+import { markOwnDataStale } from '../services/reads';
+import { isValidatorQr } from '../utils/rides';
+
+/** A code that was dealt with counts again once it has been out of view for this long. */
+const OUT_OF_VIEW_MS = 2000;
+
+const hasBoarded = ({ status }) => status === 'ok' || status === 'queued';
+
+/** A refusal leaves the camera scanning; anything else waits for the rider's choice. */
+export const needsChoice = (outcome) =>
+  outcome !== null && (outcome.status !== 'refused' || outcome.code === 'ticket_on_other_phone');
+
+/**
+ * Turns what a camera reports, many times a second, into one scan at a time.
+ * `outcome` is how the last one ended, with its `request`, unless that was on board.
+ */
+export function useScanner({ companions, paused, onBoarded }) {
+  const [{ busy, outcome }, setState] = useState({ busy: false, outcome: null });
+  const isTaken = useRef(false);
+  const lastSeen = useRef(new Map());
+
+  async function scan(request, retried) {
+    if (isTaken.current) return;
+    isTaken.current = true;
+    setState({ busy: true, outcome: null });
+    const ending = await board(request, retried);
+    if (hasBoarded(ending)) {
+      buzzYes();
+      onBoarded(ending.trip);
+    } else {
+      buzzNo();
+      lastSeen.current.set(request.qr, performance.now());
+      isTaken.current = false;
+      const knownAt = useRides.getState().snapshot?.takenAt;
+      setState({ busy: false, outcome: { ...ending, request, knownAt } });
+    }
+    // A scan cuts short a renewal of the phone's copy, and a ride changes the rest.
+    markOwnDataStale();
+  }
+
+  function see(text) {
+    const seenAt = lastSeen.current.get(text) ?? -Infinity;
+    const isStillInView = performance.now() - seenAt < OUT_OF_VIEW_MS;
+    const isWaiting = paused || isTaken.current || needsChoice(outcome);
+    if (isStillInView || !isWaiting) lastSeen.current.set(text, performance.now());
+    if (isStillInView || isWaiting) return;
+    if (isValidatorQr(text)) scan({ qr: text, companions });
+    else {
+      buzzNo();
+      setState({ busy: false, outcome: { status: 'refused', code: 'unknown_validator' } });
+    }
+  }
+
+  // In a browser, the camera keeps the first handler that it is given.
+  const latestSee = useRef(see);
+  useEffect(() => {
+    latestSee.current = see;
+  });
+  const onCode = useCallback(({ data }) => latestSee.current(data), []);
+
+  function dismiss() {
+    // Saying no to a code must not scan it again while the camera is still on it.
+    if (outcome?.request) lastSeen.current.set(outcome.request.qr, performance.now());
+    setState({ busy: false, outcome: null });
+  }
+
+  return { busy, outcome, onCode, scan, dismiss };
+}

@@ -1,0 +1,72 @@
+import { localDate, POINTS_PER_RIDE } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import LedgerRow from '../../components/LedgerRow';
+import PagedList from '../../components/PagedList';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useHomeZone, useMe } from '../../hooks/useMe';
+import { usePagedRead } from '../../hooks/useRead';
+
+const ICONS = {
+  trip: 'bus-outline',
+  run: 'walk-outline',
+  event: 'medal-outline',
+  redeem: 'gift-outline',
+  booking: 'ticket-outline',
+  refund: 'arrow-undo-outline',
+};
+
+export default function PointsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const zone = useHomeZone();
+  const list = usePagedRead('listPoints');
+
+  return (
+    <Screen title={t('boarding.points.title')} scroll={false}>
+      <PagedList
+        list={list}
+        gap={8}
+        header={
+          <Card solid label={t('boarding.points.balance')} style={{ padding: 20, gap: 4 }}>
+            <Text testID="points-balance" variant="hero" tone="onAccent">
+              {format.count(me.points)}
+            </Text>
+            <Text variant="bodyStrong" tone="onAccentSoft">
+              {t('account.home.level', me)} · {format.count(me.xp)} XP
+            </Text>
+          </Card>
+        }
+        groupOf={(entry) => format.day(localDate(Date.parse(entry.createdAt), zone))}
+        renderItem={({ reason, delta, balanceAfter, refId, createdAt }) => (
+          <RowGroup>
+            <LedgerRow
+              testID="points-entry"
+              icon={ICONS[reason]}
+              tone={delta > 0 ? 'good' : 'soft'}
+              title={t(`boarding.points.reasons.${reason === 'refund' && delta < 0 ? 'takenBack' : reason}`)}
+              subtitle={format.time(createdAt, zone)}
+              amount={`${delta < 0 ? '−' : '+'}${format.count(Math.abs(delta))}`}
+              amountTone={delta > 0 ? 'good' : 'plain'}
+              note={t('account.home.points', { count: balanceAfter, points: format.count(balanceAfter) })}
+              onPress={reason === 'trip' ? () => navigation.navigate('Trip', { tripId: refId }) : undefined}
+            />
+          </RowGroup>
+        )}
+        empty={
+          <EmptyState
+            icon="star-outline"
+            title={t('boarding.points.empty')}
+            message={t('boarding.points.emptyHelp', { points: POINTS_PER_RIDE })}
+            action={{ label: t('common.scanToBoard'), onPress: () => navigation.navigate('Scan') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

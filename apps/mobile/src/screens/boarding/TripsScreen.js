@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Chips from '../../components/Chips';
+import EmptyState from '../../components/EmptyState';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useRides } from '../../context/rides';
+import { useFormat } from '../../hooks/useFormat';
+import { SHOWN_NETWORKS } from '../../hooks/useNetworks';
+import { usePagedRead } from '../../hooks/useRead';
+import TripRow from './TripRow';
+
+const BOTH = 'both';
+
+export default function TripsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [filter, setFilter] = useState(BOTH);
+  const list = usePagedRead('listTrips', filter === BOTH ? {} : { networkCode: filter });
+  const queuedRide = useRides((rides) => rides.queued?.ride);
+  const pending = [BOTH, queuedRide?.networkCode].includes(filter) && queuedRide;
+
+  const days = list.data?.pages.flatMap((page) => page.days) ?? [];
+  const opensDay = new Set(list.items.filter((trip, index, all) => trip.date !== all[index - 1]?.date));
+  const options = [
+    { value: BOTH, label: t('boarding.trips.all') },
+    ...SHOWN_NETWORKS.map((code) => ({ value: code, label: format.network(code) })),
+  ];
+
+  return (
+    <Screen title={t('pass.trips')} scroll={false}>
+      <PagedList
+        list={list}
+        gap={8}
+        header={
+          <>
+            <Chips
+              layout="fill"
+              label={t('common.network')}
+              options={options}
+              value={filter}
+              onChange={setFilter}
+            />
+            {pending && (
+              <TripRow trip={pending} onPress={() => navigation.navigate('Proof', { rideId: pending.id })} />
+            )}
+          </>
+        }
+        renderItem={(trip) => (
+          <>
+            {opensDay.has(trip) && <DayHeading {...days.find((day) => day.date === trip.date)} />}
+            <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
+          </>
+        )}
+        empty={
+          pending ? null : (
+            <EmptyState
+              icon="bus-outline"
+              title={
+                filter === BOTH
+                  ? t('boarding.trips.empty')
+                  : t('boarding.trips.emptyIn', { network: format.network(filter) })
+              }
+              message={t('boarding.trips.emptyHelp')}
+              action={{ label: t('common.scanToBoard'), onPress: () => navigation.navigate('Scan') }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function DayHeading({ date, rides, fareIdr, points }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={styles.day}>
+      <Text role="heading" aria-level={2} variant="label" tone="soft">
+        {format.day(date)}
+      </Text>
+      <Text variant="bodyStrong">
+        {t('boarding.trips.dayTotal', { count: rides, fare: format.idr(fareIdr), points })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: 2, marginTop: 12, marginBottom: 10, marginHorizontal: 4 },
+});
