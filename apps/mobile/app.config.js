@@ -12,7 +12,12 @@ module.exports = {
   backgroundColor: PAGE,
   icon: './assets/icon.png',
   locales: {
-    id: { ios: { NSCameraUsageDescription: 'Kamera dipakai untuk memindai kode QR di bus atau halte.' } },
+    id: {
+      ios: {
+        NSCameraUsageDescription: 'Kamera dipakai untuk memindai kode QR di bus atau halte.',
+        NSCalendarsUsageDescription: 'Lomba yang Anda pilih ditambahkan ke kalender.',
+      },
+    },
   },
   ios: {
     bundleIdentifier: APP_ID,
@@ -31,6 +36,8 @@ module.exports = {
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'USE_BIOMETRIC',
@@ -51,6 +58,10 @@ module.exports = {
         microphonePermission: false,
         recordAudioAndroid: false,
       },
+    ],
+    [
+      'expo-calendar',
+      { calendarPermission: 'A race that you choose is added to your calendar.', remindersPermission: false },
     ],
     ['expo-localization', { supportedLocales: ['id', 'en'] }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],

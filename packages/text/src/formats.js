@@ -6,6 +6,7 @@ dayjs.extend(utc);
 
 const LOCALES = { en: 'en', id: indonesian };
 const THOUSANDS_MARK = { en: ',', id: '.' };
+const DECIMAL_MARK = { en: '.', id: ',' };
 const CLOCK = { en: 'HH:mm', id: 'HH.mm' };
 
 export const formatCount = (count, language) =>
@@ -56,3 +57,13 @@ export function formatDuration(totalSec) {
     ? `${hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`
     : `${minutes}:${twoDigits(seconds)}`;
 }
+
+/** `450 m`, `10 km` or `42.195 km`, which is `42,195 km` in Indonesian. Nothing is rounded. */
+export function formatDistance(distanceM, language) {
+  if (distanceM < 1000) return `${distanceM} m`;
+  const [whole, fraction] = String(distanceM / 1000).split('.');
+  return `${formatCount(whole, language)}${fraction ? DECIMAL_MARK[language] + fraction : ''} km`;
+}
+
+/** `6:00/km` */
+export const formatPace = (secPerKm) => `${formatDuration(Math.round(secPerKm))}/km`;

@@ -30,7 +30,7 @@ export default function Overlays({ children }) {
             wrapperStyle={styles.toastPlace}
             style={styles.toast}
           >
-            <Text variant="bodyStrong" tone="onAccent">
+            <Text variant="bodyStrong" tone="onAccent" numberOfLines={4}>
               {toast}
             </Text>
           </Snackbar>

@@ -21,6 +21,7 @@ export const createFormat = (t, language) => ({
   idr: (amountIdr) => text.formatIdr(amountIdr, language),
   signedIdr: (amountIdr) => text.formatSignedIdr(amountIdr, language),
   count: (count) => text.formatCount(count, language),
+  distance: (distanceM) => text.formatDistance(distanceM, language),
   time: (instant, zone) => text.formatTime(instant, zone, language),
   date: (instant, zone) => text.formatDate(instant, zone, language),
   dateTime: (instant, zone) => text.formatDateTime(instant, zone, language),

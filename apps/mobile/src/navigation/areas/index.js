@@ -1,5 +1,6 @@
 import account from './account';
 import boarding from './boarding';
+import events from './events';
 import pass from './pass';
 
 /**
@@ -11,4 +12,4 @@ import pass from './pass';
  *
  * Tabs stand in this order.
  */
-export const areas = [account, pass, boarding];
+export const areas = [account, pass, boarding, events];

@@ -1,16 +1,18 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 import { boardingKinds } from '../boarding/notificationKinds';
+import { eventKinds } from '../events/notificationKinds';
 import { passKinds } from '../pass/notificationKinds';
 
 /**
- * How each kind of notification shows: { icon, tone, words, target? }. An area adds its table here.
+ * How each kind of notification shows: { icon, tone, words, values?, target? }. An area adds its table here.
  * `words` is the wording's key that holds `title` and `body`, or a function of the data that gives it.
- * `target(data)` gives the arguments of `navigate`.
+ * `values(data, format)` fills blanks of the kind's own, and `target(data)` gives the arguments of `navigate`.
  */
 const KINDS = {
   test: { icon: 'notifications-outline', tone: 'info', words: 'account.inbox.test' },
   ...passKinds,
   ...boardingKinds,
+  ...eventKinds,
 };
 
 // A newer server may send a kind that this app has not heard of.
@@ -18,7 +20,7 @@ const UNKNOWN = { icon: 'notifications-outline', tone: 'soft', words: 'account.i
 
 /** Wording may use the data's own fields, and `amount`, `balance`, `network` and `until` already formatted. */
 export function presentNotification({ kind, data }, t, format) {
-  const { icon, tone, words, target } = KINDS[kind] ?? UNKNOWN;
+  const { icon, tone, words, values, target } = KINDS[kind] ?? UNKNOWN;
   const key = typeof words === 'function' ? words(data) : words;
   const replace = {
     ...data,
@@ -26,6 +28,7 @@ export function presentNotification({ kind, data }, t, format) {
     balance: format.idr(data.balanceIdr ?? 0),
     network: data.networkCode && format.network(data.networkCode),
     until: data.validUntil && format.dateTime(data.validUntil, zoneOfNetwork(data.networkCode)),
+    ...values?.(data, format),
   };
   return {
     icon,

@@ -17,6 +17,11 @@ const PURPOSES = {
     paidTarget: ({ refId }) => ['Ticket', { ticketId: refId }],
     retryTarget: () => ['BuyTicket'],
   },
+  event: {
+    icon: 'ribbon-outline',
+    words: 'events.purpose',
+    paidTarget: ({ refId }) => ['Entry', { registrationId: refId }],
+  },
 };
 
 const OTHER = { icon: 'card-outline', words: 'pass.purposes.other' };

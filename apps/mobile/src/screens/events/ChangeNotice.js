@@ -1,0 +1,33 @@
+import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../components/Notice';
+import { useFormat } from '../../hooks/useFormat';
+
+/** Says that an event was cancelled, or that it is still to come on a new date. */
+export default function ChangeNotice({ event }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zone = zoneOfEvent(event);
+
+  if (event.status === 'cancelled') {
+    return (
+      <Notice
+        tone="bad"
+        title={t('refusals.event_cancelled')}
+        message={[event.cancelMessage, t('events.detail.everyoneRefunded')].filter(Boolean).join('\n')}
+      />
+    );
+  }
+  if (!event.postponedFrom || event.status !== 'upcoming') return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="calendar-outline"
+      title={t('events.detail.postponed')}
+      message={t('events.detail.postponedFrom', {
+        from: format.dateTime(event.postponedFrom, zone),
+        to: format.dateTime(event.startsAt, zone),
+      })}
+    />
+  );
+}

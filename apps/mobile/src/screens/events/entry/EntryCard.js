@@ -1,0 +1,67 @@
+import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { formatDuration } from '@bus-ticket-running/text';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../components/Card';
+import Line from '../../../components/Line';
+import StatusPill from '../../../components/StatusPill';
+import Text from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
+import Perforation from '../../pass/Perforation';
+import Cover from '../Cover';
+import { ENTRY_TONES } from '../eventWords';
+import { startOfEntry, wordCategory } from './entryWords';
+
+/** What comes next for an entry, or how it ended. */
+function wordOutlook(entry, now, t, format) {
+  const leftUntil = (instant) => ({ left: format.span(Math.max(0, Date.parse(instant) - now)) });
+  if (entry.status === 'pending_payment') return t('events.mine.payWithin', leftUntil(entry.holdUntil));
+  if (entry.status === 'finished') return formatDuration(entry.resultSec);
+  const isAhead = entry.status === 'confirmed' && now < Date.parse(startOfEntry(entry));
+  return isAhead ? t('events.mine.startsIn', leftUntil(startOfEntry(entry))) : wordCategory(entry, format);
+}
+
+export default function EntryCard({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { event, status } = entry;
+
+  return (
+    <Card onPress={() => navigation.navigate('Entry', { registrationId: entry.id })}>
+      <Line>
+        <Cover event={event} style={styles.cover} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {event.name}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {format.dateTime(startOfEntry(entry), zoneOfEvent(event))}
+          </Text>
+        </View>
+      </Line>
+      <Perforation />
+      <Line spread wrap>
+        <View style={styles.number}>
+          <Text variant="heading" tone={entry.qrToken ? 'accent' : 'soft'} style={styles.bib}>
+            {entry.qrToken ? entry.bib : entry.categoryCode}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {wordOutlook(entry, now, t, format)}
+          </Text>
+        </View>
+        <StatusPill tone={ENTRY_TONES[status]} label={t(`events.statuses.${status}`)} />
+      </Line>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 76, height: 52, borderRadius: 12 },
+  words: { flex: 1, gap: 2 },
+  number: { flexShrink: 1 },
+  bib: { letterSpacing: 1.5 },
+});

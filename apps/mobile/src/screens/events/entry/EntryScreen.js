@@ -1,0 +1,138 @@
+import { hasResult, zoneOfEvent } from '@bus-ticket-running/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Loaded from '../../../components/Loaded';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import StatusPill from '../../../components/StatusPill';
+import { useCountdown } from '../../../hooks/useCountdown';
+import { useFormat } from '../../../hooks/useFormat';
+import CalendarButton from '../CalendarButton';
+import ChangeNotice from '../ChangeNotice';
+import LatestAnnouncement from '../event/LatestAnnouncement';
+import { ENTRY_TONES, wordPlace } from '../eventWords';
+import PackCard from '../PackCard';
+import BibCard from './BibCard';
+import CancelEntry from './CancelEntry';
+import EntryDetails from './EntryDetails';
+import { startOfEntry } from './entryWords';
+import FreeRides from './FreeRides';
+import ResultCard from './ResultCard';
+import Timeline from './Timeline';
+import { useEntry } from './useEntries';
+
+export default function EntryScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const query = useEntry(params.registrationId);
+  const status = query.data?.status;
+
+  return (
+    <Screen
+      title={t('events.entry.title')}
+      bell={false}
+      actions={
+        status && (
+          <StatusPill
+            tone={ENTRY_TONES[status]}
+            label={t(`events.statuses.${status}`)}
+            style={{ marginRight: 8 }}
+          />
+        )
+      }
+    >
+      <Loaded query={query} skeleton={[170, 260, 240]}>
+        {(entry) => <Entry key={entry.id} entry={entry} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Entry({ entry }) {
+  const { event, status } = entry;
+  const isRunning = status === 'confirmed' && Boolean(entry.qrToken);
+
+  return (
+    <>
+      <ChangeNotice event={event} />
+      {status === 'pending_payment' && <HoldNotice entry={entry} />}
+      {status === 'cancelled' && <CancelledNotice entry={entry} />}
+      {hasResult(entry) && <ResultCard entry={entry} />}
+      {entry.qrToken && <BibCard entry={entry} />}
+      <Links entry={entry} />
+      <Timeline entry={entry} />
+      {entry.qrToken && <FreeRides entry={entry} />}
+      {isRunning && !entry.packCollectedAt && <PackCard event={event} />}
+      {isRunning && (
+        <CalendarButton event={event} startsAt={startOfEntry(entry)} notes={`BIB ${entry.bib}`} />
+      )}
+      {isRunning && <LatestAnnouncement event={event} />}
+      <EntryDetails entry={entry} />
+      <CancelEntry entry={entry} />
+    </>
+  );
+}
+
+function HoldNotice({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const left = useCountdown(entry.holdUntil, 'registrations');
+
+  return (
+    <Notice
+      tone="accent"
+      title={t('events.entry.heldFor', { left })}
+      message={t('events.entry.payToKeep', { fee: format.idr(entry.feeIdr) })}
+    >
+      <Button
+        label={t('pass.checkout.resume')}
+        onPress={() => navigation.replace('Checkout', { paymentId: entry.paymentId })}
+      />
+    </Notice>
+  );
+}
+
+function CancelledNotice({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lines = [
+    entry.cancelReason !== 'event_cancelled' && t(`events.entry.cancelledBy.${entry.cancelReason}`),
+    entry.refundedIdr > 0 && t('events.entry.refunded', { refund: format.idr(entry.refundedIdr) }),
+  ];
+  return <Notice message={lines.filter(Boolean).join(' ')} />;
+}
+
+function Links({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { event, eventId, categoryCode, paymentId } = entry;
+
+  return (
+    <RowGroup>
+      {entry.category.finishers > 0 && (
+        <Row
+          icon="podium-outline"
+          title={t('events.board.title')}
+          onPress={() => navigation.navigate('Leaderboard', { eventId, categoryCode })}
+        />
+      )}
+      <Row
+        icon="flag-outline"
+        title={event.name}
+        subtitle={`${format.dateTime(startOfEntry(entry), zoneOfEvent(event))}\n${wordPlace(event, t)}`}
+        onPress={() => navigation.navigate('Event', { eventId }, { pop: true })}
+      />
+      {paymentId && entry.confirmedAt && (
+        <Row
+          icon="receipt-outline"
+          title={t('pass.tickets.seePayment')}
+          onPress={() => navigation.navigate('Payment', { paymentId })}
+        />
+      )}
+    </RowGroup>
+  );
+}

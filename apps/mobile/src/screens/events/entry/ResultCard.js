@@ -1,0 +1,57 @@
+import { formatDuration } from '@bus-ticket-running/text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import IconDisc from '../../../components/IconDisc';
+import Notice from '../../../components/Notice';
+import Text from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import Figures from '../Figures';
+import { certificatePage } from './certificatePage';
+import { figuresOfResult } from './entryWords';
+import PdfButton from './PdfButton';
+
+export default function ResultCard({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (entry.status !== 'finished') {
+    return (
+      <Notice
+        icon="flag-outline"
+        title={t(`events.result.${entry.status}`)}
+        message={t('events.result.askOrganiser')}
+      />
+    );
+  }
+  const points =
+    entry.pointsEarned > 0 ? [{ label: t('events.result.points'), value: `+${entry.pointsEarned}` }] : [];
+
+  return (
+    <Card>
+      <View style={styles.time}>
+        <IconDisc name="trophy" size={56} />
+        <Text variant="label" tone="soft">
+          {t('events.result.time')}
+        </Text>
+        <Text variant="hero" tone="accent">
+          {formatDuration(entry.resultSec)}
+        </Text>
+      </View>
+      <Divider />
+      <Figures figures={[...figuresOfResult(entry, t, format), ...points]} />
+      <PdfButton
+        entry={entry}
+        page={certificatePage}
+        name={`${t('events.result.fileName')}-${entry.bib}`}
+        orientation="landscape"
+        icon="ribbon-outline"
+        label={t('events.result.certificate')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { alignItems: 'center', gap: 6, paddingTop: 4 },
+});

@@ -1,0 +1,24 @@
+import { usePagedRead, useRead } from '../../../hooks/useRead';
+
+const isUpcoming = ({ status, event }) =>
+  (status === 'pending_payment' || status === 'confirmed') &&
+  (event.status === 'upcoming' || event.status === 'under_way');
+const bySoonest = (a, b) => Date.parse(a.event.startsAt) - Date.parse(b.event.startsAt);
+
+/** The runner's entries: those still to run, soonest first, and the rest, latest first. */
+export function useEntries() {
+  const list = usePagedRead('listRegistrations');
+  return {
+    list,
+    upcoming: list.items.filter(isUpcoming).sort(bySoonest),
+    past: list.items.filter((entry) => !isUpcoming(entry)).sort((a, b) => bySoonest(b, a)),
+  };
+}
+
+/** The newer of an entry's own read and its copy in the list, which is there even if it was never opened. */
+export function useEntry(id) {
+  const own = useRead('getRegistration', { id }, { staleTime: 0 });
+  const { list } = useEntries();
+  const listed = list.items.find((entry) => entry.id === id);
+  return listed && list.dataUpdatedAt > own.dataUpdatedAt ? { ...list, data: listed } : own;
+}

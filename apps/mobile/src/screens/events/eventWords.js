@@ -1,0 +1,54 @@
+import { localDate, refundsCloseAt, zoneOfEvent } from '@bus-ticket-running/rules';
+
+/** An entry's status, as the tone of its pill. */
+export const ENTRY_TONES = {
+  pending_payment: 'accent',
+  confirmed: 'good',
+  finished: 'accent',
+  dnf: 'soft',
+  dns: 'soft',
+  disqualified: 'bad',
+  cancelled: 'soft',
+};
+
+export const nameOfCategory = ({ code, name }) => name ?? code;
+
+export const wordFee = (feeIdr, t, format) => (feeIdr === 0 ? t('events.free') : format.idr(feeIdr));
+
+/** The venue and its city, without "Elsewhere" where a venue says more. */
+export function wordPlace({ venueName, city }, t) {
+  const cityName = t(`common.cities.${city}`);
+  if (!venueName) return cityName;
+  return city === 'other' ? venueName : `${venueName}, ${cityName}`;
+}
+
+/** `Sunday, 7 Mar 2027` over `05:30 WIB – 11:00 WIB`; or, for several days, their dates over the exact ends. */
+export function wordPeriod(from, until, zone, format) {
+  const [firstDate, lastDate] = [from, until].map((instant) => localDate(Date.parse(instant), zone));
+  const hours = `${format.time(from, zone)} – ${format.time(until, zone)}`;
+  const days =
+    firstDate === lastDate
+      ? format.day(firstDate)
+      : `${format.date(from, zone)} – ${format.date(until, zone)}`;
+  return { days, hours };
+}
+
+/** Whether a list's event can be entered, as a pill; the runner's own entry comes first. */
+export function pillOfEvent(event, t) {
+  const own = event.myRegistration?.status;
+  if (event.status === 'cancelled') return { tone: 'bad', label: t('events.states.cancelled') };
+  if (own) return { tone: ENTRY_TONES[own], label: t(`events.statuses.${own}`) };
+  if (event.status === 'ended') return { tone: 'soft', label: t('events.states.ended') };
+  const state = event.whyNotOpen ?? 'open';
+  const tone = { open: 'good', registration_not_open: 'info', full: 'bad' }[state] ?? 'soft';
+  return { tone, label: t(`events.states.${state}`) };
+}
+
+export function wordRefundTerms(event, now, t, format) {
+  if (event.refundPercent === 0) return t('events.refunds.none');
+  const time = format.dateTime(event.refundUntil, zoneOfEvent(event));
+  if (now >= refundsCloseAt(event)) return t('events.refunds.closed', { time });
+  return event.refundPercent === 100
+    ? t('events.refunds.whole', { time })
+    : t('events.refunds.part', { time, percent: event.refundPercent });
+}

@@ -1,0 +1,106 @@
+import { formatDuration, formatPace } from '@bus-ticket-running/text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import Text from '../../../components/Text';
+import { toast } from '../../../context/overlays';
+import { useCommand } from '../../../hooks/useCommand';
+import { useFormat } from '../../../hooks/useFormat';
+import { describeError } from '../../../services/language';
+import { colors, tints } from '../../../styles/colors';
+import { radii, TOUCH_TARGET } from '../../../styles/metrics';
+
+const MEDALS = { 1: colors.accentBright, 2: '#C9CCD6', 3: '#D9A074' };
+
+export default function RankRow({ entry, distanceM, isOwn }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = entry.displayName ?? t('events.board.unnamed');
+  const medal = MEDALS[entry.rank];
+
+  return (
+    <View testID="rank" style={[styles.row, isOwn && styles.own]}>
+      <View style={[styles.rank, medal && { backgroundColor: medal }]}>
+        <Text variant="bodyStrong" tone={medal ? 'onAccent' : 'plain'} style={styles.figure}>
+          {format.count(entry.rank)}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="soft">
+          {entry.bib} · {t(`events.board.sources.${entry.source}`)}
+        </Text>
+      </View>
+      <View style={styles.result}>
+        <Text variant="strong" tone={isOwn ? 'accent' : 'plain'} style={styles.figure}>
+          {formatDuration(entry.value)}
+        </Text>
+        <Text variant="caption" tone="soft" style={styles.figure}>
+          {formatPace(entry.value / (distanceM / 1000))}
+        </Text>
+      </View>
+      {isOwn ? (
+        <Text variant="tag" tone="accent" centered maxFontSizeMultiplier={1} style={styles.you}>
+          {t('events.board.you')}
+        </Text>
+      ) : (
+        <FollowButton key={entry.isFollowed} entry={entry} name={name} />
+      )}
+    </View>
+  );
+}
+
+/** Shows the change at once, and takes it back if the server does not agree. */
+function FollowButton({ entry, name }) {
+  const { t } = useTranslation();
+  const [isFollowed, setFollowed] = useState(entry.isFollowed);
+  const action = isFollowed ? 'unfollow' : 'follow';
+  const command = useCommand(action);
+
+  async function toggle() {
+    if (command.busy) return;
+    setFollowed(!isFollowed);
+    const { error } = await command.run({ id: entry.userId });
+    if (error) setFollowed(isFollowed);
+    toast(error ? describeError(error) : t(`events.board.${action}ed`, { name }));
+  }
+
+  return (
+    <IconButton
+      icon={isFollowed ? 'checkmark-circle' : 'person-add-outline'}
+      tone={isFollowed ? 'good' : 'soft'}
+      label={t(`events.board.${action}`, { name })}
+      onPress={toggle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: 4,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  own: { borderColor: colors.accent, backgroundColor: tints.accent },
+  rank: {
+    minWidth: 32,
+    minHeight: 32,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  words: { flex: 1, paddingHorizontal: 8 },
+  result: { alignItems: 'flex-end', paddingRight: 2 },
+  figure: { fontVariant: ['tabular-nums'] },
+  you: { width: TOUCH_TARGET },
+});

@@ -1,0 +1,18 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../../components/Notice';
+import Text from '../../../components/Text';
+
+/** Stands beside the button of a long form, whose wrong fields may have scrolled out of sight. */
+export default function FormProblem({ control, problem }) {
+  const { t } = useTranslation();
+  const wrong = Object.keys(useFormState({ control }).errors);
+  if (wrong.length === 0) return <Notice tone="bad" message={problem} />;
+  return (
+    <Text variant="caption" tone="bad" centered numberOfLines={2}>
+      {t('events.register.check', {
+        fields: wrong.map((name) => t([`events.details.${name}`, 'events.details.category'])).join(', '),
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,108 @@
+import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import CheckField from '../../../components/CheckField';
+import ChoiceField from '../../../components/ChoiceField';
+import Loaded from '../../../components/Loaded';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRead, useWatch } from '../../../hooks/useRead';
+import DateTile from '../DateTile';
+import JoinWaitingList from '../event/JoinWaitingList';
+import { nameOfCategory, wordFee } from '../eventWords';
+import FormProblem from './FormProblem';
+import RunnerFields from './RunnerFields';
+import { useRegistering } from './useRegistering';
+
+export default function RegisterScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const query = useRead('getEvent', { id: params.eventId });
+  // The form starts from these once, so an older copy of them is not waited on or shown.
+  const runner = useRead('getRunnerDetails', {}, { staleTime: 0 });
+  useWatch('events', params.eventId);
+
+  if (query.data && runner.isFetchedAfterMount) {
+    return (
+      <RegisterForm event={query.data} askedCode={params.categoryCode} remembered={runner.data?.details} />
+    );
+  }
+  return (
+    <Screen form title={t('events.register.title')} bell={false}>
+      <Loaded query={query.data ? {} : query} skeleton={[56, 80, 120, 80, 80]} />
+    </Screen>
+  );
+}
+
+function RegisterForm({ event, ...start }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { form, category, command, submit } = useRegistering(event, start);
+  const { control } = form;
+  const whyNot = !category.canRegister && !command.busy && category.whyNotRegister;
+  const label = (each) =>
+    `${nameOfCategory(each)} · ${each.whyNotRegister === 'full' ? t('refusals.full') : wordFee(each.feeIdr, t, format)}`;
+
+  return (
+    <Screen
+      form
+      title={t('events.register.title')}
+      bell={false}
+      footer={
+        <>
+          {whyNot ? (
+            <Notice
+              tone="bad"
+              message={t(whyNot === 'full' ? 'events.register.filledUp' : `refusals.${whyNot}`, {
+                name: nameOfCategory(category),
+              })}
+            />
+          ) : (
+            <FormProblem control={control} problem={command.problem} />
+          )}
+          <JoinWaitingList event={event} category={category} />
+          {!category.canJoinWaitingList && (
+            <Button
+              label={
+                category.feeIdr > 0
+                  ? t('events.register.pay', { fee: format.idr(category.feeIdr) })
+                  : t('events.register.enterFree')
+              }
+              busy={command.busy}
+              disabled={Boolean(whyNot)}
+              onPress={submit}
+            />
+          )}
+        </>
+      }
+    >
+      <Row
+        leading={<DateTile event={event} />}
+        title={event.name}
+        subtitle={format.dateTime(category.startsAt ?? event.startsAt, zoneOfEvent(event))}
+      />
+      <ChoiceField
+        control={control}
+        name="categoryCode"
+        label={t('events.details.category')}
+        options={event.categories.map((each) => ({ value: each.code, label: label(each) }))}
+      />
+      <RunnerFields event={event} control={control} />
+      {event.waiverText && (
+        <CheckField
+          control={control}
+          name="waiverAccepted"
+          label={t('events.details.waiverAccepted')}
+          statement={t('events.register.acceptWaiver')}
+        >
+          <Card>
+            <Text tone="soft">{event.waiverText}</Text>
+          </Card>
+        </CheckField>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { registrationFormOf } from '@bus-ticket-running/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ask } from '../../../context/overlays';
+import { useCommand } from '../../../hooks/useCommand';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { serverClock } from '../../../services/serverClock';
+import { nameOfCategory, wordRefundTerms } from '../eventWords';
+import { detailsFor } from './RunnerFields';
+
+/** The registration form, the category that it names, and `submit`, which leads to the checkout or the BIB. */
+export function useRegistering(event, { askedCode, remembered }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const categoryOf = (code) =>
+    event.categories.find((category) => category.code === code) ?? event.categories[0];
+  const form = useSchemaForm(registrationFormOf(event), {
+    categoryCode: categoryOf(askedCode).code,
+    ...detailsFor(event, remembered),
+    waiverAccepted: false,
+  });
+  const category = categoryOf(useWatch({ control: form.control, name: 'categoryCode' }));
+  const command = useCommand('register', { form });
+  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const summary = t('events.register.summary', { name: event.name });
+
+  const confirmFee = () =>
+    ask({
+      title: `${summary}?`,
+      message: `${t('events.register.holdExplained')} ${wordRefundTerms(event, serverClock.now(), t, format)}`,
+      facts: [
+        { label: t('events.details.category'), value: nameOfCategory(category) },
+        { label: t('events.details.fee'), value: format.idr(category.feeIdr), total: true },
+      ],
+      confirmLabel: t('pass.topUp.toCheckout'),
+    });
+
+  async function register(values) {
+    if (category.feeIdr > 0 && !(await confirmFee())) return;
+    const input = { ...values, id: event.id, categoryCode: category.code, expectedFeeIdr: category.feeIdr };
+    const { reply } = await command.run(input, { summary });
+    if (!reply) return;
+    markSaved();
+    if (reply.payment) navigation.replace('Checkout', { paymentId: reply.payment.id });
+    else navigation.replace('Entry', { registrationId: reply.registration.id });
+  }
+
+  return { form, category, command, submit: form.handleSubmit(register) };
+}
