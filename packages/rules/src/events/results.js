@@ -4,6 +4,8 @@ const BELIEVABLE_SEC_PER_KM = { min: 60, max: 40 * 60 };
 
 const TIME_FORMATS = [
   /^(?:(\d{1,3}):(?=[0-5]?\d:))?(\d{1,3}):([0-5]\d)(?:[.,]\d+)?$/,
+  // Cut from a fixed-width report, a whole time can trail the first digit of the next column.
+  /^(\d{1,2}):([0-5]\d):([0-5]\d) {2,}\d$/,
   // With dots, as Indonesian clocks have it, only all three parts are beyond doubt.
   /^(\d{1,3})\.([0-5]\d)\.([0-5]\d)(?:,\d+)?$/,
   /^(?:(\d{1,3}) ?[hj] ?)?([0-5]?\d) ?(?:m|min|['′’]) ?([0-5]?\d) ?(?:s|d|sec|["″”]|'')?$/i,

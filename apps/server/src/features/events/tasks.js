@@ -49,9 +49,13 @@ export function queueTask({ db }, event, kind, { data = {}, dueAt = 0 } = {}) {
 /** Does a task's next chunk, and says whether more may be left. */
 async function advance(work, taskId) {
   const { db } = work;
-  // Skipping never waits, so this lock may come before the users'.
-  const claim = db.selectFrom('eventTasks').selectAll().where('id', '=', taskId).forUpdate().skipLocked();
-  const task = await claim.executeTakeFirst();
+  // Nothing that holds a user's lock waits for a task's, so this one may come first.
+  const task = await db
+    .selectFrom('eventTasks')
+    .selectAll()
+    .where('id', '=', taskId)
+    .forUpdate()
+    .executeTakeFirst();
   if (!task) return false;
 
   const { reaches, run } = KINDS[task.kind];
@@ -86,7 +90,8 @@ export async function advanceTasks(call, eventId) {
   let hasMore = false;
   for (const { id } of tasks) {
     try {
-      if (await call.transact((work) => advance(work, id))) hasMore = true;
+      const isUnfinished = await call.transact((work) => advance(work, id));
+      hasMore ||= isUnfinished || tasks.length === TASKS_AT_ONCE;
     } catch (err) {
       call.log.error({ err, taskId: id }, 'An event task will be tried again');
     }

@@ -32,7 +32,7 @@ export async function getOwnEvent(call, { id }) {
   };
 }
 
-/** The figures of some categories, from counts of like entries and like waiting-list rows. */
+/** The figures of some categories, from counts of like entries, waiting-list rows and free places. */
 function addUp(categories, allGroups) {
   const groups = allGroups.filter((group) => categories.some(({ id }) => id === group.categoryId));
   const total = (some, figure = 'count') => sumOf(some, (group) => group[figure] ?? 0);
@@ -42,7 +42,7 @@ function addUp(categories, allGroups) {
   const [paidIdr, refundedIdr] = [total(groups, 'paidIdr'), total(groups, 'refundedIdr')];
   return {
     quota: total(categories, 'quota'),
-    placesLeft: total(categories, 'placesLeft'),
+    placesLeft: countOf('free'),
     pending: countOf('pending_payment'),
     confirmed: total(withBibs),
     packsCollected: total(withBibs, 'packsCollected'),
@@ -59,18 +59,18 @@ function addUp(categories, allGroups) {
 
 export async function getEventFigures(call, { id }) {
   const { categories } = await findOwnEvent(call, id);
-  const [entries, waiting, task] = await Promise.all([
-    sql`
-      select category_id, status, shirt_size, count(*), sum(refunded_idr) as refunded_idr,
-        sum(fee_idr) filter (where confirmed_at is not null) as paid_idr,
-        count(pack_collected_at) as packs_collected, count(checked_in_at) as checked_in
-      from registrations where event_id = ${id} and ${isOnRecord} group by 1, 2, 3`.execute(call.db),
-    sql`select category_id, status, count(*) from waiting_list where event_id = ${id} group by 1, 2`.execute(
-      call.db,
-    ),
-    dueTasks(call).where('eventId', '=', id).executeTakeFirst(),
-  ]);
-  const groups = [...entries.rows, ...waiting.rows];
+  // One statement, so that the counts are of one moment and add up.
+  const { rows: groups } = await sql`
+    select category_id, status, count(*), shirt_size, sum(refunded_idr) as refunded_idr,
+      sum(fee_idr) filter (where confirmed_at is not null) as paid_idr,
+      count(pack_collected_at) as packs_collected, count(checked_in_at) as checked_in
+    from registrations where event_id = ${id} and ${isOnRecord} group by category_id, status, shirt_size
+    union all
+    select category_id, status, count(*), null, 0, 0, 0, 0 from waiting_list where event_id = ${id} group by 1, 2
+    union all
+    select id, 'free', capacity - taken, null, 0, 0, 0, 0 from event_categories join quotas using (id)
+    where event_id = ${id}`.execute(call.db);
+  const task = await dueTasks(call).where('eventId', '=', id).executeTakeFirst();
   return {
     categories: categories.map((category) => ({ code: category.code, ...addUp([category], groups) })),
     total: addUp(categories, groups),

@@ -23,14 +23,17 @@ function findNamedCategory(categories, text) {
   return categories.find(({ code, name }) => isNamed(code) || isNamed(name));
 }
 
+/** A subtitle or a footer: one cell of words, and not a whole result under another separator. */
+function isNote(cells) {
+  const [text = '', ...others] = cells.filter(Boolean);
+  return others.length === 0 && !readRaceTime(text) && !/[,;\t|]\s*"?(\d+:\d\d|DN[FS]|DS?Q)/i.test(text);
+}
+
 /** A result, a `{code, value}` problem, or null for a line that is only a note. */
 function readRow(cells, { indexes, isAligned, categories, chosenCategory }) {
   const cell = (role) => cells[indexes[role]] ?? '';
   const bib = readBib(cell('bibColumn'), categories);
-  const filled = cells.filter(Boolean);
-  const isLoneText =
-    filled.length === 1 && !bib && !/\d[:.]\d\d.*[,;\t|]|[,;\t|].*\d[:.]\d\d/.test(filled[0]);
-  if (isLoneText) return null;
+  if (!bib && isNote(cells)) return null;
   if (!isAligned(cells)) return { code: 'row_misaligned', value: null };
   if (!bib) return { code: 'bib_unreadable', value: cell('bibColumn') || null };
 

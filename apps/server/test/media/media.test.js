@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MAX_IMAGE_BYTES } from '@bus-ticket-running/contract';
+import sharp from 'sharp';
+import { asFile, createRace } from '../support/events.js';
+import { refused, startSuiteServer } from '../support/suite.js';
+
+const server = await startSuiteServer();
+const rider = await server.rider();
+const picture = (width, height, background = 'red') =>
+  sharp({ create: { width, height, channels: 4, background } });
+const upload = async (bytes) => rider.uploadMedia({ file: asFile(await bytes) });
+const download = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
+
+test('a photo is turned upright, resized, and loses its place and camera', async () => {
+  const photo = picture(4000, 2000)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({
+      IFD0: { Make: 'Sample Camera' },
+      IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '7/1 48/1 0/1' },
+    });
+  const original = await photo.jpeg().toBuffer();
+  assert.ok(original.includes('Sample Camera'));
+  const stored = await download((await upload(original)).url);
+  const { format, width, height, exif, xmp, orientation } = await sharp(stored).metadata();
+  assert.deepEqual(
+    [format, width, height, exif, xmp, orientation],
+    ['jpeg', 800, 1600, undefined, undefined, undefined],
+  );
+});
+
+test('a small clear picture stays its size, on white, and can be a cover', async () => {
+  const { url, width } = await upload(picture(40, 30, '#0000').png().toBuffer());
+  assert.deepEqual(
+    [
+      width,
+      (
+        await sharp(await download(url))
+          .raw()
+          .toBuffer()
+      )[0],
+    ],
+    [40, 255],
+  );
+  assert.equal((await createRace(server, { coverUrl: url })).coverUrl, url);
+  assert.equal((await upload(picture(40, 30).webp().toBuffer())).height, 30);
+});
+
+test('a file is judged by its content and its size', async () => {
+  const jpeg = await picture(800, 800).jpeg().toBuffer();
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><rect width="9" height="9"/></svg>';
+  for (const wrong of ['', '<html></html>', svg, jpeg.subarray(0, jpeg.length / 2)]) {
+    await refused(upload(wrong), 'bad_image');
+  }
+  await refused(upload(picture(8000, 6251).jpeg({ quality: 1 }).toBuffer()), 'image_too_large');
+  await refused(upload(Buffer.alloc(MAX_IMAGE_BYTES + 1)), 'too_large');
+});
+
+test('only stored pictures are served', async () => {
+  for (const path of ['', 'missing.jpg', '..%2Fsecrets.json']) {
+    const { status } = await fetch(`${server.url}/media/${path}`);
+    assert.ok(status >= 400 && status < 500, path);
+  }
+});
