@@ -110,6 +110,8 @@ test('an adjustment that is refused keeps what was typed, and one that passes is
   const rider = await server.rider({ balances: { jogja_bus: 10_000 } });
   await signIn(page, { path: `riders/${rider.id}` });
   await press(page, 'Adjust balance');
+  await press(dialog(page), 'Review');
+  await expect(dialog(page).getByLabel('Amount')).toHaveAccessibleDescription(/^Enter whole rupiah/);
   await fill(page, { 'Take off': true, Amount: '20,000', Reason: 'Counted twice' });
   await press(dialog(page), 'Review');
   await press(dialog(page), 'Adjust balance');

@@ -24,9 +24,10 @@ export async function run(program, args, { live = false, env, ...options } = {})
   return output;
 }
 
-/** Runs the npm that started this script, which on Windows is not a program that `spawn` can find. */
+/** Prefers the npm that started this script: on Windows, `npm` is not a program that `spawn` can find. */
 export function npm(args, options) {
-  return run(process.execPath, [process.env.npm_execpath, ...args], options);
+  const { npm_execpath: npmScript } = process.env;
+  return npmScript ? run(process.execPath, [npmScript, ...args], options) : run('npm', args, options);
 }
 
 /** Announces a piece of work. Progress goes to stderr, as `npm pack` prints its result on stdout. */

@@ -1,6 +1,5 @@
 import { Box } from '@mui/material';
 import { TextInput } from 'react-admin';
-import { useWholeList } from '../../api/reads.js';
 import {
   colors,
   Command,
@@ -9,15 +8,13 @@ import {
   NETWORK_NAMES,
   NetworkChips,
   Page,
-  Loaded,
-  Table,
+  PagedTable,
   Pill,
   SIDE_BUTTON,
   TextLink,
   useNetworkFilters,
 } from '../../kit/index.js';
 import { ImportFeed } from '../networks/ImportFeed.jsx';
-import { inRouteOrder } from './routeChoices.js';
 
 const columns = [
   {
@@ -93,7 +90,7 @@ function RouteActions({ route: { id, code, name, color, inService } }) {
 
 export default function RoutesPage() {
   const [{ networkCode }, setFilters] = useNetworkFilters();
-  const routes = useWholeList('listRoutes', { networkCode });
+
   return (
     <Page
       title="Routes"
@@ -121,17 +118,14 @@ export default function RoutesPage() {
       }
     >
       <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
-      <Loaded query={routes}>
-        {(rows) => (
-          <Table
-            label="Routes"
-            rows={inRouteOrder(rows)}
-            columns={columns}
-            actions={(route) => <RouteActions route={route} />}
-            empty="No routes yet. Import a GTFS feed, or add a route by hand."
-          />
-        )}
-      </Loaded>
+      <PagedTable
+        label="Routes"
+        endpoint="listRoutes"
+        input={{ networkCode }}
+        columns={columns}
+        actions={(route) => <RouteActions route={route} />}
+        empty="No routes yet. Import a GTFS feed, or add a route by hand."
+      />
     </Page>
   );
 }
