@@ -8,7 +8,7 @@ import { startSuiteServer } from '../support/suite.js';
 
 const logLines = [];
 const server = await startSuiteServer(
-  { LOG_LEVEL: 'debug' },
+  { LOG_LEVEL: 'debug', TRUSTED_PROXIES: '127.0.0.1' },
   { log: createLog('debug', { write: (line) => logLines.push(line) }) },
 );
 const admin = await server.admin();
@@ -110,4 +110,14 @@ test("an operator's words stay text on the server's pages", async () => {
   await admin.createRoute({ networkCode: 'jogja_bus', code: '<i>', name: '<script>alert(1)</script>' });
   const page = await (await fetch(`${server.url}/demo/validators`)).text();
   assert.ok(page.includes('&lt;script&gt;') && !/<script|<i>/.test(page));
+});
+
+test('requests count against their address even when refused, except from loopback', async () => {
+  const leftFor = async (headers) =>
+    (await fetch(`${server.url}/me`, { headers })).headers.get('x-ratelimit-remaining');
+  const proxied = { 'x-forwarded-for': '192.0.2.1' };
+  assert.deepEqual(
+    [await leftFor(proxied), await leftFor(proxied), await leftFor({})],
+    ['59999', '59998', null],
+  );
 });

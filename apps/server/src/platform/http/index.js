@@ -54,9 +54,12 @@ export async function createHttpServer(platform) {
   });
 
   await app.register(rateLimit, {
+    global: false,
     ...REQUESTS_PER_ADDRESS,
     allowList: (request) => settings.mode === 'demo' && isLoopback(request.ip),
   });
+  // The plugin's own hook would come after the sign-in check, and miss every request refused there.
+  app.addHook('onRequest', app.rateLimit());
   await app.register(multipart);
   await registerDocs(app, version);
   await registerSocket(app, platform);
