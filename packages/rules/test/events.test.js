@@ -36,8 +36,9 @@ test('a BIB is read however it was typed, unless it could be two', () => {
   for (const typed of ['10K-0001', '10k-1', '10k 1', '10K1', '10K – 01']) {
     assert.deepEqual(readBib(typed, [tenK]), { number: 1, category: tenK }, typed);
   }
+  for (const typed of ['1,092', '1.092', '1 092']) assert.deepEqual(readBib(typed, [tenK]), { number: 1092 });
   for (const typed of ['22', '0022', '#22', '22.0']) assert.deepEqual(readBib(typed, [tenK]), { number: 22 });
-  for (const typed of ['', '10K', '5K-1', '1.000', '10K21'])
+  for (const typed of ['', '10K', '5K-1', '1.5', '10K21'])
     assert.equal(readBib(typed, [tenK, tenK2]), null, typed);
   assert.deepEqual(readBib('10K2-1', [tenK, tenK2]), { number: 1, category: tenK2 });
   assert.deepEqual([formatBib('10K', 1), formatBib('10K', 12_345)], ['10K-0001', '10K-12345']);

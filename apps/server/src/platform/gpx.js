@@ -1,24 +1,14 @@
-import { gpx } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 
-function parseXml(bytes) {
-  try {
-    const text = new TextDecoder().decode(bytes).trim();
-    return new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
-  } catch {
-    return null;
-  }
-}
-
-/** The points, `{lat, lng, altM}`, of a GPX file's tracks, or else of its routes. None if it is not GPX. */
-export function readGpxPoints(bytes) {
-  const document = parseXml(bytes);
-  const features = document ? gpx(document).features : [];
-  const pointsOf = (type) =>
-    features
-      .filter((feature) => feature.properties._gpxType === type)
-      .flatMap(({ geometry }) => geometry.coordinates.flat(geometry.type === 'MultiLineString' ? 1 : 0))
-      .map(([lng, lat, altM = null]) => ({ lat, lng, altM }));
-  const tracks = pointsOf('trk');
-  return tracks.length > 0 ? tracks : pointsOf('rte');
+/**
+ * The points, `{lat, lng, altM}`, of a GPX file's tracks, or else of its routes; none if it is not GPX.
+ * A long recording takes seconds to parse, so that happens off the thread that answers scans.
+ */
+export async function readGpxPoints(bytes) {
+  const [points] = await once(
+    new Worker(new URL('./gpxWorker.js', import.meta.url), { workerData: bytes }),
+    'message',
+  );
+  return points;
 }

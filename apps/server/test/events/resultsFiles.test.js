@@ -34,6 +34,7 @@ const ORDINARY_FILES = {
   'a mark in the place column': 'Place,Bib,Time\n1,1,45:28\nDNF,2,44:00',
   'net beside gun': 'Bib,Gun Time,Net Time,Pace\n1,46:00,45:28,4:33\n2,DNF,DNF,',
   'page breaks and a footer': 'bib,time\n1,45:28\n,\nbib,time\n2,DNF\nPrinted at 10:15',
+  'a row of units': 'bib,name,time\n-,-,h:mm:ss\n1,A,45:28\n2,B,DNF',
   'a word for the separator': 'sep=;\nbib;time\n1;0.45.28\n2;D.N.F.',
 };
 for (const [name, content] of Object.entries(ORDINARY_FILES)) {

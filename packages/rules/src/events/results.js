@@ -51,9 +51,9 @@ export function readResult({ time, status }, distanceM) {
 /** `{number, category}` from `10K-0001` or `10k 1`; a bare number has no category. Null if it is no BIB. */
 export function readBib(typed, categories) {
   const text = typed.toUpperCase().replace(/[\p{Pd}−]/gu, '-');
-  // A spreadsheet may write 22 as 22.0, but 22.000 could be thousands.
-  const bare = /^#?(\d{1,9})(?:[.,]00?)?$/.exec(text);
-  if (bare) return { number: Number(bare[1]) };
+  // A spreadsheet may write 22 as 22.0, and 1092 as 1.092 or 1,092.
+  const bare = /^#?(\d{1,9}|[1-9]\d{0,2}[.,\s]\d{3})(?:[.,]00?)?$/.exec(text);
+  if (bare) return { number: Number(bare[1].replace(/\D/g, '')) };
   const readings = categories.flatMap((category) => {
     const rest =
       text.startsWith(category.code) && /^[\s_/-]*(\d{1,9})$/.exec(text.slice(category.code.length));

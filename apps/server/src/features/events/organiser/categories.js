@@ -53,7 +53,7 @@ export async function setCourse(work, { id, categoryCode, course }) {
 
 export async function uploadCourse(call, { id, categoryCode, file }) {
   await findOwnEvent(call, id);
-  const course = describeCourse(readGpxPoints(file));
+  const course = describeCourse(await readGpxPoints(file));
   if (!course) throw new Refusal('bad_course');
   return call.transact((work) => setCourse(work, { id, categoryCode, course }));
 }

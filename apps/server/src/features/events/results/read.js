@@ -23,10 +23,12 @@ function findNamedCategory(categories, text) {
   return categories.find(({ code, name }) => isNamed(code) || isNamed(name));
 }
 
-/** A subtitle or a footer: one cell of words, and not a whole result under another separator. */
+/** A subtitle, a row of units or a footer: nothing in it could be a result, under any separator. */
 function isNote(cells) {
-  const [text = '', ...others] = cells.filter(Boolean);
-  return others.length === 0 && !readRaceTime(text) && !/[,;\t|]\s*"?(\d+:\d\d|DN[FS]|DS?Q)/i.test(text);
+  const filled = cells.filter(Boolean);
+  const isResultLike = (text) => readRaceTime(text) !== null || readResultStatus(text) !== null;
+  const hasResult = filled.flatMap((cell) => cell.split(/[,;\t|]/)).some((part) => isResultLike(part.trim()));
+  return !hasResult && (filled.length === 1 || !/\d/.test(filled.join()));
 }
 
 /** A result, a `{code, value}` problem, or null for a line that is only a note. */
