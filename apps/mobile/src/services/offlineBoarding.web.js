@@ -8,5 +8,6 @@ export function prepareForNoSignal() {
   // Whichever of these fails for want of a signal is tried again at the next call.
   prepareZXingModule({ overrides: { locateFile }, fireImmediately: true }).catch(purgeZXingModule);
   // Browsers offer no service worker on plain HTTP, other than on loopback.
-  if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch(() => {});
+  if (!__DEV__)
+    navigator.serviceWorker?.register('/app/service-worker.js', { scope: '/app' }).catch(() => {});
 }

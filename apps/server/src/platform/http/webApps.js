@@ -9,6 +9,8 @@ const HASHED_FOLDERS = /[\\/]dist[\\/](_expo|assets)[\\/]/;
 function setHeaders(response, file) {
   const lasting = 'public, max-age=31536000, immutable';
   response.setHeader('cache-control', HASHED_FOLDERS.test(file) ? lasting : 'no-cache');
+  // Home's address is /app, which lies just outside the worker's own folder.
+  if (file.includes('service-worker.js')) response.setHeader('service-worker-allowed', '/app');
 }
 
 /** Serves the built app and console. Any path under them that is not a file is one of their screens. */
