@@ -43,9 +43,9 @@ async function queueRide() {
   expect(await board({ qr: busQr('a') })).toMatchObject({ status: 'queued' });
 }
 
+jest.useFakeTimers();
 beforeAll(restoreAccount);
 beforeEach(async () => {
-  jest.useFakeTimers();
   onlineManager.setOnline(true);
   await session.clear();
   await AsyncStorage.clear();
