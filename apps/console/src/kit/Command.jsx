@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { refreshReads } from '../api/reads.js';
 import { mayCall } from '../api/session.js';
 import { Row } from './layout.jsx';
+import { DiscardQuestion, LeaveGuard } from './LeaveGuard.jsx';
 import { useCommand } from './useCommand.js';
 import { describeError } from './wording.js';
 
@@ -99,9 +100,13 @@ function CommandForm({
   );
 }
 
-function CommandDialog({ title, onClose, ...form }) {
+function CommandDialog({ title, asksToDiscard, onClose, ...form }) {
   const command = useCommand(form.endpoint, form.input);
+  const [hasTyped, setTyped] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+  const wouldLoseText = asksToDiscard && hasTyped && !command.unanswered;
   function close() {
+    if (wouldLoseText && !isAsking) return setAsking(true);
     // A refusal or a lost reply suggests that the page behind is out of date.
     if (command.isError) refreshReads();
     onClose();
@@ -111,11 +116,13 @@ function CommandDialog({ title, onClose, ...form }) {
     if (!command.isPending && (cause === 'escapeKeyDown' || !form.children)) close();
   };
   return (
-    <Dialog open fullWidth maxWidth="xs" scroll="body" onClose={dismiss}>
+    <Dialog open fullWidth maxWidth="xs" scroll="body" onClose={dismiss} onInput={() => setTyped(true)}>
       <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1.5, overflowWrap: 'anywhere' }}>
         {title}
       </DialogTitle>
       <CommandForm command={command} onClose={close} {...form} />
+      {wouldLoseText && <LeaveGuard />}
+      {isAsking && <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={close} />}
     </Dialog>
   );
 }
@@ -130,6 +137,7 @@ function CommandDialog({ title, onClose, ...form }) {
  * @param confirm `(values) => sentence` adds a step that asks first; all that moves money has one
  * @param action the final button's words, `label` unless given
  * @param done what to announce afterwards; `onDone(reply, values)` hears of it too
+ * @param asksToDiscard for a long text: closing the dialog asks first
  * @param button props for the opening button
  */
 export function Command({ label, title = label, action = label, done, onDone, button, ...dialog }) {

@@ -62,14 +62,14 @@ export function Table({ label, rows, columns, actions, empty }) {
   );
 }
 
-/** A `Table` of one of the API's lists, a page at a time. */
-export function PagedTable({ endpoint, input, ...table }) {
+/** A `Table` of one of the API's lists, a page at a time. `idOf` is for items that have no `id`. */
+export function PagedTable({ endpoint, input, idOf, ...table }) {
   const pages = usePages(endpoint, input);
   return (
     <Loaded query={pages}>
       {(rows) => (
         <>
-          <Table rows={rows} {...table} />
+          <Table rows={idOf ? rows.map((row) => ({ ...row, id: idOf(row) })) : rows} {...table} />
           {pages.hasNextPage && (
             <Button
               onClick={() => pages.fetchNextPage()}

@@ -1,4 +1,5 @@
 import { Button, TextField } from '@mui/material';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSearchParams } from 'react-router-dom';
 import { Row } from './layout.jsx';
 import { NETWORK_NAMES } from './wording.js';
@@ -83,6 +84,32 @@ export function DateFilter({ label, value, onChange }) {
       value={value ?? ''}
       onChange={(event) => onChange(event.target.value)}
       slotProps={{ inputLabel: { shrink: true } }}
+    />
+  );
+}
+
+const TYPING_PAUSE_MS = 250;
+
+/** Reports its text when typing pauses, or at once on Enter. Give it a new `key` to empty it. */
+export function SearchFilter({ value = '', onChange, ...field }) {
+  const [text, setText] = useState(value);
+  const send = () => text.trim() !== value && onChange(text.trim());
+  const sendAfterPause = useEffectEvent(send);
+  useEffect(() => {
+    const timer = setTimeout(() => sendAfterPause(), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return (
+    <TextField
+      {...compact}
+      type="search"
+      autoComplete="off"
+      value={text}
+      onChange={(event) => setText(event.target.value)}
+      onKeyDown={(event) => event.key === 'Enter' && send()}
+      slotProps={{ htmlInput: { maxLength: 100 }, inputLabel: { shrink: true } }}
+      sx={{ flex: '1 1 260px' }}
+      {...field}
     />
   );
 }

@@ -5,6 +5,7 @@ export * from './filters.jsx';
 export * from './Grid.jsx';
 export * from './inputs.jsx';
 export * from './layout.jsx';
+export * from './LeaveGuard.jsx';
 export * from './Loaded.jsx';
 export * from './pills.jsx';
 export * from './Table.jsx';

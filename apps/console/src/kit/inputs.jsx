@@ -37,36 +37,49 @@ export const ReasonInput = (props) => (
   />
 );
 
+/** A place to choose or drop one file. Choosing the same name again counts, since it may have been edited. */
+export function FilePicker({ label, accept, onFile, children = label }) {
+  function choose({ target }) {
+    if (target.files[0]) onFile(target.files[0]);
+    target.value = '';
+  }
+  return (
+    <Button
+      component="label"
+      role={undefined}
+      tabIndex={-1}
+      fullWidth
+      startIcon={<UploadIcon />}
+      sx={{
+        position: 'relative',
+        minHeight: 88,
+        borderRadius: 4,
+        borderStyle: 'dashed',
+        overflowWrap: 'anywhere',
+        '&:focus-within': { borderColor: 'primary.main' },
+      }}
+    >
+      {children}
+      <Box
+        component="input"
+        type="file"
+        aria-label={label}
+        accept={accept}
+        onChange={choose}
+        sx={{ position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' }}
+      />
+    </Button>
+  );
+}
+
 /** The `file` of an upload. */
 export function UploadInput({ label, accept, helperText }) {
   const { field, fieldState } = useInput({ source: 'file' });
   return (
     <Box sx={{ my: 1 }}>
-      <Button
-        component="label"
-        role={undefined}
-        tabIndex={-1}
-        fullWidth
-        startIcon={<UploadIcon />}
-        sx={{
-          position: 'relative',
-          minHeight: 88,
-          borderRadius: 4,
-          borderStyle: 'dashed',
-          overflowWrap: 'anywhere',
-          '&:focus-within': { borderColor: 'primary.main' },
-        }}
-      >
-        {field.value?.name ?? label}
-        <Box
-          component="input"
-          type="file"
-          aria-label={label}
-          accept={accept}
-          onChange={(event) => field.onChange(event.target.files[0] ?? null)}
-          sx={{ position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' }}
-        />
-      </Button>
+      <FilePicker label={label} accept={accept} onFile={field.onChange}>
+        {field.value?.name}
+      </FilePicker>
       <FormHelperText error={fieldState.invalid} sx={{ mx: 1.75 }}>
         <InputHelperText error={fieldState.error?.message} helperText={helperText} />
       </FormHelperText>

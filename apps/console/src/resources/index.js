@@ -1,6 +1,7 @@
 import audit from './audit/index.js';
 import books from './books/index.js';
 import checking from './checking/index.js';
+import events from './events/index.js';
 import fares from './fares/index.js';
 import finance from './finance/index.js';
 import networks from './networks/index.js';
@@ -34,6 +35,7 @@ export const resources = [
   fares,
   products,
   validators,
+  events,
   payments,
   finance,
   ridership,

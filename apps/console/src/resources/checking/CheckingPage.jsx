@@ -6,6 +6,7 @@ import { api } from '../../api/client.js';
 import { describeError, Page, Panel, Row } from '../../kit/index.js';
 import { verdictOfSubject } from './subjects.js';
 import { useThisBus } from './thisBus.js';
+import { ThisDesk } from './ThisDesk.jsx';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 import { Viewfinder } from './Viewfinder.jsx';
 
@@ -105,6 +106,7 @@ export default function CheckingPage() {
       <Stack gap={2} sx={{ maxWidth: 560 }}>
         <Viewfinder isPaused={!check.isIdle} onCode={see} />
         <ThisBus />
+        <ThisDesk />
         <TypedCode onCode={check.mutate} />
       </Stack>
       <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>

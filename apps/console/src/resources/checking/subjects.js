@@ -1,3 +1,4 @@
+import { BibVerdict } from './BibVerdict.jsx';
 import { RideVerdict } from './RideVerdict.jsx';
 import { ValidatorVerdict } from './ValidatorVerdict.jsx';
 
@@ -6,6 +7,7 @@ import { ValidatorVerdict } from './ValidatorVerdict.jsx';
  * and renders a `Verdict`; `onResult` replaces the answer after a button such as "take the ride".
  */
 export const verdictOfSubject = {
+  bib: BibVerdict,
   proof: RideVerdict,
   ticket: RideVerdict,
   validator: ValidatorVerdict,

@@ -1,0 +1,134 @@
+import { Button } from '@mui/material';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { TextInput } from 'react-admin';
+import { Command } from '../../kit/index.js';
+import { useCommand } from '../../kit/useCommand.js';
+import { atVenue, runnerName } from '../events/eventWording.jsx';
+import { CANCELLED_BY, DESKS, reasonFor, REFUSED } from './bibWording.js';
+import { DeskChips, useThisDesk } from './ThisDesk.jsx';
+import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
+
+const SMALL_BUTTON = { ...VERDICT_BUTTON, size: 'medium', sx: { ...VERDICT_BUTTON.sx, minHeight: 44 } };
+const IN_DOUBT = {
+  tone: 'warn',
+  headline: { id: 'Belum pasti', en: 'No answer' },
+  reason: { id: 'Coba lagi; tidak akan tercatat dua kali.', en: 'Try again; it cannot be recorded twice.' },
+};
+
+function factsOf(entry, point) {
+  const passedAt = atVenue(entry[DESKS[point].passedAt], entry);
+  return {
+    'Meja · Desk': <DeskChips />,
+    Event: entry.eventName,
+    'Pelari · Runner': runnerName(entry.runnerName),
+    'Di BIB · On BIB': entry.bibName,
+    'Oleh · By': point === 'pack' && passedAt && (entry.packCollectedBy ?? runnerName(entry.runnerName)),
+    'Waktu · When': passedAt,
+    'Batal · Cancelled': atVenue(entry.cancelledAt, entry),
+    'Dari · By': CANCELLED_BY[entry.cancelReason],
+  };
+}
+
+function lookOf(entry, point, hasJustPassed, refusal) {
+  const desk = DESKS[point];
+  const whyNot = entry[desk.whyNot];
+  if (!whyNot) return { tone: 'info', headline: desk.ready, reason: refusal && reasonFor(refusal.code) };
+  if (hasJustPassed) return { tone: 'good', headline: desk.done };
+  const isRepeat = whyNot === 'pack_collected' || whyNot === 'already_checked_in';
+  return isRepeat
+    ? { tone: 'bad', headline: desk.repeat }
+    : { tone: 'bad', headline: REFUSED, reason: reasonFor(whyNot) };
+}
+
+function Proxy({ entry, onDone }) {
+  return (
+    <Command
+      endpoint="checkIn"
+      input={{ id: entry.id, point: 'pack' }}
+      // An empty name would be recorded as the runner in person.
+      prepare={({ proxyName }) => ({ proxyName: proxyName ?? ' ' })}
+      label="Diwakilkan · By proxy"
+      action={DESKS.pack.action}
+      button={SMALL_BUTTON}
+      onDone={onDone}
+    >
+      <TextInput source="proxyName" label="Nama pengambil · Collector's name" autoComplete="off" autoFocus />
+    </Command>
+  );
+}
+
+function Undo({ entry, point, onDone }) {
+  return (
+    <Command
+      endpoint="undoCheckIn"
+      input={{ id: entry.id, point }}
+      label="Urungkan · Undo"
+      button={SMALL_BUTTON}
+      confirm={() => (
+        <Both
+          id={`${entry.bib} akan tercatat: ${DESKS[point].ready.id}.`}
+          en={`${entry.bib} goes back to: ${DESKS[point].ready.en}.`}
+        />
+      )}
+      onDone={onDone}
+    />
+  );
+}
+
+/**
+ * One runner at this phone's desk: whether they may pass, and the buttons that record it.
+ *
+ * @param onEntry hears the entry as it stands after each change
+ * @param readAgain fetches the entry, for when another desk got there first
+ */
+export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain, onNext }) {
+  const { point } = useThisDesk();
+  const desk = DESKS[point];
+  const command = useCommand('checkIn', { id: entry.id, point });
+  const [passedPoint, setPassedPoint] = useState(null);
+
+  function markPassed(changed) {
+    setPassedPoint(point);
+    onEntry(changed);
+    onPassed?.();
+  }
+  function markUndone(changed) {
+    setPassedPoint(null);
+    onEntry(changed);
+  }
+  const pass = () =>
+    command.mutate(
+      {},
+      // If reading again fails too, the refusal's own words stay on the screen.
+      { onSuccess: markPassed, onError: (error) => error.isAnswer && readAgain().then(onEntry, () => {}) },
+    );
+
+  const arrive = useEffectEvent(() => passesAtOnce && !entry[desk.whyNot] && pass());
+  useEffect(() => void arrive(), []);
+
+  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  const mayPass = !entry[desk.whyNot];
+  return (
+    <Verdict
+      {...(isInDoubt ? IN_DOUBT : lookOf(entry, point, passedPoint === point, command.error))}
+      figure={
+        entry.bib && {
+          id: entry.bib,
+          en: point === 'pack' ? `Kaus · Shirt ${entry.shirtSize}` : entry.categoryCode,
+        }
+      }
+      facts={factsOf(entry, point)}
+      onNext={onNext}
+    >
+      {(mayPass || command.unanswered) && (
+        <Button {...VERDICT_BUTTON} loading={command.isPending} onClick={pass}>
+          {isInDoubt ? 'Coba lagi · Try again' : desk.action}
+        </Button>
+      )}
+      {mayPass && !isInDoubt && point === 'pack' && <Proxy entry={entry} onDone={markPassed} />}
+      {entry[desk.passedAt] && !entry.cancelledAt && !command.unanswered && (
+        <Undo entry={entry} point={point} onDone={markUndone} />
+      )}
+    </Verdict>
+  );
+}

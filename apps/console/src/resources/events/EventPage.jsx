@@ -1,0 +1,95 @@
+import { Box, Button, Stack, Tab, Tabs } from '@mui/material';
+import { lazy, Suspense } from 'react';
+import { Link, useParams } from 'react-router-dom';
+import { useRead } from '../../api/reads.js';
+import { Loaded, Page, Placeholder } from '../../kit/index.js';
+import { AnnouncementsTab } from './AnnouncementsTab.jsx';
+import { DeskTab } from './entrants/DeskTab.jsx';
+import { EntrantsTab } from './entrants/EntrantsTab.jsx';
+import { Publish } from './eventCommands.jsx';
+import { atVenue, CITY_NAMES, EventPill } from './eventWording.jsx';
+import { OverviewTab } from './overview/OverviewTab.jsx';
+import { LeaderboardTab } from './results/LeaderboardTab.jsx';
+import { ResultsTab } from './results/ResultsTab.jsx';
+
+const isPublished = (event) => event.published;
+const TABS = [
+  { path: '', label: 'Overview', Content: OverviewTab },
+  { path: 'entrants', label: 'Entrants', Content: EntrantsTab, isFor: isPublished },
+  { path: 'desk', label: 'Check-in', Content: DeskTab, isFor: isPublished },
+  { path: 'announcements', label: 'Announcements', Content: AnnouncementsTab, isFor: isPublished },
+  { path: 'courses', label: 'Courses', Content: lazy(() => import('./CoursesTab.jsx')) },
+  {
+    path: 'results',
+    label: 'Results',
+    Content: ResultsTab,
+    isFor: (event) => event.published && event.kind === 'race' && event.status !== 'cancelled',
+  },
+  { path: 'leaderboard', label: 'Leaderboard', Content: LeaderboardTab, isFor: isPublished },
+];
+
+function EventTabs({ event, chosenPath }) {
+  const tabs = TABS.filter(({ isFor }) => isFor?.(event) ?? true);
+  const { path, label, Content } = tabs.find((tab) => tab.path === chosenPath) ?? tabs[0];
+  return (
+    <>
+      <Tabs
+        value={path}
+        variant="scrollable"
+        aria-label="Event"
+        sx={{ borderBottom: 1, borderColor: 'divider' }}
+      >
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.path}
+            value={tab.path}
+            label={tab.label}
+            component={Link}
+            to={`/events/${event.id}/${tab.path}`}
+            sx={{ px: { xs: 1.25, sm: 2 } }}
+          />
+        ))}
+      </Tabs>
+      <Stack role="tabpanel" aria-label={label} gap={2.5}>
+        <Suspense fallback={<Placeholder />}>
+          <Content key={event.id} event={event} />
+        </Suspense>
+      </Stack>
+    </>
+  );
+}
+
+export default function EventPage() {
+  const { id, tab } = useParams();
+  const query = useRead('getOwnEvent', { id });
+  const { data: event } = query;
+  return (
+    <Page
+      title={event?.name ?? 'Event'}
+      back={{ to: '/events', label: 'Events' }}
+      intro={
+        event && (
+          <>
+            <Box component="span" sx={{ mr: 1 }}>
+              {atVenue(event.startsAt, event)} · {event.venueName ?? CITY_NAMES[event.city]}
+            </Box>
+            <EventPill event={event} />
+          </>
+        )
+      }
+      actions={
+        event &&
+        event.status !== 'cancelled' && (
+          <>
+            <Button component={Link} to={`/events/${id}/edit`}>
+              Edit
+            </Button>
+            {!event.published && <Publish event={event} />}
+          </>
+        )
+      }
+    >
+      <Loaded query={query}>{() => <EventTabs event={event} chosenPath={tab} />}</Loaded>
+    </Page>
+  );
+}

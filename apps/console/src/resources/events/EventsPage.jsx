@@ -1,0 +1,84 @@
+import { sumOf } from '@bus-ticket-running/rules';
+import { Box, Button, Stack } from '@mui/material';
+import { Link } from 'react-router-dom';
+import {
+  count,
+  FilterBar,
+  MAIN_BUTTON,
+  Noted,
+  Page,
+  PagedTable,
+  SearchFilter,
+  TextLink,
+  useFilters,
+} from '../../kit/index.js';
+import { Cover } from './Cover.jsx';
+import { atVenue, CITY_NAMES, EventPill, KIND_NAMES } from './eventWording.jsx';
+import { Meter } from './Meter.jsx';
+
+function EventName({ event }) {
+  const codes = event.categories.map(({ code }) => code).join(', ');
+  return (
+    <Stack direction="row" alignItems="center" gap={1.5}>
+      <Cover url={event.coverUrl} width={80} />
+      <Box sx={{ minWidth: 0 }}>
+        <Noted note={`${KIND_NAMES[event.kind]} · ${CITY_NAMES[event.city]} · ${codes}`}>
+          <TextLink to={`/events/${event.id}`}>{event.name}</TextLink>
+        </Noted>
+      </Box>
+    </Stack>
+  );
+}
+
+function PlacesTaken({ categories }) {
+  const quota = sumOf(categories, (category) => category.quota);
+  const taken = quota - sumOf(categories, (category) => category.placesLeft);
+  return (
+    <Box sx={{ minWidth: 120 }}>
+      {count(taken)} of {count(quota)}
+      <Meter part={taken} whole={quota} />
+    </Box>
+  );
+}
+
+const columns = [
+  { label: 'Event', render: (event) => <EventName event={event} /> },
+  { label: 'Starts', render: (event) => atVenue(event.startsAt, event) },
+  { label: 'Places taken', render: (event) => <PlacesTaken categories={event.categories} /> },
+  { label: 'Status', render: (event) => <EventPill event={event} /> },
+];
+
+export default function EventsPage() {
+  const [filters, setFilters] = useFilters({ search: undefined });
+  return (
+    <Page
+      title="Events"
+      intro="Races and challenges, from draft to results. Times are on each venue's clock."
+      actions={
+        <Button {...MAIN_BUTTON} component={Link} to="/events/new">
+          New event
+        </Button>
+      }
+    >
+      <FilterBar sx={{ maxWidth: 420 }}>
+        <SearchFilter
+          label="Search"
+          placeholder="Name or venue"
+          value={filters.search}
+          onChange={(search) => setFilters({ search })}
+        />
+      </FilterBar>
+      <PagedTable
+        label="Events"
+        endpoint="listOwnEvents"
+        input={filters}
+        columns={columns}
+        empty={
+          filters.search
+            ? 'No event matches. Try fewer words.'
+            : 'No events yet. Choose New event to draft your first.'
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,117 @@
+import { formatDuration } from '@bus-ticket-running/text';
+import { Button, Typography } from '@mui/material';
+import {
+  FilterBar,
+  Noted,
+  PagedTable,
+  Row,
+  SearchFilter,
+  SelectFilter,
+  TextLink,
+  toChoices,
+  useDownload,
+  useFilters,
+} from '../../../kit/index.js';
+import { atVenue, categoryChoices, ENTRY_STATUS_NAMES, EntryPill, runnerName } from '../eventWording.jsx';
+
+const DESK_FILTERS = {
+  no_pack: { name: 'Pack not collected', input: { packCollected: false } },
+  pack: { name: 'Pack collected', input: { packCollected: true } },
+  not_at_start: { name: 'Not at the start', input: { checkedIn: false } },
+  at_start: { name: 'At the start', input: { checkedIn: true } },
+};
+
+const describeDesks = (entrant) =>
+  [entrant.packCollectedAt && 'Pack', entrant.checkedInAt && 'Start'].filter(Boolean).join(', ') || '–';
+
+const columns = [
+  {
+    label: 'Runner',
+    render: (entrant) => (
+      <Noted note={entrant.runnerPhone ?? entrant.runnerEmail}>
+        <TextLink to={`/events/${entrant.eventId}/entrants/${entrant.id}`}>
+          {runnerName(entrant.runnerName)}
+        </TextLink>
+      </Noted>
+    ),
+  },
+  { label: 'BIB', render: (entrant) => entrant.bib ?? `None yet (${entrant.categoryCode})` },
+  { label: 'Shirt', render: (entrant) => entrant.shirtSize },
+  { label: 'Entered', render: (entrant) => atVenue(entrant.createdAt, entrant) },
+  { label: 'Checked in', render: describeDesks },
+  {
+    label: 'Status',
+    render: ({ status, resultSec }) => (
+      <>
+        <EntryPill status={status} /> {resultSec !== null && formatDuration(resultSec)}
+      </>
+    ),
+  },
+];
+
+export function EntrantsTab({ event }) {
+  const [{ desk, ...filters }, setFilters] = useFilters({
+    search: undefined,
+    categoryCode: undefined,
+    status: undefined,
+    desk: undefined,
+  });
+  const download = useDownload('exportStartList');
+  const { categoryCode } = filters;
+  const fileName = `${[event.name, categoryCode, 'start list'].filter(Boolean).join(' ')}.csv`;
+  const isFiltered = desk || Object.values(filters).some(Boolean);
+  return (
+    <>
+      <FilterBar sx={{ gap: 2 }}>
+        <SearchFilter
+          label="Search"
+          placeholder="BIB, name, phone or e-mail"
+          value={filters.search}
+          onChange={(search) => setFilters({ search })}
+        />
+        <SelectFilter
+          label="Category"
+          all="All"
+          choices={categoryChoices(event)}
+          value={categoryCode}
+          onChange={(code) => setFilters({ categoryCode: code })}
+        />
+        <SelectFilter
+          label="Status"
+          all="All"
+          choices={toChoices(ENTRY_STATUS_NAMES)}
+          value={filters.status}
+          onChange={(status) => setFilters({ status })}
+        />
+        <SelectFilter
+          label="Check-in"
+          all="All"
+          choices={Object.entries(DESK_FILTERS).map(([id, { name }]) => ({ id, name }))}
+          value={desk}
+          onChange={(chosen) => setFilters({ desk: chosen })}
+        />
+      </FilterBar>
+      <Row sx={{ columnGap: 2 }}>
+        <Button
+          size="small"
+          loading={download.isPending}
+          onClick={() => download.mutate({ input: { id: event.id, categoryCode }, fileName })}
+        >
+          Export start list
+        </Button>
+        <Typography variant="caption" color="textSecondary">
+          A CSV file of everyone with a good BIB{categoryCode && ` in ${categoryCode}`}.
+        </Typography>
+      </Row>
+      <PagedTable
+        label="Entrant list"
+        endpoint="listEntrants"
+        input={{ id: event.id, ...filters, ...DESK_FILTERS[desk]?.input }}
+        columns={columns}
+        empty={
+          isFiltered ? 'Nobody matches. Try part of a name, or clear a filter.' : 'Nobody has entered yet.'
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { hasResult } from '@bus-ticket-running/rules';
+import { formatDuration } from '@bus-ticket-running/text';
+import { BooleanInput, TextInput } from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { ChoiceInput, Command, idr, ReasonInput, SIDE_BUTTON } from '../../../kit/index.js';
+import { RESULT_NAMES, runnerName } from '../eventWording.jsx';
+
+export function CancelEntry({ entrant }) {
+  const paidIdr = entrant.confirmedAt ? entrant.feeIdr - entrant.refundedIdr : 0;
+  const describe = ({ refund }) =>
+    [
+      `${runnerName(entrant.runnerName)} loses the place${entrant.bib ? ` and BIB ${entrant.bib}` : ''}.`,
+      paidIdr > 0 && (refund ? `${idr(paidIdr)} is refunded.` : 'Nothing is refunded.'),
+      'This cannot be undone.',
+    ]
+      .filter(Boolean)
+      .join(' ');
+  return (
+    <Command
+      endpoint="cancelEntrant"
+      input={{ id: entrant.id }}
+      defaults={{ refund: true }}
+      label="Cancel entry"
+      danger
+      asksToDiscard
+      button={SIDE_BUTTON}
+      confirm={describe}
+      done="Entry cancelled"
+    >
+      <ReasonInput autoFocus helperText="The runner is told this." />
+      {paidIdr > 0 && <BooleanInput source="refund" label={`Refund ${idr(paidIdr)}`} helperText={false} />}
+    </Command>
+  );
+}
+
+function FinishingTime() {
+  return (
+    useWatch({ name: 'status' }) === 'finished' && (
+      <TextInput source="time" label="Time" autoComplete="off" helperText="Such as 45:28 or 2:24:31." />
+    )
+  );
+}
+
+export function SetResult({ entrant, label }) {
+  const { id, bib, status, resultSec } = entrant;
+  return (
+    <Command
+      endpoint="setResult"
+      input={{ id }}
+      defaults={{
+        status: hasResult(entrant) ? status : 'finished',
+        time: resultSec && formatDuration(resultSec),
+      }}
+      prepare={(values) => (values.status === 'finished' ? values : { status: values.status })}
+      label={label}
+      title={`The result of ${bib}`}
+      action="Save"
+      button={SIDE_BUTTON}
+      done="Result saved"
+    >
+      <ChoiceInput
+        source="status"
+        label="Status"
+        choices={{ ...RESULT_NAMES, ...(hasResult(entrant) && { confirmed: 'No result' }) }}
+      />
+      <FinishingTime />
+    </Command>
+  );
+}

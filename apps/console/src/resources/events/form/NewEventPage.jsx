@@ -1,0 +1,26 @@
+import { useSearchParams } from 'react-router-dom';
+import { useRead } from '../../../api/reads.js';
+import { Loaded, Page } from '../../../kit/index.js';
+import { EventForm } from './EventForm.jsx';
+import { BLANK_EVENT, copyOf } from './formValues.js';
+
+function Copy({ id }) {
+  return (
+    <Loaded query={useRead('getOwnEvent', { id })}>
+      {(event) => <EventForm name={`copy.${id}`} values={copyOf(event)} />}
+    </Loaded>
+  );
+}
+
+export default function NewEventPage() {
+  const copiedId = useSearchParams()[0].get('copy');
+  return (
+    <Page
+      title="New event"
+      back={{ to: '/events', label: 'Events' }}
+      intro="It is saved as a draft. You add its courses and publish it afterwards."
+    >
+      {copiedId ? <Copy key={copiedId} id={copiedId} /> : <EventForm name="new" values={BLANK_EVENT} />}
+    </Page>
+  );
+}

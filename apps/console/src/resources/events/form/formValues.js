@@ -1,0 +1,99 @@
+import { CategoryInput, EventInput } from '@bus-ticket-running/contract';
+import { parseIdr, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
+import { z } from 'zod';
+import { count } from '../../../kit/index.js';
+
+// The form holds every field as it is typed: times on the venue's clock, and `distanceM` in kilometres.
+
+const TIMES = [
+  'startsAt',
+  'endsAt',
+  'registrationOpensAt',
+  'registrationClosesAt',
+  'refundUntil',
+  'packFrom',
+  'packUntil',
+];
+const FIELDS = Object.keys(EventInput.shape).filter((name) => name !== 'published');
+const DISTANCE_PROBLEM = 'Enter kilometres, such as 10 or 21.1.';
+
+const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+const asText = (number) => (number === null ? null : String(number));
+
+/** Whole numbers are written like amounts: `10.000` is ten thousand, never ten. */
+const readWhole = (text) => parseIdr(text) ?? NaN;
+const readDecimal = (text) => (/^\s*-?\d+([.,]\d+)?\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN);
+const readKm = (text) => Math.round(readDecimal(text) * 1000);
+const typed = (read, schema) => z.preprocess((text) => (text ? read(text) : null), schema);
+const typedFields = (read, schema, names) => each(names, (name) => typed(read, schema.shape[name]));
+
+const CategoryForm = CategoryInput.extend({
+  ...typedFields(readWhole, CategoryInput, ['quota', 'cutOffMinutes']),
+  distanceM: typed(
+    readKm,
+    z.number(DISTANCE_PROBLEM).positive(DISTANCE_PROBLEM).pipe(CategoryInput.shape.distanceM),
+  ),
+});
+
+export const EventFormSchema = EventInput.extend({
+  ...typedFields(readWhole, EventInput, ['offerHours', 'refundPercent', 'minAge']),
+  ...typedFields(readDecimal, EventInput, ['venueLat', 'venueLng']),
+  categories: z.array(CategoryForm),
+});
+
+export const BLANK_CATEGORY = each(Object.keys(CategoryInput.shape), () => null);
+
+export const BLANK_EVENT = {
+  ...each(FIELDS, () => null),
+  kind: 'race',
+  city: 'jogja',
+  categories: [BLANK_CATEGORY],
+  offerHours: '24',
+  refundPercent: '100',
+  freeRides: false,
+  asks: [],
+};
+
+export function valuesOf(event) {
+  const clock = (instant) => instant && writeVenueTime(instant, zoneOfEvent(event));
+  return {
+    ...each(FIELDS, (name) => event[name]),
+    ...each(TIMES, (name) => clock(event[name])),
+    ...each(['offerHours', 'refundPercent', 'minAge', 'venueLat', 'venueLng'], (name) => asText(event[name])),
+    refundUntil: event.refundUntil === event.registrationClosesAt ? null : clock(event.refundUntil),
+    categories: event.categories.map((category) => ({
+      code: category.code,
+      name: category.name,
+      distanceM: asText(category.distanceM / 1000),
+      feeIdr: count(category.feeIdr),
+      quota: count(category.quota),
+      startsAt: clock(category.startsAt),
+      cutOffMinutes: asText(category.cutOffMinutes),
+    })),
+  };
+}
+
+/** Another edition has the same details, and dates of its own. */
+export function copyOf(event) {
+  const values = valuesOf(event);
+  return {
+    ...values,
+    ...each(TIMES, () => null),
+    categories: values.categories.map((category) => ({ ...category, startsAt: null })),
+  };
+}
+
+export function changesBetween(before, after) {
+  const differs = (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name] ?? null);
+  return each(FIELDS.filter(differs), (name) => after[name]);
+}
+
+/** Only what was edited is sent, so that a colleague's change to another field is not undone. */
+export function patchOf(changes, input) {
+  const names = Object.keys(changes);
+  // In another city the same clock times are other instants.
+  if ('city' in changes) names.push(...TIMES, 'categories');
+  // An empty refund deadline follows the close of registration.
+  if ('registrationClosesAt' in changes && !input.refundUntil) names.push('refundUntil');
+  return each(names, (name) => input[name]);
+}

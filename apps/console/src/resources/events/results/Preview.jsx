@@ -1,0 +1,128 @@
+import { Alert, Checkbox, FormControlLabel, LinearProgress, Stack } from '@mui/material';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../../../api/client.js';
+import {
+  Command,
+  count,
+  counted,
+  FilterBar,
+  Loaded,
+  MAIN_BUTTON,
+  Row,
+  SelectFilter,
+} from '../../../kit/index.js';
+import { categoryChoices } from '../eventWording.jsx';
+import { PreviewRows, Problems } from './previewTables.jsx';
+
+const COLUMN_LABELS = { bibColumn: 'BIB column', timeColumn: 'Time column', statusColumn: 'Status column' };
+
+/** Not one of the page's reads, which reload after every command: each load sends the whole file. */
+const usePreview = (input, upload) =>
+  useQuery({
+    queryKey: ['results preview', upload.id, input],
+    queryFn: ({ signal }) => api.importResults({ ...input, file: upload.file, preview: true }, { signal }),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+function Choices({ event, preview, choices, onChange }) {
+  const headings = [...new Set(preview.columns)].filter(Boolean).map((name) => ({ id: name, name }));
+  const hasUnmatched = choices.skipUnmatched || preview.rows.some((row) => row.change === 'unmatched');
+  return (
+    <Stack gap={1}>
+      <FilterBar sx={{ gap: 2 }}>
+        <SelectFilter
+          label="Category"
+          all="From the file"
+          choices={categoryChoices(event)}
+          value={choices.categoryCode}
+          onChange={(code) => onChange({ categoryCode: code || undefined })}
+        />
+        {Object.entries(COLUMN_LABELS).map(([name, label]) => (
+          <SelectFilter
+            key={name}
+            label={label}
+            all={!choices[name] && preview.chosen[name] ? null : 'Not chosen'}
+            choices={headings}
+            value={choices[name] ?? preview.chosen[name]}
+            onChange={(heading) => onChange({ [name]: heading || undefined })}
+          />
+        ))}
+      </FilterBar>
+      {hasUnmatched && (
+        <FormControlLabel
+          label="Leave out unknown and cancelled BIBs"
+          control={
+            <Checkbox
+              checked={choices.skipUnmatched}
+              onChange={(_event, skipUnmatched) => onChange({ skipUnmatched })}
+            />
+          }
+        />
+      )}
+    </Stack>
+  );
+}
+
+function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved }) {
+  const [added, changed, unmatched] = ['new', 'changed', 'unmatched'].map(
+    (change) => rows.filter((row) => row.change === change).length,
+  );
+  const isReady = problemCount === 0 && added + changed > 0;
+  const summary = `${count(added)} new, ${count(changed)} changed${unmatched > 0 ? `, ${count(unmatched)} left out` : ''}.`;
+  return (
+    <Row sx={{ gap: 2 }}>
+      <Alert severity={problemCount > 0 ? 'error' : isReady ? 'success' : 'info'} sx={{ flex: '1 1 320px' }}>
+        {problemCount > 0 &&
+          `${counted(problemCount, 'problem')}, so nothing can be saved. Change the choices above, or correct the file and choose it again.`}
+        {problemCount === 0 && (isReady ? `Ready to save: ${summary}` : 'This file changes no result.')}
+      </Alert>
+      <Command
+        endpoint="importResults"
+        input={input}
+        label="Save results"
+        title={`Save ${counted(added + changed, 'result')}?`}
+        action="Save"
+        button={{ ...MAIN_BUTTON, disabled: !isReady || !isCurrent, sx: { flexGrow: { xs: 1, sm: 0 } } }}
+        confirm={() =>
+          `${summary} These runners are told, the leaderboard changes at once, and finishers get their points.`
+        }
+        onDone={() => onSaved(added + changed)}
+      />
+    </Row>
+  );
+}
+
+export function Preview({ event, upload, onSaved }) {
+  const [choices, setChoices] = useState({ skipUnmatched: false });
+  const input = { id: event.id, ...choices };
+  const query = usePreview(input, upload);
+  return (
+    <Loaded query={query}>
+      {(preview) => (
+        <>
+          <Choices
+            event={event}
+            preview={preview}
+            choices={choices}
+            onChange={(changes) => setChoices({ ...choices, ...changes })}
+          />
+          {query.isFetching && <LinearProgress aria-label="Reading the file" />}
+          <Outcome
+            preview={preview}
+            input={{ ...input, file: upload.file }}
+            isCurrent={!query.isFetching}
+            onSaved={onSaved}
+          />
+          {preview.problemCount > 0 && (
+            <Problems problems={preview.problems} problemCount={preview.problemCount} />
+          )}
+          {preview.rows.length > 0 && <PreviewRows rows={preview.rows} />}
+        </>
+      )}
+    </Loaded>
+  );
+}

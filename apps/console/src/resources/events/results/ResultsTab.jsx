@@ -1,0 +1,60 @@
+import { endpoints } from '@bus-ticket-running/contract';
+import { Alert, Button, Typography } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Link } from 'react-router-dom';
+import { v4 as randomId } from 'uuid';
+import { counted, FilePicker, Loaded, Section } from '../../../kit/index.js';
+import { RaceDayCounts } from '../overview/LiveFigures.jsx';
+import { useFigures } from '../useFigures.js';
+import { Preview } from './Preview.jsx';
+
+/** A copy in memory, so that what is saved is what was previewed even if the file is edited meanwhile. */
+async function takeCopy(file) {
+  if (file.size > endpoints.importResults.upload)
+    throw new Error('This file is over 10 MB. Split it by category.');
+  return { id: randomId(), file: new File([await file.arrayBuffer()], file.name) };
+}
+
+export function ResultsTab({ event }) {
+  const figures = useFigures(event);
+  const picked = useMutation({ mutationFn: takeCopy, onSuccess: () => setSavedCount(null) });
+  const [savedCount, setSavedCount] = useState(null);
+  function finish(count) {
+    picked.reset();
+    setSavedCount(count);
+  }
+  return (
+    <>
+      {savedCount !== null && (
+        <Alert
+          severity="success"
+          action={
+            <Button size="small" component={Link} to={`/events/${event.id}/leaderboard`}>
+              See ranks
+            </Button>
+          }
+        >
+          {counted(savedCount, 'result')} saved.
+        </Alert>
+      )}
+      <Section title="Import results">
+        <FilePicker label="Choose a results file" accept=".csv,.tsv,.txt" onFile={picked.mutate}>
+          {picked.data && `${picked.data.file.name} · choose another`}
+        </FilePicker>
+        {picked.isError && <Alert severity="error">{picked.error.message}</Alert>}
+        {!picked.data && (
+          <Typography variant="body2" color="textSecondary">
+            Your timing company's CSV, with a BIB and a time, DNF, DNS or DQ on each line. You see a preview
+            first. Importing again corrects results and never gives points twice.
+          </Typography>
+        )}
+      </Section>
+      {picked.data ? (
+        <Preview key={picked.data.id} event={event} upload={picked.data} onSaved={finish} />
+      ) : (
+        <Loaded query={figures}>{(data) => <RaceDayCounts figures={data} />}</Loaded>
+      )}
+    </>
+  );
+}
