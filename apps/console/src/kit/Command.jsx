@@ -100,7 +100,7 @@ function CommandForm({
   );
 }
 
-function CommandDialog({ title, asksToDiscard, onClose, ...form }) {
+function CommandDialog({ title, asksToDiscard, onFailed, onClose, ...form }) {
   const command = useCommand(form.endpoint, form.input);
   const [hasTyped, setTyped] = useState(false);
   const [isAsking, setAsking] = useState(false);
@@ -108,7 +108,10 @@ function CommandDialog({ title, asksToDiscard, onClose, ...form }) {
   function close() {
     if (wouldLoseText && !isAsking) return setAsking(true);
     // A refusal or a lost reply suggests that the page behind is out of date.
-    if (command.isError) refreshReads();
+    if (command.isError) {
+      refreshReads();
+      onFailed?.();
+    }
     onClose();
   }
   // A stray click beside a form must not lose what was typed.
@@ -137,6 +140,7 @@ function CommandDialog({ title, asksToDiscard, onClose, ...form }) {
  * @param confirm `(values) => sentence` adds a step that asks first; all that moves money has one
  * @param action the final button's words, `label` unless given
  * @param done what to announce afterwards; `onDone(reply, values)` hears of it too
+ * @param onFailed hears that the dialog was closed after a refusal or a lost reply
  * @param asksToDiscard for a long text: closing the dialog asks first
  * @param button props for the opening button
  */

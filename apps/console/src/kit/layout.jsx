@@ -44,7 +44,14 @@ export function Page({ title, intro, actions, back, children }) {
             <TextLink
               to={back.to}
               variant="body2"
-              sx={{ display: 'inline-flex', alignItems: 'center', gap: 0.75, minHeight: 44, mt: -1.5 }}
+              sx={{
+                display: 'inline-flex',
+                alignItems: 'center',
+                gap: 0.75,
+                minHeight: 44,
+                mt: -1.5,
+                overflowWrap: 'anywhere',
+              }}
             >
               <BackIcon fontSize="small" /> {back.label}
             </TextLink>

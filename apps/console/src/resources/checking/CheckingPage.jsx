@@ -7,6 +7,7 @@ import { describeError, Page, Panel, Row } from '../../kit/index.js';
 import { verdictOfSubject } from './subjects.js';
 import { useThisBus } from './thisBus.js';
 import { ThisDesk } from './ThisDesk.jsx';
+import { useScannerKeys } from './useScannerKeys.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 import { Viewfinder } from './Viewfinder.jsx';
 
@@ -92,6 +93,11 @@ export default function CheckingPage() {
     setResult(null);
     check.reset();
   }
+
+  useScannerKeys(!check.isIdle, (code) => {
+    setResult(null);
+    check.mutate(code);
+  });
 
   const SubjectVerdict = result && verdictOfSubject[result.subject];
   return (

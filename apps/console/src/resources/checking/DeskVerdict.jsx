@@ -40,7 +40,7 @@ function lookOf(entry, point, hasJustPassed, refusal) {
     : { tone: 'bad', headline: REFUSED, reason: reasonFor(whyNot) };
 }
 
-function Proxy({ entry, onDone }) {
+function Proxy({ entry, ...outcomes }) {
   return (
     <Command
       endpoint="checkIn"
@@ -50,14 +50,14 @@ function Proxy({ entry, onDone }) {
       label="Diwakilkan · By proxy"
       action={DESKS.pack.action}
       button={SMALL_BUTTON}
-      onDone={onDone}
+      {...outcomes}
     >
       <TextInput source="proxyName" label="Nama pengambil · Collector's name" autoComplete="off" autoFocus />
     </Command>
   );
 }
 
-function Undo({ entry, point, onDone }) {
+function Undo({ entry, point, ...outcomes }) {
   return (
     <Command
       endpoint="undoCheckIn"
@@ -70,7 +70,7 @@ function Undo({ entry, point, onDone }) {
           en={`${entry.bib} goes back to: ${DESKS[point].ready.en}.`}
         />
       )}
-      onDone={onDone}
+      {...outcomes}
     />
   );
 }
@@ -96,12 +96,10 @@ export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain,
     setPassedPoint(null);
     onEntry(changed);
   }
+  // If reading again fails too, what is on the screen stays.
+  const catchUp = () => readAgain().then(onEntry, () => {});
   const pass = () =>
-    command.mutate(
-      {},
-      // If reading again fails too, the refusal's own words stay on the screen.
-      { onSuccess: markPassed, onError: (error) => error.isAnswer && readAgain().then(onEntry, () => {}) },
-    );
+    command.mutate({}, { onSuccess: markPassed, onError: (error) => error.isAnswer && catchUp() });
 
   const arrive = useEffectEvent(() => passesAtOnce && !entry[desk.whyNot] && pass());
   useEffect(() => void arrive(), []);
@@ -125,9 +123,11 @@ export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain,
           {isInDoubt ? 'Coba lagi · Try again' : desk.action}
         </Button>
       )}
-      {mayPass && !isInDoubt && point === 'pack' && <Proxy entry={entry} onDone={markPassed} />}
+      {mayPass && !isInDoubt && point === 'pack' && (
+        <Proxy entry={entry} onDone={markPassed} onFailed={catchUp} />
+      )}
       {entry[desk.passedAt] && !entry.cancelledAt && !command.unanswered && (
-        <Undo entry={entry} point={point} onDone={markUndone} />
+        <Undo entry={entry} point={point} onDone={markUndone} onFailed={catchUp} />
       )}
     </Verdict>
   );

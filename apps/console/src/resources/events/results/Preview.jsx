@@ -67,7 +67,7 @@ function Choices({ event, preview, choices, onChange }) {
   );
 }
 
-function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved }) {
+function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved, onFailed }) {
   const [added, changed, unmatched] = ['new', 'changed', 'unmatched'].map(
     (change) => rows.filter((row) => row.change === change).length,
   );
@@ -91,6 +91,7 @@ function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved })
           `${summary} These runners are told, the leaderboard changes at once, and finishers get their points.`
         }
         onDone={() => onSaved(added + changed)}
+        onFailed={onFailed}
       />
     </Row>
   );
@@ -115,6 +116,7 @@ export function Preview({ event, upload, onSaved }) {
             preview={preview}
             input={{ ...input, file: upload.file }}
             isCurrent={!query.isFetching}
+            onFailed={query.refetch}
             onSaved={onSaved}
           />
           {preview.problemCount > 0 && (
