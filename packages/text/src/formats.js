@@ -30,6 +30,10 @@ export const formatInZone = (instant, zone, language, pattern) =>
 export const formatTime = (instant, zone, language) =>
   `${formatInZone(instant, zone, language, CLOCK[language])} ${zone.name}`;
 
+/** `05:30–11:00 WIB` */
+export const formatHours = (from, until, zone, language) =>
+  `${formatInZone(from, zone, language, CLOCK[language])}–${formatTime(until, zone, language)}`;
+
 /** `6 Jan 2027` */
 export const formatDate = (instant, zone, language) => formatInZone(instant, zone, language, 'D MMM YYYY');
 

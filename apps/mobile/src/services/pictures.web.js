@@ -1,6 +1,7 @@
 import { saveDownload } from './download';
 
 export async function sharePicture({ view, name }) {
-  const { captureRef } = await import('react-native-view-shot');
-  saveDownload(await captureRef(view, { format: 'png', result: 'data-uri' }), `${name}.png`);
+  const { default: draw } = await import('html2canvas');
+  const canvas = await draw(view, { scale: 3, backgroundColor: null, useCORS: true, logging: false });
+  saveDownload(canvas.toDataURL('image/png'), `${name}.png`);
 }

@@ -1,25 +1,21 @@
 import { zoneOfEvent } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
-import Fact from '../../components/Fact';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { wordPeriod } from './eventWords';
 
 export default function PackCard({ event }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const zone = zoneOfEvent(event);
   if (!event.packDetails && !event.packFrom) return null;
+  const period = event.packFrom && wordPeriod(event.packFrom, event.packUntil, zoneOfEvent(event), t, format);
 
   return (
-    <Card label={t('events.pack.title')}>
+    <Card label={t('events.pack.title')} style={{ gap: 6 }}>
+      {period && <Row icon="bag-handle-outline" title={period.days} subtitle={period.hours} />}
       {event.packDetails && <Text>{event.packDetails}</Text>}
-      {event.packFrom && (
-        <>
-          <Fact label={t('events.pack.from')} value={format.dateTime(event.packFrom, zone)} />
-          <Fact label={t('events.pack.until')} value={format.dateTime(event.packUntil, zone)} />
-        </>
-      )}
     </Card>
   );
 }

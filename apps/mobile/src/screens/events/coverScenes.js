@@ -28,7 +28,25 @@ const storeys = (count, { half, shrink, height, eave, lean = 0 }) =>
     ];
   }).flat();
 
-const CANDI = [...storeys(7, { half: 21, shrink: 2.8, height: 11, eave: 2, lean: -1 }), [3, 83], [0, 94]];
+/** A stone temple: a plinth, sheer walls, and a roof of steps under a bulb. */
+const CANDI = [
+  [30, 0],
+  [30, 7],
+  [25, 7],
+  [25, 14],
+  [18, 14],
+  [18, 38],
+  [22, 38],
+  [22, 42],
+  ...[0, 1, 2, 3].flatMap((step) => [
+    [18 - step * 3.6, 42 + step * 9],
+    [18 - step * 3.6, 51 + step * 9],
+  ]),
+  [3.5, 78],
+  [5, 83],
+  [2, 88],
+  [0, 97],
+];
 const MERU = [...storeys(7, { half: 10, shrink: 1.2, height: 12, eave: 13 }), [0, 94]];
 
 const stupa = (x, ground, scale) =>
@@ -100,7 +118,7 @@ export const SCENES = {
       land: [
         [VOLCANO],
         [HILLS],
-        [SHORE, tower(300, 178, 1.15, CANDI), tower(250, 180, 0.75, CANDI), tower(350, 176, 0.75, CANDI)],
+        [SHORE, tower(300, 178, 1.15, CANDI), tower(242, 180, 0.7, CANDI), tower(358, 176, 0.7, CANDI)],
       ],
     },
     {

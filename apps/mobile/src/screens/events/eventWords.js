@@ -1,4 +1,5 @@
 import { localDate, refundsCloseAt, zoneOfEvent } from '@bus-ticket-running/rules';
+import { formatHours, formatInZone } from '@bus-ticket-running/text';
 
 /** An entry's status, as the tone of its pill. */
 export const ENTRY_TONES = {
@@ -22,15 +23,21 @@ export function wordPlace({ venueName, city }, t) {
   return city === 'other' ? venueName : `${venueName}, ${cityName}`;
 }
 
-/** `Sunday, 7 Mar 2027` over `05:30 WIB – 11:00 WIB`; or, for several days, their dates over the exact ends. */
-export function wordPeriod(from, until, zone, format) {
+/** `Sunday, 7 Mar 2027` over `05:30–11:00 WIB`; or for several days, the first and last over their times. */
+export function wordPeriod(from, until, zone, t, format) {
   const [firstDate, lastDate] = [from, until].map((instant) => localDate(Date.parse(instant), zone));
-  const hours = `${format.time(from, zone)} – ${format.time(until, zone)}`;
-  const days =
-    firstDate === lastDate
-      ? format.day(firstDate)
-      : `${format.date(from, zone)} – ${format.date(until, zone)}`;
-  return { days, hours };
+  if (firstDate === lastDate) {
+    return { days: format.day(firstDate), hours: formatHours(from, until, zone, format.language) };
+  }
+  const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  const first = formatInZone(from, zone, format.language, isOneYear ? 'D MMM' : 'D MMM YYYY');
+  return {
+    days: `${first} – ${format.date(until, zone)}`,
+    hours: t('events.detail.firstAndLastDay', {
+      from: format.time(from, zone),
+      until: format.time(until, zone),
+    }),
+  };
 }
 
 /** Whether a list's event can be entered, as a pill; the runner's own entry comes first. */

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import { toast } from '../../context/overlays';
+import TaskButton from '../../components/TaskButton';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone, useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
@@ -16,7 +14,6 @@ export default function ReceiptButton({ payment, kind }) {
   const me = useMe();
   const homeZone = useHomeZone();
   const isDemo = useRead('getHealth').data?.mode === 'demo';
-  const [busy, setBusy] = useState(false);
 
   async function share() {
     const page = receiptPage({
@@ -31,14 +28,16 @@ export default function ReceiptButton({ payment, kind }) {
       ],
       notes: [!payment.paidAt && t('pass.receipt.notPaid'), isDemo && t('common.demo')].filter(Boolean),
     });
-    setBusy(true);
-    await sharePdf({ html: page, name: `${t('pass.receipt.fileName')}-${payment.providerRef}` }).catch(() =>
-      toast(t('pass.receipt.failed')),
-    );
-    setBusy(false);
+    await sharePdf({ html: page, name: `${t('pass.receipt.fileName')}-${payment.providerRef}` });
   }
 
   return (
-    <Button kind={kind} icon="share-outline" label={t('pass.receipt.share')} busy={busy} onPress={share} />
+    <TaskButton
+      kind={kind}
+      icon="share-outline"
+      label={t('pass.receipt.share')}
+      task={share}
+      failure={t('pass.receipt.failed')}
+    />
   );
 }

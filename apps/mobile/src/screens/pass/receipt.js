@@ -1,4 +1,5 @@
 import { html } from '@bus-ticket-running/text';
+import { printPage } from '../../utils/printPage';
 
 const STYLE = html`<style>
   @page {
@@ -52,29 +53,21 @@ const STYLE = html`<style>
 
 /** A page for the PDF: `facts` are { label, value }, and `notes` the lines under them. */
 export const receiptPage = ({ language, issuer, title, amount, status, facts, notes }) =>
-  String(
-    html`<!doctype html>
-      <html lang="${language}">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width" />
-          <title>${title}</title>
-          ${STYLE}
-        </head>
-        <body>
-          <header><span>${issuer}</span><span>${title}</span></header>
-          <h1>${amount}</h1>
-          <p>${status}</p>
-          <table>
-            ${facts.map(
-              ({ label, value }) =>
-                html`<tr>
-                  <th>${label}</th>
-                  <td>${value}</td>
-                </tr>`,
-            )}
-          </table>
-          ${notes.map((note) => html`<p>${note}</p>`)}
-        </body>
-      </html>`,
-  );
+  printPage({
+    language,
+    title,
+    style: STYLE,
+    body: html`<header><span>${issuer}</span><span>${title}</span></header>
+      <h1>${amount}</h1>
+      <p>${status}</p>
+      <table>
+        ${facts.map(
+          ({ label, value }) =>
+            html`<tr>
+              <th>${label}</th>
+              <td>${value}</td>
+            </tr>`,
+        )}
+      </table>
+      ${notes.map((note) => html`<p>${note}</p>`)}`,
+  });

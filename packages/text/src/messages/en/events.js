@@ -46,6 +46,8 @@ export default {
   },
   detail: {
     by: 'By {{name}}',
+    firstAndLastDay: 'From {{from}} on the first day to {{until}} on the last',
+    myResult: 'My result',
     closes: 'Registration closes',
     opensIn: 'Opens in {{left}}',
     categories: 'Categories',
@@ -81,11 +83,11 @@ export default {
     away: '{{distance}} from the venue',
     bibIsTicket: 'Your BIB is a bus ticket',
     freeOn: 'Confirmed runners ride the {{network}} buses free all day on:',
-    issuedAt: 'Ticket arrives when refunds close, {{time}}',
+    issuedAt: 'The day tickets reach your pass when refunds close, on {{time}}.',
     ready: 'Day ticket ready on your pass',
     today: 'Free today. Scan to board as usual.',
   },
-  pack: { title: 'Race pack', from: 'Collect from', until: 'Collect by' },
+  pack: { title: 'Race pack collection', from: 'Collect from', until: 'Collect by' },
   refunds: {
     title: 'Refund terms',
     whole: 'Cancel before {{time}} and get the whole fee back.',
@@ -122,7 +124,7 @@ export default {
     },
   },
   details: {
-    category: 'Category',
+    categoryCode: 'Category',
     fee: 'Entry fee',
     shirtSize: 'Shirt size',
     bibName: 'Name on the BIB',
@@ -156,7 +158,7 @@ export default {
   },
   mine: {
     title: 'My Events',
-    holds: 'Your BIBs, results and waiting lists',
+    holds: 'Your BIBs and results',
     coming_one: '{{count}} event coming up',
     coming_other: '{{count}} events coming up',
     upcoming: {
@@ -201,6 +203,7 @@ export default {
     qr: 'QR code of your BIB',
     showAtDesk: 'Show this at the race-pack desk and the start. It works offline.',
     showAtStart: 'Show this at the start. It works offline.',
+    showIfAsked: 'Show this if the organiser asks. It works offline.',
     share: 'Share',
     print: 'Print',
     shareTitle: 'Share your BIB',

@@ -46,6 +46,8 @@ export default {
   },
   detail: {
     by: 'Oleh {{name}}',
+    firstAndLastDay: 'Hari pertama mulai {{from}}, hari terakhir sampai {{until}}',
+    myResult: 'Hasil saya',
     closes: 'Batas pendaftaran',
     opensIn: 'Dibuka {{left}} lagi',
     categories: 'Kategori',
@@ -81,11 +83,11 @@ export default {
     away: '{{distance}} dari lokasi',
     bibIsTicket: 'BIB Anda sekaligus tiket bus',
     freeOn: 'Peserta terdaftar gratis naik bus {{network}} seharian pada:',
-    issuedAt: 'Tiket terbit setelah batas refund, {{time}}',
-    ready: 'Tiket harian sudah ada di kartu Anda',
+    issuedAt: 'Tiket harian masuk ke kartu Anda setelah masa refund berakhir, {{time}}.',
+    ready: 'Tiket harian siap dipakai',
     today: 'Hari ini gratis. Pindai seperti biasa.',
   },
-  pack: { title: 'Race pack', from: 'Diambil mulai', until: 'Paling lambat' },
+  pack: { title: 'Pengambilan race pack', from: 'Diambil mulai', until: 'Paling lambat' },
   refunds: {
     title: 'Ketentuan refund',
     whole: 'Batal sebelum {{time}}, biaya kembali penuh.',
@@ -99,7 +101,7 @@ export default {
     postponed: 'Event diundur',
     cancelled: 'Event dibatalkan',
     empty: 'Belum ada pengumuman',
-    emptyHelp: 'Kabar dari panitia muncul di sini dan di kotak masuk setiap peserta.',
+    emptyHelp: 'Kabar dari panitia muncul di sini dan dikirim ke setiap peserta.',
   },
   waiting: {
     join: 'Masuk daftar tunggu',
@@ -107,7 +109,7 @@ export default {
     waiting: {
       title: 'Antrean ke-{{position}} di daftar tunggu',
       message:
-        '{{name}}, {{category}}. Begitu giliran Anda tiba, slotnya kami simpan dan Anda kami kabari lewat kotak masuk.',
+        '{{name}}, {{category}}. Begitu giliran Anda tiba, slotnya kami simpan dan Anda kami kabari lewat notifikasi.',
       leave: 'Keluar dari antrean',
       leaveTitle: 'Keluar dari daftar tunggu?',
       leaveMessage: 'Jika masuk lagi, Anda mengantre dari belakang.',
@@ -123,7 +125,7 @@ export default {
     },
   },
   details: {
-    category: 'Kategori',
+    categoryCode: 'Kategori',
     fee: 'Biaya pendaftaran',
     shirtSize: 'Ukuran jersey',
     bibName: 'Nama di BIB',
@@ -157,7 +159,7 @@ export default {
   },
   mine: {
     title: 'Event Saya',
-    holds: 'BIB, hasil lomba, dan daftar tunggu',
+    holds: 'BIB dan hasil lomba Anda',
     coming_one: '{{count}} event menanti Anda',
     coming_other: '{{count}} event menanti Anda',
     upcoming: {
@@ -181,7 +183,7 @@ export default {
     cancelledBy: {
       runner: 'Anda membatalkan pendaftaran ini.',
       unpaid: 'Slot dilepas karena pendaftaran tidak dibayar.',
-      organiser: 'Panitia membatalkan pendaftaran ini. Alasannya ada di kotak masuk.',
+      organiser: 'Panitia membatalkan pendaftaran ini. Alasannya ada di notifikasi.',
     },
     refunded: '{{refund}} dikembalikan ke metode pembayaran Anda.',
     details: 'Data peserta',
@@ -202,6 +204,7 @@ export default {
     qr: 'Kode QR BIB Anda',
     showAtDesk: 'Tunjukkan saat mengambil race pack dan di garis start. Bisa tanpa sinyal.',
     showAtStart: 'Tunjukkan di garis start. Bisa tanpa sinyal.',
+    showIfAsked: 'Tunjukkan jika diminta panitia. Bisa tanpa sinyal.',
     share: 'Bagikan',
     print: 'Cetak',
     shareTitle: 'Bagikan BIB',

@@ -25,14 +25,14 @@ export default function EventCard({ event, compact }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { days } = wordPeriod(event.startsAt, event.endsAt, zoneOfEvent(event), format);
+  const { days } = wordPeriod(event.startsAt, event.endsAt, zoneOfEvent(event), t, format);
 
   return (
     <Card
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
       style={[styles.card, compact && styles.compact]}
     >
-      <Cover event={event} style={[styles.cover, { aspectRatio: 2.3 }]}>
+      <Cover event={event} style={styles.cover}>
         <DateTile event={event} />
         <View style={styles.pillGround}>
           <StatusPill {...pillOfEvent(event, t)} />
@@ -79,7 +79,13 @@ export default function EventCard({ event, compact }) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   compact: { width: 264 },
-  cover: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-start', padding: 12 },
+  cover: {
+    aspectRatio: 2.3,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    padding: 12,
+  },
   // A tint alone cannot be read over a photo.
   pillGround: { flexShrink: 1, borderRadius: radii.pill, backgroundColor: colors.page },
   words: { padding: 16, paddingTop: 14, gap: 2 },

@@ -57,6 +57,7 @@ export default function FilterBar({ filters, onChange }) {
         <Sheet title={t(`events.filters.${open}`)} onClose={() => setOpen(null)}>
           <Chips
             label={t(`events.filters.${open}`)}
+            layout="fill"
             options={choices[open]}
             value={filters[open]}
             onChange={choose}

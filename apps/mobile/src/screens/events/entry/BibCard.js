@@ -12,6 +12,11 @@ import { bibPage } from './bibPage';
 import PdfButton from './PdfButton';
 import ShareSheet from './ShareSheet';
 
+function whereToShow({ event, packCollectedAt, checkedInAt }) {
+  if (event.kind === 'challenge' || checkedInAt) return 'showIfAsked';
+  return packCollectedAt ? 'showAtStart' : 'showAtDesk';
+}
+
 /** The BIB with its QR, for as long as a desk may ask for it, and the ways to share and print it. */
 export default function BibCard({ entry }) {
   const { t } = useTranslation();
@@ -21,11 +26,11 @@ export default function BibCard({ entry }) {
   return (
     <>
       <BibFace entry={entry} />
-      {isWanted && entry.event.kind === 'race' && (
+      {isWanted && (
         <Card>
           <QrTile value={entry.qrToken} label={t('events.bib.qr')} size={160} />
           <Text variant="caption" tone="soft" centered>
-            {t(entry.packCollectedAt ? 'events.bib.showAtStart' : 'events.bib.showAtDesk')}
+            {t(`events.bib.${whereToShow(entry)}`)}
           </Text>
         </Card>
       )}

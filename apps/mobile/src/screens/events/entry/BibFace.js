@@ -9,6 +9,7 @@ import { colors } from '../../../styles/colors';
 import { startOfEntry, wordCategory } from './entryWords';
 
 const LARGEST_TYPE = 56;
+const NARROWEST_FACE = 210;
 // A heavy capital with its spacing is about this share of the type's size.
 const LETTER_WIDTH = 0.76;
 const PIN_HOLES = [
@@ -22,8 +23,8 @@ const PIN_HOLES = [
 export default function BibFace({ entry }) {
   const format = useFormat();
   const me = useMe();
-  const [width, setWidth] = useState(0);
-  const fontSize = Math.min(LARGEST_TYPE, (width || 240) / (entry.bib.length * LETTER_WIDTH));
+  const [width, setWidth] = useState(NARROWEST_FACE);
+  const fontSize = Math.min(LARGEST_TYPE, Math.floor(width / (entry.bib.length * LETTER_WIDTH)));
 
   return (
     <Card solid style={styles.face}>
@@ -33,13 +34,13 @@ export default function BibFace({ entry }) {
       <Text variant="label" tone="onAccentSoft" centered style={styles.clearOfHoles}>
         {entry.event.name}
       </Text>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View onLayout={({ nativeEvent }) => setWidth(Math.max(NARROWEST_FACE, nativeEvent.layout.width))}>
         <Text
           testID="bib"
           tone="onAccent"
           centered
           allowFontScaling={false}
-          style={[styles.number, { fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize * 0.09 }]}
+          style={[styles.number, { fontSize, lineHeight: fontSize + 10, letterSpacing: fontSize * 0.09 }]}
         >
           {entry.bib}
         </Text>

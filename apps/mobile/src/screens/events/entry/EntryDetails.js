@@ -14,7 +14,7 @@ export default function EntryDetails({ entry }) {
   const format = useFormat();
   const navigation = useNavigation();
   const facts = {
-    category: wordCategory(entry, format),
+    categoryCode: wordCategory(entry, format),
     fee: wordFee(entry.feeIdr, t, format),
     shirtSize: entry.shirtSize,
     bibName: entry.bibName,

@@ -1,6 +1,7 @@
 import { localDate, networkOfCity, zoneOfEvent } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
@@ -27,9 +28,7 @@ export default function FreeRides({ entry }) {
         each.networkCode === networkCode &&
         localDate(Date.parse(each.validFrom), zone) === date,
     );
-    const subtitle = ticket
-      ? t(date === today ? 'events.bus.today' : 'events.bus.ready')
-      : entry.freeRidesFrom && t('events.bus.issuedAt', { time: format.dateTime(entry.freeRidesFrom, zone) });
+    const subtitle = ticket && t(date === today ? 'events.bus.today' : 'events.bus.ready');
     return (
       <Row
         key={date}
@@ -45,6 +44,12 @@ export default function FreeRides({ entry }) {
   return (
     <Section title={t('events.list.freeRides', { network: format.network(networkCode) })}>
       <RowGroup>{dates.map(renderDay)}</RowGroup>
+      <Notice
+        message={
+          entry.freeRidesFrom &&
+          t('events.bus.issuedAt', { time: format.dateTime(entry.freeRidesFrom, zone) })
+        }
+      />
     </Section>
   );
 }

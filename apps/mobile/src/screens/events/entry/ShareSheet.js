@@ -58,6 +58,6 @@ export default function ShareSheet({ entry, onClose }) {
 
 const styles = StyleSheet.create({
   poster: { backgroundColor: colors.page },
-  cover: { aspectRatio: 2 },
+  cover: { height: 150 },
   body: { marginTop: -16, paddingHorizontal: 16, paddingBottom: 16, gap: 12 },
 });

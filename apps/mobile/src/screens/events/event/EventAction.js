@@ -1,3 +1,4 @@
+import { hasResult } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +21,9 @@ export default function EventAction({ event, category }) {
     return (
       <Button
         icon={own.bib ? 'ribbon-outline' : 'card-outline'}
-        label={own.bib ? t('events.detail.myBib', { bib: own.bib }) : t('events.detail.finishEntry')}
+        label={t(`events.detail.${hasResult(own) ? 'myResult' : own.bib ? 'myBib' : 'finishEntry'}`, {
+          bib: own.bib,
+        })}
         onPress={() => navigation.navigate('Entry', { registrationId: own.id }, { pop: true })}
       />
     );

@@ -17,7 +17,7 @@ export default function EventSummary({ event, category }) {
   const format = useFormat();
   const navigation = useNavigation();
   const zone = zoneOfEvent(event);
-  const { days, hours } = wordPeriod(event.startsAt, event.endsAt, zone, format);
+  const { days, hours } = wordPeriod(event.startsAt, event.endsAt, zone, t, format);
   const finishers = event.categories.reduce((sum, each) => sum + each.finishers, 0);
   const takesEntries = event.whyNotOpen === null || event.whyNotOpen === 'full';
   const ownCategory = event.categories.find(({ code }) => code === event.myRegistration?.categoryCode);

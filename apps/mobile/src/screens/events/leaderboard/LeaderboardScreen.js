@@ -75,7 +75,7 @@ function Leaderboard({ event, askedCode }) {
             </View>
             {event.categories.length > 1 && (
               <Chips
-                label={t('events.details.category')}
+                label={t('events.details.categoryCode')}
                 layout="scroll"
                 value={category.code}
                 onChange={setCode}

@@ -27,7 +27,7 @@ export default function RankRow({ entry, distanceM, isOwn }) {
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isOwn ? 1 : 2}>
           {name}
         </Text>
         <Text variant="caption" tone="soft">

@@ -48,7 +48,7 @@ function DetailsForm({ event, entry }) {
       bell={false}
       footer={
         <>
-          <FormProblem control={form.control} problem={command.problem} />
+          <FormProblem form={form} problem={command.problem} />
           <Button label={t('common.save')} busy={command.busy} onPress={form.handleSubmit(save)} />
         </>
       }

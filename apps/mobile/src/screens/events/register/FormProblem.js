@@ -4,14 +4,15 @@ import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 
 /** Stands beside the button of a long form, whose wrong fields may have scrolled out of sight. */
-export default function FormProblem({ control, problem }) {
+export default function FormProblem({ form, problem }) {
   const { t } = useTranslation();
-  const wrong = Object.keys(useFormState({ control }).errors);
+  const { errors } = useFormState({ control: form.control });
+  const wrong = Object.keys(form.getValues()).filter((name) => errors[name]);
   if (wrong.length === 0) return <Notice tone="bad" message={problem} />;
   return (
     <Text variant="caption" tone="bad" centered numberOfLines={2}>
       {t('events.register.check', {
-        fields: wrong.map((name) => t([`events.details.${name}`, 'events.details.category'])).join(', '),
+        fields: wrong.map((name) => t(`events.details.${name}`)).join(', '),
       })}
     </Text>
   );

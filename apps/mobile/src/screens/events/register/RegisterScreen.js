@@ -61,7 +61,7 @@ function RegisterForm({ event, ...start }) {
               })}
             />
           ) : (
-            <FormProblem control={control} problem={command.problem} />
+            <FormProblem form={form} problem={command.problem} />
           )}
           <JoinWaitingList event={event} category={category} />
           {!category.canJoinWaitingList && (
@@ -87,7 +87,7 @@ function RegisterForm({ event, ...start }) {
       <ChoiceField
         control={control}
         name="categoryCode"
-        label={t('events.details.category')}
+        label={t('events.details.categoryCode')}
         options={event.categories.map((each) => ({ value: each.code, label: label(each) }))}
       />
       <RunnerFields event={event} control={control} />

@@ -1,4 +1,4 @@
-import { BLOOD_TYPES, GENDERS, SHIRT_SIZES } from '@bus-ticket-running/contract';
+import { BLOOD_TYPES, EXTRA_DETAILS, GENDERS, SHIRT_SIZES } from '@bus-ticket-running/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/ChoiceField';
@@ -11,10 +11,12 @@ const BIB_NAME_LENGTH = 16;
 /** A form's starting values: what every event needs and what this one asks, from `known` where it has them. */
 export const detailsFor = (event, known) =>
   Object.fromEntries(
-    ['shirtSize', 'emergencyName', 'emergencyPhone', ...event.asks].map((name) => [
-      name,
-      known?.[name] ?? '',
-    ]),
+    [
+      'shirtSize',
+      ...EXTRA_DETAILS.filter((name) => event.asks.includes(name)),
+      'emergencyName',
+      'emergencyPhone',
+    ].map((name) => [name, known?.[name] ?? '']),
   );
 
 export default function RunnerFields({ event, control }) {

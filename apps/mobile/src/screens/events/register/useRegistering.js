@@ -33,7 +33,7 @@ export function useRegistering(event, { askedCode, remembered }) {
       title: `${summary}?`,
       message: `${t('events.register.holdExplained')} ${wordRefundTerms(event, serverClock.now(), t, format)}`,
       facts: [
-        { label: t('events.details.category'), value: nameOfCategory(category) },
+        { label: t('events.details.categoryCode'), value: nameOfCategory(category) },
         { label: t('events.details.fee'), value: format.idr(category.feeIdr), total: true },
       ],
       confirmLabel: t('pass.topUp.toCheckout'),
