@@ -86,7 +86,7 @@ test("a cancelled entry, an altered code and another event's BIB are refused wit
   await page.getByRole('link', { name: 'Scan BIBs' }).click();
 
   const refusals = [
-    [leaver, /This entry has been cancelled\..*Cancelled10 Mar 2059, 09:0\d WIB.*The runner/],
+    [leaver, /This entry has been cancelled\..*The runner.*When10 Mar 2059, 09:0\d WIB/],
     [{ entry: { qrToken: `${leaver.entry.qrToken}x` } }, /This BIB is not known\./],
     [stranger, /This BIB is for another event\..*Sample Other/],
   ];

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { gpxOf, holdPlace, RUNNER_DETAILS } from '../../apps/server/test/support/events.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { asUpload, enterAs, organise, region, tab, title, TWO_CATEGORIES } from './eventSupport.js';
-import { dialog, figure, finish, press, row, signIn } from './support.js';
+import { dialog, figure, fillSignIn, finish, press, row, signIn } from './support.js';
 
 const field = (within, label) => within.getByLabel(label, { exact: true });
 
@@ -140,7 +140,10 @@ test('each mistake is named at its field, and nothing typed is lost', async ({ p
   });
 });
 
-test('leaving a changed form asks first, and a reload brings the changes back', async ({ page, server }) => {
+test('leaving a changed form asks first, and the changes outlast a reload and a sign-out', async ({
+  page,
+  server,
+}) => {
   const { event, organiser } = await organise(server);
   await signIn(page, { as: organiser.credentials });
   await page.getByRole('link', { name: event.name }).click();
@@ -154,6 +157,12 @@ test('leaving a changed form asks first, and a reload brings the changes back', 
   const asked = page.waitForEvent('dialog').then((question) => question.accept().then(() => question.type()));
   await page.reload();
   expect(await asked).toBe('beforeunload');
+  await expect(field(page, 'Waiver')).toHaveValue('A long text that took an hour.');
+
+  await press(page, 'Sign out');
+  await fillSignIn(page, organiser.credentials);
+  await page.getByRole('link', { name: event.name }).click();
+  await page.getByRole('link', { name: 'Edit' }).click();
   await expect(field(page, 'Waiver')).toHaveValue('A long text that took an hour.');
 
   await page.getByRole('link', { name: 'Cancel' }).click();

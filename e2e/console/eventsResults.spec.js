@@ -30,8 +30,8 @@ test('a file with problems saves nothing; corrected, it fills the leaderboard on
 
   await choose(page, ['BIB;Time', '10k-1;45:28', '2;soon', '3;DNF', '77;50:00']);
   await expect(rowsOf(page, 'Problems by line')).toHaveText([
-    /Line 3soonWrite a time as/,
-    /Line 510K-0077Nobody has this BIB\./,
+    /^3Write a time as.*In the file: soon/,
+    /^5Nobody has this BIB\..*10K-0077/,
   ]);
   await expect(saveButton(page)).toBeDisabled();
   await expectAccessible(page);
@@ -45,7 +45,7 @@ test('a file with problems saves nothing; corrected, it fills the leaderboard on
   await save(page, 'Save 4 results?');
   await page.getByRole('link', { name: 'See ranks' }).click();
   await expect(rowsOf(page, '10K ranking')).toHaveText([
-    /#1.*45:284:3\d \/km/,
+    /#1.*45:284:33\/km/,
     /#1.*45:28/,
     /#3.*10K-00041:02:03/,
   ]);
@@ -71,7 +71,7 @@ test('an entry cancelled after the preview stops the whole save', async ({ page,
   await expect(dialog(page)).toContainText('Nothing was saved');
   await finish(page, 'Cancel');
 
-  await expect(rowsOf(page, 'Problems by line')).toHaveText([/Line 3.*This entry was cancelled\./]);
+  await expect(rowsOf(page, 'Problems by line')).toHaveText([/^3This entry was cancelled\./]);
   expect((await organiser.getEventFigures(event)).total).toMatchObject({ finished: 0 });
 });
 
@@ -110,7 +110,7 @@ test("a timing company's file previews with its net times", async ({ page, serve
   });
   await visit(page, 'results');
   await picker(page).setInputFiles(REAL_FILE);
-  await expect(rowsOf(page, 'Results in the file').first()).toHaveText('Line 2FM-00152:20:22Unmatched');
+  await expect(rowsOf(page, 'Results in the file').first()).toHaveText('2FM-00152:20:22Unmatched');
   await expect(page.getByLabel('Time column')).toHaveValue('time');
 });
 
@@ -127,7 +127,7 @@ test('a preview of 20,000 rows draws a page of them, and is paged and searched',
   await press(preview, 'Next');
   await expect(preview).toContainText('26–50 of 20,000');
   await page.getByLabel('Find in the file').fill('10K-19999');
-  await expect(rowsOf(page, 'Results in the file')).toHaveText(['Line 2000010K-1999958:00Unmatched']);
+  await expect(rowsOf(page, 'Results in the file')).toHaveText(['2000010K-1999958:00Unmatched']);
   await page.getByLabel('Leave out unknown and cancelled BIBs').check();
   await save(page, '1 new, 0 changed, 19,999 left out.');
   await expect(page.getByText('1 result saved.')).toBeVisible();

@@ -4,6 +4,8 @@ import { usePages } from '../api/reads.js';
 import { Facts, Panel, Row } from './layout.jsx';
 import { Empty, Loaded } from './Loaded.jsx';
 
+export const usePhone = () => useMediaQuery((theme) => theme.breakpoints.down('sm'), { noSsr: true });
+
 function Cards({ label, rows, columns: [first, ...others], actions }) {
   return (
     <Stack component="ul" aria-label={label} gap={1.25} sx={{ m: 0, p: 0, listStyle: 'none' }}>
@@ -24,11 +26,12 @@ function Cards({ label, rows, columns: [first, ...others], actions }) {
  * @param columns `{ label, render(row), numeric? }`; the first is a card's heading
  * @param actions renders a row's buttons
  * @param empty what to say when there are no rows, with the next step
+ * @param fitsPhone keeps a table of two or three short columns a table on a phone
  */
-export function Table({ label, rows, columns, actions, empty }) {
-  const isPhone = useMediaQuery((theme) => theme.breakpoints.down('sm'), { noSsr: true });
+export function Table({ label, rows, columns, actions, empty, fitsPhone }) {
+  const isPhone = usePhone();
   if (rows.length === 0) return <Empty>{empty}</Empty>;
-  if (isPhone) return <Cards {...{ label, rows, columns, actions }} />;
+  if (isPhone && !fitsPhone) return <Cards {...{ label, rows, columns, actions }} />;
   return (
     <Card role="region" aria-label={label} tabIndex={0} sx={{ overflowX: 'auto' }}>
       <DataTable
@@ -39,7 +42,8 @@ export function Table({ label, rows, columns, actions, empty }) {
         rowClick={false}
         sx={{
           '& tbody tr:last-child td': { border: 0 },
-          '& td': { overflowWrap: 'break-word', maxWidth: 360 },
+          '& td': { overflowWrap: fitsPhone ? 'anywhere' : 'break-word', maxWidth: 360 },
+          ...(isPhone && { '&& td, && th': { px: 1.25 } }),
         }}
       >
         {columns.map((column) => (

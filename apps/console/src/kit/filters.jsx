@@ -59,6 +59,7 @@ export function SelectFilter({ label, choices, all, value, onChange }) {
   return (
     <TextField
       {...compact}
+      sx={{ flex: { ...compact.sx.flex, xs: '1 1 136px' } }}
       select
       label={label}
       value={value ?? ''}

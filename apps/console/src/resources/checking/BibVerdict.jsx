@@ -33,6 +33,7 @@ export function BibVerdict({ qr, result, onResult, onNext }) {
   }
   return (
     <DeskVerdict
+      key={entry.id}
       entry={entry}
       passesAtOnce={admitsOnScan}
       onEntry={(changed) => onResult({ ...result, entry: changed })}

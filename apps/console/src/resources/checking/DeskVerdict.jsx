@@ -1,7 +1,7 @@
 import { Button } from '@mui/material';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput } from 'react-admin';
-import { Command } from '../../kit/index.js';
+import { Command, Noted } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 import { atVenue, runnerName } from '../events/eventWording.jsx';
 import { CANCELLED_BY, DESKS, reasonFor, REFUSED } from './bibWording.js';
@@ -10,29 +10,34 @@ import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const SMALL_BUTTON = { ...VERDICT_BUTTON, size: 'medium', sx: { ...VERDICT_BUTTON.sx, minHeight: 44 } };
 const IN_DOUBT = {
-  tone: 'warn',
+  tone: 'info',
   headline: { id: 'Belum pasti', en: 'No answer' },
   reason: { id: 'Coba lagi; tidak akan tercatat dua kali.', en: 'Try again; it cannot be recorded twice.' },
 };
 
-function factsOf(entry, point) {
-  const passedAt = atVenue(entry[DESKS[point].passedAt], entry);
+/** Why a runner is turned away comes first, so that a small phone shows it without scrolling. */
+function factsOf(entry, point, hasJustPassed) {
+  const passedAt = !hasJustPassed && atVenue(entry[DESKS[point].passedAt], entry);
+  const collector = entry.packCollectedBy ?? (passedAt && runnerName(entry.runnerName));
   return {
-    'Meja · Desk': <DeskChips />,
+    'Oleh · By': CANCELLED_BY[entry.cancelReason] ?? (point === 'pack' && collector),
+    'Waktu · When': atVenue(entry.cancelledAt, entry) ?? passedAt,
+    'Pelari · Runner': <Noted note={entry.bibName}>{runnerName(entry.runnerName)}</Noted>,
     Event: entry.eventName,
-    'Pelari · Runner': runnerName(entry.runnerName),
-    'Di BIB · On BIB': entry.bibName,
-    'Oleh · By': point === 'pack' && passedAt && (entry.packCollectedBy ?? runnerName(entry.runnerName)),
-    'Waktu · When': passedAt,
-    'Batal · Cancelled': atVenue(entry.cancelledAt, entry),
-    'Dari · By': CANCELLED_BY[entry.cancelReason],
+    Meja: <DeskChips />,
   };
 }
+
+const shirtOf = (entry) => (
+  <>
+    Kaus · Shirt <b style={{ fontSize: '1.6em' }}>{entry.shirtSize}</b>
+  </>
+);
 
 function lookOf(entry, point, hasJustPassed, refusal) {
   const desk = DESKS[point];
   const whyNot = entry[desk.whyNot];
-  if (!whyNot) return { tone: 'info', headline: desk.ready, reason: refusal && reasonFor(refusal.code) };
+  if (!whyNot) return { tone: 'warn', headline: desk.ready, reason: refusal && reasonFor(refusal.code) };
   if (hasJustPassed) return { tone: 'good', headline: desk.done };
   const isRepeat = whyNot === 'pack_collected' || whyNot === 'already_checked_in';
   return isRepeat
@@ -109,13 +114,9 @@ export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain,
   return (
     <Verdict
       {...(isInDoubt ? IN_DOUBT : lookOf(entry, point, passedPoint === point, command.error))}
-      figure={
-        entry.bib && {
-          id: entry.bib,
-          en: point === 'pack' ? `Kaus · Shirt ${entry.shirtSize}` : entry.categoryCode,
-        }
-      }
-      facts={factsOf(entry, point)}
+      isDense
+      figure={entry.bib && { id: entry.bib, en: point === 'pack' && !entry.cancelledAt && shirtOf(entry) }}
+      facts={factsOf(entry, point, passedPoint === point)}
       onNext={onNext}
     >
       {(mayPass || command.unanswered) && (

@@ -33,15 +33,15 @@ export function ThisDesk() {
     event && (
       <Panel sx={{ py: 1.5 }}>
         <Stack gap={1}>
-          <Row sx={{ flexWrap: 'nowrap' }}>
-            <Typography variant="body2" sx={{ flex: 1, overflowWrap: 'anywhere' }}>
-              Event: <b>{event.name}</b>
-            </Typography>
+          <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
+            Event: <b>{event.name}</b>
+          </Typography>
+          <Row sx={{ justifyContent: 'space-between' }}>
+            <DeskChips />
             <Button size="small" onClick={() => serve(null)}>
               Selesai · Leave
             </Button>
           </Row>
-          <DeskChips />
         </Stack>
       </Panel>
     )

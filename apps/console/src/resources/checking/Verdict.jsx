@@ -45,9 +45,10 @@ export const VERDICT_BUTTON = {
  * @param tone good, warn, bad or info
  * @param headline `{ id, en }`, as are `figure` (such as the number of people) and `reason`
  * @param facts labelled values, as for `Facts`
+ * @param isDense shrinks the symbol, to leave room for more facts and buttons
  * @param children buttons, styled with `VERDICT_BUTTON`
  */
-export function Verdict({ tone, headline, figure, reason, facts, onNext, children }) {
+export function Verdict({ tone, headline, figure, reason, facts, isDense, onNext, children }) {
   const { Icon, buzzMs } = TONES[tone];
   useEffect(() => void navigator.vibrate?.(buzzMs), [buzzMs]);
   return (
@@ -70,7 +71,9 @@ export function Verdict({ tone, headline, figure, reason, facts, onNext, childre
           gap={1.5}
           sx={{ flex: 1, textAlign: 'center', overflowWrap: 'anywhere' }}
         >
-          <Icon sx={{ fontSize: 'clamp(56px, 14dvh, 128px)' }} />
+          <Icon
+            sx={{ fontSize: isDense ? 'clamp(32px, 36dvh - 190px, 112px)' : 'clamp(56px, 14dvh, 128px)' }}
+          />
           <Box
             component="h2"
             id="verdict"
@@ -98,6 +101,7 @@ export function Verdict({ tone, headline, figure, reason, facts, onNext, childre
           {children}
           <Button
             autoFocus
+            disableFocusRipple
             size="large"
             onClick={onNext}
             sx={{ minHeight: 56, bgcolor: colors.page, border: 0, '&:hover': { bgcolor: colors.control } }}

@@ -2,7 +2,7 @@ import { Box, Button, Stack, Tab, Tabs } from '@mui/material';
 import { lazy, Suspense } from 'react';
 import { Link, useParams } from 'react-router-dom';
 import { useRead } from '../../api/reads.js';
-import { Loaded, Page, Placeholder } from '../../kit/index.js';
+import { Loaded, Page, Placeholder, Row, usePhone } from '../../kit/index.js';
 import { AnnouncementsTab } from './AnnouncementsTab.jsx';
 import { DeskTab } from './entrants/DeskTab.jsx';
 import { EntrantsTab } from './entrants/EntrantsTab.jsx';
@@ -63,28 +63,36 @@ export default function EventPage() {
   const { id, tab } = useParams();
   const query = useRead('getOwnEvent', { id });
   const { data: event } = query;
+  const isPhone = usePhone();
+  const edit = event?.status !== 'cancelled' && (
+    <Button size={isPhone ? 'small' : 'medium'} component={Link} to={`/events/${id}/edit`}>
+      Edit
+    </Button>
+  );
+  // On a phone a row for Edit alone would push a desk's search under the keyboard.
+  const hasActions = event && (!isPhone || event.status === 'draft');
   return (
     <Page
       title={event?.name ?? 'Event'}
       back={{ to: '/events', label: 'Events' }}
       intro={
         event && (
-          <>
-            <Box component="span" sx={{ mr: 1 }}>
-              {atVenue(event.startsAt, event)} · {event.venueName ?? CITY_NAMES[event.city]}
+          <Row sx={{ flexWrap: 'nowrap' }}>
+            <Box sx={{ flex: 1, overflowWrap: 'anywhere' }}>
+              <Box component="span" sx={{ mr: 1 }}>
+                {atVenue(event.startsAt, event)} · {event.venueName ?? CITY_NAMES[event.city]}
+              </Box>
+              <EventPill event={event} />
             </Box>
-            <EventPill event={event} />
-          </>
+            {!hasActions && edit}
+          </Row>
         )
       }
       actions={
-        event &&
-        event.status !== 'cancelled' && (
+        hasActions && (
           <>
-            <Button component={Link} to={`/events/${id}/edit`}>
-              Edit
-            </Button>
-            {!event.published && <Publish event={event} />}
+            {edit}
+            {event.status === 'draft' && <Publish event={event} />}
           </>
         )
       }

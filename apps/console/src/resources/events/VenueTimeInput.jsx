@@ -17,7 +17,8 @@ export function VenueTimeInput({ source, label, zone, helperText }) {
   const isWhole = VenueTime.safeParse(field.value).success;
   const isHalfTyped = field.value === HALF_TYPED;
   const problem =
-    fieldState.invalid && (isHalfTyped ? 'Enter both the date and the time.' : fieldState.error.message);
+    fieldState.invalid &&
+    (isHalfTyped || !field.value ? 'Enter both the date and the time.' : fieldState.error.message);
   return (
     <TextField
       id={id}

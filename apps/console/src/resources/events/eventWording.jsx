@@ -1,5 +1,5 @@
 import { zoneOfEvent } from '@bus-ticket-running/rules';
-import { formatDateTime } from '@bus-ticket-running/text';
+import { formatDateTime, formatDistance } from '@bus-ticket-running/text';
 import { Pill } from '../../kit/index.js';
 
 export const CITY_NAMES = { jogja: 'Jogja', bali: 'Bali', other: 'Elsewhere' };
@@ -32,7 +32,7 @@ const EVENT_STATES = {
 
 /** An instant on the clock at the venue of `place`, an event or an entry. */
 export const atVenue = (instant, place) => instant && formatDateTime(instant, zoneOfEvent(place), 'en');
-export const km = (distanceM) => `${distanceM / 1000} km`;
+export const km = (distanceM) => formatDistance(distanceM, 'en');
 export const runnerName = (name) => name ?? 'Unnamed runner';
 export const categoryChoices = (event) => event.categories.map(({ code }) => ({ id: code, name: code }));
 
@@ -42,3 +42,6 @@ export function EventPill({ event: { status, whyNotOpen } }) {
 }
 
 export const EntryPill = ({ status }) => <Pill tone={ENTRY_TONES[status]}>{ENTRY_STATUS_NAMES[status]}</Pill>;
+
+/** A time or a number, which would be misread over two lines. */
+export const Unbroken = ({ children }) => <div style={{ whiteSpace: 'nowrap' }}>{children}</div>;

@@ -1,24 +1,13 @@
-import { hasResult, holdsBib } from '@bus-ticket-running/rules';
-import { formatDay, formatDuration } from '@bus-ticket-running/text';
+import { hasResult, holdsBib, startOfDate, WIB } from '@bus-ticket-running/rules';
+import { formatDate, formatDuration } from '@bus-ticket-running/text';
 import { Button, Link } from '@mui/material';
 import { useState } from 'react';
 import { useParams } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
-import {
-  asLabel,
-  Columns,
-  count,
-  Facts,
-  Figure,
-  idr,
-  Loaded,
-  Page,
-  Panel,
-  Section,
-  TextLink,
-} from '../../../kit/index.js';
+import { asLabel, Columns, count, Figure, idr, Loaded, Page, TextLink } from '../../../kit/index.js';
 import { atVenue, DETAIL_NAMES, EntryPill, RESULT_NAMES, runnerName } from '../eventWording.jsx';
+import { FactPanels } from '../FactPanels.jsx';
 import { CancelEntry, SetResult } from './entrantCommands.jsx';
 import { EntrantVerdict } from './EntrantVerdict.jsx';
 
@@ -35,7 +24,7 @@ const runnerFacts = (entrant) => ({
   Phone: phoneLink(entrant.runnerPhone),
   'E-mail': entrant.runnerEmail,
   [DETAIL_NAMES.bibName]: entrant.bibName,
-  [DETAIL_NAMES.birthDate]: entrant.birthDate && formatDay(entrant.birthDate, 'en').split(', ')[1],
+  [DETAIL_NAMES.birthDate]: entrant.birthDate && formatDate(startOfDate(entrant.birthDate, WIB), WIB, 'en'),
   [DETAIL_NAMES.gender]: entrant.gender && asLabel(entrant.gender),
   [DETAIL_NAMES.bloodType]: entrant.bloodType === 'unknown' ? 'Not known' : entrant.bloodType,
   'Emergency contact': entrant.emergencyName,
@@ -78,15 +67,7 @@ function Details({ entrant }) {
           note={rank && `Rank ${count(rank)} in ${categoryCode}`}
         />
       </Columns>
-      <Columns minWidth={380} sx={{ gap: 3 }}>
-        {Object.entries({ Runner: runnerFacts(entrant), History: history(entrant) }).map(([title, facts]) => (
-          <Section key={title} title={title}>
-            <Panel sx={{ py: 1, flex: 1 }}>
-              <Facts of={facts} />
-            </Panel>
-          </Section>
-        ))}
-      </Columns>
+      <FactPanels of={{ Runner: runnerFacts(entrant), History: history(entrant) }} />
     </>
   );
 }

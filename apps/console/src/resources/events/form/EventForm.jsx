@@ -22,6 +22,8 @@ import { unsavedChanges } from './unsaved.js';
 const resolver = zodResolver(EventFormSchema);
 const isEmpty = (object) => Object.keys(object).length === 0;
 
+// A field that takes the focus must clear the bar.
+const formStyle = { maxWidth: 920, '& input, & textarea': { scrollMarginBottom: 180 } };
 const barStyle = {
   position: 'sticky',
   bottom: 0,
@@ -111,7 +113,7 @@ export function EventForm({ name, event, values }) {
       noValidate
       disableInvalidFormNotification
     >
-      <Stack gap={3} sx={{ maxWidth: 920 }}>
+      <Stack gap={3} sx={formStyle}>
         {!isEmpty(restored) && (
           <Alert severity="info">Your unsaved changes are back. Save them, or cancel to discard them.</Alert>
         )}

@@ -32,7 +32,7 @@ export const AboutSection = ({ event }) => (
       source="kind"
       label="Kind"
       choices={KIND_NAMES}
-      helperText="A race ranks by time, a challenge by total distance."
+      helperText="A race has timed results. A challenge is a distance to cover between two dates."
       {...fixedByEntries(event)}
     />
     <TextInput source="description" label="Description" multiline minRows={3} helperText="Optional." />

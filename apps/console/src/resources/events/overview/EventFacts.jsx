@@ -1,7 +1,10 @@
 import { refundsCloseAt } from '@bus-ticket-running/rules';
 import { formatDay } from '@bus-ticket-running/text';
-import { Columns, count, counted, Facts, idr, Noted, Panel, Section, Table } from '../../../kit/index.js';
+import { Box, Stack, Typography } from '@mui/material';
+import { count, counted, idr, Noted, Panel, Section, Table } from '../../../kit/index.js';
+import { Cover } from '../Cover.jsx';
 import { atVenue, CITY_NAMES, DETAIL_NAMES, km } from '../eventWording.jsx';
+import { FactPanels } from '../FactPanels.jsx';
 
 const categoryColumns = (event) => [
   { label: 'Category', render: ({ code, name }) => <Noted note={name}>{code}</Noted> },
@@ -44,9 +47,43 @@ const terms = (event) => ({
   'Waiting list': `An offer stands for ${counted(event.offerHours, 'hour')}`,
   'Also asks for': event.asks.map((name) => DETAIL_NAMES[name]).join(', '),
   'Minimum age': event.minAge,
-  Waiver: event.waiverText ? 'Must be accepted' : 'None',
+
   'Free bus days': describeFreeRides(event),
 });
+
+const firstLines = {
+  display: '-webkit-box',
+  WebkitBoxOrient: 'vertical',
+  WebkitLineClamp: 8,
+  overflow: 'hidden',
+  overflowWrap: 'anywhere',
+  whiteSpace: 'pre-wrap',
+};
+
+function Texts({ event: { coverUrl, description, packDetails, waiverText } }) {
+  const texts = { Description: description, 'Race pack': packDetails, Waiver: waiverText };
+  return (
+    <Section title="What runners read">
+      <Panel>
+        <Stack direction={{ xs: 'column', sm: 'row' }} alignItems={{ sm: 'start' }} gap={2.5}>
+          <Cover url={coverUrl} width={{ xs: '100%', sm: 280 }} />
+          <Stack gap={1.5} sx={{ minWidth: 0 }}>
+            {Object.entries(texts).map(([heading, text]) => (
+              <Box key={heading}>
+                <Typography variant="caption" color="textSecondary">
+                  {heading}
+                </Typography>
+                <Typography variant="body2" sx={firstLines}>
+                  {text ?? 'None'}
+                </Typography>
+              </Box>
+            ))}
+          </Stack>
+        </Stack>
+      </Panel>
+    </Section>
+  );
+}
 
 export function EventFacts({ event }) {
   return (
@@ -58,15 +95,8 @@ export function EventFacts({ event }) {
           columns={categoryColumns(event)}
         />
       </Section>
-      <Columns minWidth={380} sx={{ gap: 3 }}>
-        {Object.entries({ Schedule: schedule(event), Terms: terms(event) }).map(([title, facts]) => (
-          <Section key={title} title={title}>
-            <Panel sx={{ py: 1, flex: 1 }}>
-              <Facts of={facts} />
-            </Panel>
-          </Section>
-        ))}
-      </Columns>
+      <FactPanels of={{ Schedule: schedule(event), Terms: terms(event) }} />
+      <Texts event={event} />
     </>
   );
 }

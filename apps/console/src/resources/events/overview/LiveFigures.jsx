@@ -17,7 +17,7 @@ const PLACES = [
   ['Revenue', (row) => idr(row.revenueIdr)],
 ];
 const SHIRTS = SHIRT_SIZES.map((size) => [size, (row) => count(row.shirts[size])]);
-const RACE_DAY = counts({ packsCollected: 'Packs', checkedIn: 'At start', ...RESULT_NAMES });
+const RACE_DAY = counts({ packsCollected: 'Packs', checkedIn: 'Start', ...RESULT_NAMES, disqualified: 'DQ' });
 
 /** @param columns `[heading, read(counts)]` pairs */
 function ByCategory({ title, figures: { categories, total }, columns }) {
@@ -67,7 +67,7 @@ export function LiveFigures({ figures }) {
           note={`${count(total.pending)} paying, ${count(total.waiting)} waiting`}
         />
         <Figure
-          label="Packs collected"
+          label="Packs out"
           value={count(total.packsCollected)}
           note={`${count(total.checkedIn)} at the start`}
         />

@@ -1,22 +1,35 @@
-import { formatDuration } from '@bus-ticket-running/text';
-import { Typography } from '@mui/material';
-import { Chips, count, counted, PagedTable, Row, TextLink, useFilters } from '../../../kit/index.js';
-import { runnerName } from '../eventWording.jsx';
+import { formatDuration, formatPace } from '@bus-ticket-running/text';
+import { Stack, Typography } from '@mui/material';
+import { Chips, count, counted, Noted, PagedTable, Row, TextLink, useFilters } from '../../../kit/index.js';
+import { runnerName, Unbroken } from '../eventWording.jsx';
 
 const columnsOf = (event, category) => [
-  { label: 'Rank', render: ({ rank }) => <b>#{count(rank)}</b> },
-  { label: 'Runner', render: ({ displayName }) => runnerName(displayName) },
   {
-    label: 'BIB',
-    render: ({ bib }) => (
-      <TextLink to={`/events/${event.id}/entrants?${new URLSearchParams({ search: bib })}`}>{bib}</TextLink>
+    label: 'Rank',
+    render: ({ rank }) => (
+      <Unbroken>
+        <b>#{count(rank)}</b>
+      </Unbroken>
     ),
   },
-  { label: 'Time', numeric: true, render: ({ value }) => formatDuration(value) },
   {
-    label: 'Pace',
+    label: 'Runner',
+    render: ({ displayName, bib }) => (
+      <Noted note={bib}>
+        <TextLink to={`/events/${event.id}/entrants?${new URLSearchParams({ search: bib })}`}>
+          {runnerName(displayName)}
+        </TextLink>
+      </Noted>
+    ),
+  },
+  {
+    label: 'Time',
     numeric: true,
-    render: ({ value }) => `${formatDuration((value * 1000) / category.distanceM)} /km`,
+    render: ({ value }) => (
+      <Unbroken>
+        <Noted note={formatPace((value * 1000) / category.distanceM)}>{formatDuration(value)}</Noted>
+      </Unbroken>
+    ),
   },
 ];
 
@@ -24,7 +37,7 @@ export function LeaderboardTab({ event }) {
   const [filters, setFilters] = useFilters({ categoryCode: undefined });
   const category = event.categories.find(({ code }) => code === filters.categoryCode) ?? event.categories[0];
   return (
-    <>
+    <Stack gap={2.5} sx={{ maxWidth: 720 }}>
       <Row sx={{ justifyContent: 'space-between' }}>
         <Chips
           label="Category"
@@ -39,6 +52,7 @@ export function LeaderboardTab({ event }) {
       <PagedTable
         label={`${category.code} ranking`}
         endpoint="getLeaderboard"
+        fitsPhone
         input={{ id: event.id, categoryCode: category.code }}
         idOf={(entry) => entry.bib}
         columns={columnsOf(event, category)}
@@ -48,6 +62,6 @@ export function LeaderboardTab({ event }) {
             : 'Nobody is ranked yet.'
         }
       />
-    </>
+    </Stack>
   );
 }

@@ -36,7 +36,7 @@ function Choices({ event, preview, choices, onChange }) {
       <FilterBar sx={{ gap: 2 }}>
         <SelectFilter
           label="Category"
-          all="From the file"
+          all="As in file"
           choices={categoryChoices(event)}
           value={choices.categoryCode}
           onChange={(code) => onChange({ categoryCode: code || undefined })}

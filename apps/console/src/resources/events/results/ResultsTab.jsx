@@ -1,5 +1,5 @@
 import { endpoints } from '@bus-ticket-running/contract';
-import { Alert, Button, Typography } from '@mui/material';
+import { Alert, Button, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router-dom';
@@ -18,14 +18,14 @@ async function takeCopy(file) {
 
 export function ResultsTab({ event }) {
   const figures = useFigures(event);
-  const picked = useMutation({ mutationFn: takeCopy, onSuccess: () => setSavedCount(null) });
   const [savedCount, setSavedCount] = useState(null);
+  const picked = useMutation({ mutationFn: takeCopy, onSuccess: () => setSavedCount(null) });
   function finish(count) {
     picked.reset();
     setSavedCount(count);
   }
   return (
-    <>
+    <Stack gap={2.5} sx={{ maxWidth: 800 }}>
       {savedCount !== null && (
         <Alert
           severity="success"
@@ -55,6 +55,6 @@ export function ResultsTab({ event }) {
       ) : (
         <Loaded query={figures}>{(data) => <RaceDayCounts figures={data} />}</Loaded>
       )}
-    </>
+    </Stack>
   );
 }

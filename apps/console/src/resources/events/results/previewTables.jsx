@@ -1,8 +1,18 @@
 import { formatDuration, messages } from '@bus-ticket-running/text';
 import { Button, Typography } from '@mui/material';
 import { useState } from 'react';
-import { Chips, count, FilterBar, Pill, Row, SearchFilter, Section, Table } from '../../../kit/index.js';
-import { RESULT_NAMES } from '../eventWording.jsx';
+import {
+  Chips,
+  count,
+  FilterBar,
+  Noted,
+  Pill,
+  Row,
+  SearchFilter,
+  Section,
+  Table,
+} from '../../../kit/index.js';
+import { RESULT_NAMES, Unbroken } from '../eventWording.jsx';
 
 const CHANGES = {
   new: { name: 'New', tone: 'good' },
@@ -11,25 +21,28 @@ const CHANGES = {
   unmatched: { name: 'Unmatched', tone: 'bad' },
 };
 
-const lineColumn = { label: 'Line', render: ({ line }) => `Line ${line}` };
+const lineColumn = { label: 'Line', render: ({ line }) => <Unbroken>{line}</Unbroken> };
 const problemColumns = [
   lineColumn,
-  { label: 'In the file', render: ({ value }) => value },
-  { label: 'Problem', render: ({ code, message }) => messages.en.fields[code] ?? message },
+  {
+    label: 'Problem',
+    render: ({ code, message, value }) => (
+      <Noted note={value && `In the file: ${value}`}>{messages.en.fields[code] ?? message}</Noted>
+    ),
+  },
 ];
 const rowColumns = [
   lineColumn,
-  { label: 'BIB', render: ({ bib }) => bib },
-  { label: 'Runner', render: ({ runnerName }) => runnerName },
+  { label: 'Runner', render: ({ bib, runnerName }) => <Noted note={runnerName}>{bib}</Noted> },
   {
     label: 'Result',
     numeric: true,
-    render: ({ status, resultSec }) =>
-      resultSec === null ? RESULT_NAMES[status] : formatDuration(resultSec),
-  },
-  {
-    label: 'Change',
-    render: ({ change }) => <Pill tone={CHANGES[change].tone}>{CHANGES[change].name}</Pill>,
+    render: ({ status, resultSec, change }) => (
+      <Row sx={{ justifyContent: 'end', columnGap: 2, rowGap: 0.25 }}>
+        <Unbroken>{resultSec === null ? RESULT_NAMES[status] : formatDuration(resultSec)}</Unbroken>
+        <Pill tone={CHANGES[change].tone}>{CHANGES[change].name}</Pill>
+      </Row>
+    ),
   },
 ];
 
@@ -42,7 +55,7 @@ function TableInPages({ rows, pageSize, ...table }) {
   const shown = rows.slice(first, first + pageSize).map((row, index) => ({ ...row, id: first + index }));
   return (
     <>
-      <Table rows={shown} {...table} />
+      <Table fitsPhone rows={shown} {...table} />
       {lastPage > 0 && (
         <Row sx={{ justifyContent: 'end' }}>
           <Typography variant="body2" color="textSecondary" role="status" sx={{ flex: 1 }}>
