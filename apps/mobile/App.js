@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
 import { startApp, useStarted } from './src/context/startup';
@@ -15,7 +14,7 @@ startApp();
 export default function App() {
   const started = useStarted();
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <StatusBar style="light" />
       <View style={styles.column}>
         <SafeAreaProvider>
@@ -24,7 +23,7 @@ export default function App() {
           </QueryClientProvider>
         </SafeAreaProvider>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

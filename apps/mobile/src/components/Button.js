@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useState } from 'react';
+import { ActivityIndicator, Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { colors, fades, inks, tints } from '../styles/colors';
 import { radii, TOUCH_TARGET } from '../styles/metrics';
 import Icon from './Icon';
@@ -15,7 +15,8 @@ const KINDS = {
   danger: { fill: flat(tints.bad), tone: 'bad' },
 };
 const HEIGHTS = { small: TOUCH_TARGET, regular: 52, tall: 64 };
-const SPRING = { damping: 18, stiffness: 420, mass: 0.6 };
+// React Native's own spring keeps Reanimated out of what a browser must load before it can sign in.
+const SPRING = { damping: 18, stiffness: 420, mass: 0.6, useNativeDriver: Platform.OS !== 'web' };
 
 export default function Button({
   label,
@@ -28,8 +29,8 @@ export default function Button({
   style,
   ...rest
 }) {
-  const scale = useSharedValue(1);
-  const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue) => Animated.spring(scale, { ...SPRING, toValue }).start();
   const fill = KINDS[disabled && kind !== 'quiet' ? 'secondary' : kind].fill;
   const tone = disabled ? 'soft' : KINDS[kind].tone;
 
@@ -40,12 +41,12 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      onPressIn={() => scale.set(withSpring(0.96, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
+      onPressIn={() => springTo(0.96)}
+      onPressOut={() => springTo(1)}
       style={[styles.pill, style]}
       {...rest}
     >
-      <Animated.View style={springing}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <LinearGradient
           colors={fill}
           start={{ x: 0, y: 0 }}

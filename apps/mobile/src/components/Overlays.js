@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 import { dismissToast, useOverlays } from '../context/overlays';
 import { colors } from '../styles/colors';
@@ -42,6 +43,8 @@ export default function Overlays({ children }) {
 
 function Question({ title, message, facts, confirmLabel, cancelLabel, destructive, answer }) {
   const { t } = useTranslation();
+  // A keypad left open would cover the answers.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>

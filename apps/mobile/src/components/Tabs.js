@@ -30,7 +30,9 @@ export default function Tabs({ options, value, onChange }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.hairline },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
     minHeight: 48,
     justifyContent: 'center',
     marginBottom: -1,

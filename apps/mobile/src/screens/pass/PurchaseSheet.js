@@ -112,6 +112,7 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
         />
       </FieldFrame>
       <Divider />
+      {startsAt && <Fact label={t('pass.tickets.validFrom')} value={format.dateTime(startsAt, zone)} />}
       {!startFault && <Fact label={t('pass.tickets.validUntil')} value={format.dateTime(validUntil, zone)} />}
       <Notice tone="bad" message={buy.problem} />
       <Button

@@ -35,7 +35,7 @@ export default {
     tab: 'Home',
     greeting: {
       morning: 'Good morning',
-      midday: 'Good day',
+      midday: 'Hello',
       afternoon: 'Good afternoon',
       evening: 'Good evening',
     },

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
-import { inks } from '../styles/colors';
-import { areas } from './areas';
+import Icon from '../../components/Icon';
+import { inks } from '../../styles/colors';
+import { areas } from '../areas';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
