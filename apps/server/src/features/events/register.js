@@ -7,27 +7,10 @@ import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
 import { normalisePhone } from '../account/index.js';
 import { startPayments, toCheckout } from '../payments/index.js';
 import { presentRegistration } from './entries.js';
-import { announceStanding, lockEvents } from './events.js';
+import { announceStanding, lockEvents, placeIn } from './events.js';
 import { confirmEntries } from './lifeCycle.js';
 import { endWaiting, takePlaces } from './places.js';
 import { findStandings } from './standings.js';
-
-const NOTHING_YET = {
-  paymentId: null,
-  holdUntil: null,
-  refundedIdr: 0,
-  bibNumber: null,
-  rideDates: [],
-  packCollectedAt: null,
-  packCollectedBy: null,
-  checkedInAt: null,
-  resultSec: null,
-  isResultNew: false,
-  pointsEarned: 0,
-  confirmedAt: null,
-  cancelledAt: null,
-  cancelReason: null,
-};
 
 /** What is kept of a runner's details: nothing that the organiser did not ask for. */
 export const detailsToKeep = (event, details) => ({
@@ -43,6 +26,33 @@ export function refuseDetails(event, details) {
   const problems = findDetailProblems(event, details);
   return Object.keys(problems).length > 0 ? invalidInput(problems) : null;
 }
+
+const newEntry = (request, event, category, now) => ({
+  id: newId(),
+  eventId: event.id,
+  categoryId: category.id,
+  userId: request.userId,
+  status: 'pending_payment',
+  feeIdr: category.feeIdr,
+  refundedIdr: 0,
+  paymentId: null,
+  holdUntil: null,
+  bibNumber: null,
+  token: newToken(),
+  waiverAcceptedAt: event.waiverText ? toIso(now) : null,
+  rideDates: [],
+  packCollectedAt: null,
+  packCollectedBy: null,
+  checkedInAt: null,
+  resultSec: null,
+  isResultNew: false,
+  pointsEarned: 0,
+  createdAt: toIso(now),
+  confirmedAt: null,
+  cancelledAt: null,
+  cancelReason: null,
+  ...detailsToKeep(event, request),
+});
 
 /** A `Refusal`, or `{entry, waiting}` with the entry's place counted off its category. */
 function decide(request, event, standingOf, now) {
@@ -63,22 +73,7 @@ function decide(request, event, standingOf, now) {
   const { waiting } = standing;
   if (holdsOffer(waiting, category, now)) waiting.isUsed = true;
   else category.placesLeft -= 1;
-  const entry = {
-    ...NOTHING_YET,
-    ...detailsToKeep(event, request),
-    id: newId(),
-    eventId: event.id,
-    categoryId: category.id,
-    userId: request.userId,
-    status: 'pending_payment',
-    feeIdr: category.feeIdr,
-    token: newToken(),
-    waiverAcceptedAt: event.waiverText ? toIso(now) : null,
-    createdAt: toIso(now),
-    event,
-    category,
-  };
-  return { entry, waiting };
+  return { entry: placeIn(event, newEntry(request, event, category, now)), waiting };
 }
 
 async function askForFees(work, decisions) {

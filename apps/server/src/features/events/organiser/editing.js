@@ -142,6 +142,8 @@ export async function changeEvent(work, before, changes, { message = null } = {}
     await queueTask(work, event, 'tell', { data });
   }
   if (event.published || before.published) work.broadcast('events');
+  // A BIB card shows the event's dates, venue and pack details.
+  if (entered.length > 0) work.broadcast('registrations');
   return getOwnEvent(work, event);
 }
 
