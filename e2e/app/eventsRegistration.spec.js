@@ -131,10 +131,12 @@ test('the line moves up live, and an offer that runs out is withdrawn', async ({
   const [holder] = await enterRunners(server, event, 1);
   const [first, rider] = [await server.rider(), await server.rider()];
   for (const each of [first, rider]) await each.joinWaitingList({ id: event.id, categoryCode: '10K' });
-  await openApp(page, rider, 'my-events');
+  await openApp(page, rider, `events/${event.id}`);
   await expect(shown(page, 'Number 2 on the waiting list')).toBeVisible();
 
   await holder.cancelRegistration({ id: holder.entry.id });
+  await expect(shown(page, 'Number 1 on the waiting list')).toBeVisible();
+  await page.goto('/app/my-events');
   await first.leaveWaitingList({ id: event.id });
   await expect(button(page, 'Take the place')).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { settings } from '../../config/settings';
+
 import { PALETTES, SCENES } from './coverScenes';
 
 const hashOf = (text) =>
@@ -13,12 +13,7 @@ export default function Cover({ event, style, children }) {
     <View style={[styles.frame, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Art name={event.name} city={event.city} />
-        {event.coverUrl && (
-          <Image
-            source={{ uri: new URL(event.coverUrl, settings.apiUrl).href }}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {event.coverUrl && <Image source={{ uri: event.coverUrl }} style={StyleSheet.absoluteFill} />}
       </View>
       {children}
     </View>

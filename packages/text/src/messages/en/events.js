@@ -301,7 +301,6 @@ export default {
       dnf: { title: 'Your result for {{eventName}}', body: 'You are recorded as did not finish (DNF).' },
       dns: { title: 'Your result for {{eventName}}', body: 'You are recorded as did not start (DNS).' },
       disqualified: { title: 'Your result for {{eventName}}', body: 'You are recorded as disqualified.' },
-      confirmed: { title: 'Your result for {{eventName}}', body: 'The organiser has withdrawn your result.' },
     },
   },
 };

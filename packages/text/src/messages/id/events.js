@@ -303,7 +303,6 @@ export default {
       dnf: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat tidak finis (DNF).' },
       dns: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat tidak start (DNS).' },
       disqualified: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat didiskualifikasi.' },
-      confirmed: { title: 'Hasil Anda di {{eventName}}', body: 'Panitia menarik kembali hasil Anda.' },
     },
   },
 };
