@@ -60,7 +60,12 @@ export function Page({ title, intro, actions, back, children }) {
             {title}
           </Typography>
           {intro && (
-            <Typography variant="body2" component="div" color="textSecondary" sx={{ mt: 0.5, maxWidth: 680 }}>
+            <Typography
+              variant="body2"
+              component="div"
+              color="textSecondary"
+              sx={{ mt: 0.5, maxWidth: 680, overflowWrap: 'anywhere' }}
+            >
               {intro}
             </Typography>
           )}

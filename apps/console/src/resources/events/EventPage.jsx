@@ -78,7 +78,7 @@ export default function EventPage() {
       intro={
         event && (
           <Row sx={{ flexWrap: 'nowrap' }}>
-            <Box sx={{ flex: 1, overflowWrap: 'anywhere' }}>
+            <Box sx={{ flex: 1 }}>
               <Box component="span" sx={{ mr: 1 }}>
                 {atVenue(event.startsAt, event)} · {event.venueName ?? CITY_NAMES[event.city]}
               </Box>
