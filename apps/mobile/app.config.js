@@ -23,6 +23,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     userInterfaceStyle: 'dark',
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,

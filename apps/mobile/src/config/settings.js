@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 const DEVELOPMENT_SERVER = 'http://localhost:3000';
 
 // The server serves the web build itself, so there the API is at the page's own origin.
-const defaultApiUrl = Platform.OS === 'web' && !__DEV__ ? globalThis.location.origin : DEVELOPMENT_SERVER;
+const defaultApiUrl = Platform.OS === 'web' ? globalThis.location.origin : DEVELOPMENT_SERVER;
 
 /** Set when the app is built: see docs/phone-app.md. */
 export const settings = {

@@ -40,7 +40,9 @@ export async function sendIntent({ name, input, summary }) {
     answered = error.isAnswer;
     throw error;
   } finally {
-    await save(answered ? others(intent) : [...others(intent), { ...intent, sending: false }], userId);
+    const waiting = answered ? others(intent) : [...others(intent), { ...intent, sending: false }];
+    // A full disk must not turn an answer into a failure, which the rider would repeat under a new key.
+    await save(waiting, userId).catch(() => {});
   }
 }
 

@@ -22,7 +22,7 @@ export default function Frame({ screens, children }) {
   const linking = {
     prefixes: [`${Constants.expoConfig.scheme}://`],
     config: {
-      path: Platform.OS === 'web' && !__DEV__ ? 'app' : undefined,
+      path: Platform.OS === 'web' ? 'app' : undefined,
       initialRouteName: entries[0][0],
       screens: Object.fromEntries(entries.map(([name, { path, links }]) => [name, links ?? path])),
     },
