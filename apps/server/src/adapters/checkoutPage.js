@@ -67,6 +67,16 @@ const STYLE = html`<style>
   }
 </style>`;
 
+// Posting the form itself would add a step to the history of the web app that frames this page.
+const script = (nonce) =>
+  html`<script nonce="${nonce}">
+    addEventListener('submit', async (event) => {
+      event.preventDefault();
+      await fetch('', { method: 'POST', body: new URLSearchParams({ status: event.submitter.value }) });
+      location.reload();
+    });
+  </script>`;
+
 /** @param isSent the payer has chosen, and the webhook is on its way */
 export function checkoutPage(payment, { language, isSent }) {
   const words = WORDS[language];
@@ -85,5 +95,5 @@ export function checkoutPage(payment, { language, isSent }) {
     </div>
     ${payment.status === 'pending' ? whilePending : html`<p role="status">${words[payment.status]}</p>`}
     <p class="quiet">${words.note}</p>`;
-  return { title: words.title, language, style: STYLE, body };
+  return { title: words.title, language, style: STYLE, body, script };
 }

@@ -1,7 +1,12 @@
 import { html } from '@bus-ticket-running/text';
+import { newToken } from '../ids.js';
 
-/** Sends a small page of the server's own, in the app's colours. It runs no script. */
-export function sendPage(reply, { title, language = 'en', style, body }) {
+const POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; connect-src 'self'; frame-ancestors 'self'";
+
+/** Sends a small page of the server's own, in the app's colours. Only its own `script` can run. */
+export function sendPage(reply, { title, language = 'en', style, body, script }) {
+  const nonce = newToken();
   const page = html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -57,14 +62,12 @@ export function sendPage(reply, { title, language = 'en', style, body }) {
       </head>
       <body>
         <main>${body}</main>
+        ${script?.(nonce)}
       </body>
     </html>`;
   return reply
     .type('text/html; charset=utf-8')
     .header('cache-control', 'no-store')
-    .header(
-      'content-security-policy',
-      "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'self'",
-    )
+    .header('content-security-policy', `${POLICY}; script-src 'nonce-${nonce}'`)
     .send(String(page));
 }
