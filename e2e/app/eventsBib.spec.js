@@ -5,10 +5,11 @@ import { button, expectStored, openApp, shown } from '../support/app.js';
 import { bib, steps } from '../support/events.js';
 import { decodeQrs, expect, expectAccessible, readQrOn, test } from '../support/fixtures.js';
 
+// Each as long as it may be.
 const MARKUP = {
-  runner: '<i>Sample</i> & Co',
-  event: 'Sample <img src=x> "Run"',
-  venue: '</td><b>Field</b>',
+  runner: '<i>Sample</i> & Co'.padEnd(40, ' Name').trim(),
+  event: 'Sample <img src=x> "Run"'.padEnd(120, ' Long').trim(),
+  venue: '</td><b>Field</b>'.padEnd(160, ' Place').trim(),
 };
 
 /** Presses a button that prints, and opens what would be printed on a sheet of its own. */

@@ -64,10 +64,10 @@ test("the organiser's questions are checked, can be edited, and are remembered",
   await choice(page, 'Female').click();
   await choice(page, 'AB').click();
   await page.getByRole('checkbox').click();
-  await field(page, 'Emergency phone').fill('0812345');
+  await field(page, 'Emergency contact phone').fill('0812345');
   await button(page, 'Register for free').click();
   await expect(page.getByRole('alert')).toHaveText(/^Check the number/);
-  await field(page, 'Emergency phone').fill('0812-3456-7890');
+  await field(page, 'Emergency contact phone').fill('0812-3456-7890');
   await button(page, 'Register for free').click();
   await expect(bib(page)).toHaveText('10K-0001');
 
@@ -109,7 +109,7 @@ test('a runner who loses the last place mid-form waits, is offered a freed one, 
   await fillDetails(page);
   const [quicker] = await enterRunners(server, event, 1);
   await expect(page.getByRole('alert')).toContainText('10K is full');
-  await expect(field(page, 'Emergency contact')).toHaveValue('Sample Contact');
+  await expect(field(page, 'Emergency contact name')).toHaveValue('Sample Contact');
   await button(page, 'Join the waiting list').click();
   await button(page, 'Back').click();
   await button(question(page), 'Discard').click();

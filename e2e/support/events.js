@@ -8,8 +8,8 @@ export const steps = (page) => page.getByRole('list', { name: 'Status' }).getByR
 /** What every event asks. */
 export async function fillDetails(page) {
   await choice(page, 'L').click();
-  await field(page, 'Emergency contact').fill('Sample Contact');
-  await field(page, 'Emergency phone').fill('0812-3456-7890');
+  await field(page, 'Emergency contact name').fill('Sample Contact');
+  await field(page, 'Emergency contact phone').fill('0812-3456-7890');
 }
 
 /** From a filled form, as far as the checkout. */

@@ -47,7 +47,9 @@ export default {
   detail: {
     by: 'By {{name}}',
     firstAndLastDay: 'From {{from}} on the first day to {{until}} on the last',
+    seeResults: 'See results',
     myResult: 'My result',
+    opens: 'Registration opens',
     closes: 'Registration closes',
     opensIn: 'Opens in {{left}}',
     categories: 'Categories',
@@ -131,8 +133,8 @@ export default {
     birthDate: 'Date of birth',
     gender: 'Gender',
     bloodType: 'Blood type',
-    emergencyName: 'Emergency contact',
-    emergencyPhone: 'Emergency phone',
+    emergencyName: 'Emergency contact name',
+    emergencyPhone: 'Emergency contact phone',
     waiverAccepted: 'Waiver',
   },
   register: {

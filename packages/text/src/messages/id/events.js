@@ -47,7 +47,9 @@ export default {
   detail: {
     by: 'Oleh {{name}}',
     firstAndLastDay: 'Hari pertama mulai {{from}}, hari terakhir sampai {{until}}',
+    seeResults: 'Lihat hasil',
     myResult: 'Hasil saya',
+    opens: 'Pendaftaran dibuka',
     closes: 'Batas pendaftaran',
     opensIn: 'Dibuka {{left}} lagi',
     categories: 'Kategori',

@@ -7,19 +7,20 @@ import { startOfEntry, wordCategory } from './entryWords';
 
 const QUIET_MODULES = 4;
 // The number fills the BIB's width, whatever its length.
-const NUMBER_SIZE_MM = { most: 34, shared: 220 };
+const NUMBER_SIZE_MM = { most: 34, shared: 205 };
 
 const STYLE = html`<style>
   @page {
     size: A4;
-    margin: 12mm;
+    margin: 0;
   }
   * {
     box-sizing: border-box;
     margin: 0;
   }
   body {
-    max-width: 186mm;
+    max-width: 210mm;
+    padding: 12mm;
     margin: auto;
     font:
       11pt/1.4 system-ui,

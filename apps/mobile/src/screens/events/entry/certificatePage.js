@@ -49,7 +49,7 @@ const STYLE = html`<style>
   }
   h2 {
     font:
-      700 38pt/1.1 Georgia,
+      700 34pt/1.1 Georgia,
       serif;
   }
   h3 {

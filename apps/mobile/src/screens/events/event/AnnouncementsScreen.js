@@ -20,7 +20,7 @@ export default function AnnouncementsScreen({ route: { params } }) {
           <PagedList
             list={list}
             header={
-              <Text variant="strong" tone="soft">
+              <Text variant="strong" tone="soft" style={{ paddingHorizontal: 4 }}>
                 {event.name}
               </Text>
             }

@@ -7,10 +7,12 @@ import Line from '../../../components/Line';
 import Text from '../../../components/Text';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormat } from '../../../hooks/useFormat';
+import { colors } from '../../../styles/colors';
+import { gutters } from '../../../styles/metrics';
 import { nameOfCategory, wordFee } from '../eventWords';
 import JoinWaitingList from './JoinWaitingList';
 
-/** The foot of an event's page: the runner's own entry, or Register and why it cannot be pressed. */
+/** The foot of an event's page: the runner's own entry, the results, or Register and why it cannot be pressed. */
 export default function EventAction({ event, category }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -25,6 +27,15 @@ export default function EventAction({ event, category }) {
           bib: own.bib,
         })}
         onPress={() => navigation.navigate('Entry', { registrationId: own.id }, { pop: true })}
+      />
+    );
+  }
+  if (event.status === 'ended' && category.finishers > 0) {
+    return (
+      <Button
+        icon="podium-outline"
+        label={t('events.detail.seeResults')}
+        onPress={() => navigation.navigate('Leaderboard', { eventId: event.id, categoryCode: category.code })}
       />
     );
   }
@@ -75,7 +86,16 @@ function Opening({ at }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: 4 },
+  // Its words would run into the page's own, so a hairline crosses the footer's top edge.
+  bar: {
+    marginTop: -12,
+    paddingTop: 12,
+    marginHorizontal: -gutters.list,
+    paddingLeft: gutters.form,
+    paddingRight: gutters.list,
+    borderTopWidth: 1,
+    borderColor: colors.hairlineStrong,
+  },
   words: { flex: 1 },
   register: { minWidth: '44%' },
   countdown: { fontVariant: ['tabular-nums'] },

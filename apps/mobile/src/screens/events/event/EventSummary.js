@@ -36,6 +36,13 @@ export default function EventSummary({ event, category }) {
       <RowGroup>
         <Row icon="calendar-outline" title={days} subtitle={hours} />
         <Row icon="location-outline" title={wordPlace(event, t)} />
+        {event.whyNotOpen === 'registration_not_open' && (
+          <Row
+            icon="time-outline"
+            title={t('events.detail.opens')}
+            subtitle={format.dateTime(event.registrationOpensAt, zone)}
+          />
+        )}
         {takesEntries && (
           <Row
             icon="time-outline"
