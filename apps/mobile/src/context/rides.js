@@ -1,6 +1,4 @@
 import { create } from 'zustand';
-import { queryClient } from '../services/queryCache';
-import { readOptions } from '../services/reads';
 import { session } from '../services/session';
 import { accountKey, readStored, writeStored } from '../services/storage';
 import { withAnswer } from '../utils/rides';
@@ -44,7 +42,6 @@ export async function remember(changes) {
 /** Takes in the server's answer to a scan, or to added companions. */
 export function rememberAnswer(answer, changes) {
   const { snapshot } = useRides.getState();
-  queryClient.setQueryData(readOptions('getMe').queryKey, (me) => me && { ...me, ...answer.progress });
   return remember({ snapshot: snapshot && withAnswer(snapshot, answer), ...changes });
 }
 

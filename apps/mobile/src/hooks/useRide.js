@@ -15,10 +15,10 @@ export const useRide = (rideId) =>
     return knownRides(rides).find((ride) => ride.id === id);
   });
 
-/** The newest ride whose proof this phone can show. */
+/** The last ride boarded with this phone, for as long as it has a proof. */
 export function useRunningRide() {
   const now = useNow();
-  return useRides((rides) =>
-    knownRides(rides).find((ride) => !whyNoProof(ride, session.read()?.deviceId, now)),
-  );
+  const whyNot = (ride) => whyNoProof(ride, session.read()?.deviceId, now);
+  const last = useRides((rides) => knownRides(rides).find((ride) => whyNot(ride) !== 'other_phone'));
+  return last && !whyNot(last) ? last : undefined;
 }

@@ -3,6 +3,7 @@ import { useRides } from '../context/rides';
 import { board } from '../context/scanQueue';
 import { buzzNo, buzzYes } from '../services/haptics';
 import { markOwnDataStale } from '../services/reads';
+import { afterPaint } from '../utils/afterPaint';
 import { isValidatorQr } from '../utils/rides';
 
 /** A code that was dealt with counts again once it has been out of view for this long. */
@@ -39,7 +40,7 @@ export function useScanner({ companions, paused, onBoarded }) {
       setState({ busy: false, outcome: { ...ending, request, knownAt } });
     }
     // A scan cuts short a renewal of the phone's copy, and a ride changes the rest.
-    markOwnDataStale();
+    afterPaint(markOwnDataStale);
   }
 
   function see(text) {
@@ -68,5 +69,6 @@ export function useScanner({ companions, paused, onBoarded }) {
     setState({ busy: false, outcome: null });
   }
 
-  return { busy, outcome, onCode, scan, dismiss };
+  // Decoding rests during a scan, and leaves the processor to the proof.
+  return { busy, outcome, onCode: busy ? undefined : onCode, scan, dismiss };
 }

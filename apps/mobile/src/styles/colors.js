@@ -36,7 +36,7 @@ export const tints = {
 };
 
 /** The solid grounds of a proof of boarding: bright enough for sunlight, with black on them. */
-export const signals = { paid: '#2EE583', pending: '#FFC933' };
+export const signals = { paid: '#2EE583', pending: '#6FD0FF' };
 
 export const fades = {
   card: [colors.card, colors.panel],

@@ -8,9 +8,8 @@ import TripsScreen from '../../screens/boarding/TripsScreen';
 
 export default {
   screens: {
-    Scan: { path: 'scan', component: ScanScreen },
-    // The driver is waiting, so it does not slide in.
-    Proof: { path: 'proof/:rideId', component: ProofScreen, options: { animation: 'none' } },
+    Scan: { path: 'scan/:rideId?', component: ScanScreen },
+    Proof: { path: 'proof/:rideId', component: ProofScreen },
     Trips: { path: 'trips', component: TripsScreen },
     Trip: { path: 'trips/:tripId', component: TripScreen },
     ReportProblem: { path: 'trips/:tripId/problem', component: ReportProblemScreen },

@@ -25,7 +25,6 @@ export default function RideNotices() {
       {running && <RunningRide ride={running} />}
       {pending && pending !== running && (
         <Notice
-          tone="accent"
           title={t('boarding.pending.title')}
           message={t('boarding.pending.waiting', rideValues(pending, format))}
         />

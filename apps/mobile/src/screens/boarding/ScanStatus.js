@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Line from '../../components/Line';
 import Text from '../../components/Text';
+import { useRides } from '../../context/rides';
 import { useOnline } from '../../hooks/useOnline';
 import { needsChoice } from '../../hooks/useScanner';
 import { describeError } from '../../services/language';
@@ -16,6 +17,8 @@ const REFUSAL_SHOWN_MS = 8000;
 export default function ScanStatus({ busy, outcome, dismiss, isFilming }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const isQueued = useRides((rides) => rides.queued !== null);
+  const offlineWords = isQueued ? 'onePending' : 'aimOffline';
   const refusal = needsChoice(outcome) ? null : outcome;
 
   const clear = useEffectEvent(dismiss);
@@ -41,7 +44,7 @@ export default function ScanStatus({ busy, outcome, dismiss, isFilming }) {
       {busy && <ActivityIndicator aria-hidden color={inks.accent} />}
       {!busy && !online && <Icon name="cloud-offline-outline" tone="info" size={20} />}
       <Text variant="bodyStrong" style={styles.words}>
-        {t(`boarding.scan.${busy ? 'boarding' : online ? 'aim' : 'aimOffline'}`)}
+        {t(`boarding.scan.${busy ? 'boarding' : online ? 'aim' : offlineWords}`)}
       </Text>
     </Line>
   );

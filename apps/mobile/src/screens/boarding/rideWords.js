@@ -1,6 +1,6 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 
-export const STATUS_TONES = { paid: 'good', pending: 'accent', owed: 'bad', refunded: 'info' };
+export const STATUS_TONES = { paid: 'good', pending: 'info', owed: 'bad', refunded: 'soft' };
 
 /** The values that a sentence about a ride may use. */
 export function rideValues(ride, format) {

@@ -16,7 +16,8 @@ export default function PushToasts() {
   useEffect(
     () =>
       PushChannel.onMessage((message) => {
-        if (['Inbox', 'Checkout', 'Ticket', 'Proof'].includes(navigation.getCurrentRoute()?.name)) return;
+        if (['Inbox', 'Checkout', 'Ticket', 'Scan', 'Proof'].includes(navigation.getCurrentRoute()?.name))
+          return;
         const { title, body } = presentNotification(message, t, format);
         toast(`${title}. ${body}`);
       }),

@@ -6,7 +6,8 @@ export default {
   status: { paid: 'Lunas', pending: 'Tertunda', owed: 'Belum lunas', refunded: 'Dikembalikan' },
   scan: {
     aim: 'Arahkan ke QR di bus atau halte',
-    aimOffline: 'Sedang offline. Tetap bisa memindai.',
+    aimOffline: 'Offline, tetap bisa memindai',
+    onePending: 'Offline, ada ongkos tertunda',
     boarding: 'Sebentar…',
     torch: 'Senter',
     howMany: 'Naik berapa orang?',
@@ -72,8 +73,8 @@ export default {
     message: 'Anda belum tercatat naik, dan saldo tidak terpotong.',
     by: 'Kurang',
     payOwed: 'Lunasi sekarang',
-    moveAndBoard: 'Pindahkan {{amount}} dari {{other}}, lalu naik',
-    moveAndAdd: 'Pindahkan {{amount}} dari {{other}}, lalu tambah',
+    moveAndBoard: 'Ambil {{amount}} dari saldo {{other}}, lalu naik',
+    moveAndAdd: 'Ambil {{amount}} dari saldo {{other}}, lalu tambah',
   },
   ready: {
     title: 'Saldo sudah cukup',

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Confirmation from '../../components/Confirmation';
+import Screen from '../../components/Screen';
+import { useRides } from '../../context/rides';
+import { describeError } from '../../services/language';
+
+const MARKS = {
+  over: { icon: 'flag-outline', tone: 'soft' },
+  other_phone: { icon: 'phone-portrait-outline', tone: 'info' },
+  refunded: { icon: 'arrow-undo', tone: 'soft' },
+  owed: { icon: 'wallet-outline', tone: 'bad' },
+  refused: { icon: 'close', tone: 'bad' },
+};
+
+/** Why a ride has no proof to show, and what to do about it. */
+export default function NoProof({ ride, rideId, whyNot, navigation }) {
+  const { t } = useTranslation();
+  const refusal = useRides(({ latest }) => latest?.idempotencyKey === rideId && latest.refusal);
+  const reason = refusal ? 'refused' : whyNot;
+  const toTopUp = () =>
+    navigation.navigate('TopUp', { networkCode: ride.networkCode, amountIdr: ride.fareIdr });
+  return (
+    <Screen
+      form
+      bell={false}
+      footer={
+        <>
+          {reason === 'owed' ? (
+            <Button label={t('pass.topUp.title')} onPress={toTopUp} />
+          ) : (
+            <Button
+              icon="scan-outline"
+              label={t('common.scanToBoard')}
+              onPress={() => navigation.replace('Scan')}
+            />
+          )}
+          <Button kind="secondary" label={t('common.done')} onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <Confirmation
+        {...MARKS[reason]}
+        title={t(`boarding.noProof.${reason}.title`)}
+        message={t(`boarding.noProof.${reason}.message`, {
+          reason: refusal && describeError({ code: refusal }),
+        })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { MAX_COMPANIONS } from '@bus-ticket-running/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { useRides } from '../../context/rides';
+import { useMe } from '../../hooks/useMe';
+import { gutters } from '../../styles/metrics';
+import ProgressCard from '../home/ProgressCard';
+import CompanionsSheet from './CompanionsSheet';
+import FareResult from './FareResult';
+import RideNews from './RideNews';
+
+/** What the rider reads under the proof: the fare, companions, points and level. */
+export default function RideResult({ ride, onDone }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const isFocused = useIsFocused();
+  const { snapshot, latest } = useRides();
+  // Kept here, so that the sheet comes back as it was after Top up.
+  const [adding, setAdding] = useState(0);
+  const canAdd = ride.status === 'paid' && ride.companions < MAX_COMPANIONS && snapshot !== null;
+  // The scan's answer has the new points before the profile is fetched again. XP never falls.
+  const progress = latest?.progress?.xp > me?.xp ? latest.progress : me;
+
+  return (
+    <View style={styles.result}>
+      <RideNews about={ride.id} />
+      {ride.status === 'pending' && (
+        <Notice title={t('boarding.pending.title')} message={t('boarding.pending.help')} />
+      )}
+      <FareResult ride={ride} />
+      {canAdd && (
+        <Button
+          kind="secondary"
+          icon="person-add-outline"
+          label={t('boarding.companions.add')}
+          onPress={() => setAdding(1)}
+        />
+      )}
+      {progress && <ProgressCard me={progress} />}
+      <Button label={t('common.done')} onPress={onDone} />
+      {canAdd && adding > 0 && isFocused && (
+        <CompanionsSheet
+          trip={ride}
+          snapshot={snapshot}
+          count={Math.min(adding, MAX_COMPANIONS - ride.companions)}
+          onCount={setAdding}
+          onClose={() => setAdding(0)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { gap: 12, padding: gutters.list, paddingBottom: 24 },
+});

@@ -1,0 +1,114 @@
+import { MAX_COMPANIONS } from '@bus-ticket-running/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useRides } from '../../context/rides';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { needsChoice, useScanner } from '../../hooks/useScanner';
+import { colors } from '../../styles/colors';
+import { gutters, radii } from '../../styles/metrics';
+import CameraStage from './CameraStage';
+import OutcomeSheet from './OutcomeSheet';
+import RiderCount from './RiderCount';
+import { rideValues } from './rideWords';
+import ShortCodeSheet from './ShortCodeSheet';
+
+/** The camera over the choice of riders. `showProof(ride)` is called on boarding. */
+export default function Scanner({ showProof }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const [riders, setRiders] = useState(1);
+  const [isTyping, setTyping] = useState(false);
+  const [typedCode, setTypedCode] = useState('');
+  const companions = riders - 1;
+
+  const scanner = useScanner({ companions, paused: isTyping, onBoarded: showProof });
+  const { outcome } = scanner;
+  useFoundTrip(outcome, showProof);
+
+  function boardByCode(qr) {
+    setTypedCode(qr);
+    setTyping(false);
+    scanner.scan({ qr, companions });
+  }
+
+  return (
+    <Screen title={t('common.scanToBoard')} bell={false} scroll={false}>
+      <View style={styles.stage}>
+        <CameraStage scanner={scanner} isActive={isFocused} />
+      </View>
+      <View style={styles.panel}>
+        <Text variant="label" tone="soft">
+          {t('boarding.scan.howMany')}
+        </Text>
+        <RiderCount
+          label={t('boarding.scan.howMany')}
+          labelOf={(count) => t('boarding.riders', { count })}
+          most={1 + MAX_COMPANIONS}
+          value={riders}
+          onChange={setRiders}
+        />
+        <RidersHint companions={companions} />
+        <Button
+          kind="secondary"
+          size="small"
+          icon="keypad-outline"
+          label={t('boarding.code.open')}
+          disabled={scanner.busy}
+          onPress={() => setTyping(true)}
+        />
+      </View>
+      {isFocused && isTyping && (
+        <ShortCodeSheet code={typedCode} onSubmit={boardByCode} onClose={() => setTyping(false)} />
+      )}
+      {isFocused && needsChoice(outcome) && <OutcomeSheet {...scanner} onShowProof={showProof} />}
+    </Screen>
+  );
+}
+
+/** A scan that got no answer may turn out to have gone through while the rider is still looking. */
+function useFoundTrip(outcome, showProof) {
+  const news = useRides((rides) => rides.news);
+  const [newsBefore] = useState(news);
+  const isFound = outcome?.status === 'unanswered' && news !== newsBefore && news?.ending === 'found';
+  useEffect(() => {
+    if (isFound) showProof(news.ride);
+  });
+}
+
+/** Reminds a family of its free transfer, since companions are never added by default. */
+function RidersHint({ companions }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const transfer = useRides(({ snapshot }) =>
+    snapshot?.trips.find((trip) => trip.status === 'paid' && now < Date.parse(trip.transferUntil)),
+  );
+  const hint = transfer
+    ? t('boarding.scan.transfer', { ...rideValues(transfer, format), count: 1 + transfer.companions })
+    : t(companions > 0 ? 'boarding.companions.payInFull' : 'boarding.scan.alone');
+  return (
+    <Text variant="caption" tone={transfer ? 'good' : 'soft'}>
+      {hint}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, marginBottom: -radii.sheet },
+  panel: {
+    gap: 10,
+    padding: gutters.form,
+    paddingBottom: gutters.list,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.hairlineStrong,
+    backgroundColor: colors.panel,
+  },
+});
