@@ -103,6 +103,7 @@ test('neither a snapshot nor a new scan goes out ahead of a queued scan', async 
   api.scan.mockClear().mockImplementation(accepting);
   expect(await board({ qr: busQr('b') })).toMatchObject({ status: 'ok' });
   expect(api.scan.mock.calls.map(([{ qr }]) => qr)).toEqual([busQr('a'), busQr('b')]);
+  expect(useRides.getState().news).toMatchObject({ ending: 'ok', ride: { validatorId: 'a' } });
 });
 
 test('a snapshot that was under way when a scan began is dropped', async () => {

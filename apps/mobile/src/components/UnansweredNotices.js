@@ -23,6 +23,7 @@ function Unanswered({ intent }) {
   async function retry() {
     const { reply, error } = await command.run(intent.input);
     if (error) toast(describeError(error));
+    else if (reply.shortfall) toast(t('boarding.short.title'));
     else if (reply.checkoutUrl) navigation.navigate('Checkout', { paymentId: reply.payment.id });
     else toast(t('common.wentThrough'));
   }

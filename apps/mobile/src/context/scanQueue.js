@@ -13,7 +13,7 @@ import { isSignedIn, readScan, remember, rememberAnswer, storeScan, useRides } f
 // So neither is sent while a queued scan is unsent.
 
 /** Leaves time to draw the pending proof within three seconds of the scan. */
-export const DOOR_WAIT_MS = 2700;
+const DOOR_WAIT_MS = 2700;
 const PATIENT_WAIT_MS = 12_000;
 
 let boarding = null;
@@ -112,7 +112,7 @@ async function scanAndSend(userId, request, retried) {
     canQueue && !onlineManager.isOnline() ? {} : await send(userId, scan, { queued: false, waitMs });
 
   if (answer) {
-    await rememberAnswer(answer, { latest: { idempotencyKey: scan.idempotencyKey, ...answer }, news: null });
+    await rememberAnswer(answer, { latest: { idempotencyKey: scan.idempotencyKey, ...answer } });
     await storeScan(userId, null);
     return answer;
   }
@@ -122,7 +122,7 @@ async function scanAndSend(userId, request, retried) {
     return { status: 'refused', code: error.code, details: error.details };
   }
   if (canQueue && isSignedIn(userId)) {
-    await remember({ queued: { ...scan, ride }, news: null });
+    await remember({ queued: { ...scan, ride } });
     return { status: 'queued', trip: ride };
   }
   return duplicateOf ? { status: 'duplicate', trip: duplicateOf } : { status: 'unanswered', whyNot, scan };

@@ -58,18 +58,20 @@ export function withAnswer(snapshot, { trip, ticket, shortfall, balanceIdr }) {
   };
 }
 
+/** The server may date a scan later than our clock did, but only a little earlier. */
+export const mayComeFrom = (trip, scan) =>
+  Date.parse(trip.boardedAt) >= Date.parse(scan.body.scannedAt) - MINUTE_MS;
+
 /** The trip, in a fresh copy of the pass, that this phone paid for without hearing the answer. */
 export function findUnheardTrip(fresh, { snapshot, latest }, unanswered) {
   if (!snapshot && !unanswered) return undefined;
   const heardOf = [...(snapshot?.trips ?? []), latest?.trip].map((trip) => trip?.id);
-  // The server may date a scan a little before our clock did.
-  const since = snapshot ? 0 : Date.parse(unanswered.body.scannedAt) - MINUTE_MS;
   return fresh.trips.find(
     (trip) =>
       trip.deviceId === fresh.deviceId &&
       trip.status === 'paid' &&
       !heardOf.includes(trip.id) &&
-      Date.parse(trip.boardedAt) >= since,
+      (snapshot || mayComeFrom(trip, unanswered)),
   );
 }
 

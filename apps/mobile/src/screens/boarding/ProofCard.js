@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Line from '../../components/Line';
@@ -34,6 +35,10 @@ export default function ProofCard({ ride, onClose }) {
   const routeWidth = Math.min(screen.width, COLUMN_WIDTH) - 2 * gutters.form - 1.4 * figureSize;
   const figure = (fontSize) => [styles.figure, { fontSize, lineHeight: fontSize * 1.1 }];
   const verdict = `boarding.proof.${ride.status}`;
+  const spoken = `${t(verdict)}. ${t('boarding.routeNamed', values)}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
 
   return (
     <View testID="proof" style={[styles.card, { backgroundColor: ground }, isShort && styles.tight]}>

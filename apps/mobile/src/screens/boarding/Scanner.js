@@ -12,6 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { needsChoice, useScanner } from '../../hooks/useScanner';
 import { colors } from '../../styles/colors';
 import { gutters, radii } from '../../styles/metrics';
+import { mayComeFrom } from '../../utils/rides';
 import CameraStage from './CameraStage';
 import OutcomeSheet from './OutcomeSheet';
 import RiderCount from './RiderCount';
@@ -74,8 +75,8 @@ export default function Scanner({ showProof }) {
 /** A scan that got no answer may turn out to have gone through while the rider is still looking. */
 function useFoundTrip(outcome, showProof) {
   const news = useRides((rides) => rides.news);
-  const [newsBefore] = useState(news);
-  const isFound = outcome?.status === 'unanswered' && news !== newsBefore && news?.ending === 'found';
+  const isFound =
+    outcome?.status === 'unanswered' && news?.ending === 'found' && mayComeFrom(news.ride, outcome.scan);
   useEffect(() => {
     if (isFound) showProof(news.ride);
   });
