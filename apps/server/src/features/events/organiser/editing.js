@@ -2,6 +2,7 @@ import { EXTRA_DETAILS } from '@bus-ticket-running/contract';
 import {
   findEventProblems,
   freeRideDates,
+  MINUTE_MS,
   readVenueTime,
   refundsCloseAt,
   toIso,
@@ -118,7 +119,10 @@ async function scheduleFreeRides(work, before, event) {
   const planOf = (terms) => (terms?.freeRides ? [refundsCloseAt(terms), freeRideDates(terms)].join() : '');
   if (planOf(before) === planOf(event)) return;
   if (before) await queueTask(work, event, 'rides');
-  if (event.freeRides) await queueTask(work, event, 'rides', { dueAt: refundsCloseAt(event) });
+  // The second pass finds an entry that was being confirmed at the very moment that refunds closed.
+  for (const delayMs of event.freeRides ? [0, MINUTE_MS] : []) {
+    await queueTask(work, event, 'rides', { dueAt: refundsCloseAt(event) + delayMs });
+  }
 }
 
 /** Changes a locked event, and sets off all that follows: offers, tickets and word of a new start. */
