@@ -70,7 +70,7 @@ test('a scan takes the fare and earns 10 points; another within 5 minutes is a d
   await expect(sheet(page, 'Already boarded')).toContainText('This duplicate scan was not charged.');
   expect(await balanceOf(rider, 'jogja_bus')).toBe(46_500);
   await button(sheet(page, 'Already boarded'), 'Show proof').click();
-  await expect(proof(page)).toContainText('Boarded 07:00 WIB');
+  await expect(proof(page)).toContainText('Since 07:00 WIB');
   await button(page, 'Done').click();
 
   await test.step('leaving the scanner and coming back, from Pass, scans another bus', async () => {

@@ -61,14 +61,14 @@ test('a Bali transfer is free at 89 minutes and paid at 91, and the day is cappe
   const [first] = await tripsOf(rider);
   server.clock.set(first.boardedAt);
   await later(page, server, 89);
-  await ride(phone, buses[1], ['Nothing to pay', 'Free transfer until 08:30 WITA', 'Rp45,600']);
+  await ride(phone, buses[1], ['No charge', 'Free transfer until 08:30 WITA', 'Rp45,600']);
   server.clock.set(first.boardedAt);
   await later(page, server, 91);
   await ride(phone, buses[2], ['Standard fare', 'Rp41,200']);
   await later(page, server, 120);
   await ride(phone, buses[3], ['Standard fare', 'Rp36,800']);
   await later(page, server, 120);
-  await ride(phone, buses[4], ['Nothing to pay', 'Daily cap reached', '+10 points', 'Rp36,800']);
+  await ride(phone, buses[4], ['No charge', 'Daily cap reached', '+10 points', 'Rp36,800']);
 });
 
 test('a family of four boards on one phone and changes bus for free', async ({ page, camera, server }) => {
@@ -94,7 +94,7 @@ test('a family of four boards on one phone and changes bus for free', async ({ p
   await later(page, server, 40);
   await scan({ page, camera }, nextBus, { riders: 4 });
   await expect(riders(4)).toBeVisible();
-  await expect(fareResult(page)).toContainText(/Nothing to pay.*3 companions, free transfer.*Rp12,400/);
+  await expect(fareResult(page)).toContainText(/No charge.*3 companions, free transfer.*Rp12,400/);
   expect((await rider.getMe()).points).toBe(20);
 });
 

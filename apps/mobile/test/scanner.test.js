@@ -1,3 +1,4 @@
+import { ApiError } from '@bus-ticket-running/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
@@ -100,6 +101,26 @@ test('a foreign code buzzes once while it stays in view, and again after it has 
     await report('https://example.test');
   }
   expect(Haptics.notificationAsync.mock.calls).toEqual([['error'], ['error']]);
+});
+
+test('a refused code that stays in view is scanned again only for another number of riders', async () => {
+  api.scan.mockResolvedValueOnce({
+    status: 'top_up_needed',
+    shortfall: { networkCode: 'jogja_bus', fareIdr: 14_000, amountIdr: 4000 },
+    balanceIdr: 10_000,
+  });
+  openScanner(GRANTED);
+  fireEvent.press(await screen.findByLabelText('4 riders'));
+  await report(busQr('a'));
+  await screen.findByText('Top up needed');
+  fireEvent.press(screen.getByLabelText('Close'));
+  await report(busQr('a'));
+  expect(api.scan).toHaveBeenCalledTimes(1);
+
+  api.scan.mockRejectedValueOnce(new ApiError({ code: 'validator_revoked' }, 410));
+  fireEvent.press(screen.getByLabelText('1 rider'));
+  await report(busQr('a'));
+  expect(api.scan.mock.calls.map(([{ companions }]) => companions)).toEqual([3, 0]);
 });
 
 test('twenty reports of a bus code make one scan, one buzz and a proof', async () => {

@@ -23,6 +23,8 @@ export function useScanner({ companions, paused, onBoarded }) {
   const [{ busy, outcome }, setState] = useState({ busy: false, outcome: null });
   const isTaken = useRef(false);
   const lastSeen = useRef(new Map());
+  // A code that was refused for four riders is worth another scan for one.
+  useEffect(() => lastSeen.current.clear(), [companions]);
 
   async function scan(request, retried) {
     if (isTaken.current) return;

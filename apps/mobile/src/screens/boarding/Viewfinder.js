@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
   camera: { position: 'absolute', inset: 0, backgroundColor: colors.print },
   aim: {
     position: 'absolute',
-    top: '16%',
-    bottom: '24%',
+    top: '15%',
+    bottom: '30%',
     left: 64,
     right: 64,
     alignItems: 'center',

@@ -44,7 +44,7 @@ export default {
   },
   fare: {
     label: 'Fare',
-    nothing: 'Nothing to pay',
+    nothing: 'No charge',
     because: {
       fare: 'Standard fare',
       concession: 'Concession fare',
@@ -107,7 +107,7 @@ export default {
   proof: {
     paid: 'Boarded',
     pending: 'Boarded offline · pending',
-    since: 'Boarded {{time}}',
+    since: 'Since {{time}}',
     show: 'Show proof',
     qr: 'Proof of boarding for staff to scan',
     tapHint: 'Changes colour, to show that this is not a recording',
@@ -147,7 +147,7 @@ export default {
   running: { paid: 'Boarded {{time}}', pending: 'Pending · boarded {{time}}' },
   news: {
     paid: '{{fare}} paid',
-    free: 'nothing to pay',
+    free: 'no charge',
     points: 'You earned {{points}} points.',
     gotIt: 'Got it',
     ok: { title: 'Offline ride settled', message: 'Route {{route}} at {{time}}: {{cost}}. {{points}}' },

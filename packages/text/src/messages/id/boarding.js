@@ -108,7 +108,7 @@ export default {
   proof: {
     paid: 'Sudah naik',
     pending: 'Naik offline',
-    since: 'Naik {{time}}',
+    since: 'Sejak {{time}}',
     show: 'Lihat bukti naik',
     qr: 'Bukti naik untuk dipindai petugas',
     tapHint: 'Warnanya berubah, tanda ini bukan rekaman',
