@@ -78,6 +78,8 @@ test('the same feed again changes nothing, however it was saved or zipped', asyn
       text.replace(/^.*/, (header) => header.toUpperCase().replaceAll(',', ', ')),
     ]),
     everyFile((name, text) => [name, `${text.replace('\n', '\n\n')},,\n\n`]),
+    everyFile((name, text) => [name, `Sample Lines, 2027\n${text.replace(/,(?! )/g, ';')}`]),
+    everyFile((name, text) => [name, Buffer.from(`\ufeff${text.replace(/,(?! )/g, '\t')}`, 'utf16le')]),
     { ...FEED, '__MACOSX/._stops.txt': '\0\0' },
   ];
   for (const files of spellings) {
@@ -103,10 +105,11 @@ test('a broken feed changes nothing, and names the file and line', async () => {
     [edited('stops.txt', '-8.2', '"-8,2"'), /^stops.txt line 3: stop_lat .* dot for decimals/],
     [edited('stops.txt', 'c,Beach', 'a,Beach'), /^stops.txt line 4: stop_id "a"/],
     [edited('stops.txt', 'Market', 'Market, North'), /^stops.txt line 3: /],
-    [edited('stops.txt', /,/g, ';'), /^stops.txt line 1: No stop_id column.* commas/],
+    [edited('stops.txt', 'stop_id', 'number'), /^stops.txt line 1: There is no stop_id column/],
+    [edited('stops.txt', 'Market', '"Market'), /^stops.txt line 3: A quote is never closed/],
     [
       { ...FEED, 'stops.txt': Buffer.from(FEED['stops.txt'], 'latin1') },
-      /^stops.txt: Save this file as UTF-8/,
+      /^stops.txt line 2: Save this file as UTF-8/,
     ],
     [edited('routes.txt', 'S2', 'S1'), /^routes.txt line 3: Two routes/],
     [edited('trips.txt', 'r2,only', 'r3,only'), /^trips.txt line 5: route_id "r3" is not in routes.txt/],

@@ -1,7 +1,7 @@
 import { formatBib, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import parsePhoneNumber from 'libphonenumber-js';
-import { csvFile } from '../../../platform/csv.js';
+import { csvFile } from '../../../platform/csvFile.js';
 import { hasGoodBib } from '../entries.js';
 import { categoryOf, findOwnEvent } from '../events.js';
 import { entrants } from './entrants.js';

@@ -1,13 +1,9 @@
-import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
-import { Readable } from 'node:stream';
-import { parse } from 'csv-parse';
 import { unzipSync } from 'fflate';
-import { inChunks } from '../../../platform/csv.js';
+import { readCsv } from '../../../platform/csvReader.js';
 import { Refusal } from '../../../platform/refusal.js';
 
 const MAX_UNPACKED_MB = 100;
-const MAX_LINE_BYTES = 10_000;
 
 export const badFeed = (problem, file, line) =>
   new Refusal('bad_feed', {
@@ -39,10 +35,12 @@ function unpack(zip, wanted) {
   }
 }
 
+const toColumn = (heading) => heading.toLowerCase().replaceAll(' ', '_');
+
 function readHeader(names, needed, fail) {
-  const columns = names.map((name) => name.trim().toLowerCase());
+  const columns = names.map(toColumn);
   const missing = needed.find((name) => !columns.includes(name));
-  if (missing) throw fail(`No ${missing} column. The first line must name the columns, separated by commas.`);
+  if (missing) throw fail(`There is no ${missing} column.`);
   return columns;
 }
 
@@ -62,32 +60,19 @@ function readValues(cells, columns, needed, fail) {
 export function openArchive(zip, wanted) {
   const files = unpack(zip, wanted);
 
-  return async function* rowsOf(file, { needs = [], optional = false }) {
+  return async function* rowsOf(file, { needs, optional = false }) {
     const bytes = files.get(file);
     if (!bytes && optional) return;
     if (!bytes) throw badFeed('The feed has no such file.', file);
-    if (!isUtf8(bytes) || bytes.includes(0)) throw badFeed('Save this file as UTF-8.', file);
 
-    const parser = parse({
-      bom: true,
-      info: true,
-      trim: true,
-      relax_quotes: true,
-      relax_column_count: true,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      skip_empty_lines: true,
-      skip_records_with_empty_values: true,
-      max_record_size: MAX_LINE_BYTES,
-    });
+    const scoreOf = (cells) => cells.filter((cell) => needs.includes(toColumn(cell))).length;
     let columns;
-    try {
-      for await (const { record, info } of Readable.from(inChunks(bytes)).pipe(parser)) {
-        const fail = (problem) => badFeed(problem, file, info.lines);
-        if (columns) yield { values: readValues(record, columns, needs, fail), fail };
-        else columns = readHeader(record, needs, fail);
-      }
-    } catch (error) {
-      throw error instanceof Refusal ? error : badFeed(error.message, file, error.lines);
+    for await (const { line, cells, isBroken } of readCsv(bytes, { scoreOf })) {
+      const fail = (problem) => badFeed(problem, file, line);
+      if (isBroken) throw fail('A quote is never closed, or the line is too long.');
+      if (cells.some((cell) => /[\0\ufffd]/.test(cell))) throw fail('Save this file as UTF-8.');
+      if (columns) yield { values: readValues(cells, columns, needs, fail), fail };
+      else columns = readHeader(cells, needs, fail);
     }
   };
 }

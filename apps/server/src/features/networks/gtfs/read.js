@@ -26,7 +26,8 @@ function lookUp(known, { values, fail }, idColumn, file) {
 
 async function readAgencyName(rowsOf) {
   const names = [];
-  for await (const { values } of rowsOf('agency.txt', { optional: true })) names.push(values.agency_name);
+  for await (const { values } of rowsOf('agency.txt', { needs: ['agency_name'], optional: true }))
+    names.push(values.agency_name);
   return names[0] ?? '';
 }
 
