@@ -54,7 +54,7 @@ test('each step of signing in says under its field what is wrong', async ({ page
   // As pasted from a message.
   await field(page, '6-digit code').fill(`Code: ${code.slice(0, 3)}-${code.slice(3)}`);
   await button(page, 'Continue').click();
-  await expect(page.getByRole('alert')).toHaveText(['This is too short.', 'Fill this in.']);
+  await expect(page.getByRole('alert')).toHaveText(['This is too short.', 'Choose one.']);
   await expectAccessible(page);
 });
 
@@ -66,6 +66,19 @@ test('another spelling of the number is the same account, on the same phone', as
   await signInWithCode(page, '+62 812-3456-7890');
   await expect(page.getByRole('heading', { name: 'Wayan' })).toBeVisible();
   expect(await storedSession(page)).toMatchObject({ userId: first.userId, deviceId: first.deviceId });
+});
+
+test('a profile finished elsewhere is not asked for again, and the link still opens', async ({
+  page,
+  server,
+}) => {
+  await signInWithCode(page, 'wayan@example.test');
+  await expectStored(page, '"displayName":null');
+  await page.goto('/health');
+  await server.rider({ identifier: 'wayan@example.test' });
+
+  await page.goto('/app/profile');
+  await expect(button(page, 'Edit profile')).toBeVisible();
 });
 
 test('a password set in the profile signs in', async ({ page }) => {

@@ -20,8 +20,10 @@ export default function SignedIn() {
   const me = useRead('getMe');
   useEffect(startRealtime, []);
 
-  if (!me.data) return <OpeningScreen query={me} />;
-  if (me.data.displayName === null) return <Frame screens={NEWCOMER} />;
+  const isNewcomer = me.data?.displayName === null;
+  // A stored copy with no name may be from just before the profile was saved: ask the server first.
+  if (!me.data || (isNewcomer && !me.isFetchedAfterMount)) return <OpeningScreen query={me} />;
+  if (isNewcomer) return <Frame screens={NEWCOMER} />;
   return (
     <GestureHandlerRootView>
       <Frame screens={SCREENS}>
