@@ -18,7 +18,13 @@ export const NetworkCode = z.enum(NETWORK_CODES);
 export const Instant = z.string().meta({ format: 'date-time' });
 
 const isInOurTime = (text) => text >= '2000' && text < '2200';
-export const InstantInput = z.iso.datetime({ offset: true, error: 'date' }).refine(isInOurTime, 'date');
+/** An ISO time, with or without seconds. With `local`, it may also leave out its offset. */
+export function isoTime({ local }) {
+  const form = { offset: true, local, error: 'date' };
+  const toTheMinute = z.iso.datetime({ ...form, precision: z.TimePrecision.Minute });
+  return z.union([z.iso.datetime(form), toTheMinute], 'date').refine(isInOurTime, 'date');
+}
+export const InstantInput = isoTime({ local: false });
 export const DateInput = z.iso.date('date').refine(isInOurTime, 'date');
 export const MonthInput = z
   .string()

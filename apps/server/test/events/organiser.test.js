@@ -16,10 +16,11 @@ test('sales that an organiser in Jogja opens at 10:00 for Bali open at 10:00 WIT
     registrationOpensAt: '2100-03-01T10:00',
     registrationClosesAt: '2100-03-20T21:00:00+07:00',
     startsAt: '2100-04-01T05:00',
-    endsAt: '2100-04-01T10:00',
+    endsAt: '2100-04-01T10:00+07:00',
   };
   const inBali = await createRace(server, { organiser, city: 'bali', ...times });
   assert.equal(inBali.registrationOpensAt, '2100-03-01T02:00:00.000Z');
+  assert.equal(inBali.endsAt, '2100-04-01T03:00:00.000Z');
   assert.equal(inBali.registrationClosesAt, '2100-03-20T14:00:00.000Z');
   assert.equal((await createRace(server, times)).registrationOpensAt, '2100-03-01T03:00:00.000Z');
 });
@@ -35,6 +36,8 @@ test('an event that contradicts itself is refused by field', async () => {
     [{ city: 'other', freeRides: true }, { freeRides: 'no_network' }],
     [{ venueLat: -7.8 }, { venueLng: 'required' }],
     [{ coverUrl: 'https://example.test/media/elsewhere.jpg' }, { coverUrl: 'unknown_media' }],
+    [{ coverUrl: '\0' }, { coverUrl: 'characters' }],
+    [{ startsAt: '2100-02-30T05:00Z' }, { startsAt: 'date' }],
     [{ organiserId: (await server.rider()).id }, { organiserId: 'not_an_organiser' }],
   ];
   for (const [fields, problems] of cases)
@@ -91,6 +94,18 @@ test('an event that nobody entered can be deleted', async () => {
   });
   await organiser.deleteEvent(event);
   await refused(admin.getOwnEvent(event), 'not_found');
+});
+
+test('refund terms stay promised to those who paid after the fee is dropped', async () => {
+  const event = await createRace(server, { organiser });
+  const edit = (changes) => organiser.updateEvent({ id: event.id, ...changes });
+  const [runner] = await enterRunners(server, event, 1);
+  await edit({ categories: [{ ...event.categories[0], feeIdr: 0 }] });
+  await enterRunners(server, event, 1);
+  assert.deepEqual(await fieldsOf(edit({ refundPercent: 0 })), { refundPercent: 'terms_promised' });
+
+  assert.equal((await runner.cancelRegistration(runner.entry)).refundedIdr, 150_000);
+  assert.equal((await edit({ refundPercent: 0 })).refundPercent, 0);
 });
 
 test("an organiser can neither read nor change another's event, by any call", async () => {

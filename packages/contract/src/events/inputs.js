@@ -1,7 +1,7 @@
 import { findDetailProblems } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { City, Phone } from '../account/schemas.js';
-import { Id, rupiah, typedText } from '../common.js';
+import { Id, isoTime, rupiah, typedText } from '../common.js';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'];
 export const GENDERS = ['female', 'male'];
@@ -9,7 +9,7 @@ export const BLOOD_TYPES = ['A', 'B', 'AB', 'O', 'unknown'];
 /** What an organiser may ask for, beyond shirt size and emergency contact. */
 export const EXTRA_DETAILS = ['bibName', 'birthDate', 'gender', 'bloodType'];
 export const MAX_CATEGORIES = 12;
-export const MAX_QUOTA = 100_000;
+export const MAX_QUOTA = 1_000_000;
 
 export const EventKind = z.enum(['race', 'challenge'], 'required');
 export const ShirtSize = z.enum(SHIRT_SIZES, 'required');
@@ -18,10 +18,9 @@ export const CategoryCode = typedText(1, 12)
   .toUpperCase()
   .regex(/^[A-Z0-9]+([._-][A-Z0-9]+)*$/, 'category_code');
 
-export const VenueTime = z.iso
-  .datetime({ offset: true, local: true, error: 'date' })
-  .refine((time) => time >= '2000' && time < '2200', 'date')
-  .describe('With no offset, such as 2027-03-01T10:00, it is the time at the venue');
+export const VenueTime = isoTime({ local: true }).describe(
+  'With no offset, such as 2027-03-01T10:00, it is the time at the venue',
+);
 
 const whole = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
 
@@ -51,7 +50,7 @@ export const EventInput = z.object({
   published: z.boolean().optional().describe('A draft unless true'),
 
   description: blankable(typedText(1, 4000)),
-  coverUrl: blankable(z.string().max(300, 'too_long')).describe('From POST /media'),
+  coverUrl: blankable(typedText(1, 300)).describe('From POST /media'),
   venueName: blankable(typedText(1, 160)),
   venueLat: blankable(z.number('position').min(-90, 'position').max(90, 'position')),
   venueLng: blankable(z.number('position').min(-180, 'position').max(180, 'position')),

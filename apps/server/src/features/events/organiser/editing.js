@@ -12,6 +12,7 @@ import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
 import { findMediaName } from '../../media/index.js';
+import { entries, isLive } from '../entries.js';
 import { lockOwnEvent } from '../events.js';
 import { offerFreePlaces } from '../places.js';
 import { queueTask } from '../tasks.js';
@@ -84,13 +85,22 @@ function refuseProblems(problems) {
   if (Object.keys(problems).length > 0) throw invalidInput(problems);
 }
 
+/** Asked of the entries, since the fees on sale may have changed after they paid. */
+const hasPayers = (db, event) =>
+  entries(db)
+    .where('eventId', '=', event.id)
+    .where(isLive)
+    .where('feeIdr', '>', 0)
+    .limit(1)
+    .executeTakeFirst();
+
 /** What runners entered on cannot be taken from them. */
-function findBrokenPromises(before, event) {
+async function findBrokenPromises(db, before, event) {
   const problems = {};
   for (const name of ['kind', 'city', 'published']) {
     if (event[name] !== before[name]) problems[name] = 'fixed_by_entries';
   }
-  if (before.categories.some((category) => category.feeIdr > 0)) {
+  if (await hasPayers(db, before)) {
     if (event.refundPercent < before.refundPercent) problems.refundPercent = 'terms_promised';
     else if (refundsCloseAt(event) < refundsCloseAt(before)) problems.refundUntil = 'terms_promised';
   }
@@ -132,7 +142,7 @@ export async function changeEvent(work, before, changes, { message = null } = {}
   const entered = await findEnteredCategories(work.db, before);
   const dropsEntered = entered.some(({ code }) => !event.categories.some((kept) => kept.code === code));
   refuseProblems({
-    ...(entered.length > 0 && findBrokenPromises(before, event)),
+    ...(entered.length > 0 && (await findBrokenPromises(work.db, before, event))),
     ...(dropsEntered && { categories: 'category_has_entries' }),
     ...findEventProblems(event),
   });
