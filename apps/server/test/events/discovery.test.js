@@ -73,6 +73,7 @@ test('a GPX track or route becomes a course, and anything else is refused', asyn
 
   const route = hill.replace(/<\/?trkseg>|<ele>\d+<\/ele>/g, '').replaceAll('trk', 'rte');
   assert.deepEqual(await upload(route), { ...course, elevGainM: null, profile: [] });
+  assert.equal((await upload(hill.replace('<ele>130', '<ele>1.0e25'))).elevGainM, 10);
   const wrongFiles = [
     '',
     'lat,lng',

@@ -2,6 +2,8 @@ const EARTH_RADIUS_M = 6_371_008.8;
 const SMOOTHING_M = 50;
 const MIN_CLIMB_M = 2;
 const MIN_COURSE_M = 100;
+// Some devices write a huge number where they have no altitude.
+const MAX_ALTITUDE_M = 9000;
 const POINTS_DRAWN = { path: 600, profile: 150 };
 
 /** The great-circle distance between two `{lat, lng}`. */
@@ -52,7 +54,9 @@ export function describeCourse(points) {
   });
   if (distanceM < MIN_COURSE_M) return null;
 
-  const heights = smooth(along.filter((point) => Number.isFinite(point.altM)));
+  const heights = smooth(
+    along.filter((point) => Number.isFinite(point.altM) && Math.abs(point.altM) <= MAX_ALTITUDE_M),
+  );
   const hasHeights = heights.length > 1;
   const rounded = (number, digits) => Number(number.toFixed(digits));
   return {
