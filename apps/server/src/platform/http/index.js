@@ -1,7 +1,7 @@
 import { SERVER_TIME_HEADER } from '@bus-ticket-running/contract';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { errorCodes, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { Refusal } from '../refusal.js';
 import { version } from '../version.js';
@@ -26,6 +26,11 @@ function parseJsonBodies(app) {
     request.rawBody = text;
     return text === '' ? done(null, {}) : parseJson(request, text, done);
   });
+  // HTTP libraries label an empty body as text or as a form, unasked.
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, {}) : done(new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
+  );
 }
 
 export async function createHttpServer(platform) {
