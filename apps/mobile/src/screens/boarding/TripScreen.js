@@ -48,7 +48,7 @@ export default function TripScreen({ navigation, route }) {
       <Loaded query={query} skeleton={[190, 170, 64]}>
         {(trip) => (
           <>
-            <RideCard trip={trip} />
+            <BoardingFacts trip={trip} />
             {trip.status === 'owed' && <Owed trip={trip} />}
             <FareCard trip={trip} />
             {trip.problem && <ProblemCard problem={trip.problem} />}
@@ -60,7 +60,7 @@ export default function TripScreen({ navigation, route }) {
   );
 }
 
-function RideCard({ trip }) {
+function BoardingFacts({ trip }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
