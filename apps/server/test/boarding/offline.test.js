@@ -32,6 +32,14 @@ describe('a queued scan', () => {
     await (await server.admin()).scheduleFare({ networkCode: 'jogja_bus', routeCode: '15', fareIdr: null });
   });
 
+  test('is the only one believed to be old, however many arrive together', async () => {
+    const rider = await fundedRider();
+    const scans = jogja.slice(0, 6).map((bus) => signed(rider, bus));
+    clock.advance(10 * MINUTE_MS);
+    const answers = await Promise.all(scans.map((scan) => send(rider, scan)));
+    assert.equal(answers.filter(({ trip }) => trip.boardedAt !== toIso(clock.now())).length, 1);
+  });
+
   test('is a duplicate if another phone paid for that ride', async () => {
     const rider = await fundedRider();
     const scan = signed(rider, jogja[0]);
