@@ -10,7 +10,7 @@ function readCursor(cursor, length) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     const isPlain = (value) => ['string', 'number'].includes(typeof value);
-    if (values.length === length && values.every(isPlain)) return values;
+    if (values.length === length && values.every(isPlain)) return values.map(String);
   } catch {
     // Refused below.
   }
