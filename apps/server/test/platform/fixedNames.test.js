@@ -45,9 +45,10 @@ function pay({ providerRef, amountIdr }) {
   });
 }
 
-function formOf(content) {
+function formOf(content, fields) {
   const form = new FormData();
   form.append('file', new Blob([content]), 'upload');
+  for (const [name, value] of new URLSearchParams(fields)) form.append(name, value);
   return form;
 }
 
@@ -136,10 +137,12 @@ test('a script runs a race from publishing to its leaderboard', async () => {
 
   const results = `POST /admin/events/${event.id}/results`;
   const choices = 'preview=true&categoryCode=10K&bibColumn=who&timeColumn=took';
-  const { rows, problems } = await admin(`${results}?${choices}`, formOf('who,took\n1,50:00\n2,51:00\n'));
-  assertHas(rows[0], { bib: '10K-0001', status: 'finished', resultSec: 3000 });
-  assert.equal(problems[0].line, 3);
-  assert.match(problems[0].message, /10K-0002/);
+  const file = 'who,took\n1,50:00\n2,51:00\n';
+  const preview = await admin(`${results}?${choices}`, formOf(file));
+  assertHas(preview.rows[0], { bib: '10K-0001', status: 'finished', resultSec: 3000 });
+  assert.equal(preview.problems[0].line, 3);
+  assert.match(preview.problems[0].message, /10K-0002/);
+  assert.deepEqual(await admin(results, formOf(file, choices)), preview);
   await admin(results, formOf('bib,time\n10K-0001,45:28\n'));
 
   const { id: userId, points } = await runner('GET /me');

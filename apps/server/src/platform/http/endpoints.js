@@ -2,7 +2,8 @@ import { endpoints, ErrorReply } from '@bus-ticket-running/contract';
 import { z } from 'zod';
 import { recordOperatorAction } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
-import { invalidField, Refusal } from '../refusal.js';
+import { Refusal } from '../refusal.js';
+import { readUpload } from './uploads.js';
 
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
@@ -24,22 +25,6 @@ function describe(name, endpoint) {
   };
 }
 
-async function readUpload(request, maxBytes) {
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    // Any other failure is a body that is not a whole multipart form.
-    if (error.statusCode === 413) {
-      throw new Refusal('too_large', {
-        message: `The file is over ${maxBytes / 2 ** 20} MB.`,
-        details: { maxBytes },
-      });
-    }
-  }
-  throw invalidField('file', 'required');
-}
-
 /**
  * Serves every entry of the endpoint table with the handler of the same name: `(call, input)`, where
  * the input is path, query and body together. `call.transact` adds the idempotency record and the audit
@@ -47,6 +32,7 @@ async function readUpload(request, maxBytes) {
  */
 export function registerEndpoints(app, { handlers, authenticate, newCall, settings }) {
   app.decorateRequest('caller', null);
+  app.decorateRequest('upload', null);
 
   const checkAccess = (access) => async (request) => {
     request.caller = await authenticate(request.headers.authorization?.replace(/^bearer /i, ''));
@@ -79,6 +65,7 @@ export function registerEndpoints(app, { handlers, authenticate, newCall, settin
       schema: describe(name, endpoint),
       config: { endpoint },
       onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint.access)],
+      preValidation: endpoint.upload ? [(request) => readUpload(request, endpoint.upload)] : [],
       async handler(request, reply) {
         // Only what a schema has checked reaches a service.
         const input = Object.assign(
@@ -87,7 +74,7 @@ export function registerEndpoints(app, { handlers, authenticate, newCall, settin
           endpoint.body && request.body,
           request.params,
         );
-        if (endpoint.upload) input.file = await readUpload(request, endpoint.upload);
+        if (endpoint.upload) input.file = request.upload;
         const result = await handlers[name](callFor(name, endpoint, request, input), input);
         if (endpoint.reply) return result;
         if (!endpoint.download) return reply.code(204).send();
