@@ -8,6 +8,8 @@ import { isValidatorQr } from '../utils/rides';
 
 /** A code that was dealt with counts again once it has been out of view for this long. */
 const OUT_OF_VIEW_MS = 2000;
+/** An answer this quick would only be held up by drawing a spinner. */
+const INSTANT_MS = 200;
 
 const hasBoarded = ({ status }) => status === 'ok' || status === 'queued';
 
@@ -29,8 +31,9 @@ export function useScanner({ companions, paused, onBoarded }) {
   async function scan(request, retried) {
     if (isTaken.current) return;
     isTaken.current = true;
-    setState({ busy: true, outcome: null });
+    const spinner = setTimeout(() => setState({ busy: true, outcome: null }), INSTANT_MS);
     const ending = await board(request, retried);
+    clearTimeout(spinner);
     if (hasBoarded(ending)) {
       buzzYes();
       onBoarded(ending.trip);
@@ -71,6 +74,6 @@ export function useScanner({ companions, paused, onBoarded }) {
     setState({ busy: false, outcome: null });
   }
 
-  // Decoding rests during a scan, and leaves the processor to the proof.
+  // Decoding rests during a slow scan, and leaves the processor to the proof.
   return { busy, outcome, onCode: busy ? undefined : onCode, scan, dismiss };
 }

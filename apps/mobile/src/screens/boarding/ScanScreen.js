@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { afterPaint } from '../../utils/afterPaint';
 import Proof from './Proof';
@@ -12,10 +12,11 @@ export default function ScanScreen({ navigation, route }) {
   const routedRideId = route.params?.rideId;
   const [rideId, setRideId] = useState(routedRideId);
   useEffect(() => rideId && afterPaint(() => navigation.setParams({ rideId })), [rideId, navigation]);
+  const scanner = useMemo(() => <Scanner showProof={(ride) => setRideId(ride.id)} />, []);
 
   return (
     <View style={styles.fill}>
-      {!routedRideId && <Scanner showProof={(ride) => setRideId(ride.id)} />}
+      {!routedRideId && scanner}
       {rideId && (
         <View style={styles.cover}>
           <Proof rideId={rideId} navigation={navigation} isProofOnly={!routedRideId} />

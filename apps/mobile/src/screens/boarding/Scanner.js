@@ -15,6 +15,7 @@ import { gutters, radii } from '../../styles/metrics';
 import { mayComeFrom } from '../../utils/rides';
 import CameraStage from './CameraStage';
 import OutcomeSheet from './OutcomeSheet';
+import QrWarmUp from './QrWarmUp';
 import RiderCount from './RiderCount';
 import { rideValues } from './rideWords';
 import ShortCodeSheet from './ShortCodeSheet';
@@ -64,6 +65,7 @@ export default function Scanner({ showProof }) {
           onPress={() => setTyping(true)}
         />
       </View>
+      <QrWarmUp />
       {isFocused && isTyping && (
         <ShortCodeSheet code={typedCode} onSubmit={boardByCode} onClose={() => setTyping(false)} />
       )}
