@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
-import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
+import { accountFeature, createAuthenticator, createTokens, findDevices } from './features/account/index.js';
 import { boardingFeature, collectOwedRides } from './features/boarding/index.js';
 import { communityFeature } from './features/community/index.js';
 import { eventsFeature } from './features/events/index.js';
@@ -38,7 +38,7 @@ export async function buildApp({ settings, database, clock, log, gateway }) {
   const realtime = await createRealtime({ database, log });
   const tokens = createTokens(settings.tokenSecret);
   // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
-  const context = { settings, log, tokens, gateway, collectDebt: collectOwedRides };
+  const context = { settings, log, tokens, gateway, findDevices, collectDebt: collectOwedRides };
   const transact = createTransact({ database, clock, realtime, context });
   const newCall = (extras) => ({
     db: database.db,
@@ -63,6 +63,7 @@ export async function buildApp({ settings, database, clock, log, gateway }) {
     clock,
     log,
     realtime,
+    tokens,
     authenticate,
     newCall,
     handlers: merged('routes'),

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+import cluster from 'node:cluster';
+import { once } from 'node:events';
 import { program } from 'commander';
 import { loadSettings } from './platform/settings.js';
 import { StartupError } from './platform/startupError.js';
@@ -19,15 +21,37 @@ ${adminPasswordWorks ? `    e-mail       ${admin.email}\n    password     ${pass
 `;
 }
 
-async function start() {
-  const settings = await loadSettings(process.env);
-  const { startServer } = await import('./server.js');
-  const server = await startServer(settings, { onProgress: (step) => console.log(`${step}…`) });
-  console.log(describe(server, settings));
+const onSignal = (stop) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, stop));
 
+async function serve(settings) {
+  const { startServer } = await import('./server.js');
+  const onProgress = cluster.isPrimary ? (step) => console.log(`${step}…`) : undefined;
+  const server = await startServer(settings, { onProgress });
   // A terminal and npm each pass on the same Ctrl-C.
   let closing;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= server.close()));
+  onSignal(() => (closing ??= server.close().then(() => cluster.worker?.disconnect())));
+  return { url: server.url, adminPasswordWorks: server.adminPasswordWorks };
+}
+
+/** Several processes share the port. If one ends, all do, for whatever supervises the server to restart. */
+async function serveFromWorkers({ processes }) {
+  const stopAll = () => Object.values(cluster.workers).forEach((worker) => worker.process.kill());
+  onSignal(stopAll);
+  cluster.on('exit', (worker, exitCode) => {
+    if (exitCode !== 0) process.exitCode = 1;
+    stopAll();
+  });
+  // One first, so that a wrong setting is reported once.
+  const startWorker = async () => (await once(cluster.fork(), 'message'))[0];
+  const first = await startWorker();
+  await Promise.all(Array.from({ length: processes - 1 }, startWorker));
+  return first;
+}
+
+async function start() {
+  const settings = await loadSettings(process.env);
+  if (cluster.isWorker) return process.send(await serve(settings));
+  console.log(describe(await (settings.processes > 1 ? serveFromWorkers : serve)(settings), settings));
 }
 
 program.name('bus-ticket-running').version(version);
@@ -36,9 +60,7 @@ program
   .description('serve the API, the app and the console; settings come from the environment')
   .action(start);
 
-try {
-  await program.parseAsync();
-} catch (error) {
+program.parseAsync().catch((error) => {
   console.error(error instanceof StartupError ? error.message : error);
-  process.exitCode = 1;
-}
+  process.exit(1);
+});

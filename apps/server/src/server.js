@@ -9,7 +9,7 @@ import { StartupError } from './platform/startupError.js';
 
 function listen(http, { host, port }) {
   return http.listen({ host, port }).catch((error) => {
-    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+    if (!['listen', 'bind', 'getaddrinfo'].includes(error.syscall)) throw error;
     throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`);
   });
 }

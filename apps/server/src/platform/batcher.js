@@ -1,6 +1,10 @@
+// Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
+const WORTH_A_LANE = 12;
+const PATIENCE_MS = 10;
+
 /**
- * Gathers concurrent calls so that they share their round trips and their commit. Nothing waits for a
- * batch to fill: a call waits only while every lane is busy.
+ * Gathers concurrent calls so that they share their round trips and their commit. A call waits only
+ * while an earlier batch is running, so a lone one is never delayed.
  *
  * @param run takes a list of items and gives a list of results; an `Error` among them fails only its call
  * @param keyOf items with one key run in order, never together
@@ -9,6 +13,7 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
   let waiting = [];
   let freeLanes = lanes;
   let isScheduled = false;
+  let patience = null;
   const runningKeys = new Set();
 
   async function settle(calls) {
@@ -37,7 +42,9 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
 
   async function startLane() {
     isScheduled = false;
-    const batch = takeBatch();
+    clearTimeout(patience);
+    patience = null;
+    const batch = freeLanes > 0 ? takeBatch() : [];
     if (batch.length === 0) return;
     freeLanes -= 1;
     schedule();
@@ -49,8 +56,12 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
 
   function schedule() {
     if (isScheduled || freeLanes === 0 || waiting.length === 0) return;
-    isScheduled = true;
-    setImmediate(startLane);
+    if (freeLanes < lanes && waiting.length < WORTH_A_LANE) {
+      patience ??= setTimeout(startLane, PATIENCE_MS);
+    } else {
+      isScheduled = true;
+      setImmediate(startLane);
+    }
   }
 
   return (item) =>

@@ -36,19 +36,19 @@ const selectRecords = compiledOnce(
  * Answers requests of different users, each with an `intent`. Those seen before get their first answer;
  * the rest go to `handle`, whose answers are recorded in the same transaction as their effects.
  */
-async function answerEach(work, requests, { handle, isReopened = () => false }) {
+async function answerEach(work, requests, { handle, isReopened = () => false, refuseEach }) {
   const userIds = requests.map(({ intent }) => intent.userId);
   await lockUsers(work, userIds);
-  const stored = await selectRecords(
-    work.db,
-    userIds,
-    requests.map(({ intent }) => intent.key),
-  );
+  const keys = requests.map(({ intent }) => intent.key);
+  const [stored, refusals] = await Promise.all([
+    selectRecords(work.db, userIds, keys),
+    refuseEach?.(work, requests),
+  ]);
   const records = indexBy(stored, (record) => record.userId);
 
-  const answers = new Map();
+  const answers = new Map(refusals);
   for (const request of requests) {
-    const record = records.get(request.intent.userId);
+    const record = !answers.has(request) && records.get(request.intent.userId);
     const answer = record && readAnswer(request.intent, record);
     if (record && !isReopened(request, answer)) answers.set(request, answer);
   }
@@ -78,8 +78,21 @@ export async function answerOnce(transact, intent, action) {
   return answer;
 }
 
+/** Gives each request its `device` as it is under the lock, and `[request, refusal]` for any signed out. */
+async function checkSignIns(work, requests) {
+  const found = await work.findDevices(
+    work.db,
+    requests.map(({ caller }) => caller.deviceId),
+  );
+  const devices = indexBy(found, (device) => device.id);
+  for (const request of requests) request.device = devices.get(request.caller.deviceId);
+  return requests
+    .filter(({ caller, device }) => device?.signInId !== caller.signInId)
+    .map((request) => [request, new Refusal('sign_in_needed')]);
+}
+
 /**
- * `answerOnce` for a hot path: gives a function from one request, `{intent, …}`, to its answer.
+ * `answerOnce` for a hot path: gives a function from one request, `{intent, caller, …}`, to its answer.
  *
  * @param handle `(work, requests)` gives a reply or a `Refusal` for each, and writes nothing for a refusal
  * @param isReopened `(request, firstAnswer)` says that a repeat brings news and must be decided again
@@ -88,6 +101,7 @@ export function answerInBatches(transact, { handle, isReopened, lanes }) {
   return createBatcher({
     lanes,
     keyOf: (request) => request.intent.userId,
-    run: (requests) => transact((work) => answerEach(work, requests, { handle, isReopened })),
+    run: (requests) =>
+      transact((work) => answerEach(work, requests, { handle, isReopened, refuseEach: checkSignIns })),
   });
 }

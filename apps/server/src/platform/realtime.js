@@ -4,7 +4,7 @@ const CHANNEL = 'stale';
 const EVERYONE = '*';
 // NOTIFY takes 8,000 bytes, and a line is under 150.
 const LINES_PER_NOTIFY = 50;
-const PERSONAL_DELAY_MS = 20;
+const PERSONAL_DELAY_MS = 50;
 // Thousands may watch one event: they hear of it once in this time, however often it changes.
 const SHARED_DELAY_MS = 1000;
 

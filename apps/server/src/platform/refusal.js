@@ -4,7 +4,11 @@ import { messages } from '@bus-ticket-running/text';
 /** An expected "no", sent as a 4xx. Any other error is a bug or an outage. */
 export class Refusal extends Error {
   constructor(code, { message = messages.en.refusals[code], fields, details } = {}) {
+    // A refusal's stack is never read, and taking one costs more than deciding to refuse.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(message);
+    Error.stackTraceLimit = stackTraceLimit;
     if (!refusalStatuses[code]) throw new TypeError(`Unknown refusal: ${code}`);
     Object.assign(this, { code, fields, details });
   }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Email, NewPassword } from '@bus-ticket-running/contract';
 import { messages } from '@bus-ticket-running/text';
@@ -20,6 +21,7 @@ const Environment = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(12),
+  PROCESSES: wholeNumber(1, 64).default(Math.min(4, Math.ceil(availableParallelism() / 2))),
   TOKEN_SECRET: z.string().min(32).optional(),
   PAYMENT_WEBHOOK_SECRET: z
     .string()
@@ -81,6 +83,7 @@ export async function loadSettings(environment) {
     dataDir,
     databaseUrl: given.DATABASE_URL,
     databasePoolSize: given.DATABASE_POOL_SIZE,
+    processes: given.DATABASE_URL ? given.PROCESSES : 1,
     tokenSecret: given.TOKEN_SECRET ?? generated.tokenSecret,
     webhookSecret: given.PAYMENT_WEBHOOK_SECRET ?? generated.webhookSecret,
     localPaymentDelayMs: given.LOCAL_PAYMENT_DELAY_MS,

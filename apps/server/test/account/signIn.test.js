@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import { createTestClient } from '../support/client.js';
+import { RUNNER_DETAILS } from '../support/events.js';
 import { refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -203,6 +205,9 @@ describe('tokens', () => {
     const before = rider.session;
     await anonymous.signOut(before);
     await refused(anonymous.refreshSession(before), 'sign_in_needed');
+    const entry = { id: randomUUID(), categoryCode: '10K', ...RUNNER_DETAILS };
+    await refused(createTestClient(server.url, before).scan({ qr: 'any' }), 'sign_in_needed');
+    await refused(createTestClient(server.url, before).register(entry), 'sign_in_needed');
 
     const after = (await server.rider({ identifier: rider.identifier, installId })).session;
     assert.equal(await statusWith(before.accessToken), 401);

@@ -67,3 +67,22 @@ test('bad settings are all named, and production never falls back to a demo', as
     await assert.rejects(start(settings), { exitCode: 1, message: /Production needs/ });
   }
 });
+
+test(
+  'on PostgreSQL several processes share the port, stop together, and report a taken port once',
+  { skip: !process.env.TEST_DATABASE_URL && 'the embedded database has one process' },
+  async (t) => {
+    const start = await useStorage(t);
+    const server = await start({ PROCESSES: '3' });
+    const { admin, bus } = await prepareRide(server);
+    const answers = await Promise.all(
+      Array.from({ length: 20 }, () => admin.scan(bus, { idempotencyKey: 'one' })),
+    );
+    assert.ok(answers.every((answer) => answer.balanceIdr === 46_500));
+    await assert.rejects(start({ PROCESSES: '3', PORT: new URL(server.url).port }), {
+      exitCode: 1,
+      message: /^Cannot listen on [^\n]+\n$/,
+    });
+    assert.equal(await server.stop(), 0);
+  },
+);

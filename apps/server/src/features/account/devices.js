@@ -1,22 +1,20 @@
 import { toIso } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
-import { compiledOnce } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 
-export const findDevice = (db, id) =>
+export const findDevices = compiledOnce((db, ids) =>
   db
     .selectFrom('devices')
-    .select(['id', 'userId', 'scanKey', 'lastContactAt'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-
-const advanceContact = compiledOnce(
-  (db, ids, at) => sql`
-    with advanced as (update devices set last_contact_at = ${at} where id = any(${ids}) and last_contact_at < ${at})
-    select id, last_contact_at from devices where id = any(${ids})`,
+    .select(['id', 'userId', 'signInId', 'scanKey', 'lastContactAt'])
+    .where(isAnyOf('id', ids)),
 );
 
-/** From now on, these phones cannot claim to have scanned any earlier. Gives their contact before this, by id. */
-export async function recordContact({ db, now }, ids) {
-  const before = await advanceContact(db, ids, toIso(now));
-  return new Map(before.map(({ id, lastContactAt }) => [id, lastContactAt]));
-}
+const advanceContact = compiledOnce((db, ids, at) =>
+  db
+    .updateTable('devices')
+    .set({ lastContactAt: at })
+    .where(isAnyOf('id', ids))
+    .where('lastContactAt', '<', at),
+);
+
+/** From now on, these phones cannot claim to have scanned any earlier. */
+export const recordContact = ({ db, now }, ids) => advanceContact.send(db, ids, toIso(now));

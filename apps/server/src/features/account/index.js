@@ -6,7 +6,7 @@ import { setPassword, signIn } from './passwords.js';
 import { refreshSession, signOut } from './sessions.js';
 import { getUser, updateMe } from './users.js';
 
-export { findDevice, recordContact } from './devices.js';
+export { findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
 export { ensureFirstAdmin } from './operators.js';
 export { createAuthenticator } from './sessions.js';

@@ -1,9 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import { createBatcher } from '../../platform/batcher.js';
-import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
+import { compiledOnce } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { indexBy } from '../../platform/lists.js';
 import { Refusal } from '../../platform/refusal.js';
 
 const idleLimitMs = (role) => (role === 'rider' ? 180 * DAY_MS : 12 * HOUR_MS);
@@ -56,7 +54,7 @@ export async function refreshSession(call, { refreshToken }) {
   const signIn =
     claim &&
     (await signIns(db)
-      .select(['userId', 'signInId', 'role', 'refreshCount', 'refreshedAt'])
+      .select(['devices.id', 'userId', 'signInId', 'role', 'refreshCount', 'refreshedAt'])
       .where('signInId', '=', claim.signInId)
       .executeTakeFirst());
   if (!signIn) throw new Refusal('sign_in_needed');
@@ -76,30 +74,16 @@ export async function refreshSession(call, { refreshToken }) {
   return tokens.issue({ ...signIn, refreshCount }, now);
 }
 
-const selectCallers = compiledOnce((db, signInIds) =>
-  signIns(db)
-    .select(['users.id', 'role', 'signInId', 'devices.id as deviceId', 'scanKey', 'lastContactAt'])
-    .where(isAnyOf('signInId', signInIds)),
+const selectRole = compiledOnce((db, signInId) =>
+  signIns(db).select('role').where('signInId', '=', signInId),
 );
 
 /** Gives `authenticate(accessToken)`. It asks the database, so a sign-out or a new role holds at once. */
-export function createAuthenticator({ database, clock, tokens }) {
-  const findCaller = createBatcher({
-    lanes: 1,
-    async run(claims) {
-      const rows = await selectCallers(
-        database.db,
-        claims.map((claim) => claim.signInId),
-      );
-      const callers = indexBy(rows, (row) => row.signInId);
-      return claims.map((claim) => callers.get(claim.signInId));
-    },
-  });
-
-  return async function authenticate(accessToken) {
+export const createAuthenticator =
+  ({ database, clock, tokens }) =>
+  async (accessToken) => {
     const claim = tokens.readAccessToken(accessToken, clock.now());
-    const caller = claim && (await findCaller(claim));
-    if (!caller) throw new Refusal('sign_in_needed');
-    return { expiresAt: claim.expiresAt, ...caller };
+    const [signIn] = await selectRole(database.db, claim.signInId);
+    if (!signIn) throw new Refusal('sign_in_needed');
+    return { role: signIn.role, ...claim };
   };
-}

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@bus-ticket-running/rules';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { isSameSecret } from '../../platform/ids.js';
+import { Refusal } from '../../platform/refusal.js';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 
@@ -15,21 +16,24 @@ export function createTokens(secret) {
     seal,
 
     /** A refresh token follows from its sign-in and its count, so a lost reply can be given again. */
-    issue({ userId, signInId, refreshCount }, now) {
+    issue({ id: deviceId, userId, signInId, refreshCount }, now) {
       const [iat, exp] = [now, now + ACCESS_LIFE_MS].map((ms) => Math.floor(ms / SECOND_MS));
       return {
-        accessToken: sign({ sub: userId, sid: signInId, iat, exp }),
+        accessToken: sign({ sub: userId, did: deviceId, sid: signInId, iat, exp }),
         refreshToken: [signInId, refreshCount, seal('refresh', signInId, refreshCount)].join('.'),
       };
     },
 
+    /** Who the token says is calling. Whether that sign-in still stands is for the database to say. */
     readAccessToken(token, now) {
       try {
-        const { sid, exp } = verify(token);
-        return now < exp * SECOND_MS ? { signInId: sid, expiresAt: exp * SECOND_MS } : null;
+        const { sub, did, sid, exp } = verify(token);
+        if (now < exp * SECOND_MS)
+          return { id: sub, deviceId: did, signInId: sid, expiresAt: exp * SECOND_MS };
       } catch {
-        return null;
+        // Refused below.
       }
+      throw new Refusal('sign_in_needed');
     },
 
     readRefreshToken(token) {

@@ -9,14 +9,15 @@ import { findValidators, loadNetworks } from '../networks/index.js';
 import { RideBook, scanResult } from './rideBook.js';
 import { loadPasses } from './snapshot.js';
 
-const believed = (claimedAt, lastContactAt, arrivedAt) =>
-  believedScanTime({ claimedAt, lastContactAt: Date.parse(lastContactAt), arrivedAt });
-
 /** When a scan counts as made, or null if its signature is not its phone's. */
 function timeOf(scan, now) {
   if (!scan.signature) return now;
   if (!isSameSecret(scan.signature, signScan(scan.device.scanKey, scan.intent.key, scan))) return null;
-  return believed(Date.parse(scan.scannedAt), scan.device.lastContactAt, now);
+  return believedScanTime({
+    claimedAt: Date.parse(scan.scannedAt),
+    lastContactAt: Date.parse(scan.device.lastContactAt),
+    arrivedAt: now,
+  });
 }
 
 /** A rider who boarded with no signal could not know that the route had been stopped. */
@@ -70,29 +71,27 @@ async function boardRiders(work, requests) {
     ),
     loadNetworks(work),
     loadPasses(db, userIds, Math.min(...scans.map((scan) => scan.at ?? now))),
-    recordContact(
-      work,
-      scans.map((scan) => scan.device.id),
-    ),
   ]);
 
   async function decideAndWrite(wallets) {
-    const [validators, networks, passOf, contacts] = await loading;
+    const [validators, networks, passOf] = await loading;
     const book = new RideBook();
     const answers = scans.map((scan, index) => {
       const [wallet, pass] = [wallets.get(userIds[index]), passOf(userIds[index])];
-      // Scans sent together were all let in under one last contact; only the first may use it.
-      scan.at &&= believed(scan.at, contacts.get(scan.device.id), now);
       return answerScan(scan, { validator: validators[index], networks, wallet, pass, book });
     });
     await book.save(work);
+    await recordContact(
+      work,
+      scans.map((scan) => scan.device.id),
+    );
     return answers;
   }
   const [answers] = await Promise.all([withWallets(work, userIds, decideAndWrite), loading]);
   return answers;
 }
 
-/** Gives `board({intent, device, …scan})`. */
+/** Gives `board({intent, caller, …scan})`. */
 export const createScanner = ({ transact }) =>
   answerInBatches(transact, {
     handle: boardRiders,

@@ -3,7 +3,7 @@ import { decideBoarding, isProofFresh, rideEndsAt } from '@bus-ticket-running/ru
 import { createIntent } from '../../platform/idempotency.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { findDevice } from '../account/index.js';
+import { findDevices } from '../account/index.js';
 import { withWallet } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
 import { findConcessions, findTicket, presentTicket } from '../pass/index.js';
@@ -30,7 +30,8 @@ async function settlePending(board, device, { idempotencyKey: key, body }) {
   if (!scan?.signature) return null;
   try {
     const intent = createIntent({ userId: device.userId, key, endpointName: 'scan', body: scan });
-    return (await board({ ...scan, queued: true, intent, device })).trip.id;
+    const caller = { deviceId: device.id, signInId: device.signInId };
+    return (await board({ ...scan, queued: true, intent, caller })).trip.id;
   } catch (error) {
     if (error instanceof Refusal) return null;
     throw error;
@@ -41,7 +42,7 @@ const isId = (text) => Id.safeParse(text).success;
 
 export async function checkProof(call, qr, board) {
   const proof = readProof(qr);
-  const device = isId(proof.deviceId) && (await findDevice(call.db, proof.deviceId));
+  const [device] = isId(proof.deviceId) ? await findDevices(call.db, [proof.deviceId]) : [];
   if (!device || !isSameSecret(proof.seal ?? '', sealProof(device.scanKey, proof)))
     return onProof('not_valid', 'forged');
   if (!isProofFresh(proof.step, call.now)) return onProof('expired', 'old_picture');

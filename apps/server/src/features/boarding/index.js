@@ -1,5 +1,5 @@
 import { QR_KINDS, STAFF } from '@bus-ticket-running/contract';
-import { transactional } from '../../platform/http/index.js';
+import { batched, transactional } from '../../platform/http/index.js';
 import { createScanner } from './board.js';
 import { boardingChecks } from './books.js';
 import { checkProof, checkTicket, takeRideFromTicket } from './checks.js';
@@ -17,8 +17,7 @@ export function boardingFeature(platform) {
   const proofChecker = { access: STAFF, check: (call, qr) => checkProof(call, qr, board) };
   return {
     routes: {
-      scan: ({ caller: { deviceId, scanKey, lastContactAt }, intent }, scan) =>
-        board({ intent, device: { id: deviceId, scanKey, lastContactAt }, ...scan }),
+      scan: batched(({ intent, caller }, scan) => board({ intent, caller, ...scan })),
       getBoardingSnapshot,
       addCompanions: transactional(addCompanions),
       listTrips: (call, input) => listTrips(call, { ...input, userId: call.caller.id }),

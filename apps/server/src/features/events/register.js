@@ -1,6 +1,7 @@
 import { EXTRA_DETAILS, Registration } from '@bus-ticket-running/contract';
 import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-ticket-running/rules';
 import { insertMany } from '../../platform/database/index.js';
+import { batched } from '../../platform/http/index.js';
 import { answerInBatches } from '../../platform/idempotency.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
@@ -137,13 +138,15 @@ export async function enterRunners(work, requests) {
 export function createRegistrar({ transact }) {
   // An event's batches queue for its lock, so a second lane would only halve their size.
   const enter = answerInBatches(transact, { handle: enterRunners, lanes: 1 });
-  return ({ caller, intent, origin }, { id, ...input }) =>
+  return batched(({ caller, intent, origin }, { id, ...input }) =>
     enter({
-      ...input,
-      emergencyPhone: normalisePhone(input.emergencyPhone, 'emergencyPhone'),
       eventId: id,
       userId: caller.id,
+      caller,
       intent,
       origin,
-    });
+      ...input,
+      emergencyPhone: normalisePhone(input.emergencyPhone, 'emergencyPhone'),
+    }),
+  );
 }

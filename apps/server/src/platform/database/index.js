@@ -32,6 +32,6 @@ export async function openDatabase(settings, log) {
   }
 
   // Never use `db` inside a transaction: on the embedded database it waits for that transaction to end.
-  const db = createDb((text, values) => withConnection((run) => run(text, values)));
+  const db = createDb((...statement) => withConnection((run) => run(...statement)));
   return { db, transaction, listen, maintain, close };
 }

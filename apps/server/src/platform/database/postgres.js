@@ -12,6 +12,12 @@ function holdWritesThisTurn(socket) {
   queueMicrotask(() => process.nextTick(() => socket.uncork()));
 }
 
+const statementNames = new Map();
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
 export function connectPostgres({ url, poolSize, log }) {
   const connection = {
     connectionString: url,
@@ -47,9 +53,9 @@ export function connectPostgres({ url, poolSize, log }) {
     async withConnection(action) {
       const client = await pool.connect();
       try {
-        return await action(async (text, values) => {
+        return await action(async (text, values, isFixed) => {
           holdWritesThisTurn(client.connection.stream);
-          const result = await client.query(text, values);
+          const result = await client.query({ text, values, name: isFixed ? nameOf(text) : undefined });
           return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
         });
       } finally {

@@ -8,6 +8,9 @@ import { readUpload } from './uploads.js';
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
 
+/** Marks a handler that hands its `call.caller` to `answerInBatches`, which checks the sign-in in its stead. */
+export const batched = (handler) => Object.assign(handler, { isBatched: true });
+
 const isAudited = ({ access, method, audited = true }) =>
   audited && Array.isArray(access) && method !== 'GET';
 
@@ -30,14 +33,17 @@ function describe(name, endpoint) {
  * the input is path, query and body together. `call.transact` adds the idempotency record and the audit
  * entry that the table asks for to the handler's own transaction, so a feature cannot forget either.
  */
-export function registerEndpoints(app, { handlers, authenticate, newCall, settings }) {
+export function registerEndpoints(app, { handlers, tokens, authenticate, newCall, settings, clock }) {
   app.decorateRequest('caller', null);
   app.decorateRequest('upload', null);
 
-  const checkAccess = (access) => async (request) => {
-    request.caller = await authenticate(request.headers.authorization?.replace(/^bearer /i, ''));
-    if (access && !access.includes(request.caller.role)) throw new Refusal('forbidden');
-  };
+  const checkAccess =
+    ({ access }, { isBatched }) =>
+    async (request) => {
+      const token = request.headers.authorization?.replace(/^bearer /i, '');
+      request.caller = isBatched ? tokens.readAccessToken(token, clock.now()) : await authenticate(token);
+      if (access && !access.includes(request.caller.role)) throw new Refusal('forbidden');
+    };
 
   function callFor(name, endpoint, request, input) {
     const { caller, params, body } = request;
@@ -64,7 +70,7 @@ export function registerEndpoints(app, { handlers, authenticate, newCall, settin
       url: endpoint.path,
       schema: describe(name, endpoint),
       config: { endpoint },
-      onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint.access)],
+      onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint, handlers[name])],
       preValidation: endpoint.upload ? [(request) => readUpload(request, endpoint.upload)] : [],
       async handler(request, reply) {
         // Only what a schema has checked reaches a service.
