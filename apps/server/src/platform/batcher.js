@@ -1,6 +1,6 @@
 // Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
 const WORTH_A_LANE = 12;
-const PATIENCE_MS = 10;
+const PATIENCE_MS = 50;
 
 /**
  * Gathers concurrent calls so that they share their round trips and their commit. A call waits only

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { compiledOnce, insertMany, isAnyOf } from './database/index.js';
 
-// A limited number of something. Counting rows and then inserting one oversells; here the check and
-// the change are one statement.
+// A limited number of something. Counting rows and then inserting one oversells; here the count is one
+// row, whose constraint fails any transaction that would take more than there is.
 
 /** Each is `{id, capacity}`. */
 export const openQuotas = (db, quotas) => insertMany(db, 'quotas', quotas);
@@ -10,12 +10,10 @@ export const openQuotas = (db, quotas) => insertMany(db, 'quotas', quotas);
 export const removeQuotas = (db, ids) => db.deleteFrom('quotas').where(isAnyOf('id', ids)).execute();
 
 const change = compiledOnce(
-  (db, id, count) => sql`
-    update quotas set taken = taken + ${count} where id = ${id} and taken + ${count} <= capacity returning id`,
+  (db, id, count) => sql`update quotas set taken = taken + ${count} where id = ${id}`,
 );
 
-/** Takes all of `count` or none, and says which. */
-export const takeFromQuota = async (db, id, count) => (await change(db, id, count)).length > 0;
+export const takeFromQuota = (db, id, count) => change.send(db, id, count);
 
 export const returnToQuota = (db, id, count) => change.send(db, id, -count);
 

@@ -14,7 +14,15 @@ import { sql } from 'kysely';
 import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { announceStanding, eventMessage, lockEvents, placeIn, presentEvent, withEvents } from './events.js';
+import {
+  announceStanding,
+  eventMessage,
+  findEvents,
+  lockEvents,
+  placeIn,
+  presentEvent,
+  withEvents,
+} from './events.js';
 
 // An entry is a row of `registrations` with its `event` and `category`.
 
@@ -41,11 +49,11 @@ export async function findEntry(db, query, id) {
 const selectEntries = compiledOnce((db, ids) => entries(db).where(isAnyOf('id', ids)).orderBy('id'));
 
 /** Locks the runners and events of these `{id, userId, eventId}`, and gives the entries as they now are. */
-export async function lockEntries(work, known) {
+export async function lockEntries(work, known, { locksEvents = true } = {}) {
   const each = (name) => known.map((entry) => entry[name]);
   await lockUsers(work, each('userId'));
   const [events, rows] = await Promise.all([
-    lockEvents(work, each('eventId')),
+    locksEvents ? lockEvents(work, each('eventId')) : findEvents(work.db, each('eventId')),
     selectEntries(work.db, each('id')),
   ]);
   return rows.map((row) => placeIn(events.get(row.eventId), row));
@@ -66,7 +74,7 @@ export const bibOf = ({ category, bibNumber }) => bibNumber && formatBib(categor
 export const entryMessage = (entry, kind, more) =>
   eventMessage(entry, kind, { registrationId: entry.id, ...more });
 
-export const withBib = (entry) => ({ ...entry, categoryCode: entry.category.code, bib: bibOf(entry) });
+export const withBib = (entry) => ({ categoryCode: entry.category.code, bib: bibOf(entry), ...entry });
 
 export function presentRegistration(call, entry) {
   const { event } = entry;

@@ -34,7 +34,7 @@ async function load(db, select, eventIds) {
 export const findEvents = (db, ids) => load(db, selectEvents, ids);
 
 /**
- * The one lock behind all that belongs to an event: its terms, places, BIBs, entries and waiting list.
+ * The one lock behind all that belongs to an event: its terms, places, entries and waiting list.
  * Lock any users first. Services keep the events that it gives up to date as they write.
  */
 export const lockEvents = (work, ids) => load(work.db, selectAndLock, ids);
@@ -81,11 +81,11 @@ export async function withEvents(db, rows) {
 export function presentEvent({ now, origin }, event) {
   const isFull = event.categories.every((category) => category.placesLeft === 0);
   return {
-    ...event,
     status: eventStatus(event, now),
     coverUrl: mediaUrl(origin, event.cover),
     whyNotOpen: whyNotOpen(event, now) ?? (isFull ? 'full' : null),
     freeRideDates: freeRideDates(event),
+    ...event,
   };
 }
 

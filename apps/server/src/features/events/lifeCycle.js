@@ -1,25 +1,33 @@
 import { toIso } from '@bus-ticket-running/rules';
-import { updateMany } from '../../platform/database/index.js';
-import { distinct, indexBy } from '../../platform/lists.js';
+import { sql } from 'kysely';
+import { compiledOnce } from '../../platform/database/index.js';
+import { distinct, groupBy, indexBy } from '../../platform/lists.js';
 import { notify } from '../inbox/index.js';
 import { failPayments, findPayments, refundPayments } from '../payments/index.js';
 import { bibOf, changeEntries, entryMessage, lockEntries } from './entries.js';
 import { settleFreeRides } from './freeRides.js';
 import { freePlaces } from './places.js';
 
-/** Gives each locked entry the next BIB of its category. */
+const advanceBibCounter = compiledOnce(
+  (db, id, count) => sql`
+    update event_categories set last_bib_number = last_bib_number + ${count} where id = ${id}
+    returning id, last_bib_number - ${count} as last_given`,
+);
+
+/** Gives each entry, whose runner is locked, the next BIB of its category. */
 export async function confirmEntries(work, entries) {
-  await changeEntries(work, entries, ({ category }) => ({
+  const entriesIn = groupBy(entries, (entry) => entry.categoryId);
+  const categoryIds = distinct(entries.map((entry) => entry.categoryId)).sort();
+  const advanced = await Promise.all(
+    categoryIds.map((id) => advanceBibCounter(work.db, id, entriesIn(id).length)),
+  );
+  const counters = indexBy(advanced.flat(), (counter) => counter.id);
+  await changeEntries(work, entries, ({ categoryId }) => ({
     status: 'confirmed',
-    bibNumber: (category.lastBibNumber += 1),
+    bibNumber: (counters.get(categoryId).lastGiven += 1),
     holdUntil: null,
     confirmedAt: toIso(work.now),
   }));
-  const counters = distinct(entries.map((entry) => entry.category)).map(({ id, lastBibNumber }) => ({
-    id,
-    lastBibNumber,
-  }));
-  await updateMany(work.db, 'eventCategories', counters);
   await notify(
     work,
     entries.map((entry) => entryMessage(entry, 'registration_confirmed', { bib: bibOf(entry) })),
@@ -56,13 +64,15 @@ export async function cancelEntries(work, entries, cancelReason, refundOf) {
   await settlePayments(work, entries, cancelReason === 'event_cancelled' ? cancelReason : 'entry_cancelled');
 }
 
-async function lockHolds(work, payments) {
+async function lockHolds(work, payments, options) {
   const known = payments.map(({ refId, userId, terms }) => ({ id: refId, userId, eventId: terms.eventId }));
-  return (await lockEntries(work, known)).filter((entry) => entry.status === 'pending_payment');
+  return (await lockEntries(work, known, options)).filter((entry) => entry.status === 'pending_payment');
 }
 
 /** A hold and its payment end in one transaction, so money that is in time always finds its place. */
 export const eventPayments = {
-  onPaid: async (work, payments) => confirmEntries(work, await lockHolds(work, payments)),
+  // The place is already held, so confirming need not queue behind new entries for the event's lock.
+  onPaid: async (work, payments) =>
+    confirmEntries(work, await lockHolds(work, payments, { locksEvents: false })),
   onFailed: async (work, payments) => endEntries(work, await lockHolds(work, payments), 'unpaid'),
 };

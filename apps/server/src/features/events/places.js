@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { distinct } from '../../platform/lists.js';
 import { returnToQuota, takeFromQuota } from '../../platform/quota.js';
-import { Refusal } from '../../platform/refusal.js';
+
 import { notify } from '../inbox/index.js';
 import { announceStanding, eventMessage, placeIn } from './events.js';
 
@@ -16,9 +16,8 @@ function countByCategory(holders) {
 }
 
 /** Takes a place for each holder, whom the caller has already counted off its category's `placesLeft`. */
-export async function takePlaces({ db }, holders) {
-  const taken = countByCategory(holders).map(([category, count]) => takeFromQuota(db, category.id, count));
-  if ((await Promise.all(taken)).includes(false)) throw new Refusal('full');
+export function takePlaces({ db }, holders) {
+  for (const [category, count] of countByCategory(holders)) takeFromQuota(db, category.id, count);
 }
 
 const selectNextInLine = compiledOnce(
@@ -39,7 +38,7 @@ export async function offerFreePlaces(work, event) {
     waiting.category.placesLeft -= 1;
     announceStanding(work, waiting);
   }
-  await takePlaces(work, chosen);
+  takePlaces(work, chosen);
   const offers = chosen.map(({ id }) => ({ id, status: 'offered', offerUntil }));
   await updateMany(work.db, 'waitingList', offers);
   const offerTo = (waiting) =>

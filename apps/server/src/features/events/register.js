@@ -122,7 +122,7 @@ export async function enterRunners(work, requests) {
     work,
     entriesWhere(({ payment }) => !payment),
   );
-  await takePlaces(
+  takePlaces(
     work,
     entriesWhere(({ waiting }) => !waiting?.isUsed),
   );

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { NIL as BEFORE_ALL_IDS } from 'uuid';
 import { newId } from '../../platform/ids.js';
 import { notify } from '../inbox/index.js';
-import { entryMessage, hasGoodBib, isLive, lockEntries } from './entries.js';
+import { entryMessage, isLive, lockEntries } from './entries.js';
 import { settleFreeRides } from './freeRides.js';
 import { cancelEntries } from './lifeCycle.js';
 import { rewardResults } from './results/points.js';
@@ -34,7 +34,7 @@ async function refundEveryone(work, entries, { message }) {
 const KINDS = {
   tell: { reaches: isLive, run: tell },
   cancel: { reaches: isLive, run: refundEveryone },
-  rides: { reaches: hasGoodBib, run: settleFreeRides },
+  rides: { reaches: isLive, run: settleFreeRides },
   results: { reaches: sql`is_result_new`, run: rewardResults },
 };
 

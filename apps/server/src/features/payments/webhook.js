@@ -49,10 +49,13 @@ async function applyNotices(work, notices) {
 
 export function createWebhook({ settings, transact }) {
   const signatures = new Webhook(settings.webhookSecret);
-  const apply = createBatcher({
-    keyOf: (notice) => notice.providerRef,
-    run: (notices) => transact((work) => applyNotices(work, notices)),
-  });
+  const createQueue = () =>
+    createBatcher({
+      keyOf: (notice) => notice.providerRef,
+      run: (notices) => transact((work) => applyNotices(work, notices)),
+    });
+  // Freeing what a failed payment held takes locks that paid ones should not wait for.
+  const [applyPaid, applyOther] = [createQueue(), createQueue()];
 
   return function receivePaymentNotice({ request }, notice) {
     try {
@@ -60,6 +63,6 @@ export function createWebhook({ settings, transact }) {
     } catch {
       throw new Refusal('bad_signature');
     }
-    return apply(notice);
+    return notice.status === 'paid' ? applyPaid(notice) : applyOther(notice);
   };
 }

@@ -52,8 +52,10 @@ export async function updateMany(db, table, rows, keys = ['id']) {
   const changes = names.filter((name) => !keys.includes(name)).map(quoted);
   const assignments = changes.map((column) => `${column} = fresh.${column}`).join(', ');
   const match = keys.map((key) => `stored.${quoted(key)} = fresh.${quoted(key)}`).join(' and ');
-  await db.send(
-    `update ${quoted(table)} stored set ${assignments} from ${source} fresh where ${match}`,
-    values,
-  );
+  // The second test makes every plan go straight to these rows, however it joins.
+  const where = `${match} and stored.${quoted(keys[0])} = any($2)`;
+  await db.send(`update ${quoted(table)} stored set ${assignments} from ${source} fresh where ${where}`, [
+    ...values,
+    rows.map((row) => row[keys[0]]),
+  ]);
 }
