@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { parsers } from './parsers.js';
+import { parsers, toObjects } from './parsers.js';
 
 const RELISTEN_MS = 1000;
 
@@ -55,8 +55,13 @@ export function connectPostgres({ url, poolSize, log }) {
       try {
         return await action(async (text, values, isFixed) => {
           holdWritesThisTurn(client.connection.stream);
-          const result = await client.query({ text, values, name: isFixed ? nameOf(text) : undefined });
-          return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
+          const result = await client.query({
+            text,
+            values,
+            rowMode: 'array',
+            name: isFixed ? nameOf(text) : undefined,
+          });
+          return { rows: toObjects(result), count: result.rowCount ?? 0 };
         });
       } finally {
         client.release();

@@ -7,7 +7,13 @@ import {
   PostgresQueryCompiler,
 } from 'kysely';
 
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+/** The engines name their rows' fields themselves, in one pass. */
+class ColumnNames extends CamelCasePlugin {
+  async transformResult({ result }) {
+    return result;
+  }
+}
+const columnNames = new ColumnNames();
 
 /**
  * The `db` that services use. Kysely only builds its SQL: its own transactions would wait for each
@@ -27,7 +33,7 @@ export function createDb(run, send = (text, values) => run(text, values, true)) 
   };
   const driver = Object.assign(new DummyDriver(), { acquireConnection: async () => connection });
   const builder = new Kysely({
-    plugins: [camelCase],
+    plugins: [columnNames],
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new PostgresAdapter(),
@@ -35,8 +41,7 @@ export function createDb(run, send = (text, values) => run(text, values, true)) 
       createQueryCompiler: () => new PostgresQueryCompiler(),
     },
   });
-  const fetch = async (text, values) =>
-    (await camelCase.transformResult({ result: await run(text, values, true) })).rows;
+  const fetch = async (text, values) => (await run(text, values, true)).rows;
   return Object.assign(builder, { fetch, send });
 }
 

@@ -1,4 +1,5 @@
 import { endpoints, ErrorReply } from '@bus-ticket-running/contract';
+import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { recordOperatorAction } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
@@ -33,7 +34,7 @@ function describe(name, endpoint) {
  * the input is path, query and body together. `call.transact` adds the idempotency record and the audit
  * entry that the table asks for to the handler's own transaction, so a feature cannot forget either.
  */
-export function registerEndpoints(app, { handlers, tokens, authenticate, newCall, settings, clock }) {
+export async function registerEndpoints(app, { handlers, tokens, authenticate, newCall, settings, clock }) {
   app.decorateRequest('caller', null);
   app.decorateRequest('upload', null);
 
@@ -63,9 +64,9 @@ export function registerEndpoints(app, { handlers, tokens, authenticate, newCall
     return Object.assign(call, { request, intent, transact });
   }
 
-  for (const [name, endpoint] of Object.entries(endpoints)) {
+  function addRoute(scope, [name, endpoint]) {
     if (!handlers[name]) throw new Error(`No handler for the endpoint ${name}`);
-    app.route({
+    scope.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: describe(name, endpoint),
@@ -94,4 +95,12 @@ export function registerEndpoints(app, { handlers, tokens, authenticate, newCall
       },
     });
   }
+
+  const entries = Object.entries(endpoints);
+  for (const entry of entries.filter(([, { upload }]) => !upload)) addRoute(app, entry);
+  // In a scope of their own, or the multipart plugin's hooks would run for every request.
+  await app.register(async (scope) => {
+    await scope.register(multipart);
+    for (const entry of entries.filter(([, { upload }]) => upload)) addRoute(scope, entry);
+  });
 }

@@ -1,5 +1,5 @@
 import { SERVER_TIME_HEADER } from '@bus-ticket-running/contract';
-import multipart from '@fastify/multipart';
+
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { errorCodes, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -38,6 +38,9 @@ export async function createHttpServer(platform) {
   const app = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: settings.logLevel !== 'debug' }),
+    // Only a debug log has several lines to tie to one request.
+    childLoggerFactory: (logger, bindings) =>
+      settings.logLevel === 'debug' ? logger.child(bindings) : logger,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: settings.trustedProxies ?? false,
@@ -70,10 +73,10 @@ export async function createHttpServer(platform) {
   });
   // The plugin's own hook would come after the sign-in check, and miss every request refused there.
   app.addHook('onRequest', app.rateLimit());
-  await app.register(multipart);
+
   await registerDocs(app, version);
   await registerSocket(app, platform);
   await registerWebApps(app);
-  registerEndpoints(app, platform);
+  await registerEndpoints(app, platform);
   return app;
 }
