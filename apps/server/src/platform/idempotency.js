@@ -36,13 +36,14 @@ const selectRecords = compiledOnce(
  * Answers requests of different users, each with an `intent`. Those seen before get their first answer;
  * the rest go to `handle`, whose answers are recorded in the same transaction as their effects.
  */
-async function answerEach(work, requests, { handle, isReopened = () => false, refuseEach }) {
+async function answerEach(work, requests, { load, handle, isReopened = () => false, refuseEach }) {
   const userIds = requests.map(({ intent }) => intent.userId);
   await lockUsers(work, userIds);
   const keys = requests.map(({ intent }) => intent.key);
-  const [stored, refusals] = await Promise.all([
+  const [stored, refusals, loaded] = await Promise.all([
     selectRecords(work.db, userIds, keys),
     refuseEach?.(work, requests),
+    load?.(work, requests),
   ]);
   const records = indexBy(stored, (record) => record.userId);
 
@@ -54,7 +55,7 @@ async function answerEach(work, requests, { handle, isReopened = () => false, re
   }
 
   const fresh = requests.filter((request) => !answers.has(request));
-  const results = fresh.length > 0 ? await handle(work, fresh) : [];
+  const results = fresh.length > 0 ? await handle(work, fresh, loaded) : [];
   fresh.forEach((request, index) => answers.set(request, results[index]));
   const createdAt = toIso(work.now);
   await insertMany(
@@ -94,14 +95,14 @@ async function checkSignIns(work, requests) {
 /**
  * `answerOnce` for a hot path: gives a function from one request, `{intent, caller, …}`, to its answer.
  *
- * @param handle `(work, requests)` gives a reply or a `Refusal` for each, and writes nothing for a refusal
+ * @param load `(work, requests)` may read what `handle` needs in the round trip that takes the lock
+ * @param handle `(work, requests, loaded)` gives a reply or a `Refusal` for each, and writes nothing for a refusal
  * @param isReopened `(request, firstAnswer)` says that a repeat brings news and must be decided again
  */
-export function answerInBatches(transact, { handle, isReopened, lanes }) {
+export function answerInBatches(transact, { lanes, ...steps }) {
   return createBatcher({
     lanes,
     keyOf: (request) => request.intent.userId,
-    run: (requests) =>
-      transact((work) => answerEach(work, requests, { handle, isReopened, refuseEach: checkSignIns })),
+    run: (requests) => transact((work) => answerEach(work, requests, { refuseEach: checkSignIns, ...steps })),
   });
 }

@@ -1,13 +1,16 @@
 import { signScan } from '@bus-ticket-running/contract';
-import { believedScanTime, decideBoarding } from '@bus-ticket-running/rules';
+import { believedScanTime, decideBoarding, MINUTE_MS } from '@bus-ticket-running/rules';
 import { answerInBatches } from '../../platform/idempotency.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { recordContact } from '../account/index.js';
-import { withWallets } from '../ledger/index.js';
+import { openWallets, saveWallets } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
 import { RideBook, scanResult } from './rideBook.js';
 import { loadPasses } from './snapshot.js';
+
+// Nearly every scan is this fresh, so its pass can be read before its time has been judged.
+const USUAL_AGE_MS = MINUTE_MS;
 
 /** When a scan counts as made, or null if its signature is not its phone's. */
 function timeOf(scan, now) {
@@ -59,41 +62,50 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
   return scanResult(wallet, networkCode, { status, shortfall, ...recorded });
 }
 
-/** Lock, load, decide, write: one scan each of several riders, in the same three round trips. */
-async function boardRiders(work, requests) {
+const riderOf = (request) => request.intent.userId;
+
+async function loadRiders(work, requests) {
   const { db, now } = work;
-  const scans = requests.map((request) => ({ at: timeOf(request, now), ...request }));
-  const userIds = scans.map((scan) => scan.intent.userId);
-  const loading = Promise.all([
+  const userIds = requests.map(riderOf);
+  const [validators, networks, passOf, wallets] = await Promise.all([
     findValidators(
       db,
-      scans.map((scan) => scan.qr),
+      requests.map((request) => request.qr),
     ),
     loadNetworks(work),
-    loadPasses(db, userIds, Math.min(...scans.map((scan) => scan.at ?? now))),
+    loadPasses(db, userIds, now - USUAL_AGE_MS),
+    openWallets(work, userIds),
   ]);
+  const validatorOf = new Map(requests.map((request, index) => [request.qr, validators[index]]));
+  return { validatorOf, networks, passOf, wallets };
+}
 
-  async function decideAndWrite(wallets) {
-    const [validators, networks, passOf] = await loading;
-    const book = new RideBook();
-    const answers = scans.map((scan, index) => {
-      const [wallet, pass] = [wallets.get(userIds[index]), passOf(userIds[index])];
-      return answerScan(scan, { validator: validators[index], networks, wallet, pass, book });
-    });
-    await book.save(work);
-    await recordContact(
-      work,
-      scans.map((scan) => scan.device.id),
-    );
-    return answers;
-  }
-  const [answers] = await Promise.all([withWallets(work, userIds, decideAndWrite), loading]);
+/** Decides and writes one scan each of several riders. With the lock and load, that is two round trips. */
+async function boardRiders(work, requests, { validatorOf, networks, wallets, ...loaded }) {
+  const { db, now } = work;
+  const scans = requests.map((request) => ({ at: timeOf(request, now), ...request }));
+  const earliest = Math.min(...scans.map((scan) => scan.at ?? now));
+  const passOf =
+    earliest < now - USUAL_AGE_MS ? await loadPasses(db, scans.map(riderOf), earliest) : loaded.passOf;
+
+  const book = new RideBook();
+  const answers = scans.map((scan) => {
+    const [wallet, pass] = [wallets.get(riderOf(scan)), passOf(riderOf(scan))];
+    return answerScan(scan, { validator: validatorOf.get(scan.qr), networks, wallet, pass, book });
+  });
+  await book.save(work);
+  await saveWallets(work, wallets);
+  await recordContact(
+    work,
+    scans.map((scan) => scan.device.id),
+  );
   return answers;
 }
 
 /** Gives `board({intent, caller, …scan})`. */
 export const createScanner = ({ transact }) =>
   answerInBatches(transact, {
+    load: loadRiders,
     handle: boardRiders,
     // "Top up needed" never reached the phone, which let its rider board: now there is a ride to account for.
     isReopened: (scan, first) => scan.queued && first.status === 'top_up_needed' && !first.trip,

@@ -1,6 +1,6 @@
 import { NETWORK_CODES, toIso } from '@bus-ticket-running/rules';
 import { compiledOnce, insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
-import { distinct, groupBy } from '../../platform/lists.js';
+import { groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { Wallet } from './wallet.js';
@@ -28,14 +28,23 @@ const selectAccounts = compiledOnce((db, userIds) =>
     .where(isAnyOf('users.id', userIds)),
 );
 
-async function loadWallets({ db, now }, userIds) {
-  const rows = await selectAccounts(db, userIds);
+/** Locks these riders and gives their wallets by user id, for `saveWallets`. Open a rider's only once at a time. */
+export async function openWallets(work, userIds) {
+  await lockUsers(work, userIds);
+  const rows = await selectAccounts(work.db, userIds);
   const accountsOf = groupBy(rows, (row) => row.userId);
-  const walletOf = (accounts) => new Wallet(orNotFound(accounts[0]), accounts, now);
+  const walletOf = (accounts) => new Wallet(orNotFound(accounts[0]), accounts, work.now);
   return new Map(userIds.map((userId) => [userId, walletOf(accountsOf(userId))]));
 }
 
-async function saveWallets(work, wallets) {
+/** Writes what was posted. Money that reaches a rider with a debt pays it first, whatever brought it. */
+export async function saveWallets(work, walletsByUser) {
+  const wallets = [...walletsByUser.values()];
+  for (const wallet of wallets) {
+    const wasCredited = wallet.moneyEntries.some((entry) => entry.deltaIdr > 0);
+    if (wasCredited && wallet.owedIdr > 0) await work.collectDebt(work, wallet);
+  }
+
   const accounts = wallets
     .flatMap((wallet) => [...wallet.changedAccounts])
     .map(({ userId, networkCode, balanceIdr, owedIdr, updatedAt }) => ({
@@ -66,19 +75,10 @@ async function saveWallets(work, wallets) {
   earners.forEach((user) => work.announce(user.id, 'me'));
 }
 
-/**
- * Locks these riders, hands `action` their wallets by user id, and writes what it posted. Money that
- * reaches a rider with a debt pays it first, whatever brought it. Do not nest calls for one rider.
- */
 export async function withWallets(work, userIds, action) {
-  await lockUsers(work, userIds);
-  const wallets = await loadWallets(work, distinct(userIds));
+  const wallets = await openWallets(work, userIds);
   const result = await action(wallets);
-  for (const wallet of wallets.values()) {
-    const wasCredited = wallet.moneyEntries.some((entry) => entry.deltaIdr > 0);
-    if (wasCredited && wallet.owedIdr > 0) await work.collectDebt(work, wallet);
-  }
-  await saveWallets(work, [...wallets.values()]);
+  await saveWallets(work, wallets);
   return result;
 }
 
