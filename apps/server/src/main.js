@@ -35,7 +35,10 @@ async function serve(settings) {
 
 /** Several processes share the port. If one ends, all do, for whatever supervises the server to restart. */
 async function serveFromWorkers({ processes }) {
-  const stopAll = () => Object.values(cluster.workers).forEach((worker) => worker.process.kill());
+  function stopAll() {
+    // A second signal could catch a worker halfway out.
+    for (const { process: worker } of Object.values(cluster.workers)) if (!worker.killed) worker.kill();
+  }
   onSignal(stopAll);
   cluster.on('exit', (worker, exitCode) => {
     if (exitCode !== 0) process.exitCode = 1;
