@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { compiledOnce, isAnyOf } from './database/index.js';
+import { compiledOnce } from './database/index.js';
 import { distinct } from './lists.js';
 
 /**
@@ -27,13 +27,9 @@ export function createTransact({ database, clock, realtime, context }) {
   };
 }
 
-const lock = compiledOnce((db, ids) =>
-  db
-    .selectFrom('users')
-    .select(sql`1`.as('locked'))
-    .where(isAnyOf('id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate(),
+const lock = compiledOnce(
+  (db, ids) =>
+    sql`select count(*) from (select from users where id = any(${ids}) order by id for no key update) locked`,
 );
 
 /**

@@ -1,22 +1,26 @@
 import { fareAt } from '@bus-ticket-running/rules';
 import { compiledOnce } from '../../platform/database/index.js';
-import { groupBy, indexBy } from '../../platform/lists.js';
 
-const selectNetworks = compiledOnce((db) => db.selectFrom('networks').selectAll().orderBy('code'));
-const selectFares = compiledOnce((db) => db.selectFrom('fares').selectAll().orderBy('id'));
+const selectWithFares = compiledOnce((db) =>
+  db
+    .selectFrom('networks')
+    .leftJoin('fares', 'networkCode', 'code')
+    .selectAll()
+    .orderBy('code')
+    .orderBy('id'),
+);
 
 /** Both networks by code, each with its settings and dated `fares`. Never cached: money rests on them. */
 export async function loadNetworks({ db, now }) {
-  const [networks, fares] = await Promise.all([selectNetworks(db), selectFares(db)]);
-  const faresOf = groupBy(fares, (fare) => fare.networkCode);
-  const present = (network) => ({
-    ...network,
-    id: network.code,
-    currency: 'IDR',
-    fares: faresOf(network.code),
-    fareIdr: fareAt(faresOf(network.code), null, now),
-  });
-  return indexBy(networks.map(present), (network) => network.code);
+  const networks = new Map();
+  for (const { id, networkCode, routeCode, fareIdr, startsAt, ...settings } of await selectWithFares(db)) {
+    const { code } = settings;
+    if (!networks.has(code))
+      networks.set(code, { id: code, currency: 'IDR', fareIdr: null, fares: [], ...settings });
+    if (id) networks.get(code).fares.push({ id, networkCode, routeCode, fareIdr, startsAt });
+  }
+  for (const network of networks.values()) network.fareIdr = fareAt(network.fares, null, now);
+  return networks;
 }
 
 export const listNetworks = async (call) => ({

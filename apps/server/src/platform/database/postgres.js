@@ -26,8 +26,9 @@ export function connectPostgres({ url, poolSize, log }) {
     // Our queries fetch a few rows by key, where compiling or scanning only ever loses.
     options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   };
-  // Pipelining sends a transaction's independent statements in one round trip.
-  const pool = new pg.Pool({ ...connection, max: poolSize, pipeline: true });
+  // Pipelining sends a transaction's independent statements in one round trip. Idle connections stay,
+  // or the first rush after a lull would have to sign in and plan everything again.
+  const pool = new pg.Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0 });
   const warn = (err) => log.warn({ err }, 'Lost a database connection');
   pool.on('connect', (client) => client.on('error', warn));
   pool.on('error', () => {});
