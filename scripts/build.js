@@ -6,5 +6,5 @@ import { main } from './support/run.js';
 await main(async () => {
   await undoLinkToTemporaryClone();
   await ensureDependencies();
-  await ensureBuilds();
+  await ensureBuilds(process.argv.slice(2));
 });

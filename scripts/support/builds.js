@@ -7,10 +7,15 @@ import { npm, projectRoot, step } from './run.js';
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
-const BUILDS = [
-  { label: "Building the app's web version", workspace: 'apps/mobile', script: 'build:web', env: EXPO_ENV },
-  { label: 'Building the console', workspace: 'apps/console', script: 'build' },
-];
+const BUILDS = {
+  app: {
+    label: "Building the app's web version",
+    workspace: 'apps/mobile',
+    script: 'build:web',
+    env: EXPO_ENV,
+  },
+  console: { label: 'Building the console', workspace: 'apps/console', script: 'build' },
+};
 const NOT_SOURCE = new Set(['node_modules', 'dist', '.expo', '.cache', 'android', 'ios', 'test', 'coverage']);
 
 const COMPRESSIBLE = /\.(css|js|svg|ttf|wasm)$/;
@@ -60,6 +65,8 @@ async function ensureBuilt({ label, workspace, script, env }) {
   writeFileSync(stampPath, sourceHash);
 }
 
-export async function ensureBuilds() {
-  await Promise.all(BUILDS.map(ensureBuilt));
+/** Builds those named, `app` or `console`, or both if none is. */
+export async function ensureBuilds(names = []) {
+  const asked = Object.keys(BUILDS).filter((name) => names.length === 0 || names.includes(name));
+  await Promise.all(asked.map((name) => ensureBuilt(BUILDS[name])));
 }

@@ -3,6 +3,7 @@ import { accountFeature, createAuthenticator, createTokens, findDevices } from '
 import { boardingFeature, collectOwedRides } from './features/boarding/index.js';
 import { communityFeature } from './features/community/index.js';
 import { eventsFeature } from './features/events/index.js';
+import { exploreFeature } from './features/explore/index.js';
 import { inboxFeature } from './features/inbox/index.js';
 import { ledgerFeature } from './features/ledger/index.js';
 import { mediaFeature } from './features/media/index.js';
@@ -10,6 +11,9 @@ import { networksFeature } from './features/networks/index.js';
 import { operationsFeature } from './features/operations/index.js';
 import { passFeature } from './features/pass/index.js';
 import { paymentsFeature } from './features/payments/index.js';
+import { rewardsFeature } from './features/rewards/index.js';
+import { linkedRuns, runsFeature } from './features/runs/index.js';
+import { settingsFeature } from './features/settings/index.js';
 import { forgetOldAttempts } from './platform/attempts.js';
 import { createHttpServer } from './platform/http/index.js';
 import { createRealtime } from './platform/realtime.js';
@@ -27,18 +31,23 @@ const FEATURES = [
   mediaFeature,
   communityFeature,
   eventsFeature,
+  runsFeature,
+  exploreFeature,
+  rewardsFeature,
+  settingsFeature,
   operationsFeature,
 ];
 
 /**
  * Wires the features together without listening. A feature gives its `routes`, and any of `sweeps`,
- * `bookChecks`, `paymentPurposes`, `qrCheckers` and `plugins` (Fastify routes outside the endpoint table).
+ * `bookChecks`, `paymentPurposes`, `qrCheckers`, `eraseUser`, `exportUser` and `plugins` (Fastify routes outside
+ * the endpoint table).
  */
 export async function buildApp({ settings, database, clock, log, gateway }) {
   const realtime = await createRealtime({ database, log });
   const tokens = createTokens(settings.tokenSecret);
   // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
-  const context = { settings, log, tokens, gateway, findDevices, collectDebt: collectOwedRides };
+  const context = { settings, log, tokens, gateway, findDevices, linkedRuns, collectDebt: collectOwedRides };
   const transact = createTransact({ database, clock, realtime, context });
   const newCall = (extras) => ({
     db: database.db,
@@ -55,6 +64,9 @@ export async function buildApp({ settings, database, clock, log, gateway }) {
     paymentPurposes: merged('paymentPurposes'),
     qrCheckers: merged('qrCheckers'),
     bookChecks: merged('bookChecks'),
+    // A feature may stand on those before it, so it lets go of a user first.
+    erasers: listed('eraseUser').reverse(),
+    exporters: listed('exportUser').reverse(),
   });
 
   const authenticate = createAuthenticator({ database, clock, tokens });

@@ -2,11 +2,15 @@ import { accountEndpoints } from './account/endpoints.js';
 import { boardingEndpoints } from './boarding/endpoints.js';
 import { communityEndpoints } from './community/index.js';
 import { eventsEndpoints } from './events/index.js';
+import { exploreEndpoints } from './explore/index.js';
 import { mediaEndpoints } from './media/index.js';
 import { networkEndpoints } from './networks/endpoints.js';
 import { operationsEndpoints } from './operations/endpoints.js';
 import { passEndpoints } from './pass/endpoints.js';
 import { paymentEndpoints } from './payments/endpoints.js';
+import { rewardsEndpoints } from './rewards/index.js';
+import { runsEndpoints } from './runs/index.js';
+import { settingsEndpoints } from './settings/index.js';
 
 /**
  * Every call of the API, by name. An entry has:
@@ -29,5 +33,9 @@ export const endpoints = {
   ...mediaEndpoints,
   ...communityEndpoints,
   ...eventsEndpoints,
+  ...runsEndpoints,
+  ...exploreEndpoints,
+  ...rewardsEndpoints,
+  ...settingsEndpoints,
   ...operationsEndpoints,
 };

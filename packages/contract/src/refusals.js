@@ -1,4 +1,9 @@
+import { communityRefusals } from './community/index.js';
 import { eventsRefusals } from './events/index.js';
+import { exploreRefusals } from './explore/index.js';
+import { rewardsRefusals } from './rewards/index.js';
+import { runsRefusals } from './runs/index.js';
+import { settingsRefusals } from './settings/index.js';
 
 /** Every refusal's code and HTTP status. Its wording is under `refusals` in packages/text. */
 export const refusalStatuses = {
@@ -51,4 +56,9 @@ export const refusalStatuses = {
   already_answered: 409,
 
   ...eventsRefusals,
+  ...runsRefusals,
+  ...exploreRefusals,
+  ...rewardsRefusals,
+  ...communityRefusals,
+  ...settingsRefusals,
 };

@@ -1,7 +1,9 @@
 import audit from './audit/index.js';
 import books from './books/index.js';
 import checking from './checking/index.js';
+import { communityResources } from './communityResources.js';
 import events from './events/index.js';
+import { exploreResources } from './exploreResources.js';
 import fares from './fares/index.js';
 import finance from './finance/index.js';
 import networks from './networks/index.js';
@@ -10,9 +12,12 @@ import owedRides from './owedRides/index.js';
 import payments from './payments/index.js';
 import problems from './problems/index.js';
 import products from './products/index.js';
+import { rewardsResources } from './rewardsResources.js';
 import riders from './riders/index.js';
 import ridership from './ridership/index.js';
 import routes from './routes/index.js';
+import { runsResources } from './runsResources.js';
+import { settingsResources } from './settingsResources.js';
 import today from './today/index.js';
 import validators from './validators/index.js';
 
@@ -30,12 +35,17 @@ export const resources = [
   riders,
   problems,
   owedRides,
+  ...settingsResources,
   networks,
   routes,
   fares,
   products,
   validators,
   events,
+  ...runsResources,
+  ...exploreResources,
+  ...rewardsResources,
+  ...communityResources,
   payments,
   finance,
   ridership,

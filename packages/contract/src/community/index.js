@@ -25,3 +25,5 @@ export const communityEndpoints = {
     resource: 'following',
   },
 };
+
+export const communityRefusals = {};

@@ -1,7 +1,12 @@
 import account from './account';
 import boarding from './boarding';
+import community from './community';
 import events from './events';
+import explore from './explore';
 import pass from './pass';
+import rewards from './rewards';
+import runs from './runs';
+import settings from './settings';
 
 /**
  * Each area of the app registers itself in a file of its own, with any of:
@@ -12,4 +17,4 @@ import pass from './pass';
  *
  * Tabs stand in this order.
  */
-export const areas = [account, pass, boarding, events];
+export const areas = [account, pass, boarding, events, explore, community, runs, rewards, settings];

@@ -1,6 +1,7 @@
 import HomeEvents from '../events/discover/HomeEvents';
+import HomeAttractions from '../explore/HomeAttractions';
 import HomeTickets from '../pass/HomeTickets';
-import RunPrompt from './RunPrompt';
+import HomeRuns from '../runs/HomeRuns';
 
 /** What Home shows under the balance, the scan button and the level, from the top. An area adds its section here. */
-export const homeSections = [HomeTickets, HomeEvents, RunPrompt];
+export const homeSections = [HomeTickets, HomeRuns, HomeEvents, HomeAttractions];

@@ -1,7 +1,12 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 import { boardingKinds } from '../boarding/notificationKinds';
+import { communityKinds } from '../community/notificationKinds';
 import { eventKinds } from '../events/notificationKinds';
+import { exploreKinds } from '../explore/notificationKinds';
 import { passKinds } from '../pass/notificationKinds';
+import { rewardsKinds } from '../rewards/notificationKinds';
+import { runsKinds } from '../runs/notificationKinds';
+import { settingsKinds } from '../settings/notificationKinds';
 
 /**
  * How each kind of notification shows: { icon, tone, words, values?, target? }. An area adds its table here.
@@ -13,6 +18,11 @@ const KINDS = {
   ...passKinds,
   ...boardingKinds,
   ...eventKinds,
+  ...runsKinds,
+  ...exploreKinds,
+  ...rewardsKinds,
+  ...communityKinds,
+  ...settingsKinds,
 };
 
 // A newer server may send a kind that this app has not heard of.

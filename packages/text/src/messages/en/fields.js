@@ -1,4 +1,9 @@
+import { communityFields } from './communityErrors.js';
 import { eventFields } from './eventErrors.js';
+import { exploreFields } from './exploreErrors.js';
+import { rewardsFields } from './rewardsErrors.js';
+import { runsFields } from './runsErrors.js';
+import { settingsFields } from './settingsErrors.js';
 
 export default {
   required: 'Fill this in.',
@@ -26,4 +31,9 @@ export default {
   password_short: 'Use 8 characters or more.',
   taken: 'This is already in use.',
   ...eventFields,
+  ...runsFields,
+  ...exploreFields,
+  ...rewardsFields,
+  ...communityFields,
+  ...settingsFields,
 };

@@ -1,4 +1,9 @@
+import { communityRefusals } from './communityErrors.js';
 import { eventRefusals } from './eventErrors.js';
+import { exploreRefusals } from './exploreErrors.js';
+import { rewardsRefusals } from './rewardsErrors.js';
+import { runsRefusals } from './runsErrors.js';
+import { settingsRefusals } from './settingsErrors.js';
 
 export default {
   no_connection: 'No connection. Check your signal and try again.',
@@ -46,4 +51,9 @@ export default {
   too_many_companions: 'A ride takes up to 5 companions.',
   already_answered: 'This report has been answered.',
   ...eventRefusals,
+  ...runsRefusals,
+  ...exploreRefusals,
+  ...rewardsRefusals,
+  ...communityRefusals,
+  ...settingsRefusals,
 };

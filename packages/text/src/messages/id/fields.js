@@ -1,4 +1,9 @@
+import { communityFields } from './communityErrors.js';
 import { eventFields } from './eventErrors.js';
+import { exploreFields } from './exploreErrors.js';
+import { rewardsFields } from './rewardsErrors.js';
+import { runsFields } from './runsErrors.js';
+import { settingsFields } from './settingsErrors.js';
 
 export default {
   required: 'Wajib diisi.',
@@ -26,4 +31,9 @@ export default {
   password_short: 'Gunakan minimal 8 karakter.',
   taken: 'Sudah dipakai.',
   ...eventFields,
+  ...runsFields,
+  ...exploreFields,
+  ...rewardsFields,
+  ...communityFields,
+  ...settingsFields,
 };

@@ -1,7 +1,12 @@
 export { default as account } from './account.js';
 export { default as boarding } from './boarding.js';
 export { default as common } from './common.js';
+export { default as community } from './community.js';
 export { default as events } from './events.js';
+export { default as explore } from './explore.js';
 export { default as fields } from './fields.js';
 export { default as pass } from './pass.js';
 export { default as refusals } from './refusals.js';
+export { default as rewards } from './rewards.js';
+export { default as runs } from './runs.js';
+export { default as settings } from './settings.js';

@@ -1,4 +1,9 @@
+import { communityRefusals } from './communityErrors.js';
 import { eventRefusals } from './eventErrors.js';
+import { exploreRefusals } from './exploreErrors.js';
+import { rewardsRefusals } from './rewardsErrors.js';
+import { runsRefusals } from './runsErrors.js';
+import { settingsRefusals } from './settingsErrors.js';
 
 export default {
   no_connection: 'Tidak ada koneksi. Periksa sinyal, lalu coba lagi.',
@@ -47,4 +52,9 @@ export default {
   too_many_companions: 'Satu perjalanan maksimal 5 pendamping.',
   already_answered: 'Laporan ini sudah dijawab.',
   ...eventRefusals,
+  ...runsRefusals,
+  ...exploreRefusals,
+  ...rewardsRefusals,
+  ...communityRefusals,
+  ...settingsRefusals,
 };

@@ -3,7 +3,7 @@ import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 
-export default function RunPrompt() {
+export default function HomeRuns() {
   const { t } = useTranslation();
   return (
     <Section title={t('account.home.runs')}>

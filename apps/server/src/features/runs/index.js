@@ -1,0 +1,3 @@
+export const runsFeature = () => ({ routes: {} });
+
+export const linkedRuns = async () => new Map();

@@ -1,0 +1,3 @@
+export const exploreEndpoints = {};
+
+export const exploreRefusals = {};

@@ -1,0 +1,3 @@
+export const rewardsEndpoints = {};
+
+export const rewardsRefusals = {};

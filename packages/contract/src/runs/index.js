@@ -1,0 +1,3 @@
+export const runsEndpoints = {};
+
+export const runsRefusals = {};

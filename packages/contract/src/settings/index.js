@@ -1,0 +1,3 @@
+export const settingsEndpoints = {};
+
+export const settingsRefusals = {};

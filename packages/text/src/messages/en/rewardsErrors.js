@@ -1,0 +1,3 @@
+export const rewardsFields = {};
+
+export const rewardsRefusals = {};

@@ -1,0 +1,3 @@
+export const runsFields = {};
+
+export const runsRefusals = {};

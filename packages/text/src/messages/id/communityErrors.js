@@ -1,0 +1,3 @@
+export const communityFields = {};
+
+export const communityRefusals = {};

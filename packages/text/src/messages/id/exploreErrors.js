@@ -1,0 +1,3 @@
+export const exploreFields = {};
+
+export const exploreRefusals = {};

@@ -1,0 +1,3 @@
+export const settingsFields = {};
+
+export const settingsRefusals = {};
