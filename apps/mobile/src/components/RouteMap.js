@@ -3,12 +3,15 @@ import { colors } from '../styles/colors';
 import { radii } from '../styles/metrics';
 import MapCanvas from './map/MapCanvas';
 
-/** A `path` of { lat, lng }, with `pins` ({ lat, lng, name, major? }) and one `chosenPin` picked out. */
-export default function RouteMap({ label, path, pins = [], chosenPin, height = 240 }) {
-  if (path.length + pins.length === 0) return null;
+/**
+ * A `path` of { lat, lng }, or several `legs` with nothing drawn between them, with `pins`
+ * ({ lat, lng, name, major? }) and one `chosenPin` picked out.
+ */
+export default function RouteMap({ label, path, legs = [path], pins = [], chosenPin, height = 240 }) {
+  if (legs.flat().length + pins.length === 0) return null;
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
-      <MapCanvas path={path} pins={pins} chosenPin={chosenPin} height={height} />
+      <MapCanvas legs={legs} pins={pins} chosenPin={chosenPin} height={height} />
     </View>
   );
 }

@@ -29,3 +29,9 @@ export function fitToFrame(points, { width, height, margin }) {
     }),
   };
 }
+
+/** The SVG path that draws each of `legs` by itself, through the `place` of `fitToFrame`. */
+export function outlineOf(legs, place) {
+  const step = ({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+  return legs.flatMap((leg) => leg.map(place).map(step)).join('');
+}

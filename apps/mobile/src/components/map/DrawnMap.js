@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, inks } from '../../styles/colors';
-import { fitToFrame } from '../../utils/mapFrame';
+import { fitToFrame, outlineOf } from '../../utils/mapFrame';
 import Text from '../Text';
 
 const GRID_STEP = 32;
@@ -19,24 +19,20 @@ function gridPath(width, height) {
 }
 
 /** The route drawn to scale with no map under it, so it needs neither a key nor a connection. */
-export default function DrawnMap({ path, pins, chosenPin, height }) {
+export default function DrawnMap({ legs, pins, chosenPin, height }) {
   const [width, setWidth] = useState(0);
   return (
     <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      {width > 0 && <Drawing {...{ path, pins, chosenPin, width, height }} />}
+      {width > 0 && <Drawing {...{ legs, pins, chosenPin, width, height }} />}
     </View>
   );
 }
 
-function Drawing({ path, pins, chosenPin, width, height }) {
-  const { place, metresPerPoint } = fitToFrame([...path, ...pins], { width, height, margin: 34 });
-  const line = path
-    .map(place)
-    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-    .join(' ');
+function Drawing({ legs, pins, chosenPin, width, height }) {
+  const { place, metresPerPoint } = fitToFrame([...legs.flat(), ...pins], { width, height, margin: 34 });
   const barM = SCALE_BARS_M.find((metres) => metres / metresPerPoint <= LONGEST_BAR);
   const stroke = {
-    points: line,
+    d: outlineOf(legs, place),
     fill: 'none',
     stroke: colors.accent,
     strokeLinecap: 'round',
@@ -57,8 +53,8 @@ function Drawing({ path, pins, chosenPin, width, height }) {
     <>
       <Svg width={width} height={height}>
         <Path d={gridPath(width, height)} stroke={colors.hairline} strokeOpacity={0.6} />
-        <Polyline {...stroke} strokeWidth={10} strokeOpacity={0.14} />
-        <Polyline {...stroke} strokeWidth={3} />
+        <Path {...stroke} strokeWidth={10} strokeOpacity={0.14} />
+        <Path {...stroke} strokeWidth={3} />
         {pins.map((pin, index) => (
           <Circle
             key={index}

@@ -8,24 +8,34 @@ import DrawnMap from './DrawnMap';
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const withMargin = (span) => Math.max(span * 1.3, 0.01);
 
-export default function MapCanvas({ path, pins, chosenPin, height }) {
+/** A map that `follows` keeps the whole route in view as it grows. */
+export default function MapCanvas({ legs, pins, chosenPin, height, follows }) {
   // Apple's map needs no key; Google's crashes without one.
   if (Platform.OS === 'android' && !settings.hasGoogleMapsKey) {
-    return <DrawnMap {...{ path, pins, chosenPin, height }} />;
+    return <DrawnMap {...{ legs, pins, chosenPin, height }} />;
   }
-  const bounds = boundsOf([...path, ...pins]);
+  const bounds = boundsOf([...legs.flat(), ...pins]);
+  const region = {
+    ...toCoordinate(bounds),
+    latitudeDelta: withMargin(bounds.latSpan),
+    longitudeDelta: withMargin(bounds.lngSpan),
+  };
   return (
     <MapView
       style={{ height }}
       userInterfaceStyle="dark"
       toolbarEnabled={false}
-      initialRegion={{
-        ...toCoordinate(bounds),
-        latitudeDelta: withMargin(bounds.latSpan),
-        longitudeDelta: withMargin(bounds.lngSpan),
-      }}
+      initialRegion={region}
+      region={follows ? region : undefined}
     >
-      <Polyline coordinates={path.map(toCoordinate)} strokeColor={colors.accent} strokeWidth={4} />
+      {legs.map((leg, index) => (
+        <Polyline
+          key={index}
+          coordinates={leg.map(toCoordinate)}
+          strokeColor={colors.accent}
+          strokeWidth={4}
+        />
+      ))}
       {pins
         .filter((pin) => pin.major)
         .map((pin, index) => (
