@@ -62,12 +62,41 @@ export function formatDuration(totalSec) {
     : `${minutes}:${twoDigits(seconds)}`;
 }
 
-/** `450 m`, `10 km` or `42.195 km`, which is `42,195 km` in Indonesian. Nothing is rounded. */
-export function formatDistance(distanceM, language) {
-  if (distanceM < 1000) return `${distanceM} m`;
-  const [whole, fraction] = String(distanceM / 1000).split('.');
-  return `${formatCount(whole, language)}${fraction ? DECIMAL_MARK[language] + fraction : ''} km`;
+const FOOT_M = 0.3048;
+/** The metres in a kilometre and in a mile, by the `units` of a profile. */
+export const UNIT_M = { km: 1000, mi: 1609.344 };
+const SHORT_BELOW_M = { km: UNIT_M.km, mi: UNIT_M.mi / 10 };
+
+/** `5.00`: kilometres or miles, cut and never rounded up, so that no figure says more than was run. */
+export function formatDistanceFigure(distanceM, language, { units = 'km', decimals = 2 } = {}) {
+  const scale = 10 ** decimals;
+  // In millimetres, where a mile is a whole number and divides exactly.
+  const steps = Math.floor((Math.round(distanceM * 1000) * scale) / Math.round(UNIT_M[units] * 1000));
+  const fraction = decimals > 0 ? DECIMAL_MARK[language] + String(steps % scale).padStart(decimals, '0') : '';
+  return formatCount(Math.floor(steps / scale), language) + fraction;
 }
 
-/** `6:00/km` */
-export const formatPace = (secPerKm) => `${formatDuration(Math.round(secPerKm))}/km`;
+/** `85 m` or `279 ft` */
+export const formatHeight = (heightM, language, units = 'km') =>
+  units === 'mi'
+    ? `${formatCount(Math.round(heightM / FOOT_M), language)} ft`
+    : `${formatCount(Math.round(heightM), language)} m`;
+
+/**
+ * `450 m`, `10 km`, `42.195 km` or `26.21 mi`, with a decimal comma in Indonesian.
+ * With `decimals` it always has that many and never changes unit: `0.45 km`, `10.00 km`.
+ */
+export function formatDistance(distanceM, language, { units = 'km', decimals } = {}) {
+  if (decimals !== undefined)
+    return `${formatDistanceFigure(distanceM, language, { units, decimals })} ${units}`;
+  if (distanceM < SHORT_BELOW_M[units]) return formatHeight(distanceM, language, units);
+  const figure = formatDistanceFigure(distanceM, language, { units, decimals: units === 'mi' ? 2 : 3 });
+  return `${figure.replace(/[.,]?0+$/, '')} ${units}`;
+}
+
+/** `6:00`: the time for a kilometre or a mile. */
+export const formatPaceFigure = (secPerKm, units = 'km') =>
+  formatDuration(Math.round((secPerKm * UNIT_M[units]) / UNIT_M.km));
+
+/** `6:00/km` or `9:39/mi` */
+export const formatPace = (secPerKm, units = 'km') => `${formatPaceFigure(secPerKm, units)}/${units}`;

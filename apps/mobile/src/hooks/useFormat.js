@@ -1,7 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import * as text from '@bus-ticket-running/text';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { queryClient } from '../services/queryCache';
+import { readOptions } from '../services/reads';
 
 /** A length of time in its two largest units, cut and not rounded: `2 days 3 h`, `3 h 20 min`, `20 min`. */
 function wordSpan(ms, t) {
@@ -16,12 +19,19 @@ function wordSpan(ms, t) {
   return parts.filter(Boolean).join(' ') || t('common.underAMinute');
 }
 
-export const createFormat = (t, language) => ({
+export const createFormat = (t, language, units = 'km') => ({
   language,
+  units,
+  unitM: text.UNIT_M[units],
   idr: (amountIdr) => text.formatIdr(amountIdr, language),
   signedIdr: (amountIdr) => text.formatSignedIdr(amountIdr, language),
   count: (count) => text.formatCount(count, language),
-  distance: (distanceM) => text.formatDistance(distanceM, language),
+  distance: (distanceM, { decimals } = {}) => text.formatDistance(distanceM, language, { units, decimals }),
+  distanceFigure: (distanceM, { decimals } = {}) =>
+    text.formatDistanceFigure(distanceM, language, { units, decimals }),
+  pace: (secPerKm) => text.formatPace(secPerKm, units),
+  paceFigure: (secPerKm) => text.formatPaceFigure(secPerKm, units),
+  height: (heightM) => text.formatHeight(heightM, language, units),
   time: (instant, zone) => text.formatTime(instant, zone, language),
   date: (instant, zone) => text.formatDate(instant, zone, language),
   dateTime: (instant, zone) => text.formatDateTime(instant, zone, language),
@@ -31,8 +41,12 @@ export const createFormat = (t, language) => ({
   network: (networkCode) => t(`common.networks.${networkCode}`),
 });
 
-/** The formats of packages/text in the current language. */
+// Only watches the profile that `SignedIn` fetches, so it is safe before signing in too.
+const UNITS_READ = { ...readOptions('getMe'), enabled: false, select: (me) => me.units };
+
+/** The formats of packages/text in the current language and the rider's units. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(t, i18n.language), [t, i18n.language]);
+  const { data: units } = useQuery(UNITS_READ, queryClient);
+  return useMemo(() => createFormat(t, i18n.language, units), [t, i18n.language, units]);
 }

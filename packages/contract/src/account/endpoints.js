@@ -10,6 +10,7 @@ import {
   Notification,
   Operator,
   PointsEntry,
+  Preferences,
   Session,
   SignInCode,
   Tokens,
@@ -74,8 +75,8 @@ export const accountEndpoints = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change your name or city',
-    body: z.object({ displayName: DisplayName, city: City }).partial(),
+    summary: 'Change your name, city or settings',
+    body: Preferences.extend({ displayName: DisplayName, city: City }).partial(),
     reply: User,
   },
   setPassword: {

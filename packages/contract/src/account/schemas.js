@@ -37,7 +37,20 @@ export const Progress = z.object({
   nextLevelXp: z.int(),
 });
 
+/** What a rider can mute. Each covers several kinds of notification. */
+export const MUTABLE_KINDS = ['payments', 'rides', 'events', 'runs', 'bookings', 'rewards', 'community'];
+
+export const Preferences = z.object({
+  units: z.enum(['km', 'mi']).describe('For the screen only: the API is always in metres'),
+  hideRunEnds: z.boolean().describe('Others do not get the first and last 200 m of your runs'),
+  mutedKinds: z
+    .array(z.enum(MUTABLE_KINDS))
+    .max(MUTABLE_KINDS.length)
+    .describe('These reach the inbox already read, with no alert'),
+});
+
 export const User = Progress.extend({
+  ...Preferences.shape,
   id: Id,
   authId: z.string(),
   displayName: z.string().nullable().describe('Null until the first profile is saved'),
@@ -47,6 +60,9 @@ export const User = Progress.extend({
   email: z.string().nullable(),
   role: z.enum(['rider', ...OPERATOR_ROLES]),
   hasPassword: z.boolean(),
+  suspendedAt: Instant.nullable(),
+  suspensionReason: z.string().nullable(),
+  deletedAt: Instant.nullable(),
   createdAt: Instant,
 });
 

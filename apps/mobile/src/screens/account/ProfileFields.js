@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { queryClient } from '../../services/queryCache';
 import { readOptions } from '../../services/reads';
 
-const ProfileForm = endpoints.updateMe.body.required();
+const ProfileForm = endpoints.updateMe.body.pick({ displayName: true, city: true }).required();
 
 export function useProfileForm(values, onSaved) {
   const form = useSchemaForm(ProfileForm, values);

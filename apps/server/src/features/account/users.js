@@ -32,7 +32,7 @@ export async function changeUser(work, id, changes) {
   work.announce(id, 'me');
 }
 
-export async function updateMe(work, { displayName, city }) {
-  await changeUser(work, work.caller.id, { displayName, city });
+export async function updateMe(work, { displayName, city, units, hideRunEnds, mutedKinds }) {
+  await changeUser(work, work.caller.id, { displayName, city, units, hideRunEnds, mutedKinds });
   return getUser(work, work.caller.id);
 }
