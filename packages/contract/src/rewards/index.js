@@ -1,3 +1,3 @@
 export const rewardsEndpoints = {};
 
-export const rewardsRefusals = {};
+export const rewardsRefusals = { insufficient_points: 409 };

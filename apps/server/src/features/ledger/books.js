@@ -24,6 +24,10 @@ export const ledgerChecks = {
       on ledger.user_id = users.id
     where points <> coalesce(total, 0) or xp <> coalesce(total_xp, 0)`,
 
+  'Spent and returned points give no XP': sql`
+    select id from points_ledger
+    where (reason in ('redeem', 'booking') and xp_delta <> 0) or (reason = 'refund' and xp_delta > 0)`,
+
   'Each points row carries on from the one before': sql`
     select id from (
       select id, balance_after - delta as claimed,

@@ -80,4 +80,15 @@ export class Wallet {
     if (points > 0)
       this.#postPoints({ delta: -Math.min(points, this.points), xpDelta: -points, reason: 'refund', refId });
   }
+
+  /** Pays for a reward (`redeem`) or a `booking`. XP stays as it is. */
+  spend(points, reason, refId) {
+    if (points > this.points) throw new Refusal('insufficient_points', { details: { points: this.points } });
+    if (points > 0) this.#postPoints({ delta: -points, xpDelta: 0, reason, refId });
+  }
+
+  /** Undoes `spend`. Returned points give no XP. */
+  giveBack(points, refId) {
+    if (points > 0) this.#postPoints({ delta: points, xpDelta: 0, reason: 'refund', refId });
+  }
 }

@@ -1,3 +1,3 @@
 export const rewardsFields = {};
 
-export const rewardsRefusals = {};
+export const rewardsRefusals = { insufficient_points: 'You do not have enough points for this.' };

@@ -1,3 +1,3 @@
 export const rewardsFields = {};
 
-export const rewardsRefusals = {};
+export const rewardsRefusals = { insufficient_points: 'Poin Anda belum cukup.' };
