@@ -1,8 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { cp, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { openEmbedded } from '../../src/platform/database/embedded.js';
+
+// Under node_modules, so that it goes when PGlite is installed again.
+const BLANK_DATABASE = fileURLToPath(
+  new URL('../../../../node_modules/.cache/blank-database', import.meta.url),
+);
+
+/** Making an embedded database takes seconds, so it is made once and copied. It has no tables of ours. */
+async function copyBlankDatabase(folder) {
+  if (!existsSync(BLANK_DATABASE)) {
+    const draft = `${BLANK_DATABASE}-${randomUUID()}`;
+    await (await openEmbedded({ folder: draft })).close();
+    // Of several test files that start together, the first to finish wins.
+    await rename(draft, BLANK_DATABASE).catch(() => rm(draft, { recursive: true }));
+  }
+  await cp(BLANK_DATABASE, folder, { recursive: true });
+}
 
 async function onTestCluster(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -14,7 +33,10 @@ async function onTestCluster(statement) {
 export async function createStorage() {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'bus-ticket-running-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL) return { environment: { DATA_DIR }, remove: removeFolder };
+  if (!process.env.TEST_DATABASE_URL) {
+    await copyBlankDatabase(path.join(DATA_DIR, 'database'));
+    return { environment: { DATA_DIR }, remove: removeFolder };
+  }
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await onTestCluster(`create database ${name}`);
