@@ -29,7 +29,7 @@ test('a photo is turned upright, resized, and loses its place and camera', async
   );
 });
 
-test('a small clear picture stays its size, on white, and can be a cover', async () => {
+test('a small clear picture stays its size, on white', async () => {
   const { url, width } = await upload(picture(40, 30, '#0000').png().toBuffer());
   assert.deepEqual(
     [
@@ -42,8 +42,14 @@ test('a small clear picture stays its size, on white, and can be a cover', async
     ],
     [40, 255],
   );
-  assert.equal((await createRace(server, { coverUrl: url })).coverUrl, url);
   assert.equal((await upload(picture(40, 30).webp().toBuffer())).height, 30);
+});
+
+test("an operator's picture can be a cover, and a rider's cannot", async () => {
+  const file = asFile(await picture(40, 30).png().toBuffer());
+  const { url } = await (await server.admin()).uploadMedia({ file });
+  assert.equal((await createRace(server, { coverUrl: url })).coverUrl, url);
+  await refused(createRace(server, { coverUrl: (await rider.uploadMedia({ file })).url }), 'invalid_input');
 });
 
 test('a file is judged by its content and its size', async () => {

@@ -2,6 +2,7 @@ import { toIso } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { openAccounts, progressOf } from '../ledger/index.js';
+import { mediaUrl } from '../media/index.js';
 import { readIdentifier } from './identifiers.js';
 
 export const findUser = (db, { column, value }) =>
@@ -21,9 +22,15 @@ export async function createUser(work, fields) {
   return user;
 }
 
-export async function getUser({ db }, id) {
+export async function getUser({ db, origin }, id) {
   const { passwordHash, ...user } = orNotFound(await findUser(db, { column: 'id', value: id }));
-  return { ...user, ...progressOf(user), authId: user.id, hasPassword: passwordHash !== null };
+  return {
+    ...user,
+    ...progressOf(user),
+    avatarUrl: mediaUrl(origin, user.avatar),
+    authId: user.id,
+    hasPassword: passwordHash !== null,
+  };
 }
 
 export async function changeUser(work, id, changes) {

@@ -6,10 +6,7 @@ import { newId } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { getUser } from '../account/index.js';
-
-/** A query for the ids of those whom a user follows. */
-export const followedBy = (db, userId) =>
-  db.selectFrom('follows').select('followeeId').where('followerId', '=', userId);
+import { followedBy } from './relations.js';
 
 function announceFollows(work) {
   work.announce(work.caller.id, 'following');

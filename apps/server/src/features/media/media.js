@@ -1,47 +1,40 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import fastifyStatic from '@fastify/static';
+import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { countAttempt } from '../../platform/attempts.js';
 import { newToken } from '../../platform/ids.js';
+import { mediaUrl, nameInUrl, writePicture } from './files.js';
 import { cleanImage } from './images.js';
 
 const UPLOADS_ALLOWED = { limit: 100, windowMs: HOUR_MS };
-const folderOf = (settings) => path.join(settings.dataDir, 'media');
+const UNUSED_KEPT_MS = DAY_MS;
 
-export const mediaUrl = (origin, name) => name && `${origin}/media/${name}`;
-
-/** The name under which a URL's picture is stored, or undefined if it is not one of ours. */
+/** The stored name of a picture that an operator uploaded, or undefined. A rider's is theirs alone to use. */
 export async function findMediaName(db, url) {
-  const name = /\/media\/([\w-]+\.jpg)$/.exec(url)?.[1] ?? '';
-  return (await db.selectFrom('media').select('name').where('name', '=', name).executeTakeFirst())?.name;
+  const picture = await db
+    .selectFrom('media')
+    .select('name')
+    .where('name', '=', nameInUrl(url))
+    .where('personal', '=', false)
+    .executeTakeFirst();
+  return picture?.name;
 }
 
 /** Keeps a JPEG under a name that cannot be guessed, and gives the name. */
-export async function storeImage({ db, settings, now, caller }, jpeg) {
+export async function storeImage({ db, settings, now, caller }, jpeg, { width, height } = {}) {
   const name = `${newToken()}.jpg`;
-  await writeFile(path.join(folderOf(settings), name), jpeg, { flush: true });
+  const personal = caller.role === 'rider';
+  const discardAt = personal ? toIso(now + UNUSED_KEPT_MS) : null;
+  // The row comes first, so that a crash cannot leave a file that nothing knows of.
   await db
     .insertInto('media')
-    .values({ name, ownerId: caller.id, createdAt: toIso(now) })
+    .values({ name, ownerId: caller.id, width, height, personal, discardAt, createdAt: toIso(now) })
     .execute();
+  await writePicture(settings, name, jpeg);
   return name;
 }
 
 export async function uploadMedia(call, { file }) {
   await countAttempt(call, `upload ${call.caller.id}`, UPLOADS_ALLOWED);
   const { data, info } = await cleanImage(file);
-  return { url: mediaUrl(call.origin, await storeImage(call, data)), width: info.width, height: info.height };
-}
-
-export async function serveMedia(app, settings) {
-  const root = folderOf(settings);
-  await mkdir(root, { recursive: true });
-  await app.register(fastifyStatic, {
-    root,
-    prefix: '/media/',
-    index: false,
-    immutable: true,
-    maxAge: '365d',
-  });
+  const name = await storeImage(call, data, info);
+  return { url: mediaUrl(call.origin, name), width: info.width, height: info.height };
 }
