@@ -3,6 +3,7 @@ export * from './boarding.js';
 export * from './events/index.js';
 export * from './explore/index.js';
 export * from './fares.js';
+export * from './geo.js';
 export * from './levels.js';
 export * from './networks.js';
 export * from './payments.js';
