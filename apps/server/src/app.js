@@ -16,6 +16,7 @@ import { linkedRuns, runsFeature } from './features/runs/index.js';
 import { settingsFeature } from './features/settings/index.js';
 import { forgetOldAttempts } from './platform/attempts.js';
 import { createHttpServer } from './platform/http/index.js';
+import { sweepOfOldAnswers } from './platform/oldAnswers.js';
 import { createRealtime } from './platform/realtime.js';
 import { createSweeper } from './platform/sweeper.js';
 import { createTransact } from './platform/work.js';
@@ -85,6 +86,7 @@ export async function buildApp({ settings, database, clock, log, gateway }) {
   const sweeps = [
     ...listed('sweeps'),
     { name: 'old attempts', everyMs: HOUR_MS, run: forgetOldAttempts },
+    sweepOfOldAnswers(),
     { name: 'database upkeep', everyMs: 5 * MINUTE_MS, run: database.maintain },
   ];
   return { http, realtime, newCall, sweeper: createSweeper({ sweeps, newCall, log }) };

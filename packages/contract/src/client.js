@@ -5,7 +5,7 @@ export const SERVER_TIME_HEADER = 'server-time';
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;
 
-/** The one shape of every failed call. `code` is a refusal's, or `no_connection` or `server_error`. */
+/** The one shape of every failed call. `code` is a refusal's, `no_connection`, `unavailable` or `server_error`. */
 export class ApiError extends Error {
   constructor({ code, message, fields, details }, status = 0) {
     super(message);

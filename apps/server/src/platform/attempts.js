@@ -17,5 +17,24 @@ export async function countAttempt({ db, now }, subject, { limit, windowMs }) {
 export const forgetAttempts = (db, subject) =>
   db.deleteFrom('attempts').where('subject', '=', subject).execute();
 
+const lastGuessAt = new Map();
+
+/**
+ * Says whether `isRight()` accepts a guess at a secret, of which `allowance.limit` may be wrong. Each is
+ * counted before it is checked, so that a burst cannot slip through; so that a burst of right ones is not
+ * refused, they take turns, and each clears the count.
+ */
+export function tryGuess(call, subject, allowance, isRight) {
+  async function guess() {
+    await countAttempt(call, subject, allowance);
+    if (!(await isRight())) return false;
+    await forgetAttempts(call.db, subject);
+    return true;
+  }
+  const mine = Promise.resolve(lastGuessAt.get(subject)).then(guess, guess);
+  lastGuessAt.set(subject, mine);
+  return mine.finally(() => lastGuessAt.get(subject) === mine && lastGuessAt.delete(subject));
+}
+
 export const forgetOldAttempts = ({ db, now }) =>
   db.deleteFrom('attempts').where('resetsAt', '<=', toIso(now)).execute();

@@ -1,6 +1,10 @@
+import { Outage } from './outage.js';
+
 // Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
 const WORTH_A_LANE = 12;
 const PATIENCE_MS = 50;
+// The caller will soon have given up, and a queue of such calls would only grow.
+const LONGEST_WAIT_MS = 10_000;
 
 /**
  * Gathers concurrent calls so that they share their round trips and their commit. A call waits only
@@ -14,6 +18,7 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
   let freeLanes = lanes;
   let isScheduled = false;
   let patience = null;
+  let shedding = null;
   const runningKeys = new Set();
 
   async function settle(calls) {
@@ -64,9 +69,19 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
     }
   }
 
+  function shedOverdue() {
+    const cutoff = performance.now() - LONGEST_WAIT_MS;
+    const overdue = waiting.filter((call) => call.since <= cutoff);
+    waiting = waiting.slice(overdue.length);
+    overdue.forEach((call) => call.reject(new Outage('Too many calls are waiting')));
+    shedding = waiting.length > 0 ? shedLater() : null;
+  }
+  const shedLater = () => setTimeout(shedOverdue, LONGEST_WAIT_MS / 10).unref();
+
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, key: keyOf(item), resolve, reject });
+      waiting.push({ item, key: keyOf(item), since: performance.now(), resolve, reject });
+      shedding ??= shedLater();
       schedule();
     });
 }

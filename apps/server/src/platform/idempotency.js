@@ -8,6 +8,10 @@ import { Refusal } from './refusal.js';
 import { lockUsers } from './work.js';
 
 const KEY_FORMAT = /^[!-~]{1,128}$/;
+const REPLACE_ANSWER =
+  'on conflict (user_id, key) do update set answer = excluded.answer, created_at = excluded.created_at';
+// After these a client keeps its key and tries again.
+const NOT_YET = [401, 429];
 
 /** One thing that one user meant to do once. The query string is not part of it. */
 export function createIntent({ userId, key, endpointName, params, body }) {
@@ -20,6 +24,7 @@ const writeAnswer = (result) =>
   JSON.stringify(result instanceof Refusal ? { error: result } : { reply: result });
 
 function readAnswer(intent, record) {
+  if (record.answer === null) return new Refusal('answer_forgotten');
   if (record.fingerprint !== intent.fingerprint) return new Refusal('idempotency_key_reused');
   const { reply, error } = JSON.parse(record.answer);
   return error ? new Refusal(error.code, error) : reply;
@@ -62,7 +67,7 @@ async function answerEach(work, requests, { load, handle, isReopened = () => fal
     work.db,
     'idempotencyKeys',
     fresh.map(({ intent }, index) => ({ answer: writeAnswer(results[index]), createdAt, ...intent })),
-    records.size > 0 ? 'on conflict (user_id, key) do update set answer = excluded.answer' : '',
+    records.size > 0 ? REPLACE_ANSWER : '',
   );
   return requests.map((request) => answers.get(request));
 }
@@ -71,7 +76,7 @@ async function answerEach(work, requests, { load, handle, isReopened = () => fal
 export async function answerOnce(transact, intent, action) {
   const answerWith = (handle) => transact((work) => answerEach(work, [{ intent }], { handle }));
   const [answer] = await answerWith(async (work) => [await action(work)]).catch((error) => {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof Refusal) || NOT_YET.includes(error.status)) throw error;
     // Recorded too, or a delayed copy of the request could succeed after the user was told no.
     return answerWith(() => [error]);
   });

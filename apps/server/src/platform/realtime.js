@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { Outage } from './outage.js';
 
 const CHANNEL = 'stale';
 const EVERYONE = '*';
@@ -7,6 +8,7 @@ const LINES_PER_NOTIFY = 50;
 const PERSONAL_DELAY_MS = 50;
 // Thousands may watch one event: they hear of it once in this time, however often it changes.
 const SHARED_DELAY_MS = 1000;
+const RETRY_MS = 1000;
 
 export const watchersOf = (resource, id) => `${resource}/${id}`;
 
@@ -26,26 +28,35 @@ export async function createRealtime({ database, log }) {
   });
 
   // Sent after the commit, as NOTIFY inside it would make all commits queue. A crash between the two
-  // also drops the sockets, and a phone refetches when it reconnects.
+  // loses only the hint: a phone also refetches when it reconnects or comes to the front.
   function createOutbox(delayMs) {
     const lines = new Set();
     let timer = null;
+    let isClosed = false;
     function flush() {
       const all = [...lines];
       lines.clear();
       timer = null;
       const payloads = [];
-      while (all.length > 0) payloads.push(all.splice(0, LINES_PER_NOTIFY).join('\n'));
+      for (let start = 0; start < all.length; start += LINES_PER_NOTIFY)
+        payloads.push(all.slice(start, start + LINES_PER_NOTIFY).join('\n'));
       sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`
         .execute(database.db)
-        .catch((err) => log.warn({ err }, 'Could not announce changes'));
+        .catch((err) => {
+          if (!(err instanceof Outage)) return log.warn({ err }, 'Could not announce changes');
+          all.forEach((line) => lines.add(line));
+          if (!isClosed) timer ??= setTimeout(flush, RETRY_MS);
+        });
     }
     return {
       add(...words) {
         lines.add(words.filter(Boolean).join(' '));
         timer ??= setTimeout(flush, delayMs);
       },
-      close: () => clearTimeout(timer),
+      close() {
+        isClosed = true;
+        clearTimeout(timer);
+      },
     };
   }
   const personal = createOutbox(PERSONAL_DELAY_MS);

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Outage } from './outage.js';
 
 /**
  * Runs timed work. A sweep is `{name, everyMs, run(call)}`; it finds what is due from the rows and the
@@ -15,7 +16,9 @@ export function createSweeper({ sweeps, newCall, log }) {
   async function repeat(sweep) {
     while (!stopping.signal.aborted) {
       await sleep(sweep.everyMs, null, { signal: stopping.signal }).catch(() => {});
-      await drain(sweep).catch((err) => log.error({ err, sweep: sweep.name }, 'A sweep failed'));
+      await drain(sweep).catch((err) =>
+        log[err instanceof Outage ? 'info' : 'error']({ err, sweep: sweep.name }, 'A sweep failed'),
+      );
     }
   }
 

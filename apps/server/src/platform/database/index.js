@@ -1,10 +1,11 @@
 import path from 'node:path';
+import { Outage } from '../outage.js';
 import { createDb, runTransaction } from './session.js';
 
 export { insertMany, insertManyReturning, isAnyOf, updateMany } from './bulk.js';
 export { compiledOnce } from './compiled.js';
 export { isWithin, localTime } from './localTime.js';
-export { migrate } from './migrate.js';
+export { migrate, takeStartupTurn } from './migrate.js';
 export { pageQuery, paginate, toPage } from './pages.js';
 
 const DEADLOCK = '40P01';
@@ -26,8 +27,9 @@ export async function openDatabase(settings, log) {
     try {
       return await withConnection((run) => runTransaction(run, action));
     } catch (error) {
-      if (error.code === DEADLOCK && tries < MAX_TRIES) return transaction(action, tries + 1);
-      throw error;
+      if (error.code !== DEADLOCK) throw error;
+      if (tries === MAX_TRIES) throw new Outage('The transaction kept meeting others', error);
+      return transaction(action, tries + 1);
     }
   }
 

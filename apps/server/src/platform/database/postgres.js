@@ -1,8 +1,18 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { Socket } from 'node:net';
 import pg from 'pg';
+import { Outage } from '../outage.js';
+import { StartupError } from '../startupError.js';
+import { startLookout } from './lookout.js';
 import { parsers, toObjects } from './parsers.js';
 
-const RELISTEN_MS = 1000;
+const CONNECT_WITHIN_MS = 5000;
+const LOCK_WAIT_MS = 5000;
+// Frees the locks of a server that froze or was cut off in the middle of a transaction.
+const IDLE_IN_TRANSACTION_MS = 30_000;
+// Fixed statements find a few rows by key. Reports and migrations may take as long as they need.
+const FIXED_STATEMENT_MS = 15_000;
+// Connection trouble, no resources, a shutdown, failing storage; read-only, idle too long, a lock's wait.
+const OUTAGE_CODES = /^(08|53|57|58|25006|25P03|55P03)/;
 
 /** Statements sent in one turn leave in one packet: the write costs more than the statement. */
 function holdWritesThisTurn(socket) {
@@ -18,62 +28,81 @@ function nameOf(text) {
   return statementNames.get(text);
 }
 
-export function connectPostgres({ url, poolSize, log }) {
+export async function connectPostgres({ url, poolSize, log }) {
   const connection = {
     connectionString: url,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECT_WITHIN_MS,
+    lock_timeout: LOCK_WAIT_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types: { getTypeParser: (oid) => parsers[oid] ?? pg.types.getTypeParser(oid) },
     // Our queries fetch a few rows by key, where compiling or scanning only ever loses.
     options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   };
+
+  const sockets = new Set();
+  function newSocket() {
+    const socket = new Socket().once('close', () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  const onLost = () => sockets.forEach((socket) => socket.destroy());
+  const lookout = await startLookout(connection, { onLost, log }).catch((error) => {
+    throw new StartupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  });
+
   // Pipelining sends a transaction's independent statements in one round trip. Idle connections stay,
   // or the first rush after a lull would have to sign in and plan everything again.
-  const pool = new pg.Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0 });
-  const warn = (err) => log.warn({ err }, 'Lost a database connection');
-  pool.on('connect', (client) => client.on('error', warn));
+  const pool = new pg.Pool({
+    ...connection,
+    stream: newSocket,
+    max: poolSize,
+    pipeline: true,
+    idleTimeoutMillis: 0,
+  });
+  const broken = new WeakSet();
+  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
   pool.on('error', () => {});
 
-  const closing = new AbortController();
-  let listener;
-
-  async function listen(channel, { onMessage, onGap }) {
-    const client = new pg.Client(connection);
-    listener = client;
-    client.on('error', warn);
-    client.on('notification', ({ payload }) => onMessage(payload));
-    client.once('end', () =>
-      sleep(RELISTEN_MS, null, { signal: closing.signal })
-        .then(() => listen(channel, { onMessage, onGap }))
-        .then(onGap, () => {}),
-    );
-    await client.connect();
-    await client.query(`listen ${channel}`);
+  async function runOn(client, text, values, isFixed) {
+    const { stream } = client.connection;
+    holdWritesThisTurn(stream);
+    try {
+      const result = await client.query({
+        text,
+        values,
+        rowMode: 'array',
+        name: isFixed ? nameOf(text) : undefined,
+        query_timeout: isFixed ? FIXED_STATEMENT_MS : undefined,
+      });
+      return { rows: toObjects(result), count: result.rowCount ?? 0 };
+    } catch (error) {
+      if (stream.destroyed || OUTAGE_CODES.test(error.code)) broken.add(client);
+      throw broken.has(client) ? new Outage('The database did not finish', error) : error;
+    }
   }
 
   return {
     async withConnection(action) {
-      const client = await pool.connect();
+      if (!lookout.isUp()) throw new Outage('The database is away');
+      const client = await pool.connect().catch((error) => {
+        throw new Outage('No database connection is to be had', error);
+      });
       try {
-        return await action(async (text, values, isFixed) => {
-          holdWritesThisTurn(client.connection.stream);
-          const result = await client.query({
-            text,
-            values,
-            rowMode: 'array',
-            name: isFixed ? nameOf(text) : undefined,
-          });
-          return { rows: toObjects(result), count: result.rowCount ?? 0 };
-        });
+        // It may have gone while this call waited its turn.
+        if (!lookout.isUp()) throw new Outage('The database is away');
+        return await action((text, values, isFixed) => runOn(client, text, values, isFixed));
       } finally {
-        client.release();
+        client.release(broken.has(client));
       }
     },
-    listen,
+    listen: lookout.listen,
     /** The server's own autovacuum and checkpointer do this. */
     async maintain() {},
     async close() {
-      closing.abort();
-      await Promise.all([pool.end(), listener?.end()]);
+      await pool.end();
+      await lookout.close();
     },
   };
 }

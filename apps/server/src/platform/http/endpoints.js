@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { recordOperatorAction } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
 import { Refusal } from '../refusal.js';
-import { readUpload } from './uploads.js';
+import { createUploads } from './uploads.js';
 
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
@@ -24,7 +24,7 @@ function describe(name, endpoint) {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...(reply ? { 200: reply } : success), '4xx': ErrorReply },
+    response: { ...(reply ? { 200: reply } : success), '4xx': ErrorReply, 503: ErrorReply },
     security: access === 'public' ? [] : [{ accessToken: [] }],
   };
 }
@@ -34,15 +34,22 @@ function describe(name, endpoint) {
  * the input is path, query and body together. `call.transact` adds the idempotency record and the audit
  * entry that the table asks for to the handler's own transaction, so a feature cannot forget either.
  */
-export async function registerEndpoints(app, { handlers, tokens, authenticate, newCall, settings, clock }) {
+export async function registerEndpoints(app, platform) {
+  const { handlers, tokens, authenticate, newCall, settings, clock, rates } = platform;
+  const uploads = createUploads();
   app.decorateRequest('caller', null);
   app.decorateRequest('upload', null);
 
   const checkAccess =
     ({ access }, { isBatched }) =>
-    async (request) => {
+    async (request, reply) => {
       const token = request.headers.authorization?.replace(/^bearer /i, '');
-      request.caller = isBatched ? tokens.readAccessToken(token, clock.now()) : await authenticate(token);
+      try {
+        request.caller = tokens.readAccessToken(token, clock.now());
+      } finally {
+        rates.admit(request, reply, request.caller?.id);
+      }
+      if (!isBatched) request.caller = await authenticate(token);
       if (access && !access.includes(request.caller.role)) throw new Refusal('forbidden');
     };
 
@@ -70,9 +77,12 @@ export async function registerEndpoints(app, { handlers, tokens, authenticate, n
       method: endpoint.method,
       url: endpoint.path,
       schema: describe(name, endpoint),
-      config: { endpoint },
+      config: { endpoint, countsItself: endpoint.access !== 'public' },
+      bodyLimit: endpoint.maxBodyBytes,
       onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint, handlers[name])],
-      preValidation: endpoint.upload ? [(request) => readUpload(request, endpoint.upload)] : [],
+      preValidation: endpoint.upload
+        ? [(request, reply) => uploads.read(request, reply, endpoint.upload)]
+        : [],
       async handler(request, reply) {
         // Only what a schema has checked reaches a service.
         const input = Object.assign(
@@ -82,7 +92,8 @@ export async function registerEndpoints(app, { handlers, tokens, authenticate, n
           request.params,
         );
         if (endpoint.upload) input.file = request.upload;
-        const result = await handlers[name](callFor(name, endpoint, request, input), input);
+        const handle = () => handlers[name](callFor(name, endpoint, request, input), input);
+        const result = await (endpoint.upload ? uploads.inTurn(reply, handle) : handle());
         if (endpoint.reply) return result;
         if (!endpoint.download) return reply.code(204).send();
         return reply

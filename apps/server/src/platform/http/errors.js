@@ -1,8 +1,11 @@
+import { messages } from '@bus-ticket-running/text';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { Outage } from '../outage.js';
 import { invalidField, invalidInput, Refusal } from '../refusal.js';
 
 const MAX_FIELDS_NAMED = 20;
-const CODE_OF_STATUS = { 404: 'not_found', 413: 'too_large', 429: 'too_many_attempts' };
+const CODE_OF_STATUS = { 404: 'not_found', 413: 'too_large' };
+const RETRY_AFTER_SEC = 1;
 const UNIQUE_VIOLATION = '23505';
 const isDataException = (error) => /^22[0-9A-Z]{3}$/.test(error.code);
 
@@ -25,6 +28,13 @@ function toRefusal(error, request) {
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error, request);
   if (refusal) return reply.code(refusal.status).send({ error: refusal.toJSON() });
+  if (error instanceof Outage) {
+    request.log.info({ err: error, req: request }, 'A request must be tried again');
+    return reply
+      .code(503)
+      .header('retry-after', RETRY_AFTER_SEC)
+      .send({ error: { code: 'unavailable', message: messages.en.refusals.unavailable } });
+  }
   request.log.error({ err: error, req: request }, 'A request failed');
   return reply
     .code(500)

@@ -2,14 +2,26 @@ import { MAX_WATCHED, SOCKET_PATH, SOCKET_SIGN_IN_NEEDED, SocketRequest } from '
 import websocket from '@fastify/websocket';
 import { watchersOf } from '../realtime.js';
 import { Refusal } from '../refusal.js';
+import { createShares } from '../shares.js';
+import { addressOf } from './rates.js';
 
 const SIGN_IN_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 30_000;
 const MAX_MESSAGE_BYTES = 2048;
+const MAX_MESSAGES_PER_PING = 300;
+const MAX_UNSENT_BYTES = 256 * 1024;
+// These guard one process's memory, so each process counts its own.
+const MAX_SOCKETS = 20_000;
+const MAX_SOCKETS_PER_USER = 20;
+const MAX_UNNAMED_PER_ADDRESS = 2000;
 const [BAD_MESSAGE, TRY_LATER] = [1008, 1013];
 
-function serve(socket, { authenticate, realtime, clock }) {
-  const send = (message) => socket.send(JSON.stringify(message));
+function serve(socket, request, { authenticate, realtime, clock, sockets }) {
+  let giveUpSeat = sockets.take(addressOf(request), 1, MAX_UNNAMED_PER_ADDRESS);
+  if (!giveUpSeat) return socket.terminate();
+
+  const send = (message) =>
+    socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(JSON.stringify(message));
   const signInNeeded = () => socket.close(SOCKET_SIGN_IN_NEEDED);
   const subscriptions = new Map();
   let deadline = setTimeout(signInNeeded, SIGN_IN_WITHIN_MS);
@@ -24,6 +36,10 @@ function serve(socket, { authenticate, realtime, clock }) {
   async function signIn(accessToken) {
     const caller = await authenticate(accessToken);
     if (socket.readyState !== socket.OPEN) return;
+    const giveUpUsersSeat = sockets.take(caller.id, 1, MAX_SOCKETS_PER_USER);
+    if (!giveUpUsersSeat) return socket.close(TRY_LATER);
+    giveUpSeat();
+    giveUpSeat = giveUpUsersSeat;
     clearTimeout(deadline);
     deadline = setTimeout(signInNeeded, caller.expiresAt - clock.now());
     subscribe(caller.id);
@@ -51,15 +67,20 @@ function serve(socket, { authenticate, realtime, clock }) {
 
   // Finds phones that vanished without a word, and keeps proxies from closing a quiet socket.
   let hasAnswered = true;
+  let heardSincePing = 0;
   const pings = setInterval(() => {
     if (!hasAnswered) return socket.terminate();
     hasAnswered = false;
+    heardSincePing = 0;
     socket.ping();
   }, PING_EVERY_MS);
 
+  for (const frame of ['message', 'ping', 'pong'])
+    socket.on(frame, () => (heardSincePing += 1) > MAX_MESSAGES_PER_PING && socket.terminate());
   socket.on('pong', () => (hasAnswered = true));
   socket.on('message', (data) => receive(data).catch(() => socket.close(BAD_MESSAGE)));
   socket.on('close', () => {
+    giveUpSeat();
     clearTimeout(deadline);
     clearInterval(pings);
     subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -75,5 +96,8 @@ export async function registerSocket(app, platform) {
     // A polite close waits 30 s for a phone that has lost its signal.
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
-  app.get(SOCKET_PATH, { websocket: true }, (socket) => serve(socket, platform));
+  const sockets = createShares(MAX_SOCKETS);
+  app.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
+    serve(socket, request, { ...platform, sockets }),
+  );
 }

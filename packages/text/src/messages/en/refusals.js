@@ -8,6 +8,9 @@ import { settingsRefusals } from './settingsErrors.js';
 export default {
   no_connection: 'No connection. Check your signal and try again.',
   server_error: 'Something went wrong on our side. Try again.',
+  unavailable: 'The service is not available just now. Try again in a moment.',
+  answer_forgotten:
+    'This was already sent long ago, and is not done again. Your history shows what happened.',
   invalid_input: 'Some details are not right.',
   idempotency_key_missing: 'This call needs an Idempotency-Key header of 1 to 128 visible characters.',
   sign_in_needed: 'Sign in to continue.',

@@ -8,6 +8,8 @@ import { settingsRefusals } from './settingsErrors.js';
 export default {
   no_connection: 'Tidak ada koneksi. Periksa sinyal, lalu coba lagi.',
   server_error: 'Ada gangguan di sistem kami. Coba lagi.',
+  unavailable: 'Layanan sedang tidak tersedia. Coba lagi sebentar lagi.',
+  answer_forgotten: 'Permintaan ini sudah lama dikirim dan tidak diulang. Hasilnya ada di riwayat Anda.',
   invalid_input: 'Ada isian yang belum benar.',
   idempotency_key_missing:
     'Permintaan ini memerlukan header Idempotency-Key sepanjang 1 sampai 128 karakter.',

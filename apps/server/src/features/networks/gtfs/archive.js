@@ -1,9 +1,12 @@
 import path from 'node:path';
-import { unzipSync } from 'fflate';
+import yauzl from 'yauzl';
 import { readCsv } from '../../../platform/csvReader.js';
 import { Refusal } from '../../../platform/refusal.js';
 
+const MEGABYTE = 2 ** 20;
 const MAX_UNPACKED_MB = 100;
+const MAX_RATIO = 100;
+const MAX_ENTRIES = 1000;
 
 export const badFeed = (problem, file, line) =>
   new Refusal('bad_feed', {
@@ -11,25 +14,40 @@ export const badFeed = (problem, file, line) =>
     details: { file, line },
   });
 
-/** Unpacks the named files, wherever they lie: people often zip the folder rather than its contents. */
-function unpack(zip, wanted) {
-  const nameOf = (entry) => path.posix.basename(entry.replaceAll('\\', '/')).toLowerCase();
-  const found = new Set();
+/** The entries of the named files, wherever they lie: people often zip the folder rather than its contents. */
+async function findEntries(archive, wanted) {
+  if (archive.entryCount > MAX_ENTRIES) throw badFeed(`The ZIP holds more than ${MAX_ENTRIES} files.`);
+  const entries = new Map();
   let unpackedBytes = 0;
-  function filter({ name, originalSize }) {
-    if (!wanted.includes(nameOf(name))) return false;
-    if (found.has(nameOf(name)))
-      throw badFeed('The ZIP holds this file twice. Upload one feed at a time.', nameOf(name));
-    found.add(nameOf(name));
-    unpackedBytes += originalSize;
-    if (unpackedBytes > MAX_UNPACKED_MB * 2 ** 20)
+  for await (const entry of archive.eachEntry()) {
+    const name = path.posix.basename(entry.fileName).toLowerCase();
+    if (!wanted.includes(name)) continue;
+    if (entries.has(name)) throw badFeed('The ZIP holds this file twice. Upload one feed at a time.', name);
+    entries.set(name, entry);
+    unpackedBytes += entry.uncompressedSize;
+    if (unpackedBytes > MAX_UNPACKED_MB * MEGABYTE)
       throw badFeed(`The feed unpacks to more than ${MAX_UNPACKED_MB} MB.`);
-    return true;
+    if (entry.uncompressedSize > Math.max(MEGABYTE, entry.compressedSize * MAX_RATIO))
+      throw badFeed(`It unpacks to more than ${MAX_RATIO} times its size, which no timetable does.`, name);
   }
+  return entries;
+}
+
+/** The reader stops at the first byte past the size that an entry claims. */
+async function unpackEntry(archive, entry) {
+  const bytes = Buffer.alloc(entry.uncompressedSize);
+  let length = 0;
+  for await (const chunk of await archive.openReadStreamPromise(entry)) length += chunk.copy(bytes, length);
+  return bytes;
+}
+
+async function unpack(zip, wanted) {
   try {
-    return new Map(
-      Object.entries(unzipSync(zip, { filter })).map(([entry, bytes]) => [nameOf(entry), bytes]),
-    );
+    const archive = await yauzl.fromBufferPromise(zip);
+    const files = new Map();
+    for (const [name, entry] of await findEntries(archive, wanted))
+      files.set(name, await unpackEntry(archive, entry));
+    return files;
   } catch (error) {
     throw error instanceof Refusal ? error : badFeed('This is not a ZIP file that can be opened.');
   }
@@ -57,8 +75,8 @@ function readValues(cells, columns, needed, fail) {
  * Gives `rowsOf(file, {needs, optional})`, which yields each row as `{values, fail}`.
  * `fail(problem)` makes a refusal that names the row's file and line.
  */
-export function openArchive(zip, wanted) {
-  const files = unpack(zip, wanted);
+export async function openArchive(zip, wanted) {
+  const files = await unpack(zip, wanted);
 
   return async function* rowsOf(file, { needs, optional = false }) {
     const bytes = files.get(file);

@@ -127,7 +127,7 @@ function directionsByRoute(trips, shapes) {
  * Timetables are not read.
  */
 export async function readFeed(zip) {
-  const rowsOf = openArchive(
+  const rowsOf = await openArchive(
     zip,
     FILES.map((name) => `${name}.txt`),
   );
