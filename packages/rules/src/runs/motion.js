@@ -19,6 +19,7 @@ export const startMotion = () => ({
   /** The first has its totals; the steps after it are undecided. */
   pending: [],
   isStopped: false,
+  stoppedAt: null,
   totals: { atM: 0, movingMs: 0, beatMs: 0, measuredMs: 0, maxHr: 0, segment: 0 },
   climb: startClimb(),
 });
@@ -58,15 +59,16 @@ const gainsOn = (place, from, to) =>
 function stop(motion) {
   const { pending } = motion;
   while (pending.length > 1 && gainsOn(pending.at(-1), pending[0], pending[1])) decideStep(motion, true);
-  while (pending.length > 1) decideStep(motion, false);
-  motion.isStopped = true;
+  Object.assign(motion, { isStopped: true, stoppedAt: pending[0].t });
 }
 
 function start(motion) {
   const { pending } = motion;
   let first = pending.length - 1;
   while (first > 0 && gainsOn(pending[0], pending[first], pending[first - 1])) first -= 1;
-  for (let index = 0; index < first; index += 1) decideStep(motion, false);
+  // A walker who turns back seems to stand for a while, but not for 10 s once both legs are known.
+  const wasBrief = pending[first].t - motion.stoppedAt < STOP_AFTER_SEC * SECOND_MS;
+  for (let index = 0; index < first; index += 1) decideStep(motion, wasBrief);
   motion.isStopped = false;
 }
 
