@@ -5,7 +5,14 @@ import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 // The text of every QR that we print or show: `BTR:<kind>:<field>:…`, each field URI-encoded.
 
-export const QR_KINDS = { validator: 'V', ticket: 'T', proof: 'P', pendingProof: 'Q', bib: 'B' };
+export const QR_KINDS = {
+  validator: 'V',
+  ticket: 'T',
+  proof: 'P',
+  pendingProof: 'Q',
+  bib: 'B',
+  booking: 'A',
+};
 
 export const writeQr = (kind, ...fields) => ['BTR', kind, ...fields.map(encodeURIComponent)].join(':');
 

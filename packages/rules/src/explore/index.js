@@ -1,1 +1,2 @@
-export {};
+export * from './bookings.js';
+export * from './nearby.js';

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { ADMINS, ById, DateInput, Id, PageQuery, pageOf, Reason, STAFF, typedText } from '../common.js';
+import { AttractionInput, BookingStatus, MAX_ATTRACTION_OFFERS, OfferInput } from './inputs.js';
+import { AttractionFilters } from './riderEndpoints.js';
+import { Attraction, AttractionOffer, BookingReport, OperatorBooking, SoldVisit, Visit } from './schemas.js';
+
+const ReportQuery = z.object({ from: DateInput, to: DateInput });
+
+export const operatorEndpoints = {
+  listAllAttractions: {
+    method: 'GET',
+    path: '/admin/attractions',
+    summary: 'Attractions by name, drafts included',
+    access: ADMINS,
+    query: PageQuery.extend(AttractionFilters.shape),
+    reply: pageOf(Attraction),
+  },
+  getAnyAttraction: {
+    method: 'GET',
+    path: '/admin/attractions/:id',
+    summary: 'An attraction with all its offers',
+    access: ADMINS,
+    params: ById,
+    reply: Attraction,
+  },
+  createAttraction: {
+    method: 'POST',
+    path: '/admin/attractions',
+    summary: 'Add an attraction, with any offers',
+    access: ADMINS,
+    body: AttractionInput.extend({
+      offers: z.array(OfferInput).max(MAX_ATTRACTION_OFFERS, 'too_long').optional(),
+    }),
+    reply: Attraction,
+  },
+  updateAttraction: {
+    method: 'PATCH',
+    path: '/admin/attractions/:id',
+    summary: 'Change, publish or withdraw an attraction. Bookings already made stand',
+    access: ADMINS,
+    params: ById,
+    body: AttractionInput.partial(),
+    reply: Attraction,
+  },
+  deleteAttraction: {
+    method: 'DELETE',
+    path: '/admin/attractions/:id',
+    summary: 'Delete an attraction that nobody has ever booked',
+    access: ADMINS,
+    params: ById,
+  },
+  closeAttraction: {
+    method: 'POST',
+    path: '/admin/attractions/:id/closures',
+    summary: "Close for one date, cancelling that date's bookings with a full refund",
+    access: ADMINS,
+    idempotent: true,
+    params: ById,
+    body: z.object({ date: DateInput, reason: Reason }),
+    reply: Attraction,
+  },
+  reopenAttraction: {
+    method: 'DELETE',
+    path: '/admin/attractions/:id/closures/:date',
+    summary: 'Sell a closed date again. Its cancelled bookings stay cancelled',
+    access: ADMINS,
+    params: ById.extend({ date: DateInput }),
+    reply: Attraction,
+  },
+  createOffer: {
+    method: 'POST',
+    path: '/admin/attractions/:id/offers',
+    summary: 'Add an offer, priced in rupiah, points or both',
+    access: ADMINS,
+    params: ById,
+    body: OfferInput,
+    reply: AttractionOffer,
+  },
+  updateOffer: {
+    method: 'PATCH',
+    path: '/admin/offers/:id',
+    summary: 'Change an offer or stop its sale. Bookings already made keep their name and price',
+    access: ADMINS,
+    params: ById,
+    body: OfferInput.partial(),
+    reply: AttractionOffer,
+  },
+  listAllBookings: {
+    method: 'GET',
+    path: '/admin/bookings',
+    summary: "Everyone's bookings, newest first",
+    access: ADMINS,
+    query: PageQuery.extend({
+      attractionId: Id.optional(),
+      userId: Id.optional(),
+      visitDate: DateInput.optional(),
+      status: BookingStatus.optional(),
+      search: typedText(0, 100).optional().describe("Words of the visitor's name"),
+    }),
+    reply: pageOf(OperatorBooking),
+  },
+  cancelAnyBooking: {
+    method: 'POST',
+    path: '/admin/bookings/:id/cancel',
+    summary: 'Cancel an unused booking with a full refund, whatever its deadline',
+    access: ADMINS,
+    idempotent: true,
+    params: ById,
+    body: z.object({ reason: Reason }),
+    reply: SoldVisit,
+  },
+  admitBooking: {
+    method: 'POST',
+    path: '/admin/bookings/:id/admit',
+    summary: 'Let a booking in: once, on its date',
+    access: STAFF,
+    idempotent: true,
+    params: ById,
+    reply: Visit,
+  },
+  getBookingReport: {
+    method: 'GET',
+    path: '/admin/reports/bookings',
+    summary: "Each attraction's people, money and points over these dates, in its own zone; a year at most",
+    access: ADMINS,
+    query: ReportQuery,
+    reply: BookingReport,
+  },
+  exportBookingReport: {
+    method: 'GET',
+    path: '/admin/reports/bookings.csv',
+    summary: 'The bookings report for a spreadsheet',
+    access: ADMINS,
+    query: ReportQuery,
+    download: 'text/csv',
+  },
+};
