@@ -12,3 +12,6 @@ export function parseIdr(typed) {
 }
 
 export const sumOf = (items, amountOf) => items.reduce((total, item) => total + amountOf(item), 0);
+
+/** What a closed pass gives back. A debt larger than the balance is let go. */
+export const claimableIdr = ({ balanceIdr, owedIdr }) => Math.max(0, balanceIdr - owedIdr);

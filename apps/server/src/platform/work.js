@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { compiledOnce } from './database/index.js';
 import { distinct } from './lists.js';
+import { Refusal } from './refusal.js';
 
 /**
  * Services take a `work`: one transaction (`db`), the time read once (`now`), everything in `context`,
@@ -41,4 +42,19 @@ export async function lockUsers(work, userIds) {
   if (unlocked.length === 0) return;
   lock.send(work.db, unlocked);
   unlocked.forEach((id) => work.lockedUserIds.add(id));
+}
+
+const holdUser = compiledOnce(
+  (db, id) => sql`select id from users where id = ${id} and deleted_at is null for key share`,
+);
+
+/** Keeps the caller's account from being deleted until the commit. This lock holds up nothing else. */
+export async function holdCaller({ db, caller }) {
+  if ((await holdUser(db, caller.id)).length === 0) throw new Refusal('sign_in_needed');
+}
+
+/** For a deletion: waits for every `holdCaller`, and makes later ones wait. It includes `lockUsers`. */
+export async function lockOutCaller({ db, caller, lockedUserIds }) {
+  await sql`select from users where id = ${caller.id} for update`.execute(db);
+  lockedUserIds.add(caller.id);
 }

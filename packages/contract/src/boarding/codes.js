@@ -45,13 +45,16 @@ export function readValidatorQr(text) {
 export const SHORT_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const SHORT_CODE_LENGTH = 8;
 
-/** The short code printed under a validator, `ABCD-1234`, from however it was typed; else null. */
-export function readShortCode(typed) {
+/** A code of that alphabet in groups of four, from however it was typed; else null. */
+export function readLetterCode(typed, length) {
   const code = typed.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
   const isWellFormed =
-    code.length === SHORT_CODE_LENGTH && [...code].every((letter) => SHORT_CODE_ALPHABET.includes(letter));
-  return isWellFormed ? `${code.slice(0, 4)}-${code.slice(4)}` : null;
+    code.length === length && [...code].every((letter) => SHORT_CODE_ALPHABET.includes(letter));
+  return isWellFormed ? code.match(/.{4}/g).join('-') : null;
 }
+
+/** The short code printed under a validator: `ABCD-1234`. */
+export const readShortCode = (typed) => readLetterCode(typed, SHORT_CODE_LENGTH);
 
 // 128 bits keep a proof's QR coarse enough to read from a scratched screen.
 const mac = (scanKey, parts) =>

@@ -12,6 +12,7 @@ export const BALANCE_MOVEMENTS = [
   'refundsInIdr',
   'refundsOutIdr',
   'adjustmentsIdr',
+  'claimsIdr',
 ];
 
 export const FinanceRow = z.object({
@@ -21,6 +22,7 @@ export const FinanceRow = z.object({
   closingIdr: z.int(),
   checkoutTicketsIdr: z.int().describe('Tickets paid by checkout, which never touch a balance'),
   checkoutTicketRefundsIdr: z.int(),
+  claimsPaidIdr: z.int().describe('Refund claims paid out in cash, whenever they left a balance'),
   owedToOtherNetworkIdr: z
     .int()
     .describe('Moved out less moved in; below 0, the other network owes this one'),

@@ -29,6 +29,8 @@ export const LedgerEntry = z.object({
     'ticket',
     'ticket_refund',
     'adjustment',
+    'claim',
+    'part_fare',
   ]),
   deltaIdr: z.int(),
   balanceAfterIdr: z.int(),

@@ -51,6 +51,7 @@ const balanceLines = (row) => ({
 const otherLines = (row) => ({
   'Tickets by checkout': idr(row.checkoutTicketsIdr),
   'Checkout tickets refunded': idr(row.checkoutTicketRefundsIdr),
+  'Refund claims paid out': idr(row.claimsPaidIdr),
   'Owed to other network': idr(row.owedToOtherNetworkIdr),
   'Free event tickets': count(row.eventTickets),
   'Rides on event tickets': count(row.eventTicketRides),

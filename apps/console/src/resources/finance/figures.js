@@ -11,6 +11,7 @@ export const MOVEMENT_NAMES = {
   refundsInIdr: 'Refunds to balances',
   refundsOutIdr: 'Top-ups refunded',
   adjustmentsIdr: 'Adjustments',
+  claimsIdr: 'Moved to refund claims',
 };
 
 export const toppedUpIdr = (row) => row.topUpsIdr + row.counterTopUpsIdr;

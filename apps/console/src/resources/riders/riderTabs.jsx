@@ -34,6 +34,8 @@ const ENTRY_NAMES = {
   ticket: 'Ticket',
   ticket_refund: 'Ticket refunded',
   adjustment: 'Adjustment',
+  claim: 'Moved to a refund claim',
+  part_fare: 'Kept for an owed ride',
 };
 
 const statementColumns = [

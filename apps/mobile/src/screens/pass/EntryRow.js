@@ -20,6 +20,7 @@ const KINDS = {
   ticket: { icon: 'ticket-outline', target: toTicket },
   ticket_refund: { icon: 'arrow-undo-outline', target: toTicket },
   adjustment: { icon: 'create-outline' },
+  claim: { icon: 'cash-outline' },
 };
 
 /** A change of a balance. Away from the statement's headings (`standalone`) it names its network, and its day unless today. */

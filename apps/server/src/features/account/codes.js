@@ -7,6 +7,7 @@ import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { readIdentifier } from './identifiers.js';
 import { startSession } from './sessions.js';
+import { refuseIfSuspended } from './suspension.js';
 import { createUser, findUser } from './users.js';
 
 const CODE_LIFE_MS = 10 * MINUTE_MS;
@@ -59,6 +60,7 @@ export async function verifyCode(call, { identifier, code, installId }) {
   const session = await call.transact(async (work) => {
     if (!(await spendCode(work, who.value, code))) return null;
     const user = (await createUser(work, { [who.column]: who.value })) ?? (await findUser(work.db, who));
+    await refuseIfSuspended(work, user);
     const mayUseCode = user.role === 'rider' && !user.disabled;
     return mayUseCode ? startSession(work, user.id, { installId, signedInWith: 'code' }) : null;
   });

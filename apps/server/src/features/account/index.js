@@ -1,14 +1,21 @@
 import { HOUR_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
+import { accountChecks } from './books.js';
+import { findClaim, listClaims, payClaim } from './claims.js';
 import { forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
 import { createOperator, getOperator, listOperators, updateOperator } from './operators.js';
 import { setPassword, signIn } from './passwords.js';
+import { exportAccount } from './personalData.js';
+import { listPhones, nameThisPhone, signOutPhone } from './phones.js';
 import { refreshSession, signOut } from './sessions.js';
+import { liftSuspension, listSuspended, suspendRider } from './suspension.js';
 import { getUser, updateMe } from './users.js';
 
+export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
 export { findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
 export { ensureFirstAdmin } from './operators.js';
+export { emptyAccount } from './personalData.js';
 export { createAuthenticator } from './sessions.js';
 export { createTokens } from './tokens.js';
 export { createUser, findUserByIdentifier, getUser } from './users.js';
@@ -23,10 +30,22 @@ export const accountFeature = () => ({
     getMe: (call) => getUser(call, call.caller.id),
     updateMe: transactional(updateMe),
     setPassword,
+    listPhones,
+    nameThisPhone: transactional(nameThisPhone),
+    signOutPhone: transactional(signOutPhone),
+    getClaimStatus: findClaim,
+    listClaims,
+    findClaim: transactional(findClaim),
+    payClaim: transactional(payClaim),
+    listSuspended,
+    suspendRider: transactional(suspendRider),
+    liftSuspension: transactional(liftSuspension),
     listOperators,
     getOperator,
     createOperator,
     updateOperator,
   },
+  bookChecks: accountChecks,
+  exportUser: exportAccount,
   sweeps: [{ name: 'expired codes', everyMs: HOUR_MS, run: forgetExpiredCodes }],
 });

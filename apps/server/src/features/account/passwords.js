@@ -4,6 +4,7 @@ import { countAttempt, forgetAttempts } from '../../platform/attempts.js';
 import { Refusal } from '../../platform/refusal.js';
 import { readIdentifier } from './identifiers.js';
 import { signOutElsewhere, startSession } from './sessions.js';
+import { refuseIfSuspended } from './suspension.js';
 import { changeUser, findUser } from './users.js';
 
 const PASSWORD_TRIES = { limit: 10, windowMs: 15 * MINUTE_MS };
@@ -26,9 +27,9 @@ async function tryPassword(call, subject, passwordHash, password) {
 export async function signIn(call, { identifier, password, installId }) {
   const who = readIdentifier(identifier);
   const user = await findUser(call.db, who);
-  if (!(await tryPassword(call, who.value, user?.passwordHash, password)) || user.disabled) {
-    throw new Refusal('wrong_password');
-  }
+  const isRight = await tryPassword(call, who.value, user?.passwordHash, password);
+  if (isRight) await refuseIfSuspended(call, user);
+  if (!isRight || user.disabled) throw new Refusal('wrong_password');
   return startSession(call, user.id, { installId, signedInWith: 'password' });
 }
 

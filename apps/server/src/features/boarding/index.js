@@ -5,6 +5,7 @@ import { boardingChecks } from './books.js';
 import { checkProof, checkTicket, takeRideFromTicket } from './checks.js';
 import { addCompanions } from './companions.js';
 import { getTrip, listOwedRides, listTrips } from './history.js';
+import { eraseTripProblems, exportTrips } from './personalData.js';
 import { answerProblem, listProblems, reportProblem } from './problems.js';
 import { refundTrip } from './refunds.js';
 import { getRidership } from './ridership.js';
@@ -37,5 +38,7 @@ export function boardingFeature(platform) {
       [QR_KINDS.ticket]: { access: STAFF, check: checkTicket },
     },
     bookChecks: boardingChecks,
+    eraseUser: eraseTripProblems,
+    exportUser: exportTrips,
   };
 }

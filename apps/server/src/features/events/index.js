@@ -12,6 +12,7 @@ import { announce, cancelEvent, postponeEvent } from './organiser/news.js';
 import { getEventFigures, getOwnEvent, listOwnEvents } from './organiser/overview.js';
 import { exportStartList } from './organiser/startList.js';
 import * as ownEntries from './ownEntries.js';
+import { eraseEntries, exportEntries } from './personalData.js';
 import { createRegistrar } from './register.js';
 import { importResults, setResult } from './results/import.js';
 import { getLeaderboard } from './results/leaderboard.js';
@@ -19,6 +20,7 @@ import { advanceTasks } from './tasks.js';
 import { joinWaitingList, leaveWaitingList, listWaiting, passOnLapsedOffers } from './waitingList.js';
 
 export { announce, createEvent, setCourse, setResult };
+export { findHeldEntries } from './personalData.js';
 export { enterRunners } from './register.js';
 
 export function eventsFeature(platform) {
@@ -74,5 +76,7 @@ export function eventsFeature(platform) {
       { name: 'event tasks', everyMs: SECOND_MS, run: advanceTasks },
     ],
     bookChecks: eventChecks,
+    eraseUser: eraseEntries,
+    exportUser: exportEntries,
   };
 }

@@ -1,7 +1,7 @@
 import { transactional } from '../../platform/http/index.js';
-import { countUnread, listNotifications, markRead, sendTestNotification } from './inbox.js';
+import { countUnread, exportInbox, listNotifications, markRead, sendTestNotification } from './inbox.js';
 
-export { notify } from './inbox.js';
+export { eraseInbox, notify } from './inbox.js';
 
 export const inboxFeature = () => ({
   routes: {
@@ -10,4 +10,5 @@ export const inboxFeature = () => ({
     markRead: transactional(markRead),
     sendTestNotification,
   },
+  exportUser: exportInbox,
 });

@@ -10,8 +10,8 @@ export class Wallet {
   pointsEntries = [];
   changedAccounts = new Set();
 
-  constructor({ userId, points, xp }, accounts, now) {
-    Object.assign(this, { userId, points, xp, accounts, now: toIso(now) });
+  constructor({ userId, points, xp, deletedAt }, accounts, now) {
+    Object.assign(this, { userId, points, xp, deletedAt, accounts, now: toIso(now) });
   }
 
   get totalIdr() {
@@ -30,6 +30,8 @@ export class Wallet {
 
   post({ networkCode, kind, deltaIdr, refId, note = null, occurredAt = this.now }) {
     if (deltaIdr === 0) return;
+    // Nobody could ever collect it.
+    if (this.deletedAt) throw new Refusal('account_deleted');
     const account = this.#change(networkCode);
     if (account.balanceIdr + deltaIdr < 0) {
       throw new Refusal('insufficient_balance', { details: { networkCode, balanceIdr: account.balanceIdr } });

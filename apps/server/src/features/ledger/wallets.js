@@ -23,7 +23,7 @@ const selectAccounts = compiledOnce((db, userIds) =>
   db
     .selectFrom('passAccounts')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'networkCode', 'balanceIdr', 'owedIdr', 'updatedAt', 'points', 'xp'])
+    .select(['userId', 'networkCode', 'balanceIdr', 'owedIdr', 'updatedAt', 'points', 'xp', 'deletedAt'])
     .where(isAnyOf('userId', userIds))
     .where(isAnyOf('users.id', userIds)),
 );

@@ -16,8 +16,16 @@ const FIGURE_OF_KIND = {
   ticket_refund: 'refundsInIdr',
   top_up_refund: 'refundsOutIdr',
   adjustment: 'adjustmentsIdr',
+  claim: 'claimsIdr',
+  part_fare: 'faresIdr',
 };
-const OTHER_FIGURES = ['checkoutTicketsIdr', 'checkoutTicketRefundsIdr', 'eventTickets', 'eventTicketRides'];
+const OTHER_FIGURES = [
+  'checkoutTicketsIdr',
+  'checkoutTicketRefundsIdr',
+  'claimsPaidIdr',
+  'eventTickets',
+  'eventTicketRides',
+];
 
 /**
  * `{date, kind, amount}` rows, from one statement so that they agree. Money counts on the day it was
@@ -42,6 +50,10 @@ async function loadFigures(db, networkCode, zone, span) {
     from refunds join payments on payments.id = payment_id
     where purpose = 'ticket' and network_code = ${networkCode} and failure is null
       and ${within('refunds.createdAt')} group by 1
+    union all
+    select ${date('paidAt')}, 'claimsPaidIdr', -sum(delta_idr)
+    from refund_claims join money_ledger using (user_id)
+    where kind = 'claim' and ref_id = refund_claims.id and network_code = ${networkCode} and ${within('paidAt')} group by 1
     union all
     select ${date('validFrom')}, figure.kind, sum(figure.amount)
     from tickets, lateral (values

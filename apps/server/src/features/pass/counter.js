@@ -34,7 +34,7 @@ export async function grantConcession(work, { userId, kind, lastDate }) {
   // WIB's midnight is the later one, so the last date is whole on both networks.
   const { until } = dateSpan(lastDate, lastDate, WIB);
   if (until <= work.now) throw new Refusal('date_in_past');
-  await getUser(work, userId);
+  if ((await getUser(work, userId)).deletedAt) throw new Refusal('account_deleted');
   const running = await findRunningConcession(work, userId);
   const terms = { kind, validFrom: running?.validFrom ?? toIso(work.now), validUntil: toIso(until) };
   await work.db

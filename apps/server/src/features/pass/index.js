@@ -4,6 +4,7 @@ import { listStatement, summariseStatement } from '../ledger/index.js';
 import { passChecks } from './books.js';
 import { adjustBalance, endConcession, findRider, getRider, grantConcession } from './counter.js';
 import { getPass, moveMoney } from './pass.js';
+import { erasePass, exportPass } from './personalData.js';
 import * as products from './products.js';
 import { remindOfExpiry } from './reminders.js';
 import { buyTicket, issuePaidTickets, refundOwnTicket, refundRiderTicket } from './ticketSales.js';
@@ -12,6 +13,8 @@ import { creditTopUps, refundTopUp, startTopUp, takeCashTopUp } from './topUps.j
 
 export { findConcessions } from './concessions.js';
 export { grantDayTickets, withdrawGrantedTickets } from './grants.js';
+export { getPass } from './pass.js';
+export { findHeldTickets } from './personalData.js';
 export { createFareProduct } from './products.js';
 export { findLiveTickets, findTicket, presentTicket, returnTicketRide, takeTicketRides } from './tickets.js';
 
@@ -53,4 +56,6 @@ export const passFeature = () => ({
   paymentPurposes: { topup: { onPaid: creditTopUps }, ticket: { onPaid: issuePaidTickets } },
   sweeps: [{ name: 'ticket reminders', everyMs: MINUTE_MS, run: remindOfExpiry }],
   bookChecks: passChecks,
+  eraseUser: erasePass,
+  exportUser: exportPass,
 });

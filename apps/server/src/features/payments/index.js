@@ -2,6 +2,7 @@ import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { paymentChecks } from './books.js';
 import { abandonPayment, expireOverduePayments } from './lifeCycle.js';
+import { anonymisePayments, exportPayments } from './personalData.js';
 import { getAnyPayment, getPayment, listAllPayments, listPayments } from './queries.js';
 import { sendRefunds } from './refunds.js';
 import { createWebhook } from './webhook.js';
@@ -35,4 +36,6 @@ export const paymentsFeature = (platform) => ({
     { name: 'refunds', everyMs: 2 * SECOND_MS, run: sendRefunds },
   ],
   bookChecks: paymentChecks,
+  eraseUser: anonymisePayments,
+  exportUser: exportPayments,
 });

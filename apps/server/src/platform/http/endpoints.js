@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { recordOperatorAction } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
 import { Refusal } from '../refusal.js';
+import { holdCaller } from '../work.js';
 import { createUploads } from './uploads.js';
 
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
 
-/** Marks a handler that hands its `call.caller` to `answerInBatches`, which checks the sign-in in its stead. */
+/** Marks a handler that checks its caller's sign-in under their lock, as `answerInBatches` does. */
 export const batched = (handler) => Object.assign(handler, { isBatched: true });
 
 const isAudited = ({ access, method, audited = true }) =>
@@ -61,6 +62,7 @@ export async function registerEndpoints(app, platform) {
     const intent =
       endpoint.idempotent && createIntent({ userId: caller.id, key, endpointName: name, params, body });
     const audited = (action) => async (work) => {
+      if (caller?.role === 'rider') await holdCaller(work);
       const reply = await action(work);
       if (isAudited(endpoint)) await recordOperatorAction(work, name, input, reply);
       return reply;

@@ -218,6 +218,7 @@ export default {
     ticket: '{{note}}',
     ticket_refund: 'Refund: {{note}}',
     adjustment: 'Correction: {{note}}',
+    claim: 'Paid out at a counter',
   },
   routes: {
     title: 'Routes',

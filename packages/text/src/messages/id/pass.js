@@ -224,6 +224,7 @@ export default {
     ticket: '{{note}}',
     ticket_refund: 'Pengembalian: {{note}}',
     adjustment: 'Koreksi: {{note}}',
+    claim: 'Dibayarkan di loket',
   },
   routes: {
     title: 'Rute',

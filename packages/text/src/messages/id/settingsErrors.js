@@ -1,3 +1,11 @@
-export const settingsFields = {};
+export const settingsFields = {
+  claim_code: 'Kode klaim terdiri dari 12 huruf dan angka.',
+};
 
-export const settingsRefusals = {};
+export const settingsRefusals = {
+  account_suspended: 'Akun ini ditangguhkan.',
+  account_deleted: 'Akun itu sudah dihapus.',
+  operator_account: 'Akun operator tidak bisa dihapus atau ditangguhkan. Admin bisa menonaktifkannya.',
+  claim_paid: 'Pengembalian dana ini sudah dibayarkan.',
+  claim_changed: 'Jumlah pengembalian dana ini berubah. Cari lagi kodenya.',
+};

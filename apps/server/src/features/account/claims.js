@@ -1,0 +1,106 @@
+import { hash } from 'node:crypto';
+import { CLAIM_CODE_LENGTH, ClaimCode, SHORT_CODE_ALPHABET } from '@bus-ticket-running/contract';
+import { claimableIdr, sumOf, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { paginate } from '../../platform/database/index.js';
+import { newId } from '../../platform/ids.js';
+import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { findAccounts, withWallet } from '../ledger/index.js';
+
+// A claim lets someone with no sign-in collect a balance at a counter. Its code is as good as cash, so
+// only a hash is stored, and the code follows from a `seed` that only its owner can bring.
+
+export function claimCodeOf({ tokens }, seed) {
+  const bytes = Buffer.from(tokens.seal('claim', seed), 'base64url').subarray(0, CLAIM_CODE_LENGTH);
+  const letters = [...bytes].map((byte) => SHORT_CODE_ALPHABET[byte % SHORT_CODE_ALPHABET.length]);
+  return ClaimCode.parse(letters.join(''));
+}
+
+const hashOf = (claimCode) => hash('sha256', claimCode, 'base64url');
+
+const claims = (db) =>
+  db
+    .selectFrom('refundClaims')
+    .selectAll()
+    .select(sql`(select display_name from users where id = paid_by)`.as('paidByName'));
+
+export async function findClaimableIdr(db, userId) {
+  const accounts = await findAccounts(db, userId);
+  return claimableIdr({
+    balanceIdr: sumOf(accounts, (account) => account.balanceIdr),
+    owedIdr: sumOf(accounts, (account) => account.owedIdr),
+  });
+}
+
+/** A suspended rider's money stays on their pass until it is paid out, in case they are let back in. */
+export async function findClaimByCode(db, claimCode) {
+  const claim = await claims(db).where('codeHash', '=', hashOf(claimCode)).executeTakeFirst();
+  if (claim?.cause !== 'suspended' || claim.paidAt) return claim;
+  return { ...claim, amountIdr: await findClaimableIdr(db, claim.userId) };
+}
+
+export const findClaim = async ({ db }, { claimCode }) => orNotFound(await findClaimByCode(db, claimCode));
+
+export function listClaims({ db }, { status, ...page }) {
+  const worthSomething = claims(db)
+    .where('amountIdr', '>', 0)
+    .$if(status, (all) => all.where('paidAt', status === 'paid' ? 'is not' : 'is', null));
+  return paginate(worthSomething, page);
+}
+
+const openClaim = (work, { seed, ...claim }) =>
+  work.db
+    .insertInto('refundClaims')
+    .values({ ...claim, codeHash: hashOf(claimCodeOf(work, seed)), createdAt: toIso(work.now) })
+    .execute();
+
+export function openSuspensionClaim(work, userId) {
+  const id = newId();
+  return openClaim(work, { id, seed: id, userId, cause: 'suspended', amountIdr: 0 });
+}
+
+function emptyInto(wallet, kind, refId) {
+  for (const { networkCode, balanceIdr } of wallet.accounts) {
+    wallet.post({ networkCode, kind, deltaIdr: -balanceIdr, refId });
+  }
+}
+
+/** Pays the owed rides and moves the rest to a claim. Gives that amount, which is 0 while a ride stays owed. */
+async function moveToClaim(work, wallet, claimId) {
+  if (wallet.owedIdr > 0) await work.collectDebt(work, wallet);
+  if (wallet.owedIdr > 0) return 0;
+  const { totalIdr } = wallet;
+  emptyInto(wallet, 'claim', claimId);
+  return totalIdr;
+}
+
+/** Empties a pass for good. What is too little for an owed ride goes towards it. */
+export async function closePass(work, userId, seed) {
+  const id = newId();
+  const amountIdr = await withWallet(work, userId, async (wallet) => {
+    const claimedIdr = await moveToClaim(work, wallet, id);
+    emptyInto(wallet, 'part_fare', id);
+    return claimedIdr;
+  });
+  await openClaim(work, { id, seed, userId, cause: 'deleted', amountIdr });
+}
+
+export async function payClaim(work, { claimCode, amountIdr }) {
+  await lockUsers(work, [(await findClaim(work, { claimCode })).userId]);
+  const { id, userId, cause, ...claim } = await findClaim(work, { claimCode });
+  if (claim.paidAt) throw new Refusal('claim_paid');
+  if (claim.amountIdr !== amountIdr) throw new Refusal('claim_changed');
+
+  await work.db
+    .updateTable('refundClaims')
+    .set({ amountIdr, paidAt: toIso(work.now), paidBy: work.caller.id })
+    .where('id', '=', id)
+    .execute();
+  if (cause === 'suspended') {
+    await withWallet(work, userId, (wallet) => moveToClaim(work, wallet, id));
+    // More may reach the pass, such as a refunded ticket.
+    await openSuspensionClaim(work, userId);
+  }
+  return findClaim(work, { claimCode });
+}

@@ -1,0 +1,69 @@
+import { claimableIdr, sumOf } from '@bus-ticket-running/rules';
+import { Refusal } from '../../platform/refusal.js';
+import { lockOutCaller } from '../../platform/work.js';
+import { claimCodeOf, closePass, emptyAccount, findClaimByCode, getUser } from '../account/index.js';
+import { findHeldEntries } from '../events/index.js';
+import { eraseInbox } from '../inbox/index.js';
+import { removeUnusedPictures } from '../media/index.js';
+import { findHeldTickets, getPass } from '../pass/index.js';
+import { eraseOperatorTraces } from './operatorTraces.js';
+
+const FINDERS_OF_HOLDINGS = [findHeldTickets, findHeldEntries];
+
+/** Known before the deletion, so that a phone can keep it first and no lost reply loses it. */
+const claimCodeFor = (call) => claimCodeOf(call, call.caller.signInId);
+
+async function getRider(call) {
+  const user = await getUser(call, call.caller.id);
+  if (user.role !== 'rider') throw new Refusal('operator_account');
+  return user;
+}
+
+export async function previewDeletion(call) {
+  const { id, points } = await getRider(call);
+  const { totalIdr: balanceIdr, owedIdr, pendingPayments } = await getPass(call, id);
+  const holdings = (await Promise.all(FINDERS_OF_HOLDINGS.map((find) => find(call, id)))).flat();
+  const returnedIdr = sumOf(holdings, ({ refundTo, refundIdr }) => (refundTo === 'claim' ? refundIdr : 0));
+  return {
+    balanceIdr,
+    owedIdr,
+    returnedIdr,
+    claimIdr: claimableIdr({ balanceIdr: balanceIdr + returnedIdr, owedIdr }),
+    claimCode: claimCodeFor(call),
+    pendingIdr: sumOf(pendingPayments, (payment) => payment.amountIdr),
+    points,
+    holdings,
+  };
+}
+
+async function erase(work) {
+  const { id, deviceId, signInId } = work.caller;
+  const [device] = await work.findDevices(work.db, [deviceId]);
+  if (device?.signInId !== signInId) throw new Refusal('sign_in_needed');
+  await getRider(work);
+
+  await eraseOperatorTraces(work, id);
+  for (const eraseUser of work.erasers) await eraseUser(work, id);
+  // These come last: the steps above refund to the pass, and all of them write to the inbox.
+  await closePass(work, id, signInId);
+  await eraseInbox(work, id);
+  await emptyAccount(work, id);
+}
+
+async function eraseOnce(work) {
+  await lockOutCaller(work);
+  const claimCode = claimCodeFor(work);
+  if (!(await findClaimByCode(work.db, claimCode))) await erase(work);
+  const { amountIdr } = await findClaimByCode(work.db, claimCode);
+  return {
+    ...(await getUser(work, work.caller.id)),
+    refund: amountIdr > 0 ? { claimCode, amountIdr } : null,
+  };
+}
+
+/** Checks the sign-in itself, because the one that deleted the account may ask again. */
+export async function deleteMe(call) {
+  const deleted = await call.transact(eraseOnce);
+  await removeUnusedPictures(call);
+  return deleted;
+}

@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+
+/**
+ * For "download my data". From `{name: [table, columns]}` it gives `{name: rows}`: this user's rows of each
+ * table, oldest first if the first column is the id. Columns are named so that no secret goes out unasked.
+ */
+export async function listsOfUser(db, userId, sources) {
+  const lists = {};
+  for (const [name, [table, columns]] of Object.entries(sources)) {
+    const query = sql`select ${sql.raw(columns)} from ${sql.table(table)} where user_id = ${userId} order by 1`;
+    lists[name] = (await query.execute(db)).rows;
+  }
+  return lists;
+}
