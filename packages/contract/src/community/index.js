@@ -1,29 +1,13 @@
-import { z } from 'zod';
-import { ById, Id, PageQuery, pageOf } from '../common.js';
+import { peopleEndpoints } from './peopleEndpoints.js';
+import { postEndpoints } from './postEndpoints.js';
 
-export const MAX_FOLLOWED = 5000;
+export * from './schemas.js';
 
-export const communityEndpoints = {
-  follow: {
-    method: 'PUT',
-    path: '/users/:id/follow',
-    summary: 'Follow someone; safe to repeat',
-    params: ById,
-  },
-  unfollow: {
-    method: 'DELETE',
-    path: '/users/:id/follow',
-    summary: 'Stop following someone; safe to repeat',
-    params: ById,
-  },
-  listFollowing: {
-    method: 'GET',
-    path: '/following',
-    summary: 'The people you follow, latest first',
-    query: PageQuery,
-    reply: pageOf(z.object({ userId: Id, displayName: z.string().nullable() })),
-    resource: 'following',
-  },
+export const communityEndpoints = { ...peopleEndpoints, ...postEndpoints };
+
+export const communityRefusals = {
+  own_post: 422,
+  block_self: 422,
+  unblock_first: 409,
+  run_is_private: 422,
 };
-
-export const communityRefusals = {};

@@ -1,43 +1,48 @@
 import { MAX_FOLLOWED } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { getUser } from '../account/index.js';
+import { announceTies, notifyOnce } from './news.js';
+import { findPerson } from './people.js';
 import { followedBy } from './relations.js';
 
-function announceFollows(work) {
-  work.announce(work.caller.id, 'following');
-  work.announce(work.caller.id, 'leaderboard');
+async function refuseTooMany({ db, caller }) {
+  const { count } = await followedBy(db, caller.id)
+    .clearSelect()
+    .select(sql`count(*)`.as('count'))
+    .executeTakeFirst();
+  if (count >= MAX_FOLLOWED) throw new Refusal('following_too_many');
 }
 
 export async function follow(work, { id }) {
   const { db, caller, now } = work;
   if (id === caller.id) throw new Refusal('follow_self');
-  await lockUsers(work, [caller.id]);
-  await getUser(work, id);
-  const others = await followedBy(db, caller.id).where('followeeId', '<>', id).execute();
-  if (others.length >= MAX_FOLLOWED) throw new Refusal('following_too_many');
+  // Both, so that a follow cannot slip past the other's block or deletion.
+  await lockUsers(work, [caller.id, id]);
+  const { isBlocked, isFollowed } = await findPerson(work, id);
+  if (isBlocked) throw new Refusal('unblock_first');
+  if (isFollowed) return;
+  await refuseTooMany(work);
   await db
     .insertInto('follows')
     .values({ id: newId(), followerId: caller.id, followeeId: id, createdAt: toIso(now) })
-    .onConflict((conflict) => conflict.doNothing())
     .execute();
-  announceFollows(work);
+  await notifyOnce(work, { userId: id, kind: 'new_follower', data: { userId: caller.id } });
+  work.announce(id, 'people');
+  announceTies(work, [caller.id]);
 }
 
-export async function unfollow(work, { id }) {
-  await work.db
+export async function endFollow(work, followerId, followeeId) {
+  const { numDeletedRows } = await work.db
     .deleteFrom('follows')
-    .where('followerId', '=', work.caller.id)
-    .where('followeeId', '=', id)
-    .execute();
-  announceFollows(work);
+    .where('followerId', '=', followerId)
+    .where('followeeId', '=', followeeId)
+    .executeTakeFirst();
+  if (numDeletedRows > 0) announceTies(work, [followerId, followeeId]);
 }
 
-export function listFollowing({ db, caller }, page) {
-  const name = sql`(select display_name from users where users.id = followee_id)`.as('displayName');
-  return paginate(followedBy(db, caller.id).select(['id', 'followeeId as userId', name]), page);
-}
+export const unfollow = (work, { id }) => endFollow(work, work.caller.id, id);
+
+export const removeFollower = (work, { id }) => endFollow(work, id, work.caller.id);

@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import { pageQuery, paginate } from '../../platform/database/index.js';
+import { findPerson } from './people.js';
+import { isShownTo, NEWEST_POST_FIRST, postRows, presentPosts } from './postViews.js';
+import { followedBy, isActive } from './relations.js';
+
+/**
+ * The ids of a page of the feed, and of one post more. A page of n posts can only come from the n authors
+ * whose next post is newest, so it takes one step into `posts_by_author` for each person followed and a
+ * short range for n of them. That is the same work however many posts others wrote, and however long
+ * ago these people wrote theirs. A block needs no test here, as it ends the follow.
+ */
+function idsOfPage({ db, caller }, { limit, cursor, from }) {
+  function nextPosts(columns, count) {
+    const own = db
+      .selectFrom('posts')
+      .select(columns)
+      .where(sql`posts.author_id = author.id`)
+      .where(isShownTo(caller.id))
+      .$if(from !== undefined, (query) => query.where('position', '<=', from));
+    return pageQuery(own, { limit: count - 1, cursor }, NEWEST_POST_FIRST);
+  }
+  const wanted = limit + 1;
+  // "offset 0" keeps the test for suspension from being made for every author, before the sort.
+  return sql`array(
+    select post.id
+    from (
+      select id from (
+        select author.id, post.position
+        from (select ${caller.id}::uuid union all ${followedBy(db, caller.id)}) author (id),
+          lateral ${nextPosts('position', 1)} post
+        order by post.position desc offset 0
+      ) author
+      where ${isActive(sql.ref('author.id'))}
+      order by position desc limit ${wanted}
+    ) author, lateral ${nextPosts(['id', 'position'], wanted)} post
+    order by post.position desc limit ${wanted})`;
+}
+
+async function pageOfPosts(call, query, input) {
+  const page = await paginate(query, input, { order: NEWEST_POST_FIRST });
+  return { ...page, items: await presentPosts(call, page.items) };
+}
+
+async function hasPostsAfter(call, position) {
+  const newer = await call.db
+    .selectFrom('posts')
+    .select('id')
+    .where(sql`id = any(${idsOfPage(call, { limit: 0 })})`)
+    .where('position', '>', position)
+    .executeTakeFirst();
+  return Boolean(newer);
+}
+
+export async function getFeed(call, input) {
+  const posts = postRows(call).where(sql`posts.id = any(${idsOfPage(call, input)})`);
+  const [page, hasNewer] = await Promise.all([
+    pageOfPosts(call, posts, input),
+    input.from !== undefined && hasPostsAfter(call, input.from),
+  ]);
+  return { ...page, hasNewer };
+}
+
+export async function listUserPosts(call, { id, ...input }) {
+  const { isBlocked } = await findPerson(call, id);
+  if (isBlocked) return { items: [], nextCursor: null };
+  return pageOfPosts(call, postRows(call).where('authorId', '=', id).where(isShownTo(call.caller.id)), input);
+}

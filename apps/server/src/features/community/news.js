@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import { notify } from '../inbox/index.js';
+
+// Any further followers see a change when their feed next loads.
+const MAX_FOLLOWERS_TOLD = 10_000;
+
+/** Tells the feeds that hold this author's posts that they went stale. */
+export async function announcePosts(work, authorId) {
+  const followers = await work.db
+    .selectFrom('follows')
+    .select('followerId')
+    .where('followeeId', '=', authorId)
+    .orderBy('id', 'desc')
+    .limit(MAX_FOLLOWERS_TOLD)
+    .execute();
+  work.announce(authorId, 'posts');
+  for (const { followerId } of followers) work.announce(followerId, 'posts');
+}
+
+/** For a post that came, went or came back. */
+export function announcePost(work, { id, authorId }) {
+  work.broadcast('post', id);
+  return announcePosts(work, authorId);
+}
+
+export function announceTies(work, userIds) {
+  for (const userId of userIds) {
+    for (const resource of ['people', 'posts', 'leaderboard']) work.announce(userId, resource);
+  }
+}
+
+/** Leaves out a message that is already waiting unread, so that nobody can flood an inbox with it. */
+export async function notifyOnce(work, message) {
+  const waiting = await work.db
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', message.userId)
+    .where('readAt', 'is', null)
+    .where('kind', '=', message.kind)
+    .where('data', '=', sql`${JSON.stringify(message.data)}::text::jsonb`)
+    .limit(1)
+    .executeTakeFirst();
+  if (!waiting) await notify(work, [message]);
+}

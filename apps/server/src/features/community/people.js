@@ -1,0 +1,105 @@
+import { levelOf } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { paginate } from '../../platform/database/index.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { mediaUrl } from '../media/index.js';
+import { hasBlocked, isBlockedEitherWay, isFollowing } from './relations.js';
+
+const SUGGESTIONS = 10;
+const RECENT_ROWS_CONSIDERED = 500;
+const MAX_SEARCH_WORDS = 5;
+const personId = sql.ref('users.id');
+
+export const presentAuthor = (origin, id, { displayName, avatar }) => ({
+  id,
+  displayName,
+  avatarUrl: mediaUrl(origin, avatar),
+});
+
+const presentPerson = ({ origin }, row) => ({ ...row, ...presentAuthor(origin, row.userId, row) });
+
+const people = ({ db, caller }) =>
+  db
+    .selectFrom('users')
+    .select(['users.id as userId', 'displayName', 'avatar', 'city'])
+    .select(isFollowing(caller.id, personId).as('isFollowed'))
+    .where('disabled', '=', false);
+
+const visiblePeople = (call) => people(call).where(sql`not ${isBlockedEitherWay(call.caller.id, personId)}`);
+
+const findablePeople = (call) =>
+  visiblePeople(call)
+    .where('role', '=', 'rider')
+    .where('displayName', 'is not', null)
+    .where('users.id', '<>', call.caller.id);
+
+const pageOfPeople = (call, query, page, by) =>
+  paginate(query.select(by), page, {
+    order: { by: [by], direction: 'desc' },
+    present: (row) => presentPerson(call, row),
+  });
+
+const person = (call, id) =>
+  people(call)
+    .select(hasBlocked(call.caller.id, personId).as('isBlocked'))
+    .where('users.id', '=', id)
+    .where(sql`not ${hasBlocked(personId, call.caller.id)}`);
+
+/** To someone they blocked, a person is as if they had no account. */
+export const findPerson = async (call, id) => orNotFound(await person(call, id).executeTakeFirst());
+
+export async function getProfile(call, { id }) {
+  const profile = await person(call, id)
+    .select([
+      'xp',
+      sql`(select count(*) from follows where followee_id = users.id)`.as('followerCount'),
+      sql`(select count(*) from follows where follower_id = users.id)`.as('followingCount'),
+      isFollowing(personId, call.caller.id).as('followsYou'),
+    ])
+    .executeTakeFirst();
+  return { ...presentPerson(call, orNotFound(profile)), level: levelOf(profile.xp).level };
+}
+
+const listTies =
+  (ownSide, otherSide) =>
+  async (call, { id = call.caller.id, ...page }) => {
+    await findPerson(call, id);
+    const tied = visiblePeople(call).innerJoin('follows', otherSide, 'users.id').where(ownSide, '=', id);
+    return pageOfPeople(call, tied, page, 'follows.id');
+  };
+
+export const listFollowers = listTies('followeeId', 'followerId');
+export const listFollowing = listTies('followerId', 'followeeId');
+
+export function listBlocked(call, page) {
+  const blocked = people(call)
+    .innerJoin('blocks', 'blockedId', 'users.id')
+    .where('blockerId', '=', call.caller.id);
+  return pageOfPeople(call, blocked, page, 'blocks.id');
+}
+
+export function searchPeople(call, { name, ...page }) {
+  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.slice(0, MAX_SEARCH_WORDS);
+  if (!words) return { items: [], nextCursor: null };
+  const starts = words.map((word) => `${word}:*`).join(' & ');
+  // The left side is the expression of the index users_by_name.
+  const matches = sql`to_tsvector('simple', regexp_replace(display_name, '[[:punct:]]', ' ', 'g'))
+    @@ to_tsquery('simple', ${starts})`;
+  return pageOfPeople(call, findablePeople(call).where(matches), page, 'users.id');
+}
+
+export async function suggestPeople(call) {
+  const { caller } = call;
+  const recent = sql.lit(RECENT_ROWS_CONSIDERED);
+  const posters = sql`array(select author_id from posts where not hidden order by id desc limit ${recent})`;
+  const newcomers = sql`array(select id from users order by id desc limit ${recent})`;
+  const rows = await findablePeople(call)
+    .where(sql`users.id = any(${posters} || ${newcomers})`)
+    .where(sql`not ${isFollowing(caller.id, personId)}`)
+    .orderBy(sql`users.id = any(${posters})`, 'desc')
+    .orderBy(sql`city = (select city from users me where me.id = ${caller.id})`, 'desc')
+    .orderBy('users.id', 'desc')
+    .limit(SUGGESTIONS)
+    .execute();
+  return { items: rows.map((row) => presentPerson(call, row)), nextCursor: null };
+}
