@@ -44,11 +44,20 @@ const FEATURES = [
  * `bookChecks`, `paymentPurposes`, `qrCheckers`, `eraseUser`, `exportUser` and `plugins` (Fastify routes outside
  * the endpoint table).
  */
-export async function buildApp({ settings, database, clock, log, gateway }) {
+export async function buildApp({ settings, database, clock, log, gateway, codeSenders }) {
   const realtime = await createRealtime({ database, log });
   const tokens = createTokens(settings.tokenSecret);
   // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
-  const context = { settings, log, tokens, gateway, findDevices, linkedRuns, collectDebt: collectOwedRides };
+  const context = {
+    settings,
+    log,
+    tokens,
+    gateway,
+    codeSenders,
+    findDevices,
+    linkedRuns,
+    collectDebt: collectOwedRides,
+  };
   const transact = createTransact({ database, clock, realtime, context });
   const newCall = (extras) => ({
     db: database.db,

@@ -1,17 +1,20 @@
+import { createCodeSenders } from './adapters/codeSenders.js';
+import { createHttpGateway } from './adapters/httpGateway.js';
 import { createLocalGateway } from './adapters/localGateway.js';
 import { buildApp } from './app.js';
 import { registerDemoPages } from './demo/pages.js';
 import { loadSamples } from './demo/samples.js';
-import { ensureFirstAdmin } from './features/account/index.js';
-import { migrate, openDatabase } from './platform/database/index.js';
+import { ensureFirstAdmin, hasAdmin } from './features/account/index.js';
+import { createMetrics } from './monitoring/metrics.js';
+import { openDatabase } from './platform/database/index.js';
+import { install } from './platform/installation.js';
 import { createLog } from './platform/log.js';
-import { StartupError } from './platform/startupError.js';
+import { addSecurityHeaders } from './platform/securityHeaders.js';
+import { explainListenError } from './platform/startupError.js';
 
-function listen(http, { host, port }) {
-  return http.listen({ host, port }).catch((error) => {
-    if (!['listen', 'bind', 'getaddrinfo'].includes(error.syscall)) throw error;
-    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`);
-  });
+function chooseGateway(settings, watch) {
+  if (settings.gateway) return createHttpGateway(settings.gateway, watch);
+  return settings.mode === 'demo' ? createLocalGateway(settings) : null;
 }
 
 /** Opens and migrates the database, fills an empty demo, and serves. `close()` undoes it all in order. */
@@ -21,27 +24,46 @@ export async function startServer(
 ) {
   const cleanUps = [];
   async function close() {
-    while (cleanUps.length > 0) await cleanUps.pop()();
+    while (cleanUps.length > 0) await cleanUps.pop()?.();
   }
 
   try {
     onProgress?.('Opening the database');
     const database = await openDatabase(settings, log);
     cleanUps.push(database.close);
-    await migrate(database);
+    await install(database, settings.mode);
 
-    const gateway = createLocalGateway(settings);
-    const { http, realtime, sweeper, newCall } = await buildApp({ settings, database, clock, log, gateway });
-    cleanUps.push(realtime.close, () => http.close(), sweeper.stop, gateway.close);
-    await http.register(gateway.checkoutPages, { newCall });
-    await http.register(registerDemoPages, { newCall });
+    const metrics = createMetrics({ database, clock });
+    const gateway = chooseGateway(settings, metrics.watch);
+    const codeSenders = createCodeSenders(settings, metrics.watch);
+    const parts = { settings, database, clock, log, gateway, codeSenders };
+    const { http, realtime, sweeper, newCall } = await buildApp(parts);
+    cleanUps.push(realtime.close, () => http.close(), sweeper.stop, gateway?.close);
+    addSecurityHeaders(http, settings);
+    if (settings.monitor) metrics.measure(http);
+    if (gateway) await http.register(gateway.checkoutPages, { newCall });
 
-    const adminPasswordWorks = await ensureFirstAdmin(newCall());
-    await loadSamples(newCall(), onProgress);
+    const adminPasswordWorks = Boolean(settings.admin) && (await ensureFirstAdmin(newCall()));
+    const needsAdmin = !(await hasAdmin(newCall()));
+    if (settings.mode === 'demo') {
+      await http.register(registerDemoPages, { newCall });
+      await loadSamples(newCall(), onProgress);
+    }
 
-    const url = await listen(http, settings);
+    const { host, port } = settings;
+    const url = await http.listen({ host, port }).catch(explainListenError(settings, 'HOST or PORT'));
     sweeper.start();
-    return { url, adminPasswordWorks, database, gateway, newCall, sweepNow: sweeper.sweepNow, close };
+    return {
+      url,
+      adminPasswordWorks,
+      needsAdmin,
+      registry: metrics.registry,
+      database,
+      gateway,
+      newCall,
+      sweepNow: sweeper.sweepNow,
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

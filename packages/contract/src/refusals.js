@@ -22,7 +22,12 @@ export const refusalStatuses = {
   wrong_password: 401,
   current_password_needed: 403,
   own_account: 409,
+  code_not_sent: 503,
+  second_factor_needed: 401,
+  second_factor_setup_needed: 401,
+  wrong_second_factor: 401,
 
+  no_checkout: 409,
   bad_signature: 401,
   wrong_amount: 422,
   payment_not_pending: 409,

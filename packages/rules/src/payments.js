@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 export const PAYMENT_WINDOW_MS = 30 * MINUTE_MS;
 
@@ -15,4 +15,24 @@ export function judgeNotice(payment, notice) {
   if (payment.status === 'pending' && notice.status === 'failed') return 'decline';
   if (payment.status === 'failed' && notice.status === 'paid') return 'refund_late';
   return 'ignore';
+}
+
+const LAST_ASK_BEFORE_DEADLINE_MS = 10 * SECOND_MS;
+
+/**
+ * When to ask the provider about a checkout again: less often as it ages, but once just before the
+ * deadline, so that a lost webhook does not cost the payer what they paid for in time.
+ */
+export function nextAskAt(payment, now, shortestWaitMs) {
+  const ageMs = now - Date.parse(payment.createdAt);
+  const next = now + Math.min(HOUR_MS, Math.max(shortestWaitMs, ageMs / 4));
+  const lastInTime = Date.parse(payment.expiresAt) - LAST_ASK_BEFORE_DEADLINE_MS;
+  return Math.round(now < lastInTime ? Math.min(next, lastInTime) : next);
+}
+
+/** Whether there is no more to learn from a provider that says `status`, or has no such checkout. */
+export function isCheckoutOver(payment, status, now) {
+  if (status === 'paid') return true;
+  // A payer may try again after a decline, and a bank transfer may clear days late.
+  return now > Date.parse(payment.expiresAt) + (status === 'pending' ? 7 * DAY_MS : HOUR_MS);
 }

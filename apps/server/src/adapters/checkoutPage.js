@@ -7,6 +7,12 @@ const WORDS = {
     topup: 'Top up',
     ticket: 'Ticket',
     event: 'Event entry',
+    attraction: 'Attraction booking',
+    payment: 'Payment',
+    pending: 'Waiting for confirmation…',
+    unavailable: 'The payment page cannot be reached right now.',
+    retry: 'Try again',
+    reopen: 'Back to the payment page',
     pay: 'Pay',
     decline: 'Decline',
     sent: 'Sent. Waiting for confirmation…',
@@ -20,6 +26,12 @@ const WORDS = {
     topup: 'Isi saldo',
     ticket: 'Tiket',
     event: 'Pendaftaran event',
+    attraction: 'Pesanan wisata',
+    payment: 'Pembayaran',
+    pending: 'Menunggu konfirmasi…',
+    unavailable: 'Halaman pembayaran sedang tidak bisa dibuka.',
+    retry: 'Coba lagi',
+    reopen: 'Kembali ke halaman pembayaran',
     pay: 'Bayar',
     decline: 'Tolak',
     sent: 'Terkirim. Menunggu konfirmasi…',
@@ -62,6 +74,10 @@ const STYLE = html`<style>
     background: linear-gradient(90deg, #c9a84c, #e8c76b);
     color: #000;
   }
+  a {
+    padding: 12px;
+    font-weight: 700;
+  }
   button:active {
     opacity: 0.7;
   }
@@ -77,7 +93,27 @@ const script = (nonce) =>
     });
   </script>`;
 
-/** @param isSent the payer has chosen, and the webhook is on its way */
+const summary = ({ purpose, description, amountIdr }, language) =>
+  html`<div class="card">
+    <p class="label">${WORDS[language][purpose]}</p>
+    <p>${description}</p>
+    <p class="amount">${formatIdr(amountIdr, language)}</p>
+  </div>`;
+
+/** What the payer sees on our side of a real gateway: the outcome, the wait for it, or that it is down. */
+export function statusPage(payment, { language, isUnavailable }) {
+  const words = WORDS[language];
+  const isPending = payment.status === 'pending';
+  const again = `/checkout/${payment.providerRef}?lang=${language}`;
+  const body = html`<h1>${words.payment}</h1>
+    ${summary(payment, language)}
+    <p role="status">${isUnavailable ? words.unavailable : words[payment.status]}</p>
+    ${isPending && html`<a href="${again}">${isUnavailable ? words.retry : words.reopen}</a>`}
+    ${isPending && !isUnavailable && html`<meta http-equiv="refresh" content="3" />`}`;
+  return { title: words.payment, language, style: STYLE, body };
+}
+
+/** The demo's checkout. `isSent`: the payer has chosen, and the webhook is on its way. */
 export function checkoutPage(payment, { language, isSent }) {
   const words = WORDS[language];
   const choice = html`<form method="post">
@@ -88,11 +124,7 @@ export function checkoutPage(payment, { language, isSent }) {
     <p role="status">${words.sent}</p>`;
   const whilePending = isSent ? waiting : choice;
   const body = html`<h1>${words.title}</h1>
-    <div class="card">
-      <p class="label">${words[payment.purpose]}</p>
-      <p>${payment.description}</p>
-      <p class="amount">${formatIdr(payment.amountIdr, language)}</p>
-    </div>
+    ${summary(payment, language)}
     ${payment.status === 'pending' ? whilePending : html`<p role="status">${words[payment.status]}</p>`}
     <p class="quiet">${words.note}</p>`;
   return { title: words.title, language, style: STYLE, body, script };

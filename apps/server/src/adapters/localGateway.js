@@ -1,28 +1,9 @@
 import formbody from '@fastify/formbody';
-import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
-import { findPaymentByRef, presentPayment } from '../features/payments/index.js';
 import { sendPage } from '../platform/http/page.js';
-import { newId } from '../platform/ids.js';
-import { orNotFound } from '../platform/refusal.js';
 import { checkoutPage } from './checkoutPage.js';
-
-const CHECKOUT = {
-  params: z.object({ providerRef: z.string().regex(/^[\w-]{1,100}$/) }),
-  querystring: z.object({ lang: z.enum(['en', 'id']).catch('en') }),
-};
-
-/** The headers and body with which a provider posts a notice to `/payments/webhook`. */
-export function signNotice(webhookSecret, notice) {
-  const [id, sentAt, body] = [newId(), new Date(), JSON.stringify(notice)];
-  const headers = {
-    'content-type': 'application/json',
-    'webhook-id': id,
-    'webhook-timestamp': String(Math.floor(sentAt / 1000)),
-    'webhook-signature': new Webhook(webhookSecret).sign(id, sentAt, body),
-  };
-  return { headers, body };
-}
+import { CHECKOUT, paymentOf } from './checkoutRequest.js';
+import { signNotice } from './outgoing.js';
 
 /** Stands in for the payment provider: a checkout page whose outcome arrives by the real webhook. */
 export function createLocalGateway({ webhookSecret, localPaymentDelayMs }) {
@@ -40,14 +21,9 @@ export function createLocalGateway({ webhookSecret, localPaymentDelayMs }) {
   }
 
   async function checkoutPages(http, { newCall }) {
-    async function findPayment({ params }) {
-      const call = newCall();
-      return presentPayment(call, orNotFound(await findPaymentByRef(call.db, params.providerRef)));
-    }
-
     await http.register(formbody);
     http.get('/checkout/:providerRef', { schema: CHECKOUT }, async (request, reply) => {
-      const payment = await findPayment(request);
+      const payment = await paymentOf(newCall(), request);
       return sendPage(
         reply,
         checkoutPage(payment, { language: request.query.lang, isSent: unsent.has(payment.providerRef) }),
@@ -56,7 +32,7 @@ export function createLocalGateway({ webhookSecret, localPaymentDelayMs }) {
 
     const body = z.object({ status: z.enum(['paid', 'failed']) });
     http.post('/checkout/:providerRef', { schema: { ...CHECKOUT, body } }, async (request, reply) => {
-      const { providerRef, amountIdr } = await findPayment(request);
+      const { providerRef, amountIdr } = await paymentOf(newCall(), request);
       sendLater(http, { providerRef, amountIdr, status: request.body.status });
       return reply.redirect(`/checkout/${providerRef}?lang=${request.query.lang}`, 303);
     });

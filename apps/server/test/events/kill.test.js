@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatBib } from '@bus-ticket-running/rules';
-import { signNotice } from '../../src/adapters/localGateway.js';
+import { signNotice } from '../../src/adapters/outgoing.js';
 import { loadSettings } from '../../src/platform/settings.js';
 import { createTestClient } from '../support/client.js';
 import { holdPlace, raceInput } from '../support/events.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@bus-ticket-running/rules';
-import { signNotice } from '../../src/adapters/localGateway.js';
+import { signNotice } from '../../src/adapters/outgoing.js';
 import { balancesOf, inboxOf, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();

@@ -64,7 +64,7 @@ test('bad settings are all named, and production never falls back to a demo', as
     { exitCode: 1, message },
   );
   for (const settings of [{ MODE: 'production' }, { NODE_ENV: 'production' }]) {
-    await assert.rejects(start(settings), { exitCode: 1, message: /Production needs/ });
+    await assert.rejects(start(settings), { exitCode: 1, message: /TOKEN_SECRET: production needs/ });
   }
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { signNotice } from '../../src/adapters/localGateway.js';
+import { signNotice } from '../../src/adapters/outgoing.js';
 import { loadSettings } from '../../src/platform/settings.js';
 import { startServer } from '../../src/server.js';
 import { createTestClient } from './client.js';

@@ -72,6 +72,7 @@ export const Operator = z.object({
   displayName: z.string(),
   role: z.enum(OPERATOR_ROLES),
   disabled: z.boolean(),
+  hasSecondFactor: z.boolean(),
   createdAt: Instant,
 });
 

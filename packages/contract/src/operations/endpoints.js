@@ -15,7 +15,12 @@ export const operationsEndpoints = {
     path: '/health',
     summary: '200 when the server and its database are ready',
     access: 'public',
-    reply: z.object({ status: z.literal('ok'), mode: z.enum(['demo', 'production']) }),
+    reply: z.object({
+      status: z.literal('ok'),
+      mode: z.enum(['demo', 'production']),
+      hasCheckout: z.boolean().describe('False with no payment gateway: top-ups are at counters only'),
+      checkoutOrigins: z.array(z.string()).describe("The gateway's sites, to which a checkoutUrl leads"),
+    }),
   },
   checkBooks: {
     method: 'GET',

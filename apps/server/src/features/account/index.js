@@ -14,7 +14,7 @@ import { getUser, updateMe } from './users.js';
 export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
 export { findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
-export { ensureFirstAdmin } from './operators.js';
+export { ensureFirstAdmin, hasAdmin, makeAdmin } from './operators.js';
 export { emptyAccount } from './personalData.js';
 export { createAuthenticator } from './sessions.js';
 export { createTokens } from './tokens.js';

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { hash, verify } from '@node-rs/argon2';
-import { countAttempt, forgetAttempts } from '../../platform/attempts.js';
+import { forgetAttempts, tryGuess } from '../../platform/attempts.js';
 import { Refusal } from '../../platform/refusal.js';
 import { readIdentifier } from './identifiers.js';
+import { checkSecondFactor, needsSecondFactor } from './secondFactor.js';
 import { signOutElsewhere, startSession } from './sessions.js';
 import { refuseIfSuspended } from './suspension.js';
 import { changeUser, findUser } from './users.js';
@@ -17,19 +18,18 @@ export const hashPassword = (password) => hash(password.normalize('NFKC'));
 export const isRightPassword = (passwordHash, password) =>
   passwordHash ? verify(passwordHash, password.normalize('NFKC')) : hashPassword(password).then(() => false);
 
-async function tryPassword(call, subject, passwordHash, password) {
-  await countAttempt(call, `password ${subject}`, PASSWORD_TRIES);
-  const isRight = await isRightPassword(passwordHash, password);
-  if (isRight) await forgetAttempts(call.db, `password ${subject}`);
-  return isRight;
-}
+const tryPassword = (call, subject, passwordHash, password) =>
+  tryGuess(call, `password ${subject}`, PASSWORD_TRIES, () => isRightPassword(passwordHash, password));
 
-export async function signIn(call, { identifier, password, installId }) {
+export const forgetPasswordTries = (db, email) => forgetAttempts(db, `password ${email}`);
+
+export async function signIn(call, { identifier, password, totp, installId }) {
   const who = readIdentifier(identifier);
   const user = await findUser(call.db, who);
   const isRight = await tryPassword(call, who.value, user?.passwordHash, password);
   if (isRight) await refuseIfSuspended(call, user);
   if (!isRight || user.disabled) throw new Refusal('wrong_password');
+  if (needsSecondFactor(call, user.role)) await checkSecondFactor(call, user, totp);
   return startSession(call, user.id, { installId, signedInWith: 'password' });
 }
 

@@ -41,6 +41,8 @@ export async function signOut({ db, tokens }, { refreshToken }) {
   if (claim) await endSignIns(db).where('signInId', '=', claim.signInId).execute();
 }
 
+export const signOutEverywhere = ({ db }, userId) => endSignIns(db).where('userId', '=', userId).execute();
+
 export const signOutElsewhere = ({ db, caller }, userId) =>
   endSignIns(db).where('userId', '=', userId).where('id', '<>', caller.deviceId).execute();
 

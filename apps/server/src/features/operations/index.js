@@ -5,9 +5,16 @@ import { checkCode } from './checking.js';
 import { getFinanceReport } from './finance.js';
 import { exportFinanceReport } from './financeCsv.js';
 
-async function getHealth({ db, settings }) {
+export { checkBooks };
+
+async function getHealth({ db, settings, gateway }) {
   await sql`select`.execute(db);
-  return { status: 'ok', mode: settings.mode };
+  return {
+    status: 'ok',
+    mode: settings.mode,
+    hasCheckout: Boolean(gateway),
+    checkoutOrigins: gateway?.pageOrigins ?? [],
+  };
 }
 
 export const operationsFeature = () => ({

@@ -2,12 +2,14 @@ import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { paymentChecks } from './books.js';
 import { abandonPayment, expireOverduePayments } from './lifeCycle.js';
+import { askAboutOpenCheckouts } from './openCheckouts.js';
 import { anonymisePayments, exportPayments } from './personalData.js';
 import { getAnyPayment, getPayment, listAllPayments, listPayments } from './queries.js';
 import { sendRefunds } from './refunds.js';
-import { createWebhook } from './webhook.js';
+import { createNoticeQueue, createWebhook } from './webhook.js';
 
 export { failPayments, recordCashPayment, startPayments } from './lifeCycle.js';
+export { askAboutCheckoutNow, watchCheckout } from './openCheckouts.js';
 export {
   findPaymentByRef,
   findPayments,
@@ -22,20 +24,24 @@ export { refundPayments } from './refunds.js';
  * A feature sells something by naming a purpose in its `paymentPurposes`: `{onPaid, onFailed?}`, each
  * `(work, payments)`, called with the payers locked and inside the transaction that changes the status.
  */
-export const paymentsFeature = (platform) => ({
-  routes: {
-    listPayments,
-    getPayment,
-    abandonPayment: transactional(abandonPayment),
-    receivePaymentNotice: createWebhook(platform),
-    listAllPayments,
-    getAnyPayment,
-  },
-  sweeps: [
-    { name: 'overdue payments', everyMs: 2 * SECOND_MS, run: expireOverduePayments },
-    { name: 'refunds', everyMs: 2 * SECOND_MS, run: sendRefunds },
-  ],
-  bookChecks: paymentChecks,
-  eraseUser: anonymisePayments,
-  exportUser: exportPayments,
-});
+export function paymentsFeature({ settings, transact }) {
+  const applyNotice = createNoticeQueue(transact);
+  return {
+    routes: {
+      listPayments,
+      getPayment,
+      abandonPayment: transactional(abandonPayment),
+      receivePaymentNotice: createWebhook(settings.webhookSecret, applyNotice),
+      listAllPayments,
+      getAnyPayment,
+    },
+    sweeps: [
+      { name: 'open checkouts', everyMs: SECOND_MS, run: (call) => askAboutOpenCheckouts(call, applyNotice) },
+      { name: 'overdue payments', everyMs: 2 * SECOND_MS, run: expireOverduePayments },
+      { name: 'refunds', everyMs: 2 * SECOND_MS, run: sendRefunds },
+    ],
+    bookChecks: paymentChecks,
+    eraseUser: anonymisePayments,
+    exportUser: exportPayments,
+  };
+}

@@ -32,6 +32,7 @@ export async function startPayments(work, orders) {
     createdAt: toIso(work.now),
     ...order,
   }));
+  if (!work.gateway && started.some(({ method }) => method === 'checkout')) throw new Refusal('no_checkout');
   await insertMany(work.db, 'payments', started);
   announcePayments(work, started);
   return started;

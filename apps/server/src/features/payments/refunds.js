@@ -47,6 +47,7 @@ export async function refundPayments(work, refunds) {
 
 /** Hands due refunds to the provider until it accepts them. A refund's id lets it spot a repeat. */
 export async function sendRefunds({ db, now, gateway, log }) {
+  if (!gateway) return false;
   const { rows: due } = await sql`
     update refunds set next_try_at = ${toIso(now + RETRY_MS)}
     where id in (
@@ -63,7 +64,9 @@ export async function sendRefunds({ db, now, gateway, log }) {
       .execute();
   }
   await Promise.all(
-    due.map((refund) => send(refund).catch((err) => log.warn({ err }, 'A refund will be tried again'))),
+    due.map((refund) =>
+      send(refund).catch((err) => log.warn({ err, refundId: refund.id }, 'A refund will be tried again')),
+    ),
   );
   return due.length === SEND_AT_ONCE;
 }

@@ -47,8 +47,8 @@ async function applyNotices(work, notices) {
   });
 }
 
-export function createWebhook({ settings, transact }) {
-  const signatures = new Webhook(settings.webhookSecret);
+/** Gives `applyNotice({providerRef, status, amountIdr})`, for a notice known to be the provider's. */
+export function createNoticeQueue(transact) {
   const createQueue = () =>
     createBatcher({
       keyOf: (notice) => notice.providerRef,
@@ -56,13 +56,17 @@ export function createWebhook({ settings, transact }) {
     });
   // Freeing what a failed payment held takes locks that paid ones should not wait for.
   const [applyPaid, applyOther] = [createQueue(), createQueue()];
+  return (notice) => (notice.status === 'paid' ? applyPaid(notice) : applyOther(notice));
+}
 
+export function createWebhook(secret, applyNotice) {
+  const signatures = new Webhook(secret);
   return function receivePaymentNotice({ request }, notice) {
     try {
-      signatures.verify(request.rawBody, request.headers);
+      signatures.verify(request.rawBody, request.headers, { jsonParse: false });
     } catch {
       throw new Refusal('bad_signature');
     }
-    return notice.status === 'paid' ? applyPaid(notice) : applyOther(notice);
+    return applyNotice(notice);
   };
 }

@@ -5,6 +5,7 @@ export { default as community } from './community.js';
 export { default as events } from './events.js';
 export { default as explore } from './explore.js';
 export { default as fields } from './fields.js';
+export { default as operations } from './operations.js';
 export { default as pass } from './pass.js';
 export { default as refusals } from './refusals.js';
 export { default as rewards } from './rewards.js';

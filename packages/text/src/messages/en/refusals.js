@@ -1,6 +1,7 @@
 import { communityRefusals } from './communityErrors.js';
 import { eventRefusals } from './eventErrors.js';
 import { exploreRefusals } from './exploreErrors.js';
+import { operationsRefusals } from './operationsErrors.js';
 import { rewardsRefusals } from './rewardsErrors.js';
 import { runsRefusals } from './runsErrors.js';
 import { settingsRefusals } from './settingsErrors.js';
@@ -23,7 +24,7 @@ export default {
   wrong_code: 'That code is wrong or has expired.',
   wrong_password: 'Those details do not match an account.',
   current_password_needed: 'Enter your current password, or sign in again with a code.',
-  own_account: 'Ask another admin to change your own role or disable you.',
+  own_account: 'Ask another admin to change your own role, reset your authenticator or disable you.',
   bad_signature: 'The signature is missing, wrong or too old.',
   wrong_amount: 'The amount does not match the payment.',
   payment_not_pending: 'This payment is already settled.',
@@ -59,4 +60,5 @@ export default {
   ...rewardsRefusals,
   ...communityRefusals,
   ...settingsRefusals,
+  ...operationsRefusals,
 };

@@ -1,6 +1,7 @@
 import { communityFields } from './communityErrors.js';
 import { eventFields } from './eventErrors.js';
 import { exploreFields } from './exploreErrors.js';
+import { operationsFields } from './operationsErrors.js';
 import { rewardsFields } from './rewardsErrors.js';
 import { runsFields } from './runsErrors.js';
 import { settingsFields } from './settingsErrors.js';
@@ -36,4 +37,5 @@ export default {
   ...rewardsFields,
   ...communityFields,
   ...settingsFields,
+  ...operationsFields,
 };

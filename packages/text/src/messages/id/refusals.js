@@ -1,6 +1,7 @@
 import { communityRefusals } from './communityErrors.js';
 import { eventRefusals } from './eventErrors.js';
 import { exploreRefusals } from './exploreErrors.js';
+import { operationsRefusals } from './operationsErrors.js';
 import { rewardsRefusals } from './rewardsErrors.js';
 import { runsRefusals } from './runsErrors.js';
 import { settingsRefusals } from './settingsErrors.js';
@@ -23,7 +24,8 @@ export default {
   wrong_code: 'Kode salah atau sudah kedaluwarsa.',
   wrong_password: 'Akun atau kata sandi salah.',
   current_password_needed: 'Masukkan kata sandi saat ini, atau masuk lagi dengan kode.',
-  own_account: 'Minta admin lain untuk mengubah peran atau menonaktifkan akun Anda.',
+  own_account:
+    'Minta admin lain untuk mengubah peran, mengatur ulang autentikator, atau menonaktifkan akun Anda.',
   bad_signature: 'Tanda tangan tidak ada, salah, atau kedaluwarsa.',
   wrong_amount: 'Nominal tidak sesuai dengan pembayaran.',
   payment_not_pending: 'Pembayaran ini sudah selesai diproses.',
@@ -59,4 +61,5 @@ export default {
   ...rewardsRefusals,
   ...communityRefusals,
   ...settingsRefusals,
+  ...operationsRefusals,
 };

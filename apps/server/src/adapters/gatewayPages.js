@@ -1,0 +1,46 @@
+import { askAboutCheckoutNow, watchCheckout } from '../features/payments/index.js';
+import { sendPage } from '../platform/http/page.js';
+import { statusPage } from './checkoutPage.js';
+import { CHECKOUT, paymentOf } from './checkoutRequest.js';
+
+function orderOf({ providerRef, amountIdr, description, expiresAt }, { origin, language }) {
+  return {
+    providerRef,
+    amountIdr,
+    currency: 'IDR',
+    description,
+    expiresAt,
+    language,
+    webhookUrl: `${origin}/payments/webhook`,
+    returnUrl: `${origin}/checkout/${providerRef}/return?lang=${language}`,
+  };
+}
+
+/** A payment's `checkoutUrl` is ours. Opening it makes the gateway's checkout and sends the payer there. */
+export async function gatewayPages(http, { newCall, createCheckout }) {
+  http.get('/checkout/:providerRef', { schema: CHECKOUT }, async (request, reply) => {
+    const call = newCall();
+    const language = request.query.lang;
+    const payment = await paymentOf(call, request);
+    if (payment.status !== 'pending') return sendPage(reply, statusPage(payment, { language }));
+
+    // Noted first, so that no checkout can exist that we would not ask about.
+    const first = await watchCheckout(call, payment, language);
+    const origin = call.settings.publicUrl ?? `${request.protocol}://${request.host}`;
+    try {
+      const pageUrl = await createCheckout(orderOf(payment, { origin, language: first.language }));
+      return reply.header('cache-control', 'no-store').redirect(pageUrl, 303);
+    } catch (err) {
+      call.log.error({ err }, 'Could not open a checkout');
+      return sendPage(reply.code(503), statusPage(payment, { language, isUnavailable: true }));
+    }
+  });
+
+  // Coming back proves nothing: it only makes us ask the gateway sooner.
+  http.get('/checkout/:providerRef/return', { schema: CHECKOUT }, async (request, reply) => {
+    const call = newCall();
+    const payment = await paymentOf(call, request);
+    if (payment.status === 'pending') await askAboutCheckoutNow(call, payment);
+    return sendPage(reply, statusPage(payment, { language: request.query.lang }));
+  });
+}

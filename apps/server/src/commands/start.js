@@ -1,0 +1,48 @@
+import cluster from 'node:cluster';
+import { once } from 'node:events';
+import { readWorkerMetrics, shareMetrics, startMonitor } from '../monitoring/monitor.js';
+import { describeServer } from './banner.js';
+
+const onSignal = (stop) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, stop));
+
+async function serve(settings) {
+  const { startServer } = await import('../server.js');
+  const onProgress = cluster.isPrimary ? (step) => console.log(`${step}…`) : undefined;
+  const { url, adminPasswordWorks, needsAdmin, registry, close } = await startServer(settings, {
+    onProgress,
+  });
+  // A terminal and npm each pass on the same Ctrl-C.
+  let closing;
+  onSignal(() => (closing ??= close().then(() => cluster.worker?.disconnect())));
+  if (cluster.isWorker) shareMetrics(registry);
+  return { started: { url, adminPasswordWorks, needsAdmin }, readMetrics: () => registry.metrics() };
+}
+
+/** Several processes share the port. If one ends, all do, for whatever supervises the server to restart. */
+async function serveFromWorkers({ processes }) {
+  function stopAll() {
+    // A second signal could catch a worker halfway out.
+    for (const { process: worker } of Object.values(cluster.workers)) if (!worker.killed) worker.kill();
+  }
+  onSignal(stopAll);
+  cluster.on('exit', (worker, exitCode) => {
+    if (exitCode !== 0) process.exitCode = 1;
+    stopAll();
+  });
+  // One first, so that a wrong setting is reported once.
+  const startWorker = async () => (await once(cluster.fork(), 'message'))[0];
+  const started = await startWorker();
+  await Promise.all(Array.from({ length: processes - 1 }, startWorker));
+  return { started, readMetrics: readWorkerMetrics };
+}
+
+export async function start(settings) {
+  if (cluster.isWorker) return process.send((await serve(settings)).started);
+  const { started, readMetrics } = await (settings.processes > 1 ? serveFromWorkers : serve)(settings);
+  const monitor = settings.monitor && (await startMonitor(settings.monitor, readMetrics));
+  if (monitor) {
+    onSignal(monitor.close);
+    cluster.on('exit', monitor.close);
+  }
+  console.log(describeServer({ ...started, monitorUrl: monitor?.url }, settings));
+}

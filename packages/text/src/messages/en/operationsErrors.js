@@ -1,0 +1,13 @@
+export const operationsFields = {
+  no_email_codes: 'Codes cannot be sent by e-mail here. Use your phone number.',
+  no_phone_codes: 'Codes cannot be sent by SMS here. Use your e-mail address.',
+  undeliverable: 'A code cannot be delivered there. Check it, or use another.',
+};
+
+export const operationsRefusals = {
+  no_checkout: 'Online payment is not available here. You can top up with cash at a counter.',
+  code_not_sent: 'We could not send your code. Try again in a moment.',
+  second_factor_needed: 'Admins sign in at the console, with a code from their authenticator app.',
+  second_factor_setup_needed: 'Admins must first set up an authenticator app, by signing in at the console.',
+  wrong_second_factor: 'That code is wrong or was already used. Enter the next one.',
+};

@@ -1,0 +1,13 @@
+export const operationsFields = {
+  no_email_codes: 'Kode belum bisa dikirim lewat e-mail. Gunakan nomor HP Anda.',
+  no_phone_codes: 'Kode belum bisa dikirim lewat SMS. Gunakan alamat e-mail Anda.',
+  undeliverable: 'Kode tidak bisa dikirim ke sana. Periksa lagi, atau gunakan yang lain.',
+};
+
+export const operationsRefusals = {
+  no_checkout: 'Pembayaran online belum tersedia. Anda bisa mengisi saldo secara tunai di loket.',
+  code_not_sent: 'Kode gagal dikirim. Coba lagi sebentar lagi.',
+  second_factor_needed: 'Admin masuk lewat konsol, dengan kode dari aplikasi autentikator.',
+  second_factor_setup_needed: 'Admin harus menyiapkan aplikasi autentikator dulu, dengan masuk lewat konsol.',
+  wrong_second_factor: 'Kode salah atau sudah dipakai. Masukkan kode berikutnya.',
+};
