@@ -5,6 +5,7 @@ import {
   existsSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   realpathSync,
   rmSync,
   writeFileSync,
@@ -43,7 +44,8 @@ function serverUser() {
 
 /**
  * Starts a throwaway PostgreSQL on a free loopback port, with its durable default settings.
- * `stop` removes it, and so does the end of this process.
+ * `stop` removes it, and so does the end of this process. For faults, `crash` ends it without a checkpoint
+ * until `start`, and `freeze` makes it hang until `thaw`.
  */
 export async function startPostgres() {
   const binDir = findBinDir();
@@ -65,15 +67,51 @@ export async function startPostgres() {
     options,
   );
   const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=200`;
-  await run(control, ['start', ...data, '--wait', '--log', join(home, 'log'), '-o', settings], options);
+  let isRunning = false;
+  async function start() {
+    await run(control, ['start', ...data, '--wait', '--log', join(home, 'log'), '-o', settings], options);
+    isRunning = true;
+  }
+  await start();
+
+  const crashing = ['stop', ...data, '--wait', '--mode=immediate'];
+  async function crash() {
+    isRunning = false;
+    await run(control, crashing, options);
+  }
+
+  // Each backend is a process group of its own, so each is signalled by its id.
+  let frozenIds = [];
+  function signalFrozen(signal) {
+    for (const id of frozenIds) {
+      try {
+        process.kill(id, signal);
+      } catch (error) {
+        if (error.code !== 'ESRCH') throw error;
+      }
+    }
+  }
+  function freeze() {
+    const parentId = parseInt(readFileSync(join(home, 'data', 'postmaster.pid'), 'utf8'));
+    process.kill(parentId, 'SIGSTOP');
+    const children = execFileSync('pgrep', ['-P', String(parentId)], { encoding: 'utf8' });
+    frozenIds = [parentId, ...children.trim().split('\n').map(Number)];
+    signalFrozen('SIGSTOP');
+  }
+  function thaw() {
+    signalFrozen('SIGCONT');
+    frozenIds = [];
+  }
 
   const interrupt = () => process.exit(130);
   function stop() {
     process.off('exit', stop).off('SIGINT', interrupt).off('SIGTERM', interrupt);
-    execFileSync(control, ['stop', ...data, '--wait', '--mode=immediate'], options);
+    thaw();
+    if (isRunning) execFileSync(control, crashing, options);
     rmSync(home, { recursive: true });
   }
   process.on('exit', stop).on('SIGINT', interrupt).on('SIGTERM', interrupt);
 
-  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, binDir, stop };
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  return { url, binDir, stop, crash, start, freeze, thaw };
 }

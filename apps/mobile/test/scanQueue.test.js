@@ -121,6 +121,7 @@ test('a snapshot that was under way when a scan began is dropped', async () => {
 
 test.each([
   ['server_error', 0],
+  ['unavailable', 503],
   ['too_many_attempts', 429],
   ['sign_in_needed', 401],
 ])('%s is no answer: the ride stays queued', async (code, status) => {

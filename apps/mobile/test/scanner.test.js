@@ -126,7 +126,7 @@ test('a refused code that stays in view is scanned again only for another number
 test('twenty reports of a bus code make one scan, one buzz and a proof', async () => {
   openScanner(GRANTED);
   const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
-  await act(async () => Array.from({ length: 20 }, () => onBarcodeScanned({ data: busQr('a') })));
+  await act(async () => Array.from({ length: 20 }, () => onBarcodeScanned({ raw: busQr('a'), data: 'BTR' })));
 
   expect(await screen.findByTestId('proof')).toHaveTextContent(/Naik offline.*1A.*Jogja · Bus 7/);
   expect(screen.getByLabelText('Proof of boarding for staff to scan')).toBeTruthy();

@@ -66,7 +66,8 @@ export function useScanner({ companions, paused, onBoarded }) {
   useEffect(() => {
     latestSee.current = see;
   });
-  const onCode = useCallback(({ data }) => latestSee.current(data), []);
+  // On Android, `data` is a form for display, which may leave out part of the text.
+  const onCode = useCallback(({ raw, data }) => latestSee.current(raw ?? data), []);
 
   function dismiss() {
     // Saying no to a code must not scan it again while the camera is still on it.

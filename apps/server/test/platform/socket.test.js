@@ -1,36 +1,15 @@
 import assert from 'node:assert/strict';
-import { on, once } from 'node:events';
 import { test } from 'node:test';
-import { SOCKET_PATH, SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract';
+import { SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract';
 import { MINUTE_MS } from '@bus-ticket-running/rules';
-import WebSocket from 'ws';
+import { connect, listenAs } from '../support/socket.js';
 import { startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
 
-async function connect(firstMessage) {
-  const socket = new WebSocket(server.url.replace('http', 'ws') + SOCKET_PATH);
-  const [messages, closed] = [on(socket, 'message'), once(socket, 'close')];
-  await once(socket, 'open');
-  socket.send(typeof firstMessage === 'string' ? firstMessage : JSON.stringify(firstMessage));
-  /** Every message up to and including the first that matches. */
-  async function hearUntil(isLast) {
-    const heard = [];
-    while (!heard.some(isLast)) heard.push(JSON.parse((await messages.next()).value[0]));
-    return heard;
-  }
-  return { hearUntil, closeCode: async () => (await closed)[0] };
-}
-
-async function listenAs({ session }) {
-  const socket = await connect({ type: 'signIn', accessToken: session.accessToken });
-  await socket.hearUntil((message) => message.type === 'ready');
-  return socket;
-}
-
 test("a rider hears what of theirs went stale, and nothing of anyone else's", async () => {
   const [rider, other] = [await server.rider(), await server.rider()];
-  const [own, others] = [await listenAs(rider), await listenAs(other)];
+  const [own, others] = [await listenAs(server.url, rider), await listenAs(server.url, other)];
   const payment = await server.topUp(rider, 'jogja_bus', 10_000);
   await (await server.admin()).updateNetwork({ code: 'bali_bus', transferMinutes: 60 });
 
@@ -53,16 +32,34 @@ test('a socket without a good token, or with nonsense, is closed', async () => {
     { type: 'signIn', accessToken: 'guess' },
     { type: 'watch', resource: 'events', id: 'any' },
   ]) {
-    assert.equal(await (await connect(message)).closeCode(), SOCKET_SIGN_IN_NEEDED);
+    assert.equal(await (await connect(server.url, message)).closeCode(), SOCKET_SIGN_IN_NEEDED);
   }
-  assert.equal(await (await connect('{')).closeCode(), 1008);
-  assert.equal(await (await connect('x'.repeat(5000))).closeCode(), 1009);
+  assert.equal(await (await connect(server.url, '{')).closeCode(), 1008);
+  assert.equal(await (await connect(server.url, 'x'.repeat(5000))).closeCode(), 1009);
+});
+
+test('a user has 20 sockets at most, and gets a place back when one closes', async () => {
+  const rider = await server.rider();
+  const [first] = await Promise.all(Array.from({ length: 20 }, () => listenAs(server.url, rider)));
+  const extra = await connect(server.url, { type: 'signIn', accessToken: rider.session.accessToken });
+  assert.equal(await extra.closeCode(), 1013);
+  await listenAs(server.url, await server.rider());
+  first.close();
+  await first.closeCode();
+  await listenAs(server.url, rider);
+});
+
+test('a socket that floods is cut off', async () => {
+  const socket = await listenAs(server.url, await server.rider());
+  for (let count = 0; count < 301; count += 1)
+    socket.send({ type: 'unwatch', resource: 'events', id: 'any' });
+  assert.equal(await socket.closeCode(), 1006);
 });
 
 test('a socket closes when its token runs out', async () => {
   const rider = await server.rider();
   server.clock.advance(15 * MINUTE_MS - 1001);
-  assert.equal(await (await listenAs(rider)).closeCode(), SOCKET_SIGN_IN_NEEDED);
+  assert.equal(await (await listenAs(server.url, rider)).closeCode(), SOCKET_SIGN_IN_NEEDED);
 });
 
 test('reading the inbox leaves what arrived meanwhile unread', async () => {
