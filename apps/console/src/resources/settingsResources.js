@@ -1,1 +1,4 @@
-export const settingsResources = [];
+import claims from './claims/index.js';
+import suspensions from './suspensions/index.js';
+
+export const settingsResources = [claims, suspensions];

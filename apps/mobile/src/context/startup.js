@@ -5,6 +5,7 @@ import { watchConnectivity } from '../services/connectivity';
 import { startCrashReports } from '../services/crashReports';
 import { restoreServerClock } from '../services/serverClock';
 import { restoreAccount } from './account';
+import { restoreClaims } from './deletion';
 import { restorePreferences } from './preferences';
 
 export const useStarted = create(() => false);
@@ -17,7 +18,7 @@ export async function startApp() {
   startCrashReports();
   Ionicons.loadFont();
   try {
-    await Promise.all([restorePreferences(), restoreServerClock().then(restoreAccount)]);
+    await Promise.all([restorePreferences(), restoreClaims(), restoreServerClock().then(restoreAccount)]);
   } finally {
     useStarted.setState(true, true);
     SplashScreen.hide();

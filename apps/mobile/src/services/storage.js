@@ -18,3 +18,9 @@ export async function eraseAccountStorage(userId) {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ''))));
 }
+
+/** For a deleted account: also what a sign-out keeps for its owner's return. */
+export async function eraseEverythingOf(userId) {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(userId)));
+}

@@ -15,11 +15,13 @@ import {
   Page,
   Panel,
   Row,
+  SIDE_BUTTON,
   useFilters,
 } from '../../kit/index.js';
 import { AdjustBalance, CashTopUp, CONCESSION_NAMES, ConcessionCommands } from './riderCommands.jsx';
 import { riderName } from './RiderLink.jsx';
 import { riderTabs } from './riderTabs.jsx';
+import { AccountState, LiftSuspension, SuspendRider } from './suspension.jsx';
 
 function describeConcession(concession) {
   if (!concession) return 'No concession: pays the full fare.';
@@ -51,9 +53,7 @@ function PassSummary({ rider }) {
       <Panel sx={{ py: 1.5 }}>
         <Row sx={{ justifyContent: 'space-between' }}>
           <Typography>{describeConcession(pass.concession)}</Typography>
-          <Row>
-            <ConcessionCommands rider={rider} />
-          </Row>
+          <Row>{!user.deletedAt && <ConcessionCommands rider={rider} />}</Row>
         </Row>
       </Panel>
     </>
@@ -83,14 +83,20 @@ function History({ user }) {
   );
 }
 
+function titleOf(user) {
+  if (!user) return 'Rider';
+  return user.deletedAt ? 'Deleted account' : riderName(user.displayName);
+}
+
 export default function RiderPage() {
   const { userId } = useParams();
   const query = useRead('getRider', { userId });
   const { data: rider } = query;
   const user = rider?.user;
+  const Suspension = user?.suspendedAt ? LiftSuspension : SuspendRider;
   return (
     <Page
-      title={user ? riderName(user.displayName) : 'Rider'}
+      title={titleOf(user)}
       back={{ to: '/riders', label: 'Find another rider' }}
       intro={
         user &&
@@ -99,8 +105,10 @@ export default function RiderPage() {
           .join(' · ')
       }
       actions={
-        rider && (
+        rider &&
+        !user.deletedAt && (
           <>
+            {user.role === 'rider' && <Suspension user={user} button={SIDE_BUTTON} />}
             <AdjustBalance rider={rider} />
             <CashTopUp rider={rider} />
           </>
@@ -110,6 +118,7 @@ export default function RiderPage() {
       <Loaded query={query}>
         {() => (
           <>
+            <AccountState user={user} />
             <PassSummary rider={rider} />
             <History user={user} />
           </>

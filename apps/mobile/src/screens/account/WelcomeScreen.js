@@ -11,6 +11,7 @@ import { setPreference } from '../../context/preferences';
 import { LANGUAGES } from '../../services/language';
 import { colors, fades } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+import ClaimNotice from '../settings/ClaimNotice';
 
 const PROMISES = { pass: 'wallet-outline', scan: 'scan-outline', events: 'ribbon-outline' };
 
@@ -35,6 +36,7 @@ export default function WelcomeScreen({ navigation }) {
         </>
       }
     >
+      <ClaimNotice />
       <View style={styles.middle}>
         <LinearGradient colors={fades.card} style={styles.disc}>
           <Image source={emblem} alt="" style={styles.emblem} />

@@ -1,5 +1,9 @@
+import { MAX_PHONE_NAME_LENGTH } from '@bus-ticket-running/contract';
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { useAccount } from '../../context/account';
 import { useCommand } from '../../hooks/useCommand';
+import { api } from '../../services/api';
 import { serverClock } from '../../services/serverClock';
 import { readInstallId, session } from '../../services/session';
 
@@ -17,9 +21,17 @@ export function useCodeRequest(options) {
 /** `name` is the endpoint that checks the proof: `verifyCode` or `signIn`. */
 export function useSignIn(name, options) {
   const command = useCommand(name, options);
+  const navigation = useNavigation();
   async function run(proof) {
-    const { reply } = await command.run({ ...proof, installId: await readInstallId() });
-    if (reply) await session.write(reply);
+    const { reply, error } = await command.run({ ...proof, installId: await readInstallId() });
+    if (error?.code === 'account_suspended') {
+      useAccount.setState({ suspension: error.details });
+      navigation.navigate('Suspended');
+    }
+    if (!reply) return;
+    await session.write(reply);
+    // Without its name the phone is still listed in Settings.
+    api.nameThisPhone({ name: Constants.deviceName?.slice(0, MAX_PHONE_NAME_LENGTH) }).catch(() => {});
   }
   return { ...command, run };
 }

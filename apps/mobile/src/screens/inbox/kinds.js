@@ -6,7 +6,6 @@ import { exploreKinds } from '../explore/notificationKinds';
 import { passKinds } from '../pass/notificationKinds';
 import { rewardsKinds } from '../rewards/notificationKinds';
 import { runsKinds } from '../runs/notificationKinds';
-import { settingsKinds } from '../settings/notificationKinds';
 
 /**
  * How each kind of notification shows: { icon, tone, words, values?, target? }. An area adds its table here.
@@ -22,7 +21,6 @@ const KINDS = {
   ...exploreKinds,
   ...rewardsKinds,
   ...communityKinds,
-  ...settingsKinds,
 };
 
 // A newer server may send a kind that this app has not heard of.

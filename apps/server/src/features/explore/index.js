@@ -13,6 +13,7 @@ import { eraseUser, exportUser } from './ownData.js';
 import { exportBookingReport, getBookingReport } from './report.js';
 
 export { addAttractions } from './editing.js';
+export { findHeldBookings } from './ownData.js';
 
 export const exploreFeature = () => ({
   routes: {

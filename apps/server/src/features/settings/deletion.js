@@ -3,12 +3,13 @@ import { Refusal } from '../../platform/refusal.js';
 import { lockOutCaller } from '../../platform/work.js';
 import { claimCodeOf, closePass, emptyAccount, findClaimByCode, getUser } from '../account/index.js';
 import { findHeldEntries } from '../events/index.js';
+import { findHeldBookings } from '../explore/index.js';
 import { eraseInbox } from '../inbox/index.js';
 import { removeUnusedPictures } from '../media/index.js';
 import { findHeldTickets, getPass } from '../pass/index.js';
 import { eraseOperatorTraces } from './operatorTraces.js';
 
-const FINDERS_OF_HOLDINGS = [findHeldTickets, findHeldEntries];
+const FINDERS_OF_HOLDINGS = [findHeldTickets, findHeldEntries, findHeldBookings];
 
 /** Known before the deletion, so that a phone can keep it first and no lost reply loses it. */
 const claimCodeFor = (call) => claimCodeOf(call, call.caller.signInId);

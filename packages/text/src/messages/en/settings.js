@@ -1,1 +1,99 @@
-export default {};
+export default {
+  title: 'Settings',
+  privacy: 'Alerts and privacy',
+  account: 'Account',
+  units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
+  runEnds: {
+    title: 'Hide where my runs start and end',
+    about: 'Others see nothing within {{distance}} of either end.',
+  },
+  download: {
+    title: 'Download my data',
+    about: 'Your profile, payments, trips, runs and posts in one file.',
+  },
+  alerts: {
+    title: 'Notifications',
+    allOn: 'All on',
+    muted_one: '{{count}} kind off',
+    muted_other: '{{count}} kinds off',
+    about: 'What you turn off still goes to your inbox, without an alert.',
+    always:
+      'You always hear of cancellations, places on offer, rides owed, balance corrections and moderation.',
+    kinds: {
+      payments: { title: 'Payments', about: 'Paid, failed and refunded' },
+      rides: {
+        title: 'Pass and rides',
+        about: 'A low balance, tickets about to end, replies to your reports',
+      },
+      events: { title: 'Events', about: 'Your BIB, announcements and results' },
+      runs: { title: 'Runs', about: 'Runs that count for an event' },
+      bookings: { title: 'Bookings', about: 'Your attraction tickets' },
+      rewards: { title: 'Rewards', about: 'Badges, vouchers and shipping' },
+      community: { title: 'Community', about: 'New followers and comments' },
+    },
+  },
+  phones: {
+    title: 'Signed-in phones',
+    about: 'Sign out any phone that you have lost or do not know.',
+    current: 'This one',
+    unnamed: 'Unnamed phone',
+    with: { code: 'Signed in with a code', password: 'Signed in with a password' },
+    since: 'Since',
+    lastUsed: 'Last used',
+    signOut: 'Sign it out',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutMessage: 'It will need a code or your password to use your pass again.',
+    signedOut: 'That phone is signed out.',
+  },
+  deletion: {
+    title: 'Delete account',
+    money: 'Your money',
+    returned: 'Unused tickets',
+    owed: 'Rides owed',
+    howRefunded: 'You get a claim code. Staff pay it out in cash at a service counter.',
+    pending:
+      '{{amount}} is waiting to be paid. We close that checkout, and refund any money that still arrives.',
+    ends: 'Ends with your account',
+    refundTo: {
+      claim: '{{amount}} is added to your refund',
+      payment: '{{amount}} goes back the way you paid',
+    },
+    lost: 'No refund',
+    data: 'Your data',
+    erased: 'Erased',
+    erasedAbout:
+      'Your name, phone, e-mail, runs, posts, comments, photos, follows, entry details and sign-ins.',
+    kept: 'Kept without your name',
+    keptAbout: 'Payments, fares and bookings, for the accounts. BIB numbers and official race results.',
+    queuedRide: 'A ride on this phone has not reached us yet. Connect, and it settles by itself.',
+    question: 'Delete your account?',
+    final: 'This cannot be undone. If you sign up again, you start from nothing.',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+  },
+  deleted: {
+    title: 'Your account is deleted',
+    message: 'Thank you for riding with us. You are welcome back any time.',
+    withRefund:
+      'Write this code down or take a screenshot. This phone keeps it, but we cannot send it again.',
+  },
+  claim: {
+    title: 'Your refund',
+    amount: 'Refund to collect',
+    code: 'Claim code',
+    how: 'Show it at a service counter. Anyone who has the code can collect the money, once.',
+    waiting: 'A refund from a deleted account is waiting to be collected.',
+    show: 'Show claim code',
+    none: 'No refund is waiting',
+    remove: 'Remove from this phone',
+    removeTitle: 'Remove this code?',
+    removeMessage: 'Without a copy of it, you cannot collect the refund.',
+  },
+  suspended: {
+    title: 'This account is suspended',
+    appeal: 'If you think this is a mistake, ask at a service counter.',
+    reason: 'Reason',
+    money:
+      'Your money is safe. It stays on your pass in case the suspension is lifted, or you can collect it now.',
+  },
+};

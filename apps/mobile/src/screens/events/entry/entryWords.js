@@ -1,5 +1,5 @@
 import { hasResult, zoneOfEvent } from '@bus-ticket-running/rules';
-import { formatDuration, formatPace } from '@bus-ticket-running/text';
+import { formatDuration } from '@bus-ticket-running/text';
 
 export const startOfEntry = (entry) => entry.category.startsAt ?? entry.event.startsAt;
 
@@ -17,7 +17,7 @@ export function figuresOfResult({ rank, resultSec, category }, t, format) {
         finishers: format.count(category.finishers),
       }),
     },
-    { label: t('events.result.pace'), value: formatPace(resultSec / (category.distanceM / 1000)) },
+    { label: t('events.result.pace'), value: format.pace(resultSec / (category.distanceM / 1000)) },
   ].filter(Boolean);
 }
 

@@ -25,15 +25,14 @@ export default function ElevationCard({ course: { profile, elevGainM } }) {
       return `${((alongM / lengthM) * WIDTH).toFixed(1)} ${y.toFixed(1)}`;
     })
     .join('L');
-  const metres = (value) => `${format.count(Math.round(value))} m`;
 
   return (
     <Card>
       <Figures
         figures={[
-          { label: t('events.course.climb'), value: metres(elevGainM) },
-          { label: t('events.course.lowest'), value: metres(lowM) },
-          { label: t('events.course.highest'), value: metres(highM) },
+          { label: t('events.course.climb'), value: format.height(elevGainM) },
+          { label: t('events.course.lowest'), value: format.height(lowM) },
+          { label: t('events.course.highest'), value: format.height(highM) },
         ]}
       />
       <View accessible role="img" aria-label={t('events.course.profile')} style={styles.chart}>

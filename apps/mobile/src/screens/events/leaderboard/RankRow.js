@@ -1,4 +1,4 @@
-import { formatDuration, formatPace } from '@bus-ticket-running/text';
+import { formatDuration } from '@bus-ticket-running/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +39,7 @@ export default function RankRow({ entry, distanceM, isOwn }) {
           {formatDuration(entry.value)}
         </Text>
         <Text variant="caption" tone="soft" style={styles.figure}>
-          {formatPace(entry.value / (distanceM / 1000))}
+          {format.pace(entry.value / (distanceM / 1000))}
         </Text>
       </View>
       {isOwn ? (

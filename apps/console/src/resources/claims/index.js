@@ -1,0 +1,11 @@
+import Icon from '@mui/icons-material/PriceCheckOutlined';
+import { lazy } from 'react';
+
+export default {
+  name: 'refund-claims',
+  label: 'Refund claims',
+  icon: Icon,
+  group: 'Service',
+  needs: 'findClaim',
+  pages: { '': lazy(() => import('./ClaimsPage.jsx')) },
+};

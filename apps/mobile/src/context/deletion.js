@@ -1,0 +1,74 @@
+import { create } from 'zustand';
+import { api } from '../services/api';
+import { session } from '../services/session';
+import { eraseEverythingOf } from '../services/storage';
+import { eraseSharedFiles } from '../services/textFiles';
+import { vault } from '../services/vault';
+import { dismissToast } from './overlays';
+
+/**
+ * The refund claims of accounts deleted on this phone: `{ claimCode, userId?, amountIdr?, isSeen? }`.
+ * Until the server has said that the deletion happened, a claim has its `userId` and no amount.
+ */
+export const useClaims = create(() => ({ claims: [] }));
+
+const isConfirmed = (claim) => claim.amountIdr !== undefined;
+
+/** A deletion whose outcome has yet to be shown. */
+export const useUnseenClaim = () =>
+  useClaims(({ claims }) => claims.find((claim) => isConfirmed(claim) && !claim.isSeen));
+
+const othersThan = (claimCode) =>
+  useClaims.getState().claims.filter((claim) => claim.claimCode !== claimCode);
+const store = (claims) => (claims.length > 0 ? vault.write('claims', claims) : vault.erase('claims'));
+
+async function replaceClaim(claimCode, ...replacements) {
+  const claims = [...replacements, ...othersThan(claimCode)];
+  await store(claims);
+  useClaims.setState({ claims });
+}
+
+export const forgetClaim = ({ claimCode }) => replaceClaim(claimCode);
+
+export const markSeen = (claim) =>
+  claim.amountIdr > 0 ? replaceClaim(claim.claimCode, { ...claim, isSeen: true }) : forgetClaim(claim);
+
+async function clearPhone({ claimCode, userId }, amountIdr) {
+  const confirmed = { claimCode, amountIdr };
+  // Shown at once but stored last, so that an interrupted clearing is done again.
+  useClaims.setState({ claims: [confirmed, ...othersThan(claimCode)] });
+  if (session.read()?.userId === userId) await session.clear();
+  dismissToast();
+  await eraseEverythingOf(userId);
+  eraseSharedFiles();
+  await store(useClaims.getState().claims);
+}
+
+/** The code is in the keychain before the request leaves, so a lost reply or a dead battery cannot lose it. */
+export async function deleteAccount(claimCode) {
+  const claim = { claimCode, userId: session.read().userId };
+  await replaceClaim(claimCode, claim);
+  const { refund } = await api.deleteMe();
+  await clearPhone(claim, refund?.amountIdr ?? 0);
+}
+
+async function checkClaim(claim) {
+  try {
+    const { amountIdr, paidAt } = await api.getClaimStatus({ claimCode: claim.claimCode });
+    if (!isConfirmed(claim)) await clearPhone(claim, amountIdr);
+    else if (paidAt) await forgetClaim(claim);
+  } catch (error) {
+    // With no answer the claim is kept, and asked about again.
+    const neverDeleted = error.code === 'not_found' && !isConfirmed(claim) && !session.read();
+    if (neverDeleted) await forgetClaim(claim);
+  }
+}
+
+/** Finishes a deletion whose reply was lost, and drops claims that have been paid. */
+export async function checkClaims() {
+  for (const claim of useClaims.getState().claims) await checkClaim(claim);
+}
+
+export async function restoreClaims() {
+  useClaims.setState({ claims: (await vault.read('claims').catch(() => null)) ?? [] });
+}

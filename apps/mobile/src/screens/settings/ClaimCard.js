@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+
+export default function ClaimCard({ claim: { claimCode, amountIdr } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card solid label={t('settings.claim.amount')} style={styles.card}>
+      <Text variant="hero" tone="onAccent">
+        {format.idr(amountIdr)}
+      </Text>
+      <Text variant="label" tone="onAccentSoft" style={styles.codeLabel}>
+        {t('settings.claim.code')}
+      </Text>
+      <Text selectable variant="heading" tone="onAccent" style={styles.code}>
+        {claimCode}
+      </Text>
+      <Text tone="onAccentSoft" style={styles.codeLabel}>
+        {t('settings.claim.how')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 20, gap: 4 },
+  codeLabel: { marginTop: 12 },
+  code: { letterSpacing: 1.5, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Fact from '../../components/Fact';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+
+const ICONS = {
+  ticket: 'ticket-outline',
+  entry: 'ribbon-outline',
+  booking: 'compass-outline',
+  reward: 'gift-outline',
+};
+
+/** A deletion's preview: the sum that leads to the refund, and everything else that would end. */
+export default function WhatIsLeft({ preview }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { balanceIdr, returnedIdr, owedIdr, claimIdr, pendingIdr, points, holdings } = preview;
+  const fateOf = ({ refundIdr, refundTo }) =>
+    refundIdr > 0
+      ? t(`settings.deletion.refundTo.${refundTo}`, { amount: format.idr(refundIdr) })
+      : t('settings.deletion.lost');
+
+  return (
+    <>
+      <Card label={t('settings.deletion.money')}>
+        <Fact label={t('account.home.balance')} value={format.idr(balanceIdr)} />
+        {returnedIdr > 0 && (
+          <Fact label={t('settings.deletion.returned')} value={format.signedIdr(returnedIdr)} />
+        )}
+        {owedIdr > 0 && <Fact label={t('settings.deletion.owed')} value={format.signedIdr(-owedIdr)} />}
+        <Divider />
+        <Fact total label={t('settings.claim.amount')} value={format.idr(claimIdr)} />
+        {claimIdr > 0 && <Text tone="soft">{t('settings.deletion.howRefunded')}</Text>}
+      </Card>
+      <Notice
+        tone="accent"
+        message={pendingIdr > 0 && t('settings.deletion.pending', { amount: format.idr(pendingIdr) })}
+      />
+      {(holdings.length > 0 || points > 0) && (
+        <Section title={t('settings.deletion.ends')}>
+          <RowGroup>
+            {holdings.map((holding) => (
+              <Row
+                key={holding.id}
+                icon={ICONS[holding.kind]}
+                title={holding.name}
+                subtitle={fateOf(holding)}
+              />
+            ))}
+            {points > 0 && (
+              <Row
+                icon="star-outline"
+                title={t('account.home.points', { count: points, points: format.count(points) })}
+                subtitle={t('settings.deletion.lost')}
+              />
+            )}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
