@@ -93,5 +93,13 @@ alter table registrations
 update registrations set result_source = 'official' where status in ('finished', 'dnf', 'dns', 'disqualified');
 create index registrations_to_recount on registrations (id) where are_runs_stale;
 
+-- A challenge is finished with no time.
+alter table registrations
+  drop constraint registrations_check2,
+  add constraint registrations_result check (
+    (result_source is not null) = (status in ('finished', 'dnf', 'dns', 'disqualified'))
+    and (result_sec is null or status = 'finished')
+    and (result_sec is not null or status <> 'finished' or result_source = 'phone'));
+
 alter table leaderboard_entries
   add column source text not null default 'official' check (source in ('official', 'phone'));

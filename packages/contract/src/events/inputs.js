@@ -62,6 +62,7 @@ export const EventInput = z.object({
   packFrom: blankable(VenueTime),
   packUntil: blankable(VenueTime),
   freeRides: z.boolean().optional().describe('Day tickets for pack-collection days and race day'),
+  officiallyTimed: z.boolean().optional().describe('Only your results finish an entry, not a recorded run'),
   asks: z.array(z.enum(EXTRA_DETAILS)).max(EXTRA_DETAILS.length).optional(),
   minAge: blankable(whole(1, 99)).describe('On race day; it makes the event ask for a birth date'),
   waiverText: blankable(typedText(1, 8000)),

@@ -11,6 +11,8 @@ export const EventStatus = z.enum(['draft', 'upcoming', 'under_way', 'ended', 'c
 export const RegistrationStatus = z.enum(['pending_payment', 'confirmed', 'cancelled', ...RESULT_STATUSES]);
 export const CancelReason = z.enum(['runner', 'unpaid', 'organiser', 'event_cancelled']);
 
+const ResultSource = z.enum(['official', 'phone']);
+
 const Category = z.object({
   code: z.string(),
   name: Text,
@@ -54,6 +56,7 @@ const WholeEvent = EventSummary.extend({
   venueLat: z.number().nullable(),
   venueLng: z.number().nullable(),
   organiserName: Text,
+  officiallyTimed: z.boolean().describe('If so, a recorded run is ranked but does not finish an entry'),
   offerHours: z.int(),
   refundPercent: z.int(),
   refundUntil: Instant,
@@ -87,7 +90,7 @@ export const RiderEvent = WholeEvent.extend({
 export const OrganiserEvent = WholeEvent.extend({
   organiserId: Id.nullable(),
   hasEntries: z.boolean().describe('If so, it cannot be unpublished or deleted, or change kind or city'),
-  hasResults: z.boolean().describe('If so, it cannot be postponed or cancelled'),
+  hasResults: z.boolean().describe('Official ones. If so, it cannot be postponed or cancelled'),
 });
 
 export const Course = z.object({
@@ -142,14 +145,19 @@ const WholeEntry = Entry.extend({
   refundedIdr: z.int(),
   paymentId: Id.nullable(),
   waiverAcceptedAt: Instant.nullable(),
-  resultSec: z.int().nullable(),
+  resultSec: z.int().nullable().describe('Null for a challenge'),
+  resultSource: ResultSource.nullable(),
+  phoneResult: z
+    .int()
+    .nullable()
+    .describe("From counted runs: a race's best seconds, or a challenge's metres"),
   rank: z.int().nullable(),
   createdAt: Instant,
   confirmedAt: Instant.nullable(),
 });
 
 export const Registration = WholeEntry.extend({
-  event: EventHeading.extend(Pack),
+  event: EventHeading.extend({ ...Pack, officiallyTimed: z.boolean() }),
   category: Category.pick({ name: true, distanceM: true, startsAt: true, finishers: true }),
   holdUntil: Instant.nullable().describe('While pending: pay `paymentId` by then'),
   qrToken: Text.describe("The text of the BIB's QR; null unless the BIB is good"),
@@ -200,9 +208,9 @@ export const Announcement = z.object({
 export const LeaderboardEntry = z.object({
   eventId: Id,
   userId: Id,
-  value: z.number().describe('Seconds'),
+  value: z.number().describe('Seconds in a race, metres in a challenge'),
   rank: z.int().describe('In the whole category, also among friends; equal results share one'),
-  source: z.enum(['official']),
+  source: ResultSource.describe('Official results rank before those from a phone'),
   bib: z.string(),
   displayName: Text,
   isFollowed: z.boolean(),

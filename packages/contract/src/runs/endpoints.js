@@ -13,6 +13,7 @@ import {
   RunReview,
   RunStats,
   RunSummary,
+  RunTitle,
   RunVisibility,
 } from './schemas.js';
 
@@ -36,7 +37,10 @@ export const runsEndpoints = {
     path: '/runs/imports',
     summary: 'Read a run from a GPX or TCX file of up to 32 MB. One that you already have is not added again',
     upload: MAX_RUN_FILE_BYTES,
-    query: z.object({ visibility: RunVisibility.default('private') }),
+    query: z.object({
+      title: RunTitle.default('Run').describe('For a file that names none'),
+      visibility: RunVisibility.default('private'),
+    }),
     reply: z.object({ run: Run, isNew: z.boolean() }),
   },
   listRuns: {

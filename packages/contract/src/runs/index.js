@@ -1,6 +1,5 @@
+export * from './endpoints.js';
 export * from './schemas.js';
-
-export const runsEndpoints = {};
 
 export const runsRefusals = {
   run_too_short: 422,

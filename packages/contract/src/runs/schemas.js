@@ -6,7 +6,7 @@ import { Id, Instant, InstantInput, typedText } from '../common.js';
 export const RUN_VISIBILITIES = ['public', 'followers', 'private'];
 export const MAX_RUN_TITLE = 80;
 export const MAX_RUN_FILE_BYTES = 32 * 1024 * 1024;
-export const MAX_RUNS_PER_DAY = 200;
+export const MAX_FIXES_PER_DAY = 30 * MAX_RUN_FIXES;
 const MAX_PACKED_LENGTH = 40 * MAX_RUN_FIXES;
 
 export const RunTitle = typedText(1, MAX_RUN_TITLE);

@@ -34,7 +34,8 @@ export function whyNotCancel(event, entry, now) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
   if (event.cancelledAt) return 'event_cancelled';
   if (entry.status === 'pending_payment') return null;
-  if (hasResult(entry) || entry.checkedInAt) return 'race_started';
+  // A finish whose run was deleted keeps its points, and a fresh entry would earn them again.
+  if (hasResult(entry) || entry.pointsEarned > 0 || entry.checkedInAt) return 'race_started';
   if (entry.packCollectedAt) return 'pack_collected';
   // A challenge takes entries after its start, and what can be entered can be left.
   const lastMoment = Math.max(

@@ -5,7 +5,7 @@ import { fastestSec, valueAt } from './analysis.js';
 export const REVIEW_SEC_PER_KM = 150;
 const RACE_SHORTFALL = 0.02;
 
-export const coversRace = (run, distanceM) => run.distanceM >= distanceM * (1 - RACE_SHORTFALL);
+const coversRace = (run, distanceM) => run.distanceM >= distanceM * (1 - RACE_SHORTFALL);
 
 /** Elapsed time from the first step to a race's distance. A run that ends just short is scaled up. */
 export function raceTimeSec(path, distanceM) {
@@ -17,21 +17,32 @@ export function raceTimeSec(path, distanceM) {
 /** The seconds of a path's fastest whole kilometre, if it is too fast to believe unseen; else null. */
 export function doubtfulKmSec(path) {
   const seconds = fastestSec(path, 1000, 'movingMs');
-  // Cut to tenths, so that a kilometre of exactly 2:30 is not held for an error in the last digit.
+  // To tenths, so that a kilometre of exactly 2:30 is not held for an error in the last digit.
   return seconds !== null && Math.round(seconds * 10) < REVIEW_SEC_PER_KM * 10 ? Math.floor(seconds) : null;
 }
 
-/**
- * How a run that lies in an event's window stands to its owner's entry: `counted`, or why it is not.
- * `isEntered` says that they entered it by hand, and `overlaps` that a run already counted shares its time.
- */
-export function standingOfRun(run, { event, category }, { isEntered, overlaps }) {
+function standingOf(run, { event, category }, earlier) {
   if (run.source === 'import') return 'imported';
   if (run.whyFewerPoints === 'future') return 'future';
   if (event.kind === 'race' && !coversRace(run, category.distanceM)) return 'too_short';
-  if (overlaps) return 'overlap';
-  if (run.visibility === 'private' && !isEntered) return 'private';
-  return { held: 'held', rejected: 'rejected' }[run.review] ?? 'counted';
+  if (earlier.some((other) => other.startedAt < run.endedAt && other.endedAt > run.startedAt))
+    return 'overlap';
+  if (run.visibility === 'private' && !run.isEntered) return 'private';
+  if (run.doubtfulKmSec === null || run.review === 'approved') return 'counted';
+  return run.review === 'rejected' ? 'rejected' : 'held';
+}
+
+/**
+ * How each run in an event's window stands to its owner's entry: `counted`, or why it is not.
+ * They come in order of arrival, and of two that share a moment the first counts.
+ */
+export function standingsOfRuns(runs, entry) {
+  const inPlay = [];
+  return runs.map((run) => {
+    const standing = standingOf(run, entry, inPlay);
+    if (standing === 'counted' || standing === 'held') inPlay.push(run);
+    return standing;
+  });
 }
 
 /** What an entry's counted runs come to: the best time of a race, or the total distance of a challenge. */

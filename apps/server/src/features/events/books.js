@@ -1,5 +1,6 @@
 import { POINTS_PER_FINISH } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { trueBoard } from './results/leaderboard.js';
 
 export const eventChecks = {
   "Each category's places taken are its live entries and its offers": sql`
@@ -47,13 +48,10 @@ export const eventChecks = {
     where points_earned <> coalesce(total, 0)
       or (status = 'finished' and not is_result_new and points_earned <> ${sql.lit(POINTS_PER_FINISH)})`,
 
-  'Each leaderboard ranks its finishers by their results': sql`
-    select category_id as id from leaderboard_entries board
-    full join (
-      select user_id, category_id, result_sec, rank() over (partition by category_id order by result_sec)
-      from registrations where status = 'finished'
-    ) finisher using (user_id, category_id)
-    where (board.value, board.rank) is distinct from (result_sec, finisher.rank)`,
+  'Each leaderboard ranks its runners by their results': sql`
+    select category_id as id from leaderboard_entries stored
+    full join (${trueBoard(sql`true`)}) fresh using (user_id, category_id)
+    where (stored.source, stored.value, stored.rank) is distinct from (fresh.source, fresh.value, fresh.rank)`,
 
   'A cancelled entry holds no free ticket': sql`
     select registrations.id from tickets join registrations on registrations.id = grant_ref_id

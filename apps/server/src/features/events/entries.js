@@ -35,7 +35,7 @@ export const isOnRecord = sql`(${isLive} or confirmed_at is not null)`;
 
 export const rankedEntries = (db) =>
   entries(db).select(
-    sql`(select rank from leaderboard_entries board where registrations.status = 'finished'
+    sql`(select rank from leaderboard_entries board where ${isLive}
       and (board.user_id, board.category_id) = (registrations.user_id, registrations.category_id))`.as(
       'rank',
     ),

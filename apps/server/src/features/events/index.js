@@ -21,7 +21,10 @@ import { joinWaitingList, leaveWaitingList, listWaiting, passOnLapsedOffers } fr
 
 export { announce, createEvent, setCourse, setResult };
 export { findHeldEntries } from './personalData.js';
+export { hasGoodBib, lockEntries } from './entries.js';
+export { eventMessage } from './events.js';
 export { enterRunners } from './register.js';
+export { savePhoneResults } from './results/phone.js';
 
 export function eventsFeature(platform) {
   /** Starts the tasks that a command queued before answering, so that a small event is done at once. */

@@ -7,6 +7,7 @@ import { failPayments, findPayments, refundPayments } from '../payments/index.js
 import { bibOf, changeEntries, entryMessage, lockEntries } from './entries.js';
 import { settleFreeRides } from './freeRides.js';
 import { freePlaces } from './places.js';
+import { rankCategories } from './results/leaderboard.js';
 
 const advanceBibCounter = compiledOnce(
   (db, id, count) => sql`
@@ -22,11 +23,13 @@ export async function confirmEntries(work, entries) {
     categoryIds.map((id) => advanceBibCounter(work.db, id, entriesIn(id).length)),
   );
   const counters = indexBy(advanced.flat(), (counter) => counter.id);
-  await changeEntries(work, entries, ({ categoryId }) => ({
+  await changeEntries(work, entries, ({ categoryId, event }) => ({
     status: 'confirmed',
     bibNumber: (counters.get(categoryId).lastGiven += 1),
     holdUntil: null,
     confirmedAt: toIso(work.now),
+    // Its runner may already have runs in the window.
+    areRunsStale: work.now >= Date.parse(event.startsAt),
   }));
   await notify(
     work,
@@ -47,13 +50,18 @@ async function settlePayments(work, entries, reason) {
 }
 
 async function endEntries(work, entries, cancelReason, refundOf = () => 0) {
+  const ranked = entries.filter((entry) => entry.phoneResult !== null);
   await changeEntries(work, entries, (entry) => ({
     refundedIdr: entry.status === 'pending_payment' ? 0 : refundOf(entry),
     status: 'cancelled',
     holdUntil: null,
     cancelledAt: toIso(work.now),
     cancelReason,
+    resultSec: null,
+    resultSource: null,
+    phoneResult: null,
   }));
+  await rankCategories(work, ranked);
   await settleFreeRides(work, entries);
   await freePlaces(work, entries);
 }

@@ -46,6 +46,8 @@ const newEntry = (request, event, category, now) => ({
   packCollectedBy: null,
   checkedInAt: null,
   resultSec: null,
+  resultSource: null,
+  phoneResult: null,
   isResultNew: false,
   pointsEarned: 0,
   createdAt: toIso(now),

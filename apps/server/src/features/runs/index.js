@@ -1,3 +1,48 @@
-export const runsFeature = () => ({ routes: {} });
+import { SECOND_MS } from '@bus-ticket-running/rules';
+import { transactional } from '../../platform/http/index.js';
+import { runChecks } from './books.js';
+import { enterRun, recountStaleEntries, withdrawRun } from './competing.js';
+import { linkPlatform, listConnections, retryPlatform, unlinkPlatform } from './connections.js';
+import { getRun } from './detail.js';
+import { exportRun } from './files.js';
+import { eraseUser, exportUser } from './personalData.js';
+import { getHeldRun, listHeldRuns, reviewRun } from './review.js';
+import { listRuns, listUserRuns } from './runs.js';
+import { deleteRun, importRun, saveRun, updateRun } from './saving.js';
+import { getRunStats } from './stats.js';
+import { sendSyncs, syncRun } from './syncing.js';
 
-export const linkedRuns = async () => new Map();
+export { linkedRuns } from './runs.js';
+
+export const runsFeature = () => ({
+  routes: {
+    saveRun,
+    importRun,
+    listRuns,
+    listUserRuns,
+    getRunStats,
+    getRun,
+    updateRun: transactional(updateRun),
+    deleteRun: transactional(deleteRun),
+    exportRun,
+    enterRun: transactional(enterRun),
+    withdrawRun: transactional(withdrawRun),
+
+    listConnections,
+    linkPlatform,
+    unlinkPlatform,
+    retryPlatform,
+    syncRun: transactional(syncRun),
+
+    listHeldRuns,
+    getHeldRun,
+    reviewRun: transactional(reviewRun),
+  },
+  sweeps: [
+    { name: 'runs to recount', everyMs: SECOND_MS, run: recountStaleEntries },
+    { name: 'runs to sync', everyMs: 2 * SECOND_MS, run: sendSyncs },
+  ],
+  bookChecks: runChecks,
+  eraseUser,
+  exportUser,
+});

@@ -7,7 +7,7 @@ export const runsFields = {
 export const runsRefusals = {
   run_too_short: 'Lari harus sedikitnya 100 m dan 60 detik bergerak.',
   run_too_long: 'Satu lari paling lama 48 jam dan paling banyak 100.000 titik GPS.',
-  too_many_runs: 'Anda sudah menyimpan 200 lari dalam sehari. Coba lagi besok.',
+  too_many_runs: 'Jumlah lari yang Anda simpan sudah mencapai batas sehari. Coba lagi besok.',
   bad_run_file:
     'Tidak ada jejak GPS yang terbaca dari berkas ini. Ekspor lari sebagai GPX atau TCX, lalu coba lagi.',
   run_file_untimed:

@@ -1,12 +1,14 @@
 import { describeCourse } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
-import { readGpxPoints } from '../../../platform/gpx.js';
 import { newId } from '../../../platform/ids.js';
 import { indexBy } from '../../../platform/lists.js';
 import { openQuotas, removeQuotas, resizeQuota } from '../../../platform/quota.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
+import { readTrackFile } from '../../../platform/trackFile.js';
 import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
+
+const MAX_COURSE_POINTS = 200_000;
 
 /** Those that anyone has ever entered, or is waiting for. */
 export async function findEnteredCategories(db, event) {
@@ -53,7 +55,8 @@ export async function setCourse(work, { id, categoryCode, course }) {
 
 export async function uploadCourse(call, { id, categoryCode, file }) {
   await findOwnEvent(call, id);
-  const course = describeCourse(await readGpxPoints(file));
+  const { tracks = [] } = await readTrackFile(file, { maxPoints: MAX_COURSE_POINTS });
+  const course = describeCourse(tracks.flatMap((track) => track.points));
   if (!course) throw new Refusal('bad_course');
   return call.transact((work) => setCourse(work, { id, categoryCode, course }));
 }

@@ -12,7 +12,7 @@ import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
 import { findMediaName } from '../../media/index.js';
-import { entries, isLive } from '../entries.js';
+import { entries, hasGoodBib, isLive } from '../entries.js';
 import { lockOwnEvent } from '../events.js';
 import { offerFreePlaces } from '../places.js';
 import { queueTask } from '../tasks.js';
@@ -34,6 +34,7 @@ const DEFAULTS = {
   packFrom: null,
   packUntil: null,
   freeRides: false,
+  officiallyTimed: false,
   asks: [],
   minAge: null,
   waiverText: null,
@@ -135,7 +136,21 @@ async function scheduleFreeRides(work, before, event) {
   }
 }
 
-/** Changes a locked event, and sets off all that follows: offers, tickets and word of a new start. */
+/** Marks the entries for a recount if what makes a run count has changed, and any can have been run. */
+async function recountRuns({ db, now }, before, event) {
+  const termsOf = ({ startsAt, endsAt, officiallyTimed, categories }) =>
+    [startsAt, endsAt, officiallyTimed, categories.map(({ code, distanceM }) => [code, distanceM])].join();
+  const hasBegun = [before, event].some(({ startsAt }) => Date.parse(startsAt) <= now);
+  if (!hasBegun || termsOf(before) === termsOf(event)) return;
+  await db
+    .updateTable('registrations')
+    .set({ areRunsStale: true })
+    .where('eventId', '=', event.id)
+    .where(hasGoodBib)
+    .execute();
+}
+
+/** Changes a locked event, and sets off all that follows: offers, tickets, results and word of a new start. */
 export async function changeEvent(work, before, changes, { message = null } = {}) {
   if (before.cancelledAt) throw new Refusal('event_cancelled');
   const event = await applyChanges(work, before, changes);
@@ -151,6 +166,7 @@ export async function changeEvent(work, before, changes, { message = null } = {}
 
   await offerFreePlaces(work, await lockOwnEvent(work, event.id));
   await scheduleFreeRides(work, before, event);
+  await recountRuns(work, before, event);
   if (event.startsAt !== before.startsAt) {
     const data = { kind: 'event_postponed', startsAt: event.startsAt, message };
     await queueTask(work, event, 'tell', { data });

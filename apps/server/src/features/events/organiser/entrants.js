@@ -1,4 +1,4 @@
-import { hasResult, readBib, whyNotCheckIn } from '@bus-ticket-running/rules';
+import { readBib, whyNotCheckIn } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { Refusal } from '../../../platform/refusal.js';
@@ -18,7 +18,7 @@ export const entrants = (db) =>
 function whyNotRemove(entry) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
   if (entry.event.cancelledAt) return 'event_cancelled';
-  return hasResult(entry) ? 'event_has_results' : null;
+  return entry.resultSource === 'official' ? 'event_has_results' : null;
 }
 
 /** The endpoint's reply schema decides how much of this its caller sees. */

@@ -1,7 +1,6 @@
 import { SHIRT_SIZES } from '@bus-ticket-running/contract';
 import { holdsBib, RESULT_STATUSES, sumOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { isAnyOf } from '../../../platform/database/index.js';
 import { pageOfEvents } from '../discovery.js';
 import { isOnRecord } from '../entries.js';
 import { findOwnEvent, hasWords, presentEvent } from '../events.js';
@@ -20,7 +19,7 @@ export async function listOwnEvents(call, input) {
 
 export async function hasResults(db, event) {
   const results = db.selectFrom('registrations').select('id').where('eventId', '=', event.id);
-  return Boolean(await results.where(isAnyOf('status', RESULT_STATUSES)).limit(1).executeTakeFirst());
+  return Boolean(await results.where('resultSource', '=', 'official').limit(1).executeTakeFirst());
 }
 
 export async function getOwnEvent(call, { id }) {

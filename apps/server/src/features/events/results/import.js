@@ -1,13 +1,13 @@
-import { formatBib, hasResult, holdsBib, readResult } from '@bus-ticket-running/rules';
+import { formatBib, holdsBib, readResult } from '@bus-ticket-running/rules';
 import { messages } from '@bus-ticket-running/text';
 import { sql } from 'kysely';
 import { updateMany } from '../../../platform/database/index.js';
-import { distinct, indexBy } from '../../../platform/lists.js';
+import { indexBy } from '../../../platform/lists.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
 import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
 import { getEntrant, lockEntrant } from '../organiser/entrants.js';
 import { queueTask } from '../tasks.js';
-import { rankCategory } from './leaderboard.js';
+import { rankCategories } from './leaderboard.js';
 import { readResultsFile } from './read.js';
 
 const MAX_PROBLEMS_LISTED = 1000;
@@ -26,19 +26,23 @@ export async function saveResults(work, event, results) {
     id: entry.id,
     status,
     resultSec,
+    resultSource: status === 'confirmed' ? null : 'official',
     isResultNew: true,
+    // With its official result removed, an entry falls back on its runs.
+    areRunsStale: status === 'confirmed',
   }));
   await updateMany(work.db, 'registrations', rows);
-  for (const id of distinct(results.map(({ entry }) => entry.categoryId))) await rankCategory(work, id);
+  await rankCategories(
+    work,
+    results.map(({ entry }) => entry),
+  );
   await queueTask(work, event, 'results');
-  work.broadcast('leaderboard', event.id);
-  work.broadcast('events', event.id);
 }
 
 async function findEntriesByBib(db, event) {
   const codeOf = new Map(event.categories.map(({ id, code }) => [id, code]));
   const { rows } = await sql`
-    select id, category_id, bib_number, status, result_sec,
+    select id, event_id, category_id, bib_number, status, result_sec, result_source,
       (select display_name from users where id = user_id) as runner_name
     from registrations where event_id = ${event.id} and bib_number is not null`.execute(db);
   return indexBy(rows, (entry) => formatBib(codeOf.get(entry.categoryId), entry.bibNumber));
@@ -46,7 +50,7 @@ async function findEntriesByBib(db, event) {
 
 function changeOf(entry, { status, resultSec }) {
   if (!entry || !holdsBib(entry)) return 'unmatched';
-  if (!hasResult(entry)) return 'new';
+  if (entry.resultSource !== 'official') return status === 'confirmed' ? 'same' : 'new';
   return entry.status === status && entry.resultSec === resultSec ? 'same' : 'changed';
 }
 

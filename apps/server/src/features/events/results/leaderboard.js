@@ -1,29 +1,48 @@
 import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
+import { distinct } from '../../../platform/lists.js';
 import { followedBy } from '../../community/index.js';
 import { categoryOf, findVisibleEvent } from '../events.js';
 
 const BEST_FIRST = { by: ['rank', 'bibNumber'], direction: 'asc' };
 
-/** Ranks a category of a locked event afresh, writing only the rows that differ. */
-export async function rankCategory({ db }, categoryId) {
-  await sql`
-    with fresh as materialized (
-      select user_id, result_sec, rank() over (order by result_sec), bib_number from registrations
-      where category_id = ${categoryId} and bib_number is not null and status = 'finished'
-    ), dropped as (
+/** The board of the categories that pass a test, as it should be: official results, then those from phones. */
+export const trueBoard = (isWanted) => sql`
+  select user_id, category_id, bib_number, source, value, rank() over (
+    partition by category_id order by source = 'phone', case when kind = 'race' then value else -value end)
+  from (
+    select user_id, category_id, bib_number, kind, coalesce(result_source, 'phone') as source,
+      case when result_source = 'official' then result_sec else phone_result end as value
+    from registrations join events on events.id = event_id
+    where ${isWanted} and bib_number is not null
+  ) results
+  where value is not null`;
+
+const rankCategory = (db, categoryId) =>
+  sql`
+    with fresh as materialized (${trueBoard(sql`category_id = ${categoryId}`)}), dropped as (
       delete from leaderboard_entries where category_id = ${categoryId} and user_id = any(array(
         select user_id from leaderboard_entries where category_id = ${categoryId} except select user_id from fresh))
     ), ranked as (
-      insert into leaderboard_entries as stored (user_id, category_id, value, rank, bib_number)
-      select user_id, ${categoryId}, result_sec, rank, bib_number from fresh
-      on conflict (user_id, category_id) do update set value = excluded.value, rank = excluded.rank
-      where (stored.value, stored.rank) <> (excluded.value, excluded.rank)
+      insert into leaderboard_entries (user_id, category_id, bib_number, source, value, rank)
+      select user_id, category_id, bib_number, source, value, rank from fresh
+      except select user_id, category_id, bib_number, source, value, rank from leaderboard_entries
+      where category_id = ${categoryId}
+      on conflict (user_id, category_id) do update
+        set source = excluded.source, value = excluded.value, rank = excluded.rank
     )
     update event_categories set finishers = (select count(*) from fresh) where id = ${categoryId}`.execute(
     db,
   );
+
+/** Ranks afresh the categories of entries whose events are locked, writing only the rows that differ. */
+export async function rankCategories(work, entries) {
+  for (const id of distinct(entries.map((entry) => entry.categoryId))) await rankCategory(work.db, id);
+  for (const id of distinct(entries.map((entry) => entry.eventId))) {
+    work.broadcast('leaderboard', id);
+    work.broadcast('events', id);
+  }
 }
 
 export async function getLeaderboard(call, { id, categoryCode, scope, ...input }) {
@@ -43,7 +62,6 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
   const present = (row) => ({
     ...row,
     eventId: id,
-    source: 'official',
     bib: formatBib(category.code, row.bibNumber),
   });
 

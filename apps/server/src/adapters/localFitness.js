@@ -1,0 +1,14 @@
+/**
+ * A `FitnessSync` has a `name`, `link(userId)`, `unlink(userId)` and `push(run)`, where the run has its
+ * `userId`, its figures and its `gpx`. A push that rejects is tried again, so a run's `id` must let the
+ * platform spot a repeat. This one accepts everything and sends nothing anywhere.
+ */
+const localFitness = {
+  name: 'Sample platform',
+  async link() {},
+  async unlink() {},
+  async push() {},
+};
+
+/** The platforms on offer, by the code that is stored with a link. */
+export const fitnessPlatforms = new Map([['local', localFitness]]);

@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import { fitnessPlatforms } from '../../adapters/localFitness.js';
+import { insertMany } from '../../platform/database/index.js';
+import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { freshSync, linksOf } from './syncing.js';
+
+const NEVER_LINKED = { status: null, lastSyncAt: null, pending: 0, synced: 0, failed: 0 };
+
+export async function listConnections({ db, caller }) {
+  const countOf = (status) => sql`count(*) filter (where sync.status = ${status}) as ${sql.id(status)}`;
+  const { rows } = await sql`
+    select platform, link.status, last_sync_at, ${sql.join(['pending', 'synced', 'failed'].map(countOf))}
+    from fitness_links link left join run_syncs sync using (user_id, platform)
+    where user_id = ${caller.id} group by 1, 2, 3`.execute(db);
+  const items = [...fitnessPlatforms].map(([platform, { name }]) => ({
+    platform,
+    name,
+    ...(rows.find((row) => row.platform === platform) ?? NEVER_LINKED),
+  }));
+  return { items, nextCursor: null };
+}
+
+/** Runs a change to the caller's link with a platform, and gives the link as it then is. */
+const changeLink = (call, platform, change) =>
+  call.transact(async (work) => {
+    await lockUsers(work, [work.caller.id]);
+    await change(work);
+    work.announce(work.caller.id, 'runs');
+    return (await listConnections(work)).items.find((link) => link.platform === platform);
+  });
+
+export async function linkPlatform(call, { platform }) {
+  const userId = call.caller.id;
+  await orNotFound(fitnessPlatforms.get(platform)).link(userId);
+  const relink = 'on conflict (user_id, platform) do update set status = excluded.status';
+  return changeLink(call, platform, ({ db }) =>
+    insertMany(db, 'fitnessLinks', [{ userId, platform, status: 'linked' }], relink),
+  );
+}
+
+/** Ours first, so that nothing more is sent even if the platform cannot be reached. */
+export async function unlinkPlatform(call, { platform }) {
+  const userId = call.caller.id;
+  const fitnessSync = orNotFound(fitnessPlatforms.get(platform));
+  const isThisLink = sql`user_id = ${userId} and platform = ${platform}`;
+  const link = await changeLink(call, platform, async ({ db }) => {
+    await db.updateTable('fitnessLinks').set({ status: 'revoked' }).where(isThisLink).execute();
+    await db.deleteFrom('runSyncs').where(isThisLink).where('status', '<>', 'synced').execute();
+  });
+  await fitnessSync.unlink(userId);
+  return link;
+}
+
+export function retryPlatform(call, { platform }) {
+  orNotFound(fitnessPlatforms.get(platform));
+  return changeLink(call, platform, async ({ db, caller, now }) => {
+    const link = await linksOf(db, caller.id).where('platform', '=', platform).executeTakeFirst();
+    if (!link) throw new Refusal('not_linked');
+    await db
+      .updateTable('runSyncs')
+      .set(freshSync(now))
+      .where('userId', '=', caller.id)
+      .where('platform', '=', platform)
+      .where('status', '=', 'failed')
+      .execute();
+  });
+}

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { isAnyOf, paginate } from '../../platform/database/index.js';
+import { indexBy } from '../../platform/lists.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { lockUsers } from '../../platform/work.js';
+import { isFollowing, isVisibleTo } from '../community/index.js';
+
+const LATEST_FIRST = { by: ['runs.startedAt', 'runs.id'], direction: 'desc' };
+const OWNERS_FIELDS = { syncStatus: null, pointsEarned: null, whyFewerPoints: null };
+
+const syncStatus = sql`coalesce((
+  select status from run_syncs where run_id = runs.id
+  order by array_position(array['failed', 'pending', 'synced'], status) limit 1), 'none')`;
+
+const countedEventId = sql`(
+  select event_id from event_runs join registrations on registrations.id = registration_id
+  where run_id = runs.id and standing = 'counted' and status <> 'cancelled' order by event_runs.id limit 1)`;
+
+const runs = (db) =>
+  db
+    .selectFrom('runs')
+    .selectAll('runs')
+    .select([syncStatus.as('syncStatus'), countedEventId.as('eventId')]);
+
+export const runsOf = (db, userId) => runs(db).where('runs.userId', '=', userId);
+
+/** The one test of who may see a run. */
+function isShownTo(viewerId) {
+  const ownerId = sql.ref('runs.userId');
+  const isInAudience = sql`(runs.visibility = 'public'
+    or (runs.visibility = 'followers' and ${isFollowing(viewerId, ownerId)}))`;
+  return sql`(${ownerId} = ${viewerId} or (${isInAudience} and ${isVisibleTo(viewerId, ownerId)}))`;
+}
+
+/** The runs that a viewer may see, with their tracks to select from. */
+export const runsShownTo = (db, viewerId) =>
+  runs(db)
+    .innerJoin('runTracks', 'runTracks.runId', 'runs.id')
+    .innerJoin('users', 'users.id', 'runs.userId')
+    .where(isShownTo(viewerId));
+
+export const presentRun = (run, viewerId) => (run.userId === viewerId ? run : { ...run, ...OWNERS_FIELDS });
+
+const summaries = (db, viewerId, isWhole) =>
+  runsShownTo(db, viewerId).select(sql`case when ${isWhole} then outline else cut_outline end`.as('outline'));
+
+export function listUserRuns({ db, caller }, { id, shareable, ...page }) {
+  const query = summaries(db, caller.id, sql`(runs.user_id = ${caller.id} or not hide_run_ends)`)
+    .where('runs.userId', '=', id)
+    .$if(shareable, (all) => all.where('visibility', '<>', 'private'));
+  return paginate(query, page, { order: LATEST_FIRST, present: (run) => presentRun(run, caller.id) });
+}
+
+export const listRuns = (call, input) => listUserRuns(call, { ...input, id: call.caller.id });
+
+/** Summaries by id, for posts. Their owner too sees them as they are shared, with the ends cut. */
+export async function linkedRuns({ db }, viewerId, runIds) {
+  if (runIds.length === 0) return new Map();
+  const rows = await summaries(db, viewerId, sql`not hide_run_ends`)
+    .where(isAnyOf('runs.id', runIds))
+    .execute();
+  return indexBy(
+    rows.map((run) => presentRun(run, viewerId)),
+    (run) => run.id,
+  );
+}
+
+export const findOwnRun = async ({ db, caller }, id) =>
+  orNotFound(await runsOf(db, caller.id).where('runs.id', '=', id).executeTakeFirst());
+
+export async function lockOwnRun(work, id) {
+  await lockUsers(work, [work.caller.id]);
+  return findOwnRun(work, id);
+}

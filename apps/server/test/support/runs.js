@@ -1,0 +1,28 @@
+import { placeFrom, SECOND_MS, toIso } from '@bus-ticket-running/rules';
+
+export const TUGU = { lat: -7.7829, lng: 110.3671 };
+
+/**
+ * The `points` of a straight run at an even pace, 5 km in 30 minutes unless told otherwise. It ends at
+ * `endsAt`, or else starts at `startsAt`, in milliseconds.
+ */
+export function runPoints({
+  distanceM = 5000,
+  seconds = distanceM * 0.36,
+  everySec = 5,
+  from = TUGU,
+  ...when
+}) {
+  const startsAt = when.startsAt ?? when.endsAt - seconds * SECOND_MS;
+  const steps = Math.ceil(seconds / everySec);
+  return Array.from({ length: steps + 1 }, (_, index) => ({
+    t: toIso(startsAt + Math.round((seconds * SECOND_MS * index) / steps)),
+    ...placeFrom(from, 20, (distanceM * index) / steps),
+    altM: 110,
+    accuracyM: 5,
+  }));
+}
+
+/** Saves a public run of `runPoints` that has just ended, unless the options say otherwise. */
+export const recordRun = (server, rider, { title = 'Sample run', visibility = 'public', ...route } = {}) =>
+  rider.saveRun({ title, visibility, points: runPoints({ endsAt: server.clock.now(), ...route }) });
