@@ -70,7 +70,7 @@ export const exportEntries = ({ db }, userId) =>
   listsOfUser(db, userId, {
     eventEntries: [
       'registrations',
-      `id, ${EVENT_AND_CATEGORY}, status, bib_number, result_sec, fee_idr, refunded_idr, shirt_size,
+      `id, ${EVENT_AND_CATEGORY}, status, bib_number, result_sec, phone_result, fee_idr, refunded_idr, shirt_size,
       emergency_name, emergency_phone, bib_name, birth_date, gender, blood_type, waiver_accepted_at,
       pack_collected_at, pack_collected_by, checked_in_at, created_at`,
     ],
