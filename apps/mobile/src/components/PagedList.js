@@ -10,9 +10,9 @@ import Text from './Text';
 
 /**
  * Draws a `usePagedRead` inside `<Screen scroll={false}>`, fetching more near the end.
- * `groupOf(item)` names the heading that an item stands under, such as its day.
+ * `groupOf(item)` names the heading that an item stands under, such as its day. Other props go to the list.
  */
-export default function PagedList({ list, renderItem, groupOf, header, empty, gap = 10 }) {
+export default function PagedList({ list, renderItem, groupOf, header, empty, gap = 10, ...rest }) {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh();
   const { items } = list;
@@ -61,6 +61,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
           <Button label={t('common.showMore')} kind="quiet" onPress={fetchMore} />
         ) : null
       }
+      {...rest}
     />
   );
 }

@@ -4,6 +4,7 @@ import { i18n } from '../services/language';
 import { keepCacheFor, queryClient } from '../services/queryCache';
 import { restoreSession, session } from '../services/session';
 import { eraseAccountStorage } from '../services/storage';
+import { restoreDrafts } from './drafts';
 import { restoreIntents } from './intents';
 import { resetOverlays, toast } from './overlays';
 import { restoreRides } from './rides';
@@ -26,7 +27,7 @@ async function switchAccount(userId, { refused }) {
     if (refused) toast(i18n.t('account.signIn.ended'));
     await eraseAccountStorage(leaving);
   }
-  await Promise.all([restoreIntents(userId), restoreRides(userId)]);
+  await Promise.all([restoreIntents(userId), restoreRides(userId), restoreDrafts(userId)]);
   if (!userId) return;
   stopKeepingCache = await keepCacheFor(userId);
   useAccount.setState({ userId, codeRequest: null, suspension: null });

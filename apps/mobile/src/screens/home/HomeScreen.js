@@ -37,7 +37,7 @@ export default function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate('Profile')}
           style={{ padding: 4, marginRight: 4 }}
         >
-          <Avatar name={me.displayName} />
+          <Avatar name={me.displayName} url={me.avatarUrl} />
         </Touchable>
       }
     >

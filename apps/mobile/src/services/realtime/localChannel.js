@@ -1,4 +1,4 @@
-const OWN_RESOURCES = ['me', 'pass', 'payments', 'inbox'];
+const OWN_RESOURCES = ['me', 'pass', 'payments', 'inbox', 'posts'];
 const EVERY_MS = 20_000;
 
 /** Stands in for the socket where there can be none: the same JSON events, on a timer. */
