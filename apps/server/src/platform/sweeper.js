@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Outage } from './outage.js';
 
@@ -7,6 +8,7 @@ import { Outage } from './outage.js';
  */
 export function createSweeper({ sweeps, newCall, log }) {
   const stopping = new AbortController();
+  setMaxListeners(sweeps.length, stopping.signal);
   let loops = [];
 
   async function drain(sweep) {

@@ -4,9 +4,9 @@ import { createRateCounter } from '../rateCounter.js';
 import { Refusal } from '../refusal.js';
 
 // Requests a minute. A mobile carrier puts a whole city behind a few addresses.
-export const RATES = { user: 1200, address: 60_000, signIns: 1200 };
-// These cost a password's hash or a text message. Renewing a sign-in does not, and must outlast their flood.
-const SIGN_IN_PATHS = /^\/auth\/(login|otp)/;
+export const RATES = { user: 1200, address: 60_000, costly: 3000 };
+// These cost a hash, a message or a call to the gateway. Renewing a sign-in must outlast a flood of them.
+const COSTLY_PATHS = /^\/(auth\/login|auth\/otp|checkout)/;
 
 const isLoopback = (address) => /^(::ffff:)?127\.|^::1$/.test(address);
 
@@ -27,7 +27,7 @@ export function limitRates(app, { settings, clock, newCall }) {
 
   function admit(request, reply, userId) {
     if (settings.mode === 'demo' && isLoopback(request.ip)) return;
-    const kind = userId ? 'user' : SIGN_IN_PATHS.test(request.routeOptions.url) ? 'signIns' : 'address';
+    const kind = userId ? 'user' : COSTLY_PATHS.test(request.routeOptions.url) ? 'costly' : 'address';
     const { left, resetsAt } = counter.count(`${kind} ${userId ?? addressOf(request)}`, RATES[kind]);
     reply.header('x-ratelimit-remaining', Math.max(0, left));
     if (left >= 0) return;
