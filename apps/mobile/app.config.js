@@ -1,7 +1,44 @@
 const { version } = require('./package.json');
 
 const PAGE = '#0A0A0F';
-const { APP_ID = 'id.busticketrunning.app', GOOGLE_MAPS_ANDROID_KEY, EXPO_PUBLIC_API_URL } = process.env;
+const {
+  APP_ID = 'id.busticketrunning.app',
+  APP_BUILD_NUMBER = '1',
+  GOOGLE_MAPS_ANDROID_KEY,
+  EXPO_PUBLIC_API_URL,
+} = process.env;
+
+const CALENDAR_REASON = {
+  en: 'A race that you choose is added to your calendar.',
+  id: 'Lomba yang Anda pilih ditambahkan ke kalender.',
+};
+
+/** Why each permission is asked for, as iOS shows it. Android words its own questions. */
+const REASONS = {
+  NSCameraUsageDescription: {
+    en: 'The camera reads the QR code on the bus or at the stop.',
+    id: 'Kamera dipakai untuk memindai kode QR di bus atau halte.',
+  },
+  NSLocationWhenInUseUsageDescription: {
+    en: 'Your location draws the route of a run that you record.',
+    id: 'Lokasi dipakai untuk menggambar rute lari yang Anda rekam.',
+  },
+  NSLocationAlwaysAndWhenInUseUsageDescription: {
+    en: 'A run that you start keeps recording while the screen is locked.',
+    id: 'Lari yang Anda mulai tetap direkam saat layar terkunci.',
+  },
+  NSPhotoLibraryUsageDescription: {
+    en: 'The photos that you choose go into your posts or your profile.',
+    id: 'Foto yang Anda pilih dipakai di kiriman atau profil Anda.',
+  },
+  NSCalendarsUsageDescription: CALENDAR_REASON,
+  NSCalendarsFullAccessUsageDescription: CALENDAR_REASON,
+};
+const reasonsIn = (language) =>
+  Object.fromEntries(Object.entries(REASONS).map(([key, texts]) => [key, texts[language]]));
+const english = reasonsIn('en');
+
+const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
 
 module.exports = {
   name: 'Bus Ticket Running',
@@ -11,30 +48,27 @@ module.exports = {
   orientation: 'portrait',
   backgroundColor: PAGE,
   icon: './assets/icon.png',
-  locales: {
-    id: {
-      ios: {
-        NSCameraUsageDescription: 'Kamera dipakai untuk memindai kode QR di bus atau halte.',
-        NSCalendarsUsageDescription: 'Lomba yang Anda pilih ditambahkan ke kalender.',
-      },
-    },
-  },
+  locales: { en: { ios: english }, id: { ios: reasonsIn('id') } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: APP_BUILD_NUMBER,
     userInterfaceStyle: 'dark',
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(APP_BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
       backgroundColor: PAGE,
     },
+    // The task manager schedules jobs that outlive a restart, and crashes without this.
+    permissions: androidPermissions('RECEIVE_BOOT_COMPLETED'),
     // Libraries ask for these on behalf of features that the app does not use.
-    blockedPermissions: [
+    blockedPermissions: androidPermissions(
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'READ_CALENDAR',
@@ -44,7 +78,7 @@ module.exports = {
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'WRITE_SETTINGS',
-    ].map((name) => `android.permission.${name}`),
+    ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
   // Only the web build that the server serves lives under /app.
@@ -55,14 +89,31 @@ module.exports = {
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera reads the QR code on the bus or at the stop.',
+        cameraPermission: english.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: english.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    // `cameraPermission: false` here would take the camera from the scanner too.
+    [
+      'expo-image-picker',
+      { photosPermission: english.NSPhotoLibraryUsageDescription, microphonePermission: false },
+    ],
+    [
       'expo-calendar',
-      { calendarPermission: 'A race that you choose is added to your calendar.', remindersPermission: false },
+      { calendarPermission: english.NSCalendarsUsageDescription, remindersPermission: false },
     ],
     ['expo-localization', { supportedLocales: ['id', 'en'] }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],

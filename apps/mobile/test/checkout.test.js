@@ -11,12 +11,13 @@ const loadsInside = (url, request) =>
 
 beforeEach(() => {
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  render(<PaymentCheckout checkoutUrl={CHECKOUT} />);
+  render(<PaymentCheckout checkoutUrl={CHECKOUT} origins={['https://gateway.example.test']} />);
 });
 
 test("opens the checkout in the app's language, and follows the checkout's own links", () => {
   expect(webview().source).toEqual({ uri: `${CHECKOUT}?lang=en` });
   expect(loadsInside('https://PAY.example.test/next?step=2')).toBe(true);
+  expect(loadsInside('https://gateway.example.test/pay/1')).toBe(true);
   expect(loadsInside('https://bank.example.test/3ds', { isTopFrame: false })).toBe(true);
   expect(Linking.openURL).not.toHaveBeenCalled();
 });

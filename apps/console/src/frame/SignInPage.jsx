@@ -2,15 +2,46 @@ import { Email, endpoints } from '@bus-ticket-running/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Box, Button, Card, CssBaseline, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Form, PasswordInput, TextInput, useLogin } from 'react-admin';
 import { describeError } from '../kit/index.js';
 import { DemoMark, Emblem } from './Brand.jsx';
+import { SecondFactorStep } from './SecondFactorStep.jsx';
 
 const resolver = zodResolver(endpoints.signIn.body.extend({ identifier: Email }));
 
+const ASKS_FOR_CODE = ['second_factor_needed', 'second_factor_setup_needed'];
+
+function PasswordStep({ isPending, onSubmit, children }) {
+  return (
+    <Form resolver={resolver} onSubmit={onSubmit} noValidate disableInvalidFormNotification>
+      <TextInput source="identifier" label="E-mail" type="email" autoComplete="username" autoFocus />
+      <PasswordInput source="password" label="Password" autoComplete="current-password" />
+      {children}
+      <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
+        Sign in
+      </Button>
+    </Form>
+  );
+}
+
 export function SignInPage() {
   const login = useLogin();
-  const signIn = useMutation({ mutationFn: (credentials) => login(credentials) });
+  // `{credentials, setUp?}`, once the password was right and the server wants a code too.
+  const [asked, setAsked] = useState(null);
+  const signIn = useMutation({
+    mutationFn: (credentials) =>
+      login(credentials).catch((error) => {
+        if (!ASKS_FOR_CODE.includes(error.code)) throw error;
+        setAsked({ credentials, setUp: error.details });
+      }),
+  });
+  function startAgain() {
+    signIn.reset();
+    setAsked(null);
+  }
+  const Step = asked ? SecondFactorStep : PasswordStep;
+
   return (
     <Stack
       component="main"
@@ -31,26 +62,23 @@ export function SignInPage() {
         </Typography>
       </Box>
       <Card sx={{ p: 2.5, width: '100%', maxWidth: 400 }}>
-        <Form
-          resolver={resolver}
-          onSubmit={(values) => signIn.mutate(values)}
-          noValidate
-          disableInvalidFormNotification
+        <Step
+          setUp={asked?.setUp}
+          isPending={signIn.isPending}
+          onSubmit={(values) => signIn.mutate({ ...asked?.credentials, ...values })}
+          onBack={startAgain}
         >
-          <TextInput source="identifier" label="E-mail" type="email" autoComplete="username" autoFocus />
-          <PasswordInput source="password" label="Password" autoComplete="current-password" />
           {signIn.isError && (
             <Alert severity="error" sx={{ mb: 2 }}>
               {describeError(signIn.error)}
             </Alert>
           )}
-          <Button type="submit" variant="contained" size="large" fullWidth loading={signIn.isPending}>
-            Sign in
-          </Button>
-        </Form>
+        </Step>
       </Card>
       <Typography variant="body2" color="textSecondary" align="center">
-        Forgot your password? An admin can set a new one.
+        {asked
+          ? 'Lost your authenticator? Another admin can reset it.'
+          : 'Forgot your password? An admin can set a new one.'}
       </Typography>
     </Stack>
   );

@@ -11,8 +11,8 @@ export function plainLink(url) {
 }
 
 /** Where a link that the checkout page follows belongs: 'inside' the webview, 'outside' or 'nowhere'. */
-export function placeOfLink(url, checkoutUrl) {
-  if (originOf(url) === originOf(checkoutUrl)) return 'inside';
+export function placeOfLink(url, sites) {
+  if (sites.some((site) => originOf(site) === originOf(url))) return 'inside';
   const scheme = SCHEME.exec(plainLink(url))?.[1].toLowerCase();
   return !scheme || scheme === 'intent' || NEVER_OPENED.has(scheme) ? 'nowhere' : 'outside';
 }

@@ -15,7 +15,12 @@ import {
 
 const columns = [
   { label: 'Name', render: (operator) => <Noted note={operator.email}>{operator.displayName}</Noted> },
-  { label: 'Role', render: (operator) => ROLE_NAMES[operator.role] },
+  {
+    label: 'Role',
+    render: ({ role, hasSecondFactor }) => (
+      <Noted note={hasSecondFactor && 'With an authenticator'}>{ROLE_NAMES[role]}</Noted>
+    ),
+  },
   {
     label: 'Status',
     render: (operator) =>
@@ -34,7 +39,7 @@ const RoleInput = () => (
 );
 
 function OperatorActions({ operator }) {
-  const { id, displayName, role, disabled } = operator;
+  const { id, displayName, role, disabled, hasSecondFactor } = operator;
   const isSelf = id === currentOperator()?.id;
   return (
     <>
@@ -57,6 +62,19 @@ function OperatorActions({ operator }) {
           helperText="Leave empty to keep the current one."
         />
       </Command>
+      {!isSelf && hasSecondFactor && (
+        <Command
+          endpoint="updateOperator"
+          input={{ id, resetSecondFactor: true }}
+          label="Reset authenticator"
+          title={`Reset the authenticator of ${displayName}?`}
+          danger
+          confirm={() =>
+            'They are signed out, and whoever next signs in with their password sets up a new one. Make sure that it is really they who asked.'
+          }
+          done="Authenticator reset"
+        />
+      )}
       {!isSelf && (
         <Command
           endpoint="updateOperator"

@@ -11,8 +11,9 @@ import CheckoutPage from './CheckoutPage';
 /**
  * All that the app knows of a payment provider: a hosted page at `checkoutUrl`. The page never says whether
  * it was paid; only our server does. The server's local checkout is such a page, and confirms after a delay.
+ * With a gateway, the address leads on to one of its `origins`.
  */
-export default function PaymentCheckout({ checkoutUrl }) {
+export default function PaymentCheckout({ checkoutUrl, origins = [] }) {
   const { t, i18n } = useTranslation();
   const [trouble, setTrouble] = useState(null);
   const url = `${checkoutUrl}${checkoutUrl.includes('?') ? '&' : '?'}lang=${i18n.language}`;
@@ -26,6 +27,7 @@ export default function PaymentCheckout({ checkoutUrl }) {
         ) : (
           <CheckoutPage
             url={url}
+            origins={origins}
             label={t('pass.checkout.page')}
             onLinkRefused={() => setTrouble('link')}
             onLoadFailed={() => setTrouble('page')}

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { useAccount } from '../../context/account';
 import { useCommand } from '../../hooks/useCommand';
 import { api } from '../../services/api';
+import { i18n } from '../../services/language';
 import { serverClock } from '../../services/serverClock';
 import { readInstallId, session } from '../../services/session';
 
@@ -11,7 +12,7 @@ import { readInstallId, session } from '../../services/session';
 export function useCodeRequest(options) {
   const command = useCommand('requestCode', options);
   async function run(identifier) {
-    const { reply } = await command.run({ identifier });
+    const { reply } = await command.run({ identifier, language: i18n.language });
     if (reply) useAccount.setState({ codeRequest: { identifier, ...reply, sentAt: serverClock.now() } });
     return Boolean(reply);
   }

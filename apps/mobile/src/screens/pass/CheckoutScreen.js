@@ -14,6 +14,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { ask } from '../../context/overlays';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -61,6 +62,7 @@ function Pending({ query, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const abandon = useCommand('abandonPayment');
+  const { origins } = useCheckout();
   const payment = query.data;
 
   async function giveUp() {
@@ -99,7 +101,7 @@ function Pending({ query, now }) {
         <AgeNote query={query} />
         <Notice tone="bad" message={abandon.problem} />
       </View>
-      <PaymentCheckout checkoutUrl={payment.checkoutUrl} />
+      <PaymentCheckout checkoutUrl={payment.checkoutUrl} origins={origins} />
     </Screen>
   );
 }

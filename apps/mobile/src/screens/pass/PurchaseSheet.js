@@ -20,6 +20,7 @@ import FieldFrame from '../../components/FieldFrame';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -46,7 +47,10 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
 
   const balanceIdr = pass ? balanceOn(pass.accounts, product.networkCode) : 0;
   const covered = balanceIdr >= product.priceIdr;
-  const [paidWith, setPaidWith] = useState(covered ? 'balance' : 'checkout');
+  const checkout = useCheckout();
+  const [chosen, setPaidWith] = useState(covered ? 'balance' : 'checkout');
+  const paidWith = checkout.isOffered ? chosen : 'balance';
+  const cannotPay = !checkout.isOffered && !covered;
   const [later, setLater] = useState(false);
   const [start, setStart] = useState(
     toWallClock(startOfDay(now, zone) + DAY_MS + FIRST_BUS_HOUR * HOUR_MS, zone),
@@ -107,17 +111,18 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
           onChange={setPaidWith}
           options={[
             { value: 'balance', label: t('pass.paidWith.balance'), disabled: !covered },
-            { value: 'checkout', label: t('pass.paidWith.checkout') },
+            { value: 'checkout', label: t('pass.paidWith.checkout'), disabled: !checkout.isOffered },
           ]}
         />
       </FieldFrame>
       <Divider />
       {startsAt && <Fact label={t('pass.tickets.validFrom')} value={format.dateTime(startsAt, zone)} />}
       {!startFault && <Fact label={t('pass.tickets.validUntil')} value={format.dateTime(validUntil, zone)} />}
+      <Notice message={cannotPay && t('operations.counterOnly.ticket')} />
       <Notice tone="bad" message={buy.problem} />
       <Button
         label={t(paidWith === 'balance' ? 'pass.buy.payFromBalance' : 'pass.buy.payByCheckout', { price })}
-        disabled={Boolean(startFault)}
+        disabled={Boolean(startFault) || cannotPay}
         busy={buy.busy}
         onPress={pay}
       />

@@ -9,17 +9,28 @@ import NetworkChips from '../../components/NetworkChips';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { ask } from '../../context/overlays';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useChosenNetwork } from '../../hooks/useNetworks';
 import { useRead } from '../../hooks/useRead';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import AmountField from './AmountField';
+import CounterTopUp from './CounterTopUp';
 
 const PRESETS = [10_000, 20_000, 50_000, 100_000, 200_000, 500_000].map((value) => ({ value }));
 
 /** May be opened with `networkCode` and `amountIdr`, such as what a refused scan was short of. */
 export default function TopUpScreen({ navigation, route: { params = {} } }) {
+  const { isOffered } = useCheckout();
+  return isOffered ? (
+    <TopUpForm navigation={navigation} params={params} />
+  ) : (
+    <CounterTopUp onDone={navigation.goBack} />
+  );
+}
+
+function TopUpForm({ navigation, params }) {
   const { t } = useTranslation();
   const format = useFormat();
   const pass = useRead('getPass').data;

@@ -9,6 +9,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import { useCheckout } from '../../../hooks/useCheckout';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRead, useWatch } from '../../../hooks/useRead';
 import DateTile from '../DateTile';
@@ -43,6 +44,7 @@ function RegisterForm({ event, ...start }) {
   const { form, category, command, submit } = useRegistering(event, start);
   const { control } = form;
   const whyNot = !category.canRegister && !command.busy && category.whyNotRegister;
+  const cannotPay = !useCheckout().isOffered && category.feeIdr > 0;
   const label = (each) =>
     `${nameOfCategory(each)} · ${each.whyNotRegister === 'full' ? t('refusals.full') : wordFee(each.feeIdr, t, format)}`;
 
@@ -63,6 +65,7 @@ function RegisterForm({ event, ...start }) {
           ) : (
             <FormProblem form={form} problem={command.problem} />
           )}
+          <Notice message={cannotPay && !whyNot && t('operations.counterOnly.fee')} />
           <JoinWaitingList event={event} category={category} />
           {!category.canJoinWaitingList && (
             <Button
@@ -72,7 +75,7 @@ function RegisterForm({ event, ...start }) {
                   : t('events.register.enterFree')
               }
               busy={command.busy}
-              disabled={Boolean(whyNot)}
+              disabled={Boolean(whyNot) || cannotPay}
               onPress={submit}
             />
           )}

@@ -1,0 +1,62 @@
+import { SignInCode } from '@bus-ticket-running/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Box, Button, Stack, Typography } from '@mui/material';
+import { Form, TextInput } from 'react-admin';
+import { QRCode } from 'react-qr-code';
+import { z } from 'zod';
+
+const resolver = zodResolver(z.object({ totp: SignInCode }));
+
+function SetUp({ uri, secret }) {
+  return (
+    <>
+      <Typography color="textSecondary">
+        Admins need a second step. Scan this with an authenticator app on your phone, then enter the code that
+        it shows.
+      </Typography>
+      <Box sx={{ alignSelf: 'center', p: 2, lineHeight: 0, borderRadius: 3, bgcolor: 'common.white' }}>
+        <QRCode value={uri} size={184} role="img" aria-label="QR code for an authenticator app" />
+      </Box>
+      <Box sx={{ textAlign: 'center' }}>
+        <Typography variant="caption" color="textSecondary" component="p">
+          Or type this key into it
+        </Typography>
+        <Typography component="code" sx={{ fontFamily: 'monospace', userSelect: 'all' }}>
+          {secret.replace(/.{4}(?=.)/g, '$& ')}
+        </Typography>
+      </Box>
+    </>
+  );
+}
+
+/** Asks an admin for their authenticator's code. With `setUp`, it first shows the key to put into one. */
+export function SecondFactorStep({ setUp, isPending, onSubmit, onBack, children }) {
+  return (
+    <Form resolver={resolver} onSubmit={onSubmit} noValidate disableInvalidFormNotification>
+      <Stack gap={2} sx={{ mb: 1 }}>
+        <Typography variant="h3" component="h2">
+          {setUp ? 'Set up your authenticator' : 'Enter your code'}
+        </Typography>
+        {setUp ? (
+          <SetUp uri={setUp.uri} secret={setUp.key} />
+        ) : (
+          <Typography color="textSecondary">Open your authenticator app at Bus Ticket Running.</Typography>
+        )}
+      </Stack>
+      <TextInput
+        source="totp"
+        label="6-digit code"
+        autoComplete="one-time-code"
+        autoFocus={!setUp}
+        slotProps={{ htmlInput: { inputMode: 'numeric' } }}
+      />
+      {children}
+      <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
+        Sign in
+      </Button>
+      <Button fullWidth disabled={isPending} onClick={onBack} sx={{ mt: 1 }}>
+        Back
+      </Button>
+    </Form>
+  );
+}
