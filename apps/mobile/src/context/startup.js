@@ -7,6 +7,7 @@ import { restoreServerClock } from '../services/serverClock';
 import { restoreAccount } from './account';
 import { restoreClaims } from './deletion';
 import { restorePreferences } from './preferences';
+import { watchPositions } from './recorder';
 
 export const useStarted = create(() => false);
 
@@ -16,6 +17,8 @@ export async function startApp() {
   // Before the crash reporter, which would start NetInfo with its default address.
   watchConnectivity();
   startCrashReports();
+  // Before anything is awaited: a background task that is not defined as the app loads is cancelled.
+  watchPositions();
   Ionicons.loadFont();
   try {
     await Promise.all([restorePreferences(), restoreClaims(), restoreServerClock().then(restoreAccount)]);

@@ -39,7 +39,7 @@ function Drawing({ legs, pins, chosenPin, width, height }) {
     strokeLinejoin: 'round',
   };
   const named = chosenPin
-    ? [chosenPin]
+    ? [chosenPin].filter((pin) => pin.name)
     : withoutCrowding(
         pins.filter((pin) => pin.major && pin.name),
         place,

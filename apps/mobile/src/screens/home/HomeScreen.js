@@ -1,4 +1,3 @@
-import { HOUR_MS, startOfDay } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../components/Avatar';
 import Loaded from '../../components/Loaded';
@@ -8,18 +7,11 @@ import Touchable from '../../components/Touchable';
 import { useHomeZone, useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
+import { partOfDay } from '../../utils/partOfDay';
 import PassNotices from '../pass/PassNotices';
 import BalanceCard from './BalanceCard';
 import ProgressCard from './ProgressCard';
 import { homeSections } from './sections';
-
-// The hours at which an Indonesian greeting changes.
-function partOfDay(now, zone) {
-  const hour = (now - startOfDay(now, zone)) / HOUR_MS;
-  if (hour < 3 || hour >= 18) return 'evening';
-  if (hour < 11) return 'morning';
-  return hour < 15 ? 'midday' : 'afternoon';
-}
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();

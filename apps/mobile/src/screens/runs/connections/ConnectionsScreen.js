@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import Loaded from '../../../components/Loaded';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import { useRead } from '../../../hooks/useRead';
+import ImportCard from './ImportCard';
+import PlatformCard from './PlatformCard';
+
+export default function ConnectionsScreen() {
+  const { t } = useTranslation();
+  const links = useRead('listConnections');
+  return (
+    <Screen title={t('runs.connections.title')}>
+      <Section title={t('runs.connections.platforms')}>
+        <Loaded query={links} skeleton={[140]}>
+          {({ items }) => items.map((link) => <PlatformCard key={link.platform} link={link} />)}
+        </Loaded>
+      </Section>
+      <Section title={t('runs.files.title')}>
+        <ImportCard />
+      </Section>
+    </Screen>
+  );
+}

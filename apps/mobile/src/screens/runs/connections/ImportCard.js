@@ -1,0 +1,47 @@
+import { MAX_RUN_FILE_BYTES } from '@bus-ticket-running/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Notice from '../../../components/Notice';
+import Text from '../../../components/Text';
+import { toast } from '../../../context/overlays';
+import { useCommand } from '../../../hooks/useCommand';
+import { pickFile } from '../../../services/pickFile';
+
+export default function ImportCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const importing = useCommand('importRun');
+  const [problem, setProblem] = useState(null);
+
+  async function importFile() {
+    setProblem(null);
+    const file = await pickFile().catch(() => setProblem(t('runs.files.unreadable')));
+    if (!file) return;
+    // Said at once, not after minutes of uploading.
+    if (file.size > MAX_RUN_FILE_BYTES) {
+      return setProblem(t('runs.files.tooLarge', { megabytes: MAX_RUN_FILE_BYTES / 2 ** 20 }));
+    }
+    const { reply } = await importing.run({ file });
+    if (!reply) return;
+    toast(t(reply.isNew ? 'runs.files.imported' : 'runs.files.known'));
+    navigation.navigate('Run', { runId: reply.run.id });
+  }
+
+  return (
+    <Card>
+      <Text tone="soft">{t('runs.files.help')}</Text>
+      <Notice tone="bad" message={problem ?? importing.problem} />
+      <Button
+        kind="secondary"
+        size="small"
+        icon="document-attach-outline"
+        label={t('runs.files.choose')}
+        busy={importing.busy}
+        onPress={importFile}
+      />
+    </Card>
+  );
+}

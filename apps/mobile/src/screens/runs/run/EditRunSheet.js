@@ -1,0 +1,50 @@
+import { MAX_RUN_TITLE, RunChanges } from '@bus-ticket-running/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import Sheet from '../../../components/Sheet';
+import TextField from '../../../components/TextField';
+import { ask } from '../../../context/overlays';
+import { useCommand } from '../../../hooks/useCommand';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import VisibilityChoice from '../VisibilityChoice';
+
+export default function EditRunSheet({ run, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(RunChanges, { title: run.title, visibility: run.visibility });
+  const { field: visibility } = useController({ control: form.control, name: 'visibility' });
+  const update = useCommand('updateRun', { form });
+  const { isDirty } = form.formState;
+
+  const save = form.handleSubmit(async (changes) => {
+    if ((await update.run({ id: run.id, ...changes })).reply) onClose();
+  });
+
+  async function leave() {
+    const question = {
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      destructive: true,
+    };
+    if (!isDirty || (await ask(question))) onClose();
+  }
+
+  return (
+    <Sheet title={t('runs.edit.title')} onClose={leave}>
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('runs.edit.name')}
+        maxLength={MAX_RUN_TITLE}
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <VisibilityChoice value={visibility.value} onChange={visibility.onChange} />
+      <Notice tone="bad" message={update.problem} />
+      <Button label={t('common.save')} busy={update.busy} onPress={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import Card from '../../../components/Card';
+import Line from '../../../components/Line';
+import Section from '../../../components/Section';
+import Text from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import { colors, inks } from '../../../styles/colors';
+
+const [WIDTH, HEIGHT, INSET] = [280, 110, 8];
+const SHARES = [0, 0.5, 1];
+
+/**
+ * One `field` of a run's profile over its distance, or nothing if it was not measured.
+ * The scale spans `leastRange` or more, so that a steady run looks steady.
+ */
+export default function ProfileChart({ title, summary, profile, field, word, leastRange, tone, isLowOnTop }) {
+  const format = useFormat();
+  const samples = profile.filter((sample) => sample[field] !== null);
+  if (samples.length < 2) return null;
+
+  const values = samples.map((sample) => sample[field]);
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const reach = (Math.max(high - low, leastRange) / 2) * (isLowOnTop ? -1 : 1);
+  const top = (low + high) / 2 + reach;
+  const lengthM = profile.at(-1).distanceM;
+  const xOf = (sample) => ((sample.distanceM / lengthM) * WIDTH).toFixed(1);
+  const yOf = (share) => (INSET + share * (HEIGHT - 2 * INSET)).toFixed(1);
+  const line = samples
+    .map((sample) => `${xOf(sample)} ${yOf((top - sample[field]) / (2 * reach))}`)
+    .join('L');
+
+  return (
+    <Section title={title}>
+      <Card>
+        <Text variant="bodyStrong">{summary}</Text>
+        <Line
+          accessible
+          role="img"
+          aria-label={`${title}: ${word(low)}–${word(high)}`}
+          gap={8}
+          style={styles.chart}
+        >
+          <View style={styles.scale}>
+            {SHARES.map((share) => (
+              <Mark key={share}>{word(top - 2 * reach * share)}</Mark>
+            ))}
+          </View>
+          <View style={styles.plot}>
+            <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+              <Path
+                d={SHARES.map((share) => `M0 ${yOf(share)}H${WIDTH}`).join('')}
+                stroke={colors.hairline}
+              />
+              <Path
+                d={`M${xOf(samples[0])} ${HEIGHT}L${line}V${HEIGHT}Z`}
+                fill={inks[tone]}
+                fillOpacity={0.14}
+              />
+              <Path d={`M${line}`} fill="none" stroke={inks[tone]} strokeWidth={2} strokeLinejoin="round" />
+            </Svg>
+            <Line spread>
+              {SHARES.map((share) => (
+                <Mark key={share}>
+                  {format.distance(lengthM * share, { decimals: lengthM < format.unitM ? 2 : 1 })}
+                </Mark>
+              ))}
+            </Line>
+          </View>
+        </Line>
+      </Card>
+    </Section>
+  );
+}
+
+const Mark = (props) => <Text variant="caption" tone="faint" maxFontSizeMultiplier={1.3} {...props} />;
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'flex-start' },
+  scale: { height: HEIGHT, minWidth: 36, alignItems: 'flex-end', justifyContent: 'space-between' },
+  plot: { flex: 1, gap: 4 },
+});

@@ -1,0 +1,46 @@
+import { RUN_ARRIVAL_DAYS, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import Line from '../../../components/Line';
+import StatusPill from '../../../components/StatusPill';
+import Text from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
+import Figures from '../../events/Figures';
+import { figuresOfRun, wordDistance, wordStart } from '../runWords';
+
+export default function RunFigures({ run }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pointsEarned, whyFewerPoints, bests = [] } = run;
+
+  return (
+    <Card testID="run-figures">
+      <Text variant="caption" tone="soft">
+        {[!run.isOwn && run.runnerName, wordStart(run, format)].filter(Boolean).join(' · ')}
+      </Text>
+      <Line spread wrap style={styles.distance}>
+        <Text variant="hero" tone="accent">
+          {wordDistance(run.distanceM, format)}
+        </Text>
+        {pointsEarned > 0 && <StatusPill tone="good" label={t('runs.points', { count: pointsEarned })} />}
+      </Line>
+      <Divider />
+      <Figures figures={figuresOfRun(run, t, format)} />
+      {(bests.length > 0 || whyFewerPoints) && <Divider />}
+      {bests.length > 0 && (
+        <Text variant="bodyStrong" tone="accent">
+          {t('runs.holdsBests', { names: bests.map((name) => t(`runs.bests.${name}`)).join(', ') })}
+        </Text>
+      )}
+      {whyFewerPoints && (
+        <Text variant="caption" tone="soft">
+          {t(`runs.fewerPoints.${whyFewerPoints}`, { most: RUN_POINTS_PER_DAY, days: RUN_ARRIVAL_DAYS })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ distance: { marginTop: -8 } });
