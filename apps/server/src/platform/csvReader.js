@@ -7,6 +7,14 @@ const MAX_LINES_ABOVE_HEADINGS = 30;
 const MAX_LINE_BYTES = 10_000;
 const CHUNK_BYTES = 64 * 1024;
 
+/** Without padding, the quotes that padding hid from the parser, or a spreadsheet's `="007"` and `'007`. */
+export const tidyCell = (cell) =>
+  cell
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*)$/s, '$1$2')
+    .trim();
+
 /** Hands the parser a little at a time, so that scans are answered during a large import. */
 async function* inChunks(bytes) {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {

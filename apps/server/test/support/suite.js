@@ -29,8 +29,12 @@ export async function balancesOf(rider) {
   return Object.fromEntries(accounts.map((account) => [account.networkCode, account.balanceIdr]));
 }
 
+/** Without badges, which arrive on a timer of their own. */
 export const inboxOf = async (rider) =>
-  (await rider.listNotifications()).items.map((item) => item.kind).reverse();
+  (await rider.listNotifications()).items
+    .map((item) => item.kind)
+    .filter((kind) => kind !== 'badge_earned')
+    .reverse();
 
 /** Buys the sample ticket of this type, from the balance unless told otherwise. */
 export async function buy(rider, networkCode, type, options) {

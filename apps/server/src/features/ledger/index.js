@@ -1,7 +1,7 @@
 import { ledgerChecks } from './books.js';
 import { listPoints } from './statements.js';
 
-export { listStatement, summariseStatement } from './statements.js';
+export { listStatement, listXp, summariseStatement } from './statements.js';
 export { progressOf } from './wallet.js';
 export { findAccounts, openAccounts, openWallets, saveWallets, withWallet, withWallets } from './wallets.js';
 

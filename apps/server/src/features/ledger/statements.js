@@ -52,3 +52,17 @@ export async function summariseStatement({ db }, userId, { month }) {
 
 export const listPoints = ({ db }, userId, page) =>
   paginate(db.selectFrom('pointsLedger').selectAll().where('userId', '=', userId), page);
+
+export async function listXp({ db }, userId, input) {
+  const own = db.selectFrom('pointsLedger').where('userId', '=', userId);
+  const page = await paginate(own.selectAll().where('xpDelta', '<>', 0), input);
+  let { xp } = await own
+    .select(sql`sum(xp_delta)`.as('xp'))
+    .where('id', '<=', page.items[0]?.id ?? 0)
+    .executeTakeFirst();
+  for (const entry of page.items) {
+    entry.xpAfter = xp;
+    xp -= entry.xpDelta;
+  }
+  return page;
+}

@@ -1,1 +1,48 @@
-export const rewardsFeature = () => ({ routes: {} });
+import { SECOND_MS } from '@bus-ticket-running/rules';
+import { transactional } from '../../platform/http/index.js';
+import { listXp } from '../ledger/index.js';
+import { awardForNoted, awardForRides, catchUp } from './badges/awards.js';
+import { createBadge, listAllBadges, listBadges, listUserBadges, updateBadge } from './badges/badges.js';
+import { rewardChecks } from './books.js';
+import * as catalog from './catalog.js';
+import { importCodes } from './codeImport.js';
+import { cancelRedemption, redeem, refundRedemption, shipRedemption } from './lifeCycle.js';
+import { eraseUser, exportUser } from './personalData.js';
+import { getRedemption, listAllRedemptions, listRedemptions } from './redemptions.js';
+
+export { createReward } from './catalog.js';
+
+export const rewardsFeature = () => ({
+  routes: {
+    listRewards: catalog.listRewards,
+    getReward: catalog.getReward,
+    redeem: transactional(redeem),
+    listRedemptions,
+    getRedemption,
+    cancelRedemption: transactional(cancelRedemption),
+    listBadges,
+    listUserBadges,
+    listXp: (call, page) => listXp(call, call.caller.id, page),
+
+    listAllRewards: catalog.listAllRewards,
+    getManagedReward: catalog.getManagedReward,
+    createReward: transactional(catalog.createReward),
+    updateReward: transactional(catalog.updateReward),
+    changeStock: transactional(catalog.changeStock),
+    importCodes,
+    listAllRedemptions,
+    shipRedemption: transactional(shipRedemption),
+    refundRedemption: transactional(refundRedemption),
+    listAllBadges,
+    createBadge: transactional(createBadge),
+    updateBadge: transactional(updateBadge),
+  },
+  sweeps: [
+    { name: 'badges for rides', everyMs: 10 * SECOND_MS, run: awardForRides },
+    { name: 'badges for runs, finishes and bookings', everyMs: 10 * SECOND_MS, run: awardForNoted },
+    { name: 'new and easier badges', everyMs: 2 * SECOND_MS, run: catchUp },
+  ],
+  bookChecks: rewardChecks,
+  eraseUser,
+  exportUser,
+});

@@ -1,5 +1,5 @@
 import { MAX_RESULT_ROWS } from '@bus-ticket-running/contract';
-import { readCsv } from '../../../platform/csvReader.js';
+import { readCsv, tidyCell } from '../../../platform/csvReader.js';
 
 /** A problem that stops a file being read any further. */
 export class SheetProblem extends Error {
@@ -8,14 +8,6 @@ export class SheetProblem extends Error {
     this.problem = { line, code, value };
   }
 }
-
-/** Without padding, the quotes that padding hid from the parser, or a spreadsheet's `="007"` and `'007`. */
-const tidy = (cell) =>
-  cell
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^=?"(.*)"$|^'(.*)$/s, '$1$2')
-    .trim();
 
 /** Every column gets a name of its own, so that any can be chosen. */
 const nameColumns = (headings) =>
@@ -26,7 +18,7 @@ const nameColumns = (headings) =>
 /** A CSV file as `{line, headings, columns, rows}`, each row `{line, cells}`, under any title lines. */
 export async function readSheet(bytes, scoreOf) {
   const rows = [];
-  for await (const row of readCsv(bytes, { scoreOf, tidy })) {
+  for await (const row of readCsv(bytes, { scoreOf, tidy: tidyCell })) {
     if (row.isBroken) throw new SheetProblem('file_unreadable', row.line);
     if (rows.length > MAX_RESULT_ROWS) throw new SheetProblem('file_too_long', row.line);
     rows.push(row);
