@@ -10,15 +10,7 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone, useMe } from '../../hooks/useMe';
 import { usePagedRead } from '../../hooks/useRead';
-
-const ICONS = {
-  trip: 'bus-outline',
-  run: 'walk-outline',
-  event: 'medal-outline',
-  redeem: 'gift-outline',
-  booking: 'ticket-outline',
-  refund: 'arrow-undo-outline',
-};
+import { REASON_ICONS } from '../rewards/rewardWords';
 
 export default function PointsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -47,7 +39,7 @@ export default function PointsScreen({ navigation }) {
           <RowGroup>
             <LedgerRow
               testID="points-entry"
-              icon={ICONS[reason]}
+              icon={REASON_ICONS[reason]}
               tone={delta > 0 ? 'good' : 'soft'}
               title={t(`boarding.points.reasons.${reason === 'refund' && delta < 0 ? 'takenBack' : reason}`)}
               subtitle={format.time(createdAt, zone)}

@@ -1,47 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
+import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Line from '../../components/Line';
-import ProgressBar from '../../components/ProgressBar';
+import RowGroup from '../../components/RowGroup';
 import Text from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
+import Touchable from '../../components/Touchable';
+import LevelBar from '../rewards/LevelBar';
+import { usePoints } from '../rewards/rewardWords';
 
-export default function ProgressCard({ me: { points, xp, level, levelStartXp, nextLevelXp } }) {
+export default function ProgressCard({ me }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const points = usePoints();
   const navigation = useNavigation();
-  const toNextLevel = t('account.home.toNextLevel', { xp: format.count(nextLevelXp - xp), level: level + 1 });
 
   return (
-    <Card onPress={() => navigation.navigate('Points')}>
-      <Line gap={8}>
-        <Icon name="star" tone="accent" size={20} />
-        <Text variant="heading" style={styles.points}>
-          {t('account.home.points', { count: points, points: format.count(points) })}
-        </Text>
+    <RowGroup>
+      <Touchable onPress={() => navigation.navigate('Rewards')} style={styles.part}>
+        <Heading icon="star" title={points(me.points)} link={t('rewards.title')} />
+      </Touchable>
+      <Touchable onPress={() => navigation.navigate('Achievements')} style={styles.part}>
+        <Heading icon="trophy" title={t('account.home.level', me)} link={t('rewards.achievements.title')} />
+        <LevelBar progress={me} />
+      </Touchable>
+    </RowGroup>
+  );
+}
+
+function Heading({ icon, title, link }) {
+  return (
+    <Line gap={8}>
+      <Icon name={icon} tone="accent" size={20} />
+      <Line spread wrap gap={8} style={styles.words}>
+        <Text variant="heading">{title}</Text>
         <Text variant="bodyStrong" tone="accent">
-          {t('account.home.level', { level })}
+          {link}
         </Text>
-        <Icon name="chevron-forward" tone="faint" size={18} />
       </Line>
-      <View style={styles.bar}>
-        <ProgressBar share={(xp - levelStartXp) / (nextLevelXp - levelStartXp)} label={toNextLevel} />
-        <Line spread wrap>
-          <Text variant="caption" tone="soft">
-            {format.count(xp)} XP
-          </Text>
-          <Text variant="caption" tone="soft">
-            {toNextLevel}
-          </Text>
-        </Line>
-      </View>
-    </Card>
+      <Icon name="chevron-forward" tone="faint" size={18} />
+    </Line>
   );
 }
 
 const styles = StyleSheet.create({
-  points: { flex: 1 },
-  bar: { gap: 8 },
+  part: { paddingVertical: 12, gap: 10 },
+  words: { flex: 1 },
 });
