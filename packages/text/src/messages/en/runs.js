@@ -200,6 +200,7 @@ export default {
     title: 'Import',
     help: 'Bring in a run from a watch or another app as a GPX or TCX file. It starts private and counts in your statistics, but not for points or events.',
     choose: 'Choose a file',
+    untitled: 'Imported run',
     imported: 'Run imported',
     known: 'You already have this run',
     tooLarge: 'That file is over {{megabytes}} MB. Export one run on its own.',

@@ -201,6 +201,7 @@ export default {
     title: 'Impor',
     help: 'Masukkan lari dari jam tangan atau aplikasi lain sebagai berkas GPX atau TCX. Awalnya pribadi dan masuk statistik, tetapi tidak dihitung untuk poin atau event.',
     choose: 'Pilih berkas',
+    untitled: 'Lari hasil impor',
     imported: 'Lari diimpor',
     known: 'Lari ini sudah ada',
     tooLarge: 'Berkas itu lebih dari {{megabytes}} MB. Ekspor satu lari saja.',

@@ -24,7 +24,7 @@ export default function ImportCard() {
     if (file.size > MAX_RUN_FILE_BYTES) {
       return setProblem(t('runs.files.tooLarge', { megabytes: MAX_RUN_FILE_BYTES / 2 ** 20 }));
     }
-    const { reply } = await importing.run({ file });
+    const { reply } = await importing.run({ file, title: t('runs.files.untitled') });
     if (!reply) return;
     toast(t(reply.isNew ? 'runs.files.imported' : 'runs.files.known'));
     navigation.navigate('Run', { runId: reply.run.id });
