@@ -72,6 +72,7 @@ test('a reported trip is answered and refunded, and the points history adds up',
   await button(page, 'Back').click();
   await openTab(page, 'Home');
   await button(page, /10 points/).click();
+  await button(page, 'Points history').click();
   await expect(page.getByTestId('points-balance')).toHaveText('10');
   await expect(page.getByTestId('points-entry')).toHaveText([
     /Ride refunded.*−10\s*10 points/,

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
+import { DAY_MS, HOUR_MS } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { book, dateIn, publishAttraction, riderWithPoints } from '../support/attractions.js';
 import { createRace, enterRace } from '../support/events.js';
 import { publishReward, redeem, takeRides } from '../support/rewards.js';
+import { recordRun } from '../support/runs.js';
 import { readAllPages, refused, startNewDay, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -22,18 +23,8 @@ async function toldOf(rider) {
 
 const badgeOf = async (rider, name) => (await rider.listBadges()).items.find((badge) => badge.name === name);
 
-/** Runs north at 3 m/s, with a fix every 10 s, ending `hoursAgo`. */
-function run(rider, distanceM, hoursAgo) {
-  const steps = Math.ceil(distanceM / 30);
-  const end = server.clock.now() - hoursAgo * HOUR_MS;
-  const points = Array.from({ length: steps + 1 }, (_, step) => ({
-    t: toIso(end - (steps - step) * 10_000),
-    lat: -7.8 + (step * 30) / 111_195,
-    lng: 110.36,
-    accuracyM: 5,
-  }));
-  return rider.saveRun({ title: 'Sample run', visibility: 'private', points });
-}
+const run = (rider, distanceM, hoursAgo) =>
+  recordRun(server, rider, { distanceM, endsAt: server.clock.now() - hoursAgo * HOUR_MS });
 
 test('riding earns badges by a sweep, each once, however many sweeps run at once', async () => {
   const rider = await server.rider();

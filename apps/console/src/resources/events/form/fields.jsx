@@ -43,7 +43,7 @@ export const AmountInput = ({ unit, inputMode = 'numeric', ...props }) => (
 );
 
 /** The picture is uploaded when it is chosen, and the form keeps its address. */
-export function CoverInput() {
+export function CoverInput({ stacked }) {
   const { field, fieldState } = useInput({ source: 'coverUrl' });
   const upload = useMutation({
     mutationFn: (file) => api.uploadMedia({ file }),
@@ -51,7 +51,12 @@ export function CoverInput() {
   });
   const problem = upload.isError ? describeError(upload.error) : fieldState.error?.message;
   return (
-    <Stack direction={{ xs: 'column', sm: 'row' }} gap={2} alignItems={{ sm: 'start' }} sx={{ mb: 1 }}>
+    <Stack
+      direction={{ xs: 'column', sm: stacked ? 'column' : 'row' }}
+      gap={2}
+      alignItems={{ sm: stacked ? 'stretch' : 'start' }}
+      sx={{ mb: 1 }}
+    >
       {field.value && <Cover url={field.value} alt="The cover picture" width={{ xs: '100%', sm: 280 }} />}
       <Box sx={{ flex: 1 }}>
         <FilePicker

@@ -1,0 +1,25 @@
+import { NumberInput, TextInput } from 'react-admin';
+import { Pill } from '../../kit/index.js';
+import { CoverInput } from '../events/form/fields.jsx';
+
+export const REWARD_TYPE_NAMES = { merch: 'Merchandise', voucher: 'Voucher', experience: 'Experience' };
+
+export const PublishedPill = ({ published }) =>
+  published ? <Pill tone="good">Published</Pill> : <Pill>Hidden</Pill>;
+
+export const TermsInputs = ({ hasCodes }) => (
+  <>
+    <TextInput source="name" label="Name" autoFocus />
+    <NumberInput source="costPoints" label="Cost, in points" helperText="A bus ride earns 10." />
+    <TextInput source="description" label="Description" multiline minRows={2} />
+    {hasCodes && (
+      <TextInput
+        source="instructions"
+        label="How to use the code"
+        multiline
+        helperText="Shown beside the code, after redeeming."
+      />
+    )}
+    <CoverInput stacked />
+  </>
+);
