@@ -34,10 +34,14 @@ export const PostFields = z.object({
   draftId: DraftId,
 });
 
-export const NewPost = PostFields.refine(
-  ({ text, mediaUrls, runId, tripId }) => Boolean(text || mediaUrls?.length || runId || tripId),
-  { path: ['text'], error: 'empty_post' },
-);
+/** Refuses a post with nothing in it. `photosField` names its list of photos. */
+export const withContent = (fields, photosField) =>
+  fields.refine((post) => Boolean(post.text || post[photosField]?.length || post.runId || post.tripId), {
+    path: ['text'],
+    error: 'empty_post',
+  });
+
+export const NewPost = withContent(PostFields, 'mediaUrls');
 
 export const NewComment = z.object({ text: typedText(1, MAX_COMMENT_LENGTH), draftId: DraftId });
 

@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import { toast } from '../../context/overlays';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
+import AvatarField from '../community/people/AvatarField';
 import ProfileFields, { useProfileForm } from './ProfileFields';
 
 export default function EditProfileScreen({ navigation }) {
@@ -22,6 +23,7 @@ export default function EditProfileScreen({ navigation }) {
       title={t('account.profile.edit')}
       footer={<Button label={t('common.save')} busy={command.busy} onPress={save} />}
     >
+      <AvatarField />
       <ProfileFields form={form} command={command} />
     </Screen>
   );

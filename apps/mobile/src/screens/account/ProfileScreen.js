@@ -1,80 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Avatar from '../../components/Avatar';
+import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
-import Section from '../../components/Section';
-import Text from '../../components/Text';
-import { signOut } from '../../context/account';
-import { ask, toast } from '../../context/overlays';
 import { useMe } from '../../hooks/useMe';
-import { describeError } from '../../services/language';
-import { PushChannel } from '../../services/pushChannel';
-import LanguageChips from './LanguageChips';
+import { useRead } from '../../hooks/useRead';
+import ProfilePage from '../community/people/ProfilePage';
+
+const LINKS = [
+  { screen: 'Runs', icon: 'footsteps-outline', title: 'community.profile.runHistory' },
+  { screen: 'Rewards', icon: 'gift-outline', title: 'community.profile.rewards' },
+  { screen: 'Achievements', icon: 'ribbon-outline', title: 'community.profile.achievements' },
+  { screen: 'EditProfile', icon: 'person-outline', title: 'account.profile.edit' },
+  { screen: 'Settings', icon: 'settings-outline', title: 'community.profile.settings' },
+];
 
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
-
-  async function confirmSignOut() {
-    const agreed = await ask({
-      title: t('account.profile.signOutTitle'),
-      message: t('account.profile.signOutMessage'),
-      confirmLabel: t('account.profile.signOut'),
-      destructive: true,
-    });
-    if (agreed) await signOut();
-  }
+  // The way to Settings stays open with no signal, when only the counts are missing.
+  const counts = useRead('getProfile', { id: me.id }).data;
 
   return (
-    <Screen title={t('account.profile.title')}>
-      <View style={styles.person}>
-        <Avatar name={me.displayName} size={84} />
-        <Text variant="heading" centered style={styles.name}>
-          {me.displayName}
-        </Text>
-        <Text tone="soft" centered style={styles.contact}>
-          {me.phone ?? me.email} · {t(`common.cities.${me.city}`)}
-        </Text>
-      </View>
-      <RowGroup>
-        <Row
-          icon="person-outline"
-          title={t('account.profile.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
+    <Screen
+      title={t('account.profile.title')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="search-outline"
+          label={t('community.people.find')}
+          onPress={() => navigation.navigate('FindPeople')}
         />
-        <Row
-          icon="key-outline"
-          title={t(me.hasPassword ? 'account.password.change' : 'account.password.set')}
-          onPress={() => navigation.navigate('Password')}
-        />
-        <Row
-          icon="notifications-outline"
-          title={t('account.inbox.sendTest')}
-          trailing={false}
-          onPress={() => PushChannel.fireTest().catch((error) => toast(describeError(error)))}
-        />
-      </RowGroup>
-      <Section title={t('account.profile.language')}>
-        <LanguageChips />
-      </Section>
-      <RowGroup>
-        <Row
-          icon="log-out-outline"
-          tone="bad"
-          titleTone="bad"
-          title={t('account.profile.signOut')}
-          trailing={false}
-          onPress={confirmSignOut}
-        />
-      </RowGroup>
+      }
+    >
+      <ProfilePage person={{ ...counts, ...me }} contact={me.phone ?? me.email}>
+        <RowGroup>
+          {LINKS.map(({ screen, icon, title }) => (
+            <Row key={screen} icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} />
+          ))}
+        </RowGroup>
+      </ProfilePage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  person: { alignItems: 'center', gap: 2, paddingVertical: 8 },
-  name: { marginTop: 10, maxWidth: '100%' },
-  contact: { maxWidth: '100%' },
-});

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import { useAction } from '../useAction';
+import { nameOf } from '../words';
+
+function Toggle({ person, size }) {
+  const { t } = useTranslation();
+  // What the server has confirmed shows before the person is read again.
+  const [isFollowed, setFollowed] = useState(person.isFollowed);
+  const verb = isFollowed ? 'unfollow' : 'follow';
+  const action = useAction(verb);
+  const name = nameOf(person, t);
+
+  async function toggle() {
+    const done = t(`community.people.${verb}Done`, { name });
+    if (await action.run({ id: person.id }, { done })) setFollowed(!isFollowed);
+  }
+
+  return (
+    <Button
+      label={t(`community.people.${verb}`)}
+      aria-label={`${t(`community.people.${verb}`)} ${name}`}
+      kind={isFollowed ? 'secondary' : 'primary'}
+      size={size}
+      busy={action.busy}
+      onPress={toggle}
+    />
+  );
+}
+
+export default function FollowButton({ person, size }) {
+  return <Toggle key={person.isFollowed} person={person} size={size} />;
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import { useMe } from '../../../hooks/useMe';
+import { usePagedRead } from '../../../hooks/useRead';
+import { nameOf } from '../words';
+import PersonRow from './PersonRow';
+import { useRemoveFollower } from './useTies';
+
+const READS = { followers: 'listUserFollowers', following: 'listUserFollowing' };
+
+function RemoveButton({ person }) {
+  const { t } = useTranslation();
+  const remove = useRemoveFollower(person);
+  const label = t('community.removeFollower.named', { name: nameOf(person, t) });
+  return <IconButton icon="person-remove-outline" tone="soft" label={label} onPress={remove} />;
+}
+
+export default function FollowsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const side = route.params.side === 'following' ? 'following' : 'followers';
+  const isOwn = useMe().id === userId;
+  const list = usePagedRead(READS[side], { id: userId });
+  const findPeople = { label: t('community.people.find'), onPress: () => navigation.navigate('FindPeople') };
+  return (
+    <Screen title={t(`community.follows.${side}`)} scroll={false}>
+      <PagedList
+        list={list}
+        renderItem={(person) => (
+          <PersonRow person={person}>
+            {isOwn && side === 'followers' && <RemoveButton person={person} />}
+          </PersonRow>
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('community.follows.none')}
+            action={isOwn && findPeople}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../../components/Avatar';
+import Card from '../../../components/Card';
+import Row from '../../../components/Row';
+import { useMe } from '../../../hooks/useMe';
+import { nameOf } from '../words';
+import FollowButton from './FollowButton';
+
+/** Leads to a profile. Beside it stands Follow, unless another button is given as `children`. */
+export default function PersonRow({ person, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwn = useMe().id === person.id;
+  const name = nameOf(person, t);
+  return (
+    <Card testID="person" style={styles.card}>
+      <View style={styles.who}>
+        <Row
+          role="link"
+          leading={<Avatar name={name} url={person.avatarUrl} size={40} />}
+          title={name}
+          subtitle={t(`common.cities.${person.city}`)}
+          trailing={false}
+          onPress={() => navigation.push('Person', { userId: person.id })}
+        />
+      </View>
+      {children || (!isOwn && <FollowButton person={person} size="small" />)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4, paddingHorizontal: 12 },
+  who: { flex: 1 },
+});
