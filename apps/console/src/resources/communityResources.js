@@ -1,1 +1,3 @@
-export const communityResources = [];
+import moderation from './moderation/index.js';
+
+export const communityResources = [moderation];

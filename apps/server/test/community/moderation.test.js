@@ -46,6 +46,24 @@ test('a cleared post is not hidden again by the same accounts, but is by three o
   assert.deepEqual(await inboxOf(author), ['post_hidden', 'post_restored', 'post_hidden']);
 });
 
+test("a suspended rider's posts and comments leave every feed, and come back with them", async () => {
+  const [author, reader] = await riders(server, 2);
+  await reader.follow({ id: author.id });
+  const own = await write(reader, 'Own');
+  await author.addComment({ id: own.id, text: 'Rude' });
+  const post = await write(author, 'Rude');
+  await admin.suspendRider({ userId: author.id, reason: 'Abuse' });
+  assert.deepEqual(
+    [await feedOf(reader, { limit: 1 }), idsOf(await reader.listComments({ id: own.id }))],
+    [['Own'], []],
+  );
+  await refused(reader.getPost({ id: post.id }), 'not_found');
+  await refused(reader.getProfile({ id: author.id }), 'not_found');
+
+  await admin.liftSuspension({ userId: author.id });
+  assert.deepEqual(await feedOf(reader), ['Rude', 'Own']);
+});
+
 test('a removed post is gone with its photo, and only an admin removes one', async () => {
   const [author, reader] = await riders(server, 2);
   const post = await write(author, 'Unwanted words', { mediaUrls: [await uploadPicture(author)] });

@@ -2,16 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '@bus-ticket-running/rules';
-import {
-  feedOf,
-  idsOf,
-  isOnDisk,
-  riders,
-  saveStraightRun,
-  takeRide,
-  uploadPicture,
-  write,
-} from '../support/community.js';
+import { feedOf, idsOf, isOnDisk, riders, takeRide, uploadPicture, write } from '../support/community.js';
+import { recordRun } from '../support/runs.js';
 import { inboxOf, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -48,7 +40,7 @@ test('a draft is posted once, however often it is sent', async () => {
 test("nobody can attach another person's photo, run or trip", async () => {
   const [owner, thief] = await riders(server, 2);
   const url = await uploadPicture(owner);
-  const run = await saveStraightRun(server, owner, 'Open', 'public');
+  const run = await recordRun(server, owner);
   const trip = await takeRide(server, owner);
   for (const wrong of [url, 'https://example.test/photo.jpg']) {
     await refusedField(write(thief, 'Mine', { mediaUrls: [wrong] }), { mediaUrls: 'unknown_media' });
@@ -67,7 +59,7 @@ test("nobody can attach another person's photo, run or trip", async () => {
 test('a private run is refused, and a run shows in a post only while its reader may see it', async () => {
   const [runner, fan, stranger] = await riders(server, 3);
   await fan.follow({ id: runner.id });
-  const { id } = await saveStraightRun(server, runner, 'Dawn', 'private');
+  const { id } = await recordRun(server, runner, { visibility: 'private' });
   await refused(write(runner, '', { type: 'run', runId: id }), 'run_is_private');
 
   await runner.updateRun({ id, visibility: 'public' });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { crc32 } from 'node:zlib';
 import { MAX_IMAGE_BYTES } from '@bus-ticket-running/contract';
 import sharp from 'sharp';
 import { asFile, createRace } from '../support/events.js';
@@ -61,6 +62,14 @@ test('a file is judged by its content and its size', async () => {
   }
   await refused(upload(picture(8000, 6251).jpeg({ quality: 1 }).toBuffer()), 'image_too_large');
   await refused(upload(Buffer.alloc(MAX_IMAGE_BYTES + 1)), 'too_large');
+});
+
+test('a small file that claims a vast picture is refused from its header alone', async () => {
+  const png = await picture(1, 1).png().toBuffer();
+  png.writeUInt32BE(60_000, 16);
+  png.writeUInt32BE(60_000, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  await refused(upload(png), 'image_too_large');
 });
 
 test('only stored pictures are served', async () => {

@@ -1,6 +1,5 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { MINUTE_MS, placeFrom, toIso } from '@bus-ticket-running/rules';
 import sharp from 'sharp';
 import { asFile } from './events.js';
 
@@ -26,17 +25,6 @@ export const uploadPicture = async (rider, picture = plainPicture()) =>
 
 export const isOnDisk = async ({ settings }, url) =>
   (await readdir(path.join(settings.dataDir, 'media'))).includes(path.basename(url));
-
-/** Two kilometres due north in ten minutes, an hour ago. */
-export function saveStraightRun({ clock }, rider, title, visibility) {
-  const start = clock.now() - 60 * MINUTE_MS;
-  const points = Array.from({ length: 201 }, (_, step) => ({
-    ...placeFrom({ lat: -7.8, lng: 110.36 }, 0, step * 10),
-    t: toIso(start + step * 3000),
-    accuracyM: 5,
-  }));
-  return rider.saveRun({ title, visibility, points });
-}
 
 export async function takeRide(server, rider) {
   await server.topUp(rider, 'jogja_bus', 10_000);
