@@ -16,7 +16,7 @@ import { expect, expectAccessible, test } from '../support/fixtures.js';
 const storedSession = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('vault.session')));
 
 async function signOut(page) {
-  await page.goto('/app/profile');
+  await page.goto('/app/settings');
   await button(page, 'Sign out').click();
   await button(question(page), 'Sign out').click();
   await expect(button(page, 'Get started')).toBeVisible();
@@ -85,6 +85,7 @@ test('a password set in the profile signs in', async ({ page }) => {
   await signUp(page, { identifier: 'wayan@example.test', name: 'Wayan' });
   await button(page, 'Profile').click();
   await expectAccessible(page);
+  await button(page, 'Settings').click();
   await button(page, 'Set a password').click();
   await field(page, 'New password').fill('short');
   await button(page, 'Save').click();
@@ -226,7 +227,7 @@ test('a notification shows as it arrives, counts on the bell, and is read in the
   page,
   server,
 }) => {
-  await openApp(page, await server.rider(), 'profile');
+  await openApp(page, await server.rider(), 'settings/notifications');
   await button(page, 'Send a test notification').click();
   await expect(shown(page, 'Test notification. Notifications reach this phone.')).toBeVisible();
 

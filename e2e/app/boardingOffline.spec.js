@@ -229,6 +229,7 @@ test("a queued ride outlives signing out, and is never sent under another's acco
   await page.evaluate(() => localStorage.setItem('vault.install', JSON.stringify('a'.repeat(32))));
   async function signOut() {
     await button(page, 'Profile').click();
+    await button(page, 'Settings').click();
     await button(page, /Sign out/).click();
     await button(question(page), 'Sign out').click();
     await expect(button(page, 'Get started')).toBeVisible();
