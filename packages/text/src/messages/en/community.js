@@ -57,6 +57,7 @@ export default {
       no_connection: 'The connection failed or was too slow. The draft is safe on this phone.',
       photo_lost: 'A photo is no longer on this phone. Edit the draft to remove it.',
     },
+    signOutWarning: 'A draft that has not been posted will be lost.',
     edit: 'Edit',
     discard: 'Discard the draft',
     discardTitle: 'Discard this draft?',

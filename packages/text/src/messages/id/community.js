@@ -58,6 +58,7 @@ export default {
       no_connection: 'Koneksi putus atau terlalu lambat. Draf ini aman di HP Anda.',
       photo_lost: 'Salah satu foto sudah tidak ada di HP ini. Ubah draf untuk menghapusnya.',
     },
+    signOutWarning: 'Draf yang belum terkirim akan hilang.',
     edit: 'Ubah',
     discard: 'Buang draf',
     discardTitle: 'Buang draf ini?',
