@@ -1,1 +1,3 @@
-export const runsResources = [];
+import heldRuns from './heldRuns/index.js';
+
+export const runsResources = [heldRuns];

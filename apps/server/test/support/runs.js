@@ -1,4 +1,5 @@
-import { placeFrom, SECOND_MS, toIso } from '@bus-ticket-running/rules';
+import { DAY_MS, placeFrom, SECOND_MS, toIso } from '@bus-ticket-running/rules';
+import { createRace } from './events.js';
 
 export const TUGU = { lat: -7.7829, lng: 110.3671 };
 
@@ -26,3 +27,15 @@ export function runPoints({
 /** Saves a public run of `runPoints` that has just ended, unless the options say otherwise. */
 export const recordRun = (server, rider, { title = 'Sample run', visibility = 'public', ...route } = {}) =>
   rider.saveRun({ title, visibility, points: runPoints({ endsAt: server.clock.now(), ...route }) });
+
+/** A free race that began 2 days ago and takes entries to its end in 5. Its one category is `GOAL`. */
+export function createOngoingEvent(server, { distanceM = 5000, feeIdr = 0, ...fields } = {}) {
+  const inDays = (days) => toIso(server.clock.now() + days * DAY_MS);
+  return createRace(server, {
+    startsAt: inDays(-2),
+    endsAt: inDays(5),
+    registrationClosesAt: inDays(5),
+    categories: [{ code: 'GOAL', distanceM, feeIdr, quota: 100 }],
+    ...fields,
+  });
+}

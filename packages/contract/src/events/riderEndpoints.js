@@ -29,7 +29,7 @@ const Metres = z.coerce.number().int().min(0).max(100_000_000);
  * `event_postponed` `{registrationId, startsAt, message}`, where an edited start has no message;
  * `event_cancelled` `{registrationId, refundIdr, message}`;
  * `free_rides_issued` `{registrationId, networkCode, dates}`;
- * `result_published` `{registrationId, status, resultSec, points}`, again if it is corrected;
+ * `result_published` `{registrationId, status, resultSec, resultSource, points}`, again if it is corrected;
  * a finished challenge has no `resultSec`.
  */
 export const riderEndpoints = {

@@ -11,6 +11,7 @@ export const DETAIL_NAMES = {
   bloodType: 'Blood type',
 };
 export const RESULT_NAMES = { finished: 'Finished', dnf: 'DNF', dns: 'DNS', disqualified: 'Disqualified' };
+export const SOURCE_NAMES = { official: 'Official', phone: 'Phone' };
 export const ENTRY_STATUS_NAMES = {
   pending_payment: 'Paying',
   confirmed: 'Confirmed',

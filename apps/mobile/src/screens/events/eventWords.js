@@ -59,3 +59,11 @@ export function wordRefundTerms(event, now, t, format) {
     ? t('events.refunds.whole', { time })
     : t('events.refunds.part', { time, percent: event.refundPercent });
 }
+
+/** Which words under `events.runs` say what a recorded run does in this event. */
+export const howRunsCount = ({ kind, officiallyTimed }) =>
+  kind === 'race' && officiallyTimed ? 'timed' : kind;
+
+/** How many a board ranks. In a challenge they need not have reached the goal. */
+export const wordRanked = ({ kind }, count, t, format) =>
+  t(`events.board.${kind === 'race' ? 'finishers' : 'runners'}`, { count, finishers: format.count(count) });

@@ -14,6 +14,13 @@ const cancellation = (words) => ({
   target: toEntry,
 });
 
+function wordResult({ status, resultSec, resultSource, points }) {
+  if (status !== 'finished') return `events.inbox.results.${status}`;
+  if (resultSource !== 'phone')
+    return points > 0 ? 'events.inbox.finishedWithPoints' : 'events.inbox.results.finished';
+  return `events.inbox.${resultSec === null ? 'goalReached' : 'finishedByPhone'}${points > 0 ? 'WithPoints' : ''}`;
+}
+
 export const eventKinds = {
   registration_confirmed: {
     icon: 'ribbon-outline',
@@ -54,10 +61,7 @@ export const eventKinds = {
   result_published: {
     icon: 'trophy-outline',
     tone: 'accent',
-    words: ({ status, points }) =>
-      status === 'finished' && points > 0
-        ? 'events.inbox.finishedWithPoints'
-        : `events.inbox.results.${status}`,
+    words: wordResult,
     values: ({ resultSec }) => ({ time: formatDuration(resultSec) }),
     target: toEntry,
   },

@@ -234,8 +234,31 @@ export default {
     done: 'Entry cancelled',
     cannot: 'This entry can no longer be cancelled.',
   },
+  runs: {
+    title: 'Your runs',
+    progress: 'Progress to the goal',
+    toGo: '{{left}} to go of {{goal}}',
+    record: 'Record a run',
+    challenge: {
+      title: 'Run it anywhere',
+      brief: 'The runs that you record here add up',
+      help: 'Every run that you record between the start and the end adds up. A private run counts once you enter it from its page.',
+    },
+    race: {
+      title: 'Your recorded run counts',
+      brief: 'Record the whole distance between the start and the end',
+      help: 'Record the whole distance in one run between the start and the end. A private run counts once you enter it from its page.',
+    },
+    timed: {
+      title: 'Officially timed',
+      brief: 'The organiser publishes the results',
+      help: "This race is officially timed. Your finish and its points come with the organiser's results.",
+    },
+  },
   result: {
     time: 'Official time',
+    phoneTime: 'Phone time',
+    distance: 'Distance run',
     rank: 'Rank',
     rankOf: '{{rank}} of {{finishers}}',
     pace: 'Pace',
@@ -254,7 +277,9 @@ export default {
     scopes: { all: 'Everyone', friends: 'Friends' },
     finishers_one: '{{finishers}} finisher',
     finishers_other: '{{finishers}} finishers',
-    sources: { official: 'Official' },
+    runners_one: '{{finishers}} runner',
+    runners_other: '{{finishers}} runners',
+    sources: { official: 'Official', phone: 'Phone' },
     you: 'You',
     unnamed: 'Runner',
     follow: 'Follow {{name}}',
@@ -297,6 +322,16 @@ export default {
     finishedWithPoints: {
       title: 'You finished {{eventName}}',
       body: 'Your official time is {{time}}, and you earned {{points}} points.',
+    },
+    finishedByPhone: { title: 'You finished {{eventName}}', body: 'Your phone time is {{time}}.' },
+    finishedByPhoneWithPoints: {
+      title: 'You finished {{eventName}}',
+      body: 'Your phone time is {{time}}, and you earned {{points}} points.',
+    },
+    goalReached: { title: 'You finished {{eventName}}', body: 'Your runs reached the goal.' },
+    goalReachedWithPoints: {
+      title: 'You finished {{eventName}}',
+      body: 'Your runs reached the goal, and you earned {{points}} points.',
     },
     results: {
       finished: { title: 'You finished {{eventName}}', body: 'Your official time is {{time}}.' },

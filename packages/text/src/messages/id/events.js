@@ -235,8 +235,31 @@ export default {
     done: 'Pendaftaran dibatalkan',
     cannot: 'Pendaftaran tidak bisa dibatalkan lagi.',
   },
+  runs: {
+    title: 'Lari Anda',
+    progress: 'Kemajuan menuju target',
+    toGo: '{{left}} lagi dari {{goal}}',
+    record: 'Rekam lari',
+    challenge: {
+      title: 'Lari di mana saja',
+      brief: 'Lari yang Anda rekam di sini dijumlahkan',
+      help: 'Setiap lari yang Anda rekam antara waktu mulai dan selesai dijumlahkan. Lari pribadi dihitung setelah Anda ikutkan dari halamannya.',
+    },
+    race: {
+      title: 'Rekaman lari Anda dihitung',
+      brief: 'Rekam seluruh jarak antara waktu mulai dan selesai',
+      help: 'Rekam seluruh jarak dalam satu lari antara waktu mulai dan selesai. Lari pribadi dihitung setelah Anda ikutkan dari halamannya.',
+    },
+    timed: {
+      title: 'Waktu dicatat panitia',
+      brief: 'Panitia mengumumkan hasilnya',
+      help: 'Lomba ini memakai pencatatan waktu resmi. Status finis dan poinnya menyusul bersama hasil dari panitia.',
+    },
+  },
   result: {
     time: 'Waktu resmi',
+    phoneTime: 'Waktu ponsel',
+    distance: 'Jarak tempuh',
     rank: 'Peringkat',
     rankOf: '{{rank}} dari {{finishers}}',
     pace: 'Pace',
@@ -255,7 +278,9 @@ export default {
     scopes: { all: 'Semua', friends: 'Teman' },
     finishers_one: '{{finishers}} finisher',
     finishers_other: '{{finishers}} finisher',
-    sources: { official: 'Resmi' },
+    runners_one: '{{finishers}} pelari',
+    runners_other: '{{finishers}} pelari',
+    sources: { official: 'Resmi', phone: 'Ponsel' },
     you: 'Anda',
     unnamed: 'Pelari',
     follow: 'Ikuti {{name}}',
@@ -299,6 +324,19 @@ export default {
     finishedWithPoints: {
       title: 'Selamat, Anda finis di {{eventName}}',
       body: 'Waktu resmi Anda {{time}}, dan Anda mendapat {{points}} poin.',
+    },
+    finishedByPhone: { title: 'Selamat, Anda finis di {{eventName}}', body: 'Waktu ponsel Anda {{time}}.' },
+    finishedByPhoneWithPoints: {
+      title: 'Selamat, Anda finis di {{eventName}}',
+      body: 'Waktu ponsel Anda {{time}}, dan Anda mendapat {{points}} poin.',
+    },
+    goalReached: {
+      title: 'Selamat, Anda menuntaskan {{eventName}}',
+      body: 'Lari Anda sudah mencapai target.',
+    },
+    goalReachedWithPoints: {
+      title: 'Selamat, Anda menuntaskan {{eventName}}',
+      body: 'Lari Anda sudah mencapai target, dan Anda mendapat {{points}} poin.',
     },
     results: {
       finished: { title: 'Selamat, Anda finis di {{eventName}}', body: 'Waktu resmi Anda {{time}}.' },

@@ -1,4 +1,4 @@
-import { hasResult, holdsBib, startOfDate, WIB } from '@bus-ticket-running/rules';
+import { holdsBib, startOfDate, WIB } from '@bus-ticket-running/rules';
 import { formatDate, formatDuration } from '@bus-ticket-running/text';
 import { Button, Link } from '@mui/material';
 import { useState } from 'react';
@@ -6,7 +6,7 @@ import { useParams } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
 import { asLabel, Columns, count, Figure, idr, Loaded, Page, TextLink } from '../../../kit/index.js';
-import { atVenue, DETAIL_NAMES, EntryPill, RESULT_NAMES, runnerName } from '../eventWording.jsx';
+import { atVenue, DETAIL_NAMES, EntryPill, km, RESULT_NAMES, runnerName } from '../eventWording.jsx';
 import { FactPanels } from '../FactPanels.jsx';
 import { CancelEntry, SetResult } from './entrantCommands.jsx';
 import { EntrantVerdict } from './EntrantVerdict.jsx';
@@ -44,8 +44,15 @@ const history = (entrant) => ({
   ),
 });
 
-function Details({ entrant }) {
-  const { bib, categoryCode, feeIdr, refundedIdr, resultSec, rank, status } = entrant;
+function wordResult({ status, resultSec, resultSource, phoneResult }, event) {
+  if (resultSource === 'official')
+    return resultSec === null ? RESULT_NAMES[status] : formatDuration(resultSec);
+  if (phoneResult === null || !event) return '–';
+  return event.kind === 'race' ? formatDuration(phoneResult) : km(phoneResult);
+}
+
+function Details({ entrant, event }) {
+  const { bib, categoryCode, feeIdr, refundedIdr, resultSource, rank } = entrant;
   return (
     <>
       <Columns minWidth={136}>
@@ -63,8 +70,10 @@ function Details({ entrant }) {
         />
         <Figure
           label="Result"
-          value={resultSec === null ? (RESULT_NAMES[status] ?? '–') : formatDuration(resultSec)}
-          note={rank && `Rank ${count(rank)} in ${categoryCode}`}
+          value={wordResult(entrant, event)}
+          note={
+            rank && `Rank ${count(rank)} in ${categoryCode}${resultSource === 'official' ? '' : ', by phone'}`
+          }
         />
       </Columns>
       <FactPanels of={{ Runner: runnerFacts(entrant), History: history(entrant) }} />
@@ -94,7 +103,10 @@ export default function EntrantPage() {
           <>
             {entrant.canCancel && <CancelEntry entrant={entrant} />}
             {holdsBib(entrant) && event?.kind === 'race' && (
-              <SetResult entrant={entrant} label={hasResult(entrant) ? 'Correct result' : 'Add result'} />
+              <SetResult
+                entrant={entrant}
+                label={entrant.resultSource === 'official' ? 'Correct result' : 'Add result'}
+              />
             )}
             {holdsBib(entrant) && (
               <Button variant="contained" onClick={() => setAtDesk(true)}>
@@ -105,7 +117,7 @@ export default function EntrantPage() {
         )
       }
     >
-      <Loaded query={query}>{() => <Details entrant={entrant} />}</Loaded>
+      <Loaded query={query}>{() => <Details entrant={entrant} event={event} />}</Loaded>
       {isAtDesk && <EntrantVerdict entrant={entrant} onNext={() => setAtDesk(false)} />}
     </Page>
   );

@@ -1,4 +1,3 @@
-import { hasResult } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import { BooleanInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
@@ -43,12 +42,13 @@ function FinishingTime() {
 
 export function SetResult({ entrant, label }) {
   const { id, bib, status, resultSec } = entrant;
+  const isOfficial = entrant.resultSource === 'official';
   return (
     <Command
       endpoint="setResult"
       input={{ id }}
       defaults={{
-        status: hasResult(entrant) ? status : 'finished',
+        status: isOfficial ? status : 'finished',
         time: resultSec && formatDuration(resultSec),
       }}
       prepare={(values) => (values.status === 'finished' ? values : { status: values.status })}
@@ -61,7 +61,7 @@ export function SetResult({ entrant, label }) {
       <ChoiceInput
         source="status"
         label="Status"
-        choices={{ ...RESULT_NAMES, ...(hasResult(entrant) && { confirmed: 'No result' }) }}
+        choices={{ ...RESULT_NAMES, ...(isOfficial && { confirmed: 'No result' }) }}
       />
       <FinishingTime />
     </Command>

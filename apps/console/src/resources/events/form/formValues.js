@@ -51,6 +51,7 @@ export const BLANK_EVENT = {
   offerHours: '24',
   refundPercent: '100',
   freeRides: false,
+  officiallyTimed: false,
   asks: [],
 };
 

@@ -1,4 +1,5 @@
 import { MAX_PACK_DAYS } from '@bus-ticket-running/rules';
+import { useWatch } from 'react-hook-form';
 import { BooleanInput, CheckboxGroupInput, SelectInput, TextInput } from 'react-admin';
 import { useWholeList } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
@@ -25,6 +26,15 @@ function OrganiserInput() {
   );
 }
 
+const TimingInput = () =>
+  useWatch({ name: 'kind' }) === 'race' && (
+    <BooleanInput
+      source="officiallyTimed"
+      label="Officially timed"
+      helperText="Only your results finish an entry and earn its points. Otherwise a run recorded in the app does too."
+    />
+  );
+
 export const AboutSection = ({ event }) => (
   <FormSection title="About">
     <TextInput source="name" label="Name" autoFocus={!event} />
@@ -35,6 +45,7 @@ export const AboutSection = ({ event }) => (
       helperText="A race has timed results. A challenge is a distance to cover between two dates."
       {...fixedByEntries(event)}
     />
+    <TimingInput />
     <TextInput source="description" label="Description" multiline minRows={3} helperText="Optional." />
     {mayCall('listOperators') && <OrganiserInput />}
     <CoverInput />

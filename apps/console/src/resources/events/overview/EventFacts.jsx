@@ -40,8 +40,14 @@ function describeFreeRides(event) {
   );
 }
 
+function describeFinishing({ kind, officiallyTimed }) {
+  if (kind === 'challenge') return 'Recorded runs that reach the goal';
+  return officiallyTimed ? 'Your results only' : 'Your results, or a recorded run';
+}
+
 const terms = (event) => ({
   Organiser: event.organiserName,
+  'Finished by': describeFinishing(event),
   Refunds:
     event.refundPercent === 0 ? 'None' : `${event.refundPercent}% until ${atVenue(event.refundUntil, event)}`,
   'Waiting list': `An offer stands for ${counted(event.offerHours, 'hour')}`,

@@ -1,7 +1,27 @@
 import { formatDuration, formatPace } from '@bus-ticket-running/text';
 import { Stack, Typography } from '@mui/material';
 import { Chips, count, counted, Noted, PagedTable, Row, TextLink, useFilters } from '../../../kit/index.js';
-import { runnerName, Unbroken } from '../eventWording.jsx';
+import { km, runnerName, SOURCE_NAMES, Unbroken } from '../eventWording.jsx';
+
+const timeColumn = (category) => ({
+  label: 'Time',
+  numeric: true,
+  render: ({ value }) => (
+    <Unbroken>
+      <Noted note={formatPace((value * 1000) / category.distanceM)}>{formatDuration(value)}</Noted>
+    </Unbroken>
+  ),
+});
+
+const distanceColumn = (category) => ({
+  label: 'Distance',
+  numeric: true,
+  render: ({ value }) => (
+    <Unbroken>
+      <Noted note={`${Math.floor((100 * value) / category.distanceM)}% of goal`}>{km(value)}</Noted>
+    </Unbroken>
+  ),
+});
 
 const columnsOf = (event, category) => [
   {
@@ -14,23 +34,15 @@ const columnsOf = (event, category) => [
   },
   {
     label: 'Runner',
-    render: ({ displayName, bib }) => (
-      <Noted note={bib}>
+    render: ({ displayName, bib, source }) => (
+      <Noted note={`${bib} · ${SOURCE_NAMES[source]}`}>
         <TextLink to={`/events/${event.id}/entrants?${new URLSearchParams({ search: bib })}`}>
           {runnerName(displayName)}
         </TextLink>
       </Noted>
     ),
   },
-  {
-    label: 'Time',
-    numeric: true,
-    render: ({ value }) => (
-      <Unbroken>
-        <Noted note={formatPace((value * 1000) / category.distanceM)}>{formatDuration(value)}</Noted>
-      </Unbroken>
-    ),
-  },
+  event.kind === 'race' ? timeColumn(category) : distanceColumn(category),
 ];
 
 export function LeaderboardTab({ event }) {
@@ -46,7 +58,7 @@ export function LeaderboardTab({ event }) {
           onChange={(categoryCode) => setFilters({ categoryCode })}
         />
         <Typography variant="body2" color="textSecondary">
-          {counted(category.finishers, 'finisher')}
+          {counted(category.finishers, event.kind === 'race' ? 'finisher' : 'runner')}
         </Typography>
       </Row>
       <PagedTable
@@ -59,7 +71,7 @@ export function LeaderboardTab({ event }) {
         empty={
           event.kind === 'race'
             ? 'Nobody is ranked yet. Import the times under Results.'
-            : 'Nobody is ranked yet.'
+            : 'Nobody is ranked yet. Runners appear as they record runs.'
         }
       />
     </Stack>

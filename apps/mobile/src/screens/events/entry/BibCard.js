@@ -1,4 +1,3 @@
-import { hasResult } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,7 @@ function whereToShow({ event, packCollectedAt, checkedInAt }) {
 export default function BibCard({ entry }) {
   const { t } = useTranslation();
   const [sharing, setSharing] = useState(false);
-  const isWanted = !hasResult(entry) && entry.event.status !== 'ended';
+  const isWanted = entry.resultSource !== 'official' && entry.event.status !== 'ended';
 
   return (
     <>

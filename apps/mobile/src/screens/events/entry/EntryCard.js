@@ -1,5 +1,4 @@
 import { zoneOfEvent } from '@bus-ticket-running/rules';
-import { formatDuration } from '@bus-ticket-running/text';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,13 +11,14 @@ import { useNow } from '../../../hooks/useNow';
 import Perforation from '../../pass/Perforation';
 import Cover from '../Cover';
 import { ENTRY_TONES } from '../eventWords';
-import { startOfEntry, wordCategory } from './entryWords';
+import { mainResultOf, startOfEntry, wordCategory } from './entryWords';
 
 /** What comes next for an entry, or how it ended. */
 function wordOutlook(entry, now, t, format) {
   const leftUntil = (instant) => ({ left: format.span(Math.max(0, Date.parse(instant) - now)) });
   if (entry.status === 'pending_payment') return t('events.mine.payWithin', leftUntil(entry.holdUntil));
-  if (entry.status === 'finished') return formatDuration(entry.resultSec);
+  const isRanked = entry.status === 'finished' || (entry.status === 'confirmed' && entry.phoneResult > 0);
+  if (isRanked) return mainResultOf(entry, t, format).value;
   const isAhead = entry.status === 'confirmed' && now < Date.parse(startOfEntry(entry));
   return isAhead ? t('events.mine.startsIn', leftUntil(startOfEntry(entry))) : wordCategory(entry, format);
 }

@@ -21,6 +21,7 @@ import EntryDetails from './EntryDetails';
 import { startOfEntry } from './entryWords';
 import FreeRides from './FreeRides';
 import ResultCard from './ResultCard';
+import RunsCard from './RunsCard';
 import Timeline from './Timeline';
 import { useEntry } from './useEntries';
 
@@ -60,6 +61,7 @@ function Entry({ entry }) {
       {status === 'pending_payment' && <HoldNotice entry={entry} />}
       {status === 'cancelled' && <CancelledNotice entry={entry} />}
       {hasResult(entry) && <ResultCard entry={entry} />}
+      {isRunning && <RunsCard entry={entry} />}
       {entry.qrToken && <BibCard entry={entry} />}
       <Links entry={entry} />
       <Timeline entry={entry} />

@@ -1,4 +1,3 @@
-import { formatDuration } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
@@ -24,6 +23,7 @@ export default function ResultCard({ entry }) {
       />
     );
   }
+  const [main, ...figures] = figuresOfResult(entry, t, format);
   const points =
     entry.pointsEarned > 0 ? [{ label: t('events.result.points'), value: `+${entry.pointsEarned}` }] : [];
 
@@ -32,14 +32,14 @@ export default function ResultCard({ entry }) {
       <View style={styles.time}>
         <IconDisc name="trophy" size={56} />
         <Text variant="label" tone="soft">
-          {t('events.result.time')}
+          {main.label}
         </Text>
         <Text variant="hero" tone="accent">
-          {formatDuration(entry.resultSec)}
+          {main.value}
         </Text>
       </View>
       <Divider />
-      <Figures figures={[...figuresOfResult(entry, t, format), ...points]} />
+      <Figures figures={[...figures, ...points]} />
       <PdfButton
         entry={entry}
         page={certificatePage}

@@ -1,4 +1,3 @@
-import { formatDuration } from '@bus-ticket-running/text';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,12 +26,7 @@ export default function ShareSheet({ entry, onClose }) {
         <View style={styles.body}>
           <BibFace entry={entry} />
           {entry.status === 'finished' ? (
-            <Figures
-              figures={[
-                { label: t('events.result.time'), value: formatDuration(entry.resultSec) },
-                ...figuresOfResult(entry, t, format),
-              ]}
-            />
+            <Figures figures={figuresOfResult(entry, t, format)} />
           ) : (
             <Text variant="bodyStrong" centered>
               {wordPlace(entry.event, t)}

@@ -1,5 +1,5 @@
 import { zoneOfEvent } from '@bus-ticket-running/rules';
-import { formatDuration, html } from '@bus-ticket-running/text';
+import { html } from '@bus-ticket-running/text';
 import { printPage } from '../../../utils/printPage';
 import { wordPlace } from '../eventWords';
 import { figuresOfResult, startOfEntry, wordCategory } from './entryWords';
@@ -96,11 +96,7 @@ const MEDAL = html`<svg viewBox="0 0 60 72">
 /** A finisher's certificate, A4 on its side. */
 export function certificatePage(entry, { t, format, displayName, issuer }) {
   const { event } = entry;
-  const figures = [
-    { label: t('events.result.time'), value: formatDuration(entry.resultSec) },
-    ...figuresOfResult(entry, t, format),
-    { label: 'BIB', value: entry.bib },
-  ];
+  const figures = [...figuresOfResult(entry, t, format), { label: 'BIB', value: entry.bib }];
 
   return printPage({
     language: format.language,

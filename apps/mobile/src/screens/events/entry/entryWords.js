@@ -7,9 +7,22 @@ export const startOfEntry = (entry) => entry.category.startsAt ?? entry.event.st
 export const wordCategory = ({ category }, format) =>
   [category.name, format.distance(category.distanceM)].filter(Boolean).join(' · ');
 
-/** A finisher's rank and pace, as { label, value }. */
-export function figuresOfResult({ rank, resultSec, category }, t, format) {
+/** An entry's time, or its distance in a challenge, as { label, value }. */
+export function mainResultOf({ event, resultSec, resultSource, phoneResult }, t, format) {
+  if (event.kind === 'challenge') {
+    return { label: t('events.result.distance'), value: format.distance(phoneResult, { decimals: 2 }) };
+  }
+  const label = t(
+    resultSource === 'phone' || resultSec === null ? 'events.result.phoneTime' : 'events.result.time',
+  );
+  return { label, value: formatDuration(resultSec ?? phoneResult) };
+}
+
+/** The main result, then the rank and a race's pace. */
+export function figuresOfResult(entry, t, format) {
+  const { event, rank, resultSec, phoneResult, category } = entry;
   return [
+    mainResultOf(entry, t, format),
     rank && {
       label: t('events.result.rank'),
       value: t('events.result.rankOf', {
@@ -17,7 +30,10 @@ export function figuresOfResult({ rank, resultSec, category }, t, format) {
         finishers: format.count(category.finishers),
       }),
     },
-    { label: t('events.result.pace'), value: format.pace(resultSec / (category.distanceM / 1000)) },
+    event.kind === 'race' && {
+      label: t('events.result.pace'),
+      value: format.pace((resultSec ?? phoneResult) / (category.distanceM / 1000)),
+    },
   ].filter(Boolean);
 }
 
@@ -47,7 +63,7 @@ export function stepsOfEntry(entry, t, format) {
   const ending = { title: t(`events.statuses.${status}`), state: status === 'finished' ? 'done' : 'stopped' };
   if (status === 'cancelled') return [...taken, { ...ending, detail: at(entry.cancelledAt) }];
   if (hasResult(entry))
-    return [...taken, { ...ending, detail: entry.resultSec && formatDuration(entry.resultSec) }];
+    return [...taken, { ...ending, detail: status === 'finished' && mainResultOf(entry, t, format).value }];
 
   const nextIndex = steps.findLastIndex(({ isDone }) => isDone) + 1;
   return steps.map((each, index) => ({

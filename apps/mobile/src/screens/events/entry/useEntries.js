@@ -1,7 +1,8 @@
 import { usePagedRead, useRead } from '../../../hooks/useRead';
 
-const isUpcoming = ({ status, event }) =>
-  (status === 'pending_payment' || status === 'confirmed') &&
+// After a finish by phone, more runs can still better the result.
+const isUpcoming = ({ status, resultSource, event }) =>
+  (status === 'pending_payment' || status === 'confirmed' || resultSource === 'phone') &&
   (event.status === 'upcoming' || event.status === 'under_way');
 const bySoonest = (a, b) => Date.parse(a.event.startsAt) - Date.parse(b.event.startsAt);
 

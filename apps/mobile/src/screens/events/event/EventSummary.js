@@ -9,7 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { radii } from '../../../styles/metrics';
 import CalendarButton from '../CalendarButton';
 import Cover from '../Cover';
-import { wordPeriod, wordPlace } from '../eventWords';
+import { howRunsCount, wordPeriod, wordPlace, wordRanked } from '../eventWords';
 
 /** The cover, the name, when and where. `category` is the one in view. */
 export default function EventSummary({ event, category }) {
@@ -36,6 +36,13 @@ export default function EventSummary({ event, category }) {
       <RowGroup>
         <Row icon="calendar-outline" title={days} subtitle={hours} />
         <Row icon="location-outline" title={wordPlace(event, t)} />
+        {event.status !== 'ended' && event.status !== 'cancelled' && (
+          <Row
+            icon="stopwatch-outline"
+            title={t(`events.runs.${howRunsCount(event)}.title`)}
+            subtitle={t(`events.runs.${howRunsCount(event)}.brief`)}
+          />
+        )}
         {event.whyNotOpen === 'registration_not_open' && (
           <Row
             icon="time-outline"
@@ -54,10 +61,7 @@ export default function EventSummary({ event, category }) {
           <Row
             icon="podium-outline"
             title={t('events.board.title')}
-            subtitle={
-              finishers > 0 &&
-              t('events.board.finishers', { count: finishers, finishers: format.count(finishers) })
-            }
+            subtitle={finishers > 0 && wordRanked(event, finishers, t, format)}
             onPress={() =>
               navigation.navigate('Leaderboard', { eventId: event.id, categoryCode: category.code })
             }

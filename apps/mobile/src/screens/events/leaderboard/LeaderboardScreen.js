@@ -11,7 +11,7 @@ import Tabs from '../../../components/Tabs';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedRead, useRead, useWatch } from '../../../hooks/useRead';
-import { nameOfCategory } from '../eventWords';
+import { nameOfCategory, wordRanked } from '../eventWords';
 import RankRow from './RankRow';
 
 const SCOPES = ['all', 'friends'];
@@ -39,7 +39,12 @@ function Leaderboard({ event, askedCode }) {
   const list = usePagedRead('getLeaderboard', { id: event.id, categoryCode: category.code, scope }, LIVE);
   const { own, finishers } = list.data?.pages[0] ?? {};
   const row = (entry) => (
-    <RankRow entry={entry} distanceM={category.distanceM} isOwn={entry.userId === own?.userId} />
+    <RankRow
+      entry={entry}
+      kind={event.kind}
+      distanceM={category.distanceM}
+      isOwn={entry.userId === own?.userId}
+    />
   );
   const hasNoFriends = scope === 'friends' && finishers > 0;
 
@@ -66,8 +71,7 @@ function Leaderboard({ event, askedCode }) {
               <Text variant="caption" tone="soft">
                 {[
                   format.distance(category.distanceM),
-                  finishers > 0 &&
-                    t('events.board.finishers', { count: finishers, finishers: format.count(finishers) }),
+                  finishers > 0 && wordRanked(event, finishers, t, format),
                 ]
                   .filter(Boolean)
                   .join(' · ')}

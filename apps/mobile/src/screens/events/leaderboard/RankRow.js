@@ -13,11 +13,22 @@ import { radii, TOUCH_TARGET } from '../../../styles/metrics';
 
 const MEDALS = { 1: colors.accentBright, 2: '#C9CCD6', 3: '#D9A074' };
 
-export default function RankRow({ entry, distanceM, isOwn }) {
+/** A result, and under it a race's pace or how much of a challenge's goal it is. */
+function wordResult(value, kind, distanceM, t, format) {
+  if (kind === 'race') return [formatDuration(value), format.pace(value / (distanceM / 1000))];
+  const percent = Math.floor((100 * value) / distanceM);
+  return [
+    format.distance(value, { decimals: 2 }),
+    percent >= 100 ? t('events.statuses.finished') : `${percent}%`,
+  ];
+}
+
+export default function RankRow({ entry, kind, distanceM, isOwn }) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = entry.displayName ?? t('events.board.unnamed');
   const medal = MEDALS[entry.rank];
+  const [result, note] = wordResult(entry.value, kind, distanceM, t, format);
 
   return (
     <View testID="rank" style={[styles.row, isOwn && styles.own]}>
@@ -36,10 +47,10 @@ export default function RankRow({ entry, distanceM, isOwn }) {
       </View>
       <View style={styles.result}>
         <Text variant="strong" tone={isOwn ? 'accent' : 'plain'} style={styles.figure}>
-          {formatDuration(entry.value)}
+          {result}
         </Text>
         <Text variant="caption" tone="soft" style={styles.figure}>
-          {format.pace(entry.value / (distanceM / 1000))}
+          {note}
         </Text>
       </View>
       {isOwn ? (

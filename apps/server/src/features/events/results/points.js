@@ -19,9 +19,9 @@ function settlePoints(wallet, { id, status, pointsEarned }) {
 export async function rewardResults(work, entries) {
   const changed = entries.filter((entry) => entry.isResultNew);
   const messages = changed.filter(hasResult).map((entry) => {
-    const { status, resultSec } = entry;
+    const { status, resultSec, resultSource } = entry;
     const points = status === 'finished' ? POINTS_PER_FINISH - entry.pointsEarned : 0;
-    return entryMessage(entry, 'result_published', { status, resultSec, points });
+    return entryMessage(entry, 'result_published', { status, resultSec, resultSource, points });
   });
   const userIds = changed.map((entry) => entry.userId);
   await withWallets(work, userIds, (wallets) =>
