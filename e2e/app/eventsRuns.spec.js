@@ -9,7 +9,7 @@ const rows = (page) => page.getByTestId('rank');
 test("a challenge's entry and board follow the runs, up to the finish", async ({ page, server }) => {
   const event = await createOngoingEvent(server, { kind: 'challenge', distanceM: 12_000 });
   const [runner, rival] = await enterRunners(server, event, 2);
-  await openApp(page, runner, `entries/${runner.entry.id}`);
+  await openApp(page, runner, `my-events/${runner.entry.id}`);
   const progress = page.getByTestId('entry-runs');
   await expect(progress).toContainText('12 km to go of 12 km');
 
@@ -34,7 +34,7 @@ test('an officially timed race shows a phone time until its results come', async
   const event = await createOngoingEvent(server, { officiallyTimed: true });
   const [runner] = await enterRunners(server, event, 1);
   await recordRun(server, runner);
-  await openApp(page, runner, `entries/${runner.entry.id}`);
+  await openApp(page, runner, `my-events/${runner.entry.id}`);
   await expect(page.getByTestId('entry-runs')).toContainText(/30:00Phone time.*officially timed/);
 
   await (await server.admin()).setResult({ id: runner.entry.id, status: 'finished', time: '30:12' });

@@ -12,13 +12,14 @@ export function runPoints({
   seconds = distanceM * 0.36,
   everySec = 5,
   from = TUGU,
+  bearing = 20,
   ...when
 }) {
   const startsAt = when.startsAt ?? when.endsAt - seconds * SECOND_MS;
   const steps = Math.ceil(seconds / everySec);
   return Array.from({ length: steps + 1 }, (_, index) => ({
     t: toIso(startsAt + Math.round((seconds * SECOND_MS * index) / steps)),
-    ...placeFrom(from, 20, (distanceM * index) / steps),
+    ...placeFrom(from, bearing, (distanceM * index) / steps),
     altM: 110,
     accuracyM: 5,
   }));

@@ -44,7 +44,9 @@ function heartRateOver(path, fromM, toM) {
   return measuredMs > 0 ? Math.round(beatMs / measuredMs) : null;
 }
 
-const movingSecAt = (path, atM) => valueAt(path, 'movingMs', atM) / SECOND_MS;
+/** The last few seconds before Finish, too few for an auto-pause, belong to the end. */
+const movingSecAt = (path, atM) =>
+  (atM >= path.at(-1).atM ? path.at(-1).movingMs : valueAt(path, 'movingMs', atM)) / SECOND_MS;
 
 function splitsOf(path, heights, unitM) {
   const totalM = path.at(-1).atM;
@@ -67,7 +69,7 @@ function profileOf(path, heights) {
   const totalM = path.at(-1).atM;
   const count = Math.min(PROFILE.samples, Math.ceil(totalM / PROFILE.minStepM) + 1);
   return Array.from({ length: count }, (_, index) => {
-    const atM = (totalM * index) / (count - 1);
+    const atM = totalM * (index / (count - 1));
     // Each sample spans its neighbours, which calms the pace that single fixes would give.
     const reachM = totalM / (count - 1);
     const [fromM, toM] = [Math.max(0, atM - reachM), Math.min(totalM, atM + reachM)];

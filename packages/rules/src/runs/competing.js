@@ -1,4 +1,5 @@
 import { sumOf } from '../amounts.js';
+import { roundTo } from '../drawing.js';
 import { SECOND_MS } from '../time.js';
 import { fastestSec, valueAt } from './analysis.js';
 
@@ -16,9 +17,9 @@ export function raceTimeSec(path, distanceM) {
 
 /** The seconds of a path's fastest whole kilometre, if it is too fast to believe unseen; else null. */
 export function doubtfulKmSec(path) {
-  const seconds = fastestSec(path, 1000, 'movingMs');
   // To tenths, so that a kilometre of exactly 2:30 is not held for an error in the last digit.
-  return seconds !== null && Math.round(seconds * 10) < REVIEW_SEC_PER_KM * 10 ? Math.floor(seconds) : null;
+  const seconds = roundTo(fastestSec(path, 1000, 'movingMs') ?? Infinity, 1);
+  return seconds < REVIEW_SEC_PER_KM ? Math.floor(seconds) : null;
 }
 
 function standingOf(run, { event, category }, earlier) {
