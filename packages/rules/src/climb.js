@@ -1,5 +1,6 @@
 const SMOOTHING_M = 50;
-const MIN_CLIMB_M = 2;
+// Just over 2, so that an error in an average's last digit does not turn exactly 2 m into a climb.
+const MIN_CLIMB_M = 2.000001;
 
 // Altitude is averaged over the 50 m of path around each point, so a point is settled 25 m after it.
 
