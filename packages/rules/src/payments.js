@@ -33,6 +33,6 @@ export function nextAskAt(payment, now, shortestWaitMs) {
 /** Whether there is no more to learn from a provider that says `status`, or has no such checkout. */
 export function isCheckoutOver(payment, status, now) {
   if (status === 'paid') return true;
-  // A payer may try again after a decline, and a bank transfer may clear days late.
+  // Money can still follow a decline, and a bank transfer may clear days late.
   return now > Date.parse(payment.expiresAt) + (status === 'pending' ? 7 * DAY_MS : HOUR_MS);
 }
