@@ -5,6 +5,7 @@ import { eraseEverythingOf } from '../services/storage';
 import { eraseSharedFiles } from '../services/textFiles';
 import { vault } from '../services/vault';
 import { dismissToast } from './overlays';
+import { eraseRuns, loadRuns, useRuns } from './runs';
 
 /**
  * The refund claims of accounts deleted on this phone: `{ claimCode, userId?, amountIdr?, isSeen? }`.
@@ -39,6 +40,9 @@ async function clearPhone({ claimCode, userId }, amountIdr) {
   useClaims.setState({ claims: [confirmed, ...othersThan(claimCode)] });
   if (session.read()?.userId === userId) await session.clear();
   dismissToast();
+  // After a lost reply the server ended the sign-in, which leaves runs waiting for their owner.
+  await loadRuns();
+  if (useRuns.getState().userId === userId) await eraseRuns();
   await eraseEverythingOf(userId);
   eraseSharedFiles();
   await store(useClaims.getState().claims);

@@ -7,6 +7,7 @@ import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import { signOut } from '../../context/account';
 import { ask } from '../../context/overlays';
+import { useHasUnsentRuns } from '../../context/runs';
 import { useFormat } from '../../hooks/useFormat';
 import LanguageChips from '../account/LanguageChips';
 import ClaimNotice from './ClaimNotice';
@@ -20,12 +21,15 @@ export default function SettingsScreen({ navigation }) {
   const format = useFormat();
   const [settings, change] = useSettings();
   const open = (screen) => () => navigation.navigate(screen);
+  const hasUnsentRuns = useHasUnsentRuns();
   const mutedCount = settings.mutedKinds.length;
 
   async function confirmSignOut() {
     const agreed = await ask({
       title: t('account.profile.signOutTitle'),
-      message: t('account.profile.signOutMessage'),
+      message: [hasUnsentRuns && t('runs.signOutWarning'), t('account.profile.signOutMessage')]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('account.profile.signOut'),
       destructive: true,
     });
@@ -64,6 +68,7 @@ export default function SettingsScreen({ navigation }) {
             value={settings.hideRunEnds}
             onChange={(hideRunEnds) => change({ hideRunEnds })}
           />
+          <Row icon="ban-outline" title={t('settings.blocked')} onPress={open('Blocked')} />
           <DownloadRow />
         </RowGroup>
       </Section>

@@ -3,10 +3,10 @@ const BEGINNINGS = {
   payments: ['payment_'],
   rides: ['low_balance', 'ticket_expiring', 'owed_ride_paid', 'trip_refunded', 'problem_answered'],
   events: ['registration_confirmed', 'event_announcement', 'offer_lapsed', 'free_rides_', 'result_'],
-  runs: ['run_', 'challenge_', 'sync_'],
+  runs: ['run_', 'sync_'],
   bookings: ['booking_'],
-  rewards: ['redemption_', 'badge_', 'reward_', 'level_'],
-  community: ['post_liked', 'post_commented', 'new_follower'],
+  rewards: ['redemption_', 'badge_'],
+  community: ['post_commented', 'new_follower'],
 };
 
 /** Undefined for what must be heard: a debt, a correction, a place on offer, a cancellation, moderation. */

@@ -11,6 +11,7 @@ import { eraseUser, exportUser } from './personalData.js';
 import { getRedemption, listAllRedemptions, listRedemptions } from './redemptions.js';
 
 export { createReward } from './catalog.js';
+export { findHeldRewards } from './personalData.js';
 
 export const rewardsFeature = () => ({
   routes: {

@@ -1,6 +1,12 @@
 import { undoRedemption } from './lifeCycle.js';
 import { presentToRider, redemptionsOf } from './redemptions.js';
 
+/** What a deletion would take away: parcels not yet sent, and codes, which may not have been used. */
+export async function findHeldRewards({ db }, userId) {
+  const held = await redemptionsOf(db, userId).where('status', 'in', ['requested', 'issued']).execute();
+  return held.map(({ id, name }) => ({ id, kind: 'reward', name, refundIdr: 0, refundTo: 'claim' }));
+}
+
 /** Redemptions stay, as the ledger and stock point at them, but say nothing of the person. */
 export async function eraseUser(work, userId) {
   const { db } = work;

@@ -7,9 +7,10 @@ import { findHeldBookings } from '../explore/index.js';
 import { eraseInbox } from '../inbox/index.js';
 import { removeUnusedPictures } from '../media/index.js';
 import { findHeldTickets, getPass } from '../pass/index.js';
+import { findHeldRewards } from '../rewards/index.js';
 import { eraseOperatorTraces } from './operatorTraces.js';
 
-const FINDERS_OF_HOLDINGS = [findHeldTickets, findHeldEntries, findHeldBookings];
+const FINDERS_OF_HOLDINGS = [findHeldTickets, findHeldEntries, findHeldBookings, findHeldRewards];
 
 /** Known before the deletion, so that a phone can keep it first and no lost reply loses it. */
 const claimCodeFor = (call) => claimCodeOf(call, call.caller.signInId);

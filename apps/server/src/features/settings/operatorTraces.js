@@ -9,7 +9,8 @@ const recordsOf = (userId) => sql`
   union all select id from trips where user_id = ${userId}
   union all select id from trip_problems where trip_id in (select id from trips where user_id = ${userId})
   union all select id from registrations where user_id = ${userId}
-  union all select id from bookings where user_id = ${userId}`;
+  union all select id from bookings where user_id = ${userId}
+  union all select id from redemptions where user_id = ${userId}`;
 
 /** Erases what serving this rider left in operators' own records. Run it while the rider's rows still stand. */
 export async function eraseOperatorTraces({ db }, userId) {

@@ -1,0 +1,40 @@
+import { MINUTE_MS } from '@bus-ticket-running/rules';
+import { ride } from '../../support/everyFeature.js';
+import { byId, reason, reportSpan, theOwner } from '../inputs.js';
+import { ADMIN, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
+
+const aTrip = ({ server, owner }) => ride(server, owner);
+const aProblem = async (scene) =>
+  (await scene.owner.reportProblem({ id: (await aTrip(scene)).id, kind: 'did_not_ride' })).problem;
+
+async function nextBus({ server }) {
+  server.clock.advance(6 * MINUTE_MS);
+  return (await server.validators('jogja_bus'))[0].qr;
+}
+
+export const boardingRows = {
+  scan: [SIGNED_IN, async ({ server }) => ({ qr: (await server.validators('bali_bus'))[1].qr })],
+  getBoardingSnapshot: [SIGNED_IN],
+  addCompanions: [OWNER, byId(aTrip, { count: 1 })],
+  listTrips: [SIGNED_IN],
+  getTrip: [OWNER, byId(({ made }) => made.trip)],
+  reportProblem: [OWNER, byId(aTrip, { kind: 'did_not_ride' })],
+
+  'checkCode of a ticket': [STAFF, ({ made }) => ({ qr: made.ticket.qrToken })],
+  'checkCode of a booking': [STAFF, ({ made }) => ({ qr: made.booking.qrToken })],
+  // Another organiser is told only that the BIB is not of their event.
+  'checkCode of a BIB': [
+    { ...STAFF, organiser: 'ok', otherOrganiser: 'ok' },
+    ({ made }) => ({ qr: made.entry.qrToken }),
+  ],
+  takeRideFromTicket: [
+    STAFF,
+    async (scene) => ({ ticketId: scene.made.ticket.id, validator: await nextBus(scene) }),
+  ],
+  listRiderTrips: [ADMIN, theOwner()],
+  refundTrip: [ADMIN, byId(aTrip, { reason })],
+  listOwedRides: [ADMIN],
+  listProblems: [ADMIN],
+  answerProblem: [ADMIN, byId(aProblem, { reply: reason })],
+  getRidership: [ADMIN, reportSpan],
+};
