@@ -44,6 +44,12 @@ test.each([
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
+test('a wallet link opens from a frame inside the page too', () => {
+  expect(loadsInside('about:blank', { isTopFrame: false })).toBe(true);
+  expect(loadsInside('samplewallet://pay', { isTopFrame: false })).toBe(false);
+  expect(Linking.openURL.mock.calls).toEqual([['samplewallet://pay']]);
+});
+
 test('a wallet that is not installed gets an explanation and the browser as a way on', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No app handles this link'));
   await act(async () => loadsInside('samplewallet://pay'));

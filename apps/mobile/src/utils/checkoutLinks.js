@@ -4,6 +4,8 @@ const NEVER_OPENED = new Set(['about', 'blob', 'busticketrunning', 'content', 'd
 
 const originOf = (url) => ORIGIN.exec(url)?.[0].toLowerCase();
 
+export const isWebLink = (url) => ORIGIN.test(url);
+
 /** Android's `intent://pay#Intent;scheme=gojek;end` is the link `gojek://pay`. */
 export function plainLink(url) {
   const intent = /^intent:(.*?)#Intent;(?:.*;)?scheme=([^;]+);/i.exec(url);

@@ -9,6 +9,11 @@ const MIN_KEY_BYTES = 24;
 export const isLoopbackUrl = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
 const wholeNumber = (min, max) => z.coerce.number().int().min(min).max(max);
+const listOf = (Item) =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .pipe(z.array(Item));
 const address = (protocol, error) => z.url({ protocol, error, abort: true });
 const WebAddress = address(/^https?$/, 'must be an https:// address');
 
@@ -23,6 +28,11 @@ const Origin = WebAddress.refine(
   'must be a host with no path, such as https://bus.example.org',
 ).transform((url) => new URL(url).origin);
 
+const ProxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+  'must be addresses, ranges, loopback or uniquelocal',
+);
+
 // The library takes only padded base64.
 const SigningSecret = z
   .string()
@@ -36,7 +46,7 @@ const Environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(3000),
   PUBLIC_URL: Origin.optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: listOf(ProxyAddress).optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'must be a postgres:// address').optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(12),
@@ -48,11 +58,7 @@ const Environment = z.object({
     .string()
     .regex(/^[!-~]+$/, 'must be visible characters with no space')
     .optional(),
-  PAYMENT_PAGE_ORIGINS: z
-    .string()
-    .transform((list) => list.split(',').map((origin) => origin.trim()))
-    .pipe(z.array(Origin))
-    .optional(),
+  PAYMENT_PAGE_ORIGINS: listOf(Origin).optional(),
   PAYMENT_ASK_AFTER_MS: wholeNumber(100, 600_000).default(15_000),
   LOCAL_PAYMENT_DELAY_MS: z
     .union([z.literal('never'), wholeNumber(0, 3_600_000)], 'must be milliseconds or "never"')

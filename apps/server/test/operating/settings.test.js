@@ -53,6 +53,7 @@ test('production refuses weak secrets, plain HTTP and half-set services, without
     ['PAYMENT_GATEWAY_KEY', ''],
     ['PAYMENT_PAGE_ORIGINS', "https://a.example.test; script-src 'unsafe-inline'"],
     ['MAIL_FROM', ''],
+    ['TRUSTED_PROXIES', '10.0.0.0/8, nginx'],
   ];
   for (const [name, value] of wrong) {
     const environment = { ...READY, ...GATEWAY, [name]: value };

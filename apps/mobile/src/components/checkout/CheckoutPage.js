@@ -1,15 +1,18 @@
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../styles/colors';
-import { placeOfLink, plainLink } from '../../utils/checkoutLinks';
+import { isWebLink, placeOfLink, plainLink } from '../../utils/checkoutLinks';
 
 /** The provider's page. It keeps to the checkout's own sites and hands other links, such as a wallet's, to the system. */
 export default function CheckoutPage({ url, origins, label, onLinkRefused, onLoadFailed }) {
   const sites = [url, ...origins];
   const openOutside = (link) => Linking.openURL(plainLink(link)).catch(onLinkRefused);
 
-  function follow(link) {
+  function follow({ url: link, isTopFrame }) {
     const place = placeOfLink(link, sites);
+    // A frame inside the page, such as a bank's 3-D Secure, is the provider's own business, but only we
+    // can open a wallet for it.
+    if (!isTopFrame && (place !== 'outside' || isWebLink(link))) return true;
     if (place === 'outside') openOutside(link);
     return place === 'inside';
   }
@@ -20,8 +23,7 @@ export default function CheckoutPage({ url, origins, label, onLinkRefused, onLoa
       source={{ uri: url }}
       // Every link comes to `follow`; the default would pass some to the system unseen.
       originWhitelist={['*']}
-      // A frame inside the page, such as a bank's 3-D Secure, is the provider's own business.
-      onShouldStartLoadWithRequest={(request) => request.isTopFrame === false || follow(request.url)}
+      onShouldStartLoadWithRequest={follow}
       onOpenWindow={({ nativeEvent: { targetUrl } }) =>
         placeOfLink(targetUrl, sites) !== 'nowhere' && openOutside(targetUrl)
       }
