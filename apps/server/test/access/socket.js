@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { endpoints, SOCKET_SIGN_IN_NEEDED, SocketRequest } from '@bus-ticket-running/contract';
+import { HOUR_MS } from '@bus-ticket-running/rules';
 import { distinct } from '../../src/platform/lists.js';
 import { bookAndPay, publishAttraction } from '../support/attractions.js';
 import { write } from '../support/community.js';
@@ -100,6 +101,8 @@ export function describeSocket(scene) {
     });
 
     test('tells each event to the stated callers, also when others ask to watch the owner', async () => {
+      // Lets the other callers' own unpaid checkouts end first.
+      server.clock.advance(HOUR_MS);
       const watched = {
         post: await write(owner, 'Sample post'),
         leaderboard: await createOpenRace(server),

@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import { signOut } from '../../context/account';
+import { useDrafts } from '../../context/drafts';
 import { ask } from '../../context/overlays';
 import { useHasUnsentRuns } from '../../context/runs';
 import { useFormat } from '../../hooks/useFormat';
@@ -22,12 +23,17 @@ export default function SettingsScreen({ navigation }) {
   const [settings, change] = useSettings();
   const open = (screen) => () => navigation.navigate(screen);
   const hasUnsentRuns = useHasUnsentRuns();
+  const hasDrafts = useDrafts(({ drafts }) => drafts.length > 0);
   const mutedCount = settings.mutedKinds.length;
 
   async function confirmSignOut() {
     const agreed = await ask({
       title: t('account.profile.signOutTitle'),
-      message: [hasUnsentRuns && t('runs.signOutWarning'), t('account.profile.signOutMessage')]
+      message: [
+        hasUnsentRuns && t('runs.signOutWarning'),
+        hasDrafts && t('community.draft.signOutWarning'),
+        t('account.profile.signOutMessage'),
+      ]
         .filter(Boolean)
         .join(' '),
       confirmLabel: t('account.profile.signOut'),
@@ -68,7 +74,7 @@ export default function SettingsScreen({ navigation }) {
             value={settings.hideRunEnds}
             onChange={(hideRunEnds) => change({ hideRunEnds })}
           />
-          <Row icon="ban-outline" title={t('settings.blocked')} onPress={open('Blocked')} />
+          <Row icon="ban-outline" title={t('community.blocked.title')} onPress={open('Blocked')} />
           <DownloadRow />
         </RowGroup>
       </Section>

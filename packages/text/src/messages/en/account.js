@@ -8,7 +8,7 @@ export default {
   signIn: {
     title: 'Welcome aboard',
     byCode: 'We will send you a one-time code. If you are new, this makes your account.',
-    byPassword: 'Sign in with the password that you set in your profile.',
+    byPassword: 'Sign in with the password that you set in Settings.',
     identifier: 'Phone number or e-mail',
     identifierExample: '0812… or name@example.com',
     sendCode: 'Send code',
@@ -44,8 +44,6 @@ export default {
     points_other: '{{points}} points',
     level: 'Level {{level}}',
     toNextLevel: '{{xp}} XP to level {{level}}',
-    runs: 'Runs',
-    noRuns: 'No runs yet — start your first',
   },
   profile: {
     title: 'Profile',

@@ -2,7 +2,6 @@ export default {
   title: 'Settings',
   privacy: 'Alerts and privacy',
   account: 'Account',
-  blocked: 'Blocked people',
   units: { title: 'Units', km: 'Kilometres', mi: 'Miles' },
   runEnds: {
     title: 'Hide where my runs start and end',

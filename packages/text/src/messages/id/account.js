@@ -44,8 +44,6 @@ export default {
     points_other: '{{points}} poin',
     level: 'Level {{level}}',
     toNextLevel: '{{xp}} XP lagi ke level {{level}}',
-    runs: 'Lari',
-    noRuns: 'Belum ada catatan lari — yuk, mulai',
   },
   profile: {
     title: 'Profil',

@@ -2,7 +2,6 @@ export default {
   title: 'Pengaturan',
   privacy: 'Notifikasi dan privasi',
   account: 'Akun',
-  blocked: 'Orang yang diblokir',
   units: { title: 'Satuan', km: 'Kilometer', mi: 'Mil' },
   runEnds: {
     title: 'Sembunyikan awal dan akhir lari',
