@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { signScan } from '@bus-ticket-running/contract';
+import { NETWORK_CODES } from '@bus-ticket-running/rules';
+import { RUNNER_DETAILS } from '../../apps/server/test/support/events.js';
+import { ADDRESS } from '../../apps/server/test/support/rewards.js';
+
+const HABITS = { scan: 66, topUp: 6, move: 5, register: 4, book: 8, redeem: 6, cancel: 5 };
+const OPERATIONS_A_RIDER = 36;
+const WEBHOOKS = { prompt: 12, repeated: 3, delayed: 3, lost: 2 };
+const EXPECTED_REFUSALS = [
+  ...['full', 'sold_out', 'out_of_stock', 'already_registered'],
+  ...['insufficient_balance', 'insufficient_points', 'entry_cancelled', 'booking_cancelled'],
+];
+
+/** One rider's operations. Each writes down what it was told, and only that. */
+class Rider {
+  cancellable = [];
+
+  constructor(world, dice, session) {
+    Object.assign(this, world, {
+      dice,
+      session,
+      userId: session.userId,
+      busesLeft: dice.shuffled(world.buses),
+    });
+  }
+
+  /** Gives the reply, or null for a refusal. */
+  async operate(name, path, body, key = randomUUID()) {
+    const { journal, session } = this;
+    const { status, reply } = await this.network.deliver({ path, body, key, session }, this.dice);
+    journal.answered += 1;
+    const refusal = reply.error?.code ?? (name === 'scan' && reply.status !== 'ok' && reply.status);
+    journal.count(refusal ? 'refused' : 'done', refusal || name);
+    if (status === 200) return reply;
+    if (!EXPECTED_REFUSALS.includes(refusal))
+      journal.problem('Refusals are expected ones', `${refusal} from ${path}`);
+    return null;
+  }
+
+  async pay({ id, providerRef }, bought) {
+    const { dice, journal, network, session, site } = this;
+    journal.rows.payments.set(id, { providerRef, userId: this.userId, ...bought });
+    await network.insist({ method: 'GET', path: `/checkout/${providerRef}` }, dice);
+    if (dice.chance(0.04)) {
+      await network.insist({ path: `/payments/${id}/abandon`, session }, dice);
+      journal.count('mishaps', 'paid after giving up');
+    }
+    const webhook = dice.weighted(WEBHOOKS);
+    if (webhook !== 'prompt') journal.count('mishaps', `webhook ${webhook}`);
+    const later = dice.between(200, 5000);
+    const deliveries = { prompt: [0], repeated: [0, 0, later], delayed: [later], lost: [] }[webhook];
+    const status = dice.chance(0.04) ? 'failed' : 'paid';
+    const sending = site.gateway.settle(providerRef, status, { deliveries, to: dice.pick(site.servers).url });
+    if (webhook === 'prompt') await sending;
+  }
+
+  async topUp(networkCode = this.dice.pick(NETWORK_CODES)) {
+    const amountIdr = this.dice.between(60, 150) * 1000;
+    const reply = await this.operate('top-up', '/pass/top-ups', { networkCode, amountIdr });
+    if (reply) await this.pay(reply.payment, { networkCode });
+  }
+
+  async scan() {
+    const { dice, journal, userId } = this;
+    const { qr } = this.busesLeft.pop() ?? dice.pick(this.buses);
+    const key = randomUUID();
+    const scan = { qr, companions: dice.chance(0.1) ? 1 : 0, scannedAt: new Date().toISOString() };
+    const body = { ...scan, signature: signScan(this.session.scanKey, key, scan) };
+    const reply = await this.operate('scan', `/trips/scan?queued=${dice.chance(0.1)}`, body, key);
+    if (!reply?.trip || reply.status === 'duplicate') return;
+    journal.rows.trips.set(reply.trip.id, {});
+    if (reply.trip.status === 'owed') journal.debtorIds.add(userId);
+    journal.changeBalance(userId, reply.trip.networkCode, -reply.trip.fareIdr);
+  }
+
+  async move() {
+    const [fromNetworkCode, toNetworkCode] = this.dice.shuffled(NETWORK_CODES);
+    const amountIdr = this.dice.between(1, 20) * 1000;
+    if (!(await this.operate('move', '/pass/moves', { fromNetworkCode, toNetworkCode, amountIdr }))) return;
+    this.journal.changeBalance(this.userId, fromNetworkCode, -amountIdr);
+    this.journal.changeBalance(this.userId, toNetworkCode, amountIdr);
+  }
+
+  async keep(table, { id }, { payment, points }) {
+    const bought = { userId: this.userId, providerRef: payment?.providerRef, points, isCancelled: false };
+    this.journal.rows[table].set(id, bought);
+    this.cancellable.push({ path: `/${table}/${id}/cancel`, bought });
+    if (payment) await this.pay(payment);
+  }
+
+  async register() {
+    const path = `/events/${this.shop().eventId}/registrations`;
+    const reply = await this.operate('registration', path, { categoryCode: '10K', ...RUNNER_DETAILS });
+    if (reply) await this.keep('registrations', reply.registration, reply);
+  }
+
+  async book() {
+    const { offerId, visitDate } = this.shop();
+    const body = {
+      offerId,
+      visitDate,
+      qty: this.dice.between(1, 3),
+      paidWith: this.dice.pick(['money', 'points']),
+    };
+    const reply = await this.operate('booking', '/bookings', body);
+    if (!reply) return;
+    const { booking, payment } = reply;
+    await this.keep('bookings', booking, payment ? { payment } : { points: booking.total });
+  }
+
+  async redeem() {
+    const body = { rewardId: this.shop().rewardId, shippingAddress: ADDRESS };
+    const reply = await this.operate('redemption', '/redemptions', body);
+    if (reply) await this.keep('redemptions', reply, { points: reply.costPoints });
+  }
+
+  async cancel() {
+    if (this.cancellable.length === 0) return this.scan();
+    const { path, bought } = this.cancellable.shift();
+    if (await this.operate('cancellation', path, {})) bought.isCancelled = true;
+  }
+}
+
+/** A code is good once, so a sign-in whose reply was lost starts afresh. */
+async function signUp({ network }, dice) {
+  const identifier = `rider-${randomUUID()}@example.test`;
+  const { reply: sent } = await network.insist({ path: '/auth/otp/request', body: { identifier } }, dice);
+  const verifying = { path: '/auth/otp/verify', body: { identifier, code: sent.demoCode } };
+  const { status, reply } = await network.insist(verifying, dice);
+  return status === 200 ? reply : signUp({ network }, dice);
+}
+
+/** A new rider tops up both networks, and goes by habit. `takeTurn` gives false once the run is over. */
+export async function liveAsRider(world, dice, takeTurn) {
+  const rider = new Rider(world, dice, await signUp(world, dice));
+  for (let turn = 0; turn < OPERATIONS_A_RIDER; turn += 1) {
+    if (!(await takeTurn())) return false;
+    await (NETWORK_CODES[turn] ? rider.topUp(NETWORK_CODES[turn]) : rider[dice.weighted(HABITS)]());
+  }
+  return true;
+}
