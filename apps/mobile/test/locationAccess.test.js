@@ -1,0 +1,83 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { AppState, Linking } from 'react-native';
+import RecorderScreen from '../src/screens/runs/recorder/RecorderScreen';
+import '../src/services/language';
+import { queryClient } from '../src/services/queryCache';
+
+jest.mock('react-native-maps', () => ({}));
+jest.mock('../src/hooks/useRead', () => ({ useRead: () => ({}) }));
+jest.mock('../src/hooks/useMe', () => ({ useMe: () => ({ city: 'jogja' }) }));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(async () => {}),
+  getBackgroundPermissionsAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+}));
+
+const GRANTED = { granted: true, canAskAgain: true };
+const UNASKED = { granted: false, canAskAgain: true };
+const DENIED = { granted: false, canAskAgain: false };
+const WARNING = /tracking may stop when the screen locks/;
+const Stack = createStackNavigator();
+
+function setPhone({ foreground = GRANTED, background = GRANTED, isOn = true }) {
+  Location.getForegroundPermissionsAsync.mockResolvedValue(foreground);
+  Location.getBackgroundPermissionsAsync.mockResolvedValue(background);
+  Location.hasServicesEnabledAsync.mockResolvedValue(isOn);
+}
+
+async function openRecorder(phone) {
+  setPhone(phone);
+  render(
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Recorder" component={RecorderScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>,
+  );
+  await act(async () => {});
+}
+
+jest.useFakeTimers();
+jest.setTimeout(60_000);
+const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+const appStateListeners = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
+
+test.each([
+  ['Allow location to record a run', { foreground: UNASKED }],
+  ['Location is not allowed', { foreground: DENIED }],
+  ['Precise location is needed', { foreground: { ...GRANTED, android: { accuracy: 'coarse' } } }],
+  ['Precise location is needed', { foreground: { ...GRANTED, ios: { accuracy: 'reduced' } } }],
+  ['Location is turned off', { isOn: false }],
+])('"%s" links to Settings, and offers no start until it is put right there', async (title, phone) => {
+  await openRecorder(phone);
+  expect(screen.getByText(title)).toBeTruthy();
+  expect(screen.queryByText('Start')).toBeNull();
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(
+    phone.foreground === UNASKED ? 1 : 0,
+  );
+  fireEvent.press(screen.getByText('Open Settings'));
+  expect(openSettings).toHaveBeenCalled();
+
+  setPhone({});
+  await act(async () => appStateListeners.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(screen.getByText('Start')).toBeTruthy();
+  expect(screen.queryByText(WARNING)).toBeNull();
+});
+
+test('"while using" only warns, and offers to ask for more', async () => {
+  await openRecorder({ background: UNASKED });
+  expect(screen.getByText(WARNING)).toBeTruthy();
+  expect(screen.getByText('Start')).toBeTruthy();
+
+  Location.requestBackgroundPermissionsAsync.mockImplementation(async () => setPhone({}));
+  await act(async () => fireEvent.press(screen.getByText('Allow all the time')));
+  expect(screen.queryByText(WARNING)).toBeNull();
+});
