@@ -6,34 +6,34 @@ import { followedBy, isActive } from './relations.js';
 
 /**
  * The ids of a page of the feed, and of one post more. A page of n posts can only come from the n authors
- * whose next post is newest, so it takes one step into `posts_by_author` for each person followed and a
- * short range for n of them. That is the same work however many posts others wrote, and however long
- * ago these people wrote theirs. A block needs no test here, as it ends the follow.
+ * whose next post is newest, and holds nothing older than the last of those. So it takes one step into
+ * `posts_by_author` for each person followed and a short range for n of them, however many posts others
+ * wrote, and however long ago these people wrote theirs. A block needs no test, as it ends the follow.
  */
 function idsOfPage({ db, caller }, { limit, cursor, from }) {
-  function nextPosts(columns, count) {
-    const own = db
-      .selectFrom('posts')
-      .select(columns)
-      .where(sql`posts.author_id = author.id`)
-      .where(isShownTo(caller.id))
-      .$if(from !== undefined, (query) => query.where('position', '<=', from));
-    return pageQuery(own, { limit: count - 1, cursor }, NEWEST_POST_FIRST);
-  }
   const wanted = limit + 1;
+  const authorsPosts = db
+    .selectFrom('posts')
+    .select('position')
+    .where(sql`posts.author_id = author.id`)
+    .where(isShownTo(caller.id))
+    .$if(from !== undefined, (query) => query.where('position', '<=', from));
+  const next = (count, posts) => pageQuery(posts, { limit: count - 1, cursor }, NEWEST_POST_FIRST);
+  const oldestNeeded = sql`coalesce((select position from writer order by position desc offset ${limit}), 0)`;
+
   // "offset 0" keeps the test for suspension from being made for every author, before the sort.
   return sql`array(
-    select post.id
-    from (
-      select id from (
+    with writer as (
+      select * from (
         select author.id, post.position
         from (select ${caller.id}::uuid union all ${followedBy(db, caller.id)}) author (id),
-          lateral ${nextPosts('position', 1)} post
+          lateral ${next(1, authorsPosts)} post
         order by post.position desc offset 0
       ) author
       where ${isActive(sql.ref('author.id'))}
-      order by position desc limit ${wanted}
-    ) author, lateral ${nextPosts(['id', 'position'], wanted)} post
+      order by position desc limit ${wanted})
+    select post.id
+    from writer author, lateral ${next(wanted, authorsPosts.select('id').where('position', '>=', oldestNeeded))} post
     order by post.position desc limit ${wanted})`;
 }
 
