@@ -81,7 +81,6 @@ test('a private run is not offered, and a run made private leaves its post', asy
   await expect(posts(page)).toHaveText([/Open loop.*5\.00 km.*By bus in Jogja/]);
 
   await rider.updateRun({ id: run.id, visibility: 'private' });
-  await page.reload();
   await expect(posts(page)).toHaveText([/^(?!.*Open loop).*By bus in Jogja/]);
 });
 
@@ -108,7 +107,6 @@ test('a failed post stays a draft through a restart, and posts once, without its
   await expectAccessible(page);
 
   // Now the post arrives, but neither its reply nor the feed comes back.
-  await page.route('**/feed?*', (route) => route.abort());
   await page.route(`${server.url}/feed`, (route) => route.abort());
   await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(draft(page), 'Retry').click();
@@ -131,12 +129,12 @@ test('scrolling neither skips nor repeats while new posts arrive', async ({ page
 
   await shown(page, 'Old 60.').scrollIntoViewIfNeeded();
   await expect(shown(page, 'Old 69.')).not.toBeInViewport();
-  const seen = [];
   const { y } = await shown(page, 'Old 60.').boundingBox();
   await write(writer, 'New 0.');
   await expect(button(page, 'New posts')).toBeVisible();
   expect((await shown(page, 'Old 60.').boundingBox()).y).toBe(y);
 
+  const seen = [];
   let arrivals = 0;
   await expect(async () => {
     if (arrivals < 5) await write(writer, `New ${(arrivals += 1)}.`);
@@ -158,7 +156,7 @@ test('someone is found by name, reported, removed as a follower and blocked', as
   await recordRun(server, pest, { title: 'Open loop' });
   await pest.follow({ id: rider.id });
   await openApp(page, rider, 'feed');
-  await button(page, 'Find people').first().click();
+  await button(page, 'Find people').click();
   await page.getByRole('searchbox').fill('lou');
   await page.getByRole('link', { name: /Sample Loud/ }).click();
   await expect(shown(page, 'Follows you')).toBeVisible();

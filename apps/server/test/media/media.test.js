@@ -61,6 +61,7 @@ test('a file is judged by its content and its size', async () => {
     await refused(upload(wrong), 'bad_image');
   }
   await refused(upload(picture(8000, 6251).jpeg({ quality: 1 }).toBuffer()), 'image_too_large');
+  await refused(upload(picture(4000, 4001).jpeg({ progressive: true }).toBuffer()), 'image_too_large');
   await refused(upload(Buffer.alloc(MAX_IMAGE_BYTES + 1)), 'too_large');
 });
 

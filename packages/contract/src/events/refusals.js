@@ -19,9 +19,4 @@ export const eventsRefusals = {
   not_a_race: 409,
   bad_course: 422,
   results_have_problems: 422,
-
-  bad_image: 422,
-  image_too_large: 413,
-  follow_self: 422,
-  following_too_many: 409,
 };

@@ -20,6 +20,7 @@ import { eraseCommunity, exportCommunity } from './personalData.js';
 import { createPost, deletePost } from './posts.js';
 import { getPost } from './postViews.js';
 
+export { announcePostsOfRun } from './news.js';
 export { followedBy, isBlockedEitherWay, isFollowing, isVisibleTo } from './relations.js';
 
 /** `transactional` for a service that lets go of pictures: their files go once it has committed. */

@@ -23,6 +23,18 @@ export function announcePost(work, { id, authorId }) {
   return announcePosts(work, authorId);
 }
 
+/** For a run that was changed or deleted, and may no longer show where it did. */
+export async function announcePostsOfRun(work, { id, userId }) {
+  const posts = await work.db
+    .selectFrom('posts')
+    .select('id')
+    .where('authorId', '=', userId)
+    .where('runId', '=', id)
+    .execute();
+  for (const post of posts) work.broadcast('post', post.id);
+  if (posts.length > 0) await announcePosts(work, userId);
+}
+
 export function announceTies(work, userIds) {
   for (const userId of userIds) {
     for (const resource of ['people', 'posts', 'leaderboard']) work.announce(userId, resource);

@@ -3,6 +3,8 @@ import { Refusal } from '../../platform/refusal.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXELS = 50_000_000;
+// These cannot be decoded strip by strip, and take up to 8 bytes a pixel.
+const MAX_PIXELS_HELD_WHOLE = 16_000_000;
 const MAX_SIDE = 1600;
 
 function refuseImage() {
@@ -14,9 +16,10 @@ export async function cleanImage(bytes) {
   if (bytes.length === 0) refuseImage();
   // Only the header is read here; the limit is ours to word.
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { format, width, height } = await image.metadata().catch(refuseImage);
+  const { format, width, height, isProgressive } = await image.metadata().catch(refuseImage);
   if (!FORMATS.includes(format)) refuseImage();
-  if (width * height > MAX_PIXELS) throw new Refusal('image_too_large');
+  const maxPixels = isProgressive || format === 'webp' ? MAX_PIXELS_HELD_WHOLE : MAX_PIXELS;
+  if (width * height > maxPixels) throw new Refusal('image_too_large');
   return image
     .autoOrient()
     .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })

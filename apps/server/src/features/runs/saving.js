@@ -15,6 +15,7 @@ import { newId } from '../../platform/ids.js';
 import { invalidField, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { getUser } from '../account/index.js';
+import { announcePostsOfRun } from '../community/index.js';
 import { withWallet } from '../ledger/index.js';
 import { recountAround } from './competing.js';
 import { readRunFile } from './files.js';
@@ -117,6 +118,7 @@ export async function updateRun(work, { id, ...changes }) {
   const { title, visibility } = { ...run, ...changes };
   await updateMany(work.db, 'runs', [{ id, title, visibility }]);
   if (visibility !== run.visibility) await recountAround(work, run);
+  await announcePostsOfRun(work, run);
   work.announce(run.userId, 'runs');
   return findOwnRun(work, id);
 }
@@ -125,5 +127,6 @@ export async function deleteRun(work, { id }) {
   const run = await lockOwnRun(work, id);
   await work.db.deleteFrom('runs').where('id', '=', id).execute();
   await recountAround(work, run);
+  await announcePostsOfRun(work, run);
   work.announce(run.userId, 'runs');
 }

@@ -59,8 +59,4 @@ export const eventRefusals = {
   not_a_race: 'Only a race takes timed results.',
   bad_course: 'This is not a GPX file with a track or route.',
   results_have_problems: 'Nothing was saved, because the file has problems.',
-  bad_image: 'Choose a JPEG, PNG or WebP picture.',
-  image_too_large: 'A picture can have 50 megapixels at most.',
-  follow_self: 'You cannot follow yourself.',
-  following_too_many: 'You can follow 5,000 people at most.',
 };

@@ -59,8 +59,4 @@ export const eventRefusals = {
   not_a_race: 'Catatan waktu hanya untuk lomba.',
   bad_course: 'Ini bukan berkas GPX yang berisi track atau rute.',
   results_have_problems: 'Tidak ada yang disimpan karena berkas ini bermasalah.',
-  bad_image: 'Pilih gambar JPEG, PNG, atau WebP.',
-  image_too_large: 'Gambar maksimal 50 megapiksel.',
-  follow_self: 'Anda tidak bisa mengikuti diri sendiri.',
-  following_too_many: 'Anda bisa mengikuti maksimal 5.000 orang.',
 };

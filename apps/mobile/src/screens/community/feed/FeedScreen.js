@@ -79,7 +79,6 @@ export default function FeedScreen({ navigation }) {
               icon="people-outline"
               title={t('community.feed.empty')}
               message={t('community.feed.emptyHelp')}
-              action={{ label: t('community.people.find'), kind: 'secondary', onPress: findPeople }}
             />
             <SuggestedPeople />
           </>
