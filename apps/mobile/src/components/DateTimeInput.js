@@ -11,15 +11,15 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 // The system's picker works in the phone's own zone, so it is handed the same figures in that zone.
-const toPicker = (wallClock) => new Date(`${wallClock}:00`);
+const toPicker = (wallClock) => new Date(wallClock.includes('T') ? `${wallClock}:00` : `${wallClock}T12:00:00`);
 const fromPicker = (date) => toWallClock(date.getTime(), { offsetMs: -date.getTimezoneOffset() * 60_000 });
 
-/** Picks a date and time in `zone`. `value`, `min` and `max` are wall-clock times. */
-export default function DateTimeInput({ label, value, min, max, zone, onChange }) {
+/** Picks a date and time in `zone`. `value`, `min` and `max` are wall-clock times, or dates if `dateOnly`. */
+export default function DateTimeInput({ label, value, min, max, zone, dateOnly, onChange }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
-  const shown = format.dateTime(fromWallClock(value, zone), zone);
+  const shown = dateOnly ? format.day(value) : format.dateTime(fromWallClock(value, zone), zone);
 
   return (
     <>
@@ -31,7 +31,7 @@ export default function DateTimeInput({ label, value, min, max, zone, onChange }
       </Touchable>
       <DateTimePickerModal
         isVisible={open}
-        mode="datetime"
+        mode={dateOnly ? 'date' : 'datetime'}
         is24Hour
         isDarkModeEnabled
         locale={i18n.language}
@@ -43,7 +43,7 @@ export default function DateTimeInput({ label, value, min, max, zone, onChange }
         onCancel={() => setOpen(false)}
         onConfirm={(date) => {
           setOpen(false);
-          onChange(fromPicker(date));
+          onChange(dateOnly ? fromPicker(date).split('T')[0] : fromPicker(date));
         }}
       />
     </>

@@ -13,10 +13,10 @@ const STYLE = {
   font: '600 16px -apple-system, "Segoe UI", Roboto, sans-serif',
 };
 
-export default function DateTimeInput({ label, value, min, max, onChange }) {
+export default function DateTimeInput({ label, value, min, max, dateOnly, onChange }) {
   return (
     <input
-      type="datetime-local"
+      type={dateOnly ? 'date' : 'datetime-local'}
       aria-label={label}
       {...{ value, min, max }}
       onChange={(event) => onChange(event.target.value)}

@@ -1,30 +1,46 @@
 import { TicketPhase } from '@bus-ticket-running/contract';
-import { ticketPhase } from '@bus-ticket-running/rules';
+import { bookingPhase } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Chips from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import Tabs from '../../components/Tabs';
 import { useNow } from '../../hooks/useNow';
 import { usePagedRead, useRead } from '../../hooks/useRead';
-import TicketCard from './TicketCard';
+import { useCurrentBookings } from '../explore/useBookings';
+import { HeldCard, heldInPhase } from './heldTickets';
 
-/** Running and upcoming tickets come with the pass, so they are there offline; the clock sorts them. */
-function useTicketsIn(phase, now) {
+const PAST_LISTS = { tickets: 'listTickets', bookings: 'listBookings' };
+
+/**
+ * What is running or upcoming is kept on the phone, so it is there offline; the clock sorts it.
+ * The past has no end, so it comes in pages, of one `kind` at a time.
+ */
+function useHeldIn(phase, kind, now) {
   const pass = useRead('getPass');
-  const past = usePagedRead('listTickets', { phase: 'past' }, { enabled: phase === 'past' });
-  const held = (pass.data?.tickets ?? []).filter((ticket) => ticketPhase(ticket, now) === phase);
-  if (phase !== 'past') return { ...pass, items: held };
-  const justEnded = held.filter((ticket) => !past.items.some(({ id }) => id === ticket.id));
+  const current = useCurrentBookings();
+  const past = usePagedRead(PAST_LISTS[kind], { phase: 'past' }, { enabled: phase === 'past' });
+  const held = { tickets: pass.data?.tickets, bookings: current.items };
+  if (phase !== 'past') return { ...(pass.data ? current : pass), items: heldInPhase(held, phase, now) };
+  const justEnded = heldInPhase({ [kind]: held[kind] }, phase, now).filter(
+    (ended) => !past.items.some(({ id }) => id === ended.id),
+  );
   return { ...past, items: [...justEnded, ...past.items] };
 }
 
-export default function MyTicketsScreen({ navigation }) {
+/** With a `bookingId`, it opens on the tab that holds that booking. */
+export default function MyTicketsScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const now = useNow();
-  const [phase, setPhase] = useState('active');
-  const list = useTicketsIn(phase, now);
+  const booked = useCurrentBookings().items.find(({ id }) => id === params?.bookingId);
+  const [chosenPhase, setPhase] = useState(null);
+  if (booked && !chosenPhase) setPhase(bookingPhase(booked, now));
+  const phase = chosenPhase ?? 'active';
+  const [kind, setKind] = useState(params?.bookingId ? 'bookings' : 'tickets');
+  const list = useHeldIn(phase, kind, now);
+  const showsOnlyBookings = phase === 'past' && kind === 'bookings';
 
   return (
     <Screen title={t('pass.tickets.title')} scroll={false}>
@@ -36,14 +52,34 @@ export default function MyTicketsScreen({ navigation }) {
       <PagedList
         key={phase}
         list={list}
-        renderItem={(ticket) => <TicketCard ticket={ticket} now={now} />}
+        renderItem={(held) => <HeldCard held={held} now={now} />}
+        header={
+          phase === 'past' && (
+            <Chips
+              layout="fill"
+              label={t('explore.mine.kind')}
+              value={kind}
+              onChange={setKind}
+              options={Object.keys(PAST_LISTS).map((value) => ({ value, label: t(`explore.mine.kinds.${value}`) }))}
+            />
+          )
+        }
         empty={
-          <EmptyState
-            icon="ticket-outline"
-            title={t(`pass.tickets.empty.${phase}`)}
-            message={t(`pass.tickets.emptyHelp.${phase}`)}
-            action={{ label: t('pass.buy.title'), onPress: () => navigation.navigate('BuyTicket') }}
-          />
+          showsOnlyBookings ? (
+            <EmptyState
+              icon="compass-outline"
+              title={t('explore.mine.noPast')}
+              message={t('explore.mine.noPastHelp')}
+              action={{ label: t('explore.mine.find'), onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }) }}
+            />
+          ) : (
+            <EmptyState
+              icon="ticket-outline"
+              title={t(`pass.tickets.empty.${phase}`)}
+              message={t(`pass.tickets.emptyHelp.${phase}`)}
+              action={{ label: t('pass.buy.title'), onPress: () => navigation.navigate('BuyTicket') }}
+            />
+          )
         }
       />
     </Screen>

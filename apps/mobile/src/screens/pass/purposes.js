@@ -17,6 +17,11 @@ const PURPOSES = {
     paidTarget: ({ refId }) => ['Ticket', { ticketId: refId }],
     retryTarget: () => ['BuyTicket'],
   },
+  attraction: {
+    icon: 'compass-outline',
+    words: 'explore.purpose',
+    paidTarget: ({ refId }) => ['MyTickets', { bookingId: refId }],
+  },
   event: {
     icon: 'ribbon-outline',
     words: 'events.purpose',

@@ -1,0 +1,105 @@
+import { zoneOfCity } from '@bus-ticket-running/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Line from '../../components/Line';
+import Loaded from '../../components/Loaded';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useRead } from '../../hooks/useRead';
+import { wordKind, wordPrices } from './exploreWords';
+import Gallery from './Gallery';
+
+const MOST_CLOSED_DATES_SHOWN = 3;
+
+export default function AttractionScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const { attractionId } = params;
+  const query = useRead('getAttraction', { id: attractionId });
+  const book = (offer) => navigation.navigate('BookVisit', { attractionId, offerId: offer.id });
+
+  return (
+    <Screen title={t('explore.place.title')}>
+      <Loaded query={query} skeleton={[190, 120, 140]}>
+        {(attraction) => (
+          <>
+            <Gallery attraction={attraction} />
+            <View style={styles.words}>
+              <Text variant="label" tone="accent">
+                {wordKind(attraction, t)}
+              </Text>
+              <Text role="heading" aria-level={2} variant="title">
+                {attraction.name}
+              </Text>
+              <Text tone="soft">{attraction.description}</Text>
+            </View>
+            <Section title={t('explore.place.tickets')}>
+              {attraction.offers.map((offer) => (
+                <Offer key={offer.id} offer={offer} onBook={() => book(offer)} />
+              ))}
+              {attraction.offers.length === 0 && <Notice message={t('explore.place.noOffers')} />}
+              {attraction.hasSamplePrices && <Notice message={t('explore.place.samplePrices')} />}
+            </Section>
+            <Visiting
+              attraction={attraction}
+              onMap={() => navigation.push('ExploreMap', { city: attraction.city, attractionId })}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Offer({ offer, onBook }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Line>
+        <View style={styles.offer}>
+          <Text variant="strong">{offer.name}</Text>
+          <Text variant="bodyStrong" tone="accent">
+            {wordPrices(offer, t, format)}
+          </Text>
+        </View>
+        <Button
+          size="small"
+          label={t('explore.place.book')}
+          aria-label={`${t('explore.place.book')}: ${offer.name}`}
+          onPress={onBook}
+        />
+      </Line>
+    </Card>
+  );
+}
+
+function Visiting({ attraction: { hours, city, closedWeekdays, closedDates }, onMap }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const closed = [
+    ...closedWeekdays.map((weekday) => t(`explore.weekdays.${weekday}`)),
+    ...closedDates.slice(0, MOST_CLOSED_DATES_SHOWN).map(format.day),
+  ];
+  return (
+    <Section title={t('explore.place.visiting')}>
+      <RowGroup>
+        <Row icon="time-outline" title={hours} subtitle={t('explore.place.hours', { zone: zoneOfCity(city).name })} />
+        {closed.length > 0 && <Row icon="calendar-outline" title={t('explore.place.closed')} subtitle={closed.join(' · ')} />}
+        <Row icon="arrow-undo-outline" title={t('explore.place.refund')} subtitle={t('explore.place.refundHelp')} />
+        <Row icon="map-outline" title={t('explore.place.onMap')} onPress={onMap} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 6, paddingHorizontal: 4 },
+  offer: { flex: 1, gap: 2 },
+});

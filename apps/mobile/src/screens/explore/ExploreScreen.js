@@ -1,0 +1,56 @@
+import { MINUTE_MS } from '@bus-ticket-running/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import { usePagedRead } from '../../hooks/useRead';
+import AttractionCard from './AttractionCard';
+import NoPlaces from './NoPlaces';
+import PlaceFilters from './PlaceFilters';
+
+// A search is soon forgotten, so that it never crowds a booking out of the phone's storage.
+const PASSING = { gcTime: MINUTE_MS };
+
+export default function ExploreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const query = { ...filters, ...(search && { search }) };
+  const list = usePagedRead('listAttractions', query, Object.keys(query).length > 0 && PASSING);
+
+  return (
+    <Screen
+      title={t('explore.title')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon="ticket-outline"
+            label={t('pass.tickets.title')}
+            onPress={() => navigation.navigate('MyTickets')}
+          />
+          <IconButton
+            icon="map-outline"
+            label={t('explore.map.title')}
+            onPress={() => navigation.navigate('ExploreMap', filters)}
+          />
+        </>
+      }
+    >
+      <PagedList
+        list={list}
+        gap={14}
+        renderItem={(place) => <AttractionCard place={place} />}
+        header={
+          <>
+            <SearchBox label={t('explore.list.search')} onSearch={setSearch} />
+            <PlaceFilters filters={filters} onChange={setFilters} />
+          </>
+        }
+        empty={<NoPlaces filters={filters} search={search} onClear={() => setFilters({})} />}
+      />
+    </Screen>
+  );
+}

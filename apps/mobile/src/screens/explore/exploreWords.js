@@ -1,0 +1,28 @@
+export const CATEGORY_ICONS = {
+  cultural: 'library-outline',
+  adventure_park: 'rocket-outline',
+  activity: 'trail-sign-outline',
+};
+
+export const BOOKING_TONES = { pending: 'accent', confirmed: 'good', used: 'info', cancelled: 'bad', missed: 'soft' };
+
+export const wordKind = ({ category, city }, t) => `${t(`explore.categories.${category}`)} · ${t(`common.cities.${city}`)}`;
+
+export const wordPoints = (points, t, format) => t('explore.points', { count: points, points: format.count(points) });
+
+export const wordTotal = ({ paidWith, total }, t, format) =>
+  paidWith === 'money' ? format.idr(total) : wordPoints(total, t, format);
+
+/** `Rp50,000 or 500 points`, or the one that there is. */
+export function wordPrices({ priceIdr, pricePoints }, t, format) {
+  const money = priceIdr !== null && format.idr(priceIdr);
+  const points = pricePoints !== null && wordPoints(pricePoints, t, format);
+  return money && points ? t('explore.eitherPrice', { money, points }) : money || points;
+}
+
+export function wordLowestPrices({ fromIdr, fromPoints }, t, format) {
+  const price = wordPrices({ priceIdr: fromIdr, pricePoints: fromPoints }, t, format);
+  return price ? t('explore.from', { price }) : t('explore.notOnSale');
+}
+
+export const wordParty = ({ offerName, qty }, t) => `${offerName} · ${t('explore.people', { count: qty })}`;
