@@ -7,6 +7,7 @@ import { describeError, Page, Panel, Row } from '../../kit/index.js';
 import { verdictOfSubject } from './subjects.js';
 import { useThisBus } from './thisBus.js';
 import { ThisDesk } from './ThisDesk.jsx';
+import { ThisGate } from './ThisGate.jsx';
 import { useScannerKeys } from './useScannerKeys.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 import { Viewfinder } from './Viewfinder.jsx';
@@ -113,6 +114,7 @@ export default function CheckingPage() {
         <Viewfinder isPaused={!check.isIdle} onCode={see} />
         <ThisBus />
         <ThisDesk />
+        <ThisGate />
         <TypedCode onCode={check.mutate} />
       </Stack>
       <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>

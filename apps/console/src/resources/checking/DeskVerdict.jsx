@@ -4,16 +4,11 @@ import { TextInput } from 'react-admin';
 import { Command, Noted } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 import { atVenue, runnerName } from '../events/eventWording.jsx';
-import { CANCELLED_BY, DESKS, reasonFor, REFUSED } from './bibWording.js';
+import { CANCELLED_BY, DESKS, IN_DOUBT, reasonFor, REFUSED } from './bibWording.js';
 import { DeskChips, useThisDesk } from './ThisDesk.jsx';
 import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const SMALL_BUTTON = { ...VERDICT_BUTTON, size: 'medium', sx: { ...VERDICT_BUTTON.sx, minHeight: 44 } };
-const IN_DOUBT = {
-  tone: 'info',
-  headline: { id: 'Belum pasti', en: 'No answer' },
-  reason: { id: 'Coba lagi; tidak akan tercatat dua kali.', en: 'Try again; it cannot be recorded twice.' },
-};
 
 /** Why a runner is turned away comes first, so that a small phone shows it without scrolling. */
 function factsOf(entry, point, hasJustPassed) {

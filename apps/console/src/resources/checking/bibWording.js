@@ -24,6 +24,12 @@ export const DESKS = {
 
 export const REFUSED = { id: 'Ditolak', en: 'Refused' };
 
+export const IN_DOUBT = {
+  tone: 'info',
+  headline: { id: 'Belum pasti', en: 'No answer' },
+  reason: { id: 'Coba lagi; tidak akan tercatat dua kali.', en: 'Try again; it cannot be recorded twice.' },
+};
+
 const BIB_REASONS = {
   unknown_bib: { id: 'BIB ini tidak dikenal.', en: 'This BIB is not known.' },
   other_event: { id: 'BIB ini untuk event lain.', en: 'This BIB is for another event.' },

@@ -1,4 +1,5 @@
 import { BibVerdict } from './BibVerdict.jsx';
+import { BookingVerdict } from './BookingVerdict.jsx';
 import { RideVerdict } from './RideVerdict.jsx';
 import { ValidatorVerdict } from './ValidatorVerdict.jsx';
 
@@ -8,6 +9,7 @@ import { ValidatorVerdict } from './ValidatorVerdict.jsx';
  */
 export const verdictOfSubject = {
   bib: BibVerdict,
+  booking: BookingVerdict,
   proof: RideVerdict,
   ticket: RideVerdict,
   validator: ValidatorVerdict,

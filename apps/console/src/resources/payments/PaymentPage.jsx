@@ -23,6 +23,7 @@ import { METHOD_NAMES, PURPOSE_NAMES } from './PaymentTable.jsx';
 
 const WHERE_TO_REFUND = {
   ticket: "A ticket is refunded from the rider's Tickets tab.",
+  attraction: 'A booking is refunded by cancelling it, under Bookings.',
   event: 'An entry is refunded by cancelling it.',
 };
 

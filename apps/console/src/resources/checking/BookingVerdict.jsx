@@ -1,0 +1,84 @@
+import { zoneOfCity } from '@bus-ticket-running/rules';
+import { formatDateTime } from '@bus-ticket-running/text';
+import { Button } from '@mui/material';
+import { useState } from 'react';
+import { api } from '../../api/client.js';
+import { useCommand } from '../../kit/useCommand.js';
+import { day, people } from '../attractions/attractionWording.jsx';
+import { IN_DOUBT, reasonFor, REFUSED } from './bibWording.js';
+import { useThisGate } from './ThisGate.jsx';
+import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
+
+const UNKNOWN = { id: 'Pesanan ini tidak dikenal.', en: 'This booking is not known.' };
+const ELSEWHERE = { id: 'Pesanan ini untuk tempat lain.', en: 'This booking is for another attraction.' };
+
+const factsOf = (booking) => ({
+  'Tempat · Place': booking.attractionName,
+  'Tiket · Ticket': booking.offerName,
+  'Tanggal · Date': day(booking.visitDate),
+  'Nama · Name': booking.visitorName,
+  'Masuk · Admitted': booking.usedAt && formatDateTime(booking.usedAt, zoneOfCity(booking.city), 'en'),
+});
+
+function lookOf({ whyNotAdmit, qty }, hasJustEntered, refusal) {
+  const figure = { id: `${qty} orang`, en: people(qty) };
+  if (hasJustEntered) return { tone: 'good', headline: { id: 'Silakan masuk', en: 'Admitted' }, figure };
+  if (whyNotAdmit === 'booking_used') return { tone: 'bad', headline: { id: 'Sudah dipakai', en: 'Already used' } };
+  if (whyNotAdmit) return { tone: 'bad', headline: REFUSED, reason: reasonFor(whyNotAdmit) };
+  const headline = { id: 'Belum masuk', en: 'Valid, not admitted yet' };
+  return { tone: 'warn', headline, figure, reason: refusal && reasonFor(refusal.code) };
+}
+
+function Admission({ qr, result, onResult, onAdmitted, onNext }) {
+  const { booking } = result;
+  const command = useCommand('admitBooking', { id: booking.id });
+  const [hasJustEntered, setJustEntered] = useState(false);
+
+  function markEntered(used) {
+    setJustEntered(true);
+    onAdmitted();
+    onResult({ ...result, booking: { ...booking, ...used } });
+  }
+  // Another gate got there first. If reading again fails too, the refusal stays on the screen.
+  const catchUp = (error) => error.isAnswer && api.checkCode({ qr }).then(onResult, () => {});
+
+  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  return (
+    <Verdict
+      {...(isInDoubt ? IN_DOUBT : lookOf(booking, hasJustEntered, command.error))}
+      isDense
+      facts={factsOf(booking)}
+      onNext={onNext}
+    >
+      {(!booking.whyNotAdmit || command.unanswered) && (
+        <Button
+          {...VERDICT_BUTTON}
+          loading={command.isPending}
+          onClick={() => command.mutate({}, { onSuccess: markEntered, onError: catchUp })}
+        >
+          {isInDoubt ? 'Coba lagi · Try again' : 'Izinkan masuk · Admit'}
+        </Button>
+      )}
+    </Verdict>
+  );
+}
+
+/** A scanned booking. A gate that serves one attraction turns away another's, such as a cheaper one's. */
+export function BookingVerdict({ qr, result, onResult, onNext }) {
+  const [gate, setGate] = useThisGate();
+  const { booking } = result;
+  if (!booking) return <Verdict tone="bad" headline={REFUSED} reason={UNKNOWN} onNext={onNext} />;
+
+  const serveItsGate = () => setGate({ id: booking.attractionId, name: booking.attractionName });
+  if (gate && gate.id !== booking.attractionId) {
+    const facts = { 'Tempat · Place': booking.attractionName, 'Pintu ini · This gate': gate.name };
+    return (
+      <Verdict tone="bad" headline={REFUSED} reason={ELSEWHERE} facts={facts} onNext={onNext}>
+        <Button {...VERDICT_BUTTON} onClick={serveItsGate}>
+          Pindah pintu · Switch gate
+        </Button>
+      </Verdict>
+    );
+  }
+  return <Admission key={booking.id} {...{ qr, result, onResult, onNext }} onAdmitted={serveItsGate} />;
+}
