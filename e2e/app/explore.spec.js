@@ -1,7 +1,16 @@
 import { SECOND_MS } from '@bus-ticket-running/rules';
 import { book, publishAttraction, riderWithPoints } from '../../apps/server/test/support/attractions.js';
 import { buy } from '../../apps/server/test/support/suite.js';
-import { answerCheckout, button, choice, expectStored, openApp, openTab, question, shown } from '../support/app.js';
+import {
+  answerCheckout,
+  button,
+  choice,
+  expectStored,
+  openApp,
+  openTab,
+  question,
+  shown,
+} from '../support/app.js';
 import { expect, expectAccessible, readQrOn, test } from '../support/fixtures.js';
 
 test.use({ serverOptions: { LOCAL_PAYMENT_DELAY_MS: 'never' } });
@@ -10,7 +19,11 @@ const card = (page, name) => button(page, new RegExp(`^${name}`));
 const entryQr = (page) => page.getByRole('img', { name: 'Entry QR' });
 const bookingPath = ({ id, offer }) => `explore/${id}/book/${offer.id}`;
 
-test('Home goes by the city, then by an allowed position that is never sent or stored', async ({ page, context, server }) => {
+test('Home goes by the city, then by an allowed position that is never sent or stored', async ({
+  page,
+  context,
+  server,
+}) => {
   await openApp(page, await server.rider());
   await expect(shown(page, 'Attractions in Jogja')).toBeVisible();
   await expect(card(page, 'Prambanan')).toBeVisible();
@@ -52,7 +65,10 @@ test('the list is searched and filtered, and the map leads to an attraction', as
   await expectAccessible(page);
 });
 
-test('a points booking stands beside the bus tickets, opens offline, and turns used at the gate', async ({ page, context, server }) => {
+test('a points booking stands beside the bus tickets, opens offline, and turns used at the gate', async ({
+  page,
+  server,
+}) => {
   const garden = await publishAttraction(server);
   const rider = await riderWithPoints(server, 250);
   await server.topUp(rider, 'jogja_bus', 50_000);
@@ -74,7 +90,9 @@ test('a points booking stands beside the bus tickets, opens offline, and turns u
   const [booking] = (await rider.listBookings()).items;
   await expectStored(page, booking.qrToken);
 
-  await page.route('**/bookings**', (route) => (route.request().resourceType() === 'document' ? route.continue() : route.abort()));
+  await page.route('**/bookings**', (route) =>
+    route.request().resourceType() === 'document' ? route.continue() : route.abort(),
+  );
   await page.goto(`/app/bookings/${booking.id}`);
   await expect(shown(page, /^Offline/)).toBeVisible();
   expect(await readQrOn(entryQr(page))).toBe(booking.qrToken);
@@ -87,9 +105,16 @@ test('a points booking stands beside the bus tickets, opens offline, and turns u
   await expect(button(page, 'Cancel booking')).toHaveCount(0);
 });
 
-test('a money booking asks again at a new price, goes through checkout, and is refunded on cancelling', async ({ page, server }) => {
+test('a money booking asks again at a new price, goes through checkout, and is refunded on cancelling', async ({
+  page,
+  server,
+}) => {
   server.clock.set('2059-03-03T09:00:00+08:00');
-  const temple = await publishAttraction(server, { name: 'Sample Temple', city: 'bali', closedWeekdays: [7] });
+  const temple = await publishAttraction(server, {
+    name: 'Sample Temple',
+    city: 'bali',
+    closedWeekdays: [7],
+  });
   const rider = await server.rider();
   await openApp(page, rider, bookingPath(temple));
   await page.getByLabel('Visit date').fill('2059-03-09');
@@ -119,18 +144,29 @@ test('a money booking asks again at a new price, goes through checkout, and is r
   await expect(card(page, 'Sample Temple')).toContainText('Cancelled');
 });
 
-for (const [city, zone, offset] of [['jogja', 'WIB', '+07:00'], ['bali', 'WITA', '+08:00']]) {
-  test(`a phone in Los Angeles is refunded a second before the ${zone} deadline, and not a second after`, async ({ page, server }) => {
+for (const [city, zone, offset] of [
+  ['jogja', 'WIB', '+07:00'],
+  ['bali', 'WITA', '+08:00'],
+]) {
+  test(`a phone in Los Angeles is refunded a second before the ${zone} deadline, and not a second after`, async ({
+    page,
+    server,
+  }) => {
     const deadline = Date.parse(`2059-03-09T00:00:00${offset}`);
     server.clock.freeze();
     server.clock.set(deadline - SECOND_MS);
     const place = await publishAttraction(server, { city });
     const rider = await riderWithPoints(server, 200);
     const choices = { visitDate: '2059-03-10' };
-    const [early, late] = [await book(server, rider, place, choices), await book(server, rider, place, choices)];
+    const [early, late] = [
+      await book(server, rider, place, choices),
+      await book(server, rider, place, choices),
+    ];
 
     await openApp(page, rider, `bookings/${early.booking.id}`);
-    expect(await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone)).toBe('America/Los_Angeles');
+    expect(await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone)).toBe(
+      'America/Los_Angeles',
+    );
     await expect(shown(page, `Cancel for a full refund until 9 Mar 2059, 00:00 ${zone}.`)).toBeVisible();
     await button(page, 'Cancel booking').click();
     await button(question(page), 'Cancel booking').click();

@@ -9,7 +9,10 @@ async function photo(background) {
   return { name: 'photo.png', mimeType: 'image/png', buffer: await picture.png().toBuffer() };
 }
 
-test('an admin publishes an attraction, refunds its bookings and reads the report', async ({ page, server }) => {
+test('an admin publishes an attraction, refunds its bookings and reads the report', async ({
+  page,
+  server,
+}) => {
   server.clock.set('2059-03-10T09:00:00+07:00');
   const rider = await server.rider();
   const find = async () => (await rider.listAttractions({ search: 'kite field' })).items;
@@ -49,10 +52,20 @@ test('an admin publishes an attraction, refunds its bookings and reads the repor
   await press(page, 'Publish');
   await finish(page, 'Publish');
   const [field] = await find();
-  expect(field).toMatchObject({ city: 'bali', closedWeekdays: [7], lastEntry: null, fromIdr: 35_000, coverUrl });
+  expect(field).toMatchObject({
+    city: 'bali',
+    closedWeekdays: [7],
+    lastEntry: null,
+    fromIdr: 35_000,
+    coverUrl,
+  });
 
   const attraction = { ...field, offer: field.offers[0] };
-  for (const [qty, visitDate] of [[1, '2059-03-11'], [2, '2059-03-12'], [3, '2059-03-13']]) {
+  for (const [qty, visitDate] of [
+    [1, '2059-03-11'],
+    [2, '2059-03-12'],
+    [3, '2059-03-13'],
+  ]) {
     await bookAndPay(server, rider, attraction, { qty, visitDate });
   }
   await press(page, 'Close a date');
@@ -72,7 +85,9 @@ test('an admin publishes an attraction, refunds its bookings and reads the repor
   await expect(figure(page, 'Sales')).toContainText(/Rp105,000.*After Rp105,000 of refunds/);
   const download = page.waitForEvent('download');
   await press(page, 'Download CSV');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('Kite Field,WITA,6,3,0,210000,105000,105000');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'Kite Field,WITA,6,3,0,210000,105000,105000',
+  );
   await open(page, 'payments');
   await expect(row(page, 'Kite hire × 3')).toContainText('Attraction');
 });
@@ -82,10 +97,16 @@ test.describe('at the gate', () => {
 
   test('staff admit a booking once, on its date, at its own attraction', async ({ page, server, camera }) => {
     server.clock.set('2059-03-10T09:00:00+07:00');
-    const [garden, museum] = [await publishAttraction(server), await publishAttraction(server, { name: 'Sample Museum' })];
+    const [garden, museum] = [
+      await publishAttraction(server),
+      await publishAttraction(server, { name: 'Sample Museum' }),
+    ];
     const rider = await server.rider();
     const visitDate = dateIn(server, 0);
-    const [today, later] = [await bookAndPay(server, rider, garden, { visitDate, qty: 3 }), await bookAndPay(server, rider, garden)];
+    const [today, later] = [
+      await bookAndPay(server, rider, garden, { visitDate, qty: 3 }),
+      await bookAndPay(server, rider, garden),
+    ];
     const elsewhere = await bookAndPay(server, rider, museum, { visitDate });
     const verdict = dialog(page).getByRole('heading');
     async function scan({ qrToken }) {

@@ -62,7 +62,16 @@ test("pins stand on the system's map where it can run, and a tap chooses one", (
 
 test('the picker shows and returns a calendar date, whatever zone the phone is in', () => {
   const onChange = jest.fn();
-  render(<DateTimeInput dateOnly label="Visit date" value="2031-03-02" min="2031-03-01" max="2031-05-30" onChange={onChange} />);
+  render(
+    <DateTimeInput
+      dateOnly
+      label="Visit date"
+      value="2031-03-02"
+      min="2031-03-01"
+      max="2031-05-30"
+      onChange={onChange}
+    />,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Visit date: Sunday, 2 Mar 2031' }));
 
   const { mode, date, onConfirm } = screen.getByTestId('picker').props;

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bookingPhase, nearbyAttractions, nextVisitDates, stateOfBooking, whyNotVisit } from '../src/index.js';
+import {
+  bookingPhase,
+  nearbyAttractions,
+  nextVisitDates,
+  stateOfBooking,
+  whyNotVisit,
+} from '../src/index.js';
 
 const OPEN = { city: 'jogja', closedWeekdays: [], closedDates: [], lastEntry: null };
 
@@ -8,7 +14,10 @@ test("today is the attraction's own: at 23:30 in Jogja, Bali has moved on", () =
   const now = Date.parse('2031-03-02T23:30:00+07:00');
   assert.equal(whyNotVisit(OPEN, '2031-03-02', now), null);
   assert.equal(whyNotVisit({ ...OPEN, city: 'bali' }, '2031-03-02', now), 'date_in_past');
-  assert.deepEqual(['2031-05-31', '2031-06-01'].map((date) => whyNotVisit(OPEN, date, now)), [null, 'visit_too_far']);
+  assert.deepEqual(
+    ['2031-05-31', '2031-06-01'].map((date) => whyNotVisit(OPEN, date, now)),
+    [null, 'visit_too_far'],
+  );
 });
 
 test('the next dates skip a day that is over, closed weekdays and closed dates', () => {
@@ -22,7 +31,10 @@ test('the clock alone moves a booking from upcoming to active to past', () => {
   const booking = { status: 'confirmed', visitDate: '2031-03-02', city: 'bali' };
   const times = ['03-01T23:59:59', '03-02T00:00:00', '03-02T23:59:59', '03-03T00:00:00'];
   const instants = times.map((time) => Date.parse(`2031-${time}+08:00`));
-  assert.deepEqual(instants.map((now) => bookingPhase(booking, now)), ['upcoming', 'active', 'active', 'past']);
+  assert.deepEqual(
+    instants.map((now) => bookingPhase(booking, now)),
+    ['upcoming', 'active', 'active', 'past'],
+  );
   assert.equal(stateOfBooking(booking, instants[3]), 'missed');
 });
 

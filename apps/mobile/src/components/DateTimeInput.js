@@ -11,7 +11,8 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 // The system's picker works in the phone's own zone, so it is handed the same figures in that zone.
-const toPicker = (wallClock) => new Date(wallClock.includes('T') ? `${wallClock}:00` : `${wallClock}T12:00:00`);
+const toPicker = (wallClock) =>
+  new Date(wallClock.includes('T') ? `${wallClock}:00` : `${wallClock}T12:00:00`);
 const fromPicker = (date) => toWallClock(date.getTime(), { offsetMs: -date.getTimezoneOffset() * 60_000 });
 
 /** Picks a date and time in `zone`. `value`, `min` and `max` are wall-clock times, or dates if `dateOnly`. */

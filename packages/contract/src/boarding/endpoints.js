@@ -88,7 +88,7 @@ export const boardingEndpoints = {
   checkCode: {
     method: 'POST',
     path: '/admin/checks',
-    summary: 'Check a proof, ticket or BIB; a pending ride is settled by it',
+    summary: 'Check a proof, ticket, BIB or booking; a pending ride is settled by it',
     access: OPERATOR_ROLES,
     audited: false,
     body: z.object({ qr: QrText }),

@@ -98,8 +98,10 @@ export const BoardingSnapshot = z.object({
 });
 
 export const CheckResult = z.looseObject({
-  subject: z.string().describe('proof, ticket, validator, bib or unknown'),
-  verdict: z.string().describe('boarded, not_boarded, expired or not_valid; a BIB has its own'),
+  subject: z.string().describe('proof, ticket, validator, bib, booking or unknown'),
+  verdict: z
+    .string()
+    .describe('boarded, not_boarded, expired or not_valid; a BIB and a booking have their own'),
   reason: z
     .string()
     .nullable()

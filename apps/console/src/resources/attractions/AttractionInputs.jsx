@@ -13,12 +13,21 @@ export function AttractionInputs({ hasSamplePrices }) {
   return (
     <>
       <TextInput source="name" label="Name" autoFocus />
-      <ChoiceInput source="city" label="City" choices={CITY_NAMES} helperText="Bali is on WITA; the others on WIB." />
+      <ChoiceInput
+        source="city"
+        label="City"
+        choices={CITY_NAMES}
+        helperText="Bali is on WITA; the others on WIB."
+      />
       <ChoiceInput source="category" label="Category" choices={CATEGORY_NAMES} />
       <TextInput source="description" label="Description" multiline minRows={3} />
       <NumberInput source="lat" label="Latitude" helperText="Such as -7.7956." />
       <NumberInput source="lng" label="Longitude" helperText="Such as 110.3695." />
-      <TextInput source="hours" label="Opening hours" helperText="As visitors read them, such as 08:00–17:00." />
+      <TextInput
+        source="hours"
+        label="Opening hours"
+        helperText="As visitors read them, such as 08:00–17:00."
+      />
       <TextInput
         source="lastEntry"
         type="time"

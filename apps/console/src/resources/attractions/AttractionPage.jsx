@@ -2,7 +2,17 @@ import { zoneOfCity } from '@bus-ticket-running/rules';
 import { Button, Typography } from '@mui/material';
 import { Link, useNavigate, useParams } from 'react-router-dom';
 import { useRead } from '../../api/reads.js';
-import { Columns, Command, Facts, Loaded, MAIN_BUTTON, Page, Panel, Section, SIDE_BUTTON } from '../../kit/index.js';
+import {
+  Columns,
+  Command,
+  Facts,
+  Loaded,
+  MAIN_BUTTON,
+  Page,
+  Panel,
+  Section,
+  SIDE_BUTTON,
+} from '../../kit/index.js';
 import { AttractionInputs, detailsOf } from './AttractionInputs.jsx';
 import { describeKind, PublishedPill, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.jsx';
 import { Closures } from './Closures.jsx';
@@ -11,7 +21,10 @@ import { Photos } from './Photos.jsx';
 
 function Actions({ attraction: { id, name, published, fromIdr, fromPoints } }) {
   const navigate = useNavigate();
-  const onceShown = fromIdr || fromPoints ? 'Riders can find and book it at once.' : 'Riders will see it, but it has no offer on sale.';
+  const onceShown =
+    fromIdr || fromPoints
+      ? 'Riders can find and book it at once.'
+      : 'Riders will see it, but it has no offer on sale.';
   return (
     <>
       <Button component={Link} to={`/bookings?attractionId=${id}`}>
@@ -37,7 +50,9 @@ function Actions({ attraction: { id, name, published, fromIdr, fromPoints } }) {
         title={`${published ? 'Withdraw' : 'Publish'} ${name}?`}
         danger={published}
         button={published ? SIDE_BUTTON : MAIN_BUTTON}
-        confirm={() => (published ? 'It leaves the app and its sales stop. Bookings already made stand.' : onceShown)}
+        confirm={() =>
+          published ? 'It leaves the app and its sales stop. Bookings already made stand.' : onceShown
+        }
         done={published ? 'Attraction withdrawn' : 'Attraction published'}
       />
     </>

@@ -60,7 +60,13 @@ export default function AttractionsPage() {
       }
     >
       <FilterBar>
-        <Chips label="City" all="All" choices={CITY_NAMES} value={filters.city} onChange={(city) => setFilters({ city })} />
+        <Chips
+          label="City"
+          all="All"
+          choices={CITY_NAMES}
+          value={filters.city}
+          onChange={(city) => setFilters({ city })}
+        />
         <SearchFilter
           label="Search"
           placeholder="Name or description"

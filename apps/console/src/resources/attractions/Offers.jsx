@@ -13,7 +13,11 @@ const columns = [
 const OfferInputs = () => (
   <>
     <TextInput source="name" label="Name" autoFocus />
-    <RupiahInput source="priceIdr" label="Price" helperText="For one person. Empty if it is only for points." />
+    <RupiahInput
+      source="priceIdr"
+      label="Price"
+      helperText="For one person. Empty if it is only for points."
+    />
     <NumberInput source="pricePoints" label="Price in points" helperText="Empty if it is only for money." />
     <NumberInput source="dailyQuota" label="People a day" />
   </>

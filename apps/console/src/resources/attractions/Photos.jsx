@@ -29,7 +29,11 @@ export function Photos({ attraction: { id, photos } }) {
               {index === 0 ? (
                 <Pill tone="warn">Cover</Pill>
               ) : (
-                <Button size="small" disabled={save.isPending} onClick={() => save.mutate({ order: [url, ...without(url)] })}>
+                <Button
+                  size="small"
+                  disabled={save.isPending}
+                  onClick={() => save.mutate({ order: [url, ...without(url)] })}
+                >
                   Make cover
                 </Button>
               )}
@@ -47,7 +51,11 @@ export function Photos({ attraction: { id, photos } }) {
         ))}
         {photos.length < MAX_ATTRACTION_PHOTOS && (
           <Box inert={save.isPending}>
-            <FilePicker label="Add a photo" accept="image/jpeg,image/png,image/webp" onFile={(file) => save.mutate({ file })}>
+            <FilePicker
+              label="Add a photo"
+              accept="image/jpeg,image/png,image/webp"
+              onFile={(file) => save.mutate({ file })}
+            >
               {save.isPending ? 'Saving…' : undefined}
             </FilePicker>
           </Box>

@@ -5,7 +5,9 @@ import { asLabel, counted, idr, Pill } from '../../kit/index.js';
 export const CITY_NAMES = messages.en.common.cities;
 export const CATEGORY_NAMES = messages.en.explore.categories;
 export const WEEKDAY_NAMES = messages.en.explore.weekdays;
-export const SCENE_NAMES = Object.fromEntries(AttractionScene.options.map((scene) => [scene, asLabel(scene)]));
+export const SCENE_NAMES = Object.fromEntries(
+  AttractionScene.options.map((scene) => [scene, asLabel(scene)]),
+);
 
 export const day = (date) => formatDay(date, 'en');
 export const people = (qty) => `${qty} ${qty === 1 ? 'person' : 'people'}`;

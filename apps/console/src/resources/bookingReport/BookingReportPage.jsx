@@ -1,7 +1,19 @@
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import { Button } from '@mui/material';
 import { useRead } from '../../api/reads.js';
-import { Columns, count, Empty, Figure, FilterBar, Grid, idr, Loaded, Page, Section, useDownload } from '../../kit/index.js';
+import {
+  Columns,
+  count,
+  Empty,
+  Figure,
+  FilterBar,
+  Grid,
+  idr,
+  Loaded,
+  Page,
+  Section,
+  useDownload,
+} from '../../kit/index.js';
 import { PeriodFilter, useReportFilters } from '../finance/period.jsx';
 
 const linesOf = (row) => ({
@@ -21,9 +33,22 @@ function Report({ report: { rows, total } }) {
   return (
     <>
       <Columns minWidth={190}>
-        <Figure gold label="Sales" value={idr(total.netIdr)} note={`After ${idr(total.refundedIdr)} of refunds`} />
-        <Figure label="Points spent" value={count(total.netPoints)} note={`After ${count(total.returnedPoints)} returned`} />
-        <Figure label="People admitted" value={count(total.peopleAdmitted)} note={`${count(total.peopleBooked)} booked in this period`} />
+        <Figure
+          gold
+          label="Sales"
+          value={idr(total.netIdr)}
+          note={`After ${idr(total.refundedIdr)} of refunds`}
+        />
+        <Figure
+          label="Points spent"
+          value={count(total.netPoints)}
+          note={`After ${count(total.returnedPoints)} returned`}
+        />
+        <Figure
+          label="People admitted"
+          value={count(total.peopleAdmitted)}
+          note={`${count(total.peopleBooked)} booked in this period`}
+        />
       </Columns>
       <Section title="By attraction">
         <Grid

@@ -22,7 +22,12 @@ import { RiderLink } from '../riders/RiderLink.jsx';
 
 const STATUSES = BookingStatus.options.map((status) => ({ id: status, name: asLabel(status) }));
 const STATUS_TONES = { pending: 'warn', confirmed: 'good', used: 'info', cancelled: 'bad' };
-const CANCELLED = { visitor: 'By the visitor', unpaid: 'Not paid', operator: 'By an admin', closed: 'Date closed' };
+const CANCELLED = {
+  visitor: 'By the visitor',
+  unpaid: 'Not paid',
+  operator: 'By an admin',
+  closed: 'Date closed',
+};
 
 const describeTotal = ({ paidWith, total }) => (paidWith === 'money' ? idr(total) : counted(total, 'point'));
 
@@ -62,7 +67,10 @@ const columns = [
 
 function bookingButtons(booking) {
   const { id, status, qty, attractionName, visitorName } = booking;
-  const outcome = status === 'confirmed' ? `${describeTotal(booking)} goes back to them` : 'Their unpaid checkout is closed';
+  const outcome =
+    status === 'confirmed'
+      ? `${describeTotal(booking)} goes back to them`
+      : 'Their unpaid checkout is closed';
   return (
     <>
       {booking.whyNotAdmit === null && (
@@ -71,7 +79,9 @@ function bookingButtons(booking) {
           input={{ id }}
           label="Admit"
           title={`Admit ${visitorName ?? 'this visitor'}?`}
-          confirm={() => `${people(qty)} at ${attractionName}. The booking is used up, and this cannot be undone.`}
+          confirm={() =>
+            `${people(qty)} at ${attractionName}. The booking is used up, and this cannot be undone.`
+          }
           done="Booking admitted"
         />
       )}
@@ -83,7 +93,9 @@ function bookingButtons(booking) {
           title="Cancel this booking"
           action="Cancel booking"
           danger
-          confirm={() => `The visit of ${visitorName ?? 'this visitor'} to ${attractionName} is cancelled. ${outcome}, and they are told.`}
+          confirm={() =>
+            `The visit of ${visitorName ?? 'this visitor'} to ${attractionName} is cancelled. ${outcome}, and they are told.`
+          }
           done="Booking cancelled"
         >
           <ReasonInput autoFocus />
@@ -102,7 +114,10 @@ export default function BookingsPage() {
   });
   const attractions = useWholeList('listAllAttractions').data ?? [];
   return (
-    <Page title="Bookings" intro="Visits booked with money or points, newest first. Dates are each attraction's own.">
+    <Page
+      title="Bookings"
+      intro="Visits booked with money or points, newest first. Dates are each attraction's own."
+    >
       <FilterBar>
         <SelectFilter
           label="Attraction"
@@ -111,9 +126,24 @@ export default function BookingsPage() {
           value={filters.attractionId}
           onChange={(attractionId) => setFilters({ attractionId })}
         />
-        <SelectFilter label="Status" all="Any" choices={STATUSES} value={filters.status} onChange={(status) => setFilters({ status })} />
-        <DateFilter label="Visit date" value={filters.visitDate} onChange={(visitDate) => setFilters({ visitDate })} />
-        <SearchFilter label="Visitor" placeholder="Name" value={filters.search} onChange={(search) => setFilters({ search })} />
+        <SelectFilter
+          label="Status"
+          all="Any"
+          choices={STATUSES}
+          value={filters.status}
+          onChange={(status) => setFilters({ status })}
+        />
+        <DateFilter
+          label="Visit date"
+          value={filters.visitDate}
+          onChange={(visitDate) => setFilters({ visitDate })}
+        />
+        <SearchFilter
+          label="Visitor"
+          placeholder="Name"
+          value={filters.search}
+          onChange={(search) => setFilters({ search })}
+        />
       </FilterBar>
       <PagedTable
         label="Bookings"
@@ -122,7 +152,11 @@ export default function BookingsPage() {
         input={{ ...filters, visitDate: DateInput.safeParse(filters.visitDate).data }}
         columns={columns}
         actions={bookingButtons}
-        empty={Object.values(filters).some(Boolean) ? 'No booking matches these filters.' : 'Nobody has booked a visit yet.'}
+        empty={
+          Object.values(filters).some(Boolean)
+            ? 'No booking matches these filters.'
+            : 'Nobody has booked a visit yet.'
+        }
       />
     </Page>
   );

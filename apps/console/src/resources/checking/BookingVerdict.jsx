@@ -23,7 +23,8 @@ const factsOf = (booking) => ({
 function lookOf({ whyNotAdmit, qty }, hasJustEntered, refusal) {
   const figure = { id: `${qty} orang`, en: people(qty) };
   if (hasJustEntered) return { tone: 'good', headline: { id: 'Silakan masuk', en: 'Admitted' }, figure };
-  if (whyNotAdmit === 'booking_used') return { tone: 'bad', headline: { id: 'Sudah dipakai', en: 'Already used' } };
+  if (whyNotAdmit === 'booking_used')
+    return { tone: 'bad', headline: { id: 'Sudah dipakai', en: 'Already used' } };
   if (whyNotAdmit) return { tone: 'bad', headline: REFUSED, reason: reasonFor(whyNotAdmit) };
   const headline = { id: 'Belum masuk', en: 'Valid, not admitted yet' };
   return { tone: 'warn', headline, figure, reason: refusal && reasonFor(refusal.code) };

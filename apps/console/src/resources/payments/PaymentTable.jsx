@@ -1,7 +1,7 @@
 import { dateTime, idr, Noted, PagedTable, StatusPill, TextLink } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 
-export const PURPOSE_NAMES = { topup: 'Top-up', ticket: 'Ticket', event: 'Event' };
+export const PURPOSE_NAMES = { topup: 'Top-up', ticket: 'Ticket', attraction: 'Attraction', event: 'Event' };
 export const METHOD_NAMES = { checkout: 'Checkout', counter: 'Cash at a counter' };
 
 const columns = [

@@ -6,7 +6,13 @@ import KeepBookingsOffline from '../../screens/explore/KeepBookingsOffline';
 import ExploreMapScreen from '../../screens/explore/map/ExploreMapScreen';
 
 export default {
-  tab: { name: 'Explore', path: 'explore', icon: 'compass', label: 'explore.title', component: ExploreScreen },
+  tab: {
+    name: 'Explore',
+    path: 'explore',
+    icon: 'compass',
+    label: 'explore.title',
+    component: ExploreScreen,
+  },
   screens: {
     ExploreMap: { path: 'explore-map', component: ExploreMapScreen },
     Attraction: { path: 'explore/:attractionId', component: AttractionScreen },

@@ -90,9 +90,19 @@ function Visiting({ attraction: { hours, city, closedWeekdays, closedDates }, on
   return (
     <Section title={t('explore.place.visiting')}>
       <RowGroup>
-        <Row icon="time-outline" title={hours} subtitle={t('explore.place.hours', { zone: zoneOfCity(city).name })} />
-        {closed.length > 0 && <Row icon="calendar-outline" title={t('explore.place.closed')} subtitle={closed.join(' · ')} />}
-        <Row icon="arrow-undo-outline" title={t('explore.place.refund')} subtitle={t('explore.place.refundHelp')} />
+        <Row
+          icon="time-outline"
+          title={hours}
+          subtitle={t('explore.place.hours', { zone: zoneOfCity(city).name })}
+        />
+        {closed.length > 0 && (
+          <Row icon="calendar-outline" title={t('explore.place.closed')} subtitle={closed.join(' · ')} />
+        )}
+        <Row
+          icon="arrow-undo-outline"
+          title={t('explore.place.refund')}
+          subtitle={t('explore.place.refundHelp')}
+        />
         <Row icon="map-outline" title={t('explore.place.onMap')} onPress={onMap} />
       </RowGroup>
     </Section>

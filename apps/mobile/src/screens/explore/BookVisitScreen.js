@@ -43,7 +43,10 @@ export default function BookVisitScreen({ navigation, route: { params } }) {
 function termsOf({ visitDate, now }, city, t, format) {
   const deadline = refundDeadline(visitDate, city);
   return now <= deadline
-    ? { tone: 'good', message: t('explore.refundUntil', { time: format.dateTime(deadline, zoneOfCity(city)) }) }
+    ? {
+        tone: 'good',
+        message: t('explore.refundUntil', { time: format.dateTime(deadline, zoneOfCity(city)) }),
+      }
     : { tone: 'accent', message: t('explore.book.noRefund') };
 }
 

@@ -19,7 +19,12 @@ import CancelBooking from './CancelBooking';
 import { BOOKING_TONES, wordParty, wordTotal } from './exploreWords';
 import { useBooking } from './useBookings';
 
-const STATE_ICONS = { pending: 'time-outline', used: 'checkmark', cancelled: 'close', missed: 'calendar-outline' };
+const STATE_ICONS = {
+  pending: 'time-outline',
+  used: 'checkmark',
+  cancelled: 'close',
+  missed: 'calendar-outline',
+};
 
 export default function BookingScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -33,7 +38,10 @@ export default function BookingScreen({ navigation, route: { params } }) {
       title={t('explore.booking.title')}
       footer={
         state === 'pending' && (
-          <Button label={t('explore.booking.pay')} onPress={() => navigation.navigate('Checkout', { paymentId })} />
+          <Button
+            label={t('explore.booking.pay')}
+            onPress={() => navigation.navigate('Checkout', { paymentId })}
+          />
         )
       }
     >

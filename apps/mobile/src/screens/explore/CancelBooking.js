@@ -27,7 +27,11 @@ export default function CancelBooking({ booking }) {
       facts: isPaid
         ? [
             { label: t('explore.cancel.paid'), value: total },
-            { label: t('explore.cancel.refund'), value: expectsRefund ? total : t('explore.cancel.none'), total: true },
+            {
+              label: t('explore.cancel.refund'),
+              value: expectsRefund ? total : t('explore.cancel.none'),
+              total: true,
+            },
           ]
         : undefined,
       confirmLabel: t('explore.cancel.action'),

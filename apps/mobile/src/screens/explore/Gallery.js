@@ -14,7 +14,12 @@ export default function Gallery({ attraction: { name, scene, photos } }) {
 
   return (
     <View style={styles.gallery}>
-      <AttractionCover name={name} scene={scene} coverUrl={shown} style={photos.length > 0 ? styles.photo : styles.art} />
+      <AttractionCover
+        name={name}
+        scene={scene}
+        coverUrl={shown}
+        style={photos.length > 0 ? styles.photo : styles.art}
+      />
       {photos.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View role="radiogroup" aria-label={t('explore.place.photos')} style={styles.thumbs}>

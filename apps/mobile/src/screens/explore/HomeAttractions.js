@@ -24,7 +24,11 @@ export default function HomeAttractions() {
   const { places, isByPosition } = nearbyAttractions(all, { position, city });
   if (places.length === 0) return null;
   const isByCity = city !== 'other' && places[0].city === city;
-  const title = isByPosition ? 'explore.home.near' : isByCity ? 'explore.home.inCity' : 'explore.home.anywhere';
+  const title = isByPosition
+    ? 'explore.home.near'
+    : isByCity
+      ? 'explore.home.inCity'
+      : 'explore.home.anywhere';
 
   return (
     <Section

@@ -50,10 +50,18 @@ export default function VisitFields({ order, city }) {
       <FieldFrame
         label={t('explore.book.people')}
         error={errorOf(faults.qty)}
-        hint={placesLeft > 0 && t('explore.book.placesLeft', { count: placesLeft, places: format.count(placesLeft) })}
+        hint={
+          placesLeft > 0 &&
+          t('explore.book.placesLeft', { count: placesLeft, places: format.count(placesLeft) })
+        }
       >
         <Line spread style={styles.stepper}>
-          <IconButton icon="remove" label={t('explore.book.fewer')} disabled={qty === 1} onPress={() => order.setQty(qty - 1)} />
+          <IconButton
+            icon="remove"
+            label={t('explore.book.fewer')}
+            disabled={qty === 1}
+            onPress={() => order.setQty(qty - 1)}
+          />
           <Text variant="strong" aria-live="polite">
             {t('explore.people', { count: qty })}
           </Text>
@@ -68,7 +76,10 @@ export default function VisitFields({ order, city }) {
       <FieldFrame
         label={t('explore.book.payWith')}
         error={errorOf(faults.paidWith)}
-        hint={order.ways.includes('points') && t('explore.book.youHave', { points: wordPoints(order.points, t, format) })}
+        hint={
+          order.ways.includes('points') &&
+          t('explore.book.youHave', { points: wordPoints(order.points, t, format) })
+        }
       >
         <Chips
           layout="fill"

@@ -4,11 +4,19 @@ export const CATEGORY_ICONS = {
   activity: 'trail-sign-outline',
 };
 
-export const BOOKING_TONES = { pending: 'accent', confirmed: 'good', used: 'info', cancelled: 'bad', missed: 'soft' };
+export const BOOKING_TONES = {
+  pending: 'accent',
+  confirmed: 'good',
+  used: 'info',
+  cancelled: 'bad',
+  missed: 'soft',
+};
 
-export const wordKind = ({ category, city }, t) => `${t(`explore.categories.${category}`)} · ${t(`common.cities.${city}`)}`;
+export const wordKind = ({ category, city }, t) =>
+  `${t(`explore.categories.${category}`)} · ${t(`common.cities.${city}`)}`;
 
-export const wordPoints = (points, t, format) => t('explore.points', { count: points, points: format.count(points) });
+export const wordPoints = (points, t, format) =>
+  t('explore.points', { count: points, points: format.count(points) });
 
 export const wordTotal = ({ paidWith, total }, t, format) =>
   paidWith === 'money' ? format.idr(total) : wordPoints(total, t, format);

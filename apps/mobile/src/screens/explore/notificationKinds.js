@@ -4,7 +4,12 @@ const aboutBooking = {
 };
 
 export const exploreKinds = {
-  booking_confirmed: { ...aboutBooking, icon: 'compass-outline', tone: 'good', words: 'explore.inbox.confirmed' },
+  booking_confirmed: {
+    ...aboutBooking,
+    icon: 'compass-outline',
+    tone: 'good',
+    words: 'explore.inbox.confirmed',
+  },
   booking_cancelled: {
     ...aboutBooking,
     icon: 'close-circle-outline',

@@ -1,6 +1,13 @@
 import { DateInput } from '@bus-ticket-running/contract';
-import { MINUTE_MS, nextVisitDates, priceOfBooking, visitDateRange, whyNotVisit } from '@bus-ticket-running/rules';
+import {
+  MINUTE_MS,
+  nextVisitDates,
+  priceOfBooking,
+  visitDateRange,
+  whyNotVisit,
+} from '@bus-ticket-running/rules';
 import { useState } from 'react';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useRead, useWatch } from '../../hooks/useRead';
@@ -15,7 +22,8 @@ export function useVisitOrder(attraction, offer) {
   const suggestedDates = nextVisitDates(attraction, now, SUGGESTED_DATES);
   const [visitDate, setVisitDate] = useState(suggestedDates[0] ?? range.first);
   const [qty, setQty] = useState(1);
-  const [preferredWay, setPaidWith] = useState('money');
+  const { isOffered: hasCheckout } = useCheckout();
+  const [preferredWay, setPaidWith] = useState(hasCheckout ? 'money' : 'points');
   const ways = ['money', 'points'].filter((way) => priceOfBooking(offer, way, 1) !== null);
   const paidWith = ways.includes(preferredWay) ? preferredWay : ways[0];
   const total = priceOfBooking(offer, paidWith, qty);
@@ -33,7 +41,7 @@ export function useVisitOrder(attraction, offer) {
   const faults = {
     visitDate: whyNot ?? (placesLeft === 0 ? 'sold_out' : null),
     qty: placesLeft > 0 && qty > placesLeft ? 'sold_out' : null,
-    paidWith: paidWith === 'points' && total > points ? 'insufficient_points' : null,
+    paidWith: paidWith === 'points' ? total > points && 'insufficient_points' : !hasCheckout && 'no_checkout',
   };
   return {
     ...{ visitDate, qty, paidWith, setVisitDate, setQty, setPaidWith },

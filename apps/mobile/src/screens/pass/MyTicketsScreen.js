@@ -60,7 +60,10 @@ export default function MyTicketsScreen({ navigation, route: { params } }) {
               label={t('explore.mine.kind')}
               value={kind}
               onChange={setKind}
-              options={Object.keys(PAST_LISTS).map((value) => ({ value, label: t(`explore.mine.kinds.${value}`) }))}
+              options={Object.keys(PAST_LISTS).map((value) => ({
+                value,
+                label: t(`explore.mine.kinds.${value}`),
+              }))}
             />
           )
         }
@@ -70,7 +73,10 @@ export default function MyTicketsScreen({ navigation, route: { params } }) {
               icon="compass-outline"
               title={t('explore.mine.noPast')}
               message={t('explore.mine.noPastHelp')}
-              action={{ label: t('explore.mine.find'), onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }) }}
+              action={{
+                label: t('explore.mine.find'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+              }}
             />
           ) : (
             <EmptyState

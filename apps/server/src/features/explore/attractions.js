@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
-import { hasWords } from './search.js';
+import { hasWords } from '../events/index.js';
 import { mediaUrl } from '../media/index.js';
 import { findDays } from './places.js';
 

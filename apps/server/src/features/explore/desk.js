@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { hasWords } from './search.js';
+import { hasWords } from '../events/index.js';
 import { bookings, changeBookings, findBooking, isHeld, pageOfBookings, presentBooking } from './bookings.js';
 import { cancelForVisitors } from './lifeCycle.js';
 

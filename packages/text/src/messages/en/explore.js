@@ -1,7 +1,15 @@
 export default {
   title: 'Explore',
   categories: { cultural: 'Cultural', adventure_park: 'Adventure park', activity: 'Activity' },
-  weekdays: { 1: 'Mondays', 2: 'Tuesdays', 3: 'Wednesdays', 4: 'Thursdays', 5: 'Fridays', 6: 'Saturdays', 7: 'Sundays' },
+  weekdays: {
+    1: 'Mondays',
+    2: 'Tuesdays',
+    3: 'Wednesdays',
+    4: 'Thursdays',
+    5: 'Fridays',
+    6: 'Saturdays',
+    7: 'Sundays',
+  },
   points_one: '{{points}} point',
   points_other: '{{points}} points',
   people_one: '{{count}} person',
@@ -11,7 +19,13 @@ export default {
   sample: 'Sample',
   notOnSale: 'Not on sale now',
   paidWith: { money: 'Money', points: 'Points' },
-  states: { pending: 'Awaiting payment', confirmed: 'Confirmed', used: 'Used', cancelled: 'Cancelled', missed: 'Expired' },
+  states: {
+    pending: 'Awaiting payment',
+    confirmed: 'Confirmed',
+    used: 'Used',
+    cancelled: 'Cancelled',
+    missed: 'Expired',
+  },
   refundUntil: 'Cancel for a full refund until {{time}}.',
   home: { near: 'Attractions near you', inCity: 'Attractions in {{city}}', anywhere: 'Attractions' },
   list: {
@@ -21,7 +35,12 @@ export default {
     noMatch: 'No attraction matches',
     noMatchHelp: 'Try other words, or another city or category.',
   },
-  filters: { city: 'City', category: 'Category', any: { city: 'Anywhere', category: 'All' }, clear: 'Clear filters' },
+  filters: {
+    city: 'City',
+    category: 'Category',
+    any: { city: 'Anywhere', category: 'All' },
+    clear: 'Clear filters',
+  },
   map: {
     title: 'Map',
     zoomOut: 'Zoom out',
@@ -113,6 +132,9 @@ export default {
   inbox: {
     confirmed: { title: 'Booking confirmed', body: '{{attractionName}}, {{day}}. Your QR is ready.' },
     cancelled: { title: 'Booking cancelled', body: 'The operator cancelled {{attractionName}}, {{day}}.' },
-    refunded: { title: 'Booking cancelled', body: 'The operator cancelled {{attractionName}}, {{day}}. You are refunded in full.' },
+    refunded: {
+      title: 'Booking cancelled',
+      body: 'The operator cancelled {{attractionName}}, {{day}}. You are refunded in full.',
+    },
   },
 };

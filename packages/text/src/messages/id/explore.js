@@ -1,7 +1,15 @@
 export default {
   title: 'Jelajah',
   categories: { cultural: 'Budaya', adventure_park: 'Taman rekreasi', activity: 'Aktivitas' },
-  weekdays: { 1: 'Setiap Senin', 2: 'Setiap Selasa', 3: 'Setiap Rabu', 4: 'Setiap Kamis', 5: 'Setiap Jumat', 6: 'Setiap Sabtu', 7: 'Setiap Minggu' },
+  weekdays: {
+    1: 'Setiap Senin',
+    2: 'Setiap Selasa',
+    3: 'Setiap Rabu',
+    4: 'Setiap Kamis',
+    5: 'Setiap Jumat',
+    6: 'Setiap Sabtu',
+    7: 'Setiap Minggu',
+  },
   points_one: '{{points}} poin',
   points_other: '{{points}} poin',
   people_one: '{{count}} orang',
@@ -11,7 +19,13 @@ export default {
   sample: 'Contoh',
   notOnSale: 'Sedang tidak dijual',
   paidWith: { money: 'Uang', points: 'Poin' },
-  states: { pending: 'Menunggu bayar', confirmed: 'Terkonfirmasi', used: 'Terpakai', cancelled: 'Dibatalkan', missed: 'Kedaluwarsa' },
+  states: {
+    pending: 'Menunggu bayar',
+    confirmed: 'Terkonfirmasi',
+    used: 'Terpakai',
+    cancelled: 'Dibatalkan',
+    missed: 'Kedaluwarsa',
+  },
   refundUntil: 'Bisa dibatalkan dengan pengembalian penuh sampai {{time}}.',
   home: { near: 'Wisata di dekat Anda', inCity: 'Wisata di {{city}}', anywhere: 'Tempat wisata' },
   list: {
@@ -21,7 +35,12 @@ export default {
     noMatch: 'Tidak ada yang cocok',
     noMatchHelp: 'Coba kata lain, atau kota atau kategori lain.',
   },
-  filters: { city: 'Kota', category: 'Kategori', any: { city: 'Semua kota', category: 'Semua' }, clear: 'Hapus filter' },
+  filters: {
+    city: 'Kota',
+    category: 'Kategori',
+    any: { city: 'Semua kota', category: 'Semua' },
+    clear: 'Hapus filter',
+  },
   map: {
     title: 'Peta',
     zoomOut: 'Perkecil',
@@ -113,6 +132,9 @@ export default {
   inbox: {
     confirmed: { title: 'Pesanan terkonfirmasi', body: '{{attractionName}}, {{day}}. QR Anda sudah siap.' },
     cancelled: { title: 'Pesanan dibatalkan', body: 'Pengelola membatalkan {{attractionName}}, {{day}}.' },
-    refunded: { title: 'Pesanan dibatalkan', body: 'Pengelola membatalkan {{attractionName}}, {{day}}. Pembayaran Anda dikembalikan penuh.' },
+    refunded: {
+      title: 'Pesanan dibatalkan',
+      body: 'Pengelola membatalkan {{attractionName}}, {{day}}. Pembayaran Anda dikembalikan penuh.',
+    },
   },
 };

@@ -21,7 +21,9 @@ function groupPlaces(places, pointOf) {
   const groups = [];
   for (const place of places) {
     const { x, y } = pointOf(place);
-    const near = groups.find((group) => Math.max(Math.abs(group.x - x), Math.abs(group.y - y)) < TOUCH_TARGET);
+    const near = groups.find(
+      (group) => Math.max(Math.abs(group.x - x), Math.abs(group.y - y)) < TOUCH_TARGET,
+    );
     if (near) near.members.push(place);
     else groups.push({ x, y, members: [place] });
   }
@@ -32,7 +34,8 @@ function groupPlaces(places, pointOf) {
 const hasRoomForName = (group, groups) =>
   !groups.some((other) => {
     const [across, down] = [Math.abs(other.x - group.x), other.y - group.y];
-    const isOverPin = across < (NAME_WIDTH + TOUCH_TARGET) / 2 && down > 0 && down < TOUCH_TARGET + NAME_HEIGHT / 2;
+    const isOverPin =
+      across < (NAME_WIDTH + TOUCH_TARGET) / 2 && down > 0 && down < TOUCH_TARGET + NAME_HEIGHT / 2;
     return other !== group && (isOverPin || (across < NAME_WIDTH && down >= 0 && down < NAME_HEIGHT));
   });
 
@@ -80,7 +83,13 @@ function Drawing({ inView, size: { width, height }, chosenId, onOpen }) {
     <>
       <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
         {COASTS.map((coast, index) => (
-          <Polygon key={index} points={outlineOf(coast)} fill={colors.card} stroke={colors.fieldEdge} strokeLinejoin="round" />
+          <Polygon
+            key={index}
+            points={outlineOf(coast)}
+            fill={colors.card}
+            stroke={colors.fieldEdge}
+            strokeLinejoin="round"
+          />
         ))}
       </Svg>
       {groups.map((group) => (
