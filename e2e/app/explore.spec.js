@@ -13,8 +13,6 @@ import {
 } from '../support/app.js';
 import { expect, expectAccessible, readQrOn, test } from '../support/fixtures.js';
 
-test.use({ serverOptions: { LOCAL_PAYMENT_DELAY_MS: 'never' } });
-
 const card = (page, name) => button(page, new RegExp(`^${name}`));
 const entryQr = (page) => page.getByRole('img', { name: 'Entry QR' });
 const bookingPath = ({ id, offer }) => `explore/${id}/book/${offer.id}`;

@@ -1,4 +1,5 @@
-import { useNavigate } from 'react-router-dom';
+import { useState } from 'react';
+import { Navigate } from 'react-router-dom';
 import {
   Chips,
   Command,
@@ -38,8 +39,10 @@ const columns = [
 ];
 
 export default function AttractionsPage() {
-  const navigate = useNavigate();
+  const [created, setCreated] = useState(null);
   const [filters, setFilters] = useFilters({ search: undefined, city: undefined });
+  // Only once the dialog has gone, or its guard would take this for leaving unsaved text.
+  if (created) return <Navigate to={`/attractions/${created.id}`} />;
   return (
     <Page
       title="Attractions"
@@ -53,7 +56,7 @@ export default function AttractionsPage() {
           button={MAIN_BUTTON}
           asksToDiscard
           done="Draft saved"
-          onDone={({ id }) => navigate(`/attractions/${id}`)}
+          onDone={setCreated}
         >
           <AttractionInputs />
         </Command>

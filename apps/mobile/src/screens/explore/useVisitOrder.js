@@ -41,7 +41,10 @@ export function useVisitOrder(attraction, offer) {
   const faults = {
     visitDate: whyNot ?? (placesLeft === 0 ? 'sold_out' : null),
     qty: placesLeft > 0 && qty > placesLeft ? 'sold_out' : null,
-    paidWith: paidWith === 'points' ? total > points && 'insufficient_points' : !hasCheckout && 'no_checkout',
+    paidWith:
+      paidWith === 'points'
+        ? total > points && 'insufficient_points'
+        : !hasCheckout && 'no_checkout_for_visits',
   };
   return {
     ...{ visitDate, qty, paidWith, setVisitDate, setQty, setPaidWith },

@@ -2,6 +2,7 @@ export const exploreFields = {
   time_of_day: 'Enter a time such as 16:30.',
   offer_price_needed: 'Give a price in rupiah, in points or both.',
   not_sold_this_way: 'This ticket cannot be paid for that way.',
+  no_checkout_for_visits: 'Online payment is not available here, so visits are booked with points.',
   too_many_attraction_photos: 'An attraction can have 8 photos at most.',
   closure_in_past: 'Choose today or a later date.',
   fixed_by_bookings: 'This cannot change once visits have been booked.',

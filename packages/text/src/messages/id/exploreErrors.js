@@ -2,6 +2,7 @@ export const exploreFields = {
   time_of_day: 'Masukkan jam, misalnya 16:30.',
   offer_price_needed: 'Isi harga dalam rupiah, poin, atau keduanya.',
   not_sold_this_way: 'Tiket ini tidak bisa dibayar dengan cara itu.',
+  no_checkout_for_visits: 'Pembayaran online tidak tersedia di sini, jadi kunjungan dipesan dengan poin.',
   too_many_attraction_photos: 'Satu tempat wisata bisa punya paling banyak 8 foto.',
   closure_in_past: 'Pilih hari ini atau tanggal sesudahnya.',
   fixed_by_bookings: 'Ini tidak bisa diubah setelah ada pesanan.',
