@@ -1,6 +1,7 @@
 import { isShipped } from '@bus-ticket-running/rules';
+import { useState } from 'react';
 import { FormDataConsumer } from 'react-admin';
-import { useNavigate } from 'react-router-dom';
+import { Navigate } from 'react-router-dom';
 import {
   Chips,
   ChoiceInput,
@@ -37,7 +38,9 @@ const columns = [
 
 export default function RewardsPage() {
   const [{ type }, setFilters] = useFilters({ type: undefined });
-  const navigate = useNavigate();
+  // Leaving waits for the dialog to close, or its guard would ask about discarding what was just saved.
+  const [added, setAdded] = useState(null);
+  if (added) return <Navigate to={added.id} />;
   return (
     <Page
       title="Rewards"
@@ -51,7 +54,7 @@ export default function RewardsPage() {
           button={MAIN_BUTTON}
           asksToDiscard
           done="Saved. Add stock, then publish it."
-          onDone={({ id }) => navigate(id)}
+          onDone={setAdded}
         >
           <ChoiceInput source="type" label="Type" choices={REWARD_TYPE_NAMES} />
           <FormDataConsumer>
