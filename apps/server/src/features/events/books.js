@@ -53,6 +53,11 @@ export const eventChecks = {
     full join (${trueBoard(sql`true`)}) fresh using (user_id, category_id)
     where (stored.source, stored.value, stored.rank) is distinct from (fresh.source, fresh.value, fresh.rank)`,
 
+  "Each category's finishers are the runners on its leaderboard": sql`
+    select id from event_categories
+    left join (select category_id as id, count(*) as ranked from leaderboard_entries group by 1) board using (id)
+    where finishers <> coalesce(ranked, 0)`,
+
   'A cancelled entry holds no free ticket': sql`
     select registrations.id from tickets join registrations on registrations.id = grant_ref_id
     where tickets.status = 'active' and registrations.status = 'cancelled'`,

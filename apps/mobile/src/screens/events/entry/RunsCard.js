@@ -17,6 +17,8 @@ export default function RunsCard({ entry }) {
   const { event, category, phoneResult } = entry;
   const isOn = event.status === 'under_way';
   const isChallenge = event.kind === 'challenge';
+  // Distance run is cut to 10 m, so what is left is raised to it, and the two add up.
+  const leftM = Math.ceil((category.distanceM - phoneResult) / 10) * 10;
   if (phoneResult === null && (!isOn || event.officiallyTimed)) return null;
 
   return (
@@ -27,7 +29,7 @@ export default function RunsCard({ entry }) {
           <ProgressBar share={phoneResult / category.distanceM} label={t('events.runs.progress')} />
           <Text variant="bodyStrong">
             {t('events.runs.toGo', {
-              left: format.distance(category.distanceM - phoneResult),
+              left: format.distance(leftM, { decimals: 2 }),
               goal: format.distance(category.distanceM),
             })}
           </Text>

@@ -34,7 +34,7 @@ export async function saveResults(work, event, results) {
   await updateMany(work.db, 'registrations', rows);
   await rankCategories(
     work,
-    results.map(({ entry }) => entry),
+    results.map(({ entry }) => ({ ...entry, event })),
   );
   await queueTask(work, event, 'results');
 }
@@ -42,7 +42,7 @@ export async function saveResults(work, event, results) {
 async function findEntriesByBib(db, event) {
   const codeOf = new Map(event.categories.map(({ id, code }) => [id, code]));
   const { rows } = await sql`
-    select id, event_id, category_id, bib_number, status, result_sec, result_source,
+    select id, user_id, event_id, category_id, bib_number, status, result_sec, result_source,
       (select display_name from users where id = user_id) as runner_name
     from registrations where event_id = ${event.id} and bib_number is not null`.execute(db);
   return indexBy(rows, (entry) => formatBib(codeOf.get(entry.categoryId), entry.bibNumber));

@@ -1,7 +1,7 @@
 import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
-import { distinct } from '../../../platform/lists.js';
+import { distinct, groupBy } from '../../../platform/lists.js';
 import { followedBy } from '../../community/index.js';
 import { categoryOf, findVisibleEvent } from '../events.js';
 
@@ -19,6 +19,7 @@ export const trueBoard = (isWanted) => sql`
   ) results
   where value is not null`;
 
+/** Ranks a category afresh, writing only the rows that differ. */
 const rankCategory = (db, categoryId) =>
   sql`
     with fresh as materialized (${trueBoard(sql`category_id = ${categoryId}`)}), dropped as (
@@ -36,9 +37,43 @@ const rankCategory = (db, categoryId) =>
     db,
   );
 
-/** Ranks afresh the categories of entries whose events are locked, writing only the rows that differ. */
+/** `rankCategory` for one changed result, as when a run arrives. Only those whom it passes are touched. */
+async function moveOnBoard(db, { id, userId, categoryId, event }) {
+  // Lower is better, and any phone result comes after every official one.
+  const placing = sql`(source = 'phone')::int * 1e12::float8 + value * ${event.kind === 'race' ? 1 : -1}::int`;
+  const isOwn = sql`category_id = ${categoryId} and user_id = ${userId}`;
+  const isOther = sql`category_id = ${categoryId} and user_id <> ${userId}`;
+  const fresh = trueBoard(sql`registrations.id = ${id}`);
+  const { rows } = await sql`select
+    (select ${placing} from leaderboard_entries where ${isOwn}) as before,
+    (select ${placing} from (${fresh}) own) as after`.execute(db);
+  const [{ before, after }] = rows;
+  if (before === after) return;
+
+  const isBehind = (other) => (other === null ? sql`false` : sql`(${placing} > ${other})`);
+  await sql`
+    with passed as (
+      update leaderboard_entries set rank = rank + ${isBehind(after)}::int - ${isBehind(before)}::int
+      where ${isOther} and ${isBehind(after)} <> ${isBehind(before)}
+    ), counted as (
+      update event_categories set finishers = finishers + ${(after !== null) - (before !== null)}
+      where id = ${categoryId}
+    )
+    delete from leaderboard_entries where ${isOwn}`.execute(db);
+  await sql`
+    insert into leaderboard_entries (user_id, category_id, bib_number, source, value, rank)
+    select user_id, category_id, bib_number, source, value,
+      (select count(*) + 1 from leaderboard_entries where ${isOther} and ${placing} < ${after})
+    from (${fresh}) own`.execute(db);
+}
+
+/** Brings the boards into line with changed entries, whose events are locked. */
 export async function rankCategories(work, entries) {
-  for (const id of distinct(entries.map((entry) => entry.categoryId))) await rankCategory(work.db, id);
+  const entriesIn = groupBy(entries, (entry) => entry.categoryId);
+  for (const id of distinct(entries.map((entry) => entry.categoryId))) {
+    const [first, ...others] = entriesIn(id);
+    await (others.length === 0 ? moveOnBoard(work.db, first) : rankCategory(work.db, id));
+  }
   for (const id of distinct(entries.map((entry) => entry.eventId))) {
     work.broadcast('leaderboard', id);
     work.broadcast('events', id);
