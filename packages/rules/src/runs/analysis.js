@@ -25,13 +25,15 @@ function indexAt(points, atM) {
   return low;
 }
 
-/** A field's value on first reaching a distance, read between the two points around it. */
-export function valueAt(points, field, atM) {
-  const index = indexAt(points, atM);
-  const [from, to] = [points[index - 1], points[index]];
-  if (!from || to.atM <= atM) return to[field];
+function valueBefore(points, index, field, atM) {
+  const to = points[index];
+  if (index === 0 || to.atM <= atM) return to[field];
+  const from = points[index - 1];
   return from[field] + ((to[field] - from[field]) * (atM - from.atM)) / (to.atM - from.atM);
 }
+
+/** A field's value on first reaching a distance, read between the two points around it. */
+export const valueAt = (points, field, atM) => valueBefore(points, indexAt(points, atM), field, atM);
 
 function heartRateOver(path, fromM, toM) {
   let [beatMs, measuredMs] = [0, 0];
@@ -88,12 +90,17 @@ export function fastestSec(path, distanceM, clock) {
   if (totalM < distanceM - ROUNDING_M) return null;
   const spanM = Math.min(distanceM, totalM);
   // The fastest stretch starts or ends at a fix.
-  let bestMs = Infinity;
+  let [bestMs, ahead, behind] = [Infinity, 0, 0];
   for (const point of path) {
-    if (point.atM + spanM <= totalM) {
-      bestMs = Math.min(bestMs, valueAt(path, clock, point.atM + spanM) - point[clock]);
+    const [toM, fromM] = [point.atM + spanM, point.atM - spanM];
+    if (toM <= totalM) {
+      while (path[ahead].atM < toM) ahead += 1;
+      bestMs = Math.min(bestMs, valueBefore(path, ahead, clock, toM) - point[clock]);
     }
-    if (point.atM > spanM) bestMs = Math.min(bestMs, point[clock] - valueAt(path, clock, point.atM - spanM));
+    if (fromM > 0) {
+      while (path[behind].atM < fromM) behind += 1;
+      bestMs = Math.min(bestMs, point[clock] - valueBefore(path, behind, clock, fromM));
+    }
   }
   return bestMs / SECOND_MS;
 }

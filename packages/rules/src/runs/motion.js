@@ -31,7 +31,18 @@ function settle({ path, climb }, point) {
   path.push(point);
 }
 
-const withTotals = (fix, { atM, movingMs, segment }) => ({ ...fix, atM, movingMs, segment });
+// Spelt out, because objects made by spreading and adding are several times slower to read.
+const withTotals = ({ t, lat, lng, altM, accuracyM, hr }, { atM, movingMs, segment }) => ({
+  t,
+  lat,
+  lng,
+  altM,
+  accuracyM,
+  hr,
+  segment,
+  atM,
+  movingMs,
+});
 
 function decideStep(motion, isRunning) {
   const { pending, totals } = motion;

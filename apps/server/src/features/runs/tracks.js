@@ -62,6 +62,7 @@ export async function measureRun(call, readings) {
   await nextTurn();
   const hiddenZones = hiddenZonesOf(path, secretOf(call, call.caller.id));
   const shown = cutZones(path, hiddenZones);
+  await nextTurn();
   return {
     run,
     track: {
