@@ -74,6 +74,7 @@ function VisitForm({ attraction, offer, navigation }) {
         { label: t('explore.book.total'), value: price, total: true },
       ].filter(Boolean),
       confirmLabel: t(`explore.book.confirm.${paidWith}`),
+      cancelLabel: t('common.notNow'),
     });
     if (!agreed) return;
     const { reply } = await create.run(

@@ -9,6 +9,7 @@ import { usePagedRead } from '../../hooks/useRead';
 import AttractionCard from './AttractionCard';
 import NoPlaces from './NoPlaces';
 import PlaceFilters from './PlaceFilters';
+import { useCurrentBookings } from './useBookings';
 
 // A search is soon forgotten, so that it never crowds a booking out of the phone's storage.
 const PASSING = { gcTime: MINUTE_MS };
@@ -19,6 +20,7 @@ export default function ExploreScreen({ navigation }) {
   const [filters, setFilters] = useState({});
   const query = { ...filters, ...(search && { search }) };
   const list = usePagedRead('listAttractions', query, Object.keys(query).length > 0 && PASSING);
+  const [nextVisit] = useCurrentBookings().items;
 
   return (
     <Screen
@@ -29,7 +31,7 @@ export default function ExploreScreen({ navigation }) {
           <IconButton
             icon="ticket-outline"
             label={t('pass.tickets.title')}
-            onPress={() => navigation.navigate('MyTickets')}
+            onPress={() => navigation.navigate('MyTickets', { bookingId: nextVisit?.id })}
           />
           <IconButton
             icon="map-outline"

@@ -30,7 +30,11 @@ export default function VisitFields({ order, city }) {
 
   return (
     <>
-      <FieldFrame label={t('explore.book.date')} error={errorOf(faults.visitDate)}>
+      <FieldFrame
+        label={t('explore.book.date')}
+        error={errorOf(faults.visitDate)}
+        hint={!faults.visitDate && format.day(order.visitDate)}
+      >
         <Chips
           layout="fill"
           label={t('explore.book.nextDates')}

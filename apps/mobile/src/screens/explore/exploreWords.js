@@ -1,5 +1,5 @@
 export const CATEGORY_ICONS = {
-  cultural: 'library-outline',
+  cultural: 'flower-outline',
   adventure_park: 'rocket-outline',
   activity: 'trail-sign-outline',
 };

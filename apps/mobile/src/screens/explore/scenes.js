@@ -79,9 +79,22 @@ const SLIDES = [
   box(236, 138, 3, 42),
 ];
 
-const ELEPHANT =
-  'M0 0v-22q-9 -12 -3 -28q8 -14 30 -12q10 0 17 -3q16 -6 22 8q3 10 2 22q0 12 8 14l-2 5q-12 -2 -14 -18q-5 3 -11 0l-1 34h-10l-2 -20q-12 3 -23 -1l-3 21Z';
-const elephant = (x, ground) => `M${x} ${ground}${ELEPHANT.slice('M0 0'.length)}`;
+const FORT = [
+  'M92 182V140H168V112L200 94L232 112V140H308V182H212V152a12 12 0 0 0 -24 0V182Z',
+  ...[104, 120, 136, 152, 240, 256, 272, 288].map((x) => box(x, 134, 8, 7)),
+  ...[88, 312].map((x) =>
+    tower(x, 184, 1, [
+      [14, 0],
+      [10, 58],
+      [14, 58],
+      [0, 74],
+    ]),
+  ),
+  'M199 96V62h20l-5 6l5 6h-18V96Z',
+];
+
+const elephant = (x, ground) =>
+  `M${x} ${ground}v-22q-9 -12 -3 -28q8 -14 30 -12q10 0 17 -3q16 -6 22 8q3 10 2 22q0 12 8 14l-2 5q-12 -2 -14 -18q-5 3 -11 0l-1 34h-10l-2 -20q-12 3 -23 -1l-3 21Z`;
 const bird = (x, y, span) =>
   `M${x} ${y}q${-span / 2} ${-span * 0.8} ${-span} ${-span / 3}q${span / 2} ${-span / 8} ${span} ${span * 0.6}q${span / 2} ${-span * 0.73} ${span} ${-span * 0.6}q${-span / 2} ${-span * 0.47} ${-span} ${span / 3}Z`;
 const boat = (x, y) => [
@@ -131,6 +144,10 @@ export const SCENES = {
         ...palm(322, 178, 80, -8),
       ],
     ],
+  },
+  fort: {
+    sun: { cx: 276, cy: 88, r: 28 },
+    land: [[VOLCANO], [HILLS], [SHORE, ...FORT, ...palm(44, 186, 76, 8)]],
   },
   shrines: {
     sun: { cx: 272, cy: 112, r: 34 },
@@ -226,6 +243,23 @@ export const SCENES = {
         bird(262, 58, 10),
         bird(150, 52, 7),
         bird(288, 44, 6),
+      ],
+    ],
+  },
+  birds: {
+    sun: { cx: 200, cy: 104, r: 40 },
+    land: [
+      [RIDGES],
+      [HILLS],
+      [
+        SHORE,
+        ...palm(70, 186, 96, 14),
+        ...palm(108, 182, 58, 8),
+        ...palm(332, 178, 84, -12),
+        bird(200, 104, 26),
+        bird(154, 66, 13),
+        bird(254, 72, 16),
+        bird(268, 116, 9),
       ],
     ],
   },

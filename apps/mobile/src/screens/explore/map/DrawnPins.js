@@ -6,7 +6,7 @@ import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { colors, inks, tints } from '../../../styles/colors';
+import { colors, inks } from '../../../styles/colors';
 import { radii, TOUCH_TARGET } from '../../../styles/metrics';
 import { fitToFrame } from '../../../utils/mapFrame';
 import { CATEGORY_ICONS } from '../exploreWords';
@@ -86,7 +86,7 @@ function Drawing({ inView, size: { width, height }, chosenId, onOpen }) {
           <Polygon
             key={index}
             points={outlineOf(coast)}
-            fill={colors.card}
+            fill={colors.control}
             stroke={colors.fieldEdge}
             strokeLinejoin="round"
           />
@@ -135,7 +135,7 @@ function Pin({ group: { x, y, members }, isChosen, isNamed, onPress }) {
           maxFontSizeMultiplier={1}
           style={[styles.name, { left: x - NAME_WIDTH / 2, top: y + TOUCH_TARGET / 2 - 3 }]}
         >
-          {isGroup ? `${name} +${members.length - 1}` : name}
+          {name}
         </Text>
       )}
     </>
@@ -143,7 +143,7 @@ function Pin({ group: { x, y, members }, isChosen, isNamed, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  sea: { flex: 1, overflow: 'hidden', backgroundColor: tints.info },
+  sea: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   zoomOut: { position: 'absolute', top: 8, right: 8 },
   target: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 5 },
   pin: {

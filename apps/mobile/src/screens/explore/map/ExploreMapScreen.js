@@ -74,7 +74,7 @@ function Shelf({ places, chosenId }) {
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: gutters.list, paddingBottom: 12, gap: 12 },
-  stage: { flex: 1, backgroundColor: colors.page },
+  stage: { flex: 1, borderTopWidth: 1, borderColor: colors.hairlineStrong },
   shelf: {
     flexGrow: 0,
     flexShrink: 0,
