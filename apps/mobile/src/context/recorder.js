@@ -47,7 +47,8 @@ function findLimit() {
 }
 
 async function matchGps() {
-  if (!isRecording()) return gps.stop();
+  // If it will not stop now, its next position asks again.
+  if (!isRecording()) return gps.stop().catch(() => {});
   try {
     await gps.start();
   } catch {
@@ -58,7 +59,7 @@ async function matchGps() {
 
 /** Has the GPS on while recording, and off otherwise. Android lets it start only while the app is in front. */
 export function steerGps() {
-  steering = steering.then(matchGps, matchGps);
+  steering = steering.then(matchGps);
   return steering;
 }
 

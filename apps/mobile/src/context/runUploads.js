@@ -52,7 +52,9 @@ async function sendEach() {
 /** Sends the finished runs. One that gets no answer waits for the next call, and a refused one for its runner. */
 export const sendRuns = () => (sending ??= sendEach().finally(() => (sending = null)));
 
+/** Tries a run again at its runner's word, and rejects if it still has no answer. */
 export async function retryRun(runId) {
   await saveRuns({ unsent: withRefusal(runId, undefined) });
   await sendRuns();
+  if (unsent().some(({ id, refusal }) => id === runId && !refusal)) throw new Error('The run was not sent.');
 }

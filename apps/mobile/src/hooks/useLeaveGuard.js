@@ -3,6 +3,15 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ask } from '../context/overlays';
 
+export const askToDropTyping = (t) =>
+  ask({
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    destructive: true,
+  });
+
 /** Asks before a screen with unsaved typing is left. Call the returned function once it is saved. */
 export function useLeaveGuard(hasUnsavedInput) {
   const { t } = useTranslation();
@@ -10,14 +19,7 @@ export function useLeaveGuard(hasUnsavedInput) {
   const saved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    };
-    if (saved.current || (await ask(question))) navigation.dispatch(data.action);
+    if (saved.current || (await askToDropTyping(t))) navigation.dispatch(data.action);
   });
 
   return () => {

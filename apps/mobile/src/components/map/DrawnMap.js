@@ -44,6 +44,7 @@ function Drawing({ legs, pins, chosenPin, width, height }) {
         pins.filter((pin) => pin.major && pin.name),
         place,
       );
+  const isCornerTaken = named.map(place).some(({ x, y }) => x < width / 2 && y > height - 4 * NAME_HEIGHT);
   const dot = (pin) => {
     const { x, y } = place(pin);
     return { cx: x, cy: y };
@@ -74,8 +75,19 @@ function Drawing({ legs, pins, chosenPin, width, height }) {
         <PinName key={index} name={pin.name} at={place(pin)} width={width} height={height} />
       ))}
       {barM && (
-        <View style={[styles.scaleBar, { width: barM / metresPerPoint }]}>
-          <Text variant="caption" tone="soft" maxFontSizeMultiplier={1} style={styles.scaleWords}>
+        <View
+          style={[
+            styles.scaleBar,
+            isCornerTaken ? styles.right : styles.left,
+            { width: barM / metresPerPoint },
+          ]}
+        >
+          <Text
+            variant="caption"
+            tone="soft"
+            maxFontSizeMultiplier={1}
+            style={[styles.scaleWords, isCornerTaken && styles.wordsRight]}
+          >
             {barM >= 1000 ? `${barM / 1000} km` : `${barM} m`}
           </Text>
         </View>
@@ -115,6 +127,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.control,
   },
-  scaleBar: { position: 'absolute', left: 14, bottom: 10, borderBottomWidth: 1, borderColor: inks.soft },
+  scaleBar: { position: 'absolute', bottom: 10, borderBottomWidth: 1, borderColor: inks.soft },
+  left: { left: 14 },
+  right: { right: 14 },
   scaleWords: { width: LONGEST_BAR },
+  wordsRight: { alignSelf: 'flex-end', textAlign: 'right' },
 });

@@ -83,7 +83,7 @@ export default {
       interrupted: 'Your run was interrupted, and has been recovered. Resume it or finish it.',
       noGps: 'The GPS would not start. Check that location is on, then resume.',
       longest:
-        'This run has reached the limit of {{hours}} hours or 100,000 GPS points. Finish it and start another.',
+        'This run has reached the limit of {{hours}} hours or {{fixes}} GPS points. Finish it and start another.',
       noRoom: 'Runs that wait to upload have used up the room on this phone. Go online, then resume.',
     },
     unsaved: "Your phone's storage is full, so this run is lost if the app closes. Free some space.",
@@ -105,6 +105,7 @@ export default {
     help: 'It is saved on this phone and uploads by itself. It earns its points if it arrives within {{days}} days.',
     refused: 'Not uploaded',
     send: 'Upload now',
+    stillWaiting: 'It could not be uploaded yet. We will keep trying.',
     removeMessage: 'Only this phone has it. This cannot be undone.',
   },
   fewerPoints: {
@@ -200,6 +201,7 @@ export default {
     title: 'Import',
     help: 'Bring in a run from a watch or another app as a GPX or TCX file. It starts private and counts in your statistics, but not for points or events.',
     choose: 'Choose a file',
+    seeLine: 'The problem is on line {{line}}.',
     untitled: 'Imported run',
     imported: 'Run imported',
     known: 'You already have this run',

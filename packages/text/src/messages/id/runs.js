@@ -80,7 +80,7 @@ export default {
       interrupted: 'Rekaman lari Anda sempat terputus dan sudah dipulihkan. Lanjutkan atau selesaikan.',
       noGps: 'GPS tidak mau menyala. Pastikan lokasi aktif, lalu lanjutkan.',
       longest:
-        'Lari ini sudah mencapai batas {{hours}} jam atau 100.000 titik GPS. Selesaikan, lalu mulai yang baru.',
+        'Lari ini sudah mencapai batas {{hours}} jam atau {{fixes}} titik GPS. Selesaikan, lalu mulai yang baru.',
       noRoom:
         'Ruang di ponsel ini habis oleh lari yang belum diunggah. Sambungkan ke internet, lalu lanjutkan.',
     },
@@ -104,6 +104,7 @@ export default {
     help: 'Lari tersimpan di ponsel ini dan akan terunggah sendiri. Poin diberikan jika terunggah dalam {{days}} hari.',
     refused: 'Gagal diunggah',
     send: 'Unggah sekarang',
+    stillWaiting: 'Belum bisa diunggah. Kami akan terus mencoba.',
     removeMessage: 'Lari ini hanya ada di ponsel ini. Ini tidak bisa dibatalkan.',
   },
   fewerPoints: {
@@ -201,6 +202,7 @@ export default {
     title: 'Impor',
     help: 'Masukkan lari dari jam tangan atau aplikasi lain sebagai berkas GPX atau TCX. Awalnya pribadi dan masuk statistik, tetapi tidak dihitung untuk poin atau event.',
     choose: 'Pilih berkas',
+    seeLine: 'Masalahnya ada di baris {{line}}.',
     untitled: 'Lari hasil impor',
     imported: 'Lari diimpor',
     known: 'Lari ini sudah ada',

@@ -8,6 +8,7 @@ import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 import { toast } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
+import { describeError } from '../../../services/language';
 import { pickFile } from '../../../services/pickFile';
 
 export default function ImportCard() {
@@ -24,8 +25,10 @@ export default function ImportCard() {
     if (file.size > MAX_RUN_FILE_BYTES) {
       return setProblem(t('runs.files.tooLarge', { megabytes: MAX_RUN_FILE_BYTES / 2 ** 20 }));
     }
-    const { reply } = await importing.run({ file, title: t('runs.files.untitled') });
-    if (!reply) return;
+    const { reply, error } = await importing.run({ file, title: t('runs.files.untitled') });
+    if (error?.details?.line)
+      setProblem(`${describeError(error)} ${t('runs.files.seeLine', { line: error.details.line })}`);
+    if (error) return;
     toast(t(reply.isNew ? 'runs.files.imported' : 'runs.files.known'));
     navigation.navigate('Run', { runId: reply.run.id });
   }

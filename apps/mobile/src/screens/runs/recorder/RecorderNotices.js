@@ -1,12 +1,14 @@
-import { MAX_RUN_HOURS } from '@bus-ticket-running/rules';
+import { MAX_RUN_FIXES, MAX_RUN_HOURS } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useRuns } from '../../../context/runs';
+import { useFormat } from '../../../hooks/useFormat';
 
 /** Why a run was paused for its runner, and what may cost them part of it. */
 export default function RecorderNotices({ location: { access, askForAlways } }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const hasStarted = useRuns((runs) => runs.recording !== null);
   const why = useRuns((runs) => runs.recording?.why);
   const isUnsaved = useRuns((runs) => runs.isUnsaved);
@@ -16,7 +18,10 @@ export default function RecorderNotices({ location: { access, askForAlways } }) 
       {why && (
         <Notice
           tone={why === 'interrupted' ? 'good' : 'bad'}
-          message={t(`runs.recorder.pausedBecause.${why}`, { hours: MAX_RUN_HOURS })}
+          message={t(`runs.recorder.pausedBecause.${why}`, {
+            hours: MAX_RUN_HOURS,
+            fixes: format.count(MAX_RUN_FIXES),
+          })}
         />
       )}
       {isUnsaved && <Notice tone="bad" message={t('runs.recorder.unsaved')} />}

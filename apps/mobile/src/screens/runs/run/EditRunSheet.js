@@ -5,8 +5,8 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
-import { ask } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
+import { askToDropTyping } from '../../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import VisibilityChoice from '../VisibilityChoice';
 
@@ -22,14 +22,7 @@ export default function EditRunSheet({ run, onClose }) {
   });
 
   async function leave() {
-    const question = {
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    };
-    if (!isDirty || (await ask(question))) onClose();
+    if (!isDirty || (await askToDropTyping(t))) onClose();
   }
 
   return (

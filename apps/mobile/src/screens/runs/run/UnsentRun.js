@@ -63,7 +63,7 @@ export default function UnsentRun({ run }) {
           size="small"
           label={t('runs.unsent.send')}
           task={() => retryRun(run.id)}
-          failure={t('refusals.server_error')}
+          failure={t('runs.unsent.stillWaiting')}
         />
       </Notice>
       <RunMap route={analysis?.route ?? run.outline} />
