@@ -37,6 +37,11 @@ test('an admin sets up an authenticator, needs a fresh code each time, and reset
   await enterCode(page, codeNow());
   await expect(page.getByRole('navigation')).toBeVisible();
 
+  await press(page, 'Change password');
+  await fill(page, { 'Current password': ADMIN.password, 'New password': 'sample new password' });
+  await finish(page, 'Change password');
+  await expect(server.anonymous.signIn(ADMIN)).rejects.toMatchObject({ code: 'wrong_password' });
+
   const credentials = { identifier: 'second@example.test', password: 'sample second password' };
   await open(page, 'operators');
   await press(page, 'Add operator');

@@ -9,6 +9,7 @@ insert into installation (mode) select 'demo' where exists (select from users);
 create table open_checkouts (
   payment_id uuid primary key references payments,
   language text not null,
+  page_url text,
   ask_at timestamptz not null
 );
 create index on open_checkouts (ask_at);

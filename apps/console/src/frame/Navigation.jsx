@@ -5,6 +5,7 @@ import { NavLink } from 'react-router-dom';
 import { currentOperator, mayCall } from '../api/session.js';
 import { colors, ROLE_NAMES } from '../kit/index.js';
 import { Brand } from './Brand.jsx';
+import { ChangePassword } from './ChangePassword.jsx';
 
 const linkStyle = {
   display: 'flex',
@@ -37,6 +38,7 @@ function SignedInAs() {
           {ROLE_NAMES[operator.role]}
         </Typography>
       </Box>
+      <ChangePassword />
       <Tooltip title="Sign out">
         <IconButton color="error" onClick={() => logout({}, '/login', false)}>
           <LogoutIcon fontSize="small" />

@@ -55,7 +55,8 @@ test('opening a checkout sends the payer to the gateway, and repeated webhooks c
     });
     assert.deepEqual([status, location], [303, `${gateway.url}/pay/${ref}`]);
   }
-  assert.deepEqual(calls('POST')[1].body, {
+  assert.equal(calls('POST').length, 1);
+  assert.deepEqual(calls('POST')[0].body, {
     providerRef: ref,
     amountIdr: 50_000,
     currency: 'IDR',
@@ -103,6 +104,10 @@ test('a gateway that is down, refuses or talks nonsense gives a page that offers
     const opened = await openCheckout(payment);
     assert.deepEqual([opened.status, calls('POST').length, await status()], [503, tries, 'pending']);
     assert.match(opened.page, /cannot be reached[^]*Try again/);
+
+    gateway.interfere = () => null;
+    assert.equal((await openCheckout({ checkoutUrl: `${payment.checkoutUrl}?lang=id` })).status, 303);
+    assert.deepEqual(calls('POST').at(-1), calls('POST')[0]);
   }
 });
 

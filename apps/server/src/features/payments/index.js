@@ -9,7 +9,7 @@ import { sendRefunds } from './refunds.js';
 import { createNoticeQueue, createWebhook } from './webhook.js';
 
 export { failPayments, recordCashPayment, startPayments } from './lifeCycle.js';
-export { askAboutCheckoutNow, watchCheckout } from './openCheckouts.js';
+export { askAboutCheckoutNow, rememberCheckoutPage, watchCheckout } from './openCheckouts.js';
 export {
   findPaymentByRef,
   findPayments,

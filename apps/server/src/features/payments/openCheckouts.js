@@ -6,7 +6,8 @@ const ASK_AT_ONCE = 50;
 
 /**
  * From now on the gateway is asked about this payment, in case its webhook is lost. Gives the `language`
- * in which it was first opened, because the gateway must get the same order each time.
+ * in which it was first opened, because the gateway must get the same order each time, and the
+ * gateway's `pageUrl` once it is known.
  */
 export function watchCheckout({ db, now, settings }, payment, language) {
   const askAt = toIso(nextAskAt(payment, now, settings.paymentAskAfterMs));
@@ -16,9 +17,12 @@ export function watchCheckout({ db, now, settings }, payment, language) {
     .onConflict((conflict) =>
       conflict.column('paymentId').doUpdateSet({ askAt: sql`least(open_checkouts.ask_at, excluded.ask_at)` }),
     )
-    .returning('language')
+    .returning(['language', 'pageUrl'])
     .executeTakeFirst();
 }
+
+export const rememberCheckoutPage = ({ db }, payment, pageUrl) =>
+  db.updateTable('openCheckouts').set({ pageUrl }).where('paymentId', '=', payment.id).execute();
 
 export const askAboutCheckoutNow = ({ db, now }, payment) =>
   db
