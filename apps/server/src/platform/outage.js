@@ -4,6 +4,8 @@
  */
 export class Outage extends Error {
   name = 'Outage';
+  // Or Fastify would take one from a body's stream for a bad request.
+  statusCode = 503;
 
   constructor(reason, cause) {
     super(cause ? `${reason}: ${cause.message}` : reason, { cause });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { endpoints } from '@bus-ticket-running/contract';
 import { sql } from 'kysely';
+import { RATES } from '../../src/platform/http/rates.js';
 import { createLog } from '../../src/platform/log.js';
 import { startSuiteServer } from '../support/suite.js';
 
@@ -110,6 +111,21 @@ test("an operator's words stay text on the server's pages", async () => {
   await admin.createRoute({ networkCode: 'jogja_bus', code: '<i>', name: '<script>alert(1)</script>' });
   const page = await (await fetch(`${server.url}/demo/validators`)).text();
   assert.ok(page.includes('&lt;script&gt;') && !/<script|<i>/.test(page));
+});
+
+test('a flood of sign-ins from one address stops more sign-ins there, and nothing else', async () => {
+  const rider = await server.rider();
+  async function statusOf(path, address, body = {}) {
+    const headers = { 'x-forwarded-for': address, 'content-type': 'application/json' };
+    const response = await fetch(server.url + path, { method: 'POST', headers, body: JSON.stringify(body) });
+    await response.arrayBuffer();
+    return response.status;
+  }
+  for (let sent = 0; sent < RATES.costly; sent += 1)
+    assert.equal(await statusOf('/auth/login', `2001:db8::${sent}`), 400);
+  assert.equal(await statusOf('/auth/otp/request', '2001:db8::ffff'), 429);
+  assert.equal(await statusOf('/auth/otp/request', '2001:db8:0:1::1'), 400);
+  assert.equal(await statusOf('/auth/refresh', '2001:db8::1', rider.session), 200);
 });
 
 test('requests count against their address even when refused, except from loopback', async () => {

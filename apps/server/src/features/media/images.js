@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../../platform/refusal.js';
 
@@ -6,6 +7,10 @@ const MAX_PIXELS = 50_000_000;
 // These cannot be decoded strip by strip, and take up to 8 bytes a pixel.
 const MAX_PIXELS_HELD_WHOLE = 16_000_000;
 const MAX_SIDE = 1600;
+
+// No picture is read twice, and the cache would keep the last ones decoded.
+sharp.cache(false);
+const oneAtATime = pLimit(1);
 
 function refuseImage() {
   throw new Refusal('bad_image');
@@ -18,13 +23,16 @@ export async function cleanImage(bytes) {
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { format, width, height, isProgressive } = await image.metadata().catch(refuseImage);
   if (!FORMATS.includes(format)) refuseImage();
-  const maxPixels = isProgressive || format === 'webp' ? MAX_PIXELS_HELD_WHOLE : MAX_PIXELS;
+  const isHeldWhole = isProgressive || format === 'webp';
+  const maxPixels = isHeldWhole ? MAX_PIXELS_HELD_WHOLE : MAX_PIXELS;
   if (width * height > maxPixels) throw new Refusal('image_too_large');
-  return image
-    .autoOrient()
-    .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseImage);
+  const encode = () =>
+    image
+      .autoOrient()
+      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer({ resolveWithObject: true })
+      .catch(refuseImage);
+  return isHeldWhole ? oneAtATime(encode) : encode();
 }

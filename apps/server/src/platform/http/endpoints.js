@@ -6,6 +6,7 @@ import { answerOnce, createIntent } from '../idempotency.js';
 import { Refusal } from '../refusal.js';
 import { holdCaller } from '../work.js';
 import { createUploads } from './uploads.js';
+import { checkInput } from './validation.js';
 
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
@@ -81,7 +82,9 @@ export async function registerEndpoints(app, platform) {
       schema: describe(name, endpoint),
       config: { endpoint, countsItself: endpoint.access !== 'public' },
       bodyLimit: endpoint.maxBodyBytes,
+      validatorCompiler: checkInput({ abortEarly: Boolean(endpoint.maxBodyBytes) }),
       onRequest: endpoint.access === 'public' ? [] : [checkAccess(endpoint, handlers[name])],
+      preParsing: endpoint.maxBodyBytes ? [uploads.meter] : [],
       preValidation: endpoint.upload
         ? [(request, reply) => uploads.read(request, reply, endpoint.upload)]
         : [],

@@ -1,9 +1,7 @@
 import { messages } from '@bus-ticket-running/text';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { Outage } from '../outage.js';
-import { invalidField, invalidInput, Refusal } from '../refusal.js';
+import { invalidField, Refusal } from '../refusal.js';
 
-const MAX_FIELDS_NAMED = 20;
 const CODE_OF_STATUS = { 404: 'not_found', 413: 'too_large' };
 const RETRY_AFTER_SEC = 1;
 const UNIQUE_VIOLATION = '23505';
@@ -11,12 +9,6 @@ const isDataException = (error) => /^22[0-9A-Z]{3}$/.test(error.code);
 
 function toRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const problems = error.validation.slice(0, MAX_FIELDS_NAMED).reverse();
-    const nameOf = ({ instancePath }) =>
-      instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
-    return invalidInput(Object.fromEntries(problems.map((problem) => [nameOf(problem), problem.message])));
-  }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(CODE_OF_STATUS[error.statusCode] ?? 'invalid_input', { message: error.message });
   }

@@ -1,6 +1,5 @@
 import { SERVER_TIME_HEADER } from '@bus-ticket-running/contract';
 import Fastify, { LogController } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { Refusal } from '../refusal.js';
 import { version } from '../version.js';
 import { registerDocs } from './docs.js';
@@ -9,6 +8,7 @@ import { sendError } from './errors.js';
 import { parseJsonBodies } from './json.js';
 import { limitRates } from './rates.js';
 import { registerSocket } from './socket.js';
+import { checkInput } from './validation.js';
 import { registerWebApps } from './webApps.js';
 
 export { batched, transactional } from './endpoints.js';
@@ -28,7 +28,7 @@ export async function createHttpServer(platform) {
     trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(checkInput({ abortEarly: false }));
   // Parsing drops whatever a reply's schema does not name, in half the time of the provider's encoding.
   app.setSerializerCompiler(
     ({ schema }) =>

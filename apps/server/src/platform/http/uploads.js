@@ -1,4 +1,4 @@
-import { finished } from 'node:stream';
+import { finished, Transform } from 'node:stream';
 import pLimit from 'p-limit';
 import { Outage } from '../outage.js';
 import { invalidField, Refusal } from '../refusal.js';
@@ -10,21 +10,44 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 const HELD_BYTES = { total: 96 * MEGABYTE, byOneUser: 64 * MEGABYTE };
 // Decoding a picture or a feed takes many times its size.
 const DECODED_AT_ONCE = 2;
+const JSON_GROWTH = 3;
 
 const tooLarge = (maxBytes) =>
   new Refusal('too_large', { message: `The file is over ${maxBytes / MEGABYTE} MB.`, details: { maxBytes } });
 
-/** Reads uploads into memory, of which all of them together get only so much. */
+/** Reads uploads and large bodies into memory, of which all of them together get only so much. */
 export function createUploads() {
   const memory = createShares(HELD_BYTES.total);
   const decoding = pLimit(DECODED_AT_ONCE);
 
-  async function readFile(request, file, maxBytes, held) {
+  /** Gives `hold(bytes)`, which counts them against the caller until the reply has gone. */
+  function openTab(request, reply) {
+    const held = [];
+    let isClosed = false;
+    finished(reply.raw, () => {
+      isClosed = true;
+      held.forEach((giveBack) => giveBack());
+    });
+    return (bytes) => {
+      const giveBack = !isClosed && memory.take(request.caller.id, bytes, HELD_BYTES.byOneUser);
+      if (giveBack) held.push(giveBack);
+      return giveBack ? null : new Outage('Too many uploads are under way');
+    };
+  }
+
+  /** A `preParsing` hook for a JSON body that may be large. */
+  async function meter(request, reply, body) {
+    const hold = openTab(request, reply);
+    const transform = (chunk, encoding, done) => done(hold(chunk.length * JSON_GROWTH), chunk);
+    const metered = new Transform({ transform }).on('error', () => body.unpipe().resume());
+    return body.pipe(metered);
+  }
+
+  async function readFile(file, maxBytes, hold) {
     const chunks = [];
     for await (const chunk of file) {
-      const giveBack = memory.take(request.caller.id, chunk.length, HELD_BYTES.byOneUser);
-      if (!giveBack) throw new Outage('Too many uploads are under way');
-      held.push(giveBack);
+      const outage = hold(chunk.length);
+      if (outage) throw outage;
       chunks.push(chunk);
       if (file.truncated) break;
     }
@@ -35,12 +58,11 @@ export function createUploads() {
   /** Sets `request.upload`. A script may send its options beside the file, so those join the query. */
   async function read(request, reply, maxBytes) {
     if (request.headers['content-length'] > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge(maxBytes);
-    const held = [];
+    const hold = openTab(request, reply);
     try {
       for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize: maxBytes } })) {
         if (part.type === 'field') request.query[part.fieldname] ??= part.value;
-        else if (part.fieldname === 'file')
-          request.upload = await readFile(request, part.file, maxBytes, held);
+        else if (part.fieldname === 'file') request.upload = await readFile(part.file, maxBytes, hold);
         else break;
       }
     } catch (error) {
@@ -50,7 +72,6 @@ export function createUploads() {
     } finally {
       // A browser reads no reply until it has sent everything.
       request.raw.unpipe().resume();
-      finished(reply.raw, () => held.forEach((giveBack) => giveBack()));
     }
     if (!request.upload) throw invalidField('file', 'required');
   }
@@ -59,5 +80,5 @@ export function createUploads() {
   const inTurn = (reply, handle) =>
     decoding(() => (reply.raw.destroyed ? Promise.reject(new Outage('The sender has gone')) : handle()));
 
-  return { read, inTurn };
+  return { read, meter, inTurn };
 }

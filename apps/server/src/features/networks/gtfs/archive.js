@@ -1,4 +1,6 @@
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { constants, inflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
 import { readCsv } from '../../../platform/csvReader.js';
 import { Refusal } from '../../../platform/refusal.js';
@@ -7,6 +9,7 @@ const MEGABYTE = 2 ** 20;
 const MAX_UNPACKED_MB = 100;
 const MAX_RATIO = 100;
 const MAX_ENTRIES = 1000;
+const STORED = 0;
 
 export const badFeed = (problem, file, line) =>
   new Refusal('bad_feed', {
@@ -33,12 +36,15 @@ async function findEntries(archive, wanted) {
   return entries;
 }
 
-/** The reader stops at the first byte past the size that an entry claims. */
-async function unpackEntry(archive, entry) {
-  const bytes = Buffer.alloc(entry.uncompressedSize);
-  let length = 0;
-  for await (const chunk of await archive.openReadStreamPromise(entry)) length += chunk.copy(bytes, length);
-  return bytes;
+/** Inflates in one piece, and fails just past the size that the entry claims. */
+async function unpackEntry(zip, archive, entry) {
+  const { compressedSize, uncompressedSize } = entry;
+  if (!entry.canDecodeFileData()) throw badFeed('The ZIP has a password, or an unusual compression.');
+  const { fileDataStart } = await archive.readLocalFileHeaderPromise(entry, { minimal: true });
+  const packed = zip.subarray(fileDataStart, fileDataStart + compressedSize);
+  if (entry.compressionMethod === STORED) return packed;
+  const room = uncompressedSize + constants.Z_MIN_CHUNK;
+  return promisify(inflateRaw)(packed, { chunkSize: room, maxOutputLength: room - 1 });
 }
 
 async function unpack(zip, wanted) {
@@ -46,7 +52,7 @@ async function unpack(zip, wanted) {
     const archive = await yauzl.fromBufferPromise(zip);
     const files = new Map();
     for (const [name, entry] of await findEntries(archive, wanted))
-      files.set(name, await unpackEntry(archive, entry));
+      files.set(name, await unpackEntry(zip, archive, entry));
     return files;
   } catch (error) {
     throw error instanceof Refusal ? error : badFeed('This is not a ZIP file that can be opened.');
