@@ -8,6 +8,8 @@ alter table users
 create index users_suspended on users (id) where suspended_at is not null;
 
 alter table devices add name text;
+-- Or deleting a phone would read every ticket.
+create index tickets_by_phone on tickets (device_id) where device_id is not null;
 
 -- Money that has left a closed pass and waits at a counter. A suspended rider's is 0 until it is paid.
 create table refund_claims (
@@ -20,6 +22,7 @@ create table refund_claims (
   paid_by uuid references users check ((paid_by is null) = (paid_at is null)),
   created_at timestamptz not null
 );
+create index on refund_claims (user_id);
 create unique index refund_claims_open on refund_claims (user_id) where paid_at is null;
 create index on refund_claims ((paid_at at time zone 'UTC')) where paid_at is not null;
 

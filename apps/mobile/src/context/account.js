@@ -4,6 +4,7 @@ import { i18n } from '../services/language';
 import { keepCacheFor, queryClient } from '../services/queryCache';
 import { restoreSession, session } from '../services/session';
 import { eraseAccountStorage } from '../services/storage';
+import { eraseSharedFiles } from '../services/textFiles';
 import { restoreDrafts } from './drafts';
 import { restoreIntents } from './intents';
 import { resetOverlays, toast } from './overlays';
@@ -44,4 +45,5 @@ export async function signOut() {
   // With no signal the phone still forgets the sign-in, and the server's side of it lapses unused.
   api.signOut({ refreshToken }).catch(() => {});
   await session.clear();
+  eraseSharedFiles();
 }

@@ -8,7 +8,7 @@ export default {
   signIn: {
     title: 'Selamat datang',
     byCode: 'Kami akan mengirim kode sekali pakai. Belum punya akun? Akun Anda dibuat otomatis.',
-    byPassword: 'Masuk dengan kata sandi yang Anda buat di profil.',
+    byPassword: 'Masuk dengan kata sandi yang Anda buat di Pengaturan.',
     identifier: 'Nomor HP atau email',
     identifierExample: '0812… atau nama@example.com',
     sendCode: 'Kirim kode',
