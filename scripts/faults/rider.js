@@ -4,8 +4,8 @@ import { NETWORK_CODES } from '@bus-ticket-running/rules';
 import { RUNNER_DETAILS } from '../../apps/server/test/support/events.js';
 import { ADDRESS } from '../../apps/server/test/support/rewards.js';
 
-const HABITS = { scan: 66, topUp: 6, move: 5, register: 4, book: 8, redeem: 6, cancel: 5 };
-const OPERATIONS_A_RIDER = 36;
+const HABITS = { scan: 78, topUp: 3, move: 4, register: 3, book: 5, redeem: 4, cancel: 3 };
+const OPERATIONS_A_RIDER = 64;
 const WEBHOOKS = { prompt: 12, repeated: 3, delayed: 3, lost: 2 };
 const EXPECTED_REFUSALS = [
   ...['full', 'sold_out', 'out_of_stock', 'already_registered'],
@@ -56,7 +56,7 @@ class Rider {
   }
 
   async topUp(networkCode = this.dice.pick(NETWORK_CODES)) {
-    const amountIdr = this.dice.between(60, 150) * 1000;
+    const amountIdr = this.dice.between(100, 300) * 1000;
     const reply = await this.operate('top-up', '/pass/top-ups', { networkCode, amountIdr });
     if (reply) await this.pay(reply.payment, { networkCode });
   }

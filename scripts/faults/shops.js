@@ -4,7 +4,9 @@ import { publishReward } from '../../apps/server/test/support/rewards.js';
 
 // Less than riders ask for in that many operations, so the last places are fought over all through a run.
 export const OPERATIONS_A_SHOP = 2000;
-export const STOCK = { places: 25, visits: 120, rewards: 40 };
+export const STOCK = { places: 20, visits: 100, rewards: 35 };
+// So that a rider seldom meets one twice.
+const EXTRA_BUSES = 30;
 
 /** The buses, and for each stretch of the run a race, an attraction and a reward. */
 export async function openShops(site, operations) {
@@ -19,5 +21,7 @@ export async function openShops(site, operations) {
     const reward = await publishReward(server, { costPoints: 20, stock: STOCK.rewards });
     shops.push({ eventId: race.id, offerId: offer.id, rewardId: reward.id, visitDate: dateIn(server, 5) });
   }
+  for (let number = 0; number < EXTRA_BUSES; number += 1)
+    await admin.createValidator({ networkCode: 'bali_bus', routeCode: 'K1B', label: `Sample ${number}` });
   return { shops, buses: (await admin.listValidators({ limit: 100 })).items };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { signNotice } from '../../src/adapters/outgoing.js';
 import { createLog } from '../../src/platform/log.js';
 import { createDice } from '../support/dice.js';
 import { startNewDay, startSuiteServer } from '../support/suite.js';
@@ -48,6 +49,8 @@ async function requestFor(operation, world, isMalformed) {
   const path = operation.path.replace(/\{(\w+)\}/g, (_, name) => inUrl(input.path?.[name]));
   const query = Object.entries(typeof input.query === 'object' ? { ...input.query } : {});
   const url = `${path}?${query.map(([name, value]) => `${name}=${inUrl(value)}`).join('&')}`;
+  if (path === '/payments/webhook')
+    return { url, ...signNotice(server.settings.webhookSecret, input.body ?? null) };
   if (!isUpload)
     return { url, body: JSON.stringify(input.body), headers: { 'content-type': 'application/json' } };
   const body = new FormData();
@@ -68,8 +71,14 @@ async function send({ method }, { url, body, headers }, { session }) {
   return { status: response.status, reply: isJson ? JSON.parse(text) : null };
 }
 
-// Whatever ends the rider's own sign-in goes last.
-const endsRider = ({ method, path }) => /^DELETE \/me$|suspen|\/me\/password/.test(`${method} ${path}`);
+const isForOperators = ({ description = '' }) => description.includes('Roles:');
+
+/** What leaves less for other calls to act on goes later. */
+function harmOf(operation) {
+  const call = `${operation.method} ${operation.path}`;
+  if (/^DELETE \/me$|suspen|\/me\/password/.test(call)) return 4;
+  return (/^DELETE|cancel|refund|block/.test(call) ? 2 : 0) + (isForOperators(operation) ? 1 : 0);
+}
 
 test('requests made from the OpenAPI description, valid and malformed, give no 5xx or hang', async (t) => {
   const faults = new Map();
@@ -79,8 +88,8 @@ test('requests made from the OpenAPI description, valid and malformed, give no 5
     startNewDay(server);
     const world = await createWorld(server, createDice(FUZZ_SEED, round));
     const admin = await server.operator('admin');
-    for (const operation of world.dice.shuffled(operations).sort((a, b) => endsRider(a) - endsRider(b))) {
-      const caller = operation.description?.includes('Roles:') ? admin : world.rider;
+    for (const operation of world.dice.shuffled(operations).sort((a, b) => harmOf(a) - harmOf(b))) {
+      const caller = isForOperators(operation) ? admin : world.rider;
       for (let tries = 0; tries < TRIES_A_ROUND; tries += 1) {
         const request = await requestFor(operation, world, tries % 2 === 0);
         const { status, reply } = await send(operation, request, caller).catch(({ name }) => ({

@@ -40,6 +40,9 @@ function textFor(schema, name, dice, now) {
   }
   if (/phone/i.test(name)) return WORDS.at(-1);
   if (/identifier|email/i.test(name)) return candidates[5];
+  if (/totp|^code$/.test(name) && dice.chance(0.5)) return '123456';
+  // A yes or no in a query is described as any text.
+  if (!schema.maxLength && dice.chance(0.8)) return dice.pick(['true', 'false']);
   const longest = 'ü'.repeat(Math.min(schema.maxLength ?? 100, 20_000));
   const fits = (text) =>
     text.length >= (schema.minLength ?? 0) && text.length <= (schema.maxLength ?? Infinity);

@@ -3,11 +3,11 @@ import { writeProofQr } from '@bus-ticket-running/contract';
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { zipSync } from 'fflate';
 import { sql } from 'kysely';
-import { book, publishAttraction } from '../support/attractions.js';
+import { book, dateIn, publishAttraction } from '../support/attractions.js';
 import { plainPicture, report, uploadPicture, write } from '../support/community.js';
 import { createRace, enterRace } from '../support/events.js';
-import { publishReward, redeem } from '../support/rewards.js';
-import { recordRun, runPoints } from '../support/runs.js';
+import { publishReward, redeem, takeRides } from '../support/rewards.js';
+import { createOngoingEvent, recordRun, runPoints } from '../support/runs.js';
 import { buy } from '../support/suite.js';
 
 const FEED = {
@@ -49,6 +49,7 @@ async function newRiderWithHistory(server) {
   await enterRace(server, rider, await createRace(server));
   server.clock.advance(10 * DAY_MS + HOUR_MS);
   await server.topUp(rider, 'jogja_bus', 500_000);
+  await takeRides(server, rider, 5);
   const [bus] = await server.validators('jogja_bus');
   const { trip } = await rider.scan(bus);
   const url = await uploadPicture(rider);
@@ -72,11 +73,14 @@ async function newRiderWithHistory(server) {
     await rider.startTopUp({ networkCode: 'bali_bus', amountIdr: 10_000 }),
     await enterRace(server, rider, await createRace(server)),
     await book(server, rider, attraction),
+    await book(server, rider, attraction, { visitDate: dateIn(server, 0) }),
+    await enterRace(server, rider, await createOngoingEvent(server, { distanceM: 1000 })),
     await redeem(rider, await publishReward(server, { costPoints: 1 })),
     await recordRun(server, rider, { distanceM: 1000, seconds: 300 }),
     await write(rider, 'Sample words'),
   ];
   await createRace(server);
+  await publishReward(server, { costPoints: 1 });
   await publishReward(server, { type: 'voucher', stock: undefined });
   return { rider, people: [rider.id, friend.id, (await server.operator('organiser')).id], replies };
 }
@@ -87,7 +91,7 @@ async function readIds(db) {
     select table_name as name from information_schema.columns
     where table_schema = 'public' and column_name = 'id' and data_type = 'uuid' order by 1`.execute(db);
   const newest = async ({ name }) => {
-    const rows = await db.selectFrom(name).select('id').orderBy('id', 'desc').limit(3).execute();
+    const rows = await db.selectFrom(name).select('id').orderBy('id', 'desc').limit(4).execute();
     return [name.replaceAll('_', ''), rows.map((row) => row.id)];
   };
   return (await Promise.all(tables.map(newest))).filter(([, ids]) => ids.length > 0);
