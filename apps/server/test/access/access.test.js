@@ -60,6 +60,9 @@ async function callWithoutToken(name, input) {
   return { outcome: response.ok ? 'ok' : (await response.json()).error.code, shown: '' };
 }
 
+/** Or a secret that no reply ever spells that way would pass unseen. */
+const shownToOwner = [];
+
 const leaksIn = (shown, caller) =>
   secrets
     .filter(
@@ -83,6 +86,7 @@ async function checkRow(name, [expected, inputOf = () => ({}), { hasOwnRiders } 
       ? callWithoutToken(name, input)
       : call(cast[caller], name, input));
     actual[caller] = outcome;
+    if (caller === 'owner') shownToOwner.push(shown);
     leaks.push(...leaksIn(shown, caller));
     if (outcome === 'ok' && method !== 'GET') input = null;
   }
@@ -116,6 +120,14 @@ describe('pages take no sign-in, and show none of the owner’s secrets', () => 
 
 describe('each caller gets the stated outcome, and none of the owner’s secrets', () => {
   for (const [rowName, row] of Object.entries(ROWS)) test(rowName, () => checkRow(endpointOf(rowName), row));
+
+  test('the owner was shown each of them', () => {
+    const isShown = (text) => shownToOwner.some((shown) => shown?.includes(text));
+    assert.deepEqual(
+      secrets.filter(([, [texts]]) => !texts.some(isShown)),
+      [],
+    );
+  });
 });
 
 describeSocket(scene);
