@@ -4,21 +4,25 @@ import { MONEY_AGREES } from './checks.js';
 export const PLANTS = {
   'forgotten-keys': {
     caughtBy: 'Every acknowledged operation is there exactly once',
-    sql: `create function forget() returns trigger language plpgsql as 'begin return null; end';
-          create trigger forget before insert on idempotency_keys
+    statements: [
+      `create function forget() returns trigger language plpgsql as 'begin return null; end'`,
+      `create trigger forget before insert on idempotency_keys
             for each row when (new.key < '4') execute function forget()`,
+    ],
   },
   'unsafe-commits': {
     caughtBy: 'Every acknowledged operation is there exactly once',
-    sql: 'alter database postgres set synchronous_commit = off',
+    statements: ['alter system set synchronous_commit = off', 'select pg_reload_conf()'],
   },
   'loose-quotas': {
     caughtBy: 'Nothing is oversold',
-    sql: 'update quotas set capacity = capacity * 2',
+    statements: ['update quotas set capacity = capacity * 2'],
   },
   'unsent-refunds': {
     caughtBy: MONEY_AGREES,
-    sql: `create function skip() returns trigger language plpgsql as 'begin new.sent_at = now(); return new; end';
-          create trigger skip before insert on refunds for each row execute function skip()`,
+    statements: [
+      `create function skip() returns trigger language plpgsql as 'begin new.sent_at = now(); return new; end'`,
+      `create trigger skip before insert on refunds for each row execute function skip()`,
+    ],
   },
 };

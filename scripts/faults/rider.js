@@ -41,7 +41,9 @@ class Rider {
   async pay({ id, providerRef }, bought) {
     const { dice, journal, network, session, site } = this;
     journal.rows.payments.set(id, { providerRef, userId: this.userId, ...bought });
-    await network.insist({ method: 'GET', path: `/checkout/${providerRef}` }, dice);
+    const opened = await network.insist({ method: 'GET', path: `/checkout/${providerRef}` }, dice);
+    if (opened.status !== 303)
+      return journal.problem('A new payment can be paid', `${opened.status} for ${id}`);
     if (dice.chance(0.04)) {
       await network.insist({ path: `/payments/${id}/abandon`, session }, dice);
       journal.count('mishaps', 'paid after giving up');

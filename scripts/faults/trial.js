@@ -23,7 +23,7 @@ async function until(isSo, everyMs = 5) {
 /** Each fault gets an equal share of the operations, and strikes while that share is under way. */
 async function runLoad(site, journal, { seed, faults, operations, plant }) {
   const { shops, buses } = await openShops(site, operations);
-  if (plant) await site.query(plant.sql);
+  for (const statement of plant?.statements ?? []) await site.query(statement);
   let [allowed, begun, riders] = [0, 0, 0];
   const shop = () => shops[Math.floor((begun - 1) / OPERATIONS_A_SHOP)];
   const world = { site, journal, buses, shop, network: createNetwork(site, journal) };

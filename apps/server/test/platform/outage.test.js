@@ -66,11 +66,35 @@ describe('a PostgreSQL in trouble', { skip: !process.env.TEST_DATABASE_URL && 'n
     await expectRecovery(rider, socket);
   });
 
+  async function connectBeside(t) {
+    const client = new pg.Client(postgres.url);
+    await client.connect();
+    t.after(() => client.end());
+    return client;
+  }
+
+  test('while it is read-only, reads work and writes are to be tried again', async (t) => {
+    const [rider, operator] = [await newRider(), await connectBeside(t)];
+    async function setReadOnly(value) {
+      await operator.query(`alter system set default_transaction_read_only = ${value}`);
+      await operator.query('select pg_reload_conf()');
+      await sleep(500);
+    }
+    await setReadOnly('on');
+    await assert.rejects(scanOnce(rider), UNAVAILABLE);
+    assert.equal((await rider.getPass()).totalIdr, 10_000);
+    await setReadOnly('off');
+    assert.equal((await scanOnce(rider)).status, 'ok');
+  });
+
+  test('a connection that goes silent alone is given up', async () => {
+    await assert.rejects(server.db.fetch('select pg_sleep(60)', []), { name: 'Outage' });
+    assert.equal((await scanOnce(await newRider())).status, 'ok');
+  });
+
   test("a lock that is never let go fails its rider's calls, and nobody else's", async (t) => {
     const [stuck, other] = [await newRider(), await newRider()];
-    const holder = new pg.Client(postgres.url);
-    await holder.connect();
-    t.after(() => holder.end());
+    const holder = await connectBeside(t);
     await holder.query('begin');
     await holder.query('select from users where id = $1 for update', [stuck.id]);
 
