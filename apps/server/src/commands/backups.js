@@ -60,7 +60,8 @@ export async function backUp(settings, file) {
 
 async function unpack(file, stage) {
   try {
-    await tar.extract({ file, cwd: stage, strict: true, preserveOwner: false });
+    // The other form reports a damaged file while it is still writing into the stage.
+    tar.extract({ file, cwd: stage, sync: true, strict: true, preserveOwner: false });
     return JSON.parse(await readFile(path.join(stage, MANIFEST), 'utf8'));
   } catch (error) {
     throw new StartupError(`${file} cannot be read as a whole backup (${error.code ?? error.name}).`);

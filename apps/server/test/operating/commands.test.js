@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -113,6 +113,8 @@ function startLoad(server, admin, bus) {
 
 test('a backup restores into an empty database with the books balanced and photos in place', async (t) => {
   const [source, target] = [await useInstallation(t), await useInstallation(t)];
+  // A test's folder comes with a blank embedded database, which a new machine would not have.
+  await rm(path.join(target.environment.DATA_DIR, 'database'), { recursive: true, force: true });
   const server = await source.start();
   const admin = await signIn(server);
   const load = startLoad(server, admin, (await admin.listValidators({ networkCode: 'jogja_bus' })).items[0]);
