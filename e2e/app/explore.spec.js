@@ -53,6 +53,9 @@ test('the list is searched and filtered, and the map leads to an attraction', as
   await expect(shown(page, 'No attraction matches')).toBeVisible();
 
   await button(page, 'Map').click();
+  await choice(page, 'Anywhere').click();
+  await button(page, 'Tanah Lot and 5 more places').click();
+  await expect(button(page, 'Zoom out')).toBeVisible();
   await button(page, 'Uluwatu Temple').click();
   const chosen = button(page, /^Uluwatu Temple.*Rp30,000/);
   await expect(chosen).toBeInViewport({ ratio: 0.9 });
@@ -67,6 +70,7 @@ test('a points booking stands beside the bus tickets, opens offline, and turns u
   page,
   server,
 }) => {
+  server.clock.set('2059-03-03T09:00:00+07:00');
   const garden = await publishAttraction(server);
   const rider = await riderWithPoints(server, 250);
   await server.topUp(rider, 'jogja_bus', 50_000);
