@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import { createRace, enterRace } from '../../apps/server/test/support/events.js';
-import { recordRun, runPoints } from '../../apps/server/test/support/runs.js';
+import { HOUR_MS } from '@bus-ticket-running/rules';
+import { enterRace } from '../../apps/server/test/support/events.js';
+import { createOngoingEvent, recordRun, runPoints } from '../../apps/server/test/support/runs.js';
 import { button, choice, field, openApp, openTab, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { runFigures } from '../support/gps.js';
@@ -29,13 +29,7 @@ test('a private run is entered in a race, opened up, shared without its ends, an
   openDevice,
 }) => {
   const [rider, stranger] = await Promise.all([server.rider(), server.rider()]);
-  const now = server.clock.now();
-  const event = await createRace(server, {
-    startsAt: toIso(now - HOUR_MS),
-    endsAt: toIso(now + 2 * HOUR_MS),
-    registrationClosesAt: toIso(now + HOUR_MS),
-    categories: [{ code: '5K', distanceM: 5000, feeIdr: 0, quota: 9 }],
-  });
+  const event = await createOngoingEvent(server);
   await enterRace(server, rider, event);
   const run = await recordRun(server, rider, { visibility: 'private' });
   const board = async () => (await rider.getLeaderboard({ id: event.id })).items.map(({ value }) => value);
