@@ -82,6 +82,16 @@ test('a private run is not offered, and a run made private leaves its post', asy
 
   await rider.updateRun({ id: run.id, visibility: 'private' });
   await expect(posts(page)).toHaveText([/^(?!.*Open loop).*By bus in Jogja/]);
+
+  await page.goto(`/app/compose?runId=${run.id}`);
+  await field(page, 'Your story').fill('Still proud');
+  await button(page, 'Post').click();
+  await expect(draft(page)).toContainText('A private run cannot be shared.');
+  await button(draft(page), 'Edit').click();
+  await button(page, 'Remove the run').click();
+  await button(page, 'Post').click();
+  await expect(posts(page)).toHaveText([/Still proud/, /By bus in Jogja/]);
+  await expect(draft(page)).toHaveCount(0);
 });
 
 test('a failed post stays a draft through a restart, and posts once, without its GPS', async ({
