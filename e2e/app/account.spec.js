@@ -86,13 +86,13 @@ test('a password set in the profile signs in', async ({ page }) => {
   await button(page, 'Profile').click();
   await expectAccessible(page);
   await button(page, 'Settings').click();
-  await button(page, 'Set a password').click();
+  await button(page, /^Set a password/).click();
   await field(page, 'New password').fill('short');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Use 8 characters or more.');
   await field(page, 'New password').fill('a sample password');
   await button(page, 'Save').click();
-  await expect(button(page, 'Change password')).toBeVisible();
+  await expect(button(page, /^Change password/)).toBeVisible();
   await signOut(page);
 
   await button(page, 'Get started').click();
