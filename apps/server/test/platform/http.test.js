@@ -113,6 +113,17 @@ test("an operator's words stay text on the server's pages", async () => {
   assert.ok(page.includes('&lt;script&gt;') && !/<script|<i>/.test(page));
 });
 
+test('30 right passwords at once all sign in, and of 30 wrong ones only 10 are checked', async () => {
+  const { credentials } = await server.operator('staff');
+  const burst = (password) =>
+    Promise.allSettled(
+      Array.from({ length: 30 }, () => server.anonymous.signIn({ ...credentials, password })),
+    );
+  assert.ok((await burst(credentials.password)).every(({ status }) => status === 'fulfilled'));
+  const codes = (await burst('not the password')).map(({ reason }) => reason.code);
+  assert.equal(codes.filter((code) => code === 'wrong_password').length, 10);
+});
+
 test('a flood of sign-ins from one address stops more sign-ins there, and nothing else', async () => {
   const rider = await server.rider();
   async function statusOf(path, address, body = {}) {
