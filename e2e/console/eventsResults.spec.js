@@ -47,7 +47,7 @@ test('a file with problems saves nothing; corrected, it fills the leaderboard on
   await expect(rowsOf(page, '10K ranking')).toHaveText([
     /#1.*45:284:33\/km/,
     /#1.*45:28/,
-    /#3.*10K-00041:02:03/,
+    /#3.*10K-0004 · Official1:02:03/,
   ]);
 
   await tab(page, 'Results').click();

@@ -106,7 +106,7 @@ test('short, damaged and overlong runs are refused, and nothing is saved', async
   assert.deepEqual(await fieldsOf({ packed: 'not packed!' }), { packed: 'packed_damaged' });
   assert.deepEqual(await fieldsOf({ packed: '1,2,3;1,2,3' }), { packed: 'packed_damaged' });
   assert.deepEqual(await fieldsOf({ packed: ';'.repeat(MAX_RUN_FIXES) }), { packed: 'too_many_fixes' });
-  assert.deepEqual(await fieldsOf({ points: [{ t: toIso(clock.now()), lat: 91, lng: 0 }] }), {
+  assert.deepEqual(await fieldsOf({ points: Array(1000).fill({ t: toIso(clock.now()), lat: 91, lng: 0 }) }), {
     'points.0.lat': 'position',
   });
   assert.deepEqual((await rider.listRuns()).items, []);

@@ -29,16 +29,14 @@ const RunPointInput = z.object({
     .describe('Rises at each manual resume: nothing is counted between two segments'),
 });
 
+// As a transform, it also makes a list stop at its first point out of range, which a plain check would not.
+const Reading = RunPointInput.transform((point) => ({ ...point, t: Date.parse(point.t) }));
+
 export const RunInput = z
   .object({
     title: RunTitle,
     visibility: RunVisibility,
-    // The length comes first, so that too long a list is refused before its items are read.
-    points: z
-      .array(z.unknown(), 'required')
-      .max(MAX_RUN_FIXES, 'too_many_fixes')
-      .pipe(z.array(RunPointInput))
-      .optional(),
+    points: z.array(Reading, 'required').max(MAX_RUN_FIXES, 'too_many_fixes').optional(),
     packed: z
       .string()
       .max(MAX_PACKED_LENGTH, 'too_many_fixes')

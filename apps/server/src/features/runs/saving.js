@@ -79,8 +79,7 @@ function readPacked(packed) {
 
 export async function saveRun(call, { title, visibility, points, packed }) {
   await checkAllowance(call);
-  const readings = points?.map((point) => ({ ...point, t: Date.parse(point.t) })) ?? readPacked(packed);
-  const measured = await measureRun(call, readings);
+  const measured = await measureRun(call, points ?? readPacked(packed));
   return call.transact(async (work) => {
     const id = await addRun(work, measured, { title, visibility, source: 'recorded' });
     await queueSyncs(work, id);
