@@ -18,14 +18,14 @@ test('A follows B, B posts a diary entry, and it is at the top of the feed', asy
 });
 
 test('pages of any size neither skip nor repeat while posts come and go', async () => {
-  const [reader, ...writers] = await riders(server, 7);
+  const [reader, ...writers] = await riders(server, 11);
   for (const { id } of writers) await reader.follow({ id });
   // Bursts by one writer, turns by many, and one who wrote only long ago.
-  const turns = [5, 0, 0, 0, 0, 0, 0, 1, 2, 3, 4, 1, 2, 3, 4, 0, 1, 1, 1, 1, 2, 0, 3];
+  const turns = [5, 0, 0, 0, 0, 0, 0, 1, 2, 3, 4, 1, 2, 3, 4, 0, 1, 1, 1, 1, 2, 9, 8, 7, 6, 9, 0, 3];
   const posts = [];
   for (const turn of turns) posts.unshift(await write(writers[turn], 'Old'));
 
-  for (const limit of [1, 2, 3, 5, 23, 100]) {
+  for (const limit of [1, 2, 3, 5, 28, 100]) {
     const arrivals = [];
     const seen = await readAllPages(
       async (input) => {
