@@ -1,12 +1,18 @@
+import { UNIT_M } from '@bus-ticket-running/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useFormat } from '../../hooks/useFormat';
 import { colors, inks } from '../../styles/colors';
 import { fitToFrame, outlineOf } from '../../utils/mapFrame';
 import Text from '../Text';
 
 const GRID_STEP = 32;
-const SCALE_BARS_M = [10_000, 5000, 2000, 1000, 500, 200, 100, 50];
+const SCALE_BARS_M = {
+  km: [10_000, 5000, 2000, 1000, 500, 200, 100, 50],
+  // The last three are 500, 200 and 100 feet.
+  mi: [...[5, 2, 1, 0.5, 0.2].map((miles) => miles * UNIT_M.mi), 152.4, 60.96, 30.48],
+};
 const LONGEST_BAR = 64;
 const NAME_WIDTH = 150;
 const NAME_HEIGHT = 19;
@@ -30,7 +36,8 @@ export default function DrawnMap({ legs, pins, chosenPin, height }) {
 
 function Drawing({ legs, pins, chosenPin, width, height }) {
   const { place, metresPerPoint } = fitToFrame([...legs.flat(), ...pins], { width, height, margin: 34 });
-  const barM = SCALE_BARS_M.find((metres) => metres / metresPerPoint <= LONGEST_BAR);
+  const format = useFormat();
+  const barM = SCALE_BARS_M[format.units].find((metres) => metres / metresPerPoint <= LONGEST_BAR);
   const stroke = {
     d: outlineOf(legs, place),
     fill: 'none',
@@ -88,7 +95,7 @@ function Drawing({ legs, pins, chosenPin, width, height }) {
             maxFontSizeMultiplier={1}
             style={[styles.scaleWords, isCornerTaken && styles.wordsRight]}
           >
-            {barM >= 1000 ? `${barM / 1000} km` : `${barM} m`}
+            {format.distance(barM)}
           </Text>
         </View>
       )}
