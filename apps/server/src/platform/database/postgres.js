@@ -6,6 +6,8 @@ import { startLookout } from './lookout.js';
 import { parsers, toObjects } from './parsers.js';
 
 const CONNECT_WITHIN_MS = 5000;
+// The lookout ends this wait when the database is away, so it only sheds overload.
+const POOL_WAIT_MS = 10_000;
 const LOCK_WAIT_MS = 5000;
 // Frees the locks of a server that froze or was cut off in the middle of a transaction.
 const IDLE_IN_TRANSACTION_MS = 30_000;
@@ -56,6 +58,7 @@ export async function connectPostgres({ url, poolSize, log }) {
   // or the first rush after a lull would have to sign in and plan everything again.
   const pool = new pg.Pool({
     ...connection,
+    connectionTimeoutMillis: POOL_WAIT_MS,
     stream: newSocket,
     max: poolSize,
     pipeline: true,
