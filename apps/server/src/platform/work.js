@@ -44,6 +44,15 @@ export async function lockUsers(work, userIds) {
   unlocked.forEach((id) => work.lockedUserIds.add(id));
 }
 
+/** Gives a `lockUsers` for those that a query finds, so that no round trip is spent on asking who they are. */
+export function lockingUsersOf(selectIds) {
+  const lockFound = compiledOnce(
+    (db, key) =>
+      sql`select id from users where id = any(array(${selectIds(key)})) order by id for no key update`,
+  );
+  return async (work, key) => (await lockFound(work.db, key)).forEach(({ id }) => work.lockedUserIds.add(id));
+}
+
 const holdUser = compiledOnce(
   (db, id) => sql`select id from users where id = ${id} and deleted_at is null for key share`,
 );

@@ -1,5 +1,6 @@
 import { EXTRA_DETAILS, Registration } from '@bus-ticket-running/contract';
 import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-ticket-running/rules';
+import { z } from 'zod';
 import { insertMany } from '../../platform/database/index.js';
 import { batched } from '../../platform/http/index.js';
 import { answerInBatches } from '../../platform/idempotency.js';
@@ -94,19 +95,21 @@ async function askForFees(work, decisions) {
   });
 }
 
+const StoredRegistration = z.compile(Registration);
+
 function toReply(call, { entry, payment }) {
   // Parsed, because the reply is stored under its idempotency key and should not carry the whole event.
-  const registration = Registration.parse(presentRegistration(call, entry));
+  const registration = StoredRegistration.parse(presentRegistration(call, entry));
   return { registration, ...(payment && toCheckout(call, payment)) };
 }
 
-/** Lock, load, decide, write: one request each of several locked runners, in the same round trips. */
-export async function enterRunners(work, requests) {
+function lockAndLoad(work, requests) {
   const eventIds = requests.map((request) => request.eventId);
-  const [events, standingOf] = await Promise.all([
-    lockEvents(work, eventIds),
-    findStandings(work.db, requests),
-  ]);
+  return Promise.all([lockEvents(work, eventIds), findStandings(work.db, requests)]);
+}
+
+/** Decides and writes one request each of several locked runners. With the lock and load, two round trips. */
+async function enterLoaded(work, requests, [events, standingOf]) {
   const outcomes = requests.map((request) =>
     decide(request, events.get(request.eventId), standingOf, work.now),
   );
@@ -137,9 +140,12 @@ export async function enterRunners(work, requests) {
   );
 }
 
+export const enterRunners = async (work, requests) =>
+  enterLoaded(work, requests, await lockAndLoad(work, requests));
+
 export function createRegistrar({ transact }) {
   // An event's batches queue for its lock, so a second lane would only halve their size.
-  const enter = answerInBatches(transact, { handle: enterRunners, lanes: 1 });
+  const enter = answerInBatches(transact, { load: lockAndLoad, handle: enterLoaded, lanes: 1 });
   return batched(({ caller, intent, origin }, { id, ...input }) =>
     enter({
       eventId: id,

@@ -1,22 +1,25 @@
 import { judgeNotice, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
 import { createBatcher } from '../../platform/batcher.js';
-import { isAnyOf } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { lockingUsersOf } from '../../platform/work.js';
 import { confirmPayments, failOverdue, failPayments } from './lifeCycle.js';
 import { payments } from './queries.js';
 import { refundPayments } from './refunds.js';
 
+const lockPayers = lockingUsersOf(
+  (refs) => sql`select user_id from payments where provider_ref = any(${refs})`,
+);
+const selectByRef = compiledOnce((db, refs) => payments(db).where(isAnyOf('providerRef', refs)));
+
 async function lockPayments(work, providerRefs) {
-  const named = payments(work.db).where(isAnyOf('providerRef', providerRefs));
-  const payers = await named.clearSelect().select('userId').execute();
-  await lockUsers(
-    work,
-    payers.map((payer) => payer.userId),
-  );
-  return indexBy(await named.execute(), (payment) => payment.providerRef);
+  const [, found] = await Promise.all([lockPayers(work, providerRefs), selectByRef(work.db, providerRefs)]);
+  // One made between the two statements is not locked, and its provider cannot have heard of it yet.
+  const locked = found.filter((payment) => work.lockedUserIds.has(payment.userId));
+  return indexBy(locked, (payment) => payment.providerRef);
 }
 
 /** Applies the provider's notices, one a payment. Repeats and stale ones change nothing. */

@@ -8,7 +8,7 @@ import { sendError } from './errors.js';
 import { parseJsonBodies } from './json.js';
 import { limitRates } from './rates.js';
 import { registerSocket } from './socket.js';
-import { checkInput } from './validation.js';
+import { checkInput, writeReply } from './validation.js';
 import { registerWebApps } from './webApps.js';
 
 export { batched, transactional } from './endpoints.js';
@@ -29,12 +29,7 @@ export async function createHttpServer(platform) {
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(checkInput({ abortEarly: false }));
-  // Parsing drops whatever a reply's schema does not name, in half the time of the provider's encoding.
-  app.setSerializerCompiler(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  app.setSerializerCompiler(writeReply);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
