@@ -207,6 +207,21 @@ test('a new distance or window recounts the runs, and phone finishes do not stop
   assert.deepEqual([status, refundedIdr, await boardOf(event)], ['cancelled', 50_000, []]);
 });
 
+test('an event pays a runner once, also when the organiser cancels their entry and they enter again', async () => {
+  const event = await createOngoingEvent(server);
+  const [runner] = await enterRunners(server, event, 1);
+  await run(runner);
+  await admin.cancelEntrant({ id: runner.entry.id, reason: 'Sample reason', refund: true });
+  runner.entry = await enterRace(server, runner, event);
+  await server.sweep();
+  assert.deepEqual([await resultOf(runner), (await runner.getMe()).points], [['finished', 1800, 0], 105]);
+
+  await admin.setResult({ id: runner.entry.id, status: 'finished', time: '29:00' });
+  await enterRace(server, runner, await createOngoingEvent(server));
+  await server.sweep();
+  assert.equal((await runner.getMe()).points, 205);
+});
+
 test('twenty runners who finish at once are all ranked', async () => {
   const event = await createOngoingEvent(server);
   const runners = await enterRunners(server, event, 20);

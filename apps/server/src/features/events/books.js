@@ -45,8 +45,11 @@ export const eventChecks = {
     left join (
       select ref_id as id, sum(xp_delta) as total from points_ledger where reason in ('event', 'refund') group by 1
     ) ledger using (id)
-    where points_earned <> coalesce(total, 0)
-      or (status = 'finished' and not is_result_new and points_earned <> ${sql.lit(POINTS_PER_FINISH)})`,
+    where points_earned <> coalesce(total, 0)`,
+
+  'An event has paid each of its finishers once, however often they entered it': sql`
+    select event_id as id from registrations where points_earned > 0 or (status = 'finished' and not is_result_new)
+    group by event_id, user_id having sum(points_earned) <> ${sql.lit(POINTS_PER_FINISH)}`,
 
   'Each leaderboard ranks its runners by their results': sql`
     select category_id as id from leaderboard_entries stored

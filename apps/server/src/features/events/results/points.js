@@ -1,13 +1,29 @@
 import { hasResult, POINTS_PER_FINISH } from '@bus-ticket-running/rules';
+import { isAnyOf } from '../../../platform/database/index.js';
+import { groupBy } from '../../../platform/lists.js';
 import { notify } from '../../inbox/index.js';
 import { withWallets } from '../../ledger/index.js';
 import { changeEntries, entryMessage } from '../entries.js';
 
+/** Gives `prizeOf(entry)`: nothing where its runner's cancelled entry in the same event has kept the points. */
+async function findPrizes(db, userIds) {
+  const paid = await db
+    .selectFrom('registrations')
+    .select(['userId', 'eventId'])
+    .where(isAnyOf('userId', userIds))
+    .where('status', '=', 'cancelled')
+    .where('pointsEarned', '>', 0)
+    .execute();
+  const paidTo = groupBy(paid, (row) => row.userId);
+  return ({ userId, eventId }) =>
+    paidTo(userId).some((row) => row.eventId === eventId) ? 0 : POINTS_PER_FINISH;
+}
+
 /** Makes an entry's points match its result, and gives what it now holds. */
-function settlePoints(wallet, { id, status, pointsEarned }) {
+function settlePoints(wallet, { id, status, pointsEarned }, prize) {
   if (status === 'finished') {
-    wallet.earn(POINTS_PER_FINISH - pointsEarned, 'event', id);
-    return POINTS_PER_FINISH;
+    wallet.earn(prize - pointsEarned, 'event', id);
+    return prize;
   }
   // Spent points stay counted as earned, so that no later correction pays them again.
   if (wallet.points < pointsEarned) return pointsEarned;
@@ -18,16 +34,18 @@ function settlePoints(wallet, { id, status, pointsEarned }) {
 /** Brings points and inboxes into line with the results of locked entries. */
 export async function rewardResults(work, entries) {
   const changed = entries.filter((entry) => entry.isResultNew);
+  if (changed.length === 0) return;
+  const userIds = changed.map((entry) => entry.userId);
+  const prizeOf = await findPrizes(work.db, userIds);
   const messages = changed.filter(hasResult).map((entry) => {
     const { status, resultSec, resultSource } = entry;
-    const points = status === 'finished' ? POINTS_PER_FINISH - entry.pointsEarned : 0;
+    const points = status === 'finished' ? prizeOf(entry) - entry.pointsEarned : 0;
     return entryMessage(entry, 'result_published', { status, resultSec, resultSource, points });
   });
-  const userIds = changed.map((entry) => entry.userId);
   await withWallets(work, userIds, (wallets) =>
     changeEntries(work, changed, (entry) => ({
       isResultNew: false,
-      pointsEarned: settlePoints(wallets.get(entry.userId), entry),
+      pointsEarned: settlePoints(wallets.get(entry.userId), entry, prizeOf(entry)),
     })),
   );
   await notify(work, messages);
