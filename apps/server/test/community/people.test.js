@@ -139,6 +139,21 @@ test('a block ends follows both ways and hides each from the other, until it is 
   assert.equal((await pest.getProfile({ id: rider.id })).isFollowed, false);
 });
 
+test('nobody reads a comment under a post whose author cannot, whichever of the two blocked', async () => {
+  const [author, pest, reader] = [await server.rider(), await server.rider(), await server.rider()];
+  const { id } = await write(author, 'A');
+  const comment = await pest.addComment({ id, text: 'B' });
+  for (const [blocker, blocked] of [
+    [author, pest],
+    [pest, author],
+  ]) {
+    await blocker.block({ id: blocked.id });
+    for (const viewer of [author, reader]) assert.deepEqual(idsOf(await viewer.listComments({ id })), []);
+    await blocker.unblock({ id: blocked.id });
+    assert.deepEqual(idsOf(await reader.listComments({ id })), [comment.id]);
+  }
+});
+
 test('a follow that races a block never survives it', async () => {
   for (let round = 0; round < 5; round += 1) {
     const [rider, pest] = await riders(server, 2);

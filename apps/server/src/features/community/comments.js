@@ -8,7 +8,7 @@ import { notifyOnce } from './news.js';
 import { presentAuthor } from './people.js';
 import { changeCount, findSentDraft } from './posts.js';
 import { findReadablePost, lockPost, lockReadablePost } from './postViews.js';
-import { isVisibleTo } from './relations.js';
+import { isBlockedEitherWay, isVisibleTo } from './relations.js';
 
 const LATEST_FIRST = { by: ['comments.id'], direction: 'desc' };
 
@@ -32,9 +32,12 @@ const presentComment = (call, post, comment) => ({
 
 export async function listComments(call, { id, ...page }) {
   const post = await findReadablePost(call, id);
+  const writerId = sql.ref('comments.authorId');
   const shown = comments(call.db)
     .where('postId', '=', id)
-    .where(isVisibleTo(call.caller.id, sql.ref('comments.authorId')));
+    .where(isVisibleTo(call.caller.id, writerId))
+    // The post's author could neither see nor delete it, so nobody reads it.
+    .where(sql`not ${isBlockedEitherWay(post.authorId, writerId)}`);
   return paginate(shown, page, { order: LATEST_FIRST, present: (row) => presentComment(call, post, row) });
 }
 
