@@ -95,6 +95,14 @@ function* findMissingCompanions(given) {
   }
 }
 
+const OUTSIDE_SERVICES = ['PAYMENT_GATEWAY_URL', 'SMTP_URL', 'SMS_HOOK_URL'];
+
+/** Whoever sets up a real service and forgets MODE would get a demo, where anyone signs in as any rider. */
+function* findUnsaidMode(given) {
+  const name = OUTSIDE_SERVICES.find((each) => URL.canParse(given[each]) && !isLoopbackUrl(given[each]));
+  if (name && !given.MODE) yield ['MODE', `${name} is set, so say production, or demo to try a sandbox`];
+}
+
 // Catches "aaaa…" and "secretsecret…"; a random secret has far more kinds of character.
 const looksRandom = (secret) => new Set(secret).size >= 10;
 
@@ -130,6 +138,7 @@ export function parseEnvironment(environment) {
     ]),
     ...(given.MODE === 'production' ? findProductionProblems(given) : []),
     ...findMissingCompanions(given),
+    ...findUnsaidMode(given),
   ];
   if (problems.length === 0) return data;
   const lines = problems.map(([name, problem]) => `  ${name}: ${problem}`);

@@ -37,6 +37,21 @@ test('production names all that is missing at once, and NODE_ENV alone is produc
   assert.deepEqual(await namedIn({ MODE: 'prod' }), ['MODE']);
 });
 
+test('a forgotten MODE does not put a demo in front of a real gateway or code sender', async () => {
+  const demo = { DATA_DIR: folder('demo') };
+  const services = [
+    GATEWAY,
+    { ...MAIL, SMTP_URL: 'smtps://mail.example.test' },
+    { SMS_HOOK_URL: 'https://sms.example.test', SMS_HOOK_SECRET: newSigningSecret() },
+  ];
+  for (const service of services) {
+    assert.deepEqual(await namedIn({ ...demo, ...service }), ['MODE']);
+    assert.deepEqual(await namedIn({ ...demo, ...service, MODE: 'demo' }), []);
+  }
+  assert.deepEqual(await namedIn({ ...demo, ...GATEWAY, PAYMENT_GATEWAY_URL: 'http://127.0.0.1:1' }), []);
+  assert.deepEqual(await namedIn({ ...demo, ...GATEWAY, PAYMENT_GATEWAY_URL: 'x' }), ['PAYMENT_GATEWAY_URL']);
+});
+
 test('production refuses weak secrets, plain HTTP and half-set services, without quoting them', async () => {
   const wrong = [
     ['PUBLIC_URL', 'http://bus.example.test'],
