@@ -153,8 +153,74 @@ test('a script runs a race from publishing to its leaderboard', async () => {
   assertHas(await admin('GET /admin/books'), { balanced: true, problems: [] });
 });
 
-test('a script uploads a picture', async () => {
+function assertNames(reply, names) {
+  const missing = names.split(' ').filter((name) => !(name in reply));
+  assert.deepEqual(missing, []);
+}
+
+/** Due north at 6:00/km with a point every 100 m, ending an hour ago. */
+function saveRun(runner, km, visibility) {
+  const startMs = Date.now() - 3_600_000 - km * 360_000;
+  const points = Array.from({ length: km * 10 + 1 }, (_, step) => ({
+    t: new Date(startMs + step * 36_000).toISOString(),
+    lat: -7.8 + (step * 100) / 111_195,
+    lng: 110.36,
+    accuracyM: 5,
+  }));
+  return runner('POST /runs', { title: 'Sample run', visibility, points });
+}
+
+test('a script saves a run, posts it with a picture, and deletes the account', async () => {
+  const [runner, fan] = [await signIn('writer@example.test'), await signIn('reader@example.test')];
+  const run = await saveRun(runner, 5, 'public');
+  assertHas(run, { distanceM: 5000, movingSec: 1800, avgPaceSecPerKm: 360, syncStatus: 'none' });
+  assertNames(run, 'id userId title startedAt endedAt elevGainM avgHr maxHr visibility eventId');
+  const [own, cut] = [await runner(`GET /runs/${run.id}`), await fan(`GET /runs/${run.id}`)];
+  assertNames(own.points[0], 't lat lng altM accuracyM hr');
+  assert.ok(own.points.length === 51 && cut.points.length <= 45);
+
   const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png();
-  const { url } = await admin('POST /media', formOf(await picture.toBuffer()));
+  const { url } = await runner('POST /media', formOf(await picture.toBuffer()));
   assert.equal((await fetch(url)).status, 200);
+  await fan(`PUT /users/${run.userId}/follow`, undefined, { 'content-type': 'application/json' });
+  const shared = { type: 'run', text: 'Sample words', mediaUrls: [url], runId: run.id };
+  await runner('POST /posts', shared);
+  const diary = await runner('POST /posts', { type: 'diary', text: 'More words' });
+  assertNames(diary, 'id authorId mediaUrls runId tripId likeCount commentCount createdAt hidden');
+  const { items, nextCursor } = await fan('GET /feed?limit=1');
+  assert.equal(items[0].id, diary.id);
+  assertHas((await fan(`GET /feed?cursor=${nextCursor}`)).items[0], shared);
+
+  assertNames(await runner('DELETE /me'), 'id authId displayName avatarUrl city phone email xp level points');
+  await assert.rejects(runner('GET /me'), { status: 401 });
+  assert.deepEqual([(await fan('GET /feed')).items, (await fetch(url)).status], [[], 404]);
+});
+
+test('a script books a visit and redeems a reward', async () => {
+  const visitor = await signIn('visitor@example.test');
+  const attraction = (await visitor('GET /attractions')).items.find(
+    ({ closedWeekdays, offers }) => closedWeekdays.length === 0 && offers[0].priceIdr,
+  );
+  assertNames(attraction, 'id name city category description lat lng photos hours');
+  const [offer] = attraction.offers;
+  assertNames(offer, 'id attractionId name priceIdr pricePoints dailyQuota');
+  const order = { offerId: offer.id, visitDate: inHours(96).slice(0, 10), qty: 2, paidWith: 'money' };
+  const { booking, payment, checkoutUrl } = await visitor('POST /bookings', order);
+  assertHas(booking, { ...order, status: 'pending' });
+  assertNames(booking, 'id userId qrToken');
+  assertHas(payment, { purpose: 'attraction', amountIdr: 2 * offer.priceIdr, status: 'pending' });
+  assert.equal((await fetch(checkoutUrl)).status, 200);
+  await pay(payment);
+
+  const terms = { type: 'voucher', name: 'Sample Voucher', costPoints: 3, stock: 5, published: true };
+  await admin('POST /admin/rewards', terms);
+  const [{ id: rewardId, ...reward }] = (await visitor('GET /rewards')).items;
+  assertHas(reward, { type: 'voucher', name: terms.name, costPoints: 3, stock: 5 });
+  await assert.rejects(visitor('POST /redemptions', { rewardId }), { code: 'insufficient_points' });
+  await saveRun(visitor, 5, 'private');
+  const redemption = await visitor('POST /redemptions', { rewardId });
+  assertHas(redemption, { rewardId, status: 'issued', shippingAddress: null });
+  assert.ok(redemption.code);
+  assertHas(await visitor('GET /me'), { points: 2, xp: 5 });
+  assertHas(await admin('GET /admin/books'), { balanced: true, problems: [] });
 });
