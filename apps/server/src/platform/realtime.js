@@ -9,13 +9,20 @@ const PERSONAL_DELAY_MS = 50;
 // Thousands may watch one event: they hear of it once in this time, however often it changes.
 const SHARED_DELAY_MS = 1000;
 const RETRY_MS = 1000;
+// A crowd is told at once, and asked to come back for the news at 100 phones a second for each process.
+const CROWD = 100;
+const REFETCH_GAP_MS = 10;
 
 export const watchersOf = (resource, id) => `${resource}/${id}`;
 
 /** Carries "this went stale" through the database to the sockets of every server. */
 export async function createRealtime({ database, log }) {
   const listeners = new Map();
-  const tell = (audience, message) => listeners.get(audience)?.forEach((listener) => listener(message));
+  function tell(audience, news) {
+    const hearers = listeners.get(audience);
+    const message = hearers?.size > CROWD ? { ...news, withinMs: hearers.size * REFETCH_GAP_MS } : news;
+    hearers?.forEach((listener) => listener(message));
+  }
 
   await database.listen(CHANNEL, {
     onMessage(payload) {

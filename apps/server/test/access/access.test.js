@@ -5,33 +5,9 @@ import { ApiError, endpoints } from '@bus-ticket-running/contract';
 import { startSuiteServer } from '../support/suite.js';
 import { PAGES } from './pages.js';
 import { CALLERS } from './outcomes.js';
-import { accountRows } from './rows/account.js';
-import { boardingRows } from './rows/boarding.js';
-import { communityRows } from './rows/community.js';
-import { eventRows } from './rows/events.js';
-import { exploreRows } from './rows/explore.js';
-import { networkRows } from './rows/networks.js';
-import { passRows } from './rows/pass.js';
-import { rewardRows } from './rows/rewards.js';
-import { runRows } from './rows/runs.js';
 import { castRiders, secretsOf, setScene } from './scene.js';
 import { describeSocket } from './socket.js';
-
-/**
- * A row is `[outcomes, inputOf?, options?]`, under its endpoint's name and, after a space, any variant's.
- * `inputOf(scene)` makes what the call needs, afresh after each call that changes something.
- */
-const ROWS = {
-  ...accountRows,
-  ...networkRows,
-  ...passRows,
-  ...boardingRows,
-  ...eventRows,
-  ...runRows,
-  ...exploreRows,
-  ...rewardRows,
-  ...communityRows,
-};
+import { endpointOf, ROWS } from './table.js';
 
 const served = new Set();
 subscribe('fastify.initialization', ({ fastify }) =>
@@ -42,7 +18,6 @@ subscribe('fastify.initialization', ({ fastify }) =>
 const server = await startSuiteServer({ LOCAL_PAYMENT_DELAY_MS: 'never' });
 const scene = await setScene(server);
 const secrets = Object.entries(secretsOf(scene));
-const endpointOf = (rowName) => rowName.split(' ')[0];
 
 async function call(client, name, input) {
   try {

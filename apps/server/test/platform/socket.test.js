@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract';
 import { MINUTE_MS } from '@bus-ticket-running/rules';
+import { riders } from '../support/community.js';
+import { createRace, holdPlace } from '../support/events.js';
 import { connect, listenAs } from '../support/socket.js';
 import { startSuiteServer } from '../support/suite.js';
 
@@ -47,6 +49,26 @@ test('a user has 20 sockets at most, and gets a place back when one closes', asy
   first.close();
   await first.closeCode();
   await listenAs(server.url, rider);
+});
+
+test('more than 100 who hear the same news are given time to come back for it', async () => {
+  const race = await createRace(server);
+  async function watcher(rider) {
+    const socket = await listenAs(server.url, rider);
+    socket.send({ type: 'watch', resource: 'events', id: race.id });
+    return socket;
+  }
+  const crowd = await riders(server, 10);
+  const sockets = await Promise.all(Array.from({ length: 100 }, (_, index) => watcher(crowd[index % 10])));
+  async function hearOfAnEntry(rider) {
+    await holdPlace(rider, race);
+    return (await sockets[0].hearUntil((message) => message.id === race.id)).at(-1);
+  }
+
+  assert.equal((await hearOfAnEntry(crowd[1])).withinMs, undefined);
+  sockets.push(await watcher(crowd[0]));
+  assert.equal((await hearOfAnEntry(crowd[2])).withinMs, 1010);
+  sockets.forEach((socket) => socket.close());
 });
 
 test('a socket that floods is cut off', async () => {

@@ -1,3 +1,4 @@
+import { createRefetcher } from '@bus-ticket-running/contract';
 import { settings } from '../../config/settings';
 import { markStale } from '../reads';
 import { openLocalChannel } from './localChannel';
@@ -9,8 +10,13 @@ let channel = null;
 /** Keeps reads fresh until the returned function is called. `ready` names no resource, so all are refetched. */
 export function startRealtime() {
   const open = settings.usesLocalRealtime ? openLocalChannel : openSocketChannel;
-  channel = open({ topics, onEvent: (event) => markStale(event.resource) });
-  return channel.close;
+  const refetcher = createRefetcher(markStale);
+  channel = open({ topics, onEvent: refetcher.hear });
+  const { close } = channel;
+  return () => {
+    close();
+    refetcher.stop();
+  };
 }
 
 /** Hears of something shared, such as an event's places, until the returned function is called. */
