@@ -43,6 +43,10 @@ export const typedText = (min, max) =>
     .max(max, 'too_long')
     .refine(isStorable, 'characters');
 
+/** May be left out; null or a blank field means none. */
+export const blankable = (schema) =>
+  z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
+
 /** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */
 export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_range' } = {}) =>
   z

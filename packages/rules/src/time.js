@@ -16,6 +16,16 @@ export const toIso = (ms) => new Date(ms).toISOString();
 /** The calendar date, `YYYY-MM-DD`, on which an instant falls in a zone. */
 export const localDate = (ms, zone) => toIso(ms + zone.offsetMs).slice(0, 10);
 
+/** `YYYY-MM` */
+export const localMonth = (ms, zone) => localDate(ms, zone).slice(0, 7);
+
+/** `YYYY-MM-DDTHH:mm` with no zone: what a picker shows, whatever zone the device is in. */
+export const toWallClock = (ms, zone) => toIso(ms + zone.offsetMs).slice(0, 16);
+
+/** NaN if the text is not a time. */
+export const fromWallClock = (wallClock, zone) =>
+  wallClock ? Date.parse(`${wallClock}:00Z`) - zone.offsetMs : NaN;
+
 export const startOfDate = (date, zone) => Date.parse(`${date}T00:00:00Z`) - zone.offsetMs;
 
 export const startOfDay = (ms, zone) => Math.floor((ms + zone.offsetMs) / DAY_MS) * DAY_MS - zone.offsetMs;
@@ -23,7 +33,7 @@ export const startOfDay = (ms, zone) => Math.floor((ms + zone.offsetMs) / DAY_MS
 /** The instants `[from, until)` of a month written `YYYY-MM`. */
 export function monthSpan(month, zone) {
   const from = startOfDate(`${month}-01`, zone);
-  const nextMonth = localDate(from + 31 * DAY_MS, zone).slice(0, 7);
+  const nextMonth = localMonth(from + 31 * DAY_MS, zone);
   return { from, until: startOfDate(`${nextMonth}-01`, zone) };
 }
 

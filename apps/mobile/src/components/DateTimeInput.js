@@ -1,3 +1,4 @@
+import { fromWallClock, toWallClock } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,7 +6,6 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { useFormat } from '../hooks/useFormat';
 import { colors } from '../styles/colors';
 import { radii } from '../styles/metrics';
-import { fromWallClock, toWallClock } from '../utils/wallClock';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';

@@ -12,3 +12,7 @@ export async function listsOfUser(db, userId, sources) {
   }
   return lists;
 }
+
+/** For a select: the display name of the user whom a column points at. */
+export const nameOfUser = (column) =>
+  sql`(select display_name from users where users.id = ${sql.ref(column)})`;

@@ -66,7 +66,7 @@ export const TripDetail = Trip.extend({
 
 export const OperatorTrip = Trip.extend({ riderName: z.string().nullable() });
 
-export const Shortfall = z.object({
+const Shortfall = z.object({
   networkCode: NetworkCode,
   fareIdr: z.int(),
   amountIdr: z.int(),

@@ -45,7 +45,7 @@ export const NewPost = withContent(PostFields, 'mediaUrls');
 
 export const NewComment = z.object({ text: typedText(1, MAX_COMMENT_LENGTH), draftId: DraftId });
 
-export const Author = z.object({
+const Author = z.object({
   id: Id,
   displayName: z.string().nullable(),
   avatarUrl: z.string().nullable(),
@@ -61,7 +61,7 @@ export const Profile = Person.extend({
   isBlocked: z.boolean().describe('By you. Someone who blocked you is not found.'),
 });
 
-export const SharedTrip = z.object({ networkCode: NetworkCode, routeCode: z.string(), date: z.string() });
+const SharedTrip = z.object({ networkCode: NetworkCode, routeCode: z.string(), date: z.string() });
 
 const PostContent = z.object({
   id: Id,

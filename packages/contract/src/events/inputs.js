@@ -1,7 +1,7 @@
 import { findDetailProblems } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { City, Phone } from '../account/schemas.js';
-import { Id, isoTime, rupiah, typedText } from '../common.js';
+import { blankable, Id, isoTime, rupiah, typedText } from '../common.js';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'];
 export const GENDERS = ['female', 'male'];
@@ -9,7 +9,7 @@ export const BLOOD_TYPES = ['A', 'B', 'AB', 'O', 'unknown'];
 /** What an organiser may ask for, beyond shirt size and emergency contact. */
 export const EXTRA_DETAILS = ['bibName', 'birthDate', 'gender', 'bloodType'];
 export const MAX_CATEGORIES = 12;
-export const MAX_QUOTA = 1_000_000;
+const MAX_QUOTA = 1_000_000;
 
 export const EventKind = z.enum(['race', 'challenge'], 'required');
 export const ShirtSize = z.enum(SHIRT_SIZES, 'required');
@@ -23,10 +23,6 @@ export const VenueTime = isoTime({ local: true }).describe(
 );
 
 const whole = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
-
-/** May be left out; null or a blank field means none. */
-export const blankable = (schema) =>
-  z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
 
 export const CategoryInput = z.object({
   code: CategoryCode.describe('The prefix of its BIBs'),

@@ -1,7 +1,7 @@
 import { RESULT_STATUSES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { ById, OPERATOR_ROLES, PageQuery, pageOf, Reason, typedText } from '../common.js';
-import { blankable, CategoryCode, CheckPoint, EventInput, VenueTime } from './inputs.js';
+import { blankable, ById, OPERATOR_ROLES, pageOf, PageQuery, Reason, typedText } from '../common.js';
+import { CategoryCode, CheckPoint, EventInput, VenueTime } from './inputs.js';
 import {
   Announcement,
   Course,

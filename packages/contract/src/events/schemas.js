@@ -7,9 +7,9 @@ import { EventKind, EXTRA_DETAILS, ShirtSize } from './inputs.js';
 const Text = z.string().nullable();
 const WhyNot = z.string().nullable().describe('A refusal code');
 
-export const EventStatus = z.enum(['draft', 'upcoming', 'under_way', 'ended', 'cancelled']);
+const EventStatus = z.enum(['draft', 'upcoming', 'under_way', 'ended', 'cancelled']);
 export const RegistrationStatus = z.enum(['pending_payment', 'confirmed', 'cancelled', ...RESULT_STATUSES]);
-export const CancelReason = z.enum(['runner', 'unpaid', 'organiser', 'event_cancelled']);
+const CancelReason = z.enum(['runner', 'unpaid', 'organiser', 'event_cancelled']);
 
 const ResultSource = z.enum(['official', 'phone']);
 

@@ -1,8 +1,7 @@
 import { MAX_BOOKING_QTY } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { City } from '../account/schemas.js';
-import { DateInput, Id, rupiah, typedText } from '../common.js';
-import { blankable } from '../events/inputs.js';
+import { blankable, DateInput, Id, rupiah, typedText } from '../common.js';
 
 export const MAX_ATTRACTIONS = 1000;
 export const MAX_ATTRACTION_PHOTOS = 8;

@@ -47,7 +47,7 @@ export const Route = z.object({
   fareIdr: z.int().nullable(),
 });
 
-export const Stop = z.object({ id: Id, name: z.string(), lat: z.number(), lng: z.number() });
+const Stop = z.object({ id: Id, name: z.string(), lat: z.number(), lng: z.number() });
 
 export const RouteGuide = z.object({
   stops: z.array(Stop),

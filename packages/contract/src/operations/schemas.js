@@ -15,7 +15,7 @@ export const BALANCE_MOVEMENTS = [
   'claimsIdr',
 ];
 
-export const FinanceRow = z.object({
+const FinanceRow = z.object({
   period: z.string().describe("A date or a month, in the network's zone"),
   openingIdr: z.int(),
   ...Object.fromEntries(BALANCE_MOVEMENTS.map((name) => [name, z.int()])),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, ById, Id, PageQuery, pageOf, Reason, typedText } from '../common.js';
-import { blankable } from '../events/inputs.js';
+import { ADMINS, blankable, ById, Id, pageOf, PageQuery, Reason, typedText } from '../common.js';
 import { BadgeInput, NewReward, RewardTerms, RewardType, StockChange } from './inputs.js';
 import { CodesImport, ManagedBadge, ManagedRedemption, ManagedReward, RedemptionStatus } from './schemas.js';
 

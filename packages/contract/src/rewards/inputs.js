@@ -1,10 +1,9 @@
 import { BADGE_MEASURES, REWARD_TYPES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { Phone } from '../account/schemas.js';
-import { typedText } from '../common.js';
-import { blankable } from '../events/inputs.js';
+import { blankable, typedText } from '../common.js';
 
-export const MAX_STOCK_CHANGE = 10_000;
+const MAX_STOCK_CHANGE = 10_000;
 export const MAX_CODES_PER_FILE = 10_000;
 export const MAX_BADGES = 100;
 /** Names of Ionicons. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ById, Id, PageQuery, pageOf } from '../common.js';
-import { blankable } from '../events/inputs.js';
+import { blankable, ById, Id, pageOf, PageQuery } from '../common.js';
 import { CostPoints, RewardType, ShippingAddress } from './inputs.js';
 import { Badge, OwnBadge, Redemption, Reward, XpEntry } from './schemas.js';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { City } from '../account/schemas.js';
 import { Id, Instant, InstantInput, typedText } from '../common.js';
 
-export const RUN_VISIBILITIES = ['public', 'followers', 'private'];
+const RUN_VISIBILITIES = ['public', 'followers', 'private'];
 export const MAX_RUN_TITLE = 80;
 export const MAX_RUN_FILE_BYTES = 32 * 1024 * 1024;
 export const MAX_FIXES_PER_DAY = 30 * MAX_RUN_FIXES;
@@ -92,7 +92,7 @@ const Analysis = {
   ),
 };
 
-export const RunEntry = z.object({
+const RunEntry = z.object({
   registrationId: Id,
   eventId: Id,
   eventName: z.string(),

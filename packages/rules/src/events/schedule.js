@@ -1,7 +1,18 @@
 import { networkOfCity } from '../networks.js';
-import { DAY_MS, HOUR_MS, localDate, startOfDay, toIso, zoneOfCity } from '../time.js';
+import { DAY_MS, HOUR_MS, localDate, startOfDay, toIso, toWallClock, zoneOfCity } from '../time.js';
 
 export const MAX_PACK_DAYS = 7;
+
+/** The fields of an event that are typed and read on its venue's clock. */
+export const EVENT_TIMES = [
+  'startsAt',
+  'endsAt',
+  'registrationOpensAt',
+  'registrationClosesAt',
+  'refundUntil',
+  'packFrom',
+  'packUntil',
+];
 
 export const zoneOfEvent = (event) => zoneOfCity(event.city);
 
@@ -12,7 +23,7 @@ export const readVenueTime = (time, zone) =>
   toIso(hasOffset(time) ? Date.parse(time) : Date.parse(`${time}Z`) - zone.offsetMs);
 
 /** `2027-03-01T10:00`, as a `datetime-local` field holds it. */
-export const writeVenueTime = (instant, zone) => toIso(Date.parse(instant) + zone.offsetMs).slice(0, 16);
+export const writeVenueTime = (instant, zone) => toWallClock(Date.parse(instant), zone);
 
 export function eventStatus(event, now) {
   if (event.cancelledAt) return 'cancelled';

@@ -1,7 +1,7 @@
-import { DAY_MS, HOUR_MS, localDate, startOfDate, zoneOfCity } from '../time.js';
+import { DAY_MS, fromWallClock, HOUR_MS, localDate, startOfDate, zoneOfCity } from '../time.js';
 
 export const MAX_BOOKING_QTY = 10;
-export const MAX_VISIT_AHEAD_DAYS = 90;
+const MAX_VISIT_AHEAD_DAYS = 90;
 const REFUND_NOTICE_MS = 24 * HOUR_MS;
 
 /** 1 for Monday to 7 for Sunday. */
@@ -28,8 +28,7 @@ export function whyNotVisit(attraction, visitDate, now) {
   if (visitDate > last) return 'visit_too_far';
   if (closedWeekdays.includes(weekdayOfDate(visitDate)) || closedDates.includes(visitDate))
     return 'closed_that_day';
-  const isTooLate =
-    lastEntry && now >= Date.parse(`${visitDate}T${lastEntry}:00Z`) - zoneOfCity(city).offsetMs;
+  const isTooLate = lastEntry && now >= fromWallClock(`${visitDate}T${lastEntry}`, zoneOfCity(city));
   return isTooLate ? 'last_entry_passed' : null;
 }
 

@@ -1,4 +1,4 @@
-import { localDate, WIB } from '@bus-ticket-running/rules';
+import { localMonth, WIB } from '@bus-ticket-running/rules';
 import { formatMonth } from '@bus-ticket-running/text';
 import { Box } from '@mui/material';
 import { mayCall } from '../../api/session.js';
@@ -60,7 +60,7 @@ const statementColumns = [
 ];
 
 function monthsSince(instant) {
-  const first = localDate(Date.parse(instant), WIB).slice(0, 7);
+  const first = localMonth(Date.parse(instant), WIB);
   const months = [];
   // Bali's month turns first.
   for (let month = today('bali_bus').slice(0, 7); month >= first; month = lastDateBefore(month).slice(0, 7)) {

@@ -1,12 +1,14 @@
 import {
   balanceOn,
   DAY_MS,
+  fromWallClock,
   HOUR_MS,
   isStartTooFar,
   MAX_START_AHEAD_DAYS,
   startOfDay,
   ticketValidity,
   toIso,
+  toWallClock,
   zoneOfNetwork,
 } from '@bus-ticket-running/rules';
 import { useState } from 'react';
@@ -25,7 +27,6 @@ import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
-import { fromWallClock, toWallClock } from '../../utils/wallClock';
 import { wordProduct } from './ticketWords';
 
 const FIRST_BUS_HOUR = 6;

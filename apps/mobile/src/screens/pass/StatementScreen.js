@@ -1,4 +1,4 @@
-import { localDate, monthSpan, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { localDate, localMonth, monthSpan, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
@@ -19,15 +19,13 @@ import { useNow } from '../../hooks/useNow';
 import { usePagedRead, useRead } from '../../hooks/useRead';
 import EntryRow from './EntryRow';
 
-const monthOf = (ms, zone) => localDate(ms, zone).slice(0, 7);
-
 export default function StatementScreen({ route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [firstNetwork] = useChosenNetwork(route.params?.networkCode);
   const [networkCode, setNetworkCode] = useState(firstNetwork);
   const zone = zoneOfNetwork(networkCode);
-  const thisMonth = monthOf(useNow(60_000), zone);
+  const thisMonth = localMonth(useNow(60_000), zone);
   const [month, setMonth] = useState(thisMonth);
   const list = usePagedRead('listStatement', { networkCode, month });
 
@@ -64,7 +62,7 @@ function MonthCard({ networkCode, month, thisMonth, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = zoneOfNetwork(networkCode);
-  const firstMonth = monthOf(Date.parse(useMe().createdAt), zone);
+  const firstMonth = localMonth(Date.parse(useMe().createdAt), zone);
   const { from, until } = monthSpan(month, zone);
   const summary = useRead('summariseStatement', { month }).data?.networks.find(
     (network) => network.networkCode === networkCode,
@@ -78,7 +76,7 @@ function MonthCard({ networkCode, month, thisMonth, onChange }) {
           icon="chevron-back"
           label={t('pass.statement.earlier')}
           disabled={month <= firstMonth}
-          onPress={() => onChange(monthOf(from - 1, zone))}
+          onPress={() => onChange(localMonth(from - 1, zone))}
         />
         <Text role="heading" aria-level={2} variant="strong" centered style={{ flex: 1 }}>
           {format.month(month)}
@@ -87,7 +85,7 @@ function MonthCard({ networkCode, month, thisMonth, onChange }) {
           icon="chevron-forward"
           label={t('pass.statement.later')}
           disabled={month >= thisMonth}
-          onPress={() => onChange(monthOf(until, zone))}
+          onPress={() => onChange(localMonth(until, zone))}
         />
       </Line>
       <Fact label={t('pass.statement.opening')} value={figure(format.idr, (sum) => sum.openingIdr)} />

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { CLAIM_CODE_LENGTH, ClaimCode, SHORT_CODE_ALPHABET } from '@bus-ticket-running/contract';
 import { claimableIdr, sumOf, toIso } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { nameOfUser } from '../../platform/userRows.js';
 import { lockUsers } from '../../platform/work.js';
 import { findAccounts, withWallet } from '../ledger/index.js';
 
@@ -20,10 +20,7 @@ export function claimCodeOf({ tokens }, seed) {
 const hashOf = (claimCode) => hash('sha256', claimCode, 'base64url');
 
 const claims = (db) =>
-  db
-    .selectFrom('refundClaims')
-    .selectAll()
-    .select(sql`(select display_name from users where id = paid_by)`.as('paidByName'));
+  db.selectFrom('refundClaims').selectAll().select(nameOfUser('paidBy').as('paidByName'));
 
 export async function findClaimableIdr(db, userId) {
   const accounts = await findAccounts(db, userId);

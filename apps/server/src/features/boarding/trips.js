@@ -1,12 +1,11 @@
 import { BOARDING_MEMORY_MS, toIso } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
+import { nameOfUser } from '../../platform/userRows.js';
 
 export const trips = (db) =>
   db.selectFrom('trips').selectAll('trips').select('trips.networkCode as networkId');
 
-export const tripsForOperators = (db) =>
-  trips(db).select(sql`(select display_name from users where id = trips.user_id)`.as('riderName'));
+export const tripsForOperators = (db) => trips(db).select(nameOfUser('trips.userId').as('riderName'));
 
 /** By `{id}`, with or without a `userId`. */
 export const findTrip = (db, match) =>

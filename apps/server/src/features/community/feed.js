@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { pageQuery, paginate } from '../../platform/database/index.js';
+import { pageQuery, paginate, wholeList } from '../../platform/database/index.js';
 import { findPerson } from './people.js';
 import { isShownTo, NEWEST_POST_FIRST, postRows, presentPosts } from './postViews.js';
 import { followedBy, isActive } from './relations.js';
@@ -74,6 +74,6 @@ export async function getFeed(call, input) {
 
 export async function listUserPosts(call, { id, ...input }) {
   const { isBlocked } = await findPerson(call, id);
-  if (isBlocked) return { items: [], nextCursor: null };
+  if (isBlocked) return wholeList([]);
   return pageOfPosts(call, postRows(call).where('authorId', '=', id).where(isShownTo(call.caller.id)), input);
 }

@@ -1,6 +1,6 @@
 import { levelOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate } from '../../platform/database/index.js';
+import { paginate, wholeList } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { mediaUrl } from '../media/index.js';
 import { hasBlocked, isBlockedEitherWay, isFollowing } from './relations.js';
@@ -80,7 +80,7 @@ export function listBlocked(call, page) {
 
 export function searchPeople(call, { name, ...page }) {
   const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.slice(0, MAX_SEARCH_WORDS);
-  if (!words) return { items: [], nextCursor: null };
+  if (!words) return wholeList([]);
   const starts = words.map((word) => `${word}:*`).join(' & ');
   // The left side is the expression of the index users_by_name.
   const matches = sql`to_tsvector('simple', regexp_replace(display_name, '[[:punct:]]', ' ', 'g'))
@@ -101,5 +101,5 @@ export async function suggestPeople(call) {
     .orderBy('users.id', 'desc')
     .limit(SUGGESTIONS)
     .execute();
-  return { items: rows.map((row) => presentPerson(call, row)), nextCursor: null };
+  return wholeList(rows.map((row) => presentPerson(call, row)));
 }

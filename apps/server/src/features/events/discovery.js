@@ -9,18 +9,11 @@ import {
   WITA,
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate } from '../../platform/database/index.js';
+import { hasWords, paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { getRouteGuide } from '../networks/index.js';
 import { withBib } from './entries.js';
-import {
-  categoryOf,
-  findEvents,
-  findPublishedEvent,
-  findVisibleEvent,
-  hasWords,
-  presentEvent,
-} from './events.js';
+import { categoryOf, findEvents, findPublishedEvent, findVisibleEvent, presentEvent } from './events.js';
 import { findStanding, findStandings } from './standings.js';
 import { findOwnWaiting } from './waitingList.js';
 

@@ -3,13 +3,11 @@ import { sql } from 'kysely';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
 import { invalidField, orNotFound } from '../../platform/refusal.js';
+import { nameOfUser } from '../../platform/userRows.js';
 import { mediaUrl } from '../media/index.js';
 
-export const events = (db) =>
-  db
-    .selectFrom('events')
-    .selectAll('events')
-    .select(sql`(select display_name from users where id = organiser_id)`.as('organiserName'));
+const events = (db) =>
+  db.selectFrom('events').selectAll('events').select(nameOfUser('organiserId').as('organiserName'));
 
 const byIds = (db, ids) => events(db).where(isAnyOf('id', ids));
 const selectEvents = compiledOnce(byIds);
@@ -101,11 +99,4 @@ export function announceStanding(work, { userId, eventId }) {
   work.announce(userId, 'registrations');
   work.announce(userId, 'events', eventId);
   work.broadcast('events', eventId);
-}
-
-/** Every word of `search` appears in one of these columns. */
-export function hasWords(columns, search) {
-  const text = sql`lower(concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))}))`;
-  const words = search.split(/\s+/).map((word) => sql`strpos(${text}, lower(${word})) > 0`);
-  return sql`(${sql.join(words, sql` and `)})`;
 }

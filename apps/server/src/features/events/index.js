@@ -23,7 +23,6 @@ export { announce, createEvent, setCourse, setResult };
 export { findHeldEntries } from './personalData.js';
 export { hasGoodBib, lockEntries } from './entries.js';
 export { eventMessage } from './events.js';
-export { hasWords } from './events.js';
 export { enterRunners } from './register.js';
 export { savePhoneResults } from './results/phone.js';
 

@@ -1,9 +1,8 @@
 import { localDate, refundDeadline, toIso, whyNotVisit, zoneOfCity } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { isAnyOf, paginate } from '../../platform/database/index.js';
+import { hasWords, isAnyOf, paginate } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
-import { hasWords } from '../events/index.js';
 import { mediaUrl } from '../media/index.js';
 import { findDays } from './places.js';
 

@@ -1,10 +1,10 @@
 import { BookingCheck, Id, SoldVisit, Visit } from '@bus-ticket-running/contract';
 import { toIso, whyNotAdmit } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { hasWords } from '../../platform/database/index.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { hasWords } from '../events/index.js';
 import { bookings, changeBookings, findBooking, isHeld, pageOfBookings, presentBooking } from './bookings.js';
 import { cancelForVisitors } from './lifeCycle.js';
 

@@ -5,7 +5,7 @@ import { insertMany, updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { distinct } from '../../platform/lists.js';
 import { invalidField, Refusal } from '../../platform/refusal.js';
-import { findMediaName } from '../media/index.js';
+import { requireMediaName } from '../media/index.js';
 import { getAnyAttraction, lockAttraction, lockOffer } from './attractions.js';
 import { resizeDays } from './places.js';
 
@@ -16,11 +16,8 @@ export function announceTerms(work, attractionId) {
   work.broadcast('visitDays', attractionId);
 }
 
-async function findPhotoNames(db, urls) {
-  const names = await Promise.all(urls.map((url) => findMediaName(db, url)));
-  if (names.includes(undefined)) throw invalidField('photos', 'unknown_media');
-  return distinct(names);
-}
+const findPhotoNames = async (db, urls) =>
+  distinct(await Promise.all(urls.map((url) => requireMediaName(db, url, 'photos'))));
 
 function withPrice(offer, field = 'priceIdr') {
   if (offer.priceIdr === null && offer.pricePoints === null) throw invalidField(field, 'offer_price_needed');

@@ -9,11 +9,11 @@ import { clearClosedDates, closeAttraction, reopenAttraction } from './closures.
 import { admitBooking, cancelAnyBooking, checkBooking, listAllBookings } from './desk.js';
 import * as editing from './editing.js';
 import { bookingPayments } from './lifeCycle.js';
-import { eraseUser, exportUser } from './ownData.js';
+import { eraseUser, exportUser } from './personalData.js';
 import { exportBookingReport, getBookingReport } from './report.js';
 
 export { addAttractions } from './editing.js';
-export { findHeldBookings } from './ownData.js';
+export { findHeldBookings } from './personalData.js';
 
 export const exploreFeature = () => ({
   routes: {

@@ -4,7 +4,7 @@ import { uploadMedia } from './media.js';
 import { erasePictures, exportPictures, removeUnusedPictures } from './uses.js';
 
 export { mediaUrl } from './files.js';
-export { findMediaName, storeImage } from './media.js';
+export { requireMediaName, storeImage } from './media.js';
 export { attachPictures, releasePictures, removeUnusedPictures } from './uses.js';
 
 export const mediaFeature = ({ settings }) => ({

@@ -1,21 +1,23 @@
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { countAttempt } from '../../platform/attempts.js';
 import { newToken } from '../../platform/ids.js';
+import { invalidField } from '../../platform/refusal.js';
 import { mediaUrl, nameInUrl, writePicture } from './files.js';
 import { cleanImage } from './images.js';
 
 const UPLOADS_ALLOWED = { limit: 100, windowMs: HOUR_MS };
 const UNUSED_KEPT_MS = DAY_MS;
 
-/** The stored name of a picture that an operator uploaded, or undefined. A rider's is theirs alone to use. */
-export async function findMediaName(db, url) {
+/** The stored name of the operator's upload that `field` names. A rider's is theirs alone to use. */
+export async function requireMediaName(db, url, field) {
   const picture = await db
     .selectFrom('media')
     .select('name')
     .where('name', '=', nameInUrl(url))
     .where('personal', '=', false)
     .executeTakeFirst();
-  return picture?.name;
+  if (!picture) throw invalidField(field, 'unknown_media');
+  return picture.name;
 }
 
 /** Keeps a JPEG under a name that cannot be guessed, and gives the name. */

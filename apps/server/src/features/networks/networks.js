@@ -1,5 +1,5 @@
 import { fareAt } from '@bus-ticket-running/rules';
-import { compiledOnce } from '../../platform/database/index.js';
+import { compiledOnce, wholeList } from '../../platform/database/index.js';
 
 const selectWithFares = compiledOnce((db) =>
   db
@@ -23,10 +23,7 @@ export async function loadNetworks({ db, now }) {
   return networks;
 }
 
-export const listNetworks = async (call) => ({
-  items: [...(await loadNetworks(call)).values()],
-  nextCursor: null,
-});
+export const listNetworks = async (call) => wholeList([...(await loadNetworks(call)).values()]);
 
 export async function updateNetwork(work, { code, ...settings }) {
   await work.db

@@ -15,7 +15,7 @@ import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { reminderTime } from './reminders.js';
 
-export const tickets = (db) => db.selectFrom('tickets').selectAll();
+const tickets = (db) => db.selectFrom('tickets').selectAll();
 
 const isLiveAt = (at) => sql`(status = 'active' and rides_left is distinct from 0 and valid_until > ${at})`;
 

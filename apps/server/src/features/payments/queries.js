@@ -2,6 +2,7 @@ import { isOverdue, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
+import { nameOfUser } from '../../platform/userRows.js';
 
 export const payments = (db) => db.selectFrom('payments').selectAll('payments');
 
@@ -43,8 +44,8 @@ export const getPayment = async (call, { id }) => presentPayment(call, await fin
 
 const paymentsForOperators = (db) =>
   payments(db).select([
-    sql`(select display_name from users where id = user_id)`.as('payerName'),
-    sql`(select display_name from users where id = recorded_by)`.as('recordedByName'),
+    nameOfUser('userId').as('payerName'),
+    nameOfUser('recordedBy').as('recordedByName'),
     sql`(select coalesce(sum(amount_idr), 0) from refunds where payment_id = payments.id and sent_at is null)`.as(
       'unsentRefundIdr',
     ),

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { openQuotas } from '../../platform/quota.js';
-import { invalidField, orNotFound } from '../../platform/refusal.js';
-import { findMediaName, mediaUrl } from '../media/index.js';
+import { orNotFound } from '../../platform/refusal.js';
+import { mediaUrl, requireMediaName } from '../media/index.js';
 import { adjustStock } from './stock.js';
 
 const CHEAPEST_FIRST = { by: ['costPoints', 'rewards.id'], direction: 'asc' };
@@ -41,12 +41,10 @@ export async function getReward(call, input) {
 export const lockReward = async ({ db }, id) =>
   orNotFound(await rewards(db).where('rewards.id', '=', id).forNoKeyUpdate().executeTakeFirst());
 
-async function toColumns({ db }, { coverUrl, ...terms }) {
-  if (!coverUrl) return { ...terms, cover: coverUrl };
-  const cover = await findMediaName(db, coverUrl);
-  if (!cover) throw invalidField('coverUrl', 'unknown_media');
-  return { ...terms, cover };
-}
+const toColumns = async ({ db }, { coverUrl, ...terms }) => ({
+  ...terms,
+  cover: coverUrl && (await requireMediaName(db, coverUrl, 'coverUrl')),
+});
 
 export async function createReward(work, { stock, ...terms }) {
   const reward = { id: newId(), ...(await toColumns(work, terms)), createdAt: toIso(work.now) };

@@ -2,6 +2,7 @@ import { whyNotCancelRedemption } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
+import { nameOfUser } from '../../platform/userRows.js';
 import { mediaUrl } from '../media/index.js';
 
 const inOrder = (direction) => ({ by: ['redemptions.id'], direction });
@@ -48,7 +49,7 @@ export const listRedemptions = (call, page) =>
 
 export function listAllRedemptions(call, { status, rewardId, code, ...page }) {
   const query = redemptions(call.db)
-    .select(sql`(select display_name from users where users.id = user_id)`.as('riderName'))
+    .select(nameOfUser('userId').as('riderName'))
     .$if(status, (all) => all.where('status', '=', status))
     .$if(rewardId, (all) => all.where('redemptions.rewardId', '=', rewardId))
     .$if(code, (all) => all.where(sql`upper(code)`, '=', code.toUpperCase()));

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { fitnessPlatforms } from '../../adapters/localFitness.js';
-import { insertMany } from '../../platform/database/index.js';
+import { insertMany, wholeList } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { freshSync, linksOf } from './syncing.js';
@@ -18,7 +18,7 @@ export async function listConnections({ db, caller }) {
     name,
     ...(rows.find((row) => row.platform === platform) ?? NEVER_LINKED),
   }));
-  return { items, nextCursor: null };
+  return wholeList(items);
 }
 
 /** Runs a change to the caller's link with a platform, and gives the link as it then is. */

@@ -38,3 +38,6 @@ export async function paginate(query, input, { order, present = (row) => row } =
   const page = toPage(await pageQuery(query, input, order).execute(), input, order);
   return { ...page, items: page.items.map((row) => present(row)) };
 }
+
+/** A list that is short by nature, as its only page. */
+export const wholeList = (items) => ({ items, nextCursor: null });

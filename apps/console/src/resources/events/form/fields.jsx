@@ -8,7 +8,7 @@ import { Columns, describeError, FilePicker, Panel, Section } from '../../../kit
 import { Cover } from '../Cover.jsx';
 import { VenueTimeInput } from '../VenueTimeInput.jsx';
 
-export const Hint = ({ children }) => (
+const Hint = ({ children }) => (
   <Typography variant="body2" color="textSecondary" sx={{ mb: 1.5 }}>
     {children}
   </Typography>

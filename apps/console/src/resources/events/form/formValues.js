@@ -1,19 +1,10 @@
 import { CategoryInput, EventInput } from '@bus-ticket-running/contract';
-import { parseIdr, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
+import { EVENT_TIMES, parseIdr, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { count } from '../../../kit/index.js';
 
 // The form holds every field as it is typed: times on the venue's clock, and `distanceM` in kilometres.
 
-const TIMES = [
-  'startsAt',
-  'endsAt',
-  'registrationOpensAt',
-  'registrationClosesAt',
-  'refundUntil',
-  'packFrom',
-  'packUntil',
-];
 const FIELDS = Object.keys(EventInput.shape).filter((name) => name !== 'published');
 const DISTANCE_PROBLEM = 'Enter kilometres, such as 10 or 21.1.';
 
@@ -59,7 +50,7 @@ export function valuesOf(event) {
   const clock = (instant) => instant && writeVenueTime(instant, zoneOfEvent(event));
   return {
     ...each(FIELDS, (name) => event[name]),
-    ...each(TIMES, (name) => clock(event[name])),
+    ...each(EVENT_TIMES, (name) => clock(event[name])),
     ...each(['offerHours', 'refundPercent', 'minAge', 'venueLat', 'venueLng'], (name) => asText(event[name])),
     refundUntil: event.refundUntil === event.registrationClosesAt ? null : clock(event.refundUntil),
     categories: event.categories.map((category) => ({
@@ -79,7 +70,7 @@ export function copyOf(event) {
   const values = valuesOf(event);
   return {
     ...values,
-    ...each(TIMES, () => null),
+    ...each(EVENT_TIMES, () => null),
     categories: values.categories.map((category) => ({ ...category, startsAt: null })),
   };
 }
@@ -93,7 +84,7 @@ export function changesBetween(before, after) {
 export function patchOf(changes, input) {
   const names = Object.keys(changes);
   // In another city the same clock times are other instants.
-  if ('city' in changes) names.push(...TIMES, 'categories');
+  if ('city' in changes) names.push(...EVENT_TIMES, 'categories');
   // An empty refund deadline follows the close of registration.
   if ('registrationClosesAt' in changes && !input.refundUntil) names.push('refundUntil');
   return each(names, (name) => input[name]);

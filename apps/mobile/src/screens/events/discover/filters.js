@@ -1,5 +1,5 @@
 import { EventKind } from '@bus-ticket-running/contract';
-import { CITIES, localDate, monthSpan, WIB } from '@bus-ticket-running/rules';
+import { CITIES, localMonth, monthSpan, WIB } from '@bus-ticket-running/rules';
 
 const MONTHS_OFFERED = 12;
 
@@ -18,10 +18,10 @@ export const countFilters = (filters) => Object.values(filters).filter(Boolean).
 
 /** This month and those after it, or for past events those before it. */
 export function monthsFrom(now, { backwards }) {
-  const months = [localDate(now, WIB).slice(0, 7)];
+  const months = [localMonth(now, WIB)];
   while (months.length < MONTHS_OFFERED) {
     const { from, until } = monthSpan(months.at(-1), WIB);
-    months.push(localDate(backwards ? from - 1 : until, WIB).slice(0, 7));
+    months.push(localMonth(backwards ? from - 1 : until, WIB));
   }
   return months;
 }

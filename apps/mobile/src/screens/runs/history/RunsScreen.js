@@ -1,4 +1,4 @@
-import { localDate, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules';
+import { localMonth, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
@@ -54,7 +54,7 @@ export default function RunsScreen({ navigation }) {
       <PagedList
         list={list}
         header={header}
-        groupOf={(run) => format.month(localDate(Date.parse(run.startedAt), zone).slice(0, 7))}
+        groupOf={(run) => format.month(localMonth(Date.parse(run.startedAt), zone))}
         renderItem={(run) => <RunCard run={run} />}
         empty={
           unsent.length > 0 ? null : (

@@ -1,5 +1,6 @@
 import { EXTRA_DETAILS } from '@bus-ticket-running/contract';
 import {
+  EVENT_TIMES,
   findEventProblems,
   freeRideDates,
   MINUTE_MS,
@@ -11,7 +12,7 @@ import {
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
-import { findMediaName } from '../../media/index.js';
+import { requireMediaName } from '../../media/index.js';
 import { entries, hasGoodBib, isLive } from '../entries.js';
 import { lockOwnEvent } from '../events.js';
 import { offerFreePlaces } from '../places.js';
@@ -40,21 +41,6 @@ const DEFAULTS = {
   waiverText: null,
   postponedFrom: null,
 };
-const TIMES = [
-  'startsAt',
-  'endsAt',
-  'registrationOpensAt',
-  'registrationClosesAt',
-  'refundUntil',
-  'packFrom',
-  'packUntil',
-];
-
-async function findCover({ db }, coverUrl) {
-  const cover = coverUrl && (await findMediaName(db, coverUrl));
-  if (cover === undefined) throw invalidField('coverUrl', 'unknown_media');
-  return cover;
-}
 
 async function checkOrganiser({ db }, id) {
   const organiser = db.selectFrom('users').select('id').where('id', '=', id).where('role', '=', 'organiser');
@@ -65,7 +51,7 @@ async function checkOrganiser({ db }, id) {
 async function applyChanges(work, before, { coverUrl, organiserId, ...changes }) {
   const event = { ...before, ...changes };
   const toInstant = (time) => (time ? readVenueTime(time, zoneOfEvent(event)) : null);
-  for (const name of TIMES) event[name] = toInstant(event[name]);
+  for (const name of EVENT_TIMES) event[name] = toInstant(event[name]);
   event.categories = event.categories.map((category) => ({
     ...category,
     startsAt: toInstant(category.startsAt),
@@ -74,7 +60,8 @@ async function applyChanges(work, before, { coverUrl, organiserId, ...changes })
   event.asks = EXTRA_DETAILS.filter(
     (name) => event.asks.includes(name) || (name === 'birthDate' && event.minAge),
   );
-  if (coverUrl !== undefined) event.cover = await findCover(work, coverUrl);
+  if (coverUrl !== undefined)
+    event.cover = coverUrl && (await requireMediaName(work.db, coverUrl, 'coverUrl'));
   if (work.caller.role === 'admin' && organiserId !== undefined && organiserId !== before.organiserId) {
     if (organiserId) await checkOrganiser(work, organiserId);
     event.organiserId = organiserId;

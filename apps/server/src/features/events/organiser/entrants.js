@@ -1,10 +1,10 @@
 import { readBib, whyNotCheckIn } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate } from '../../../platform/database/index.js';
+import { hasWords, paginate } from '../../../platform/database/index.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { notify } from '../../inbox/index.js';
 import { entryMessage, findEntry, isOnRecord, lockEntries, rankedEntries, withBib } from '../entries.js';
-import { categoryOf, findOwnEvent, hasWords, mayManage, placeIn } from '../events.js';
+import { categoryOf, findOwnEvent, mayManage, placeIn } from '../events.js';
 import { cancelEntries } from '../lifeCycle.js';
 
 const PHONE_DIGITS_TO_SEARCH = 7;
@@ -60,7 +60,7 @@ export async function listEntrants(
   return paginate(query, page, { order: IN_ORDER_OF_ENTRY, present });
 }
 
-export async function findEntrant({ db, caller }, id, isAllowed = mayManage) {
+async function findEntrant({ db, caller }, id, isAllowed = mayManage) {
   const entry = await findEntry(db, entrants(db), id);
   if (!isAllowed(caller, entry.event)) throw new Refusal('not_found');
   return entry;

@@ -1,9 +1,10 @@
 import { SHIRT_SIZES } from '@bus-ticket-running/contract';
 import { holdsBib, RESULT_STATUSES, sumOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { hasWords } from '../../../platform/database/index.js';
 import { pageOfEvents } from '../discovery.js';
 import { isOnRecord } from '../entries.js';
-import { findOwnEvent, hasWords, presentEvent } from '../events.js';
+import { findOwnEvent, presentEvent } from '../events.js';
 import { dueTasks } from '../tasks.js';
 import { findEnteredCategories } from './categories.js';
 

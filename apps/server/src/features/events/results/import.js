@@ -20,7 +20,7 @@ function checkTakesResults(event) {
 }
 
 /** Saves `{entry, status, resultSec}` results in a locked event. Points and messages follow as a task. */
-export async function saveResults(work, event, results) {
+async function saveResults(work, event, results) {
   if (results.length === 0) return;
   const rows = results.map(({ entry, status, resultSec }) => ({
     id: entry.id,

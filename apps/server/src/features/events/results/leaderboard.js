@@ -2,6 +2,7 @@ import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { distinct, groupBy } from '../../../platform/lists.js';
+import { nameOfUser } from '../../../platform/userRows.js';
 import { followedBy } from '../../community/index.js';
 import { categoryOf, findVisibleEvent } from '../events.js';
 
@@ -88,10 +89,7 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
   const board = db
     .selectFrom('leaderboardEntries')
     .selectAll()
-    .select([
-      sql`(select display_name from users where id = user_id)`.as('displayName'),
-      sql`user_id in ${followed}`.as('isFollowed'),
-    ])
+    .select([nameOfUser('userId').as('displayName'), sql`user_id in ${followed}`.as('isFollowed')])
     .where('categoryId', '=', category.id);
   const isFriend = sql`user_id = any(array${followed} || ${caller.id}::uuid)`;
   const present = (row) => ({

@@ -2,6 +2,7 @@ import { MAX_BADGES } from '@bus-ticket-running/contract';
 import { BADGE_MEASURES, NETWORK_CODES } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { NIL as BEFORE_ALL_IDS } from 'uuid';
+import { wholeList } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, orNotFound, Refusal } from '../../../platform/refusal.js';
 import { isVisibleTo } from '../../community/index.js';
@@ -28,8 +29,6 @@ const managedBadges = (db) =>
     sql`(select count(*) from user_badges where badge_id = id)`.as('holders'),
     sql`catch_up_after_id is not null`.as('isCatchingUp'),
   ]);
-
-const wholeList = (items) => ({ items, nextCursor: null });
 
 export async function listBadges(call) {
   const userId = call.caller.id;
