@@ -41,6 +41,13 @@ test('a new follower is told of once while the message is unread, and can be rem
   assert.equal((await rider.getProfile({ id: rider.id })).followerCount, 0);
 });
 
+test('following again and again does not fill the inbox of a rider who muted it', async () => {
+  const [rider, pest] = [await server.rider(), await server.rider()];
+  await rider.updateMe({ mutedKinds: ['community'] });
+  for (const call of ['follow', 'unfollow', 'follow']) await pest[call]({ id: rider.id });
+  assert.deepEqual(await inboxOf(rider), ['new_follower']);
+});
+
 test('a profile holds no contact, balance or trip', async () => {
   const [rider, fan] = await riders(server, 2);
   await takeRide(server, rider);

@@ -41,13 +41,14 @@ export function announceTies(work, userIds) {
   }
 }
 
-/** Leaves out a message that is already waiting unread, so that nobody can flood an inbox with it. */
+/** Leaves out a message that is already waiting, so that nobody can flood an inbox. A muted one arrives read. */
 export async function notifyOnce(work, message) {
+  const isMuted = sql`(select 'community' = any(muted_kinds) from users where id = ${message.userId})`;
   const waiting = await work.db
     .selectFrom('notifications')
     .select('id')
     .where('userId', '=', message.userId)
-    .where('readAt', 'is', null)
+    .where(sql`(read_at is null or ${isMuted})`)
     .where('kind', '=', message.kind)
     .where('data', '=', sql`${JSON.stringify(message.data)}::text::jsonb`)
     .limit(1)
