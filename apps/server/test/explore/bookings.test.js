@@ -155,6 +155,17 @@ for (const [city, offset, year] of [
   });
 }
 
+test("cancelling frees all of a booking's people, on its date alone", async () => {
+  const garden = await publishAttraction(server);
+  const rider = await riderWithPoints(server, 700);
+  const dates = [dateIn(server, 3, garden), dateIn(server, 4, garden)];
+  const { booking } = await book(server, rider, garden, { qty: 4, visitDate: dates[0] });
+  await book(server, rider, garden, { qty: 3, visitDate: dates[1] });
+  await rider.cancelBooking({ id: booking.id });
+  assert.deepEqual(await Promise.all(dates.map((date) => placesLeft(rider, garden, date))), [10, 7]);
+  assert.deepEqual(await progressOf(rider), { points: 400, xp: 700 });
+});
+
 test('booking and cancelling in a loop earns nothing, and a refund comes once', async () => {
   const garden = await publishAttraction(server);
   const rider = await riderWithPoints(server, 100);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { book, dateIn, publishAttraction, riderWithPoints } from '../support/attractions.js';
-import { createRace, enterRace } from '../support/events.js';
+import { asFile, createRace, enterRace } from '../support/events.js';
 import { publishReward, redeem, takeRides } from '../support/rewards.js';
 import { recordRun } from '../support/runs.js';
 import { readAllPages, refused, startNewDay, startSuiteServer } from '../support/suite.js';
@@ -70,6 +70,14 @@ test('kilometres add up across runs, and a run sent twice counts once', async ()
   assert.equal((await badgeOf(rider, 'Warmed Up')).progress, 2);
   await run(rider, 2600, 1);
   assert.deepEqual(await toldOf(rider), ['Warmed Up']);
+});
+
+test('imported, future and late runs bring no badge nearer', async () => {
+  const [rider, lender] = [await server.rider(), await server.rider()];
+  const { id } = await run(lender, 6000, 5);
+  await rider.importRun({ file: asFile(await lender.exportRun({ id })) });
+  for (const hoursAgo of [-2, 100]) await run(rider, 6000, hoursAgo);
+  assert.equal((await badgeOf(rider, 'Warmed Up')).progress, 0);
 });
 
 test('a finish earns a badge, and an entry alone does not', async () => {

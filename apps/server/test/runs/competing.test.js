@@ -80,6 +80,22 @@ test('a challenge adds up the runs inside its window, without overlaps, imports 
   assert.deepEqual([await resultOf(runner), (await runner.getMe()).points], [['finished', null, 100], 116]);
 });
 
+test('a run must end by the end of its event, and one that is held keeps out a second of its time', async () => {
+  const event = await createOngoingEvent(server, { kind: 'challenge', distanceM: 50_000 });
+  const [punctual, tardy, hasty] = await enterRunners(server, event, 3);
+  const endsAt = hoursAgo(1);
+  const end = toIso(endsAt);
+  await admin.updateEvent({ id: event.id, endsAt: end, registrationClosesAt: end, refundUntil: end });
+  await run(punctual, { endsAt });
+  await run(tardy, { endsAt: endsAt + 1 });
+  await run(tardy, { endsAt: hoursAgo(3), distanceM: 1000 });
+  const held = await run(hasty, { endsAt, seconds: 700 });
+  const second = await run(hasty, { endsAt });
+  assert.deepEqual([await standingOf(hasty, held), await standingOf(hasty, second)], ['held', 'overlap']);
+  assert.deepEqual(await boardOf(event), ['1 #1 5000 phone', '2 #2 1000 phone']);
+  await hasty.deleteRun({ id: held.id });
+});
+
 test('a private run counts only while its owner has entered it, and stays private', async () => {
   const event = await createOngoingEvent(server);
   const [runner, other] = await enterRunners(server, event, 2);

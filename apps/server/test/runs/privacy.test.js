@@ -35,7 +35,12 @@ test('a run is seen by everyone, by followers or by its owner alone, and never a
   assert.deepEqual(await seenBy(stranger), ['public']);
   assert.deepEqual(await seenBy(await server.admin()), ['public']);
 
-  await owner.block({ id: follower.id });
+  const admin = await server.admin();
+  await admin.suspendRider({ userId: owner.id, reason: 'Sample reason' });
+  assert.deepEqual([await seenBy(follower), await seenBy(stranger)], [[], []]);
+  await admin.liftSuspension({ userId: owner.id });
+
+  await (await server.rider({ identifier: owner.identifier })).block({ id: follower.id });
   await stranger.block({ id: owner.id });
   assert.deepEqual([await seenBy(follower), await seenBy(stranger)], [[], []]);
 });
@@ -51,6 +56,10 @@ test("nobody else can change, export or sync a run, or learn what is its owner's
     [isOwn, syncStatus, pointsEarned, bests, entries, canSync],
     [false, null, null, [], [], false],
   );
+  const post = await owner.createPost({ type: 'run', runId: id });
+  const [listed] = (await other.listUserRuns({ id: owner.id })).items;
+  for (const run of [listed, (await other.getPost({ id: post.id })).run])
+    assert.deepEqual([run.syncStatus, run.pointsEarned], [null, null]);
 });
 
 test('others get nothing within 200 m of the ends, by any call, until the owner turns that off', async () => {

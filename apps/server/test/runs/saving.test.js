@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { MAX_FIXES_PER_DAY } from '@bus-ticket-running/contract';
 import {
   DAY_MS,
   figuresOf,
@@ -167,6 +168,25 @@ test('a best is the fastest stretch of any run, and passes on when its run is de
   assert.deepEqual(await bests(), [['1k', 240, surge.id], ...others]);
   await rider.deleteRun({ id: surge.id });
   assert.deepEqual(await bests(), [['1k', 360, steady.id], ...others]);
+});
+
+test("a Bali runner's day begins at midnight in Bali", async () => {
+  const rider = await server.rider();
+  await rider.updateMe({ city: 'bali' });
+  const midnight = hoursAgo(20);
+  await recordRun(server, rider, { startsAt: midnight - 5 * HOUR_MS, distanceM: 30_000, everySec: 60 });
+  assert.equal((await recordRun(server, rider, { startsAt: midnight })).pointsEarned, 5);
+});
+
+test("past a day's allowance of fixes an upload waits, and its key is good the next day", async () => {
+  const rider = await server.rider();
+  const { id } = await recordRun(server, rider, { endsAt: hoursAgo(2) });
+  await server.db.updateTable('runs').set({ fixCount: MAX_FIXES_PER_DAY }).where('id', '=', id).execute();
+  const upload = { title: 'Sample run', visibility: 'public', points: runPoints({ endsAt: clock.now() }) };
+  const send = () => rider.saveRun(upload, { idempotencyKey: 'sample-key' });
+  await refused(send(), 'too_many_runs');
+  clock.advance(DAY_MS);
+  assert.equal((await send()).pointsEarned, 5);
 });
 
 test("a Jogja run on 1 March at 05:30 is in March's totals and that day's cap", async () => {
