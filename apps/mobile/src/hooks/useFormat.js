@@ -26,6 +26,7 @@ export const createFormat = (t, language, units = 'km') => ({
   idr: (amountIdr) => text.formatIdr(amountIdr, language),
   signedIdr: (amountIdr) => text.formatSignedIdr(amountIdr, language),
   count: (count) => text.formatCount(count, language),
+  points: (count) => t('common.points', { count, points: text.formatCount(count, language) }),
   distance: (distanceM, { decimals } = {}) => text.formatDistance(distanceM, language, { units, decimals }),
   distanceFigure: (distanceM, { decimals } = {}) =>
     text.formatDistanceFigure(distanceM, language, { units, decimals }),

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { pagedReadOptions, readOptions } from '../services/reads';
@@ -19,3 +20,10 @@ export function usePagedRead(name, input, queryOptions) {
 export function useWatch(resource, id) {
   useEffect(() => watchTopic(resource, id), [resource, id]);
 }
+
+/** For a search: it is soon forgotten, so that it never crowds a BIB or a booking out of the phone's storage. */
+export const PASSING = { gcTime: MINUTE_MS };
+
+/** The newer of a record's `own` read and its `copy` in a `larger` one, which is there even if it was never opened. */
+export const newerRead = (own, larger, copy) =>
+  copy && larger.dataUpdatedAt > own.dataUpdatedAt ? { ...larger, data: copy } : own;

@@ -1,25 +1,14 @@
-import { Platform } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import { settings } from '../../config/settings';
 import { colors, inks } from '../../styles/colors';
-import { boundsOf } from '../../utils/mapFrame';
 import DrawnMap from './DrawnMap';
+import { hasSystemMap, regionAround, toCoordinate } from './systemMap';
 
-const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
-const withMargin = (span) => Math.max(span * 1.3, 0.01);
+const FRAMING = { scale: 1.3, leastDegrees: 0.01 };
 
 /** A map that `follows` keeps the whole route in view as it grows. */
 export default function MapCanvas({ legs, pins, chosenPin, height, follows }) {
-  // Apple's map needs no key; Google's crashes without one.
-  if (Platform.OS === 'android' && !settings.hasGoogleMapsKey) {
-    return <DrawnMap {...{ legs, pins, chosenPin, height }} />;
-  }
-  const bounds = boundsOf([...legs.flat(), ...pins]);
-  const region = {
-    ...toCoordinate(bounds),
-    latitudeDelta: withMargin(bounds.latSpan),
-    longitudeDelta: withMargin(bounds.lngSpan),
-  };
+  if (!hasSystemMap()) return <DrawnMap {...{ legs, pins, chosenPin, height }} />;
+  const region = regionAround([...legs.flat(), ...pins], FRAMING);
   return (
     <MapView
       style={{ height }}

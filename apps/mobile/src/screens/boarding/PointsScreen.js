@@ -45,7 +45,7 @@ export default function PointsScreen({ navigation }) {
               subtitle={format.time(createdAt, zone)}
               amount={`${delta < 0 ? '−' : '+'}${format.count(Math.abs(delta))}`}
               amountTone={delta > 0 ? 'good' : 'plain'}
-              note={t('account.home.points', { count: balanceAfter, points: format.count(balanceAfter) })}
+              note={format.points(balanceAfter)}
               onPress={reason === 'trip' ? () => navigation.navigate('Trip', { tripId: refId }) : undefined}
             />
           </RowGroup>

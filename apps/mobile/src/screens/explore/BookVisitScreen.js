@@ -13,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import AttractionCover from './AttractionCover';
 import { THUMBNAIL } from './BookingCard';
-import { wordParty, wordPoints, wordPrices, wordTotal } from './exploreWords';
+import { wordParty, wordPrices, wordTotal } from './exploreWords';
 import { useVisitOrder } from './useVisitOrder';
 import VisitFields from './VisitFields';
 
@@ -57,7 +57,7 @@ function VisitForm({ attraction, offer, navigation }) {
   const create = useCommand('createBooking');
   const { name, scene, coverUrl, city } = attraction;
   const { visitDate, qty, paidWith, total } = order;
-  const price = wordTotal(order, t, format);
+  const price = wordTotal(order, format);
   const terms = order.faults.visitDate ? {} : termsOf(order, city, t, format);
 
   async function confirm() {
@@ -69,7 +69,7 @@ function VisitForm({ attraction, offer, navigation }) {
         { label: t('explore.book.ticket'), value: wordParty({ offerName: offer.name, qty }, t) },
         paidWith === 'points' && {
           label: t('explore.book.pointsLeft'),
-          value: wordPoints(order.points - total, t, format),
+          value: format.points(order.points - total),
         },
         { label: t('explore.book.total'), value: price, total: true },
       ].filter(Boolean),

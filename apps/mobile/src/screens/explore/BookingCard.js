@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Line from '../../components/Line';
+import Perforation from '../../components/Perforation';
 import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import Perforation from '../pass/Perforation';
 import AttractionCover from './AttractionCover';
 import { BOOKING_TONES, wordParty } from './exploreWords';
 

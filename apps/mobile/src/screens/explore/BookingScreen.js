@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Fact from '../../components/Fact';
 import IconDisc from '../../components/IconDisc';
 import Loaded from '../../components/Loaded';
+import Perforation from '../../components/Perforation';
 import QrTile from '../../components/QrTile';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
@@ -14,7 +15,6 @@ import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import Perforation from '../pass/Perforation';
 import CancelBooking from './CancelBooking';
 import { BOOKING_TONES, wordParty, wordTotal } from './exploreWords';
 import { useBooking } from './useBookings';
@@ -119,7 +119,7 @@ function BookingFacts({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = zoneOfCity(booking.city);
-  const total = wordTotal(booking, t, format);
+  const total = wordTotal(booking, format);
   const wasPaidAndCancelled = booking.status === 'cancelled' && booking.qrToken !== null;
   return (
     <Card label={t('pass.details')}>

@@ -19,7 +19,7 @@ export default function CancelBooking({ booking }) {
 
   async function confirm() {
     const summary = t('explore.cancel.summary', { name: booking.attractionName });
-    const total = wordTotal(booking, t, format);
+    const total = wordTotal(booking, format);
     const outcome = !isPaid ? 'unpaid' : expectsRefund ? paidWith : 'late';
     const agreed = await ask({
       title: `${summary}?`,

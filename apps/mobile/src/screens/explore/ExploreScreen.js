@@ -1,18 +1,14 @@
-import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
-import { usePagedRead } from '../../hooks/useRead';
+import { PASSING, usePagedRead } from '../../hooks/useRead';
 import AttractionCard from './AttractionCard';
 import NoPlaces from './NoPlaces';
 import PlaceFilters from './PlaceFilters';
 import { useCurrentBookings } from './useBookings';
-
-// A search is soon forgotten, so that it never crowds a booking out of the phone's storage.
-const PASSING = { gcTime: MINUTE_MS };
 
 export default function ExploreScreen({ navigation }) {
   const { t } = useTranslation();

@@ -2,12 +2,11 @@ import { nearbyAttractions } from '@bus-ticket-running/rules';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import Section from '../../components/Section';
+import Shelf from '../../components/Shelf';
 import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
 import { findAllowedPosition } from '../../services/allowedPosition';
-import { gutters } from '../../styles/metrics';
 import AttractionCard from './AttractionCard';
 
 const MOST_SHOWN = 6;
@@ -35,21 +34,11 @@ export default function HomeAttractions() {
       title={t(title, { city: t(`common.cities.${city}`) })}
       action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Explore') }}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.shelf}
-        contentContainerStyle={styles.cards}
-      >
+      <Shelf>
         {places.slice(0, MOST_SHOWN).map((place) => (
           <AttractionCard key={place.id} place={place} layout="shelf" />
         ))}
-      </ScrollView>
+      </Shelf>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  shelf: { marginHorizontal: -gutters.list },
-  cards: { gap: 12, paddingHorizontal: gutters.list },
-});

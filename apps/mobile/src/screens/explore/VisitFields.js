@@ -11,7 +11,6 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
-import { wordPoints } from './exploreWords';
 
 const errorOf = (fault) => fault && { message: fault };
 
@@ -81,8 +80,7 @@ export default function VisitFields({ order, city }) {
         label={t('explore.book.payWith')}
         error={errorOf(faults.paidWith)}
         hint={
-          order.ways.includes('points') &&
-          t('explore.book.youHave', { points: wordPoints(order.points, t, format) })
+          order.ways.includes('points') && t('explore.book.youHave', { points: format.points(order.points) })
         }
       >
         <Chips

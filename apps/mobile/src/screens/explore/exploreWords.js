@@ -15,16 +15,13 @@ export const BOOKING_TONES = {
 export const wordKind = ({ category, city }, t) =>
   `${t(`explore.categories.${category}`)} · ${t(`common.cities.${city}`)}`;
 
-export const wordPoints = (points, t, format) =>
-  t('explore.points', { count: points, points: format.count(points) });
-
-export const wordTotal = ({ paidWith, total }, t, format) =>
-  paidWith === 'money' ? format.idr(total) : wordPoints(total, t, format);
+export const wordTotal = ({ paidWith, total }, format) =>
+  paidWith === 'money' ? format.idr(total) : format.points(total);
 
 /** `Rp50,000 or 500 points`, or the one that there is. */
 export function wordPrices({ priceIdr, pricePoints }, t, format) {
   const money = priceIdr !== null && format.idr(priceIdr);
-  const points = pricePoints !== null && wordPoints(pricePoints, t, format);
+  const points = pricePoints !== null && format.points(pricePoints);
   return money && points ? t('explore.eitherPrice', { money, points }) : money || points;
 }
 

@@ -1,14 +1,13 @@
 import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
-import { usePagedRead, useRead } from '../../hooks/useRead';
+import { newerRead, usePagedRead, useRead } from '../../hooks/useRead';
 
 /** The visits still to make, soonest first. The phone stores a list's first page, so that is a long one. */
 export const useCurrentBookings = () =>
   usePagedRead('listBookings', { phase: 'current', limit: MAX_PAGE_SIZE });
 
-/** The newer of a booking's own read and its copy in the list, which is there even if it was never opened. */
 export function useBooking(id) {
   const own = useRead('getBooking', { id }, { staleTime: 0 });
   const list = useCurrentBookings();
   const listed = list.items.find((booking) => booking.id === id);
-  return listed && list.dataUpdatedAt > own.dataUpdatedAt ? { ...list, data: listed } : own;
+  return newerRead(own, list, listed);
 }

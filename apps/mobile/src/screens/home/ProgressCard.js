@@ -6,18 +6,18 @@ import Line from '../../components/Line';
 import RowGroup from '../../components/RowGroup';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useFormat } from '../../hooks/useFormat';
 import LevelBar from '../rewards/LevelBar';
-import { usePoints } from '../rewards/rewardWords';
 
 export default function ProgressCard({ me }) {
   const { t } = useTranslation();
-  const points = usePoints();
+  const format = useFormat();
   const navigation = useNavigation();
 
   return (
     <RowGroup>
       <Touchable onPress={() => navigation.navigate('Rewards')} style={styles.part}>
-        <Heading icon="star" title={points(me.points)} link={t('rewards.title')} />
+        <Heading icon="star" title={format.points(me.points)} link={t('rewards.title')} />
       </Touchable>
       <Touchable onPress={() => navigation.navigate('Achievements')} style={styles.part}>
         <Heading icon="trophy" title={t('account.home.level', me)} link={t('rewards.achievements.title')} />

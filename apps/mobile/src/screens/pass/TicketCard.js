@@ -5,10 +5,10 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconDisc from '../../components/IconDisc';
 import Line from '../../components/Line';
+import Perforation from '../../components/Perforation';
 import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import Perforation from './Perforation';
 import { stateOfTicket, TICKET_ICONS, wordRides, wordTime } from './ticketWords';
 
 export default function TicketCard({ ticket, now }) {

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Fact from '../../components/Fact';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
+import Perforation from '../../components/Perforation';
 import QrTile from '../../components/QrTile';
 import ScanButton from '../../components/ScanButton';
 import Screen from '../../components/Screen';
@@ -14,17 +15,15 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNetwork } from '../../hooks/useNetworks';
 import { useNow } from '../../hooks/useNow';
-import { useRead } from '../../hooks/useRead';
-import Perforation from './Perforation';
+import { newerRead, useRead } from '../../hooks/useRead';
 import { MoveHere, Refund } from './TicketActions';
 import { stateOfTicket, wordRides, wordTime } from './ticketWords';
 
-/** The newer of the ticket's own read and its copy in the pass, which is there even if it was never opened. */
 function useTicket(id) {
   const own = useRead('getTicket', { id });
   const pass = useRead('getPass');
   const held = pass.data?.tickets.find((ticket) => ticket.id === id);
-  return held && pass.dataUpdatedAt > own.dataUpdatedAt ? { ...pass, data: held } : own;
+  return newerRead(own, pass, held);
 }
 
 export default function TicketScreen({ navigation, route: { params } }) {

@@ -14,7 +14,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
-import { STATUS_LOOKS, usePoints } from './rewardWords';
+import { STATUS_LOOKS } from './rewardWords';
 
 export default function RedemptionScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -31,7 +31,6 @@ export default function RedemptionScreen({ route: { params } }) {
 function Details({ redemption }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const points = usePoints();
   const zone = useHomeZone();
   const { reward, status, code, createdAt, shippedAt, cancelledAt } = redemption;
   const when = (instant) => format.dateTime(instant, zone);
@@ -56,7 +55,7 @@ function Details({ redemption }) {
           value={t(`rewards.statuses.${status}`)}
           tone={STATUS_LOOKS[status].tone}
         />
-        <Fact label={t('rewards.reward.cost')} value={points(redemption.costPoints)} />
+        <Fact label={t('rewards.reward.cost')} value={format.points(redemption.costPoints)} />
         <Fact label={t('rewards.redemption.redeemed')} value={when(createdAt)} />
         {shippedAt && <Fact label={t('rewards.statuses.shipped')} value={when(shippedAt)} />}
         {cancelledAt && <Fact label={t('rewards.statuses.cancelled')} value={when(cancelledAt)} />}
@@ -99,14 +98,14 @@ function Code({ code, instructions }) {
 
 function Cancel({ redemption: { id, reward, costPoints, canCancel } }) {
   const { t } = useTranslation();
-  const points = usePoints();
+  const format = useFormat();
   const command = useCommand('cancelRedemption');
 
   async function cancel() {
     const summary = t('rewards.redemption.cancelSummary', { name: reward.name });
     const agreed = await ask({
       title: `${summary}?`,
-      message: t('rewards.redemption.cancelHelp', { points: points(costPoints) }),
+      message: t('rewards.redemption.cancelHelp', { points: format.points(costPoints) }),
       confirmLabel: t('rewards.redemption.cancel'),
       cancelLabel: t('rewards.redemption.keep'),
       destructive: true,

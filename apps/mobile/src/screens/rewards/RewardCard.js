@@ -7,14 +7,12 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import RewardPicture from './RewardPicture';
-import { usePoints } from './rewardWords';
 
 const FEW_LEFT = 5;
 
 export default function RewardCard({ reward }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const points = usePoints();
   const navigation = useNavigation();
   const { id, type, name, costPoints, stock } = reward;
   const missing = costPoints - useMe().points;
@@ -32,7 +30,7 @@ export default function RewardCard({ reward }) {
         </Text>
         <Line spread wrap gap={8} style={styles.cost}>
           <Text variant="bodyStrong" tone={stock > 0 ? 'accent' : 'soft'}>
-            {points(costPoints)}
+            {format.points(costPoints)}
           </Text>
           {stock === 0 && (
             <Text variant="caption" tone="bad">

@@ -13,7 +13,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
 import RewardPicture from './RewardPicture';
-import { usePoints } from './rewardWords';
 import { useRedeeming } from './useRedeeming';
 
 export default function RewardScreen({ route: { params } }) {
@@ -31,7 +30,6 @@ export default function RewardScreen({ route: { params } }) {
 function Details({ reward }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const points = usePoints();
   const me = useMe();
   return (
     <>
@@ -46,7 +44,7 @@ function Details({ reward }) {
         {reward.description && <Text tone="soft">{reward.description}</Text>}
       </View>
       <Card>
-        <Fact total label={t('rewards.reward.cost')} value={points(reward.costPoints)} />
+        <Fact total label={t('rewards.reward.cost')} value={format.points(reward.costPoints)} />
         <Fact label={t('boarding.points.balance')} value={format.count(me.points)} />
         <Fact label={t('rewards.reward.stock')} value={format.count(reward.stock)} />
       </Card>

@@ -1,6 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-
 /** By the `reason` of a row of the points ledger. */
 export const REASON_ICONS = {
   trip: 'bus-outline',
@@ -17,13 +14,6 @@ export const STATUS_LOOKS = {
   shipped: { icon: 'cube-outline', tone: 'info' },
   cancelled: { icon: 'arrow-undo-outline', tone: 'soft' },
 };
-
-/** Gives a function that words a number of points: `1,200 points`. */
-export function usePoints() {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (count) => t('account.home.points', { count, points: format.count(count) });
-}
 
 /** A figure of a badge's measure, with its unit if it has one. */
 export const wordFigure = ({ measure }, figure, format) =>

@@ -5,13 +5,11 @@ import { ask } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
-import { usePoints } from './rewardWords';
 
 /** `redeem(details, onSaved)` asks first, then leads to the redemption. `notice` says what stands in its way. */
 export function useRedeeming(reward) {
   const { t } = useTranslation();
   const format = useFormat();
-  const points = usePoints();
   const navigation = useNavigation();
   const me = useMe();
   const command = useCommand('redeem');
@@ -22,7 +20,7 @@ export function useRedeeming(reward) {
     insufficient_points: {
       tone: 'bad',
       title: t('rewards.reward.short'),
-      message: t('rewards.reward.shortHelp', { points: points(costPoints - me.points) }),
+      message: t('rewards.reward.shortHelp', { points: format.points(costPoints - me.points) }),
     },
   };
 
@@ -32,7 +30,7 @@ export function useRedeeming(reward) {
       title: `${summary}?`,
       message: isShipped(reward) ? details.shippingAddress : t('rewards.reward.givesCode'),
       facts: [
-        { label: t('rewards.reward.cost'), value: points(costPoints), total: true },
+        { label: t('rewards.reward.cost'), value: format.points(costPoints), total: true },
         { label: t('rewards.reward.pointsAfter'), value: format.count(me.points - costPoints) },
       ],
       confirmLabel: t('rewards.reward.confirm'),
@@ -52,7 +50,7 @@ export function useRedeeming(reward) {
     redeem,
     notice: notices[refusal] ?? { tone: 'bad', message: command.problem },
     button: {
-      label: t('rewards.reward.redeem', { points: points(costPoints) }),
+      label: t('rewards.reward.redeem', { points: format.points(costPoints) }),
       busy: command.busy,
       disabled: Boolean(refusal),
     },

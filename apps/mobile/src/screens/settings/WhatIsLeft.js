@@ -54,11 +54,7 @@ export default function WhatIsLeft({ preview }) {
               />
             ))}
             {points > 0 && (
-              <Row
-                icon="star-outline"
-                title={t('account.home.points', { count: points, points: format.count(points) })}
-                subtitle={t('settings.deletion.lost')}
-              />
+              <Row icon="star-outline" title={format.points(points)} subtitle={t('settings.deletion.lost')} />
             )}
           </RowGroup>
         </Section>

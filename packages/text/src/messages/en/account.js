@@ -40,8 +40,6 @@ export default {
       evening: 'Good evening',
     },
     balance: 'Pass balance',
-    points_one: '{{points}} point',
-    points_other: '{{points}} points',
     level: 'Level {{level}}',
     toNextLevel: '{{xp}} XP to level {{level}}',
   },

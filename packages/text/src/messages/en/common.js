@@ -36,6 +36,8 @@ export default {
   network: 'Network',
   networks: { bali_bus: 'Bali', jogja_bus: 'Jogja' },
   cities: { bali: 'Bali', jogja: 'Jogja', other: 'Elsewhere' },
+  points_one: '{{points}} point',
+  points_other: '{{points}} points',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   hours_one: '{{count}} hour',

@@ -10,8 +10,6 @@ export default {
     6: 'Saturdays',
     7: 'Sundays',
   },
-  points_one: '{{points}} point',
-  points_other: '{{points}} points',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   eitherPrice: '{{money}} or {{points}}',

@@ -40,8 +40,6 @@ export default {
       evening: 'Selamat malam',
     },
     balance: 'Saldo kartu',
-    points_one: '{{points}} poin',
-    points_other: '{{points}} poin',
     level: 'Level {{level}}',
     toNextLevel: '{{xp}} XP lagi ke level {{level}}',
   },

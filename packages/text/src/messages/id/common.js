@@ -37,6 +37,8 @@ export default {
   network: 'Jaringan',
   networks: { bali_bus: 'Bali', jogja_bus: 'Jogja' },
   cities: { bali: 'Bali', jogja: 'Jogja', other: 'Kota lain' },
+  points_one: '{{points}} poin',
+  points_other: '{{points}} poin',
   days_one: '{{count}} hari',
   days_other: '{{count}} hari',
   hours_one: '{{count}} jam',

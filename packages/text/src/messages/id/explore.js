@@ -10,8 +10,6 @@ export default {
     6: 'Setiap Sabtu',
     7: 'Setiap Minggu',
   },
-  points_one: '{{points}} poin',
-  points_other: '{{points}} poin',
   people_one: '{{count}} orang',
   people_other: '{{count}} orang',
   eitherPrice: '{{money}} atau {{points}}',

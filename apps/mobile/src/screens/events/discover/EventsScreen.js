@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
@@ -7,14 +6,11 @@ import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import SearchBox from '../../../components/SearchBox';
-import { usePagedRead } from '../../../hooks/useRead';
+import { PASSING, usePagedRead } from '../../../hooks/useRead';
 import { useEntries } from '../entry/useEntries';
 import EventCard from './EventCard';
 import FilterBar from './FilterBar';
 import { countFilters, NO_FILTERS, queryOf } from './filters';
-
-// A search is soon forgotten, so that it never crowds a BIB out of the phone's storage.
-const PASSING = { gcTime: MINUTE_MS };
 
 export default function EventsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import Section from '../../../components/Section';
+import Shelf from '../../../components/Shelf';
 import { usePagedRead, useRead } from '../../../hooks/useRead';
-import { gutters } from '../../../styles/metrics';
 import EntryCard from '../entry/EntryCard';
 import { useEntries } from '../entry/useEntries';
 import WaitingNotice from '../WaitingNotice';
@@ -34,23 +33,13 @@ export default function HomeEvents() {
       )}
       {events.length > 0 && (
         <Section title={t('events.list.next')} action={seeAll('Events')}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.shelf}
-            contentContainerStyle={styles.cards}
-          >
+          <Shelf>
             {events.map((event) => (
               <EventCard key={event.id} event={event} compact />
             ))}
-          </ScrollView>
+          </Shelf>
         </Section>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  shelf: { marginHorizontal: -gutters.list },
-  cards: { gap: 12, paddingHorizontal: gutters.list },
-});

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Figures from '../../../components/Figures';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { howRunsCount } from '../eventWords';
-import Figures from '../Figures';
 import { figuresOfResult } from './entryWords';
 
 /** What the runner's recorded runs have come to before a finish, and the way to record another. */

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Figures from '../../../components/Figures';
 import Sheet from '../../../components/Sheet';
 import TaskButton from '../../../components/TaskButton';
 import Text from '../../../components/Text';
@@ -9,7 +10,6 @@ import { sharePicture } from '../../../services/pictures';
 import { colors } from '../../../styles/colors';
 import Cover from '../Cover';
 import { wordPlace } from '../eventWords';
-import Figures from '../Figures';
 import BibFace from './BibFace';
 import { figuresOfResult } from './entryWords';
 

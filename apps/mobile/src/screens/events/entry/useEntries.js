@@ -1,4 +1,4 @@
-import { usePagedRead, useRead } from '../../../hooks/useRead';
+import { newerRead, usePagedRead, useRead } from '../../../hooks/useRead';
 
 // After a finish by phone, more runs can still better the result.
 const isUpcoming = ({ status, resultSource, event }) =>
@@ -16,10 +16,9 @@ export function useEntries() {
   };
 }
 
-/** The newer of an entry's own read and its copy in the list, which is there even if it was never opened. */
 export function useEntry(id) {
   const own = useRead('getRegistration', { id }, { staleTime: 0 });
   const { list } = useEntries();
   const listed = list.items.find((entry) => entry.id === id);
-  return listed && list.dataUpdatedAt > own.dataUpdatedAt ? { ...list, data: listed } : own;
+  return newerRead(own, list, listed);
 }

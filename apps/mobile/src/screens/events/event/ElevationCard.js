@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '../../../components/Card';
+import Figures from '../../../components/Figures';
 import Line from '../../../components/Line';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
-import Figures from '../Figures';
 
 const [WIDTH, HEIGHT, INSET] = [320, 80, 6];
 // A flat course must look flat, so the chart never spans less than this.

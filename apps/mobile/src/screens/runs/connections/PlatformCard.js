@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Figures from '../../../components/Figures';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
@@ -8,7 +9,6 @@ import { ask } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHomeZone } from '../../../hooks/useMe';
-import Figures from '../../events/Figures';
 
 export default function PlatformCard({ link }) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
+import Figures from '../../../components/Figures';
 import IconButton from '../../../components/IconButton';
 import Line from '../../../components/Line';
 import Tabs from '../../../components/Tabs';
@@ -11,7 +12,6 @@ import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHomeZone } from '../../../hooks/useMe';
 import { colors } from '../../../styles/colors';
-import Figures from '../../events/Figures';
 import { wordDistance } from '../runWords';
 
 const BAR_HEIGHTS = { least: 3, most: 56 };

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
+import Figures from '../../../components/Figures';
 import Line from '../../../components/Line';
 import StatusPill from '../../../components/StatusPill';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
-import Figures from '../../events/Figures';
 import { figuresOfRun, wordDistance, wordStart } from '../runWords';
 
 export default function RunFigures({ run }) {

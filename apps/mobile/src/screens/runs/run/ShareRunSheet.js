@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
+import Figures from '../../../components/Figures';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import TaskButton from '../../../components/TaskButton';
@@ -10,7 +11,6 @@ import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { sharePicture } from '../../../services/pictures';
 import { colors } from '../../../styles/colors';
-import Figures from '../../events/Figures';
 import RouteOutline from '../RouteOutline';
 import { figuresOfRun, fileNameOf, wordDistance } from '../runWords';
 

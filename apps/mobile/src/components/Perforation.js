@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { colors } from '../../styles/colors';
+import { colors } from '../styles/colors';
 
 const NOTCH = 16;
 // A card's padding and edge, and half a notch more.

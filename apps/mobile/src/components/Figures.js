@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Line from '../../components/Line';
-import Text from '../../components/Text';
+import Line from './Line';
+import Text from './Text';
 
 /** A few `figures` ({ label, value }) side by side. */
 export default function Figures({ figures }) {
