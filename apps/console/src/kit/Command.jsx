@@ -40,7 +40,7 @@ function CommandForm({
     schemaOf(endpoints[endpoint]),
   );
   const asked = command.unanswered ?? (confirm && reviewed);
-  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  const { isInDoubt } = command;
   const canGoBack = Boolean(asked && children && !command.unanswered);
 
   async function submit(values) {

@@ -66,6 +66,18 @@ export function Table({ label, rows, columns, actions, empty, fitsPhone }) {
   );
 }
 
+/** Under a list from `usePages`, for as long as it has more. */
+export const ShowMore = ({ pages }) =>
+  pages.hasNextPage && (
+    <Button
+      onClick={() => pages.fetchNextPage()}
+      loading={pages.isFetchingNextPage}
+      sx={{ alignSelf: 'center' }}
+    >
+      Show more
+    </Button>
+  );
+
 /** A `Table` of one of the API's lists, a page at a time. `idOf` is for items that have no `id`. */
 export function PagedTable({ endpoint, input, idOf, ...table }) {
   const pages = usePages(endpoint, input);
@@ -74,15 +86,7 @@ export function PagedTable({ endpoint, input, idOf, ...table }) {
       {(rows) => (
         <>
           <Table rows={idOf ? rows.map((row) => ({ ...row, id: idOf(row) })) : rows} {...table} />
-          {pages.hasNextPage && (
-            <Button
-              onClick={() => pages.fetchNextPage()}
-              loading={pages.isFetchingNextPage}
-              sx={{ alignSelf: 'center' }}
-            >
-              Show more
-            </Button>
-          )}
+          <ShowMore pages={pages} />
         </>
       )}
     </Loaded>

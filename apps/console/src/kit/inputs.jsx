@@ -1,10 +1,13 @@
 import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Box, Button, FormHelperText, InputAdornment } from '@mui/material';
 import { InputHelperText, RadioButtonGroupInput, TextInput, useInput } from 'react-admin';
-import { NETWORK_NAMES } from './wording.js';
+import { asLabel, NETWORK_NAMES } from './wording.js';
 
 /** `{ value: 'Name' }` as react-admin's choices. */
 export const toChoices = (names) => Object.entries(names).map(([id, name]) => ({ id, name }));
+
+/** Codes as choices, each named by `asLabel`. */
+export const labelledChoices = (codes) => codes.map((id) => ({ id, name: asLabel(id) }));
 
 /** Rupiah as typed; the contract reads `50.000`, `50,000` and `50000` alike. */
 export const RupiahInput = (props) => (

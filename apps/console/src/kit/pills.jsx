@@ -39,3 +39,8 @@ export function Pill({ tone = 'plain', children }) {
 }
 
 export const StatusPill = ({ status }) => <Pill tone={STATUS_TONES[status]}>{asLabel(status)}</Pill>;
+
+export const SalePill = ({ onSale }) => (onSale ? <Pill tone="good">On sale</Pill> : <Pill>Off sale</Pill>);
+
+export const PublishedPill = ({ published, otherwise = 'Hidden' }) =>
+  published ? <Pill tone="good">Published</Pill> : <Pill>{otherwise}</Pill>;

@@ -26,7 +26,7 @@ function useStoredAttempt(endpoint, subject) {
 /**
  * Sends a command about `subject`. One that moves money is stored with its idempotency key until the
  * server answers, so after a lost reply, a closed dialog, a reload or a sign-out it is `unanswered`, and sending
- * again repeats that very request.
+ * again repeats that very request. It `isInDoubt` while unanswered and not on its way.
  */
 export function useCommand(endpoint, subject = {}) {
   const [attempt, setAttempt] = useStoredAttempt(endpoint, subject);
@@ -49,5 +49,9 @@ export function useCommand(endpoint, subject = {}) {
   }
 
   const mutation = useMutation({ mutationFn: send, onSuccess: () => void refreshReads() });
-  return { ...mutation, unanswered: attempt?.values };
+  return {
+    ...mutation,
+    unanswered: attempt?.values,
+    isInDoubt: Boolean(attempt?.values) && !mutation.isPending,
+  };
 }

@@ -1,14 +1,25 @@
 import { localDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
-import { formatCount, formatDateTime, formatIdr, formatSignedIdr, messages } from '@bus-ticket-running/text';
+import {
+  formatCount,
+  formatDateTime,
+  formatDay,
+  formatIdr,
+  formatSignedIdr,
+  messages,
+} from '@bus-ticket-running/text';
 import { serverNow } from '../api/client.js';
 
 export const NETWORK_NAMES = { jogja_bus: 'Jogja', bali_bus: 'Bali' };
+export const CITY_NAMES = messages.en.common.cities;
 export const ROLE_NAMES = { admin: 'Admin', organiser: 'Organiser', staff: 'Staff' };
 
 export const idr = (amountIdr) => formatIdr(amountIdr, 'en');
 export const signedIdr = (amountIdr) => formatSignedIdr(amountIdr, 'en');
 export const count = (number) => formatCount(number, 'en');
 export const counted = (number, noun) => `${count(number)} ${noun}${number === 1 ? '' : 's'}`;
+
+export const people = (number) => `${number} ${number === 1 ? 'person' : 'people'}`;
+export const day = (date) => formatDay(date, 'en');
 
 /** `counter_top_up` and `refundTopUp` as a label: "Counter top up", "Refund top up". */
 export function asLabel(code) {

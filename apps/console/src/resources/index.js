@@ -1,23 +1,28 @@
+import attractions from './attractions/index.js';
 import audit from './audit/index.js';
+import badges from './badges/index.js';
+import bookingReport from './bookingReport/index.js';
+import bookings from './bookings/index.js';
 import books from './books/index.js';
 import checking from './checking/index.js';
-import { communityResources } from './communityResources.js';
+import claims from './claims/index.js';
 import events from './events/index.js';
-import { exploreResources } from './exploreResources.js';
 import fares from './fares/index.js';
 import finance from './finance/index.js';
+import heldRuns from './heldRuns/index.js';
+import moderation from './moderation/index.js';
 import networks from './networks/index.js';
 import operators from './operators/index.js';
 import owedRides from './owedRides/index.js';
 import payments from './payments/index.js';
 import problems from './problems/index.js';
 import products from './products/index.js';
-import { rewardsResources } from './rewardsResources.js';
+import redemptions from './redemptions/index.js';
+import rewards from './rewards/index.js';
 import riders from './riders/index.js';
 import ridership from './ridership/index.js';
 import routes from './routes/index.js';
-import { runsResources } from './runsResources.js';
-import { settingsResources } from './settingsResources.js';
+import suspensions from './suspensions/index.js';
 import today from './today/index.js';
 import validators from './validators/index.js';
 
@@ -35,17 +40,22 @@ export const resources = [
   riders,
   problems,
   owedRides,
-  ...settingsResources,
+  claims,
+  suspensions,
   networks,
   routes,
   fares,
   products,
   validators,
   events,
-  ...runsResources,
-  ...exploreResources,
-  ...rewardsResources,
-  ...communityResources,
+  heldRuns,
+  attractions,
+  bookings,
+  bookingReport,
+  rewards,
+  redemptions,
+  badges,
+  moderation,
   payments,
   finance,
   ridership,

@@ -1,6 +1,6 @@
 import { BooleanInput, CheckboxGroupInput, NumberInput, SelectInput, TextInput } from 'react-admin';
-import { ChoiceInput, toChoices } from '../../kit/index.js';
-import { CATEGORY_NAMES, CITY_NAMES, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.jsx';
+import { ChoiceInput, CITY_NAMES, toChoices } from '../../kit/index.js';
+import { CATEGORY_NAMES, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
 
 const WEEKDAYS = toChoices(WEEKDAY_NAMES).map(({ id, name }) => ({ id: Number(id), name: name.slice(0, 3) }));
 

@@ -10,11 +10,12 @@ import {
   MAIN_BUTTON,
   Page,
   Panel,
+  PublishedPill,
   Section,
   SIDE_BUTTON,
 } from '../../kit/index.js';
 import { AttractionInputs, detailsOf } from './AttractionInputs.jsx';
-import { describeKind, PublishedPill, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.jsx';
+import { describeKind, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
 import { Closures } from './Closures.jsx';
 import { Offers } from './Offers.jsx';
 import { Photos } from './Photos.jsx';
@@ -107,7 +108,7 @@ export default function AttractionPage() {
       intro={
         attraction && (
           <>
-            {describeKind(attraction)} <PublishedPill published={attraction.published} />
+            {describeKind(attraction)} <PublishedPill published={attraction.published} otherwise="Draft" />
           </>
         )
       }

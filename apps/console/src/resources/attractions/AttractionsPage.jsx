@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Navigate } from 'react-router-dom';
 import {
   Chips,
+  CITY_NAMES,
   Command,
   count,
   FilterBar,
@@ -9,12 +10,13 @@ import {
   Noted,
   Page,
   PagedTable,
+  PublishedPill,
   SearchFilter,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
 import { AttractionInputs, NEW_ATTRACTION } from './AttractionInputs.jsx';
-import { CITY_NAMES, describeKind, describePrices, PublishedPill } from './attractionWording.jsx';
+import { describeKind, describePrices } from './attractionWording.js';
 
 const columns = [
   {
@@ -35,7 +37,7 @@ const columns = [
   },
   { label: 'Offers', numeric: true, render: (place) => count(place.offers.length) },
   { label: 'Photos', numeric: true, render: (place) => count(place.photos.length) },
-  { label: 'Status', render: (place) => <PublishedPill published={place.published} /> },
+  { label: 'Status', render: (place) => <PublishedPill published={place.published} otherwise="Draft" /> },
 ];
 
 export default function AttractionsPage() {

@@ -1,6 +1,5 @@
 import { DateInput } from 'react-admin';
-import { Command, ReasonInput, Section, Table } from '../../kit/index.js';
-import { day } from './attractionWording.jsx';
+import { Command, day, ReasonInput, Section, Table } from '../../kit/index.js';
 
 const columns = [{ label: 'Date', render: (closure) => day(closure.id) }];
 

@@ -1,7 +1,6 @@
 import { NumberInput, TextInput } from 'react-admin';
-import { Command, count, RupiahInput, Section, Table } from '../../kit/index.js';
-import { SalePill } from '../products/productWording.jsx';
-import { describePrices } from './attractionWording.jsx';
+import { Command, count, RupiahInput, SalePill, Section, Table } from '../../kit/index.js';
+import { describePrices } from './attractionWording.js';
 
 const columns = [
   { label: 'Offer', render: (offer) => offer.name },

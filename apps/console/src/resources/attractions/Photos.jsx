@@ -3,8 +3,7 @@ import { Alert, Box, Button, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../api/client.js';
 import { refreshReads } from '../../api/reads.js';
-import { Command, describeError, FilePicker, Pill, Row, Section } from '../../kit/index.js';
-import { Cover } from '../events/Cover.jsx';
+import { Command, Cover, describeError, FilePicker, Pill, Row, Section } from '../../kit/index.js';
 
 const GRID = { display: 'grid', gap: 2, gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))' };
 

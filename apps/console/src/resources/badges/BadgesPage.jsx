@@ -5,14 +5,15 @@ import {
   asLabel,
   Command,
   count,
+  labelledChoices,
   Loaded,
   MAIN_BUTTON,
   Noted,
   Page,
+  PublishedPill,
   Table,
   toChoices,
 } from '../../kit/index.js';
-import { PublishedPill } from '../rewards/rewardParts.jsx';
 
 const CATCH_UP_POLL_MS = 2000;
 
@@ -54,12 +55,7 @@ const BadgeCommand = (props) => (
       translateChoice={false}
     />
     <NumberInput source="threshold" label="Threshold" helperText="The badge is earned at this figure." />
-    <SelectInput
-      source="icon"
-      label="Icon"
-      choices={BADGE_ICONS.map((id) => ({ id, name: asLabel(id) }))}
-      translateChoice={false}
-    />
+    <SelectInput source="icon" label="Icon" choices={labelledChoices(BADGE_ICONS)} translateChoice={false} />
     <BooleanInput source="published" label="Published" helperText={false} />
   </Command>
 );

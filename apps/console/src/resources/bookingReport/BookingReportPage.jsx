@@ -1,9 +1,8 @@
-import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import { Button } from '@mui/material';
 import { useRead } from '../../api/reads.js';
 import {
   Columns,
   count,
+  DownloadCsv,
   Empty,
   Figure,
   FilterBar,
@@ -11,10 +10,10 @@ import {
   idr,
   Loaded,
   Page,
+  PeriodFilter,
   Section,
-  useDownload,
+  useReportFilters,
 } from '../../kit/index.js';
-import { PeriodFilter, useReportFilters } from '../finance/period.jsx';
 
 const linesOf = (row) => ({
   Booked: count(row.peopleBooked),
@@ -68,21 +67,17 @@ function Report({ report: { rows, total } }) {
 export default function BookingReportPage() {
   const [{ from, to }, setFilters] = useReportFilters();
   const query = useRead('getBookingReport', { from, to });
-  const download = useDownload('exportBookingReport');
   return (
     <Page
       title="Bookings report"
       intro="People, money and points for each attraction. A sale, a refund and an entry each count on the day that they happened, on the attraction's clock."
       actions={
-        <Button
-          variant="contained"
-          startIcon={<DownloadIcon />}
+        <DownloadCsv
+          endpoint="exportBookingReport"
+          input={{ from, to }}
+          fileName={`bookings-${from}-to-${to}.csv`}
           disabled={!query.data}
-          loading={download.isPending}
-          onClick={() => download.mutate({ input: { from, to }, fileName: `bookings-${from}-to-${to}.csv` })}
-        >
-          Download CSV
-        </Button>
+        />
       }
     >
       <FilterBar>

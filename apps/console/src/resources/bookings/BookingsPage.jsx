@@ -1,15 +1,17 @@
 import { BookingStatus, DateInput } from '@bus-ticket-running/contract';
 import { useWholeList } from '../../api/reads.js';
 import {
-  asLabel,
   Command,
   counted,
   DateFilter,
+  day,
   FilterBar,
   idr,
+  labelledChoices,
   Noted,
   Page,
   PagedTable,
+  people,
   Pill,
   ReasonInput,
   SearchFilter,
@@ -17,10 +19,9 @@ import {
   TextLink,
   useFilters,
 } from '../../kit/index.js';
-import { day, people } from '../attractions/attractionWording.jsx';
 import { RiderLink } from '../riders/RiderLink.jsx';
 
-const STATUSES = BookingStatus.options.map((status) => ({ id: status, name: asLabel(status) }));
+const STATUSES = labelledChoices(BookingStatus.options);
 const STATUS_TONES = { pending: 'warn', confirmed: 'good', used: 'info', cancelled: 'bad' };
 const CANCELLED = {
   visitor: 'By the visitor',

@@ -3,10 +3,11 @@ import { formatDateTime } from '@bus-ticket-running/text';
 import { Button } from '@mui/material';
 import { useState } from 'react';
 import { api } from '../../api/client.js';
+import { day } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
-import { day, people } from '../attractions/attractionWording.jsx';
 import { IN_DOUBT, reasonFor, REFUSED } from './bibWording.js';
-import { useThisGate } from './ThisGate.jsx';
+import { headCount } from './rideWording.js';
+import { useThisGate } from './served.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const UNKNOWN = { id: 'Pesanan ini tidak dikenal.', en: 'This booking is not known.' };
@@ -21,7 +22,7 @@ const factsOf = (booking) => ({
 });
 
 function lookOf({ whyNotAdmit, qty }, hasJustEntered, refusal) {
-  const figure = { id: `${qty} orang`, en: people(qty) };
+  const figure = headCount(qty);
   if (hasJustEntered) return { tone: 'good', headline: { id: 'Silakan masuk', en: 'Admitted' }, figure };
   if (whyNotAdmit === 'booking_used')
     return { tone: 'bad', headline: { id: 'Sudah dipakai', en: 'Already used' } };
@@ -43,7 +44,7 @@ function Admission({ qr, result, onResult, onAdmitted, onNext }) {
   // Another gate got there first. If reading again fails too, the refusal stays on the screen.
   const catchUp = (error) => error.isAnswer && api.checkCode({ qr }).then(onResult, () => {});
 
-  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  const { isInDoubt } = command;
   return (
     <Verdict
       {...(isInDoubt ? IN_DOUBT : lookOf(booking, hasJustEntered, command.error))}

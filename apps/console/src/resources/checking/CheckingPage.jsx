@@ -4,10 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { api } from '../../api/client.js';
 import { describeError, Page, Panel, Row } from '../../kit/index.js';
+import { useThisBus, useThisGate } from './served.js';
 import { verdictOfSubject } from './subjects.js';
-import { useThisBus } from './thisBus.js';
 import { ThisDesk } from './ThisDesk.jsx';
-import { ThisGate } from './ThisGate.jsx';
 import { useScannerKeys } from './useScannerKeys.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 import { Viewfinder } from './Viewfinder.jsx';
@@ -59,17 +58,17 @@ function TypedCode({ onCode }) {
   );
 }
 
-function ThisBus() {
-  const [bus, setBus] = useThisBus();
+/** The bus or the gate that this phone serves, if any, with the way to leave it. */
+function Served({ label, leaveLabel, state: [served, setServed] }) {
   return (
-    bus && (
+    served && (
       <Panel sx={{ py: 1 }}>
         <Row sx={{ flexWrap: 'nowrap' }}>
           <Typography variant="body2" sx={{ flex: 1, overflowWrap: 'anywhere' }}>
-            Bus: <b>{bus.name}</b>
+            {label}: <b>{served.name}</b>
           </Typography>
-          <Button size="small" onClick={() => setBus(null)}>
-            Ganti · Change
+          <Button size="small" onClick={() => setServed(null)}>
+            {leaveLabel}
           </Button>
         </Row>
       </Panel>
@@ -79,6 +78,8 @@ function ThisBus() {
 
 export default function CheckingPage() {
   const [result, setResult] = useState(null);
+  const bus = useThisBus();
+  const gate = useThisGate();
   const resting = useRef({ qr: null, until: 0 });
   const check = useMutation({
     mutationFn: (qr) => api.checkCode({ qr: qr.slice(0, MAX_CODE_LENGTH) }, { timeoutMs: CHECK_TIMEOUT_MS }),
@@ -112,9 +113,9 @@ export default function CheckingPage() {
     >
       <Stack gap={2} sx={{ maxWidth: 560 }}>
         <Viewfinder isPaused={!check.isIdle} onCode={see} />
-        <ThisBus />
+        <Served label="Bus" leaveLabel="Ganti · Change" state={bus} />
         <ThisDesk />
-        <ThisGate />
+        <Served label="Pintu · Gate" leaveLabel="Selesai · Leave" state={gate} />
         <TypedCode onCode={check.mutate} />
       </Stack>
       <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>

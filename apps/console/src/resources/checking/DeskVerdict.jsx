@@ -104,7 +104,7 @@ export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain,
   const arrive = useEffectEvent(() => passesAtOnce && !entry[desk.whyNot] && pass());
   useEffect(() => void arrive(), []);
 
-  const isInDoubt = Boolean(command.unanswered) && !command.isPending;
+  const { isInDoubt } = command;
   const mayPass = !entry[desk.whyNot];
   return (
     <Verdict

@@ -1,7 +1,7 @@
 import { TextInput } from 'react-admin';
 import { Command, dateTime, NETWORK_NAMES } from '../../kit/index.js';
-import { CONCESSION_CARDS, people, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
-import { useThisBus } from './thisBus.js';
+import { CONCESSION_CARDS, headCount, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
+import { useThisBus } from './served.js';
 import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const tripFacts = (trip) => ({
@@ -64,7 +64,7 @@ export function RideVerdict({ result, onResult, onNext }) {
   return (
     <Verdict
       {...RIDE_VERDICTS[verdict]}
-      figure={verdict === 'boarded' && people(riders)}
+      figure={verdict === 'boarded' && headCount(riders)}
       reason={RIDE_REASONS[reason] ?? CONCESSION_CARDS[concession]}
       facts={trip ? tripFacts(trip) : ticket && ticketFacts(ticket)}
       onNext={onNext}

@@ -1,7 +1,7 @@
 import { readValidatorQr } from '@bus-ticket-running/contract';
 import { Button } from '@mui/material';
 import { mayCall } from '../../api/session.js';
-import { useThisBus } from './thisBus.js';
+import { useThisBus } from './served.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 /** A bus's own sign. It proves nothing about a rider, but tells this phone which bus it is on. */

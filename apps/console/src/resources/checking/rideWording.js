@@ -1,3 +1,5 @@
+import { people } from '../../kit/index.js';
+
 export const RIDE_VERDICTS = {
   boarded: { tone: 'good', headline: { id: 'Sudah naik', en: 'Boarded' } },
   not_boarded: { tone: 'warn', headline: { id: 'Belum naik', en: 'Not boarded' } },
@@ -42,7 +44,4 @@ export const CONCESSION_CARDS = {
   senior: { id: 'Tarif lansia: minta KTP.', en: 'Senior fare: ask for the identity card.' },
 };
 
-export const people = (riders) => ({
-  id: `${riders} orang`,
-  en: riders === 1 ? '1 person' : `${riders} people`,
-});
+export const headCount = (number) => ({ id: `${number} orang`, en: people(number) });

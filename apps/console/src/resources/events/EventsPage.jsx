@@ -2,7 +2,9 @@ import { sumOf } from '@bus-ticket-running/rules';
 import { Box, Button, Stack } from '@mui/material';
 import { Link } from 'react-router-dom';
 import {
+  CITY_NAMES,
   count,
+  Cover,
   FilterBar,
   MAIN_BUTTON,
   Noted,
@@ -12,8 +14,7 @@ import {
   TextLink,
   useFilters,
 } from '../../kit/index.js';
-import { Cover } from './Cover.jsx';
-import { atVenue, CITY_NAMES, EventPill, KIND_NAMES } from './eventWording.jsx';
+import { atVenue, EventPill, KIND_NAMES } from './eventWording.jsx';
 import { Meter } from './Meter.jsx';
 
 function EventName({ event }) {

@@ -1,14 +1,13 @@
 import { VenueTime } from '@bus-ticket-running/contract';
-import { formatDay } from '@bus-ticket-running/text';
 import { TextField } from '@mui/material';
 import { InputHelperText, useInput } from 'react-admin';
+import { day } from '../../kit/index.js';
 
 // A browser reports a half-typed time as empty, which for an optional field would pass as "none".
 const HALF_TYPED = 'half typed';
 
 /** `2027-03-01T10:00` in words, so that a day and month typed the wrong way round are noticed. */
-export const describeVenueTime = (time, zone) =>
-  `${formatDay(time.slice(0, 10), 'en')}, ${time.slice(11)} ${zone.name}`;
+export const describeVenueTime = (time, zone) => `${day(time.slice(0, 10))}, ${time.slice(11)} ${zone.name}`;
 
 /** A time on the venue's clock. It stays the text that was typed: the browser's zone never touches it. */
 export function VenueTimeInput({ source, label, zone, helperText }) {

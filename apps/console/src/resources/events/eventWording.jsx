@@ -2,7 +2,6 @@ import { zoneOfEvent } from '@bus-ticket-running/rules';
 import { formatDateTime, formatDistance } from '@bus-ticket-running/text';
 import { Pill } from '../../kit/index.js';
 
-export const CITY_NAMES = { jogja: 'Jogja', bali: 'Bali', other: 'Elsewhere' };
 export const KIND_NAMES = { race: 'Race', challenge: 'Challenge' };
 export const DETAIL_NAMES = {
   bibName: 'Name on the BIB',

@@ -1,8 +1,7 @@
 import { changeInForce, zoneOfNetwork } from '@bus-ticket-running/rules';
-import { formatDay } from '@bus-ticket-running/text';
 import { DateInput } from 'react-admin';
 import { serverNow } from '../../api/client.js';
-import { Pill } from '../../kit/index.js';
+import { day, Pill } from '../../kit/index.js';
 
 // What fares and ticket prices share: a change starts on a date, and the past stays on record.
 
@@ -24,4 +23,4 @@ export const StartsOnInput = ({ networkCode }) => (
 );
 
 export const describeStart = (startsOn, networkCode) =>
-  startsOn ? `from 00:00 ${zoneOfNetwork(networkCode).name} on ${formatDay(startsOn, 'en')}` : 'from now';
+  startsOn ? `from 00:00 ${zoneOfNetwork(networkCode).name} on ${day(startsOn)}` : 'from now';

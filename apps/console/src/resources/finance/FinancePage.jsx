@@ -1,8 +1,6 @@
 import { BALANCE_MOVEMENTS } from '@bus-ticket-running/contract';
 import { startOfDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { formatInZone } from '@bus-ticket-running/text';
-import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import { Button } from '@mui/material';
 import { useRead } from '../../api/reads.js';
 import { Chart } from '../../kit/Chart.jsx';
 import {
@@ -10,6 +8,7 @@ import {
   colors,
   Columns,
   count,
+  DownloadCsv,
   Facts,
   Figure,
   FilterBar,
@@ -19,12 +18,12 @@ import {
   NetworkChips,
   Page,
   Panel,
+  PeriodFilter,
   Section,
   signedIdr,
-  useDownload,
+  useReportFilters,
 } from '../../kit/index.js';
 import { describeSettlement, MOVEMENT_NAMES, salesIdr, toppedUpIdr } from './figures.js';
-import { PeriodFilter, useReportFilters } from './period.jsx';
 
 const FLOW_SERIES = [
   { key: 'toppedUpIdr', name: 'Topped up', color: colors.accentBright },
@@ -138,23 +137,17 @@ export default function FinancePage() {
   const [filters, setFilters] = useReportFilters({ by: 'day' });
   const { networkCode, from, to, by } = filters;
   const query = useRead('getFinanceReport', filters);
-  const download = useDownload('exportFinanceReport');
   return (
     <Page
       title="Finance report"
       intro={`Where every rupiah on one network came from and went. Days end at midnight ${zoneOfNetwork(networkCode).name}.`}
       actions={
-        <Button
-          variant="contained"
-          startIcon={<DownloadIcon />}
+        <DownloadCsv
+          endpoint="exportFinanceReport"
+          input={filters}
+          fileName={`finance-${networkCode}-${from}-to-${to}.csv`}
           disabled={!query.data}
-          loading={download.isPending}
-          onClick={() =>
-            download.mutate({ input: filters, fileName: `finance-${networkCode}-${from}-to-${to}.csv` })
-          }
-        >
-          Download CSV
-        </Button>
+        />
       }
     >
       <FilterBar>

@@ -1,7 +1,6 @@
 import { REPORTS_TO_HIDE } from '@bus-ticket-running/contract';
-import { Button } from '@mui/material';
 import { usePages } from '../../api/reads.js';
-import { Chips, Empty, Loaded, Page, useFilters } from '../../kit/index.js';
+import { Chips, Empty, Loaded, Page, ShowMore, useFilters } from '../../kit/index.js';
 import { ReportedPost } from './ReportedPost.jsx';
 
 const STATUSES = { hidden: 'Hidden', reported: 'Still showing' };
@@ -33,15 +32,7 @@ export default function ModerationPage() {
           )
         }
       </Loaded>
-      {pages.hasNextPage && (
-        <Button
-          onClick={() => pages.fetchNextPage()}
-          loading={pages.isFetchingNextPage}
-          sx={{ alignSelf: 'center' }}
-        >
-          Show more
-        </Button>
-      )}
+      <ShowMore pages={pages} />
     </Page>
   );
 }

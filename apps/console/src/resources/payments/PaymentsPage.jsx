@@ -1,7 +1,7 @@
 import { PaymentStatus } from '@bus-ticket-running/contract';
 import {
-  asLabel,
   FilterBar,
+  labelledChoices,
   NetworkChips,
   Page,
   SelectFilter,
@@ -10,7 +10,7 @@ import {
 } from '../../kit/index.js';
 import { PaymentTable, PURPOSE_NAMES } from './PaymentTable.jsx';
 
-const STATUSES = PaymentStatus.options.map((status) => ({ id: status, name: asLabel(status) }));
+const STATUSES = labelledChoices(PaymentStatus.options);
 
 export default function PaymentsPage() {
   const [filters, setFilters] = useFilters({ networkCode: undefined, purpose: undefined, status: undefined });

@@ -12,18 +12,13 @@ import {
   NETWORK_NAMES,
   Page,
   RupiahInput,
+  SalePill,
   Section,
   SIDE_BUTTON,
   Table,
 } from '../../kit/index.js';
 import { ChangePill, describeStart, isPlanned, StartsOnInput } from '../fares/datedChanges.jsx';
-import {
-  describePayOff,
-  describeRides,
-  describeValidity,
-  PRODUCT_TYPES,
-  SalePill,
-} from './productWording.jsx';
+import { describePayOff, describeRides, describeValidity, PRODUCT_TYPES } from './productWording.js';
 
 function ProductActions({ product: { id, name, onSale, networkCode } }) {
   return (

@@ -10,16 +10,11 @@ import {
   Page,
   PagedTable,
   RupiahInput,
+  SalePill,
   TextLink,
   useNetworkFilters,
 } from '../../kit/index.js';
-import {
-  describePayOff,
-  describeRides,
-  describeValidity,
-  PRODUCT_TYPES,
-  SalePill,
-} from './productWording.jsx';
+import { describePayOff, describeRides, describeValidity, PRODUCT_TYPES } from './productWording.js';
 
 const columns = [
   {

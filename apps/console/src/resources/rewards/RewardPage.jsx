@@ -8,19 +8,20 @@ import {
   Command,
   count,
   counted,
+  Cover,
   Figure,
   Loaded,
   MAIN_BUTTON,
   Noted,
   Page,
   Panel,
+  PublishedPill,
   Section,
   SIDE_BUTTON,
 } from '../../kit/index.js';
-import { Cover } from '../events/Cover.jsx';
 import { RedemptionTable } from '../redemptions/RedemptionTable.jsx';
 import { AddCodes } from './AddCodes.jsx';
-import { PublishedPill, REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
+import { REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
 
 function describeChange(reward, change) {
   const size = Math.abs(change);

@@ -12,10 +12,11 @@ import {
   Page,
   PagedTable,
   Pill,
+  PublishedPill,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
-import { PublishedPill, REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
+import { REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
 
 const columns = [
   {

@@ -1,11 +1,7 @@
 import { NumberInput, TextInput } from 'react-admin';
-import { Pill } from '../../kit/index.js';
-import { CoverInput } from '../events/form/fields.jsx';
+import { CoverInput } from '../../kit/index.js';
 
 export const REWARD_TYPE_NAMES = { merch: 'Merchandise', voucher: 'Voucher', experience: 'Experience' };
-
-export const PublishedPill = ({ published }) =>
-  published ? <Pill tone="good">Published</Pill> : <Pill>Hidden</Pill>;
 
 export const TermsInputs = ({ hasCodes }) => (
   <>

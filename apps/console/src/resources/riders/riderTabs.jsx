@@ -8,6 +8,7 @@ import {
   dateTime,
   FilterBar,
   idr,
+  lastDateBefore,
   NETWORK_NAMES,
   NetworkChips,
   Noted,
@@ -19,7 +20,6 @@ import {
   today,
   useFilters,
 } from '../../kit/index.js';
-import { lastDateBefore } from '../finance/period.jsx';
 import { PaymentTable } from '../payments/PaymentTable.jsx';
 import { RefundTrip, tripColumns } from './trips.jsx';
 

@@ -14,9 +14,10 @@ import {
   Loaded,
   NetworkChips,
   Page,
+  PeriodFilter,
   Section,
+  useReportFilters,
 } from '../../kit/index.js';
-import { PeriodFilter, useReportFilters } from '../finance/period.jsx';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const SERIES = [{ key: 'riders', name: 'People boarding', color: colors.accentBright }];

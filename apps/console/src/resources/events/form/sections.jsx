@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { BooleanInput, CheckboxGroupInput, SelectInput, TextInput } from 'react-admin';
 import { useWholeList } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
-import { ChoiceInput, toChoices } from '../../../kit/index.js';
-import { CITY_NAMES, DETAIL_NAMES, KIND_NAMES } from '../eventWording.jsx';
-import { AmountInput, CoverInput, FormSection, SideBySide, TimeInput, useZone } from './fields.jsx';
+import { ChoiceInput, CITY_NAMES, CoverInput, toChoices } from '../../../kit/index.js';
+import { DETAIL_NAMES, KIND_NAMES } from '../eventWording.jsx';
+import { AmountInput, FormSection, SideBySide, TimeInput, useZone } from './fields.jsx';
 
 const fixedByEntries = (event) =>
   event?.hasEntries && { readOnly: true, helperText: 'Fixed, now that runners have entered.' };

@@ -1,9 +1,18 @@
 import { refundsCloseAt } from '@bus-ticket-running/rules';
-import { formatDay } from '@bus-ticket-running/text';
 import { Box, Stack, Typography } from '@mui/material';
-import { count, counted, idr, Noted, Panel, Section, Table } from '../../../kit/index.js';
-import { Cover } from '../Cover.jsx';
-import { atVenue, CITY_NAMES, DETAIL_NAMES, km } from '../eventWording.jsx';
+import {
+  CITY_NAMES,
+  count,
+  counted,
+  Cover,
+  day,
+  idr,
+  Noted,
+  Panel,
+  Section,
+  Table,
+} from '../../../kit/index.js';
+import { atVenue, DETAIL_NAMES, km } from '../eventWording.jsx';
 import { FactPanels } from '../FactPanels.jsx';
 
 const categoryColumns = (event) => [
@@ -34,7 +43,7 @@ function describeFreeRides(event) {
   return (
     <Noted note={`In ${CITY_NAMES[event.city]}, issued ${issued}`}>
       {event.freeRideDates.map((date) => (
-        <div key={date}>{formatDay(date, 'en')}</div>
+        <div key={date}>{day(date)}</div>
       ))}
     </Noted>
   );

@@ -1,4 +1,4 @@
-import { counted, Pill } from '../../kit/index.js';
+import { counted } from '../../kit/index.js';
 
 export const PRODUCT_TYPES = { single: 'Single', day: 'Day', multi: 'Multi-ride' };
 
@@ -10,5 +10,3 @@ export const describeValidity = ({ validHours }) =>
 
 export const describePayOff = ({ paysOffFromRides }) =>
   paysOffFromRides === null ? 'Never' : `From ${counted(paysOffFromRides, 'ride')}`;
-
-export const SalePill = ({ onSale }) => (onSale ? <Pill tone="good">On sale</Pill> : <Pill>Off sale</Pill>);

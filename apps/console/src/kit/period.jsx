@@ -1,7 +1,9 @@
 import { DateInput } from '@bus-ticket-running/contract';
 import { DAY_MS, localDate, monthSpan, WIB } from '@bus-ticket-running/rules';
 import { useState } from 'react';
-import { Chips, DateFilter, Row, today, useNetworkFilters } from '../../kit/index.js';
+import { Chips, DateFilter, useNetworkFilters } from './filters.jsx';
+import { Row } from './layout.jsx';
+import { today } from './wording.js';
 
 export const lastDateBefore = (month) => localDate(monthSpan(month, WIB).from - DAY_MS, WIB);
 

@@ -1,4 +1,6 @@
 import { endpoints } from '@bus-ticket-running/contract';
+import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
+import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useNotify } from 'react-admin';
 import { api } from '../api/client.js';
@@ -21,4 +23,20 @@ export function useDownload(endpoint) {
     },
     onError: (error) => notify(describeError(error), { type: 'error' }),
   });
+}
+
+/** A report's main button. */
+export function DownloadCsv({ endpoint, input, fileName, disabled }) {
+  const download = useDownload(endpoint);
+  return (
+    <Button
+      variant="contained"
+      startIcon={<DownloadIcon />}
+      disabled={disabled}
+      loading={download.isPending}
+      onClick={() => download.mutate({ input, fileName })}
+    >
+      Download CSV
+    </Button>
+  );
 }

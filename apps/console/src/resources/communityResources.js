@@ -1,3 +1,0 @@
-import moderation from './moderation/index.js';
-
-export const communityResources = [moderation];

@@ -1,3 +1,0 @@
-import heldRuns from './heldRuns/index.js';
-
-export const runsResources = [heldRuns];
