@@ -3,9 +3,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import RecorderScreen from '../src/screens/runs/recorder/RecorderScreen';
 import '../src/services/language';
+import { locationAccess } from '../src/services/locationAccess';
 import { queryClient } from '../src/services/queryCache';
 
 jest.mock('react-native-maps', () => ({}));
@@ -13,7 +14,7 @@ jest.mock('../src/hooks/useRead', () => ({ useRead: () => ({}) }));
 jest.mock('../src/hooks/useMe', () => ({ useMe: () => ({ city: 'jogja' }) }));
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(async () => {}),
+  requestForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
   requestBackgroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
@@ -27,6 +28,7 @@ const Stack = createStackNavigator();
 
 function setPhone({ foreground = GRANTED, background = GRANTED, isOn = true }) {
   Location.getForegroundPermissionsAsync.mockResolvedValue(foreground);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(foreground);
   Location.getBackgroundPermissionsAsync.mockResolvedValue(background);
   Location.hasServicesEnabledAsync.mockResolvedValue(isOn);
 }
@@ -48,6 +50,7 @@ async function openRecorder(phone) {
 jest.useFakeTimers();
 jest.setTimeout(60_000);
 const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
 const appStateListeners = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
 
 test.each([
@@ -56,15 +59,21 @@ test.each([
   ['Precise location is needed', { foreground: { ...GRANTED, android: { accuracy: 'coarse' } } }],
   ['Precise location is needed', { foreground: { ...GRANTED, ios: { accuracy: 'reduced' } } }],
   ['Location is turned off', { isOn: false }],
+  // As iOS reports it.
+  ['Location is turned off', { isOn: false, foreground: { ...DENIED } }],
 ])('"%s" links to Settings, and offers no start until it is put right there', async (title, phone) => {
   await openRecorder(phone);
   expect(screen.getByText(title)).toBeTruthy();
   expect(screen.queryByText('Start')).toBeNull();
   expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(
-    phone.foreground === UNASKED ? 1 : 0,
+    [UNASKED, DENIED].includes(phone.foreground) ? 1 : 0,
   );
   fireEvent.press(screen.getByText('Open Settings'));
-  expect(openSettings).toHaveBeenCalled();
+  const needsTheSwitch = phone.isOn === false && Platform.OS === 'android';
+  expect(sendIntent.mock.calls).toEqual(
+    needsTheSwitch ? [['android.settings.LOCATION_SOURCE_SETTINGS']] : [],
+  );
+  expect(openSettings).toHaveBeenCalledTimes(needsTheSwitch ? 0 : 1);
 
   setPhone({});
   await act(async () => appStateListeners.mock.calls.forEach(([, listener]) => listener('active')));
@@ -80,4 +89,18 @@ test('"while using" only warns, and offers to ask for more', async () => {
   Location.requestBackgroundPermissionsAsync.mockImplementation(async () => setPhone({}));
   await act(async () => fireEvent.press(screen.getByText('Allow all the time')));
   expect(screen.queryByText(WARNING)).toBeNull();
+});
+
+test("Android 13 is asked for the run's notification, once location is allowed", async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  setPhone({ foreground: DENIED });
+  await locationAccess.ask();
+  expect(request).not.toHaveBeenCalled();
+
+  setPhone({});
+  expect((await locationAccess.ask()).obstacle).toBeNull();
+  expect(request.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['android.permission.POST_NOTIFICATIONS']] : [],
+  );
 });

@@ -9,6 +9,7 @@ let mockStorage, mockTask, mockGpsOptions, mockSession;
 const mockAppState = { currentState: 'background', addEventListener: jest.fn() };
 const mockApi = { saveRun: jest.fn(), getRun: async () => ({}) };
 const mockStartGps = jest.fn();
+const mockIsLocationOn = jest.fn(async () => true);
 
 jest.mock('@react-native-async-storage/async-storage', () => mockStorage);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ __esModule: true, default: mockAppState }));
@@ -16,6 +17,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: (_, task) => (mockTask = tas
 jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   ActivityType: { Fitness: 3 },
+  hasServicesEnabledAsync: () => mockIsLocationOn(),
   hasStartedLocationUpdatesAsync: async () => mockGpsOptions !== null,
   startLocationUpdatesAsync: (...input) => mockStartGps(...input),
   stopLocationUpdatesAsync: async () => (mockGpsOptions = null),
@@ -153,6 +155,7 @@ describe('the background task', () => {
       },
     }));
     await deliver([atHome]);
+    await deliver([atHome]);
     await deliver(level);
     expect(runs().live).toMatchObject({ distanceM: 1000, elevGainM: 0 });
   });
@@ -167,6 +170,22 @@ describe('the background task', () => {
   test('pauses, saying why, if the GPS will not start', async () => {
     await app.pauseRun();
     mockStartGps.mockRejectedValueOnce(new Error('Location services are disabled'));
+    await app.resumeRun();
+    expect(runs().recording).toMatchObject({ status: 'paused', why: 'noGps' });
+  });
+
+  test('pauses too if location was turned off, where Android would start and stay silent', async () => {
+    mockIsLocationOn.mockResolvedValueOnce(false);
+    await app.steerGps();
+    expect(runs().recording).toMatchObject({ status: 'paused', why: 'noGps' });
+  });
+
+  test('goes on when Android refuses a restart from behind the lock screen, but not a first start', async () => {
+    mockStartGps.mockRejectedValue({ code: 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED' });
+    await app.steerGps();
+    expect(runs().recording.status).toBe('recording');
+
+    await app.pauseRun();
     await app.resumeRun();
     expect(runs().recording).toMatchObject({ status: 'paused', why: 'noGps' });
   });

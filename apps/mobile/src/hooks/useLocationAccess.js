@@ -18,7 +18,8 @@ export function useLocationAccess() {
   useEffect(() => {
     read().then((found) => {
       setAccess(found);
-      if (found.obstacle === UNASKED.obstacle) ask();
+      // On Android, "denied" is only how the last question ended: Settings may since say "Ask every time".
+      if (['unasked', 'denied'].includes(found.obstacle)) ask();
     });
     return locationAccess.watch(() => read().then(setAccess));
   }, []);

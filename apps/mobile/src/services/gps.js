@@ -5,10 +5,21 @@ import { i18n } from './language';
 
 export const GPS_TASK = 'record-run';
 const BACKGROUND_BATCH_MS = 5000;
-
-let startedAt = 0;
+const NOT_IN_FRONT = 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED';
 
 const isOn = () => Location.hasStartedLocationUpdatesAsync(GPS_TASK);
+
+let freshFrom = 0;
+
+/**
+ * Updates begin with the last known position, from another time and place, which iOS may send twice.
+ * Only the first delivery is judged by the phone's clock, since that may be minutes from the satellites'.
+ */
+function withoutLastKnown(positions) {
+  const fresh = positions.filter(({ timestamp }) => timestamp >= freshFrom);
+  freshFrom = fresh.length > 0 ? 0 : Math.max(...positions.map(({ timestamp }) => timestamp)) + 1;
+  return fresh;
+}
 
 /** Android gives an altitude that it does not know as 0, and iOS marks one with a negative accuracy. */
 function withoutUnknownAltitude({ coords, timestamp }) {
@@ -23,14 +34,14 @@ export const gps = {
     TaskManager.defineTask(GPS_TASK, async ({ data, error }) => {
       // An error means no position for now. The recorder shows the silence.
       if (error) return;
-      // The first delivery may be the last known position, from another time and place.
-      const positions = data.locations.filter(({ timestamp }) => timestamp >= startedAt);
-      startedAt = 0;
-      await listener(positions.map(withoutUnknownAltitude));
+      await listener(withoutLastKnown(data.locations).map(withoutUnknownAltitude));
     });
   },
   async start() {
-    if (!(await isOn())) startedAt = Date.now();
+    // iOS refuses too. Android would agree, and then send nothing even once location is turned on.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is turned off');
+    const wasOn = await isOn();
+    if (!wasOn) freshFrom = Date.now();
     await Location.startLocationUpdatesAsync(GPS_TASK, {
       accuracy: Location.Accuracy.BestForNavigation,
       timeInterval: 1000,
@@ -46,6 +57,9 @@ export const gps = {
         notificationBody: i18n.t('runs.recorder.notificationBody'),
         notificationColor: colors.accent,
       },
+    }).catch((error) => {
+      // The screen locked again after a glance. Android refuses the restart, and its updates go on.
+      if (!wasOn || error.code !== NOT_IN_FRONT) throw error;
     });
   },
   async stop() {

@@ -21,7 +21,7 @@ export default function LocationExplainer({ obstacle, askForLocation }) {
 
   const settings = {
     label: t('runs.location.openSettings'),
-    onPress: locationAccess.openSettings ?? explainBrowserSettings,
+    onPress: () => (locationAccess.openSettings ?? explainBrowserSettings)(obstacle),
   };
   const canAsk = obstacle === 'unasked';
 
