@@ -31,6 +31,11 @@ const REASONS = {
     en: 'The photos that you choose go into your posts or your profile.',
     id: 'Foto yang Anda pilih dipakai di kiriman atau profil Anda.',
   },
+  // The share sheet's "Save Image" ends an app that lacks this.
+  NSPhotoLibraryAddUsageDescription: {
+    en: 'The picture of your run or BIB is saved to your photos.',
+    id: 'Gambar lari atau BIB Anda disimpan ke galeri foto.',
+  },
   NSCalendarsUsageDescription: CALENDAR_REASON,
   NSCalendarsFullAccessUsageDescription: CALENDAR_REASON,
 };
@@ -46,15 +51,18 @@ module.exports = {
   scheme: 'busticketrunning',
   version,
   orientation: 'portrait',
+  userInterfaceStyle: 'dark',
   backgroundColor: PAGE,
   icon: './assets/icon.png',
   locales: { en: { ios: english }, id: { ios: reasonsIn('id') } },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: APP_BUILD_NUMBER,
-    userInterfaceStyle: 'dark',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      ...english,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -65,8 +73,12 @@ module.exports = {
       monochromeImage: './assets/icon-monochrome.png',
       backgroundColor: PAGE,
     },
-    // The task manager schedules jobs that outlive a restart, and crashes without this.
-    permissions: androidPermissions('RECEIVE_BOOT_COMPLETED'),
+    permissions: androidPermissions(
+      // The task manager schedules jobs that outlive a restart, and crashes without this.
+      'RECEIVE_BOOT_COMPLETED',
+      // For the notification that a run is being recorded.
+      'POST_NOTIFICATIONS',
+    ),
     // Libraries ask for these on behalf of features that the app does not use.
     blockedPermissions: androidPermissions(
       'READ_EXTERNAL_STORAGE',
@@ -104,6 +116,7 @@ module.exports = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/icon-notification.png',
       },
     ],
     // `cameraPermission: false` here would take the camera from the scanner too.

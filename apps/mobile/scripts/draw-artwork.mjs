@@ -32,6 +32,7 @@ const ARTWORK = {
   'icon.png': { size: 1024, share: 0.66, ground: PAGE },
   'icon-foreground.png': { size: 1024, share: 0.48 },
   'icon-monochrome.png': { size: 1024, share: 0.48, fill: '#fff' },
+  'icon-notification.png': { size: 96, share: 0.92, fill: '#fff' },
   'emblem.png': { size: 384, share: 1 },
   'favicon.png': { size: 64, share: 0.86, ground: PAGE },
 };

@@ -40,6 +40,7 @@ test('Android asks for no more than the features need, and allows neither backup
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
@@ -47,4 +48,22 @@ test('Android asks for no more than the features need, and allows neither backup
     'android:allowBackup': 'false',
     'android:usesCleartextTraffic': 'false',
   });
+});
+
+test('iOS may save a shared picture to the photos', () => {
+  expect(infoPlist).toHaveProperty('NSPhotoLibraryAddUsageDescription');
+});
+
+test("the system's pickers and bars are dark on both phones", () => {
+  expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+  expect(internal.modResults.android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+    _: 'dark',
+  });
+});
+
+test("a run's notification has an icon of its own, where the launcher's would be a white square", () => {
+  expect(manifest.application[0]['meta-data'].map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.location.foreground_service_icon',
+  );
 });
