@@ -64,8 +64,20 @@ test("a link to a new window leaves the app, the checkout's own included", () =>
   expect(Linking.openURL).toHaveBeenCalledWith('https://pay.example.test/terms');
 });
 
-test('a page that does not load can be tried again', () => {
-  act(() => webview().onError());
+test('Android, which names no frame, is held to the same sites', () => {
+  const loads = (url) => webview().onShouldStartLoadWithRequest({ url });
+  expect(loads('https://gateway.example.test/pay/1')).toBe(true);
+  expect(loads('file:///sample.txt')).toBe(false);
+  expect(loads('https://wallet.example.test/pay')).toBe(false);
+  expect(Linking.openURL.mock.calls).toEqual([['https://wallet.example.test/pay']]);
+});
+
+test.each([
+  ['does not load', 'onError'],
+  ['Android ended', 'onRenderProcessGone'],
+  ['iOS ended', 'onContentProcessDidTerminate'],
+])('a page that %s can be tried again', (_, event) => {
+  act(() => webview()[event]());
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(webview().source.uri).toContain(CHECKOUT);
 });

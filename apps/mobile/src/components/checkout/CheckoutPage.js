@@ -8,7 +8,8 @@ export default function CheckoutPage({ url, origins, label, onLinkRefused, onLoa
   const sites = [url, ...origins];
   const openOutside = (link) => Linking.openURL(plainLink(link)).catch(onLinkRefused);
 
-  function follow({ url: link, isTopFrame }) {
+  // Android leaves `isTopFrame` out, and asks about no web link of an inner frame.
+  function follow({ url: link, isTopFrame = true }) {
     const place = placeOfLink(link, sites);
     // A frame inside the page, such as a bank's 3-D Secure, is the provider's own business, but only we
     // can open a wallet for it.
@@ -28,6 +29,9 @@ export default function CheckoutPage({ url, origins, label, onLinkRefused, onLoa
         placeOfLink(targetUrl, sites) !== 'nowhere' && openOutside(targetUrl)
       }
       onError={onLoadFailed}
+      // The system may end the page while a wallet app is in front, which would leave it blank for good.
+      onRenderProcessGone={onLoadFailed}
+      onContentProcessDidTerminate={onLoadFailed}
       allowFileAccess={false}
       style={{ backgroundColor: colors.page }}
     />
