@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -34,14 +35,19 @@ export default function Sheet({ title, onClose, children }) {
 
   useEffect(holdSheetOpen, []);
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
+  // A keyboard that is already open would cover the sheet, which avoids only one that opens later.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // Android tells the newest listener first, so listening anew would take Back from a question over the sheet.
+  const close = useEffectEvent(() => onClose());
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => listener.remove();
-  }, [onClose]);
+  }, []);
 
   const drag = Gesture.Pan()
     .activeOffsetY(8)
