@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { checkClaims, deleteAccount, restoreClaims, useClaims } from '../src/context/deletion';
 import { api } from '../src/services/api';
 import { session } from '../src/services/session';
-import { shareTextFile } from '../src/services/textFiles';
+import { eraseSharedFiles, shareTextFile } from '../src/services/textFiles';
 
 const mockFiles = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -18,10 +18,9 @@ jest.mock('expo-file-system', () => {
       mockFiles.delete(this.name);
     }
   }
-  return {
-    File,
-    Paths: { cache: { list: () => [...mockFiles.keys()].map((name) => new File(null, name)) } },
-  };
+  const folder = (name) => ({ name, delete: () => mockFiles.delete(name) });
+  const entryOf = (name) => (name.includes('.') ? new File(null, name) : folder(name));
+  return { File, Paths: { cache: { list: () => [...mockFiles.keys()].map(entryOf) } } };
 });
 
 const [userId, claimCode] = ['sample-user', 'ABCD-1234-EFGH'];
@@ -64,4 +63,10 @@ test('a code is kept while its request could still arrive, and dropped once it c
   await session.clear();
   await checkClaims();
   expect(useClaims.getState().claims).toEqual([]);
+});
+
+test("the pickers' copies of photos and tracks are erased too, and other libraries' folders are not", () => {
+  for (const name of ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'http-cache']) mockFiles.set(name);
+  eraseSharedFiles();
+  expect([...mockFiles.keys()]).toEqual(['http-cache']);
 });

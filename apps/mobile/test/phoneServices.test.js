@@ -6,7 +6,7 @@ import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { settings } from '../src/config/settings';
 import { holdScreenBright } from '../src/services/brightness';
@@ -112,6 +112,22 @@ test("the screen is bright while any code shows, and then returns to the user's 
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   if (Platform.OS === 'ios') expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(0.3);
   else expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalledTimes(1);
+});
+
+test("leaving the app gives the user's level back, and returning to the code brightens it again", async () => {
+  const release = holdScreenBright();
+  const [, tell] = AppState.addEventListener.mock.lastCall;
+  ['inactive', 'background'].forEach(tell);
+  await settle();
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  if (Platform.OS === 'ios') expect(Brightness.setBrightnessAsync.mock.calls).toEqual([[1], [0.3]]);
+
+  tell('active');
+  await settle();
+  expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(1);
+  release();
+  await settle();
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(2);
 });
 
 test('a page is shared as a PDF under its own name', async () => {

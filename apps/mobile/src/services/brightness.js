@@ -1,10 +1,12 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const TAG = 'bright-screen';
 
 let holders = 0;
+let isBright = false;
+let appWatch;
 let levelBefore;
 // Changes run in turn, or a quick second hold would read our own full brightness as the user's level.
 let changes = Promise.resolve();
@@ -25,10 +27,21 @@ async function restore() {
   else await Brightness.setBrightnessAsync(levelBefore);
 }
 
+function setBright(isWanted) {
+  if (isWanted !== isBright) inTurn(isWanted ? brighten : restore);
+  isBright = isWanted;
+}
+
 /** Holds the display awake and bright until the returned function is called. A browser only stays awake. */
 export function holdScreenBright() {
-  if (holders++ === 0) inTurn(brighten);
+  if (holders++ === 0) {
+    setBright(true);
+    // On iOS the level is the whole phone's: it would follow the rider into other apps, and end at a lock.
+    appWatch = AppState.addEventListener('change', (state) => setBright(state === 'active'));
+  }
   return () => {
-    if (--holders === 0) inTurn(restore);
+    if (--holders > 0) return;
+    appWatch?.remove();
+    setBright(false);
   };
 }

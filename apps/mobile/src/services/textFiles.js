@@ -8,7 +8,12 @@ export async function shareTextFile({ text, fileName, mimeType, UTI }) {
   await Sharing.shareAsync(file.uri, { mimeType, UTI, dialogTitle: fileName });
 }
 
-/** Removes the copies that sharing left in the cache: downloads, receipts, BIBs and pictures. */
+// Expo's pickers keep a copy of all that is chosen, a photo's position and a track included.
+const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+/** Removes the copies that sharing and choosing left in the cache: downloads, receipts, BIBs, photos and tracks. */
 export function eraseSharedFiles() {
-  for (const entry of Paths.cache.list()) if (entry instanceof File) entry.delete();
+  for (const entry of Paths.cache.list()) {
+    if (entry instanceof File || PICKER_FOLDERS.includes(entry.name)) entry.delete();
+  }
 }
