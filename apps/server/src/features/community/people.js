@@ -1,13 +1,12 @@
 import { levelOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate, wholeList } from '../../platform/database/index.js';
+import { isNamedLike, paginate, wholeList } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { mediaUrl } from '../media/index.js';
 import { hasBlocked, isBlockedEitherWay, isFollowing } from './relations.js';
 
 const SUGGESTIONS = 10;
 const RECENT_ROWS_CONSIDERED = 500;
-const MAX_SEARCH_WORDS = 5;
 const personId = sql.ref('users.id');
 
 export const presentAuthor = (origin, id, { displayName, avatar }) => ({
@@ -78,15 +77,8 @@ export function listBlocked(call, page) {
   return pageOfPeople(call, blocked, page, 'blocks.id');
 }
 
-export function searchPeople(call, { name, ...page }) {
-  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.slice(0, MAX_SEARCH_WORDS);
-  if (!words) return wholeList([]);
-  const starts = words.map((word) => `${word}:*`).join(' & ');
-  // The left side is the expression of the index users_by_name.
-  const matches = sql`to_tsvector('simple', regexp_replace(display_name, '[[:punct:]]', ' ', 'g'))
-    @@ to_tsquery('simple', ${starts})`;
-  return pageOfPeople(call, findablePeople(call).where(matches), page, 'users.id');
-}
+export const searchPeople = (call, { name, ...page }) =>
+  pageOfPeople(call, findablePeople(call).where(isNamedLike(name)), page, 'users.id');
 
 export async function suggestPeople(call) {
   const { caller } = call;

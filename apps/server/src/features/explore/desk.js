@@ -1,7 +1,7 @@
 import { BookingCheck, Id, SoldVisit, Visit } from '@bus-ticket-running/contract';
 import { toIso, whyNotAdmit } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { hasWords } from '../../platform/database/index.js';
+import { isNamedLike } from '../../platform/database/index.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
@@ -45,6 +45,6 @@ export async function cancelAnyBooking(work, { id }) {
 export function listAllBookings(call, { limit, cursor, search, ...filters }) {
   const query = withVisitors(call.db)
     .where((where) => where.and(filters))
-    .$if(search, (all) => all.where(hasWords(['displayName'], search)));
+    .$if(search, (all) => all.where(isNamedLike(search)));
   return pageOfBookings(call, query, { limit, cursor });
 }

@@ -56,9 +56,12 @@ export const listPoints = ({ db }, userId, page) =>
 export async function listXp({ db }, userId, input) {
   const own = db.selectFrom('pointsLedger').where('userId', '=', userId);
   const page = await paginate(own.selectAll().where('xpDelta', '<>', 0), input);
-  let { xp } = await own
-    .select(sql`sum(xp_delta)`.as('xp'))
-    .where('id', '<=', page.items[0]?.id ?? 0)
+  // Counted back from today's XP, so that the first page costs the same however long the ledger is.
+  const since = own.select(sql`coalesce(sum(xp_delta), 0)`.as('xp')).where('id', '>', page.items[0]?.id ?? 0);
+  let { xp } = await db
+    .selectFrom('users')
+    .select(sql`xp - ${since}`.as('xp'))
+    .where('id', '=', userId)
     .executeTakeFirst();
   for (const entry of page.items) {
     entry.xpAfter = xp;

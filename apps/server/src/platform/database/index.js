@@ -7,7 +7,7 @@ export { compiledOnce } from './compiled.js';
 export { isWithin, localTime } from './localTime.js';
 export { migrate, takeStartupTurn } from './migrate.js';
 export { pageQuery, paginate, toPage, wholeList } from './pages.js';
-export { hasWords } from './words.js';
+export { hasWords, isNamedLike } from './words.js';
 
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;

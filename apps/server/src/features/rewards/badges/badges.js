@@ -32,14 +32,16 @@ const managedBadges = (db) =>
 
 export async function listBadges(call) {
   const userId = call.caller.id;
-  const figures = await measureUser(call.db, userId);
   let found = await badgesFor(call.db, userId).execute();
+  // A long history has earned its badges, and need not be counted again.
+  const unearned = found.filter(({ earnedAt }) => !earnedAt).map(({ measure }) => measure);
+  const figures = await measureUser(call.db, userId, unearned);
   if (found.some(({ earnedAt, measure, threshold }) => !earnedAt && figures[measure] >= threshold)) {
     await call.transact((work) => awardBadges(work, [userId], BADGE_MEASURES));
     found = await badgesFor(call.db, userId).execute();
   }
   const progressOf = ({ earnedAt, measure, threshold }) =>
-    earnedAt ? threshold : Math.min(figures[measure], threshold);
+    earnedAt ? threshold : Math.min(figures[measure] ?? 0, threshold);
   return wholeList(found.map((badge) => ({ ...badge, progress: progressOf(badge) })));
 }
 

@@ -13,12 +13,15 @@ export const MEASURES = {
   bookings: sql`(select count(*) from bookings where user_id = person.id and status = 'used')`,
 };
 
-/** A user's figure for every measure, by its name. */
-export async function measureUser(db, userId) {
+/** A user's figure for each of these measures, by its name. */
+export async function measureUser(db, userId, measures) {
+  const wanted = Object.keys(MEASURES).filter((measure) => measures.includes(measure));
   const { figures } = await db
     .selectFrom('users as person')
-    .select(sql`to_json(array[${sql.join(Object.values(MEASURES))}])`.as('figures'))
+    .select(
+      sql`to_json(array[${sql.join(wanted.map((measure) => MEASURES[measure]))}]::bigint[])`.as('figures'),
+    )
     .where('person.id', '=', userId)
     .executeTakeFirst();
-  return Object.fromEntries(Object.keys(MEASURES).map((measure, index) => [measure, figures[index]]));
+  return Object.fromEntries(wanted.map((measure, index) => [measure, figures[index]]));
 }
