@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, endpoints, signScan } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
 
+// Tests send hundreds of calls at once to a database of one connection, and do not time them.
+const PATIENCE_MS = 120_000;
+
 /** The real API client, which makes a fresh idempotency key for any call that is not given one. */
 export function createTestClient(baseUrl, initialSession = null) {
   let current = initialSession;
@@ -9,7 +12,8 @@ export function createTestClient(baseUrl, initialSession = null) {
   const api = createApiClient({ baseUrl, session });
   const methods = Object.keys(endpoints).map((name) => [
     name,
-    (input, options) => api[name](input, { idempotencyKey: randomUUID(), ...options }),
+    (input, options) =>
+      api[name](input, { idempotencyKey: randomUUID(), timeoutMs: PATIENCE_MS, ...options }),
   ]);
   return {
     ...Object.fromEntries(methods),
