@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 export const OPERATOR_ROLES = ['admin', 'organiser', 'staff'];
 export const ADMINS = ['admin'];
+export const ORGANISERS = ['admin', 'organiser'];
 export const STAFF = ['admin', 'staff'];
 
 export const MAX_PAGE_SIZE = 100;
@@ -46,6 +47,8 @@ export const typedText = (min, max) =>
 /** May be left out; null or a blank field means none. */
 export const blankable = (schema) =>
   z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
+
+export const wholeNumber = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
 
 /** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */
 export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_range' } = {}) =>

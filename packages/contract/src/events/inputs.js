@@ -1,7 +1,7 @@
 import { findDetailProblems } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { City, Phone } from '../account/schemas.js';
-import { blankable, Id, isoTime, rupiah, typedText } from '../common.js';
+import { blankable, Id, isoTime, rupiah, typedText, wholeNumber } from '../common.js';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'];
 export const GENDERS = ['female', 'male'];
@@ -22,16 +22,14 @@ export const VenueTime = isoTime({ local: true }).describe(
   'With no offset, such as 2027-03-01T10:00, it is the time at the venue',
 );
 
-const whole = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
-
 export const CategoryInput = z.object({
   code: CategoryCode.describe('The prefix of its BIBs'),
   name: blankable(typedText(1, 60)),
-  distanceM: whole(1, 10_000_000).describe("A race's length, or a challenge's goal"),
+  distanceM: wholeNumber(1, 10_000_000).describe("A race's length, or a challenge's goal"),
   feeIdr: rupiah(),
-  quota: whole(0, MAX_QUOTA),
+  quota: wholeNumber(0, MAX_QUOTA),
   startsAt: blankable(VenueTime).describe("The event's start if none"),
-  cutOffMinutes: blankable(whole(1, 20_000)),
+  cutOffMinutes: blankable(wholeNumber(1, 20_000)),
 });
 
 /** How the fields stand to each other is checked by `findEventProblems`, on the server. */
@@ -51,8 +49,8 @@ export const EventInput = z.object({
   venueLat: blankable(z.number('position').min(-90, 'position').max(90, 'position')),
   venueLng: blankable(z.number('position').min(-180, 'position').max(180, 'position')),
   registrationOpensAt: blankable(VenueTime).describe('On publishing if none'),
-  offerHours: whole(1, 168).optional().describe('How long a waiting-list offer stands; 24 by default'),
-  refundPercent: whole(0, 100).optional().describe('Of the fee, on cancelling in time; 100 by default'),
+  offerHours: wholeNumber(1, 168).optional().describe('How long a waiting-list offer stands; 24 by default'),
+  refundPercent: wholeNumber(0, 100).optional().describe('Of the fee, on cancelling in time; 100 by default'),
   refundUntil: blankable(VenueTime).describe('The close of registration if none'),
   packDetails: blankable(typedText(1, 2000)),
   packFrom: blankable(VenueTime),
@@ -60,7 +58,7 @@ export const EventInput = z.object({
   freeRides: z.boolean().optional().describe('Day tickets for pack-collection days and race day'),
   officiallyTimed: z.boolean().optional().describe('Only your results finish an entry, not a recorded run'),
   asks: z.array(z.enum(EXTRA_DETAILS)).max(EXTRA_DETAILS.length).optional(),
-  minAge: blankable(whole(1, 99)).describe('On race day; it makes the event ask for a birth date'),
+  minAge: blankable(wholeNumber(1, 99)).describe('On race day; it makes the event ask for a birth date'),
   waiverText: blankable(typedText(1, 8000)),
   organiserId: blankable(Id).describe("An admin's to set; an organiser's events are their own"),
 });

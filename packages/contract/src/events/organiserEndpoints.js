@@ -1,6 +1,15 @@
 import { RESULT_STATUSES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { blankable, ById, OPERATOR_ROLES, pageOf, PageQuery, Reason, typedText } from '../common.js';
+import {
+  blankable,
+  ById,
+  OPERATOR_ROLES,
+  ORGANISERS,
+  pageOf,
+  PageQuery,
+  Reason,
+  typedText,
+} from '../common.js';
 import { CategoryCode, CheckPoint, EventInput, VenueTime } from './inputs.js';
 import {
   Announcement,
@@ -14,7 +23,6 @@ import {
   ResultsImport,
 } from './schemas.js';
 
-export const ORGANISERS = ['admin', 'organiser'];
 export const MAX_RESULT_ROWS = 50_000;
 
 const MEGABYTE = 1024 * 1024;

@@ -1,7 +1,7 @@
 import { MAX_BOOKING_QTY } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { City } from '../account/schemas.js';
-import { blankable, DateInput, Id, rupiah, typedText } from '../common.js';
+import { blankable, DateInput, Id, rupiah, typedText, wholeNumber } from '../common.js';
 
 export const MAX_ATTRACTIONS = 1000;
 export const MAX_ATTRACTION_PHOTOS = 8;
@@ -33,7 +33,6 @@ export const AttractionScene = z.enum(
 export const BookingPayment = z.enum(['money', 'points'], 'choose');
 export const BookingStatus = z.enum(['pending', 'confirmed', 'used', 'cancelled']);
 
-const whole = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
 const degrees = (limit) => z.number('position').min(-limit, 'position').max(limit, 'position');
 
 export const OfferInput = z.object({
@@ -41,8 +40,8 @@ export const OfferInput = z.object({
   priceIdr: blankable(rupiah({ min: 1, max: 10_000_000 })).describe(
     'For one person; none if only for points',
   ),
-  pricePoints: blankable(whole(1, 1_000_000)).describe('For one person; none if only for money'),
-  dailyQuota: whole(0, 1_000_000).describe('People a day'),
+  pricePoints: blankable(wholeNumber(1, 1_000_000)).describe('For one person; none if only for money'),
+  dailyQuota: wholeNumber(0, 1_000_000).describe('People a day'),
   onSale: z.boolean().optional().describe('True unless said'),
 });
 
@@ -60,7 +59,7 @@ export const AttractionInput = z.object({
     .optional()
     .describe('From POST /media; the first is the cover'),
   scene: AttractionScene.optional(),
-  closedWeekdays: z.array(whole(1, 7)).max(7).optional().describe('1 is Monday and 7 Sunday'),
+  closedWeekdays: z.array(wholeNumber(1, 7)).max(7).optional().describe('1 is Monday and 7 Sunday'),
   lastEntry: blankable(z.iso.time({ precision: z.TimePrecision.Minute, error: 'time_of_day' })).describe(
     'Sales for the same day stop at this time, at the attraction',
   ),
@@ -71,7 +70,7 @@ export const AttractionInput = z.object({
 export const BookingInput = z.object({
   offerId: Id,
   visitDate: DateInput,
-  qty: whole(1, MAX_BOOKING_QTY),
+  qty: wholeNumber(1, MAX_BOOKING_QTY),
   paidWith: BookingPayment,
   expectedTotal: z
     .int()

@@ -1,7 +1,7 @@
 import { BADGE_MEASURES, REWARD_TYPES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { Phone } from '../account/schemas.js';
-import { blankable, typedText } from '../common.js';
+import { blankable, typedText, wholeNumber } from '../common.js';
 
 const MAX_STOCK_CHANGE = 10_000;
 export const MAX_CODES_PER_FILE = 10_000;
@@ -22,12 +22,10 @@ export const BADGE_ICONS = [
   'star',
 ];
 
-const whole = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
-
 export const RewardType = z.enum(REWARD_TYPES, 'required');
 export const BadgeMeasure = z.enum(BADGE_MEASURES, 'required');
-export const CostPoints = whole(1, 1_000_000);
-export const StockChange = whole(-MAX_STOCK_CHANGE, MAX_STOCK_CHANGE).refine(Boolean, 'number');
+export const CostPoints = wholeNumber(1, 1_000_000);
+export const StockChange = wholeNumber(-MAX_STOCK_CHANGE, MAX_STOCK_CHANGE).refine(Boolean, 'number');
 export const ShippingAddress = typedText(10, 600);
 
 export const RewardTerms = z.object({
@@ -41,7 +39,7 @@ export const RewardTerms = z.object({
 
 export const NewReward = RewardTerms.extend({
   type: RewardType,
-  stock: whole(0, MAX_STOCK_CHANGE)
+  stock: wholeNumber(0, MAX_STOCK_CHANGE)
     .default(0)
     .describe('Units of merchandise, or how many codes to make up for a voucher or experience'),
 });
@@ -50,7 +48,7 @@ export const BadgeInput = z.object({
   name: typedText(1, 40),
   icon: z.enum(BADGE_ICONS, 'required'),
   measure: BadgeMeasure,
-  threshold: whole(1, 1_000_000),
+  threshold: wholeNumber(1, 1_000_000),
   published: z.boolean().optional().describe('A draft unless true'),
 });
 

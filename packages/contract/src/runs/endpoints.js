@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ById, Id, PageQuery, pageOf } from '../common.js';
-import { ORGANISERS } from '../events/index.js';
+import { ById, Id, ORGANISERS, pageOf, PageQuery } from '../common.js';
 import {
   FitnessLink,
   HeldRun,
