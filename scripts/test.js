@@ -9,18 +9,22 @@ import { main, npm, projectRoot, step } from './support/run.js';
 const tool = (...args) => npm(['exec', '--', ...args], { live: true });
 const mobileScript = (script) => npm(['run', script, '-w', 'apps/mobile'], { live: true, env: EXPO_ENV });
 
+// Imported late, as it needs the dependencies.
+const withSamples = async (runTests) =>
+  (await import('../apps/server/test/support/sampleFolder.js')).withSampleFolder(runTests);
+
 const STAGES = {
   format: () => tool('prettier', '--check', '.'),
   lint: () => tool('eslint', '--max-warnings=0', '.'),
   imports: () => tool('depcruise', 'apps', 'packages'),
   unit: () => runNodeTests(readdirSync(join(projectRoot, 'packages')).map((name) => `packages/${name}/test`)),
-  server: () => runNodeTests(['apps/server/test']),
+  server: () => withSamples((env) => runNodeTests(['apps/server/test'], env)),
   phone: () => mobileScript('test'),
   export: () => mobileScript('export:native'),
   async browser() {
     await ensureBrowser();
     await ensureBuilds();
-    await tool('playwright', 'test');
+    await withSamples((env) => npm(['exec', '--', 'playwright', 'test'], { live: true, env }));
   },
 };
 

@@ -11,7 +11,7 @@ const OPERATOR_PASSWORD = 'sample operator password';
 
 /** The real server with the sample content on a database of its own, and shortcuts through its API. */
 export async function startTestServer(environment = {}, { log } = {}) {
-  const storage = await createStorage();
+  const storage = await createStorage({ copyOf: process.env.TEST_SAMPLES_DIR });
   const clock = createTestClock();
   const settings = await loadSettings({
     PORT: '0',

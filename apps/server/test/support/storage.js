@@ -29,12 +29,18 @@ async function onTestCluster(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** Settings for an empty database of its own: on `TEST_DATABASE_URL`'s PostgreSQL if set, else embedded. */
-export async function createStorage() {
+/**
+ * Settings for an empty database of its own: on `TEST_DATABASE_URL`'s PostgreSQL if set, else embedded.
+ *
+ * @param copyOf a data folder for an embedded database to start from
+ */
+export async function createStorage({ copyOf } = {}) {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'bus-ticket-running-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
   if (!process.env.TEST_DATABASE_URL) {
-    await copyBlankDatabase(path.join(DATA_DIR, 'database'));
+    await (copyOf
+      ? cp(copyOf, DATA_DIR, { recursive: true })
+      : copyBlankDatabase(path.join(DATA_DIR, 'database')));
     return { environment: { DATA_DIR }, remove: removeFolder };
   }
 
