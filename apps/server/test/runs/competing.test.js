@@ -245,3 +245,21 @@ test('twenty runners who finish at once are all ranked', async () => {
   const expected = runners.map((_, index) => `${index + 1} #${20 - index} ${1981 + index} phone`);
   assert.deepEqual(await boardOf(event), expected);
 });
+
+test('a board takes runs until 3 days after its event ends', async () => {
+  const event = await createOngoingEvent(server, { kind: 'challenge', distanceM: 5000 });
+  const [punctual, tardy] = await enterRunners(server, event, 2);
+  const endsAt = hoursAgo(1);
+  clock.set(Date.parse(event.endsAt) + 3 * DAY_MS);
+  const inTime = await run(punctual, { endsAt });
+  clock.advance(1);
+  const late = await run(tardy, { endsAt });
+  assert.deepEqual([await standingOf(punctual, inTime), await standingOf(tardy, late)], ['counted', 'late']);
+  assert.deepEqual(
+    [await resultOf(punctual), await resultOf(tardy)],
+    [
+      ['finished', null, 100],
+      ['confirmed', null, 0],
+    ],
+  );
+});

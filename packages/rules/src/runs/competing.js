@@ -1,7 +1,8 @@
 import { sumOf } from '../amounts.js';
 import { roundTo } from '../drawing.js';
-import { SECOND_MS } from '../time.js';
+import { DAY_MS, SECOND_MS } from '../time.js';
 import { fastestSec, valueAt } from './analysis.js';
+import { RUN_ARRIVAL_DAYS } from './earning.js';
 
 export const REVIEW_SEC_PER_KM = 150;
 const RACE_SHORTFALL = 0.02;
@@ -25,6 +26,8 @@ export function doubtfulKmSec(path) {
 function standingOf(run, { event, category }, earlier) {
   if (run.source === 'import') return 'imported';
   if (run.whyFewerPoints === 'future') return 'future';
+  // Otherwise a board would never be final.
+  if (Date.parse(run.createdAt) > Date.parse(event.endsAt) + RUN_ARRIVAL_DAYS * DAY_MS) return 'late';
   if (event.kind === 'race' && !coversRace(run, category.distanceM)) return 'too_short';
   if (earlier.some((other) => other.startedAt < run.endedAt && other.endedAt > run.startedAt))
     return 'overlap';

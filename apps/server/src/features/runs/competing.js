@@ -17,7 +17,7 @@ const LINK_FIELDS = ['standing', 'review', 'raceDistanceM', 'raceSec'];
 async function findCandidates(db, entries) {
   const { rows } = await sql`
     select entry.id as registration_id, runs.id as run_id, source, visibility, started_at, ended_at, distance_m,
-      why_fewer_points, doubtful_km_sec, link.id, standing, coalesce(is_entered, false) as is_entered, review,
+      why_fewer_points, runs.created_at, doubtful_km_sec, link.id, standing, coalesce(is_entered, false) as is_entered, review,
       race_distance_m, race_sec
     from registrations entry
     join events on events.id = event_id

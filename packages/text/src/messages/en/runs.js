@@ -142,6 +142,7 @@ export default {
     too_short: 'Shorter than the race',
     overlap: 'Another run counts for the same time',
     future: 'Dated in the future, so it does not count',
+    late: 'Sent over 3 days after the event ended, so it does not count',
     imported: 'Imported runs do not count',
     enter: 'Enter this run',
     withdraw: 'Withdraw this run',

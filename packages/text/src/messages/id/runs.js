@@ -142,6 +142,7 @@ export default {
     too_short: 'Lebih pendek dari jarak lomba',
     overlap: 'Lari lain sudah dihitung untuk waktu yang sama',
     future: 'Tanggalnya di masa depan, jadi tidak dihitung',
+    late: 'Dikirim lebih dari 3 hari setelah acara berakhir, jadi tidak dihitung',
     imported: 'Lari hasil impor tidak dihitung',
     enter: 'Ikutkan lari ini',
     withdraw: 'Tarik lari ini',
