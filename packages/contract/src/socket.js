@@ -14,7 +14,7 @@ const Topic = { resource: z.string().max(40), id: z.string().max(80) };
  *
  * The server answers `{type: 'ready'}`, then `{type: 'stale', resource, id?}` as things change, and
  * `{type: 'ready'}` again whenever it may have missed some: refetch everything on screen. When a crowd
- * hears the same, it carries `withinMs`: refetch once, at a random moment within that time.
+ * hears the same, it carries `withinMs`: refetch at a random moment within that time, and no more often.
  */
 export const SocketRequest = z.discriminatedUnion('type', [
   z.object({ type: z.literal('signIn'), accessToken: z.string() }),
@@ -22,23 +22,32 @@ export const SocketRequest = z.discriminatedUnion('type', [
   z.object({ type: z.literal('unwatch'), ...Topic }),
 ]);
 
-/** Gives `hear(event)`, which calls `refetch(resource)` when a socket's event asks for it, and `stop()`. */
+/**
+ * Gives `hear(event)` and `stop()`. It calls `refetch(resource)` at once for ordinary news. For a crowd's it
+ * calls `refetch(resource, id)`: first at a random moment, then once in each `withinMs` while the news lasts.
+ */
 export function createRefetcher(refetch) {
-  const timers = new Map();
-  function refetchNow(resource) {
-    clearTimeout(timers.get(resource));
-    timers.delete(resource);
-    refetch(resource);
+  const topics = new Map();
+
+  function wait(topic, ms) {
+    topic.timer = setTimeout(() => {
+      if (!topic.isStale) return topics.delete(topic.key);
+      topic.isStale = false;
+      refetch(topic.resource, topic.id);
+      wait(topic, topic.withinMs);
+    }, ms);
   }
+
   return {
-    hear({ resource, withinMs }) {
-      if (!withinMs) refetchNow(resource);
-      else if (!timers.has(resource))
-        timers.set(
-          resource,
-          setTimeout(() => refetchNow(resource), Math.random() * withinMs),
-        );
+    hear({ resource, id, withinMs }) {
+      if (!withinMs) return refetch(resource);
+      const key = `${resource}/${id}`;
+      if (!topics.has(key)) {
+        topics.set(key, { key, resource, id });
+        wait(topics.get(key), Math.random() * withinMs);
+      }
+      Object.assign(topics.get(key), { isStale: true, withinMs });
     },
-    stop: () => timers.forEach((timer) => clearTimeout(timer)),
+    stop: () => topics.forEach(({ timer }) => clearTimeout(timer)),
   };
 }

@@ -27,8 +27,15 @@ export function pagedReadOptions(name, input = {}) {
   };
 }
 
-/** Fetches again what is on screen of one resource, or of all; the rest waits until it is next shown. */
-export const markStale = (resource) => queryClient.invalidateQueries(resource && { queryKey: [resource] });
+/**
+ * Fetches again what is on screen of one resource, or of all; the rest waits until it is next shown.
+ * With an `id`, only the reads that ask for it.
+ */
+export const markStale = (resource, id) =>
+  queryClient.invalidateQueries({
+    queryKey: resource && [resource],
+    predicate: ({ queryKey: [, , input] }) => !id || input?.id === id,
+  });
 
 /** After a command, anything of the rider's own may have changed. */
 export const markOwnDataStale = () =>
