@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import phoneRuntime from './apps/mobile/scripts/phone-runtime-lint.mjs';
 
 const SCREENS = ['apps/mobile/**/*.{js,jsx}', 'apps/console/**/*.{js,jsx}'];
 
@@ -62,6 +63,7 @@ export default [
       },
     },
   },
+  phoneRuntime,
   {
     files: ['apps/mobile/{test,__mocks__}/**', 'apps/mobile/**/*.test.js', 'apps/mobile/jest*.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
