@@ -40,6 +40,7 @@ const ME = { points: 0, xp: 0, level: 1, levelStartXp: 0, nextLevelXp: 1500 };
 
 function openScanner(access) {
   Camera.getCameraPermissionsAsync.mockResolvedValue(access);
+  Camera.requestCameraPermissionsAsync.mockResolvedValue(access);
   render(
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
@@ -75,7 +76,7 @@ test('a denied camera links to Settings, and films on coming back from there', a
   openScanner(DENIED);
   fireEvent.press(await screen.findByText('Open Settings'));
   expect(openSettings).toHaveBeenCalledTimes(1);
-  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 
   Camera.getCameraPermissionsAsync.mockResolvedValue(GRANTED);
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));

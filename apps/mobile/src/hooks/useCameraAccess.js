@@ -18,7 +18,10 @@ export function useCameraAccess() {
       setAccess(found);
       return found;
     }
-    read().then(({ status }) => status === UNASKED.status && ask());
+    // On Android, "cannot ask again" is only how the last question ended: Settings may since say "Ask every time".
+    read().then(({ granted, status, canAskAgain }) => {
+      if (status === UNASKED.status || (!granted && !canAskAgain)) ask();
+    });
     return cameraAccess.watch(read);
   }, []);
 
