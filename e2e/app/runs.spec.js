@@ -66,6 +66,8 @@ test('a private run is entered in a race, opened up, shared without its ends, an
   await button(page, 'Share to feed').click();
   await expect(page).toHaveURL(/compose/);
   await expect(shown(page, 'Sample loop')).toBeVisible();
+  await button(page, 'Post').click();
+  await expect(page.getByTestId('post')).toContainText([/Sample loop.*5\.00 km/]);
 
   await page.goto(`/app/runs/${run.id}`);
   await button(page, 'Delete run').click();
@@ -137,4 +139,15 @@ test("totals follow Jogja's calendar and the runner's units, and a best opens it
   await button(page, /^10 km\s*1:00:00/).click();
   await expect(runFigures(page)).toContainText(/6\.21 mi.*9:39\/mi/);
   await expect(page.getByRole('row').last()).toContainText(/^0\.219:39/);
+
+  await test.step('dragging across a chart reads it', async () => {
+    const chart = page.getByRole('img', { name: /^Pace: / });
+    await chart.hover();
+    const { x, y, width, height } = await chart.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width - 25, y + height / 2, { steps: 5 });
+    await expect(shown(page, /^9:39\/mi at 5\.\d\d mi$/)).toBeVisible();
+    await page.mouse.up();
+    await expect(shown(page, 'Average 9:39/mi')).toBeVisible();
+  });
 });

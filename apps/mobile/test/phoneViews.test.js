@@ -2,9 +2,12 @@ import { WITA } from '@bus-ticket-running/rules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import DateTimeInput from '../src/components/DateTimeInput';
+import DrawnMap from '../src/components/map/DrawnMap';
 import RouteMap from '../src/components/RouteMap';
 import { settings } from '../src/config/settings';
 import '../src/services/language';
+import { queryClient } from '../src/services/queryCache';
+import { readOptions } from '../src/services/reads';
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
@@ -43,6 +46,18 @@ describe('the route map', () => {
     expect(screen.getByTestId('line').props.coordinates[1]).toEqual({ latitude: -7.79, longitude: 110.35 });
     expect(screen.getAllByTestId('marker').map(({ props }) => props.title)).toEqual(['First', 'Last']);
   });
+});
+
+test.each([
+  ['km', 0.04, '1 km'],
+  ['mi', 0.04, '0.5 mi'],
+  ['mi', 0.006, '500 ft'],
+])("the drawn map's scale bar is a round length in %s", (units, degrees, words) => {
+  queryClient.setQueryData(readOptions('getMe').queryKey, { units });
+  const leg = [0, degrees].map((step) => ({ lat: -7.8, lng: 110.3 + step }));
+  render(<DrawnMap legs={[leg]} pins={[]} height={240} />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  expect(screen.getByText(words)).toBeTruthy();
 });
 
 test("the picker shows and returns the network's own clock, whatever zone the phone is in", () => {

@@ -132,6 +132,7 @@ export default {
     average: 'Average {{value}}',
     averageAndMost: 'Average {{value}} · highest {{most}}',
     gain: 'Gain {{value}}',
+    at: '{{value}} at {{distance}}',
   },
   entries: {
     counted: 'Counts on the leaderboard',

@@ -131,6 +131,7 @@ export default {
     average: 'Rata-rata {{value}}',
     averageAndMost: 'Rata-rata {{value}} · tertinggi {{most}}',
     gain: 'Naik {{value}}',
+    at: '{{value}} pada jarak {{distance}}',
   },
   entries: {
     counted: 'Masuk papan peringkat',

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '../../../components/Card';
@@ -6,6 +8,8 @@ import Section from '../../../components/Section';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, inks } from '../../../styles/colors';
+import { wordDistance } from '../runWords';
+import ChartCursor from './ChartCursor';
 
 const [WIDTH, HEIGHT, INSET] = [280, 110, 8];
 const SHARES = [0, 0.5, 1];
@@ -13,9 +17,22 @@ const SHARES = [0, 0.5, 1];
 /**
  * One `field` of a run's profile over its distance, or nothing if it was not measured.
  * The scale spans `leastRange` or more, so that a steady run looks steady.
+ * `word` writes a value on the scale, and `wordInFull` the one under the runner's finger.
  */
-export default function ProfileChart({ title, summary, profile, field, word, leastRange, tone, isLowOnTop }) {
+export default function ProfileChart({
+  title,
+  summary,
+  profile,
+  field,
+  word,
+  wordInFull = word,
+  leastRange,
+  tone,
+  isLowOnTop,
+}) {
+  const { t } = useTranslation();
   const format = useFormat();
+  const [pointedShare, setPointedShare] = useState(null);
   const samples = profile.filter((sample) => sample[field] !== null);
   if (samples.length < 2) return null;
 
@@ -29,11 +46,21 @@ export default function ProfileChart({ title, summary, profile, field, word, lea
   const line = samples
     .map((sample) => `${xOf(sample)} ${yOf((top - sample[field]) / (2 * reach))}`)
     .join('L');
+  const pointed =
+    pointedShare !== null &&
+    (samples.find(({ distanceM }) => distanceM >= pointedShare * lengthM) ?? samples.at(-1));
 
   return (
     <Section title={title}>
       <Card>
-        <Text variant="bodyStrong">{summary}</Text>
+        <Text variant="bodyStrong" tone={pointed ? tone : 'plain'}>
+          {pointed
+            ? t('runs.charts.at', {
+                value: wordInFull(pointed[field]),
+                distance: wordDistance(pointed.distanceM, format),
+              })
+            : summary}
+        </Text>
         <Line
           accessible
           role="img"
@@ -47,18 +74,20 @@ export default function ProfileChart({ title, summary, profile, field, word, lea
             ))}
           </View>
           <View style={styles.plot}>
-            <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
-              <Path
-                d={SHARES.map((share) => `M0 ${yOf(share)}H${WIDTH}`).join('')}
-                stroke={colors.hairline}
-              />
-              <Path
-                d={`M${xOf(samples[0])} ${HEIGHT}L${line}V${HEIGHT}Z`}
-                fill={inks[tone]}
-                fillOpacity={0.14}
-              />
-              <Path d={`M${line}`} fill="none" stroke={inks[tone]} strokeWidth={2} strokeLinejoin="round" />
-            </Svg>
+            <ChartCursor onPoint={setPointedShare}>
+              <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+                <Path
+                  d={SHARES.map((share) => `M0 ${yOf(share)}H${WIDTH}`).join('')}
+                  stroke={colors.hairline}
+                />
+                <Path
+                  d={`M${xOf(samples[0])} ${HEIGHT}L${line}V${HEIGHT}Z`}
+                  fill={inks[tone]}
+                  fillOpacity={0.14}
+                />
+                <Path d={`M${line}`} fill="none" stroke={inks[tone]} strokeWidth={2} strokeLinejoin="round" />
+              </Svg>
+            </ChartCursor>
             <Line spread>
               {SHARES.map((share) => (
                 <Mark key={share}>

@@ -16,7 +16,13 @@ export default function RunAnalysis({ run }) {
       <ProfileChart
         title={t('runs.charts.pace')}
         summary={t('runs.charts.average', { value: format.pace(run.avgPaceSecPerKm) })}
-        {...{ profile, field: 'paceSecPerKm', word: format.paceFigure, leastRange: 60 }}
+        {...{
+          profile,
+          field: 'paceSecPerKm',
+          word: format.paceFigure,
+          wordInFull: format.pace,
+          leastRange: 60,
+        }}
         tone="accent"
         isLowOnTop
       />
@@ -29,7 +35,7 @@ export default function RunAnalysis({ run }) {
       <ProfileChart
         title={t('runs.charts.heartRate')}
         summary={t('runs.charts.averageAndMost', { value: bpm(run.avgHr), most: bpm(run.maxHr) })}
-        {...{ profile, field: 'hr', word: Math.round, leastRange: 20 }}
+        {...{ profile, field: 'hr', word: Math.round, wordInFull: bpm, leastRange: 20 }}
         tone="bad"
       />
     </>
