@@ -82,7 +82,7 @@ test('a category whose one place is taken shows Full, and Register is disabled',
   await openApp(page, await server.rider());
   await openTab(page, 'Events');
   await button(page, /Sample Test Race/).click();
-  await expect(category(page, '10K')).toContainText('1 place left');
+  await expect(category(page, '10K')).toContainText(/Quota 1.*1 place left/);
   await expect(button(page, 'Register')).toBeEnabled();
 
   await enterRunners(server, event, 1);

@@ -66,6 +66,7 @@ export default {
     goal: 'Goal: {{distance}}',
     start: 'Start {{time}}',
     cutOff: 'Cut-off {{span}}',
+    quota: 'Quota {{places}}',
     left_one: '{{places}} place left',
     left_other: '{{places}} places left',
     heldForYou: 'Held for you',

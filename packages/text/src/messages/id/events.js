@@ -66,6 +66,7 @@ export default {
     goal: 'Target {{distance}}',
     start: 'Start {{time}}',
     cutOff: 'COT {{span}}',
+    quota: 'Kuota {{places}}',
     left_one: 'Sisa {{places}} slot',
     left_other: 'Sisa {{places}} slot',
     heldForYou: 'Disimpan untuk Anda',

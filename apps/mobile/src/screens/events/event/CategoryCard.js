@@ -47,7 +47,8 @@ export default function CategoryCard({ event, category, chosen, onPress }) {
         </Line>
       </Line>
       <Text variant="caption" tone="soft">
-        {wordFacts(event, category, t, format)}
+        {wordFacts(event, category, t, format)} ·{' '}
+        {t('events.category.quota', { places: format.count(category.quota) })}
       </Text>
       {!isOver && <Places category={category} />}
     </Card>
