@@ -103,7 +103,7 @@ test('the local stand-in emits the same events', async () => {
   expect(onEvent.mock.calls.flat()).toEqual(
     expect.arrayContaining([
       { type: 'ready' },
-      { type: 'stale', resource: 'pass' },
+      ...['pass', 'bookings', 'registrations', 'posts'].map((resource) => ({ type: 'stale', resource })),
       { type: 'stale', ...EVENT },
     ]),
   );

@@ -1,4 +1,14 @@
-const OWN_RESOURCES = ['me', 'pass', 'payments', 'inbox', 'posts'];
+const OWN_RESOURCES = [
+  'me',
+  'pass',
+  'payments',
+  'bookings',
+  'registrations',
+  'redemptions',
+  'runs',
+  'inbox',
+  'posts',
+];
 const EVERY_MS = 20_000;
 
 /** Stands in for the socket where there can be none: the same JSON events, on a timer. */
