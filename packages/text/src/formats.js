@@ -51,15 +51,9 @@ export const formatMonth = (month, language) =>
 /** `45:28` or `2:24:31`. */
 export function formatDuration(totalSec) {
   const wholeSec = Math.max(0, Math.floor(totalSec));
-  const [hours, minutes, seconds] = [
-    Math.floor(wholeSec / 3600),
-    Math.floor(wholeSec / 60) % 60,
-    wholeSec % 60,
-  ];
-  const twoDigits = (part) => String(part).padStart(2, '0');
-  return hours > 0
-    ? `${hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`
-    : `${minutes}:${twoDigits(seconds)}`;
+  // dayjs would start the hours again after a day.
+  const hours = Math.floor(wholeSec / 3600);
+  return dayjs.utc(wholeSec * 1000).format(hours > 0 ? `${hours}:mm:ss` : 'm:ss');
 }
 
 const FOOT_M = 0.3048;

@@ -43,7 +43,7 @@ test('a time is shown in its own zone, with its name', () => {
   assert.equal(formatDateTime('2027-05-31T16:42:00Z', WIB, 'en'), '31 May 2027, 23:42 WIB');
   assert.equal(formatDateTime('2027-05-31T16:42:00Z', WITA, 'id'), '1 Jun 2027, 00.42 WITA');
   assert.equal(formatDay('2027-01-06', 'id'), 'Rabu, 6 Jan 2027');
-  assert.deepEqual([2728, 8671].map(formatDuration), ['45:28', '2:24:31']);
+  assert.deepEqual([2728, 8671, 100_000].map(formatDuration), ['45:28', '2:24:31', '27:46:40']);
 });
 
 test('values in a page stay text', () => {
