@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -7,6 +8,23 @@ import AgeNote from './AgeNote';
 import Button from './Button';
 import Loaded from './Loaded';
 import Text from './Text';
+
+/** The screenfuls of rows that stay mounted, the visible one among them. */
+const MOUNTED_SCREENS = 7;
+
+// Scrolling and each new page redraw the list. A long list keeps its `renderItem` the same, to spare its rows.
+const Item = memo(function Item({ item, heading, renderItem }) {
+  return (
+    <>
+      {heading && (
+        <Text role="heading" aria-level={2} variant="label" tone="soft" style={styles.group}>
+          {heading}
+        </Text>
+      )}
+      {renderItem(item)}
+    </>
+  );
+});
 
 /**
  * Draws a `usePagedRead` inside `<Screen scroll={false}>`, fetching more near the end.
@@ -20,16 +38,8 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
 
   const renderUnderHeading = ({ item, index }) => {
     const group = groupOf?.(item);
-    return (
-      <>
-        {group && (index === 0 || group !== groupOf(items[index - 1])) && (
-          <Text role="heading" aria-level={2} variant="label" tone="soft" style={styles.group}>
-            {group}
-          </Text>
-        )}
-        {renderItem(item)}
-      </>
-    );
+    const opensGroup = group && (index === 0 || group !== groupOf(items[index - 1]));
+    return <Item item={item} heading={opensGroup && group} renderItem={renderItem} />;
   };
 
   return (
@@ -38,6 +48,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
       keyExtractor={(item) => String(item.id)}
       renderItem={renderUnderHeading}
       initialNumToRender={15}
+      windowSize={MOUNTED_SCREENS}
       onEndReached={() => !list.isFetchNextPageError && fetchMore()}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

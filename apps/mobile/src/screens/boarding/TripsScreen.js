@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chips from '../../components/Chips';
@@ -49,10 +49,11 @@ export default function TripsScreen({ navigation }) {
           </>
         }
         renderItem={(trip) => (
-          <>
-            {opensDay.has(trip) && <DayHeading {...days.find((day) => day.date === trip.date)} />}
-            <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
-          </>
+          <ListedTrip
+            trip={trip}
+            day={opensDay.has(trip) && days.find((day) => day.date === trip.date)}
+            navigation={navigation}
+          />
         )}
         empty={
           pending ? null : (
@@ -72,6 +73,15 @@ export default function TripsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const ListedTrip = memo(function ListedTrip({ trip, day, navigation }) {
+  return (
+    <>
+      {day && <DayHeading {...day} />}
+      <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
+    </>
+  );
+});
 
 function DayHeading({ date, rides, fareIdr, points }) {
   const { t } = useTranslation();

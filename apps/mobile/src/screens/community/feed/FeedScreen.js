@@ -18,6 +18,8 @@ import PostCard from '../post/PostCard';
 import DraftCard from './DraftCard';
 import { useFeed } from './useFeed';
 
+const renderPost = (post) => <PostCard post={post} />;
+
 /** The drafts that are not among `posts`. One that is there went through, and only its reply was lost. */
 function useUnposted(posts) {
   const drafts = useDrafts((state) => state.drafts);
@@ -72,7 +74,7 @@ export default function FeedScreen({ navigation }) {
         onScroll={onScroll}
         scrollEventThrottle={16}
         header={header}
-        renderItem={(post) => <PostCard post={post} />}
+        renderItem={renderPost}
         empty={
           <>
             <EmptyState

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chips from '../../../components/Chips';
@@ -38,13 +38,17 @@ function Leaderboard({ event, askedCode }) {
   const category = event.categories.find((each) => each.code === code) ?? event.categories[0];
   const list = usePagedRead('getLeaderboard', { id: event.id, categoryCode: category.code, scope }, LIVE);
   const { own, finishers } = list.data?.pages[0] ?? {};
-  const row = (entry) => (
-    <RankRow
-      entry={entry}
-      kind={event.kind}
-      distanceM={category.distanceM}
-      isOwn={entry.userId === own?.userId}
-    />
+  const ownId = own?.userId;
+  const row = useCallback(
+    (entry) => (
+      <RankRow
+        entry={entry}
+        kind={event.kind}
+        distanceM={category.distanceM}
+        isOwn={entry.userId === ownId}
+      />
+    ),
+    [event.kind, category.distanceM, ownId],
   );
   const hasNoFriends = scope === 'friends' && finishers > 0;
 
@@ -61,7 +65,8 @@ function Leaderboard({ event, askedCode }) {
       />
       <PagedList
         key={scope}
-        list={{ ...list, items: list.items.map((entry) => ({ ...entry, id: entry.userId })) }}
+        list={list}
+        keyExtractor={(entry) => entry.userId}
         gap={8}
         renderItem={row}
         header={
