@@ -45,7 +45,8 @@ export function useScanner({ companions, paused, onBoarded }) {
       setState({ busy: false, outcome: { ...ending, request, knownAt } });
     }
     // A scan cuts short a renewal of the phone's copy, and a ride changes the rest.
-    afterPaint(markOwnDataStale);
+    // The next frame may come before the proof is drawn, so the reads wait for the one after.
+    afterPaint(() => afterPaint(markOwnDataStale));
   }
 
   function see(text) {

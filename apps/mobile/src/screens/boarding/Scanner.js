@@ -15,7 +15,7 @@ import { gutters, radii } from '../../styles/metrics';
 import { mayComeFrom } from '../../utils/rides';
 import CameraStage from './CameraStage';
 import OutcomeSheet from './OutcomeSheet';
-import QrWarmUp from './QrWarmUp';
+import ProofRehearsal from './ProofRehearsal';
 import RiderCount from './RiderCount';
 import { rideValues } from './rideWords';
 import ShortCodeSheet from './ShortCodeSheet';
@@ -65,7 +65,7 @@ export default function Scanner({ showProof }) {
           onPress={() => setTyping(true)}
         />
       </View>
-      <QrWarmUp />
+      <ProofRehearsal />
       {isFocused && isTyping && (
         <ShortCodeSheet code={typedCode} onSubmit={boardByCode} onClose={() => setTyping(false)} />
       )}

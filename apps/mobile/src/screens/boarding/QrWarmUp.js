@@ -1,4 +1,0 @@
-/** Hermes has no compiler to warm up. */
-export default function QrWarmUp() {
-  return null;
-}
