@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
 import { startApp, useStarted } from './src/context/startup';
 import Root from './src/navigation/Root';
+import './src/services/language';
 import { queryClient } from './src/services/queryCache';
 import { colors } from './src/styles/colors';
 import { COLUMN_WIDTH } from './src/styles/metrics';

@@ -16,7 +16,17 @@ const BUILDS = {
   },
   console: { label: 'Building the console', workspace: 'apps/console', script: 'build' },
 };
-const NOT_SOURCE = new Set(['node_modules', 'dist', '.expo', '.cache', 'android', 'ios', 'test', 'coverage']);
+const NOT_SOURCE = new Set([
+  'node_modules',
+  'dist',
+  '.expo',
+  '.cache',
+  'generated',
+  'android',
+  'ios',
+  'test',
+  'coverage',
+]);
 
 const COMPRESSIBLE = /\.(css|js|svg|ttf|wasm)$/;
 const ENCODINGS = {

@@ -1,6 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -16,7 +14,7 @@ import Header from './Header';
  */
 export default function Screen({ form, scroll = true, header = true, footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
-  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTab = useNavigation().getState()?.type === 'tab';
   // In a browser, a hidden tab's buttons would otherwise stay in reach of the keyboard.
   const inFront = useIsFocused();
   const refreshControl = usePullToRefresh();

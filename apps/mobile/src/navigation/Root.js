@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useAccount } from '../context/account';
 import { useUnseenClaim } from '../context/deletion';
 import CodeScreen from '../screens/account/CodeScreen';
@@ -7,7 +8,7 @@ import ClaimsScreen from '../screens/settings/ClaimsScreen';
 import DeletedScreen from '../screens/settings/DeletedScreen';
 import SuspendedScreen from '../screens/settings/SuspendedScreen';
 import Frame from './Frame';
-import SignedIn from './signedIn';
+import SignedIn, { prepareSignedIn } from './signedIn';
 
 const SIGNED_OUT = {
   Welcome: { path: '', component: WelcomeScreen },
@@ -22,6 +23,7 @@ const JUST_DELETED = { Deleted: { path: '', component: DeletedScreen } };
 export default function Root() {
   const userId = useAccount((account) => account.userId);
   const unseenClaim = useUnseenClaim();
+  useEffect(prepareSignedIn, []);
   if (unseenClaim) return <Frame key="deleted" screens={JUST_DELETED} />;
   return userId ? <SignedIn key={userId} /> : <Frame screens={SIGNED_OUT} />;
 }

@@ -1,15 +1,13 @@
-import { lazy, Suspense } from 'react';
+import { lazy } from 'react';
+import { afterPaint } from '../../utils/afterPaint';
 
-// A browser gets the sign-in screens first, and the rest of the app while the visitor types.
 const fetchRest = () => import('./SignedIn');
-const SignedIn = lazy(fetchRest);
-// If this early try fails, signing in asks again.
-fetchRest().catch(() => {});
 
-export default function SignedInOnceFetched() {
-  return (
-    <Suspense>
-      <SignedIn />
-    </Suspense>
-  );
+/** A browser draws the sign-in screens first, and fetches the rest of the app while the visitor types. */
+export function prepareSignedIn() {
+  // If this early try fails, signing in asks again.
+  return afterPaint(() => fetchRest().catch(() => {}));
 }
+
+// With no `Suspense` around it: React would show the fallback for at least 300 ms.
+export default lazy(fetchRest);
