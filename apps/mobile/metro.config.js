@@ -21,7 +21,10 @@ const UNUSED = [
   // The buttons of a snackbar, where our toasts have none.
   { from: 'Snackbar.js', name: /\/(Button|IconButton)$/ },
   // Messages in 60 languages, where ours come from packages/text; and tools for other uses of a schema.
-  { from: 'zod', name: /\/(locales\/index|from-json-schema|compile|serialize|deserialize)\.js$/ },
+  {
+    from: 'zod',
+    name: /\/(locales\/index|from-json-schema|compile|(de)?serialize|deep-partial|in-out)\.js$/,
+  },
   // Ready-made animations such as `FadeIn`, for entering, leaving and changing screens; and tools for tests.
   {
     from: 'react-native-reanimated',
@@ -35,7 +38,8 @@ const UNUSED = [
   },
   // The endpoints that only the console calls.
   { from: 'contract', name: /\/(organiser|operator|admin)Endpoints\.js$/ },
-  // Drawing from XML text.
+  // Filters, and drawing from XML text.
+  { from: 'react-native-svg', name: /\/filters\/|^\.\/(Fe[A-Z]\w+|Filter)NativeComponent$/ },
   { from: 'react-native-svg', name: /^\.\/(xml|deprecated|utils\/fetchData)$/ },
 ];
 // Reanimated compares versions with semver in development only.
