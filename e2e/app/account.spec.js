@@ -132,6 +132,7 @@ test("the language follows the phone, and the rider's own choice outlasts a rest
   await expect(page.locator('html')).toHaveAttribute('lang', 'id');
 
   await button(page, 'Profil').click();
+  await button(page, /^Pengaturan/).click();
   await choice(page, 'English').click();
   await page.goto('/app/');
   await expect(page.getByTestId('total-balance')).toHaveText('Rp50,000');

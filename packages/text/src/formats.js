@@ -1,3 +1,4 @@
+import { METRES_PER_MILE } from '@bus-ticket-running/rules';
 import dayjs from 'dayjs';
 import indonesian from 'dayjs/locale/id.js';
 import utc from 'dayjs/plugin/utc.js';
@@ -58,7 +59,7 @@ export function formatDuration(totalSec) {
 
 const FOOT_M = 0.3048;
 /** The metres in a kilometre and in a mile, by the `units` of a profile. */
-export const UNIT_M = { km: 1000, mi: 1609.344 };
+export const UNIT_M = { km: 1000, mi: METRES_PER_MILE };
 const SHORT_BELOW_M = { km: UNIT_M.km, mi: UNIT_M.mi / 10 };
 
 /** `5.00`: kilometres or miles, cut and never rounded up, so that no figure says more than was run. */

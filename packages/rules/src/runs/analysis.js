@@ -5,7 +5,7 @@ import { figuresOf, linesOf, paceOf, pathOf } from './track.js';
 
 // Everything here reads a path: kept fixes with the `atM` and `movingMs` reached at each.
 
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_MILE = 1609.344;
 export const BEST_DISTANCES_M = { '1k': 1000, '5k': 5000, '10k': 10_000, half: 21_097, marathon: 42_195 };
 export const ROUTE_POINTS = { whole: 600, outline: 60 };
 

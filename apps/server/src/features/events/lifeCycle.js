@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { compiledOnce } from '../../platform/database/index.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
 import { notify } from '../inbox/index.js';
-import { failPayments, findPayments, refundPayments } from '../payments/index.js';
+import { settleCancelled } from '../payments/index.js';
 import { bibOf, changeEntries, entryMessage, lockEntries } from './entries.js';
 import { settleFreeRides } from './freeRides.js';
 import { freePlaces } from './places.js';
@@ -38,17 +38,6 @@ export async function confirmEntries(work, entries) {
   await settleFreeRides(work, entries);
 }
 
-async function settlePayments(work, entries, reason) {
-  const entryOf = indexBy(entries, (entry) => entry.paymentId);
-  const payments = await findPayments(work.db, [...entryOf.keys()].filter(Boolean));
-  const unpaid = payments.filter((payment) => payment.status === 'pending');
-  const refunds = payments
-    .map((payment) => ({ payment, amountIdr: entryOf.get(payment.id).refundedIdr, reason }))
-    .filter((refund) => refund.amountIdr > 0);
-  await failPayments(work, unpaid, 'abandoned');
-  await refundPayments(work, refunds);
-}
-
 async function endEntries(work, entries, cancelReason, refundOf = () => 0) {
   const ranked = entries.filter((entry) => entry.phoneResult !== null);
   await changeEntries(work, entries, (entry) => ({
@@ -69,7 +58,12 @@ async function endEntries(work, entries, cancelReason, refundOf = () => 0) {
 /** Cancels live, locked entries. A paid one gets back `refundOf(entry)`; an unpaid one's payment is closed. */
 export async function cancelEntries(work, entries, cancelReason, refundOf) {
   await endEntries(work, entries, cancelReason, refundOf);
-  await settlePayments(work, entries, cancelReason === 'event_cancelled' ? cancelReason : 'entry_cancelled');
+  const purchases = entries.map(({ paymentId, refundedIdr }) => ({ paymentId, refundIdr: refundedIdr }));
+  await settleCancelled(
+    work,
+    purchases,
+    cancelReason === 'event_cancelled' ? cancelReason : 'entry_cancelled',
+  );
 }
 
 async function lockHolds(work, payments, options) {

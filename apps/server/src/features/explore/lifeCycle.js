@@ -1,8 +1,8 @@
 import { toIso } from '@bus-ticket-running/rules';
-import { distinct, indexBy } from '../../platform/lists.js';
+import { distinct } from '../../platform/lists.js';
 import { notify } from '../inbox/index.js';
 import { withWallets } from '../ledger/index.js';
-import { failPayments, findPayments, refundPayments } from '../payments/index.js';
+import { settleCancelled } from '../payments/index.js';
 import { changeBookings, lockBookings } from './bookings.js';
 import { returnPlaces } from './places.js';
 
@@ -29,15 +29,12 @@ async function endBookings(work, bookings, cancelReason, isRefunded = () => fals
   await returnPlaces(work, bookings);
 }
 
-async function settleMoney(work, bookings) {
-  const bookingOf = indexBy(bookings, (booking) => booking.paymentId);
-  const payments = await findPayments(work.db, [...bookingOf.keys()]);
-  const unpaid = payments.filter((payment) => payment.status === 'pending');
-  const refunds = payments
-    .filter((payment) => bookingOf.get(payment.id).isRefunded)
-    .map((payment) => ({ payment, amountIdr: payment.amountIdr, reason: 'booking_cancelled' }));
-  await failPayments(work, unpaid, 'abandoned');
-  await refundPayments(work, refunds);
+function settleMoney(work, bookings) {
+  const purchases = bookings.map(({ paymentId, isRefunded, total }) => ({
+    paymentId,
+    refundIdr: isRefunded ? total : 0,
+  }));
+  return settleCancelled(work, purchases, 'booking_cancelled');
 }
 
 const returnPoints = (work, bookings) =>

@@ -8,7 +8,8 @@ import { getAnyPayment, getPayment, listAllPayments, listPayments } from './quer
 import { sendRefunds } from './refunds.js';
 import { createNoticeQueue, createWebhook } from './webhook.js';
 
-export { failPayments, recordCashPayment, startPayments } from './lifeCycle.js';
+export { settleCancelled } from './cancelling.js';
+export { recordCashPayment, startPayments } from './lifeCycle.js';
 export { askAboutCheckoutNow, rememberCheckoutPage, watchCheckout } from './openCheckouts.js';
 export {
   findPaymentByRef,
