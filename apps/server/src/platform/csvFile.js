@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 
 // Written a little at a time, so that scans are answered in between.
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 100;
 
 // A number is safe as it is, and must stay a number even below zero.
 const keepNumber = (number) => ({ value: String(number), escape_formulas: false });

@@ -7,7 +7,7 @@ import { categoryOf, findOwnEvent } from '../events.js';
 import { entrants } from './entrants.js';
 
 // Read a little at a time, so that scans are answered in between.
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 100;
 
 /** `0812-3456-7890`: with its dashes a spreadsheet takes it for text, and keeps the zero. */
 function spellPhone(number) {
