@@ -31,6 +31,11 @@ const UNUSED = [
     name: /^\.\/(defaultAnimations|defaultTransitions|screenTransition|component\/PerformanceMonitor|jestUtils)\b/,
   },
   { from: 'layoutReanimation', name: /^\.\/animation\/\w+\.web(\.js)?$/ },
+  // Its own lists and pictures, and its hooks for scrolling, sensors and the keyboard.
+  {
+    from: 'react-native-reanimated',
+    name: /^\.\/(component\/(FlatList|Image|ScrollView)|useAnimated(Sensor|Keyboard)|useScrollOffset)\b/,
+  },
   // Its own buttons, lists and drawers, and the browser implementation that it has retired.
   {
     from: 'react-native-gesture-handler',
