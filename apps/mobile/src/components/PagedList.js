@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -26,6 +26,19 @@ const Item = memo(function Item({ item, heading, renderItem }) {
   );
 });
 
+/** Gives the list's `onEndReached`. That is called once, so an end reached during a refresh is remembered. */
+function useFetchAtEnd({ hasNextPage, isFetching, isRefetching, isFetchNextPageError, fetchNextPage }) {
+  const isWaiting = useRef(false);
+  function fetchAtEnd() {
+    isWaiting.current = isRefetching;
+    if (hasNextPage && !isFetching && !isFetchNextPageError) fetchNextPage();
+  }
+  useEffect(() => {
+    if (isWaiting.current) fetchAtEnd();
+  });
+  return fetchAtEnd;
+}
+
 /**
  * Draws a `usePagedRead` inside `<Screen scroll={false}>`, fetching more near the end.
  * `groupOf(item)` names the heading that an item stands under, such as its day. Other props go to the list.
@@ -34,6 +47,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh();
   const { items } = list;
+  const fetchAtEnd = useFetchAtEnd(list);
   const fetchMore = () => list.hasNextPage && !list.isFetching && list.fetchNextPage();
 
   const renderUnderHeading = ({ item, index }) => {
@@ -49,7 +63,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
       renderItem={renderUnderHeading}
       initialNumToRender={15}
       windowSize={MOUNTED_SCREENS}
-      onEndReached={() => !list.isFetchNextPageError && fetchMore()}
+      onEndReached={fetchAtEnd}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
