@@ -3,7 +3,7 @@ import { endpoints } from './endpoints.js';
 
 export const SERVER_TIME_HEADER = 'server-time';
 const TIMEOUT_MS = 15_000;
-const FILE_TIMEOUT_MS = 120_000;
+const LONG_TIMEOUT_MS = 120_000;
 
 /** The one shape of every failed call. `code` is a refusal's, `no_connection`, `unavailable` or `server_error`. */
 export class ApiError extends Error {
@@ -65,7 +65,8 @@ export function createApiClient({ baseUrl, session, isExpired = () => false, onS
           Authorization: accessToken && `Bearer ${accessToken}`,
           'Idempotency-Key': idempotencyKey,
         },
-        timeout: timeoutMs ?? (endpoint.upload || endpoint.download ? FILE_TIMEOUT_MS : TIMEOUT_MS),
+        timeout:
+          timeoutMs ?? (endpoint.upload || endpoint.download || endpoint.slow ? LONG_TIMEOUT_MS : TIMEOUT_MS),
         signal,
       })
       .catch((error) => {

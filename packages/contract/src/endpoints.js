@@ -22,6 +22,7 @@ import { settingsEndpoints } from './settings/index.js';
  * - `maxBodyBytes`: for a JSON body that may be over 256 KB
  * - `upload`: takes a multipart `file`, of at most this many bytes
  * - `download`: replies with a file of this media type
+ * - `slow`: adds up whole tables, so the client waits for it as for a file
  * - `resource`: what a read shows, in the words of the socket's `stale` messages
  * - `audited: false`: an operator's POST that changes nothing worth logging
  */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
+import axios from 'axios';
 import { createApiClient } from '../src/index.js';
 
 // What the real server never does: these stand for the networks in between.
@@ -70,4 +71,16 @@ test("a call is never retried under another account's sign-in", async (t) => {
 test('a money call without a key is never sent', async (t) => {
   const { api } = await connect(t, () => assert.fail('sent'));
   await assert.rejects(api.scan({ qr: 'qr' }), TypeError);
+});
+
+test('the books and reports are waited for as long as a file', async (t) => {
+  const { adapter } = axios.defaults;
+  t.after(() => (axios.defaults.adapter = adapter));
+  axios.defaults.adapter = async ({ timeout }) => ({ status: 200, headers: {}, data: { timeout } });
+  const { api } = await connect(t, () => null);
+  const replies = await Promise.all([api.checkBooks(), api.getFinanceReport(), api.getPass()]);
+  assert.deepEqual(
+    replies.map((reply) => reply.timeout),
+    [120_000, 120_000, 15_000],
+  );
 });

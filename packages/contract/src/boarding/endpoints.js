@@ -153,6 +153,7 @@ export const boardingEndpoints = {
     path: '/admin/ridership',
     summary: 'People boarding by route and local hour, with no identities; a year at most',
     access: ADMINS,
+    slow: true,
     query: z.object({ networkCode: NetworkCode, from: DateInput, to: DateInput }),
     reply: z.object({
       cells: z.array(z.object({ routeCode: z.string(), hour: z.int(), rides: z.int(), riders: z.int() })),

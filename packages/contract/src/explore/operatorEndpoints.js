@@ -123,6 +123,7 @@ export const operatorEndpoints = {
     path: '/admin/reports/bookings',
     summary: "Each attraction's people, money and points over these dates, in its own zone; a year at most",
     access: ADMINS,
+    slow: true,
     query: ReportQuery,
     reply: BookingReport,
   },

@@ -27,6 +27,7 @@ export const operationsEndpoints = {
     path: '/admin/books',
     summary: 'Check every ledger, quota and BIB invariant now',
     access: ADMINS,
+    slow: true,
     reply: z.object({
       balanced: z.boolean(),
       checks: z.array(z.string()),
@@ -38,6 +39,7 @@ export const operationsEndpoints = {
     path: '/admin/reports/finance',
     summary: "A network's money by day or month, both dates included; a year at most",
     access: ADMINS,
+    slow: true,
     query: FinanceQuery,
     reply: FinanceReport,
   },
