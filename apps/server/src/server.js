@@ -1,21 +1,6 @@
-import { createCodeSenders } from './adapters/codeSenders.js';
-import { createHttpGateway } from './adapters/httpGateway.js';
-import { createLocalGateway } from './adapters/localGateway.js';
-import { buildApp } from './app.js';
-import { registerDemoPages } from './demo/pages.js';
-import { loadSamples } from './demo/samples.js';
-import { ensureFirstAdmin, hasAdmin } from './features/account/index.js';
-import { createMetrics } from './monitoring/metrics.js';
 import { openDatabase } from './platform/database/index.js';
 import { install } from './platform/installation.js';
 import { createLog } from './platform/log.js';
-import { addSecurityHeaders } from './platform/securityHeaders.js';
-import { explainListenError } from './platform/startupError.js';
-
-function chooseGateway(settings, watch) {
-  if (settings.gateway) return createHttpGateway(settings.gateway, watch);
-  return settings.mode === 'demo' ? createLocalGateway(settings) : null;
-}
 
 /** Opens and migrates the database, fills an empty demo, and serves. `close()` undoes it all in order. */
 export async function startServer(
@@ -29,41 +14,11 @@ export async function startServer(
 
   try {
     onProgress?.('Opening the database');
-    const database = await openDatabase(settings, log);
+    // The features load while the database is read and compiled.
+    const [database, { serve }] = await Promise.all([openDatabase(settings, log), import('./serve.js')]);
     cleanUps.push(database.close);
     await install(database, settings.mode);
-
-    const metrics = createMetrics({ database, clock });
-    const gateway = chooseGateway(settings, metrics.watch);
-    const codeSenders = createCodeSenders(settings, metrics.watch);
-    const parts = { settings, database, clock, log, gateway, codeSenders };
-    const { http, realtime, sweeper, newCall } = await buildApp(parts);
-    cleanUps.push(realtime.close, () => http.close(), sweeper.stop, gateway?.close);
-    addSecurityHeaders(http, settings);
-    if (settings.monitor) metrics.measure(http);
-    if (gateway) await http.register(gateway.checkoutPages, { newCall });
-
-    const adminPasswordWorks = Boolean(settings.admin) && (await ensureFirstAdmin(newCall()));
-    const needsAdmin = !(await hasAdmin(newCall()));
-    if (settings.mode === 'demo') {
-      await http.register(registerDemoPages, { newCall });
-      await loadSamples(newCall(), onProgress);
-    }
-
-    const { host, port } = settings;
-    const url = await http.listen({ host, port }).catch(explainListenError(settings, 'HOST or PORT'));
-    sweeper.start();
-    return {
-      url,
-      adminPasswordWorks,
-      needsAdmin,
-      registry: metrics.registry,
-      database,
-      gateway,
-      newCall,
-      sweepNow: sweeper.sweepNow,
-      close,
-    };
+    return { ...(await serve({ settings, database, clock, log, onProgress, cleanUps })), close };
   } catch (error) {
     await close();
     throw error;

@@ -1,5 +1,4 @@
 import { messages } from '@bus-ticket-running/text';
-import { createTransport } from 'nodemailer';
 import { isLoopbackUrl } from '../platform/environment.js';
 import { callService, signNotice } from './outgoing.js';
 
@@ -19,9 +18,11 @@ const word = (name, { language, ...blanks }) =>
 function createMailSender({ url, from }) {
   // A relay on this machine rarely has a certificate. Any other must prove itself before it sees a code.
   const security = isLoopbackUrl(url) ? { ignoreTLS: true } : { requireTLS: true };
-  const transport = createTransport({ url, ...security, ...SMTP_TIMEOUTS });
-  return (message) =>
-    transport
+  const transport = import('nodemailer').then(({ createTransport }) =>
+    createTransport({ url, ...security, ...SMTP_TIMEOUTS }),
+  );
+  return async (message) =>
+    (await transport)
       .sendMail({
         from: { name: SENDER_NAME, address: from },
         to: { name: '', address: message.to },

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { Refusal } from '../../platform/refusal.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
@@ -8,9 +7,15 @@ const MAX_PIXELS = 50_000_000;
 const MAX_PIXELS_HELD_WHOLE = 16_000_000;
 const MAX_SIDE = 1600;
 
-// No picture is read twice, and the cache would keep the last ones decoded.
-sharp.cache(false);
 const oneAtATime = pLimit(1);
+
+/** Loaded by the first picture, as it slows the start and takes memory. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  // No picture is read twice, and the cache would keep the last ones decoded.
+  sharp.cache(false);
+  return sharp;
+}
 
 function refuseImage() {
   throw new Refusal('bad_image');
@@ -19,6 +24,7 @@ function refuseImage() {
 /** Gives `{data, info}` of a new JPEG. Nothing but pixels is carried over, so no place or camera is. */
 export async function cleanImage(bytes) {
   if (bytes.length === 0) refuseImage();
+  const sharp = await loadSharp();
   // Only the header is read here; the limit is ours to word.
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { format, width, height, isProgressive } = await image.metadata().catch(refuseImage);

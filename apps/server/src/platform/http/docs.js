@@ -1,45 +1,28 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-const IDEMPOTENCY_HEADER = {
-  type: 'object',
-  required: ['Idempotency-Key'],
-  properties: {
-    'Idempotency-Key': { type: 'string', description: 'Made once for each thing the user means to do' },
-  },
-};
-const FILE_UPLOAD = {
-  type: 'object',
-  required: ['file'],
-  properties: { file: { type: 'string', format: 'binary' } },
-};
-
-function describeRoute(route) {
-  const endpoint = route.route.config?.endpoint;
-  if (!endpoint) return { url: route.url, schema: { hide: true } };
-  const { schema, url } = jsonSchemaTransform(route);
-  const [, area, adminArea] = url.split('/');
-  return {
-    url,
-    schema: {
-      ...schema,
-      tags: [area === 'admin' ? `admin: ${adminArea}` : area],
-      ...(Array.isArray(endpoint.access) && { description: `Roles: ${endpoint.access.join(', ')}.` }),
-      ...(endpoint.idempotent && { headers: IDEMPOTENCY_HEADER }),
-      ...(endpoint.upload && { consumes: ['multipart/form-data'], body: FILE_UPLOAD }),
-    },
-  };
+/** Writing them takes a second of CPU and anyone may ask, so it is kept off the thread that answers scans. */
+async function writeDocuments() {
+  const [{ json, yaml }] = await once(new Worker(new URL('openApiWorker.js', import.meta.url)), 'message');
+  return { json: Buffer.from(json), yaml: Buffer.from(yaml) };
 }
 
-export async function registerDocs(app, version) {
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Bus Ticket Running', version },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: describeRoute,
-  });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
+const DOCUMENTS = {
+  '/docs/json': { format: 'json', type: 'application/json; charset=utf-8' },
+  '/docs/yaml': { format: 'yaml', type: 'application/x-yaml' },
+};
+
+export async function registerDocs(app) {
+  let written;
+  async function sendDocument(request, reply) {
+    const wanted = DOCUMENTS[request.routeOptions.url];
+    if (!wanted) return undefined;
+    written ??= writeDocuments();
+    return reply.type(wanted.type).send((await written)[wanted.format]);
+  }
+  // The page's plugin insists on this one, though the hook answers in its place.
+  await app.register(swagger, { mode: 'static', specification: { document: {} } });
+  await app.register(swaggerUi, { routePrefix: '/docs', uiHooks: { preHandler: sendDocument } });
 }

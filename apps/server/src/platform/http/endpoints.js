@@ -1,10 +1,10 @@
-import { endpoints, ErrorReply } from '@bus-ticket-running/contract';
+import { endpoints } from '@bus-ticket-running/contract';
 import multipart from '@fastify/multipart';
-import { z } from 'zod';
 import { recordOperatorAction } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
 import { Refusal } from '../refusal.js';
 import { holdCaller } from '../work.js';
+import { routeSchema } from './routeSchema.js';
 import { createUploads } from './uploads.js';
 import { checkInput } from './validation.js';
 
@@ -16,20 +16,6 @@ export const batched = (handler) => Object.assign(handler, { isBatched: true });
 
 const isAudited = ({ access, method, audited = true }) =>
   audited && Array.isArray(access) && method !== 'GET';
-
-function describe(name, endpoint) {
-  const { summary, access, params, query, body, reply, download } = endpoint;
-  const success = download ? { 200: { content: { [download]: { schema: z.string() } } } } : { 204: z.null() };
-  return {
-    operationId: name,
-    summary,
-    ...(params && { params }),
-    ...(query && { querystring: query }),
-    ...(body && { body }),
-    response: { ...(reply ? { 200: reply } : success), '4xx': ErrorReply, 503: ErrorReply },
-    security: access === 'public' ? [] : [{ accessToken: [] }],
-  };
-}
 
 /**
  * Serves every entry of the endpoint table with the handler of the same name: `(call, input)`, where
@@ -79,7 +65,7 @@ export async function registerEndpoints(app, platform) {
     scope.route({
       method: endpoint.method,
       url: endpoint.path,
-      schema: describe(name, endpoint),
+      schema: routeSchema(name, endpoint),
       config: { endpoint, countsItself: endpoint.access !== 'public' },
       bodyLimit: endpoint.maxBodyBytes,
       validatorCompiler: checkInput({ abortEarly: Boolean(endpoint.maxBodyBytes) }),

@@ -1,7 +1,6 @@
 import { SERVER_TIME_HEADER } from '@bus-ticket-running/contract';
 import Fastify, { LogController } from 'fastify';
 import { Refusal } from '../refusal.js';
-import { version } from '../version.js';
 import { registerDocs } from './docs.js';
 import { registerEndpoints } from './endpoints.js';
 import { sendError } from './errors.js';
@@ -45,7 +44,7 @@ export async function createHttpServer(platform) {
 
   const rates = limitRates(app, platform);
 
-  await registerDocs(app, version);
+  await registerDocs(app);
   await registerSocket(app, platform);
   await registerWebApps(app);
   await registerEndpoints(app, { ...platform, rates });

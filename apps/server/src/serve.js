@@ -1,0 +1,49 @@
+import { createCodeSenders } from './adapters/codeSenders.js';
+import { createHttpGateway } from './adapters/httpGateway.js';
+import { createLocalGateway } from './adapters/localGateway.js';
+import { buildApp } from './app.js';
+import { registerDemoPages } from './demo/pages.js';
+import { loadSamples } from './demo/samples.js';
+import { ensureFirstAdmin, hasAdmin } from './features/account/index.js';
+import { createMetrics } from './monitoring/metrics.js';
+import { addSecurityHeaders } from './platform/securityHeaders.js';
+import { explainListenError } from './platform/startupError.js';
+
+function chooseGateway(settings, watch) {
+  if (settings.gateway) return createHttpGateway(settings.gateway, watch);
+  return settings.mode === 'demo' ? createLocalGateway(settings) : null;
+}
+
+/** Serves from an open database, and adds to `cleanUps` whatever must be undone. */
+export async function serve({ settings, database, clock, log, onProgress, cleanUps }) {
+  const metrics = createMetrics({ database, clock });
+  const gateway = chooseGateway(settings, metrics.watch);
+  const codeSenders = createCodeSenders(settings, metrics.watch);
+  const parts = { settings, database, clock, log, gateway, codeSenders };
+  const { http, realtime, sweeper, newCall } = await buildApp(parts);
+  cleanUps.push(realtime.close, () => http.close(), sweeper.stop, gateway?.close);
+  addSecurityHeaders(http, settings);
+  if (settings.monitor) metrics.measure(http);
+  if (gateway) await http.register(gateway.checkoutPages, { newCall });
+
+  const adminPasswordWorks = Boolean(settings.admin) && (await ensureFirstAdmin(newCall()));
+  const needsAdmin = !(await hasAdmin(newCall()));
+  if (settings.mode === 'demo') {
+    await http.register(registerDemoPages, { newCall });
+    await loadSamples(newCall(), onProgress);
+  }
+
+  const { host, port } = settings;
+  const url = await http.listen({ host, port }).catch(explainListenError(settings, 'HOST or PORT'));
+  sweeper.start();
+  return {
+    url,
+    adminPasswordWorks,
+    needsAdmin,
+    registry: metrics.registry,
+    database,
+    gateway,
+    newCall,
+    sweepNow: sweeper.sweepNow,
+  };
+}
