@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
 import PagedList from '../src/components/PagedList';
 import '../src/services/language';
 
@@ -20,4 +21,36 @@ test('a list that reaches its end during a refresh asks for the next page afterw
   screen.rerender(listWhile(false));
   screen.rerender(listWhile(false));
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('the rows that stay mounted are few, wherever scrolling stops', () => {
+  jest.useFakeTimers();
+  // A screen of whole rows puts both edges of the window between rows at once.
+  const [rowHeight, gap, rowsInView] = [60, 20, 4];
+  const pitch = rowHeight + gap;
+  const items = Array.from({ length: 120 }, (_, id) => ({ id }));
+  const renderItem = ({ id }) => <View testID="row" nativeID={String(id)} />;
+  render(<PagedList testID="list" list={{ items }} gap={gap} renderItem={renderItem} />);
+  const list = () => screen.getByTestId('list');
+  const view = { width: 300, height: rowsInView * pitch };
+  const content = { width: 300, height: items.length * pitch };
+  const gapBetweenCells = StyleSheet.flatten(list().props.contentContainerStyle).gap ?? 0;
+
+  function scrollTo(y) {
+    const nativeEvent = { contentOffset: { x: 0, y }, contentSize: content, layoutMeasurement: view };
+    fireEvent.scroll(list(), { nativeEvent, timeStamp: y });
+    act(() => jest.runOnlyPendingTimers());
+    const rows = screen.getAllByTestId('row');
+    for (const row of rows) {
+      const layout = { x: 0, y: row.props.nativeID * pitch, width: 300, height: pitch - gapBetweenCells };
+      fireEvent(row, 'layout', { nativeEvent: { layout } });
+    }
+    return rows.length;
+  }
+  fireEvent(list(), 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...view } } });
+  fireEvent(list(), 'contentSizeChange', content.width, content.height);
+  for (let row = 0; row < 90; row += 2 * rowsInView) scrollTo(row * pitch + 1);
+
+  // The first fifteen rows, and seven screenfuls with a row's edge at either end.
+  expect(scrollTo(90 * pitch - gap / 2)).toBeLessThanOrEqual(15 + 7 * rowsInView + 2);
 });

@@ -13,16 +13,17 @@ import Text from './Text';
 const MOUNTED_SCREENS = 7;
 
 // Scrolling and each new page redraw the list. A long list keeps its `renderItem` the same, to spare its rows.
-const Item = memo(function Item({ item, heading, renderItem }) {
+const Item = memo(function Item({ item, heading, gap, renderItem }) {
+  // The gap is part of the row: if its window's edges fall between rows, FlatList mounts them all from the top.
   return (
-    <>
+    <View style={{ paddingTop: gap }}>
       {heading && (
         <Text role="heading" aria-level={2} variant="label" tone="soft" style={styles.group}>
           {heading}
         </Text>
       )}
       {renderItem(item)}
-    </>
+    </View>
   );
 });
 
@@ -53,7 +54,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
   const renderUnderHeading = ({ item, index }) => {
     const group = groupOf?.(item);
     const opensGroup = group && (index === 0 || group !== groupOf(items[index - 1]));
-    return <Item item={item} heading={opensGroup && group} renderItem={renderItem} />;
+    return <Item item={item} heading={opensGroup && group} gap={gap} renderItem={renderItem} />;
   };
 
   return (
@@ -67,9 +68,10 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap }]}
+      contentContainerStyle={styles.content}
+      ListFooterComponentStyle={list.hasNextPage && { marginTop: gap }}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={[styles.header, items.length === 0 && { marginBottom: gap }]}>
           {header}
           {list.data && <AgeNote query={list} />}
         </View>
