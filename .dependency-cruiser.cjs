@@ -28,6 +28,15 @@ module.exports = {
     forbid('resolvable', 'Every relative import exists.', {}, { couldNotResolve: true, path: '^\\.' }),
     ...mobileLayerRules,
     forbid(
+      'first-screens-stay-small',
+      "Welcome, Home and Pass load before a browser draws: no sheet, form or schema. Use the contract's /client.",
+      { path: '^apps/mobile/src/(navigation/screens/first|context/startup)\\.js$' },
+      {
+        path: 'node_modules/(react-native-(reanimated|gesture-handler)|react-hook-form)/|^packages/contract/src/index',
+        reachable: true,
+      },
+    ),
+    forbid(
       'rules-import-nothing',
       'The rules are pure functions that run on the phone and on the server.',
       { path: '^packages/rules/src/' },

@@ -4,8 +4,11 @@ import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { version } from '../package.json';
-// Compiling every screen is slow, so it happens here and not inside the test's time limit.
+// Compiling screens is slow, so it happens here and not inside the test's time limit.
 import '../src/navigation/Root';
+import '../src/screens/home/HomeScreen';
+import '../src/screens/pass/BuyTicketScreen';
+import '../src/screens/pass/PassScreen';
 import { accountKey } from '../src/services/storage';
 import { vault } from '../src/services/vault';
 

@@ -9,6 +9,8 @@ import { restoreAccount } from '../src/context/account';
 import { remember } from '../src/context/rides';
 import boarding from '../src/navigation/areas/boarding';
 import Frame from '../src/navigation/Frame';
+// Compiling the scanner is slow, so it happens here and not inside a test's wait.
+import '../src/screens/boarding/ScanScreen';
 import { api } from '../src/services/api';
 import { queryClient } from '../src/services/queryCache';
 import { readOptions } from '../src/services/reads';

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { endpoints } from './endpoints.js';
+import { calls } from './calls.js';
 
 export const SERVER_TIME_HEADER = 'server-time';
 const TIMEOUT_MS = 15_000;
@@ -19,7 +19,7 @@ export class ApiError extends Error {
 }
 
 function splitInput(endpoint, { file, ...input }) {
-  const isIn = (schema, name) => name in (schema?.shape ?? {});
+  const isIn = (fields, name) => fields?.includes(name);
   const pick = (keep) => Object.fromEntries(Object.entries(input).filter(([name]) => keep(name)));
   const rest = pick((name) => !isIn(endpoint.params, name) && !isIn(endpoint.query, name));
   const request = {
@@ -36,7 +36,7 @@ function splitInput(endpoint, { file, ...input }) {
 
 function readReply(endpoint, { status, data }) {
   // A Wi-Fi portal answers 200 with a page of its own, and a proxy its own errors: neither is our word.
-  const isOurs = status < 400 ? !endpoint.reply || typeof data === 'object' : Boolean(data?.error?.code);
+  const isOurs = status < 400 ? !endpoint.hasReply || typeof data === 'object' : Boolean(data?.error?.code);
   if (isOurs && status < 400) return data;
   if (isOurs) throw new ApiError(data.error, status);
   throw new ApiError({ code: 'server_error', message: `The server could not be understood (${status}).` });
@@ -65,8 +65,7 @@ export function createApiClient({ baseUrl, session, isExpired = () => false, onS
           Authorization: accessToken && `Bearer ${accessToken}`,
           'Idempotency-Key': idempotencyKey,
         },
-        timeout:
-          timeoutMs ?? (endpoint.upload || endpoint.download || endpoint.slow ? LONG_TIMEOUT_MS : TIMEOUT_MS),
+        timeout: timeoutMs ?? (endpoint.isSlow ? LONG_TIMEOUT_MS : TIMEOUT_MS),
         signal,
       })
       .catch((error) => {
@@ -80,7 +79,7 @@ export function createApiClient({ baseUrl, session, isExpired = () => false, onS
     const isStillCurrent = async () => (await session.read())?.refreshToken === stale.refreshToken;
     if (!(await isStillCurrent())) return;
     try {
-      const tokens = await send(endpoints.refreshSession, { refreshToken: stale.refreshToken }, {});
+      const tokens = await send(calls.refreshSession, { refreshToken: stale.refreshToken }, {});
       if (await isStillCurrent()) await session.write({ ...stale, ...tokens });
     } catch (error) {
       // Only a refusal signs out. With no signal the same token is good for another try.
@@ -116,6 +115,6 @@ export function createApiClient({ baseUrl, session, isExpired = () => false, onS
     return send(endpoint, input, options, (await renewSession(current)).accessToken);
   }
 
-  const methods = Object.entries(endpoints).map(([name, endpoint]) => [name, call.bind(null, endpoint)]);
+  const methods = Object.entries(calls).map(([name, endpoint]) => [name, call.bind(null, endpoint)]);
   return { ...Object.fromEntries(methods), renewSession };
 }

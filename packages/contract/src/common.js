@@ -1,5 +1,6 @@
 import { MAX_TOP_UP_IDR, MIN_TOP_UP_IDR, NETWORK_CODES, parseIdr } from '@bus-ticket-running/rules';
 import { z } from 'zod';
+import { MAX_PAGE_SIZE } from './limits.js';
 
 // A schema's own error messages are keys of `fields` in packages/text, so forms can translate them.
 
@@ -8,7 +9,6 @@ export const ADMINS = ['admin'];
 export const ORGANISERS = ['admin', 'organiser'];
 export const STAFF = ['admin', 'staff'];
 
-export const MAX_PAGE_SIZE = 100;
 const MAX_AMOUNT_IDR = 100_000_000;
 
 export const Id = z.guid().toLowerCase();

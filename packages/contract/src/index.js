@@ -1,7 +1,6 @@
 export * from './account/schemas.js';
-export * from './boarding/codes.js';
 export * from './boarding/schemas.js';
-export * from './client.js';
+export * from './clientSide.js';
 export * from './common.js';
 export * from './community/index.js';
 export * from './endpoints.js';
@@ -16,4 +15,4 @@ export * from './refusals.js';
 export * from './rewards/index.js';
 export * from './runs/index.js';
 export * from './settings/index.js';
-export * from './socket.js';
+export * from './socketRequest.js';

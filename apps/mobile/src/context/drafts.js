@@ -1,4 +1,4 @@
-import { ApiError } from '@bus-ticket-running/contract';
+import { ApiError } from '@bus-ticket-running/contract/client';
 import { create } from 'zustand';
 import { api } from '../services/api';
 import { findKeptPhoto, forgetPhoto, keepPhoto, listKeptPhotos, toUpload } from '../services/photoFiles';

@@ -1,4 +1,4 @@
-import { readValidatorQr, signScan } from '@bus-ticket-running/contract';
+import { readValidatorQr, signScan } from '@bus-ticket-running/contract/client';
 import { DUPLICATE_WINDOW_MS, toIso } from '@bus-ticket-running/rules';
 import { onlineManager } from '@tanstack/react-query';
 import { api } from '../services/api';

@@ -1,4 +1,4 @@
-import { endpoints } from '@bus-ticket-running/contract';
+import { calls } from '@bus-ticket-running/contract/client';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendIntent } from '../context/intents';
@@ -29,7 +29,7 @@ export function useCommand(name, { form, fieldOf } = {}) {
   const running = useRef(null);
 
   async function send(input, summary) {
-    if (!endpoints[name].idempotent) return api[name](input);
+    if (!calls[name].idempotent) return api[name](input);
     try {
       return await sendIntent({ name, input, summary });
     } catch (error) {

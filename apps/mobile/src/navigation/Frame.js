@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import Overlays from '../components/Overlays';
 import { colors } from '../styles/colors';
 import { paperTheme } from '../styles/paperTheme';
+import { screenNamed } from './screens';
 
 const Stack = createStackNavigator();
 
@@ -16,7 +17,10 @@ const THEME = {
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { enabled: false };
 
-/** A stack of `screens` ({ Name: { path, component, options?, links? } }), the first at the bottom, under the overlays. */
+/**
+ * A stack of `screens` ({ Name: { path, options? } }), the first at the bottom, under the overlays.
+ * One that is itself a navigator has a `component` and its `links`.
+ */
 export default function Frame({ screens, children }) {
   const entries = Object.entries(screens);
   const linking = {
@@ -34,7 +38,12 @@ export default function Frame({ screens, children }) {
         <Overlays>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {entries.map(([name, { component, options }]) => (
-              <Stack.Screen key={name} name={name} component={component} options={options} />
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={component ? () => component : screenNamed(name)}
+                options={options}
+              />
             ))}
           </Stack.Navigator>
         </Overlays>

@@ -1,29 +1,24 @@
-import { useEffect } from 'react';
 import { useAccount } from '../context/account';
 import { useUnseenClaim } from '../context/deletion';
-import CodeScreen from '../screens/account/CodeScreen';
-import SignInScreen from '../screens/account/SignInScreen';
-import WelcomeScreen from '../screens/account/WelcomeScreen';
-import ClaimsScreen from '../screens/settings/ClaimsScreen';
-import DeletedScreen from '../screens/settings/DeletedScreen';
-import SuspendedScreen from '../screens/settings/SuspendedScreen';
 import Frame from './Frame';
-import SignedIn, { prepareSignedIn } from './signedIn';
+import { useRest } from './screens/useRest';
+import SignedIn from './signedIn/SignedIn';
 
 const SIGNED_OUT = {
-  Welcome: { path: '', component: WelcomeScreen },
-  SignIn: { path: 'sign-in', component: SignInScreen },
-  Code: { path: 'sign-in/code', component: CodeScreen },
-  Suspended: { path: 'sign-in/suspended', component: SuspendedScreen },
-  Claims: { path: 'refund', component: ClaimsScreen },
+  Welcome: { path: '' },
+  SignIn: { path: 'sign-in' },
+  Code: { path: 'sign-in/code' },
+  Suspended: { path: 'sign-in/suspended' },
+  Claims: { path: 'refund' },
 };
-const JUST_DELETED = { Deleted: { path: '', component: DeletedScreen } };
+const JUST_DELETED = { Deleted: { path: '' } };
 
 /** Which screens exist depends on who is signed in, so no way back leads across a sign-in or a sign-out. */
 export default function Root() {
   const userId = useAccount((account) => account.userId);
   const unseenClaim = useUnseenClaim();
-  useEffect(prepareSignedIn, []);
+  // A browser fetches the rest of the app while a newcomer reads Welcome.
+  useRest({ isDue: !userId });
   if (unseenClaim) return <Frame key="deleted" screens={JUST_DELETED} />;
   return userId ? <SignedIn key={userId} /> : <Frame screens={SIGNED_OUT} />;
 }

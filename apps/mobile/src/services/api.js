@@ -1,4 +1,4 @@
-import { createApiClient } from '@bus-ticket-running/contract';
+import { createApiClient } from '@bus-ticket-running/contract/client';
 import { jwtDecode } from 'jwt-decode';
 import { settings } from '../config/settings';
 import { serverClock } from './serverClock';

@@ -1,4 +1,4 @@
-import { endpoints } from '@bus-ticket-running/contract';
+import { calls } from '@bus-ticket-running/contract/client';
 import { api } from './api';
 import { queryClient } from './queryCache';
 
@@ -8,7 +8,7 @@ const SLOW_STALE_MS = 10 * 60_000;
 
 /** The react-query options of a read. Its key starts with the resource that the socket names when it goes stale. */
 export function readOptions(name, input = {}) {
-  const { resource = name } = endpoints[name];
+  const { resource = name } = calls[name];
   return {
     queryKey: [resource, name, input],
     queryFn: ({ signal }) => api[name](input, { signal }),

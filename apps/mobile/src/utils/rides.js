@@ -1,4 +1,4 @@
-import { readValidatorQr } from '@bus-ticket-running/contract';
+import { readValidatorQr } from '@bus-ticket-running/contract/client';
 import { decideBoarding, MINUTE_MS, rideEndsAt } from '@bus-ticket-running/rules';
 
 // A pending proof carries the validator's text, and has to fit in a QR itself.

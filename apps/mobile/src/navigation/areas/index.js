@@ -11,10 +11,9 @@ import settings from './settings';
 /**
  * Each area of the app registers itself in a file of its own, with any of:
  *
- * - `tab`: { name, path, icon, label, component }, where `label` is a key of the wording
- * - `screens`: { Name: { path, component, options? } }, stacked over the tabs; `path` is its link
- * - `Background`: a component that draws nothing, mounted for as long as someone is signed in
+ * - `tab`: { name, path, icon, label }, where `label` is a key of the wording
+ * - `screens`: { Name: { path, options? } }, stacked over the tabs; `path` is its link
  *
- * Tabs stand in this order.
+ * Tabs stand in this order. `screens/rest.js` gives each name its component.
  */
 export const areas = [account, pass, boarding, events, explore, community, runs, rewards, settings];

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useRead } from '../../hooks/useRead';
-import FirstProfileScreen from '../../screens/account/FirstProfileScreen';
 import OpeningScreen from '../../screens/account/OpeningScreen';
 import { startRealtime } from '../../services/realtime';
 import { areas } from '../areas';
 import Frame from '../Frame';
+import { useRest } from '../screens/useRest';
+import GestureRoot from './GestureRoot';
 import TabBar, { tabs } from './TabBar';
 
-const NEWCOMER = { FirstProfile: { path: '', component: FirstProfileScreen } };
+const NEWCOMER = { FirstProfile: { path: '' } };
 
 const TAB_LINKS = { screens: Object.fromEntries(tabs.map((tab) => [tab.name, tab.path])) };
 const SCREENS = Object.assign(
@@ -25,10 +25,17 @@ export default function SignedIn() {
   if (!me.data || (isNewcomer && !me.isFetchedAfterMount)) return <OpeningScreen query={me} />;
   if (isNewcomer) return <Frame screens={NEWCOMER} />;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <Frame screens={SCREENS}>
-        {areas.map(({ Background }, index) => Background && <Background key={index} />)}
+        <Behind />
       </Frame>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
+}
+
+/** The work behind the screens. A browser fetches it once the balance is drawn, so as not to hold that up. */
+function Behind() {
+  const pass = useRead('getPass', {}, { enabled: false });
+  const rest = useRest({ isDue: !pass.isPending }).data;
+  return rest && <rest.Background />;
 }

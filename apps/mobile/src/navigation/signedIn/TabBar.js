@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../../components/Icon';
 import { inks } from '../../styles/colors';
 import { areas } from '../areas';
+import { screenNamed } from '../screens';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
@@ -24,11 +25,11 @@ export default function TabBar() {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
-      {tabs.map(({ name, icon, label, component }) => (
+      {tabs.map(({ name, icon, label }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={screenNamed(name)}
           options={{
             title: t(label),
             tabBarIcon: ({ focused }) => (

@@ -1,4 +1,4 @@
-import { readValidatorQr } from '@bus-ticket-running/contract';
+import { readValidatorQr } from '@bus-ticket-running/contract/client';
 import { findShortfall, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';

@@ -1,4 +1,4 @@
-import { writePendingProofQr, writeProofQr } from '@bus-ticket-running/contract';
+import { writePendingProofQr, writeProofQr } from '@bus-ticket-running/contract/client';
 import { PROOF_STEP_MS, proofStep } from '@bus-ticket-running/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

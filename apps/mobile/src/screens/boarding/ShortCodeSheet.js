@@ -1,4 +1,4 @@
-import { readShortCode } from '@bus-ticket-running/contract';
+import { readShortCode } from '@bus-ticket-running/contract/client';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

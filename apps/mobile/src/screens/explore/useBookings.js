@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
+import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract/client';
 import { newerRead, usePagedRead, useRead } from '../../hooks/useRead';
 
 /** The visits still to make, soonest first. The phone stores a list's first page, so that is a long one. */

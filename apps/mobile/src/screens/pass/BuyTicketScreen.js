@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
+import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract/client';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

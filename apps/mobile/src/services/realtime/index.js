@@ -1,4 +1,4 @@
-import { createRefetcher } from '@bus-ticket-running/contract';
+import { createRefetcher } from '@bus-ticket-running/contract/client';
 import { settings } from '../../config/settings';
 import { markStale } from '../reads';
 import { openLocalChannel } from './localChannel';

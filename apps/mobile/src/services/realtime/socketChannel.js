@@ -1,4 +1,4 @@
-import { SOCKET_PATH, SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract';
+import { SOCKET_PATH, SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract/client';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { settings } from '../../config/settings';
 import { api, isExpired } from '../api';

@@ -1,0 +1,75 @@
+export { default as Background } from './Background';
+
+/** Every screen that `first.js` lacks. A browser fetches all this as one script. */
+export const screens = {
+  SignIn: () => require('../../screens/account/SignInScreen').default,
+  Code: () => require('../../screens/account/CodeScreen').default,
+  FirstProfile: () => require('../../screens/account/FirstProfileScreen').default,
+  Suspended: () => require('../../screens/settings/SuspendedScreen').default,
+  Deleted: () => require('../../screens/settings/DeletedScreen').default,
+
+  Profile: () => require('../../screens/account/ProfileScreen').default,
+  EditProfile: () => require('../../screens/account/EditProfileScreen').default,
+  Password: () => require('../../screens/account/PasswordScreen').default,
+  Inbox: () => require('../../screens/inbox/InboxScreen').default,
+
+  TopUp: () => require('../../screens/pass/TopUpScreen').default,
+  MoveMoney: () => require('../../screens/pass/MoveMoneyScreen').default,
+  Checkout: () => require('../../screens/pass/CheckoutScreen').default,
+  BuyTicket: () => require('../../screens/pass/BuyTicketScreen').default,
+  MyTickets: () => require('../../screens/pass/MyTicketsScreen').default,
+  Ticket: () => require('../../screens/pass/TicketScreen').default,
+  Statement: () => require('../../screens/pass/StatementScreen').default,
+  Payments: () => require('../../screens/pass/PaymentsScreen').default,
+  Payment: () => require('../../screens/pass/PaymentScreen').default,
+  Routes: () => require('../../screens/pass/RouteSearchScreen').default,
+  Route: () => require('../../screens/pass/RouteDetailScreen').default,
+
+  Scan: () => require('../../screens/boarding/ScanScreen').default,
+  Proof: () => require('../../screens/boarding/ProofScreen').default,
+  Trips: () => require('../../screens/boarding/TripsScreen').default,
+  Trip: () => require('../../screens/boarding/TripScreen').default,
+  ReportProblem: () => require('../../screens/boarding/ReportProblemScreen').default,
+  Points: () => require('../../screens/boarding/PointsScreen').default,
+
+  Events: () => require('../../screens/events/discover/EventsScreen').default,
+  Event: () => require('../../screens/events/event/EventScreen').default,
+  Announcements: () => require('../../screens/events/event/AnnouncementsScreen').default,
+  Register: () => require('../../screens/events/register/RegisterScreen').default,
+  Leaderboard: () => require('../../screens/events/leaderboard/LeaderboardScreen').default,
+  MyEvents: () => require('../../screens/events/entry/MyEventsScreen').default,
+  Entry: () => require('../../screens/events/entry/EntryScreen').default,
+  EditEntry: () => require('../../screens/events/register/EditEntryScreen').default,
+
+  Explore: () => require('../../screens/explore/ExploreScreen').default,
+  ExploreMap: () => require('../../screens/explore/map/ExploreMapScreen').default,
+  Attraction: () => require('../../screens/explore/AttractionScreen').default,
+  BookVisit: () => require('../../screens/explore/BookVisitScreen').default,
+  Booking: () => require('../../screens/explore/BookingScreen').default,
+
+  Feed: () => require('../../screens/community/feed/FeedScreen').default,
+  Compose: () => require('../../screens/community/compose/ComposeScreen').default,
+  Post: () => require('../../screens/community/post/PostScreen').default,
+  FindPeople: () => require('../../screens/community/people/FindPeopleScreen').default,
+  Person: () => require('../../screens/community/people/PersonScreen').default,
+  Follows: () => require('../../screens/community/people/FollowsScreen').default,
+  Blocked: () => require('../../screens/community/people/BlockedScreen').default,
+
+  Recorder: () => require('../../screens/runs/recorder/RecorderScreen').default,
+  Runs: () => require('../../screens/runs/history/RunsScreen').default,
+  Run: () => require('../../screens/runs/run/RunScreen').default,
+  Connections: () => require('../../screens/runs/connections/ConnectionsScreen').default,
+
+  Rewards: () => require('../../screens/rewards/RewardsScreen').default,
+  Reward: () => require('../../screens/rewards/RewardScreen').default,
+  Shipping: () => require('../../screens/rewards/ShippingScreen').default,
+  Redemptions: () => require('../../screens/rewards/RedemptionsScreen').default,
+  Redemption: () => require('../../screens/rewards/RedemptionScreen').default,
+  Achievements: () => require('../../screens/rewards/AchievementsScreen').default,
+
+  Settings: () => require('../../screens/settings/SettingsScreen').default,
+  Alerts: () => require('../../screens/settings/AlertsScreen').default,
+  Phones: () => require('../../screens/settings/PhonesScreen').default,
+  DeleteAccount: () => require('../../screens/settings/DeleteAccountScreen').default,
+  Claims: () => require('../../screens/settings/ClaimsScreen').default,
+};
