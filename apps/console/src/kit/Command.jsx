@@ -20,6 +20,12 @@ function schemaOf({ body = z.object({}), upload }) {
   });
 }
 
+export const NoAnswer = () => (
+  <Alert severity="warning">
+    No answer came, so this may or may not have gone through. Try again to find out: it cannot happen twice.
+  </Alert>
+);
+
 function CommandForm({
   endpoint,
   input,
@@ -73,10 +79,7 @@ function CommandForm({
           </Typography>
         )}
         {isInDoubt ? (
-          <Alert severity="warning">
-            No answer came, so this may or may not have gone through. Try again to find out: it cannot happen
-            twice.
-          </Alert>
+          <NoAnswer />
         ) : (
           command.isError && <Alert severity="error">{describeError(command.error)}</Alert>
         )}

@@ -24,7 +24,7 @@ function useStoredAttempt(endpoint, subject) {
 }
 
 /**
- * Sends a command about `subject`. One that moves money is stored with its idempotency key until the
+ * Sends a command about `subject`. One that moves money or adds a record is stored with its idempotency key until the
  * server answers, so after a lost reply, a closed dialog, a reload or a sign-out it is `unanswered`, and sending
  * again repeats that very request. It `isInDoubt` while unanswered and not on its way.
  */

@@ -3,7 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { colors } from '../styles/colors';
 import { i18n } from './language';
 
-export const GPS_TASK = 'record-run';
+const GPS_TASK = 'record-run';
 const BACKGROUND_BATCH_MS = 5000;
 const NOT_IN_FRONT = 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED';
 

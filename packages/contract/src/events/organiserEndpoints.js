@@ -53,6 +53,7 @@ export const organiserEndpoints = {
     path: '/admin/events',
     summary: 'Add an event',
     access: ORGANISERS,
+    idempotent: true,
     body: EventInput,
     reply: OrganiserEvent,
   },

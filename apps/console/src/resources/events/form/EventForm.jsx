@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Form, useNotify } from 'react-admin';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Link, Navigate } from 'react-router-dom';
-import { colors, describeError, LeaveGuard, Row } from '../../../kit/index.js';
+import { colors, describeError, LeaveGuard, NoAnswer, Row } from '../../../kit/index.js';
 import { useCommand } from '../../../kit/useCommand.js';
 import { CategoriesSection } from './CategoriesSection.jsx';
 import { changesBetween, EventFormSchema, patchOf } from './formValues.js';
@@ -53,7 +53,8 @@ function SaveBar({ saved, unsaved, command, label, backTo }) {
   return (
     <Stack ref={bar} gap={1} sx={barStyle}>
       {hasErrors && <Alert severity="error">Not saved. Correct the fields marked in red.</Alert>}
-      {command.isError && !command.error.fields && (
+      {command.isInDoubt && <NoAnswer />}
+      {command.isError && !command.isInDoubt && !command.error.fields && (
         <Alert severity="error">Not saved. {describeError(command.error)}</Alert>
       )}
       <Row sx={{ justifyContent: 'end' }}>
@@ -68,7 +69,7 @@ function SaveBar({ saved, unsaved, command, label, backTo }) {
           Cancel
         </Button>
         <Button type="submit" variant="contained" loading={isBusy} sx={{ flexGrow: { xs: 1, sm: 0 } }}>
-          {label}
+          {command.isInDoubt ? 'Try again' : label}
         </Button>
       </Row>
       {!isEmpty(changes) && <LeaveGuard onDiscard={unsaved.clear} />}
@@ -107,7 +108,7 @@ export function EventForm({ name, event, values }) {
   return (
     <Form
       defaultValues={{ ...saved, ...restored }}
-      resolver={resolver}
+      resolver={command.unanswered ? undefined : resolver}
       onSubmit={save}
       shouldFocusError={false}
       noValidate
@@ -117,13 +118,16 @@ export function EventForm({ name, event, values }) {
         {!isEmpty(restored) && (
           <Alert severity="info">Your unsaved changes are back. Save them, or cancel to discard them.</Alert>
         )}
-        <AboutSection event={event} />
-        <VenueSection event={event} />
-        <DatesSection event={event} />
-        <CategoriesSection />
-        <QuestionsSection />
-        <RefundsSection event={event} />
-        <PackSection />
+        {/* A retry sends what was sent before, so anything typed meanwhile would be lost. */}
+        <Stack gap={3} inert={Boolean(command.unanswered)} sx={{ '&[inert]': { opacity: 0.5 } }}>
+          <AboutSection event={event} />
+          <VenueSection event={event} />
+          <DatesSection event={event} />
+          <CategoriesSection />
+          <QuestionsSection />
+          <RefundsSection event={event} />
+          <PackSection />
+        </Stack>
         <SaveBar
           saved={saved}
           unsaved={unsaved}
