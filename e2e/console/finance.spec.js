@@ -26,7 +26,7 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
   await expect(page.getByLabel('From', { exact: true })).toHaveValue('2059-03-01');
   await expect(figure(page, 'Jogja owes Bali')).toContainText('Rp30,000');
   const day =
-    'Rp0 +Rp100,000 Rp0 Rp0 −Rp30,000 −Rp14,000 Rp0 Rp0 Rp0 Rp0 Rp0 Rp56,000 Rp30,500 −Rp3,500 Rp0 Rp30,000 0 0';
+    'Rp0 +Rp100,000 Rp0 Rp0 −Rp30,000 −Rp14,000 Rp0 Rp0 Rp0 Rp0 Rp0 Rp56,000 Rp30,500 −Rp3,500 Rp0 Rp30,000 0 0 Rp41,000';
   await expect(cellsOf(page, '10 Mar')).toHaveText(day.split(' '));
   await expect(
     page.getByRole('img', { name: 'Top-ups and sales' }).locator('.recharts-rectangle'),
@@ -52,6 +52,15 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
 
   await page.getByLabel('From', { exact: true }).fill('2057-01-01');
   await expect(page.getByRole('alert')).toContainText('by a year at most');
+
+  await open(page, 'takings');
+  await expect(cellsOf(page, 'Tickets, Jogja')).toHaveText(['2', 'Rp30,500', '−Rp3,500', 'Rp27,000']);
+  await expect(figure(page, 'Net takings')).toContainText('Rp127,000');
+  await open(page, 'payments');
+  await page.getByLabel('Reference').fill(` ${returned.payment.providerRef} `);
+  await expect(page.getByRole('row')).toHaveCount(2);
+  await row(page, 'Rp3,500').getByRole('link', { name: 'Ticket' }).click();
+  await expect(row(page, 'The rider returned the ticket')).toContainText('Rp3,500');
 });
 
 test('ridership counts people by route and local hour, and names nobody', async ({ page, server }) => {

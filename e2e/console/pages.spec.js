@@ -24,6 +24,7 @@ for (const [size, viewport] of Object.entries(WIDTHS)) {
       'validators/sheet?networkCode=bali_bus': 'Validator sheets',
       payments: 'Payments',
       [`payments/${payment.id}`]: 'Top-up: Trans Jogja',
+      takings: 'Takings',
       finance: 'Finance report',
       ridership: 'Ridership',
       books: 'Books check',

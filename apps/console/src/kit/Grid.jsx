@@ -1,7 +1,9 @@
-import { Card, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
+import { Box, Card, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import { colors } from './colors.js';
 
-const pinned = { '&&&': { position: 'sticky', left: 0, bgcolor: colors.card, whiteSpace: 'nowrap' } };
+const pinned = { '&&&': { position: 'sticky', left: 0, bgcolor: colors.card } };
+// A long name wraps, or on a phone it would cover the figures that scroll under it.
+const rowHeading = { width: 'max-content', maxWidth: '32vw', overflowWrap: 'anywhere' };
 
 /**
  * Figures with a heading on both sides. It scrolls sideways under its first column.
@@ -34,7 +36,7 @@ export function Grid({ label, corner, headings, rows, cellSx }) {
               sx={strong ? { '& > th, & > td': { fontWeight: 700, color: colors.accentBright } } : null}
             >
               <TableCell component="th" scope="row" sx={pinned}>
-                {heading}
+                <Box sx={rowHeading}>{heading}</Box>
               </TableCell>
               {cells.map(({ text, sx }, column) => (
                 <TableCell

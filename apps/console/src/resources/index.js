@@ -23,6 +23,7 @@ import riders from './riders/index.js';
 import ridership from './ridership/index.js';
 import routes from './routes/index.js';
 import suspensions from './suspensions/index.js';
+import takings from './takings/index.js';
 import today from './today/index.js';
 import validators from './validators/index.js';
 
@@ -57,6 +58,7 @@ export const resources = [
   badges,
   moderation,
   payments,
+  takings,
   finance,
   ridership,
   books,

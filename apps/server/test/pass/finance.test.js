@@ -63,6 +63,7 @@ test("a day's report accounts for every rupiah, and its CSV says the same", asyn
     owedToOtherNetworkIdr: 20_000,
     eventTickets: 0,
     eventTicketRides: 0,
+    salesIdr: 42_500,
   };
   assert.deepEqual((await admin.getFinanceReport(query)).rows, [expected]);
   const bali = (await admin.getFinanceReport({ ...query, networkCode: 'bali_bus' })).total;

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { ADMINS, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
-import { AuditEntry, FinanceReport } from './schemas.js';
+import { AuditEntry, FinanceReport, TakingsReport } from './schemas.js';
 
 const FinanceQuery = z.object({
   networkCode: NetworkCode,
   from: DateInput,
   to: DateInput,
   by: z.enum(['day', 'month']).default('day'),
+});
+
+const TakingsQuery = z.object({
+  from: DateInput,
+  to: DateInput,
+  zone: z.enum(['WIB', 'WITA']).default('WIB').describe('The clock on which days end'),
 });
 
 export const operationsEndpoints = {
@@ -49,6 +55,23 @@ export const operationsEndpoints = {
     summary: 'The finance report for a spreadsheet',
     access: ADMINS,
     query: FinanceQuery,
+    download: 'text/csv',
+  },
+  getTakings: {
+    method: 'GET',
+    path: '/admin/reports/takings',
+    summary: 'Money in and out, by checkout and in cash, both dates included; a year at most',
+    access: ADMINS,
+    slow: true,
+    query: TakingsQuery,
+    reply: TakingsReport,
+  },
+  exportTakings: {
+    method: 'GET',
+    path: '/admin/reports/takings.csv',
+    summary: 'Every payment, refund and claim payout behind the takings; 100,000 lines at most',
+    access: ADMINS,
+    query: TakingsQuery,
     download: 'text/csv',
   },
   listAuditLog: {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Id, Instant, NetworkCode } from '../common.js';
+import { PaymentPurpose } from '../payments/schemas.js';
 
 /** The signed movements that lead from a period's opening balance to its closing one, in report order. */
 export const BALANCE_MOVEMENTS = [
@@ -28,6 +29,7 @@ const FinanceRow = z.object({
     .describe('Moved out less moved in; below 0, the other network owes this one'),
   eventTickets: z.int().describe('Free day tickets issued with event entries'),
   eventTicketRides: z.int(),
+  salesIdr: z.int().describe('Fares and tickets, however they were paid, less their refunds'),
 });
 
 export const FinanceReport = z.object({
@@ -35,6 +37,27 @@ export const FinanceReport = z.object({
   zone: z.string(),
   rows: z.array(FinanceRow),
   total: FinanceRow,
+});
+
+/** Refunds and claims are negative, so each line adds up to its `netIdr`. */
+const Takings = z.object({
+  payments: z.int(),
+  receivedIdr: z.int(),
+  refundedIdr: z.int(),
+  claimsPaidIdr: z.int(),
+  netIdr: z.int(),
+});
+const takingsBy = (labels) => z.object({ rows: z.array(Takings.extend(labels)), total: Takings });
+
+export const TakingsReport = z.object({
+  checkout: takingsBy({
+    purpose: z.enum([...PaymentPurpose.options, 'late']).describe('`late` money bought nothing'),
+    networkCode: NetworkCode.nullable(),
+  }),
+  cash: takingsBy({ operatorId: Id.nullable(), operatorName: z.string().nullable() }),
+  events: takingsBy({ eventId: Id, eventName: z.string(), organiserName: z.string().nullable() }),
+  unsentRefundsIdr: z.int().describe('Refunds that the provider has yet to accept, now'),
+  openClaimsIdr: z.int().describe('Refund claims that are not yet paid out, now'),
 });
 
 export const AuditEntry = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ADMINS, ById, Id, NetworkCode, PageQuery, pageOf, Reason, rupiah } from '../common.js';
-import { OperatorPayment, Payment, PaymentPurpose, PaymentStatus } from './schemas.js';
+import { ADMINS, ById, Id, NetworkCode, PageQuery, pageOf, Reason, rupiah, typedText } from '../common.js';
+import { OperatorPayment, Payment, PaymentWithRefunds, PaymentPurpose, PaymentStatus } from './schemas.js';
 
 export const paymentEndpoints = {
   listPayments: {
@@ -50,16 +50,18 @@ export const paymentEndpoints = {
       purpose: PaymentPurpose.optional(),
       networkCode: NetworkCode.optional(),
       userId: Id.optional(),
+      method: Payment.shape.method.optional(),
+      providerRef: typedText(1, 100).optional(),
     }),
     reply: pageOf(OperatorPayment),
   },
   getAnyPayment: {
     method: 'GET',
     path: '/admin/payments/:id',
-    summary: 'One payment',
+    summary: 'One payment, with its refunds',
     access: ADMINS,
     params: ById,
-    reply: OperatorPayment,
+    reply: PaymentWithRefunds,
   },
   refundTopUp: {
     method: 'POST',

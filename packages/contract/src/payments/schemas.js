@@ -30,5 +30,17 @@ export const OperatorPayment = Payment.extend({
   unsentRefundIdr: z.int().describe('Refunded here, but not yet accepted by the provider'),
 });
 
+export const PaymentWithRefunds = OperatorPayment.extend({
+  refunds: z.array(
+    z.object({
+      id: Id,
+      amountIdr: z.int(),
+      reason: z.string().describe("A code, or an operator's own words"),
+      sentAt: Instant.nullable(),
+      createdAt: Instant,
+    }),
+  ),
+});
+
 /** The part of a reply that sends the rider to pay. */
 export const Checkout = z.object({ payment: Payment, checkoutUrl: z.string() });

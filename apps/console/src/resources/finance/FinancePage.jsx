@@ -1,6 +1,7 @@
 import { BALANCE_MOVEMENTS } from '@bus-ticket-running/contract';
 import { startOfDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { formatInZone } from '@bus-ticket-running/text';
+import { Stack } from '@mui/material';
 import { useRead } from '../../api/reads.js';
 import { Chart } from '../../kit/Chart.jsx';
 import {
@@ -23,7 +24,7 @@ import {
   signedIdr,
   useReportFilters,
 } from '../../kit/index.js';
-import { describeSettlement, MOVEMENT_NAMES, salesIdr, toppedUpIdr } from './figures.js';
+import { describeSettlement, MOVEMENT_NAMES, toppedUpIdr } from './figures.js';
 
 const FLOW_SERIES = [
   { key: 'toppedUpIdr', name: 'Topped up', color: colors.accentBright },
@@ -56,7 +57,17 @@ const otherLines = (row) => ({
   'Rides on event tickets': count(row.eventTicketRides),
 });
 
-const allLines = (row) => ({ ...balanceLines(row), ...otherLines(row) });
+/** The operator's side of what riders spent, so the balances' signs are turned round. */
+const salesLines = (row) => ({
+  Fares: signedIdr(0 - row.faresIdr),
+  'Tickets from balances': signedIdr(0 - row.ticketsIdr),
+  'Tickets by checkout': signedIdr(row.checkoutTicketsIdr),
+  'Refunds to balances': signedIdr(0 - row.refundsInIdr),
+  'Checkout tickets refunded': signedIdr(row.checkoutTicketRefundsIdr),
+  Sales: idr(row.salesIdr),
+});
+
+const allLines = (row) => ({ ...balanceLines(row), ...otherLines(row), Sales: idr(row.salesIdr) });
 const cellsOf = (row) =>
   Object.values(allLines(row)).map((text) => ({
     text,
@@ -67,18 +78,13 @@ function Report({ report: { networkCode, rows, total }, by }) {
   const points = rows.map((row) => ({
     name: periodName(row.period),
     toppedUpIdr: toppedUpIdr(row),
-    salesIdr: salesIdr(row),
+    salesIdr: row.salesIdr,
     closingIdr: row.closingIdr,
   }));
   return (
     <>
       <Columns minWidth={190}>
-        <Figure
-          gold
-          label="Sales"
-          value={idr(salesIdr(total))}
-          note="Fares and tickets, less their refunds"
-        />
+        <Figure gold label="Sales" value={idr(total.salesIdr)} note="Fares and tickets, less their refunds" />
         <Figure
           label="Topped up"
           value={idr(toppedUpIdr(total))}
@@ -112,11 +118,18 @@ function Report({ report: { networkCode, rows, total }, by }) {
             <Facts of={balanceLines(total)} />
           </Panel>
         </Section>
-        <Section title="Outside the balances">
-          <Panel sx={{ py: 1 }}>
-            <Facts of={otherLines(total)} />
-          </Panel>
-        </Section>
+        <Stack gap={2}>
+          <Section title="What makes up sales">
+            <Panel sx={{ py: 1 }}>
+              <Facts of={salesLines(total)} />
+            </Panel>
+          </Section>
+          <Section title="Outside the balances">
+            <Panel sx={{ py: 1 }}>
+              <Facts of={otherLines(total)} />
+            </Panel>
+          </Section>
+        </Stack>
       </Columns>
       <Section title={`By ${by}`}>
         <Grid
@@ -140,7 +153,7 @@ export default function FinancePage() {
   return (
     <Page
       title="Finance report"
-      intro={`Where every rupiah on one network came from and went. Days end at midnight ${zoneOfNetwork(networkCode).name}.`}
+      intro={`One network's balances and sales. Days end at midnight ${zoneOfNetwork(networkCode).name}. Event fees, attractions and each cashier's cash are under Takings.`}
       actions={
         <DownloadCsv
           endpoint="exportFinanceReport"

@@ -16,10 +16,6 @@ export const MOVEMENT_NAMES = {
 
 export const toppedUpIdr = (row) => row.topUpsIdr + row.counterTopUpsIdr;
 
-/** Fares and tickets, however they were paid, less what was refunded of them. Spending is negative in a row. */
-export const salesIdr = (row) =>
-  row.checkoutTicketsIdr + row.checkoutTicketRefundsIdr - row.faresIdr - row.ticketsIdr - row.refundsInIdr;
-
 export function describeSettlement(networkCode, { owedToOtherNetworkIdr: owedIdr }) {
   const names = [networkCode, otherNetwork(networkCode)].map((code) => NETWORK_NAMES[code]);
   const [debtor, creditor] = owedIdr < 0 ? names.toReversed() : names;

@@ -16,7 +16,9 @@ import {
   Panel,
   ReasonInput,
   RupiahInput,
+  Section,
   StatusPill,
+  Table,
 } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { METHOD_NAMES, PURPOSE_NAMES } from './PaymentTable.jsx';
@@ -26,6 +28,32 @@ const WHERE_TO_REFUND = {
   attraction: 'A booking is refunded by cancelling it, under Bookings.',
   event: 'An entry is refunded by cancelling it.',
 };
+
+// Any other reason is an operator's own words.
+const REFUND_REASONS = new Map([
+  ['paid_too_late', 'The money arrived after the payment had failed'],
+  ['ticket_returned', 'The rider returned the ticket'],
+  ['entry_cancelled', 'The entry was cancelled'],
+  ['event_cancelled', 'The event was cancelled'],
+  ['booking_cancelled', 'The booking was cancelled'],
+  ['erased', 'Erased with the account'],
+]);
+
+function Refunds({ payment: { refunds, networkCode, method } }) {
+  const wordSent = ({ sentAt }) =>
+    sentAt ? `Accepted ${dateTime(sentAt, networkCode)}` : 'Not yet accepted';
+  const columns = [
+    { label: 'When', render: (refund) => dateTime(refund.createdAt, networkCode) },
+    { label: 'Why', render: ({ reason }) => REFUND_REASONS.get(reason) ?? reason },
+    ...(method === 'checkout' ? [{ label: 'Provider', render: wordSent }] : []),
+    { label: 'Amount', numeric: true, render: (refund) => idr(refund.amountIdr) },
+  ];
+  return (
+    <Section title="Refunds">
+      <Table label="Refunds of this payment" rows={refunds} columns={columns} />
+    </Section>
+  );
+}
 
 function RefundTopUp({ payment }) {
   const wayBack =
@@ -86,6 +114,7 @@ function PaymentDetail({ payment }) {
           }}
         />
       </Panel>
+      {payment.refunds.length > 0 && <Refunds payment={payment} />}
     </>
   );
 }

@@ -4,16 +4,23 @@ import {
   labelledChoices,
   NetworkChips,
   Page,
+  SearchFilter,
   SelectFilter,
   toChoices,
   useFilters,
 } from '../../kit/index.js';
-import { PaymentTable, PURPOSE_NAMES } from './PaymentTable.jsx';
+import { METHOD_NAMES, PaymentTable, PURPOSE_NAMES } from './PaymentTable.jsx';
 
 const STATUSES = labelledChoices(PaymentStatus.options);
 
 export default function PaymentsPage() {
-  const [filters, setFilters] = useFilters({ networkCode: undefined, purpose: undefined, status: undefined });
+  const [filters, setFilters] = useFilters({
+    networkCode: undefined,
+    purpose: undefined,
+    method: undefined,
+    status: undefined,
+    providerRef: undefined,
+  });
   return (
     <Page
       title="Payments"
@@ -33,11 +40,24 @@ export default function PaymentsPage() {
           onChange={(purpose) => setFilters({ purpose })}
         />
         <SelectFilter
+          label="Method"
+          all="Any"
+          choices={toChoices(METHOD_NAMES)}
+          value={filters.method}
+          onChange={(method) => setFilters({ method })}
+        />
+        <SelectFilter
           label="Status"
           all="Any"
           choices={STATUSES}
           value={filters.status}
           onChange={(status) => setFilters({ status })}
+        />
+        <SearchFilter
+          label="Reference"
+          placeholder="From a receipt or statement"
+          value={filters.providerRef}
+          onChange={(providerRef) => setFilters({ providerRef })}
         />
       </FilterBar>
       <PaymentTable

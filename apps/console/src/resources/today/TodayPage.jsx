@@ -18,7 +18,7 @@ import {
   Section,
   today,
 } from '../../kit/index.js';
-import { salesIdr, toppedUpIdr } from '../finance/figures.js';
+import { toppedUpIdr } from '../finance/figures.js';
 
 function NetworkToday({ networkCode }) {
   const date = today(networkCode);
@@ -37,7 +37,7 @@ function NetworkToday({ networkCode }) {
       <Loaded query={finance}>
         {({ total }) => (
           <Columns minWidth={136}>
-            <Figure gold label="Sales" value={idr(salesIdr(total))} />
+            <Figure gold label="Sales" value={idr(total.salesIdr)} />
             <Figure
               label="Boardings"
               value={ridership.data ? count(sumOf(ridership.data.cells, (cell) => cell.riders)) : '–'}

@@ -79,6 +79,13 @@ function summarise(period, openingIdr, figures) {
     ...sums,
     closingIdr: openingIdr + sumOf(BALANCE_MOVEMENTS, (name) => sums[name]),
     owedToOtherNetworkIdr: 0 - sums.movedOutIdr - sums.movedInIdr,
+    // What riders spend is negative in their balances.
+    salesIdr:
+      sums.checkoutTicketsIdr +
+      sums.checkoutTicketRefundsIdr -
+      sums.faresIdr -
+      sums.ticketsIdr -
+      sums.refundsInIdr,
   };
 }
 

@@ -21,6 +21,7 @@ const HEADINGS = {
   owedToOtherNetworkIdr: 'Owed to the other network (IDR)',
   eventTickets: 'Event tickets',
   eventTicketRides: 'Rides on event tickets',
+  salesIdr: 'Sales (IDR)',
 };
 
 export async function exportFinanceReport(call, input) {

@@ -4,6 +4,8 @@ import { checkBooks } from './books.js';
 import { checkCode } from './checking.js';
 import { getFinanceReport } from './finance.js';
 import { exportFinanceReport } from './financeCsv.js';
+import { getTakings } from './takings.js';
+import { exportTakings } from './takingsCsv.js';
 
 export { checkBooks };
 
@@ -18,5 +20,14 @@ async function getHealth({ db, settings, gateway }) {
 }
 
 export const operationsFeature = () => ({
-  routes: { getHealth, checkBooks, checkCode, getFinanceReport, exportFinanceReport, listAuditLog },
+  routes: {
+    getHealth,
+    checkBooks,
+    checkCode,
+    getFinanceReport,
+    exportFinanceReport,
+    getTakings,
+    exportTakings,
+    listAuditLog,
+  },
 });

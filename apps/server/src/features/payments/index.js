@@ -4,7 +4,7 @@ import { paymentChecks } from './books.js';
 import { abandonPayment, expireOverduePayments } from './lifeCycle.js';
 import { askAboutOpenCheckouts } from './openCheckouts.js';
 import { anonymisePayments, exportPayments } from './personalData.js';
-import { getAnyPayment, getPayment, listAllPayments, listPayments } from './queries.js';
+import { getPayment, getPaymentWithRefunds, listAllPayments, listPayments } from './queries.js';
 import { sendRefunds } from './refunds.js';
 import { createNoticeQueue, createWebhook } from './webhook.js';
 
@@ -34,7 +34,7 @@ export function paymentsFeature({ settings, transact }) {
       abandonPayment: transactional(abandonPayment),
       receivePaymentNotice: createWebhook(settings.webhookSecret, applyNotice),
       listAllPayments,
-      getAnyPayment,
+      getAnyPayment: getPaymentWithRefunds,
     },
     sweeps: [
       { name: 'open checkouts', everyMs: SECOND_MS, run: (call) => askAboutOpenCheckouts(call, applyNotice) },

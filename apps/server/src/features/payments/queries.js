@@ -67,3 +67,9 @@ export async function getAnyPayment(call, { id }) {
     orNotFound(await paymentsForOperators(call.db).where('id', '=', id).executeTakeFirst()),
   );
 }
+
+export async function getPaymentWithRefunds(call, { id }) {
+  const payment = await getAnyPayment(call, { id });
+  const refunds = call.db.selectFrom('refunds').selectAll().where('paymentId', '=', id).orderBy('id');
+  return { ...payment, refunds: await refunds.execute() };
+}

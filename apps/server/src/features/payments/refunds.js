@@ -28,6 +28,7 @@ export async function refundPayments(work, refunds) {
     nextTryAt: now,
     // Cash goes back across the counter.
     sentAt: payment.method === 'counter' ? now : null,
+    recordedBy: payment.method === 'counter' ? work.caller.id : null,
     createdAt: now,
   }));
   const detailsOf = (payment, index) => ({

@@ -88,4 +88,6 @@ export const passRows = {
   ],
   getFinanceReport: [ADMIN, reportSpan],
   exportFinanceReport: [ADMIN, reportSpan],
+  getTakings: [ADMIN, reportSpan],
+  exportTakings: [ADMIN, reportSpan],
 };

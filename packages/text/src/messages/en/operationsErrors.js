@@ -2,6 +2,7 @@ export const operationsFields = {
   no_email_codes: 'Codes cannot be sent by e-mail here. Use your phone number.',
   no_phone_codes: 'Codes cannot be sent by SMS here. Use your e-mail address.',
   undeliverable: 'A code cannot be delivered there. Check it, or use another.',
+  too_many_lines: 'A file holds 100,000 lines at most. Choose a shorter period.',
 };
 
 export const operationsRefusals = {
