@@ -108,6 +108,9 @@ test("a comment has 1 to 500 characters, and its author or the post's can delete
   assert.deepEqual(await inboxOf(author), ['post_commented']);
 
   await refused(stranger.deleteComment({ id: first.id }), 'forbidden');
+  await fan.block({ id: stranger.id });
+  await refused(stranger.deleteComment({ id: first.id }), 'not_found');
+  await fan.unblock({ id: stranger.id });
   await Promise.allSettled([fan.deleteComment({ id: first.id }), author.deleteComment({ id: first.id })]);
   assert.equal((await stranger.getPost({ id })).commentCount, 1);
   await author.deleteComment({ id: second.id });

@@ -23,12 +23,12 @@ test('a run is seen by everyone, by followers or by its owner alone, and never a
     const opened = await Promise.all(
       runs.map(({ id }) => viewer.getRun({ id }).catch((error) => assert.equal(error.code, 'not_found'))),
     );
-    const { items } = await viewer.listUserRuns({ id: owner.id });
+    const { items = [], code } = await viewer.listUserRuns({ id: owner.id }).catch((error) => error);
     assert.deepEqual(
       items.map((run) => run.id),
       opened.filter(Boolean).map((run) => run.id),
     );
-    return items.map((run) => run.visibility);
+    return code ?? items.map((run) => run.visibility);
   }
   assert.deepEqual(await seenBy(owner), ['public', 'followers', 'private']);
   assert.deepEqual(await seenBy(follower), ['public', 'followers']);
@@ -37,12 +37,12 @@ test('a run is seen by everyone, by followers or by its owner alone, and never a
 
   const admin = await server.admin();
   await admin.suspendRider({ userId: owner.id, reason: 'Sample reason' });
-  assert.deepEqual([await seenBy(follower), await seenBy(stranger)], [[], []]);
+  assert.deepEqual([await seenBy(follower), await seenBy(stranger)], ['not_found', 'not_found']);
   await admin.liftSuspension({ userId: owner.id });
 
   await (await server.rider({ identifier: owner.identifier })).block({ id: follower.id });
   await stranger.block({ id: owner.id });
-  assert.deepEqual([await seenBy(follower), await seenBy(stranger)], [[], []]);
+  assert.deepEqual([await seenBy(follower), await seenBy(stranger)], ['not_found', []]);
 });
 
 test("nobody else can change, export or sync a run, or learn what is its owner's alone", async () => {

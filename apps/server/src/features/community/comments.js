@@ -30,14 +30,18 @@ const presentComment = (call, post, comment) => ({
   canDelete: mayDelete(call, post, comment),
 });
 
+function commentsShown({ db, caller }, post) {
+  const writerId = sql.ref('comments.authorId');
+  // One that the post's author could neither see nor delete is read by nobody.
+  return comments(db)
+    .where('postId', '=', post.id)
+    .where(isVisibleTo(caller.id, writerId))
+    .where(sql`not ${isBlockedEitherWay(post.authorId, writerId)}`);
+}
+
 export async function listComments(call, { id, ...page }) {
   const post = await findReadablePost(call, id);
-  const writerId = sql.ref('comments.authorId');
-  const shown = comments(call.db)
-    .where('postId', '=', id)
-    .where(isVisibleTo(call.caller.id, writerId))
-    // The post's author could neither see nor delete it, so nobody reads it.
-    .where(sql`not ${isBlockedEitherWay(post.authorId, writerId)}`);
+  const shown = commentsShown(call, post);
   return paginate(shown, page, { order: LATEST_FIRST, present: (row) => presentComment(call, post, row) });
 }
 
@@ -59,10 +63,17 @@ export async function addComment(work, { id: postId, ...input }) {
   return presentComment(work, post, await findComment(work, id));
 }
 
+/** Only someone who can read a comment learns that it exists. */
+async function refuseDeleting(work, { id, postId }) {
+  const post = await findReadablePost(work, postId);
+  orNotFound(await commentsShown(work, post).where('comments.id', '=', id).executeTakeFirst());
+  throw new Refusal('forbidden');
+}
+
 export async function deleteComment(work, { id }) {
   const comment = await findComment(work, id);
   const post = await lockPost(work, comment.postId);
-  if (!mayDelete(work, post, comment)) throw new Refusal('forbidden');
+  if (!mayDelete(work, post, comment)) await refuseDeleting(work, comment);
   orNotFound(await work.db.deleteFrom('comments').where('id', '=', id).returning('id').executeTakeFirst());
   await changeCount(work, post.id, 'commentCount', -1);
 }

@@ -21,6 +21,7 @@ import { createPost, deletePost } from './posts.js';
 import { getPost } from './postViews.js';
 
 export { announcePostsOfRun } from './news.js';
+export { findPerson } from './people.js';
 export { followedBy, isFollowing, isVisibleTo } from './relations.js';
 
 /** `transactional` for a service that lets go of pictures: their files go once it has committed. */

@@ -3,7 +3,7 @@ import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { isFollowing, isVisibleTo } from '../community/index.js';
+import { findPerson, isFollowing, isVisibleTo } from '../community/index.js';
 
 const LATEST_FIRST = { by: ['runs.startedAt', 'runs.id'], direction: 'desc' };
 const OWNERS_FIELDS = { syncStatus: null, pointsEarned: null, whyFewerPoints: null };
@@ -44,14 +44,19 @@ export const presentRun = (run, viewerId) => (run.userId === viewerId ? run : { 
 const summaries = (db, viewerId, isWhole) =>
   runsShownTo(db, viewerId).select(sql`case when ${isWhole} then outline else cut_outline end`.as('outline'));
 
-export function listUserRuns({ db, caller }, { id, shareable, ...page }) {
+function pageOfRuns({ db, caller }, { id, shareable, ...page }) {
   const query = summaries(db, caller.id, sql`(runs.user_id = ${caller.id} or not hide_run_ends)`)
     .where('runs.userId', '=', id)
     .$if(shareable, (all) => all.where('visibility', '<>', 'private'));
   return paginate(query, page, { order: LATEST_FIRST, present: (run) => presentRun(run, caller.id) });
 }
 
-export const listRuns = (call, input) => listUserRuns(call, { ...input, id: call.caller.id });
+export const listRuns = (call, input) => pageOfRuns(call, { ...input, id: call.caller.id });
+
+export async function listUserRuns(call, input) {
+  await findPerson(call, input.id);
+  return pageOfRuns(call, input);
+}
 
 /** Summaries by id, for posts. Their owner too sees them as they are shared, with the ends cut. */
 export async function linkedRuns({ db }, viewerId, runIds) {

@@ -56,7 +56,7 @@ export const communityRows = {
   listComments: [NOT_BLOCKED, byId(thePost)],
   addComment: [NOT_BLOCKED, byId(thePost, { text: 'Sample comment' })],
   deleteComment: [
-    outcomes('forbidden', { owner: 'ok', follower: 'ok' }),
+    outcomes('forbidden', { owner: 'ok', follower: 'ok', blocked: 'not_found' }),
     byId(({ follower, made }) => follower.addComment({ id: made.post.id, text: 'Sample comment' })),
   ],
   reportPost: [{ ...NOT_BLOCKED, owner: 'own_post' }, byId(aPost, { reason: 'spam' })],

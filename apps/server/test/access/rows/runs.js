@@ -34,8 +34,7 @@ export const runRows = {
   saveRun: [SIGNED_IN, newRun],
   importRun: [SIGNED_IN, aRunFile],
   listRuns: [SIGNED_IN],
-  // To a blocked rider the list is empty.
-  listUserRuns: [SIGNED_IN, byId(({ owner }) => owner)],
+  listUserRuns: [NOT_BLOCKED, byId(({ owner }) => owner)],
   getRunStats: [SIGNED_IN],
   'getRun that is public': [NOT_BLOCKED, byId(theRun('public'))],
   'getRun for followers': [outcomes('not_found', { owner: 'ok', follower: 'ok' }), byId(theRun('followers'))],
