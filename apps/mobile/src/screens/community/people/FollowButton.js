@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import { useAction } from '../useAction';
 import { nameOf } from '../words';
 
@@ -17,10 +18,23 @@ function Toggle({ person, size }) {
     if (await action.run({ id: person.id }, { done })) setFollowed(!isFollowed);
   }
 
+  const label = t(`community.people.${verb}`);
+  const labelWithName = `${label} ${name}`;
+  if (size === 'icon') {
+    return (
+      <IconButton
+        icon={isFollowed ? 'checkmark-circle' : 'person-add-outline'}
+        tone={isFollowed ? 'good' : 'soft'}
+        label={labelWithName}
+        disabled={action.busy}
+        onPress={toggle}
+      />
+    );
+  }
   return (
     <Button
-      label={t(`community.people.${verb}`)}
-      aria-label={`${t(`community.people.${verb}`)} ${name}`}
+      label={label}
+      aria-label={labelWithName}
       kind={isFollowed ? 'secondary' : 'primary'}
       size={size}
       busy={action.busy}
@@ -29,6 +43,7 @@ function Toggle({ person, size }) {
   );
 }
 
+/** `size` is a button's, or 'icon' for a crowded row. */
 export default function FollowButton({ person, size }) {
   return <Toggle key={person.isFollowed} person={person} size={size} />;
 }

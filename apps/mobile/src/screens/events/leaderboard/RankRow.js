@@ -1,15 +1,11 @@
 import { formatDuration } from '@bus-ticket-running/text';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
-import { toast } from '../../../context/overlays';
-import { useCommand } from '../../../hooks/useCommand';
 import { useFormat } from '../../../hooks/useFormat';
-import { describeError } from '../../../services/language';
 import { colors, tints } from '../../../styles/colors';
 import { radii, TOUCH_TARGET } from '../../../styles/metrics';
+import FollowButton from '../../community/people/FollowButton';
 
 const MEDALS = { 1: colors.accentBright, 2: '#C9CCD6', 3: '#D9A074' };
 
@@ -58,34 +54,12 @@ export default function RankRow({ entry, kind, distanceM, isOwn }) {
           {t('events.board.you')}
         </Text>
       ) : (
-        <FollowButton key={entry.isFollowed} entry={entry} name={name} />
+        <FollowButton
+          size="icon"
+          person={{ id: entry.userId, displayName: name, isFollowed: entry.isFollowed }}
+        />
       )}
     </View>
-  );
-}
-
-/** Shows the change at once, and takes it back if the server does not agree. */
-function FollowButton({ entry, name }) {
-  const { t } = useTranslation();
-  const [isFollowed, setFollowed] = useState(entry.isFollowed);
-  const action = isFollowed ? 'unfollow' : 'follow';
-  const command = useCommand(action);
-
-  async function toggle() {
-    if (command.busy) return;
-    setFollowed(!isFollowed);
-    const { error } = await command.run({ id: entry.userId });
-    if (error) setFollowed(isFollowed);
-    toast(error ? describeError(error) : t(`events.board.${action}ed`, { name }));
-  }
-
-  return (
-    <IconButton
-      icon={isFollowed ? 'checkmark-circle' : 'person-add-outline'}
-      tone={isFollowed ? 'good' : 'soft'}
-      label={t(`events.board.${action}`, { name })}
-      onPress={toggle}
-    />
   );
 }
 
