@@ -4,9 +4,19 @@ import EmptyState from './EmptyState';
 
 export default function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
+  // Asking again would get the same answer.
+  if (error.code === 'not_found')
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="soft"
+        title={t('common.notThere')}
+        message={t('common.notThereHelp')}
+      />
+    );
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon={error.code === 'no_connection' ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone="bad"
       title={t('common.loadFailed')}
       message={describeError(error)}

@@ -19,6 +19,8 @@ export default {
 
   loading: 'Loading',
   loadFailed: 'Could not load this',
+  notThere: 'This is not here',
+  notThereHelp: 'It may have been removed, or belong to another account.',
   offlineSince: 'Offline. Updated {{age}} ago.',
   staleSince: 'Could not refresh. Updated {{age}} ago.',
   noAnswer: 'No answer yet',
