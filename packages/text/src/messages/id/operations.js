@@ -7,7 +7,7 @@ export default {
   counterOnly: {
     title: 'Isi saldo di loket',
     message:
-      'Pembayaran online belum tersedia. Bayar tunai di loket dan sebutkan nomor HP atau e-mail yang Anda pakai untuk masuk. Saldo langsung bertambah.',
+      'Pembayaran online belum tersedia. Bayar tunai di loket dan sebutkan nomor HP atau email yang Anda pakai untuk masuk. Saldo langsung bertambah.',
     signedInAs: 'Anda masuk dengan',
     ticket: 'Pembayaran online belum tersedia. Isi saldo di loket, lalu bayar dari saldo.',
     fee: 'Pembayaran online belum tersedia, jadi ini tidak bisa dibayar di aplikasi.',

@@ -1,6 +1,6 @@
 export const operationsFields = {
-  no_email_codes: 'Kode belum bisa dikirim lewat e-mail. Gunakan nomor HP Anda.',
-  no_phone_codes: 'Kode belum bisa dikirim lewat SMS. Gunakan alamat e-mail Anda.',
+  no_email_codes: 'Kode belum bisa dikirim lewat email. Gunakan nomor HP Anda.',
+  no_phone_codes: 'Kode belum bisa dikirim lewat SMS. Gunakan alamat email Anda.',
   undeliverable: 'Kode tidak bisa dikirim ke sana. Periksa lagi, atau gunakan yang lain.',
   too_many_lines: 'Satu berkas maksimal 100.000 baris. Pilih periode yang lebih pendek.',
 };

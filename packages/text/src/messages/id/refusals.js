@@ -9,7 +9,7 @@ import { settingsRefusals } from './settingsErrors.js';
 export default {
   no_connection: 'Tidak ada koneksi. Periksa sinyal, lalu coba lagi.',
   server_error: 'Ada gangguan di sistem kami. Coba lagi.',
-  unavailable: 'Layanan sedang tidak tersedia. Coba lagi sebentar lagi.',
+  unavailable: 'Layanan sedang tidak tersedia. Coba beberapa saat lagi.',
   answer_forgotten: 'Permintaan ini sudah lama dikirim dan tidak diulang. Hasilnya ada di riwayat Anda.',
   invalid_input: 'Ada isian yang belum benar.',
   idempotency_key_missing:
@@ -35,7 +35,7 @@ export default {
   refund_too_large: 'Nominal melebihi sisa pembayaran ini.',
   over_pass_limit: 'Saldo akan melebihi batas, termasuk isi saldo yang masih menunggu.',
   insufficient_balance: 'Saldo tidak cukup.',
-  price_changed: 'Harga telah berubah. Periksa, lalu konfirmasi lagi.',
+  price_changed: 'Harga sudah berubah. Periksa, lalu konfirmasi lagi.',
   not_on_sale: 'Tiket ini sedang tidak dijual.',
   start_too_far: 'Tiket bisa dimulai paling lambat 30 hari dari sekarang.',
   ticket_used: 'Tiket ini sudah dipakai.',

@@ -11,6 +11,6 @@ export const rewardsRefusals = {
   redemption_cancelled: 'Penukaran ini sudah dibatalkan.',
   redemption_fulfilled: 'Hadiah ini sudah diterbitkan atau dikirim.',
   reward_has_no_codes: 'Suvenir dikirim ke alamat, jadi tidak memakai kode.',
-  bad_codes: 'Kode-kode ini tidak dapat dibaca.',
+  bad_codes: 'Kode-kode ini tidak bisa dibaca.',
   too_many_badges: 'Lencana paling banyak 100. Ubah salah satu yang disembunyikan.',
 };
