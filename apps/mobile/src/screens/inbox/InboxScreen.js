@@ -1,3 +1,5 @@
+import { localDate } from '@bus-ticket-running/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +9,14 @@ import IconDisc from '../../components/IconDisc';
 import Line from '../../components/Line';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useHomeZone } from '../../hooks/useMe';
 import { usePagedRead } from '../../hooks/useRead';
 import { api } from '../../services/api';
 import { markStale } from '../../services/reads';
+import { tints } from '../../styles/colors';
 import { presentNotification } from './kinds';
 
 /** Marks what is shown as read, and gives the ids that were unread at any time during this visit. */
@@ -34,39 +37,52 @@ function useReadOnSight(items) {
   return newIds;
 }
 
-export default function InboxScreen({ navigation }) {
+function NotificationCard({ notification, isNew }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zone = useHomeZone();
+  const navigation = useNavigation();
+  const isLarge = useLargeText();
+  const { icon, tone, title, body, target } = presentNotification(notification, t, format);
+
+  return (
+    <Card
+      onPress={target && (() => navigation.navigate(...target))}
+      style={[styles.card, isNew && styles.unread]}
+    >
+      {!isLarge && <IconDisc name={icon} tone={tone} size={36} />}
+      <View style={styles.words}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text tone="soft">{body}</Text>
+        <Line spread wrap style={styles.foot}>
+          <Text variant="caption" tone="faint">
+            {format.time(notification.createdAt, zone)}
+          </Text>
+          {isNew && (
+            <Text variant="tag" tone="accent">
+              {t('account.inbox.new')}
+            </Text>
+          )}
+        </Line>
+      </View>
+    </Card>
+  );
+}
+
+export default function InboxScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = useHomeZone();
   const list = usePagedRead('listNotifications');
   const newIds = useReadOnSight(list.items);
 
-  function renderNotification(notification) {
-    const { icon, tone, title, body, target } = presentNotification(notification, t, format);
-    return (
-      <Card onPress={target && (() => navigation.navigate(...target))} style={styles.card}>
-        <IconDisc name={icon} tone={tone} />
-        <View style={styles.words}>
-          <Line spread wrap gap={8}>
-            <Text variant="bodyStrong" style={styles.title}>
-              {title}
-            </Text>
-            {newIds.includes(notification.id) && <StatusPill tone="accent" label={t('account.inbox.new')} />}
-          </Line>
-          <Text tone="soft">{body}</Text>
-          <Text variant="caption" tone="faint">
-            {format.dateTime(notification.createdAt, zone)}
-          </Text>
-        </View>
-      </Card>
-    );
-  }
-
   return (
     <Screen title={t('common.inbox')} bell={false} scroll={false}>
       <PagedList
         list={list}
-        renderItem={renderNotification}
+        gap={8}
+        groupOf={({ createdAt }) => format.day(localDate(Date.parse(createdAt), zone))}
+        renderItem={(item) => <NotificationCard notification={item} isNew={newIds.includes(item.id)} />}
         empty={
           <EmptyState
             icon="notifications-outline"
@@ -80,7 +96,8 @@ export default function InboxScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  words: { flex: 1, gap: 4 },
-  title: { flexShrink: 1 },
+  card: { flexDirection: 'row', paddingVertical: 14 },
+  unread: { borderColor: tints.accent },
+  words: { flex: 1, gap: 2 },
+  foot: { marginTop: 2 },
 });
