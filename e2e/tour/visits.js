@@ -9,7 +9,7 @@ export const ridersVisits = (scene) => ({
   Profile: { shows: 'rider@example.test' },
   EditProfile: { shows: 'Jogja' },
   Password: { shows: '8' },
-  Inbox: { shows: 'Sample Friend' },
+  Inbox: { shows: 'Sample Garden' },
 
   Pass: { shows: 'Rp' },
   TopUp: { shows: 'Rp' },

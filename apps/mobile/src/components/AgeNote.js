@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
+import { useLargeText } from '../hooks/useLargeText';
 import { useNow } from '../hooks/useNow';
 import { useOnline } from '../hooks/useOnline';
 import { tints } from '../styles/colors';
@@ -18,14 +19,15 @@ export default function AgeNote({ query }) {
 function Note({ query, online }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   useNow();
   // react-query stamps a read with the phone's own clock.
   const age = format.span(Date.now() - query.dataUpdatedAt);
   const offline = !online || query.error?.code === 'no_connection';
 
   return (
-    <Touchable onPress={() => query.refetch()} style={styles.note}>
-      <Icon name="cloud-offline-outline" tone="info" size={18} />
+    <Touchable onPress={() => query.refetch()} style={[styles.note, isLarge && styles.stacked]}>
+      {!isLarge && <Icon name="cloud-offline-outline" tone="info" size={18} />}
       <Text variant="caption" style={styles.words}>
         {t(offline ? 'common.offlineSince' : 'common.staleSince', { age })}
       </Text>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: tints.info,
   },
-  words: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

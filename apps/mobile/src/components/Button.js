@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ActivityIndicator, Animated, Platform, Pressable, StyleSheet } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { colors, fades, inks, tints } from '../styles/colors';
-import { radii, TOUCH_TARGET } from '../styles/metrics';
+import { TOUCH_TARGET } from '../styles/metrics';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -29,6 +30,7 @@ export default function Button({
   style,
   ...rest
 }) {
+  const isLarge = useLargeText();
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue) => Animated.spring(scale, { ...SPRING, toValue }).start();
   const fill = KINDS[disabled && kind !== 'quiet' ? 'secondary' : kind].fill;
@@ -54,7 +56,7 @@ export default function Button({
           style={[styles.pill, styles.face, { minHeight: HEIGHTS[size] }]}
         >
           {busy && <ActivityIndicator aria-hidden color={inks[tone]} />}
-          {!busy && icon && <Icon name={icon} tone={tone} size={size === 'tall' ? 26 : 20} />}
+          {!busy && !isLarge && icon && <Icon name={icon} tone={tone} size={size === 'tall' ? 26 : 20} />}
           <Text
             variant={size === 'small' ? 'bodyStrong' : 'strong'}
             tone={tone}
@@ -70,7 +72,8 @@ export default function Button({
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radii.pill },
+  // A pill on one line, whose corners stay clear of a label on two.
+  pill: { borderRadius: HEIGHTS.tall / 2 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
-import { radii, TOUCH_TARGET } from '../styles/metrics';
+import { gutters, radii, TOUCH_TARGET } from '../styles/metrics';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /**
  * One choice among `options` ({ value, label, disabled? }). The chips wrap, unless `layout` is
- * 'fill' (they share the width) or 'scroll' (one line that slides).
+ * 'fill' (they share the width) or 'scroll' (one line that slides to the screen's edge, past the gutter).
  */
 export default function Chips({ label, options, value, onChange, layout = 'wrap' }) {
   const group = (
@@ -36,7 +36,13 @@ export default function Chips({ label, options, value, onChange, layout = 'wrap'
   );
   if (layout !== 'scroll') return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.slider}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.slider}
+      contentContainerStyle={styles.slid}
+    >
       {group}
     </ScrollView>
   );
@@ -45,14 +51,15 @@ export default function Chips({ label, options, value, onChange, layout = 'wrap'
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 8 },
   wrap: { flexWrap: 'wrap' },
-  slider: { flexGrow: 0 },
+  slider: { flexGrow: 0, marginHorizontal: -gutters.list },
+  slid: { paddingHorizontal: gutters.list },
   chip: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 16,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     backgroundColor: colors.control,
   },
   share: { flexGrow: 1, flexBasis: 'auto', minWidth: '30%', paddingHorizontal: 10 },

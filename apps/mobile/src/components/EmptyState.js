@@ -22,7 +22,7 @@ export default function EmptyState({ icon, tone, title, message, action }) {
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', paddingHorizontal: 20, paddingVertical: 40, gap: 8 },
+  state: { alignItems: 'center', paddingHorizontal: 12, paddingVertical: 40, gap: 8 },
   title: { marginTop: 8 },
   action: { marginTop: 12, minWidth: 180, maxWidth: '100%' },
 });

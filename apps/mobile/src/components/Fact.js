@@ -6,13 +6,13 @@ import Text from './Text';
 export default function Fact({ label, value, tone, total, ...rest }) {
   return (
     <Line spread wrap {...rest}>
-      <Text tone="soft" style={styles.label}>
+      <Text tone="soft" style={styles.words}>
         {label}
       </Text>
       <Text
         variant={total ? 'heading' : 'bodyStrong'}
         tone={tone ?? (total ? 'accent' : 'plain')}
-        style={styles.value}
+        style={styles.words}
       >
         {value}
       </Text>
@@ -21,6 +21,5 @@ export default function Fact({ label, value, tone, total, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  words: { flexShrink: 1 },
 });

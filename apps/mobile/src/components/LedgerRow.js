@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import Row from './Row';
 import Text from './Text';
 
 /** A line of any ledger: a Row that ends in a signed `amount` over a `note`, such as the balance after. */
 export default function LedgerRow({ amount, amountTone, note, noteTone = 'soft', ...row }) {
+  const isLarge = useLargeText();
   return (
     <Row
       {...row}
       trailing={
-        <View style={styles.figures}>
+        <View style={isLarge ? styles.below : styles.beside}>
           <Text variant="bodyStrong" tone={amountTone} style={styles.figure}>
             {amount}
           </Text>
@@ -24,6 +26,7 @@ export default function LedgerRow({ amount, amountTone, note, noteTone = 'soft',
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  beside: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  below: { alignItems: 'flex-end', gap: 2, width: '100%' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { tints } from '../styles/colors';
 import { radii } from '../styles/metrics';
 import Icon from './Icon';
@@ -13,6 +14,7 @@ const ICONS = {
 
 /** A tinted message in the flow of a page, with its buttons as children. Without a message it is nothing. */
 export default function Notice({ tone = 'info', icon = ICONS[tone], title, message, children }) {
+  const isLarge = useLargeText();
   if (!message) return null;
   return (
     <View
@@ -20,7 +22,7 @@ export default function Notice({ tone = 'info', icon = ICONS[tone], title, messa
       style={[styles.notice, { backgroundColor: tints[tone] }]}
     >
       <View style={styles.line}>
-        <Icon name={icon} tone={tone} size={20} />
+        {!isLarge && <Icon name={icon} tone={tone} size={20} />}
         <View style={styles.words}>
           {title && <Text variant="bodyStrong">{title}</Text>}
           <Text>{message}</Text>

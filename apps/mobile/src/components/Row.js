@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** An icon (or `leading`), a title over a subtitle, then `trailing` or, if it can be tapped, a chevron. */
+/**
+ * An icon (or `leading`), a title over a subtitle, then `trailing` or, if it can be tapped, a chevron.
+ * Large text takes the icon's place, and pushes a wide `trailing` to a line of its own.
+ */
 export default function Row({
   icon,
   tone = 'accent',
@@ -16,11 +20,11 @@ export default function Row({
   onPress,
   ...rest
 }) {
+  const isLarge = useLargeText();
   const Frame = onPress ? Touchable : View;
-  return (
-    <Frame onPress={onPress} style={styles.row} {...rest}>
-      {icon ? <IconDisc name={icon} tone={tone} size={36} /> : leading}
-      <View style={styles.words}>
+  const content = (
+    <>
+      <View style={[styles.words, isLarge && styles.wideWords]}>
         <Text variant="bodyStrong" tone={titleTone}>
           {title}
         </Text>
@@ -31,6 +35,12 @@ export default function Row({
         )}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" tone="faint" size={18} />)}
+    </>
+  );
+  return (
+    <Frame onPress={onPress} style={styles.row} {...rest}>
+      {icon ? !isLarge && <IconDisc name={icon} tone={tone} size={36} /> : leading}
+      {isLarge ? <View style={styles.wrapping}>{content}</View> : content}
     </Frame>
   );
 }
@@ -38,4 +48,6 @@ export default function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
+  wideWords: { minWidth: '72%' },
+  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 export default function Section({ title, action, children }) {
   return (
     <View>
-      <Line spread style={styles.head}>
+      <Line spread wrap style={styles.head}>
         <Text role="heading" aria-level={2} variant="label" tone="soft" style={styles.title}>
           {title}
         </Text>
@@ -26,11 +26,12 @@ export default function Section({ title, action, children }) {
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: TOUCH_TARGET, marginTop: -4, paddingHorizontal: 4 },
-  title: { flexShrink: 1 },
+  head: { marginTop: -4, paddingHorizontal: 4, rowGap: 0 },
+  title: { flexShrink: 1, paddingVertical: 13 },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    flexShrink: 1,
     justifyContent: 'center',
     alignItems: 'flex-end',
   },

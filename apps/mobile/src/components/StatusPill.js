@@ -14,5 +14,5 @@ export default function StatusPill({ label, tone = 'soft', style }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: 5 },
+  pill: { maxWidth: '100%', borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: 5 },
 });

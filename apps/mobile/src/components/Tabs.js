@@ -17,7 +17,12 @@ export default function Tabs({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.tab, current && styles.current]}
           >
-            <Text variant="bodyStrong" tone={current ? 'accent' : 'soft'} centered>
+            <Text
+              variant="bodyStrong"
+              tone={current ? 'accent' : 'soft'}
+              centered
+              maxFontSizeMultiplier={1.5}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -28,12 +33,13 @@ export default function Tabs({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderBottomColor: colors.hairline },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '22%',
     minHeight: 48,
+    paddingHorizontal: 4,
     justifyContent: 'center',
     marginBottom: -1,
     borderBottomWidth: 2,

@@ -20,6 +20,8 @@ export default function TabBar() {
         headerShown: false,
         tabBarActiveTintColor: inks.accent,
         tabBarInactiveTintColor: inks.faint,
+        // Five labels share a line, so they keep their size, as in the systems' own bars.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },

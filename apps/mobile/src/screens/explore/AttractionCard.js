@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { colors } from '../../styles/colors';
 import AttractionCover from './AttractionCover';
 import { wordKind, wordLowestPrices } from './exploreWords';
@@ -16,26 +17,31 @@ export default function AttractionCard({ place, layout = 'list', isChosen }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { name, scene, coverUrl, distanceM } = place;
-  const isLarge = layout === 'list';
+  const isListed = layout === 'list';
+  const isRow = layout === 'row';
+  // A row shares the screen with the map, so large text leaves it the name and the price.
+  const isBare = useLargeText() && isRow;
 
   return (
     <Card
       onPress={() => navigation.navigate('Attraction', { attractionId: place.id })}
       style={[styles.card, styles[layout], isChosen && styles.chosen]}
     >
-      <AttractionCover {...{ name, scene, coverUrl }} style={layout === 'row' ? styles.side : styles.top} />
-      <View style={[styles.words, layout === 'row' && styles.beside]}>
-        <Text variant={isLarge ? 'heading' : 'strong'} numberOfLines={isLarge ? 3 : 1}>
+      {!isBare && <AttractionCover {...{ name, scene, coverUrl }} style={isRow ? styles.side : styles.top} />}
+      <View style={[styles.words, isRow && styles.beside]}>
+        <Text variant={isListed ? 'heading' : 'strong'} numberOfLines={isListed ? 3 : 2}>
           {name}
         </Text>
-        <Text tone="soft" numberOfLines={1}>
-          {distanceM === undefined
-            ? wordKind(place, t)
-            : `${t(`explore.categories.${place.category}`)} · ${format.distance(distanceM, { decimals: 1 })}`}
-        </Text>
-        <Text variant="bodyStrong" tone="accent" numberOfLines={2} style={isLarge && styles.price}>
+        {!isBare && (
+          <Text tone="soft">
+            {distanceM === undefined
+              ? wordKind(place, t)
+              : `${t(`explore.categories.${place.category}`)} · ${format.distance(distanceM, { decimals: 1 })}`}
+          </Text>
+        )}
+        <Text variant="bodyStrong" tone="accent" style={isListed && styles.price}>
           {wordLowestPrices(place, t, format)}
-          {isLarge && place.hasSamplePrices && (
+          {isListed && place.hasSamplePrices && (
             <Text variant="caption" tone="faint">{`  ${t('explore.sample')}`}</Text>
           )}
         </Text>

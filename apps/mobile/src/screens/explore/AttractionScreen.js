@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Line from '../../components/Line';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
@@ -12,6 +11,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useRead } from '../../hooks/useRead';
 import { wordKind, wordPrices } from './exploreWords';
 import Gallery from './Gallery';
@@ -60,22 +60,21 @@ export default function AttractionScreen({ navigation, route: { params } }) {
 function Offer({ offer, onBook }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   return (
-    <Card>
-      <Line>
-        <View style={styles.offer}>
-          <Text variant="strong">{offer.name}</Text>
-          <Text variant="bodyStrong" tone="accent">
-            {wordPrices(offer, t, format)}
-          </Text>
-        </View>
-        <Button
-          size="small"
-          label={t('explore.place.book')}
-          aria-label={`${t('explore.place.book')}: ${offer.name}`}
-          onPress={onBook}
-        />
-      </Line>
+    <Card style={!isLarge && styles.beside}>
+      <View style={styles.offer}>
+        <Text variant="strong">{offer.name}</Text>
+        <Text variant="bodyStrong" tone="accent">
+          {wordPrices(offer, t, format)}
+        </Text>
+      </View>
+      <Button
+        size="small"
+        label={t('explore.place.book')}
+        aria-label={`${t('explore.place.book')}: ${offer.name}`}
+        onPress={onBook}
+      />
     </Card>
   );
 }
@@ -111,5 +110,6 @@ function Visiting({ attraction: { hours, city, closedWeekdays, closedDates }, on
 
 const styles = StyleSheet.create({
   words: { gap: 6, paddingHorizontal: 4 },
-  offer: { flex: 1, gap: 2 },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  offer: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,9 +1,8 @@
 import { AttractionCategory } from '@bus-ticket-running/contract';
 import { CITIES } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Chips from '../../components/Chips';
-import { gutters } from '../../styles/metrics';
 
 const ANY = 'any';
 
@@ -14,35 +13,23 @@ export default function PlaceFilters({ filters, onChange }) {
   function chipsOf(name, values, words) {
     const { [name]: chosen = ANY, ...others } = filters;
     return (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.line}
-      >
-        <Chips
-          label={t(`explore.filters.${name}`)}
-          value={chosen}
-          onChange={(value) => onChange(value === ANY ? others : { ...others, [name]: value })}
-          options={[
-            { value: ANY, label: t(`explore.filters.any.${name}`) },
-            ...values.map((value) => ({ value, label: t(`${words}.${value}`) })),
-          ]}
-        />
-      </ScrollView>
+      <Chips
+        layout="scroll"
+        label={t(`explore.filters.${name}`)}
+        value={chosen}
+        onChange={(value) => onChange(value === ANY ? others : { ...others, [name]: value })}
+        options={[
+          { value: ANY, label: t(`explore.filters.any.${name}`) },
+          ...values.map((value) => ({ value, label: t(`${words}.${value}`) })),
+        ]}
+      />
     );
   }
 
   return (
-    <View style={styles.lines}>
+    <View style={{ gap: 8 }}>
       {chipsOf('city', CITIES, 'common.cities')}
       {chipsOf('category', AttractionCategory.options, 'explore.categories')}
     </View>
   );
 }
-
-// The chips slide to the screen's edge, past the gutter.
-const styles = StyleSheet.create({
-  lines: { gap: 8, marginHorizontal: -gutters.list },
-  line: { paddingHorizontal: gutters.list },
-});

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Line from '../../components/Line';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useMe } from '../../hooks/useMe';
 import RewardPicture from './RewardPicture';
 
@@ -15,19 +16,18 @@ export default function RewardCard({ reward }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { id, type, name, costPoints, stock } = reward;
+  const isLarge = useLargeText();
   const missing = costPoints - useMe().points;
 
   return (
     <Card onPress={() => navigation.navigate('Reward', { rewardId: id })} style={styles.card}>
-      <RewardPicture reward={reward} size={84} />
+      <RewardPicture reward={reward} size={isLarge ? 48 : 84} />
       <View style={styles.words}>
         <Text variant="caption" tone="soft">
           {t(`rewards.type.${type}`)}
           {stock > 0 && stock <= FEW_LEFT && ` · ${t('rewards.catalog.left', { count: stock })}`}
         </Text>
-        <Text variant="strong" numberOfLines={3}>
-          {name}
-        </Text>
+        <Text variant="strong">{name}</Text>
         <Line spread wrap gap={8} style={styles.cost}>
           <Text variant="bodyStrong" tone={stock > 0 ? 'accent' : 'soft'}>
             {format.points(costPoints)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useMe } from '../../hooks/useMe';
 
 /** `redeem(details, onSaved)` asks first, then leads to the redemption. `notice` says what stands in its way. */
@@ -12,15 +13,19 @@ export function useRedeeming(reward) {
   const format = useFormat();
   const navigation = useNavigation();
   const me = useMe();
+  const isLarge = useLargeText();
   const command = useCommand('redeem');
   const { id, name, costPoints } = reward;
   const refusal = command.busy ? null : whyNotRedeem(reward, me.points);
+  const short = t('rewards.reward.short');
+  const shortHelp = t('rewards.reward.shortHelp', { points: format.points(costPoints - me.points) });
   const notices = {
     out_of_stock: { tone: 'bad', message: t('refusals.out_of_stock') },
     insufficient_points: {
-      tone: 'bad',
-      title: t('rewards.reward.short'),
-      message: t('rewards.reward.shortHelp', { points: format.points(costPoints - me.points) }),
+      tone: 'accent',
+      icon: 'star-outline',
+      // It stands over the button, where large text would leave no room for the reward.
+      ...(isLarge ? { message: short } : { title: short, message: shortHelp }),
     },
   };
 

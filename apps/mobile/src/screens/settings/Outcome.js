@@ -22,5 +22,5 @@ export default function Outcome({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
   layout: { flexGrow: 1, justifyContent: 'center', gap: 16 },
-  verdict: { alignItems: 'center', gap: 10, marginBottom: 8 },
+  verdict: { alignItems: 'center', gap: 10, marginTop: 16, marginBottom: 8 },
 });

@@ -34,7 +34,7 @@ export default function FindPeopleScreen() {
   const [name, setName] = useState('');
   return (
     <Screen title={t('community.people.find')} scroll={false}>
-      <View style={styles.gutter}>
+      <View style={[styles.gutter, styles.search]}>
         <SearchBox label={t('community.people.search')} onSearch={setName} />
       </View>
       {name ? (
@@ -50,5 +50,6 @@ export default function FindPeopleScreen() {
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: gutters.list },
+  search: { paddingTop: 8 },
   body: { paddingTop: 12, paddingBottom: 24 },
 });

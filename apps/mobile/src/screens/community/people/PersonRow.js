@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useMe } from '../../../hooks/useMe';
 import { nameOf } from '../words';
 import FollowButton from './FollowButton';
@@ -13,10 +14,11 @@ export default function PersonRow({ person, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = useMe().id === person.id;
+  const isLarge = useLargeText();
   const name = nameOf(person, t);
   return (
-    <Card testID="person" style={styles.card}>
-      <View style={styles.who}>
+    <Card testID="person" style={[styles.card, isLarge && styles.wrapping]}>
+      <View style={[styles.who, isLarge && styles.wide]}>
         <Row
           role="link"
           leading={<Avatar name={name} url={person.avatarUrl} size={40} />}
@@ -33,5 +35,7 @@ export default function PersonRow({ person, children }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4, paddingHorizontal: 12 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: 12 },
   who: { flex: 1 },
+  wide: { minWidth: '78%' },
 });

@@ -23,7 +23,7 @@ export default function Byline({ author, createdAt, kind, children }) {
       >
         <Avatar name={name} url={author.avatarUrl} size={40} />
         <View style={styles.words}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" tone="soft">

@@ -73,7 +73,7 @@ function Shelf({ places, chosenId }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: gutters.list, paddingBottom: 12, gap: 12 },
+  top: { paddingHorizontal: gutters.list, paddingTop: 8, paddingBottom: 12, gap: 12 },
   stage: { flex: 1, borderTopWidth: 1, borderColor: colors.hairlineStrong },
   shelf: {
     flexGrow: 0,
