@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { createBatcher } from './batcher.js';
-import { compiledOnce, insertMany } from './database/index.js';
+import { compiledOnce, insertMany, keepPlans } from './database/index.js';
 import { indexBy } from './lists.js';
 import { Refusal } from './refusal.js';
 import { lockUsers } from './work.js';
@@ -34,7 +34,9 @@ const selectRecords = compiledOnce(
   (db, userIds, keys) => sql`
     select user_id, fingerprint, answer
     from unnest(${userIds}::uuid[], ${keys}::text[]) as asked (user_id, key)
-    join idempotency_keys using (user_id, key)`,
+    cross join lateral (
+      select fingerprint, answer from idempotency_keys where (user_id, key) = (asked.user_id, asked.key) limit 1
+    ) record`,
 );
 
 /**
@@ -108,6 +110,10 @@ export function answerInBatches(transact, { lanes, ...steps }) {
   return createBatcher({
     lanes,
     keyOf: (request) => request.intent.userId,
-    run: (requests) => transact((work) => answerEach(work, requests, { refuseEach: checkSignIns, ...steps })),
+    run: (requests) =>
+      transact((work) => {
+        keepPlans(work.db);
+        return answerEach(work, requests, { refuseEach: checkSignIns, ...steps });
+      }),
   });
 }

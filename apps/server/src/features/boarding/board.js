@@ -93,7 +93,6 @@ async function boardRiders(work, requests, { validatorOf, networks, wallets, ...
     const [wallet, pass] = [wallets.get(riderOf(scan)), passOf(riderOf(scan))];
     return answerScan(scan, { validator: validatorOf.get(scan.qr), networks, wallet, pass, book });
   });
-  db.holdWrites();
   await book.save(work);
   await saveWallets(work, wallets);
   await recordContact(

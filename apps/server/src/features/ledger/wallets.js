@@ -1,5 +1,6 @@
 import { NETWORK_CODES, toIso } from '@bus-ticket-running/rules';
-import { compiledOnce, insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { sql } from 'kysely';
+import { compiledOnce, insertMany, updateMany } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
@@ -19,13 +20,11 @@ export const findAccounts = (db, userId) =>
     .orderBy('networkCode')
     .execute();
 
-const selectAccounts = compiledOnce((db, userIds) =>
-  db
-    .selectFrom('passAccounts')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'networkCode', 'balanceIdr', 'owedIdr', 'updatedAt', 'points', 'xp', 'deletedAt'])
-    .where(isAnyOf('userId', userIds))
-    .where(isAnyOf('users.id', userIds)),
+const selectAccounts = compiledOnce(
+  (db, userIds) => sql`
+    select user_id, network_code, balance_idr, owed_idr, updated_at, points, xp, deleted_at
+    from users cross join lateral (select * from pass_accounts where user_id = users.id offset 0) account
+    where id = any(${userIds})`,
 );
 
 /** Locks these riders and gives their wallets by user id, for `saveWallets`. Open a rider's only once at a time. */

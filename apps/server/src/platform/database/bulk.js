@@ -15,25 +15,34 @@ function toSqlName(name) {
 }
 const quoted = (name) => `"${toSqlName(name)}"`;
 
-function recordset(table, rows) {
-  const names = Object.keys(rows[0]);
+/** Gives a function that names a row's fields as their columns, keeping only `names`. */
+function asRecord(names) {
   const columns = names.map(toSqlName);
-  const records = rows.map((row) => {
-    const record = {};
-    names.forEach((name, index) => (record[columns[index]] = row[name]));
+  const shape = { ...Object.fromEntries(columns.map((column) => [column, null])) };
+  return (row) => {
+    const record = { ...shape };
+    for (let index = 0; index < names.length; index += 1) record[columns[index]] = row[names[index]];
     return record;
-  });
-  return {
-    names,
-    source: `json_populate_recordset(null::${quoted(table)}, $1)`,
-    values: [JSON.stringify(records)],
   };
 }
 
+const writers = new Map();
+
+/** The `{text, toRecord}` that writes these fields, made once. */
+function writerFor(purpose, names, writeText) {
+  const key = `${purpose} ${names}`;
+  if (!writers.has(key)) writers.set(key, { text: writeText(), toRecord: asRecord(names) });
+  return writers.get(key);
+}
+
 function insertion(table, rows, suffix) {
-  const { names, source, values } = recordset(table, rows);
-  const list = names.map(quoted).join(', ');
-  return [`insert into ${quoted(table)} (${list}) select ${list} from ${source} ${suffix}`, values];
+  const names = Object.keys(rows[0]);
+  const { text, toRecord } = writerFor(`insert ${table} ${suffix}`, names, () => {
+    const list = names.map(quoted).join(', ');
+    const source = `json_populate_recordset(null::${quoted(table)}, $1)`;
+    return `insert into ${quoted(table)} (${list}) select ${list} from ${source} ${suffix}`;
+  });
+  return [text, [JSON.stringify(rows.map(toRecord))]];
 }
 
 /** Inserts rows that all have the first one's fields, in order. `suffix` is SQL text for `on conflict`. */
@@ -45,17 +54,20 @@ export async function insertMany(db, table, rows, suffix = '') {
 export const insertManyReturning = async (db, table, rows, suffix) =>
   rows.length > 0 ? db.fetch(...insertion(table, rows, suffix)) : [];
 
-/** Sets the other fields of rows that all have the first one's fields, found by `keys`. */
+/** Sets the other fields of rows that all have the first one's fields, found by `keys`: ids or text. */
 export async function updateMany(db, table, rows, keys = ['id']) {
   if (rows.length === 0) return;
-  const { names, source, values } = recordset(table, rows);
-  const changes = names.filter((name) => !keys.includes(name)).map(quoted);
-  const assignments = changes.map((column) => `${column} = fresh.${column}`).join(', ');
-  const match = keys.map((key) => `stored.${quoted(key)} = fresh.${quoted(key)}`).join(' and ');
-  // The second test makes every plan go straight to these rows, however it joins.
-  const where = `${match} and stored.${quoted(keys[0])} = any($2)`;
-  await db.send(`update ${quoted(table)} stored set ${assignments} from ${source} fresh where ${where}`, [
-    ...values,
-    rows.map((row) => row[keys[0]]),
-  ]);
+  const names = Object.keys(rows[0]).filter((name) => !keys.includes(name));
+  // Each stored row looks its changes up. A join would be planned badly for a table that was once small.
+  const { text, toRecord } = writerFor(`update ${table} ${keys}`, names, () => {
+    const list = names.map(quoted).join(', ');
+    const key = `concat_ws(' ', ${keys.map((name) => `stored.${quoted(name)}`).join(', ')})`;
+    return `update ${quoted(table)} stored
+      set (${list}) = (select ${list} from jsonb_populate_record(null::${quoted(table)}, $1::jsonb -> ${key}))
+      where ${quoted(keys[0])} = any($2) and $1::jsonb ? ${key}`;
+  });
+  // With no prototype it is a plain table, so V8 builds no new class for each id.
+  const changes = Object.create(null);
+  for (const row of rows) changes[keys.map((name) => row[name]).join(' ')] = toRecord(row);
+  await db.send(text, [JSON.stringify(changes), rows.map((row) => row[keys[0]])]);
 }

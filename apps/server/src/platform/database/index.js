@@ -7,6 +7,7 @@ export { compiledOnce } from './compiled.js';
 export { isWithin, localTime } from './localTime.js';
 export { migrate, takeStartupTurn } from './migrate.js';
 export { pageQuery, paginate, toPage, wholeList } from './pages.js';
+export { keepPlans } from './session.js';
 export { hasWords, isNamedLike } from './words.js';
 
 const DEADLOCK = '40P01';

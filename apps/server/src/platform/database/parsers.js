@@ -18,13 +18,18 @@ function toFieldName({ name }) {
   return fieldNames.get(name);
 }
 
-/** Objects with camel-case fields, from a result whose rows are arrays. */
-export function toObjects({ fields = [], rows = [] }) {
-  const names = rows.length > 0 ? fields.map(toFieldName) : [];
-  const shape = Object.fromEntries(names.map((name) => [name, null]));
-  return rows.map((values) => {
+const asGiven = () => (value) => value;
+
+/** Gives a function from a row's values, as an array, to an object with camel-case fields. */
+export function createRowReader(fields, parserOf = asGiven) {
+  const [names, parse] = [fields.map(toFieldName), fields.map(parserOf)];
+  const shape = { ...Object.fromEntries(names.map((name) => [name, null])) };
+  return (values) => {
     const row = { ...shape };
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    for (let index = 0; index < names.length; index += 1)
+      row[names[index]] = values[index] === null ? null : parse[index](values[index]);
     return row;
-  });
+  };
 }
+
+export const toObjects = ({ fields, rows }) => (rows?.length > 0 ? rows.map(createRowReader(fields)) : []);

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { Outage } from '../outage.js';
 import { StartupError } from '../startupError.js';
 import { startLookout } from './lookout.js';
-import { parsers, toObjects } from './parsers.js';
+import { createRunner, getTypeParser } from './roundTrips.js';
 
 const CONNECT_WITHIN_MS = 5000;
 // The lookout ends this wait when the database is away, so it only sheds overload.
@@ -11,24 +11,8 @@ const POOL_WAIT_MS = 10_000;
 const LOCK_WAIT_MS = 5000;
 // Frees the locks of a server that froze or was cut off in the middle of a transaction.
 const IDLE_IN_TRANSACTION_MS = 30_000;
-// Fixed statements find a few rows by key. Reports and migrations may take as long as they need.
-const FIXED_STATEMENT_MS = 15_000;
 // Connection trouble, no resources, a shutdown, failing storage; read-only, idle too long, a lock's wait.
 const OUTAGE_CODES = /^(08|53|57|58|25006|25P03|55P03)/;
-
-/** Statements sent in one turn leave in one packet: the write costs more than the statement. */
-function holdWritesThisTurn(socket) {
-  if (socket.writableCorked) return;
-  socket.cork();
-  // A tick queued from a promise runs once every pending promise has.
-  queueMicrotask(() => process.nextTick(() => socket.uncork()));
-}
-
-const statementNames = new Map();
-function nameOf(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
-}
 
 export async function connectPostgres({ url, poolSize, log }) {
   const connection = {
@@ -38,7 +22,7 @@ export async function connectPostgres({ url, poolSize, log }) {
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    types: { getTypeParser: (oid) => parsers[oid] ?? pg.types.getTypeParser(oid) },
+    types: { getTypeParser },
     // Our queries fetch a few rows by key, where compiling or scanning only ever loses.
     options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   };
@@ -54,37 +38,29 @@ export async function connectPostgres({ url, poolSize, log }) {
     throw new StartupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
 
-  // Pipelining sends a transaction's independent statements in one round trip. Idle connections stay,
-  // or the first rush after a lull would have to sign in and plan everything again.
+  // Idle connections stay, or the first rush after a lull would have to sign in and plan everything again.
   const pool = new pg.Pool({
     ...connection,
     connectionTimeoutMillis: POOL_WAIT_MS,
     stream: newSocket,
     max: poolSize,
-    pipeline: true,
     idleTimeoutMillis: 0,
   });
   const broken = new WeakSet();
-  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
+  const runners = new WeakMap();
+  pool.on('connect', (client) => {
+    runners.set(client, createRunner(client));
+    client.on('error', () => broken.add(client));
+  });
   pool.on('error', () => {});
 
-  async function runOn(client, text, values, isFixed) {
-    const { stream } = client.connection;
-    holdWritesThisTurn(stream);
-    try {
-      const result = await client.query({
-        text,
-        values,
-        rowMode: 'array',
-        name: isFixed ? nameOf(text) : undefined,
-        query_timeout: isFixed ? FIXED_STATEMENT_MS : undefined,
+  const runOn = (client, text, values, isFixed) =>
+    runners
+      .get(client)(text, values, isFixed)
+      .catch((error) => {
+        if (client.connection.stream.destroyed || OUTAGE_CODES.test(error.code)) broken.add(client);
+        throw broken.has(client) ? new Outage('The database did not finish', error) : error;
       });
-      return { rows: toObjects(result), count: result.rowCount ?? 0 };
-    } catch (error) {
-      if (stream.destroyed || OUTAGE_CODES.test(error.code)) broken.add(client);
-      throw broken.has(client) ? new Outage('The database did not finish', error) : error;
-    }
-  }
 
   return {
     async withConnection(action) {

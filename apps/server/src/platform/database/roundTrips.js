@@ -1,0 +1,125 @@
+import pg from 'pg';
+import { createRowReader, parsers, toObjects } from './parsers.js';
+
+// Fixed statements find a few rows by key. Reports and migrations may take as long as they need.
+const FIXED_STATEMENTS_MS = 15_000;
+
+export const getTypeParser = (oid) => parsers[oid] ?? pg.types.getTypeParser(oid);
+
+const statementNames = new Map();
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+/**
+ * A custom query, as pg-cursor is. Its statements go in one packet, come back in one, and succeed or fail
+ * together. With pg's own pipeline the database describes and flushes each, which costs more than the statement.
+ *
+ * @param readers how to read the rows of each statement that this connection has prepared
+ */
+class RoundTrip {
+  #results = [];
+  #rows = [];
+
+  constructor(statements, readers, resolve, reject) {
+    Object.assign(this, { statements, readers, resolve, handleError: reject });
+  }
+
+  get #current() {
+    return this.statements[this.#results.length];
+  }
+
+  submit(connection) {
+    connection.stream.cork();
+    for (const statement of this.statements) {
+      const { text, values, isFixed } = statement;
+      const name = isFixed ? nameOf(text) : '';
+      const isPrepared = isFixed && this.readers.has(text);
+      if (isPrepared) {
+        statement.readRow = this.readers.get(text);
+      } else {
+        // A round trip that failed may have got as far as preparing it.
+        if (isFixed) connection.close({ type: 'S', name });
+        connection.parse({ name, text });
+      }
+      connection.bind({ statement: name, values });
+      if (!isPrepared) connection.describe({ type: 'P' });
+      connection.execute();
+    }
+    connection.sync();
+    connection.stream.uncork();
+  }
+
+  handleRowDescription({ fields }) {
+    this.#current.readRow = createRowReader(fields, ({ dataTypeID }) => getTypeParser(dataTypeID));
+  }
+
+  handleDataRow({ fields }) {
+    this.#rows.push(fields);
+  }
+
+  handleCommandComplete({ text: tag }) {
+    const { text, isFixed, readRow } = this.#current;
+    if (isFixed) this.readers.set(text, readRow);
+    this.#results.push({ rows: this.#rows, readRow, count: Number(tag.slice(tag.lastIndexOf(' '))) || 0 });
+    this.#rows = [];
+  }
+
+  handleReadyForQuery() {
+    this.resolve(this.#results);
+  }
+}
+
+/** Text with no values may be several statements, which only the simple protocol takes. */
+const isScript = ({ values, isFixed }) => !isFixed && values.length === 0;
+
+/** Gives `run(text, values, isFixed)` for one connection. Statements run in order, and those of one turn together. */
+export function createRunner(client) {
+  const readers = new Map();
+  const waiting = [];
+  let isSending = false;
+
+  async function sendScript([{ text }]) {
+    const last = [await client.query({ text, rowMode: 'array' })].flat().at(-1);
+    return [{ rows: toObjects(last), count: last.rowCount ?? 0 }];
+  }
+
+  async function sendTogether(statements) {
+    const isBrief = statements.every(({ isFixed }) => isFixed);
+    const timer = isBrief ? setTimeout(() => client.connection.stream.destroy(), FIXED_STATEMENTS_MS) : null;
+    try {
+      const results = await new Promise((resolve, reject) => {
+        client.query(new RoundTrip(statements, readers, resolve, reject));
+      });
+      return results.map(({ rows, readRow, count }) => ({ rows: readRow ? rows.map(readRow) : rows, count }));
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function sendWaiting() {
+    while (waiting.length > 0) {
+      const scriptAt = waiting.findIndex(isScript);
+      const statements = waiting.splice(0, scriptAt === -1 ? waiting.length : Math.max(1, scriptAt));
+      await (scriptAt === 0 ? sendScript : sendTogether)(statements).then(
+        (results) => statements.forEach(({ resolve }, index) => resolve(results[index])),
+        (error) => statements.forEach(({ reject }) => reject(error)),
+      );
+      await endOfTurn();
+    }
+    isSending = false;
+  }
+
+  return (text, given = [], isFixed = false) =>
+    new Promise((resolve, reject) => {
+      const values = given.map(pg.utils.prepareValue);
+      waiting.push({ text, values, isFixed, resolve, reject, readRow: undefined });
+      if (isSending) return;
+      isSending = true;
+      endOfTurn().then(sendWaiting);
+    });
+}
+
+// A tick queued from a promise runs once every pending promise has.
+const endOfTurn = () => new Promise((resolve) => queueMicrotask(() => process.nextTick(resolve)));
