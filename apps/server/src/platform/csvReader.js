@@ -5,7 +5,7 @@ import { CsvError, parse } from 'csv-parse';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINES_ABOVE_HEADINGS = 30;
 const MAX_LINE_BYTES = 10_000;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 4 * 1024;
 
 /** Without padding, the quotes that padding hid from the parser, or a spreadsheet's `="007"` and `'007`. */
 export const tidyCell = (cell) =>

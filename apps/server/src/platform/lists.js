@@ -12,3 +12,6 @@ export function groupBy(items, keyOf) {
 }
 
 export const distinct = (items) => [...new Set(items)];
+
+export const slicesOf = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));

@@ -23,7 +23,11 @@ test('a rider can download their redemptions and badges, and deleting leaves no 
     ['First Ride'],
   );
 
+  const holders = async () =>
+    (await admin.listAllBadges()).items.find(({ name }) => name === 'First Ride').holders;
+  assert.equal(await holders(), 1);
   await rider.deleteMe();
+  assert.equal(await holders(), 0);
   await server.sweep();
   const { items } = await admin.listAllRedemptions({ rewardId: cap.id });
   assert.deepEqual(

@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
 
+// "order by" has a million trips summed by sorting, not hashing.
 export const boardingChecks = {
   'Each paid trip was charged its fare once, and nothing else was': sql`
     select coalesce(id, ref_id) as id from trips
     full join (
-      select ref_id, -sum(delta_idr) as charged from money_ledger where kind in ('fare', 'fare_refund') group by 1
+      select ref_id, -sum(delta_idr) as charged from money_ledger where kind in ('fare', 'fare_refund')
+      group by 1 order by 1
     ) ledger on ref_id = id
     where id is null or coalesce(charged, 0) <> case when status = 'paid' then fare_idr else 0 end`,
 
   'Each trip earned its points once': sql`
     select coalesce(id, ref_id) as id from trips
-    full join (select ref_id, sum(delta) as earned from points_ledger where reason = 'trip' group by 1) ledger
-      on ref_id = id
+    full join (
+      select ref_id, sum(delta) as earned from points_ledger where reason = 'trip' group by 1 order by 1
+    ) ledger on ref_id = id
     where coalesce(earned, 0) is distinct from points_earned`,
 
   "Each rider's debt is the sum of their owed rides": sql`

@@ -41,6 +41,23 @@ export const rankedEntries = (db) =>
     ),
   );
 
+const BIBS_AT_ONCE = 100;
+
+/** Yields a query's entries that have a BIB, a few at a time, so that scans are answered in between. */
+export async function* inOrderOfBib(query, categories, count = BIBS_AT_ONCE) {
+  for (const category of categories) {
+    for (let after = 0; after < category.lastBibNumber; after += count) {
+      const some = await query
+        .where('categoryId', '=', category.id)
+        .where('bibNumber', '>', after)
+        .where('bibNumber', '<=', after + count)
+        .orderBy('bibNumber')
+        .execute();
+      yield { category, some };
+    }
+  }
+}
+
 export async function findEntry(db, query, id) {
   const row = orNotFound(await query.where('registrations.id', '=', id).executeTakeFirst());
   return (await withEvents(db, [row]))[0];

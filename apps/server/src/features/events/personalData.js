@@ -5,7 +5,7 @@ import { lockEvents, placeIn, withEvents } from './events.js';
 import { cancelEntries } from './lifeCycle.js';
 import { endWaiting } from './places.js';
 
-const liveEntriesOf = (db, userId) => entries(db).where('userId', '=', userId).where(isLive).execute();
+const liveEntriesOf = (db, userId) => entries(db).where('userId', '=', userId).where(isLive);
 const waitingOf = (db, userId) =>
   db.selectFrom('waitingList').selectAll().where('userId', '=', userId).execute();
 
@@ -20,7 +20,8 @@ const refundOf = (entry, now) =>
 
 /** The entries that a deletion would cancel, each with what it gives back. */
 export async function findHeldEntries({ db, now }, userId) {
-  const live = await withEvents(db, await liveEntriesOf(db, userId));
+  const withoutResult = liveEntriesOf(db, userId).where('resultSource', 'is', null);
+  const live = await withEvents(db, await withoutResult.execute());
   return live
     .filter((entry) => isFreed(entry, now))
     .map((entry) => ({
@@ -34,7 +35,7 @@ export async function findHeldEntries({ db, now }, userId) {
 
 export async function eraseEntries(work, userId) {
   const { db, now } = work;
-  const [known, waited] = await Promise.all([liveEntriesOf(db, userId), waitingOf(db, userId)]);
+  const [known, waited] = await Promise.all([liveEntriesOf(db, userId).execute(), waitingOf(db, userId)]);
   // All at once, to take them in order. Until then a place may still be offered.
   const events = await lockEvents(
     work,

@@ -23,7 +23,7 @@ export const bookingChecks = {
     full join (
       select ref_id, user_id, -sum(delta) as charged, sum(abs(xp_delta)) as xp, count(*) as entries
       from points_ledger
-      where reason = 'booking' or (reason = 'refund' and ref_id in (select id from bookings))
+      where reason = 'booking' or (reason = 'refund' and exists (select from bookings where bookings.id = ref_id))
       group by 1, 2
     ) ledger on (ref_id, ledger.user_id) = (booking.id, booking.user_id)
     where (charged, xp, entries) is distinct from

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+// A partition starts with a hash only because integers sort much faster than ids.
 export const ledgerChecks = {
   'Each balance is the sum of its ledger rows': sql`
     select user_id as id from pass_accounts
@@ -10,7 +11,7 @@ export const ledgerChecks = {
   'Each money row carries on from the one before': sql`
     select id from (
       select id, balance_after_idr - delta_idr as claimed,
-        lag(balance_after_idr, 1, 0) over (partition by user_id, network_code order by created_at, id) as actual
+        lag(balance_after_idr, 1, 0) over (partition by uuid_hash(user_id), user_id, network_code order by created_at, id) as actual
       from money_ledger) chain
     where claimed <> actual`,
 
@@ -31,7 +32,7 @@ export const ledgerChecks = {
   'Each points row carries on from the one before': sql`
     select id from (
       select id, balance_after - delta as claimed,
-        lag(balance_after, 1, 0) over (partition by user_id order by id) as actual
+        lag(balance_after, 1, 0) over (partition by uuid_hash(user_id), user_id order by id) as actual
       from points_ledger) chain
     where claimed <> actual`,
 };

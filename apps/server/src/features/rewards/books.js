@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { holdersOfBadge } from './badges/tallies.js';
 
 export const rewardChecks = {
   "Each reward's stock taken is its redemptions that stand": sql`
@@ -32,4 +33,7 @@ export const rewardChecks = {
       select ref_id as id, sum(delta) as returned from points_ledger where reason = 'refund' group by 1
     ) ledger using (id)
     where coalesce(returned, 0) <> case when status = 'cancelled' then cost_points else 0 end`,
+
+  "Each badge's count of holders is the riders who hold it": sql`
+    select id from badges where ${holdersOfBadge} <> (select count(*) from user_badges where badge_id = badges.id)`,
 };

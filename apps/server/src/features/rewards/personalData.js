@@ -1,9 +1,16 @@
+import { tallyHolders } from './badges/tallies.js';
 import { undoRedemption } from './lifeCycle.js';
 import { presentToRider, redemptionsOf } from './redemptions.js';
 
 /** What a deletion would take away: parcels not yet sent, and codes, which may not have been used. */
 export async function findHeldRewards({ db }, userId) {
-  const held = await redemptionsOf(db, userId).where('status', 'in', ['requested', 'issued']).execute();
+  const held = await db
+    .selectFrom('redemptions')
+    .innerJoin('rewards', 'rewards.id', 'rewardId')
+    .select(['redemptions.id', 'name'])
+    .where('userId', '=', userId)
+    .where('status', 'in', ['requested', 'issued'])
+    .execute();
   return held.map(({ id, name }) => ({ id, kind: 'reward', name, refundIdr: 0, refundTo: 'claim' }));
 }
 
@@ -19,7 +26,8 @@ export async function eraseUser(work, userId) {
     .set({ shippingAddress: null, shippingNote: null, cancelReason: null })
     .where('userId', '=', userId)
     .execute();
-  await db.deleteFrom('userBadges').where('userId', '=', userId).execute();
+  const lost = await db.deleteFrom('userBadges').where('userId', '=', userId).returning('badgeId').execute();
+  await tallyHolders(db, lost, -1);
 }
 
 export async function exportUser(call, userId) {

@@ -8,11 +8,12 @@ import { freshSync, linksOf } from './syncing.js';
 const NEVER_LINKED = { status: null, lastSyncAt: null, pending: 0, synced: 0, failed: 0 };
 
 export async function listConnections({ db, caller }) {
-  const countOf = (status) => sql`count(*) filter (where sync.status = ${status}) as ${sql.id(status)}`;
+  const countOf = (status) => sql`(
+    select count(*) from run_syncs sync
+    where (sync.user_id, sync.platform, sync.status) = (link.user_id, link.platform, ${status})) as ${sql.id(status)}`;
   const { rows } = await sql`
-    select platform, link.status, last_sync_at, ${sql.join(['pending', 'synced', 'failed'].map(countOf))}
-    from fitness_links link left join run_syncs sync using (user_id, platform)
-    where user_id = ${caller.id} group by 1, 2, 3`.execute(db);
+    select platform, status, last_sync_at, ${sql.join(['pending', 'synced', 'failed'].map(countOf))}
+    from fitness_links link where user_id = ${caller.id}`.execute(db);
   const items = [...fitnessPlatforms].map(([platform, { name }]) => ({
     platform,
     name,

@@ -9,10 +9,10 @@ export function hasWords(columns, search) {
 
 const MAX_NAME_WORDS = 5;
 
-/** A word of the user's name starts with each word of `search`. The left side is the index users_by_name. */
-export function isNamedLike(search) {
+/** A word of the name starts with each word of `search`. The left side is what the names' indexes hold. */
+export function isNamedLike(search, column = 'displayName') {
   const words = search.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.slice(0, MAX_NAME_WORDS);
   if (!words) return sql`false`;
-  return sql`to_tsvector('simple', regexp_replace(display_name, '[[:punct:]]', ' ', 'g'))
+  return sql`to_tsvector('simple', regexp_replace(${sql.ref(column)}, '[[:punct:]]', ' ', 'g'))
     @@ to_tsquery('simple', ${words.map((word) => `${word}:*`).join(' & ')})`;
 }

@@ -1,14 +1,12 @@
-import { readBib, whyNotCheckIn } from '@bus-ticket-running/rules';
+import { whyNotCheckIn } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { hasWords, paginate } from '../../../platform/database/index.js';
+import { paginate } from '../../../platform/database/index.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { notify } from '../../inbox/index.js';
 import { entryMessage, findEntry, isOnRecord, lockEntries, rankedEntries, withBib } from '../entries.js';
 import { categoryOf, findOwnEvent, mayManage, placeIn } from '../events.js';
 import { cancelEntries } from '../lifeCycle.js';
-
-const PHONE_DIGITS_TO_SEARCH = 7;
-const IN_ORDER_OF_ENTRY = { by: ['registrations.id'], direction: 'asc' };
+import { IN_ORDER_OF_ENTRY, matchEntrants } from './entrantSearch.js';
 
 export const entrants = (db) =>
   rankedEntries(db)
@@ -31,16 +29,11 @@ export const presentEntrant = (entry) => ({
   canCancel: whyNotRemove(entry) === null,
 });
 
-function matches(event, search) {
-  const digits = search.replace(/[\s().+-]/g, '');
-  if (/^\d+$/.test(digits) && digits.length >= PHONE_DIGITS_TO_SEARCH) {
-    return sql`strpos(phone, ${digits.replace(/^0+/, '')}) > 0`;
-  }
-  const bib = readBib(search, event.categories);
-  if (!bib) return hasWords(['displayName', 'bibName', 'email'], search);
-  const hasNumber = sql`bib_number = ${bib.number}`;
-  return bib.category ? sql`${hasNumber} and category_id = ${bib.category.id}` : hasNumber;
-}
+/** Holds have no index of their own, which would slow a rush, but pending payments have. */
+const hasStatus = (status) =>
+  status === 'pending_payment'
+    ? sql`status = ${status} and registrations.id = any(array(select ref_id from payments where status = 'pending'))`
+    : sql`status = ${status}`;
 
 export async function listEntrants(
   call,
@@ -51,13 +44,13 @@ export async function listEntrants(
   const query = entrants(call.db)
     .where('eventId', '=', id)
     .where(isOnRecord)
-    .$if(search, (all) => all.where(matches(event, search)))
     .$if(categoryCode, (all) => all.where('categoryId', '=', categoryOf(event, categoryCode).id))
-    .$if(status, (all) => all.where('status', '=', status))
+    .$if(status, (all) => all.where(hasStatus(status)))
     .$if(packCollected !== undefined, (all) => all.where('packCollectedAt', isSet(packCollected), null))
     .$if(checkedIn !== undefined, (all) => all.where('checkedInAt', isSet(checkedIn), null));
+  const found = search ? query.where(await matchEntrants(query, event, search, page)) : query;
   const present = (row) => presentEntrant(placeIn(event, row));
-  return paginate(query, page, { order: IN_ORDER_OF_ENTRY, present });
+  return paginate(found, page, { order: IN_ORDER_OF_ENTRY, present });
 }
 
 async function findEntrant({ db, caller }, id, isAllowed = mayManage) {

@@ -2,12 +2,10 @@ import { formatBib, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rule
 import { formatDuration } from '@bus-ticket-running/text';
 import parsePhoneNumber from 'libphonenumber-js';
 import { csvFile } from '../../../platform/csvFile.js';
-import { hasGoodBib } from '../entries.js';
+import { mapInTurns } from '../../../platform/turns.js';
+import { hasGoodBib, inOrderOfBib } from '../entries.js';
 import { categoryOf, findOwnEvent } from '../events.js';
 import { entrants } from './entrants.js';
-
-// Read a little at a time, so that scans are answered in between.
-const ROWS_AT_ONCE = 100;
 
 /** `0812-3456-7890`: with its dashes a spreadsheet takes it for text, and keeps the zero. */
 function spellPhone(number) {
@@ -45,17 +43,10 @@ export async function exportStartList(call, { id, categoryCode }) {
   const event = await findOwnEvent(call, id);
   const columns = columnsOf(event);
   const rows = [Object.keys(columns)];
-  for (const category of categoryCode ? [categoryOf(event, categoryCode)] : event.categories) {
-    for (let after = 0; after < category.lastBibNumber; after += ROWS_AT_ONCE) {
-      const entries = await entrants(call.db)
-        .where('categoryId', '=', category.id)
-        .where('bibNumber', '>', after)
-        .where('bibNumber', '<=', after + ROWS_AT_ONCE)
-        .where(hasGoodBib)
-        .orderBy('bibNumber')
-        .execute();
-      rows.push(...entries.map((entry) => Object.values(columns).map((cellOf) => cellOf(entry, category))));
-    }
+  const categories = categoryCode ? [categoryOf(event, categoryCode)] : event.categories;
+  for await (const { category, some } of inOrderOfBib(entrants(call.db).where(hasGoodBib), categories)) {
+    const toRow = (entry) => Object.values(columns).map((cellOf) => cellOf(entry, category));
+    rows.push(...(await mapInTurns(some, toRow)));
   }
   return csvFile(`start-list-${[event.name, categoryCode].filter(Boolean).join('-')}.csv`, rows);
 }

@@ -1,10 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { formatBib, holdsBib, readResult } from '@bus-ticket-running/rules';
 import { messages } from '@bus-ticket-running/text';
-import { sql } from 'kysely';
 import { updateMany } from '../../../platform/database/index.js';
-import { indexBy } from '../../../platform/lists.js';
+import { slicesOf } from '../../../platform/lists.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
-import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
+import { mapInTurns } from '../../../platform/turns.js';
+import { nameOfUser } from '../../../platform/userRows.js';
+import { inOrderOfBib } from '../entries.js';
+import { categoryOf, findOwnEvent, lockOwnEvent, placeIn } from '../events.js';
 import { getEntrant, lockEntrant } from '../organiser/entrants.js';
 import { queueTask } from '../tasks.js';
 import { rankCategories } from './leaderboard.js';
@@ -12,6 +15,7 @@ import { readResultsFile } from './read.js';
 
 const MAX_PROBLEMS_LISTED = 1000;
 const MAX_VALUE_SHOWN = 80;
+const ROWS_AT_ONCE = 500;
 
 function checkTakesResults(event) {
   if (event.cancelledAt) throw new Refusal('event_cancelled');
@@ -22,7 +26,7 @@ function checkTakesResults(event) {
 /** Saves `{entry, status, resultSec}` results in a locked event. Points and messages follow as a task. */
 async function saveResults(work, event, results) {
   if (results.length === 0) return;
-  const rows = results.map(({ entry, status, resultSec }) => ({
+  const toRow = ({ entry, status, resultSec }) => ({
     id: entry.id,
     status,
     resultSec,
@@ -30,22 +34,28 @@ async function saveResults(work, event, results) {
     isResultNew: true,
     // With its official result removed, an entry falls back on its runs.
     areRunsStale: status === 'confirmed',
-  }));
-  await updateMany(work.db, 'registrations', rows);
+  });
+  for (const some of slicesOf(results, ROWS_AT_ONCE)) {
+    await updateMany(work.db, 'registrations', some.map(toRow));
+    await nextTurn();
+  }
   await rankCategories(
     work,
-    results.map(({ entry }) => ({ ...entry, event })),
+    results.map(({ entry }) => entry),
   );
   await queueTask(work, event, 'results');
 }
 
 async function findEntriesByBib(db, event) {
-  const codeOf = new Map(event.categories.map(({ id, code }) => [id, code]));
-  const { rows } = await sql`
-    select id, user_id, event_id, category_id, bib_number, status, result_sec, result_source,
-      (select display_name from users where id = user_id) as runner_name
-    from registrations where event_id = ${event.id} and bib_number is not null`.execute(db);
-  return indexBy(rows, (entry) => formatBib(codeOf.get(entry.categoryId), entry.bibNumber));
+  const entries = db
+    .selectFrom('registrations')
+    .select(['id', 'userId', 'eventId', 'categoryId', 'bibNumber', 'status', 'resultSec', 'resultSource'])
+    .select(nameOfUser('userId').as('runnerName'));
+  const entryOf = new Map();
+  for await (const { category, some } of inOrderOfBib(entries, event.categories, ROWS_AT_ONCE)) {
+    for (const entry of some) entryOf.set(formatBib(category.code, entry.bibNumber), placeIn(event, entry));
+  }
+  return entryOf;
 }
 
 function changeOf(entry, { status, resultSec }) {
@@ -61,7 +71,7 @@ function wordProblem({ line, code, value }) {
 
 async function matchWithEntries(db, event, file, { skipUnmatched }) {
   const entryOf = await findEntriesByBib(db, event);
-  const rows = file.rows.map((row) => {
+  const rows = await mapInTurns(file.rows, (row) => {
     const entry = entryOf.get(row.bib);
     return { ...row, entry, runnerName: entry?.runnerName ?? null, change: changeOf(entry, row) };
   });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { distinct, groupBy } from '../../../platform/lists.js';
 import { nameOfUser } from '../../../platform/userRows.js';
-import { followedBy } from '../../community/index.js';
+import { followedBy, isFollowing } from '../../community/index.js';
 import { categoryOf, findVisibleEvent } from '../events.js';
 
 const BEST_FIRST = { by: ['rank', 'bibNumber'], direction: 'asc' };
@@ -89,7 +89,10 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
   const board = db
     .selectFrom('leaderboardEntries')
     .selectAll()
-    .select([nameOfUser('userId').as('displayName'), sql`user_id in ${followed}`.as('isFollowed')])
+    .select([
+      nameOfUser('userId').as('displayName'),
+      isFollowing(caller.id, sql.ref('userId')).as('isFollowed'),
+    ])
     .where('categoryId', '=', category.id);
   const isFriend = sql`user_id = any(array${followed} || ${caller.id}::uuid)`;
   const present = (row) => ({

@@ -1,4 +1,5 @@
 import { formatBib, readBib, readRaceTime, readResult, readResultStatus } from '@bus-ticket-running/rules';
+import { mapInTurns } from '../../../platform/turns.js';
 import { chooseColumns, scoreHeadings } from './columns.js';
 import { readSheet, SheetProblem } from './sheet.js';
 
@@ -49,11 +50,11 @@ function readRow(cells, { indexes, isAligned, categories, chosenCategory }) {
   return result.code ? result : { ...result, bib: formatBib(category.code, bib.number) };
 }
 
-function readRows(sheet, context) {
+async function readRows(sheet, context) {
   const [rows, problems, seen] = [[], [], new Set()];
   let needsCategory = false;
-  for (const { line, cells } of sheet.rows) {
-    const read = readRow(cells, context);
+  const lines = await mapInTurns(sheet.rows, ({ line, cells }) => ({ line, read: readRow(cells, context) }));
+  for (const { line, read } of lines) {
     if (read?.code === 'category_needed') {
       if (!needsCategory) problems.push({ line, ...read });
       needsCategory = true;
@@ -76,7 +77,7 @@ export async function readResultsFile(bytes, { categories, chosenCategory, ...ch
     const { indexes, chosen, problems } = chooseColumns(sheet, choices);
     if (problems.length > 0) return { columns: sheet.columns, chosen, rows: [], problems };
     const isAligned = createAlignmentCheck(sheet, indexes.timeColumn);
-    const read = readRows(sheet, { indexes, isAligned, categories, chosenCategory });
+    const read = await readRows(sheet, { indexes, isAligned, categories, chosenCategory });
     return { columns: sheet.columns, chosen, ...read };
   } catch (error) {
     if (!(error instanceof SheetProblem)) throw error;

@@ -8,6 +8,7 @@ import { invalidField, orNotFound, Refusal } from '../../../platform/refusal.js'
 import { isVisibleTo } from '../../community/index.js';
 import { awardBadges } from './awards.js';
 import { measureUser } from './measures.js';
+import { holdersOfBadge } from './tallies.js';
 
 const badges = (db) =>
   db
@@ -25,10 +26,7 @@ const badgesFor = (db, userId) =>
     .where('published', '=', true);
 
 const managedBadges = (db) =>
-  badges(db).select([
-    sql`(select count(*) from user_badges where badge_id = id)`.as('holders'),
-    sql`catch_up_after_id is not null`.as('isCatchingUp'),
-  ]);
+  badges(db).select([holdersOfBadge.as('holders'), sql`catch_up_after_id is not null`.as('isCatchingUp')]);
 
 export async function listBadges(call) {
   const userId = call.caller.id;
