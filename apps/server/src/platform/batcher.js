@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Outage } from './outage.js';
 
 // Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
@@ -5,6 +6,7 @@ const WORTH_A_LANE = 12;
 const PATIENCE_MS = 50;
 // The caller will soon have given up, and a queue of such calls would only grow.
 const LONGEST_WAIT_MS = 10_000;
+const LONGEST_REST_MS = 100;
 
 /**
  * Gathers concurrent calls so that they share their round trips and their commit. A call waits only
@@ -12,8 +14,9 @@ const LONGEST_WAIT_MS = 10_000;
  *
  * @param run takes a list of items and gives a list of results; an `Error` among them fails only its call
  * @param keyOf items with one key run in order, never together
+ * @param givesWay rests a lane for twice as long as its batch took, to leave a busy lock to other work
  */
-export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize = 100 }) {
+export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize = 100, givesWay = false }) {
   let waiting = [];
   let freeLanes = lanes;
   let isScheduled = false;
@@ -53,7 +56,9 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
     if (batch.length === 0) return;
     freeLanes -= 1;
     schedule();
+    const startedAt = performance.now();
     await settle(batch);
+    if (givesWay) await sleep(Math.min(2 * (performance.now() - startedAt), LONGEST_REST_MS));
     batch.forEach((call) => runningKeys.delete(call.key));
     freeLanes += 1;
     schedule();

@@ -53,13 +53,14 @@ async function applyNotices(work, notices) {
 
 /** Gives `applyNotice({providerRef, status, amountIdr})`, for a notice known to be the provider's. */
 export function createNoticeQueue(transact) {
-  const createQueue = () =>
+  const createQueue = (options) =>
     createBatcher({
       keyOf: (notice) => notice.providerRef,
       run: (notices) => transact((work) => applyNotices(work, notices)),
+      ...options,
     });
-  // Freeing what a failed payment held takes locks that paid ones should not wait for.
-  const [applyPaid, applyOther] = [createQueue(), createQueue()];
+  // Freeing what a failed payment held takes locks that paid ones should not wait for, and that buyers need.
+  const [applyPaid, applyOther] = [createQueue(), createQueue({ lanes: 1, givesWay: true })];
   return (notice) => (notice.status === 'paid' ? applyPaid(notice) : applyOther(notice));
 }
 
