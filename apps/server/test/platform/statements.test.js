@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { insertMany, updateMany } from '../../src/platform/database/index.js';
-import { startSuiteServer } from '../support/suite.js';
+import { insertMany, openDatabase, updateMany } from '../../src/platform/database/index.js';
+import { createLog } from '../../src/platform/log.js';
+import { loadSettings } from '../../src/platform/settings.js';
+import { createStorage } from '../support/storage.js';
 
-const { db, transact } = (await startSuiteServer()).newCall();
+const storage = await createStorage();
+const { db, transaction, close } = await openDatabase(
+  await loadSettings(storage.environment),
+  createLog('warn'),
+);
+after(() => close().then(storage.remove));
 await sql`create table seats (bus text, number integer, label text, taken_at timestamptz, primary key (bus, number))`.execute(
   db,
 );
@@ -14,11 +21,11 @@ const seatsOf = (bus) =>
 test('a failed statement undoes those sent with it, and each of them can be sent again', async () => {
   const divide = 'select 6 / $1::integer as share';
   const attempt = (divisor) =>
-    transact(async (work) => {
-      await insertMany(work.db, 'seats', [{ bus: 'again', number: 1 }]);
+    transaction(async (inside) => {
+      await insertMany(inside, 'seats', [{ bus: 'again', number: 1 }]);
       return Promise.all([
-        work.db.fetch(divide, [divisor]),
-        work.db.fetch('select $1::text as word', ['next']),
+        inside.fetch(divide, [divisor]),
+        inside.fetch('select $1::text as word', ['next']),
       ]);
     });
 
@@ -31,9 +38,9 @@ test('a failed statement undoes those sent with it, and each of them can be sent
 test('a write that nobody waits for still fails its transaction', async () => {
   const twice = [1, 1].map((number) => ({ bus: 'twice', number }));
   await assert.rejects(
-    transact(async (work) => {
-      await insertMany(work.db, 'seats', [{ bus: 'twice', number: 2 }]);
-      await insertMany(work.db, 'seats', twice);
+    transaction(async (inside) => {
+      await insertMany(inside, 'seats', [{ bus: 'twice', number: 2 }]);
+      await insertMany(inside, 'seats', twice);
     }),
     { code: '23505' },
   );
@@ -47,9 +54,9 @@ test('a list of changes reaches its own rows and no others', async () => {
     { ...seats[0], label: '"quoted" \\ 🚌', takenAt },
     { ...seats[2], label: null },
   ];
-  await transact(async (work) => {
-    await insertMany(work.db, 'seats', seats);
-    await updateMany(work.db, 'seats', changed, ['bus', 'number']);
+  await transaction(async (inside) => {
+    await insertMany(inside, 'seats', seats);
+    await updateMany(inside, 'seats', changed, ['bus', 'number']);
   });
   assert.deepEqual(await seatsOf('__proto__'), [changed[0], seats[1], changed[1]]);
 });
