@@ -6,42 +6,69 @@ import { ensureDependencies } from './support/dependencies.js';
 import { runNodeTests } from './support/nodeTests.js';
 import { main, npm, projectRoot, step } from './support/run.js';
 
-const tool = (...args) => npm(['exec', '--', ...args], { live: true });
-const mobileScript = (script) => npm(['run', script, '-w', 'apps/mobile'], { live: true, env: EXPO_ENV });
+const tool = (args, options) => npm(['exec', '--', ...args], options);
+const mobileScript = (args, options) =>
+  npm(['run', '-w', 'apps/mobile', ...args], { ...options, env: EXPO_ENV });
 
-// Imported late, as it needs the dependencies.
-const withSamples = async (runTests) =>
-  (await import('../apps/server/test/support/sampleFolder.js')).withSampleFolder(runTests);
+// Playwright's loader for TypeScript would pass every import of the server through a second thread.
+const PLAYWRIGHT_ENV = { PW_DISABLE_TS_ESM: '1' };
+
+function once(task) {
+  let result;
+  return () => (result ??= task());
+}
+
+const builds = once(ensureBuilds);
+const samples = once(async () => {
+  // Imported late, as it needs the dependencies.
+  const { makeSampleFolder } = await import('../apps/server/test/support/sampleFolder.js');
+  return { TEST_SAMPLES_DIR: await step('Loading the samples', makeSampleFolder) };
+});
+
+const packageTests = readdirSync(join(projectRoot, 'packages')).map((name) => `packages/${name}/test`);
 
 const STAGES = {
-  format: () => tool('prettier', '--check', '.'),
-  lint: () => tool('eslint', '--max-warnings=0', '.'),
-  imports: () => tool('depcruise', 'apps', 'packages'),
-  unit: () => runNodeTests(readdirSync(join(projectRoot, 'packages')).map((name) => `packages/${name}/test`)),
-  server: () => withSamples((env) => runNodeTests(['apps/server/test'], env)),
-  phone: () => mobileScript('test'),
-  export: () => mobileScript('export:native'),
-  async browser() {
+  format: (output) => tool(['prettier', '--check', '.'], output),
+  lint: (output) => tool(['eslint', '--max-warnings=0', '.'], output),
+  imports: (output) => tool(['depcruise', 'apps', 'packages'], output),
+  unit: (output) => runNodeTests(packageTests, output),
+  phone: (output) => mobileScript(['test'], output),
+  export: (output) => mobileScript(['export:native', '--', '--no-minify'], output),
+  server: async (output) => runNodeTests(['apps/server/test'], { ...output, env: await samples() }),
+  async browser(output) {
     await ensureBrowser();
-    await ensureBuilds();
-    await withSamples((env) => npm(['exec', '--', 'playwright', 'test'], { live: true, env }));
+    await builds();
+    return tool(['playwright', 'test'], { ...output, env: { ...PLAYWRIGHT_ENV, ...(await samples()) } });
   },
 };
 
+/** The lanes run side by side. The two stages in none then get every core in turn, as they have deadlines. */
+const LANES = [['format', 'lint', 'imports', 'unit'], ['phone'], ['export']];
+
 await main(async () => {
-  const asked = process.argv.slice(2);
-  const unknown = asked.find((name) => !Object.hasOwn(STAGES, name));
+  const named = process.argv.slice(2);
+  const unknown = named.find((name) => !Object.hasOwn(STAGES, name));
   if (unknown)
     throw new Error(`"${unknown}" is not a stage. Choose from: ${Object.keys(STAGES).join(', ')}.`);
+  const isAsked = (name) => named.length === 0 || named.includes(name);
   await ensureDependencies();
 
   // Every stage runs, so that one run shows all that is wrong.
   const failed = [];
-  for (const name of asked.length > 0 ? asked : Object.keys(STAGES)) {
-    await step(`Stage: ${name}`, STAGES[name], { live: true }).catch((error) => {
-      console.error(`✗ ${error.message}`);
-      failed.push(name);
-    });
+  async function runStages(names, output) {
+    for (const name of names.filter(isAsked)) {
+      const runStage = async () => process.stdout.write(await STAGES[name](output));
+      await step(`Stage: ${name}`, runStage, output).catch((error) => {
+        console.error(`✗ ${error.message}`);
+        failed.push(name);
+      });
+    }
   }
+
+  const lanes = LANES.filter((lane) => lane.some(isAsked));
+  await Promise.all(lanes.map((lane) => runStages(lane, { live: lanes.length === 1 })));
+  // A failure here is told by the stage that needs the result.
+  await Promise.allSettled([isAsked('browser') && builds(), isAsked('server') && samples()]);
+  await runStages(['server', 'browser'], { live: true });
   if (failed.length > 0) throw new Error(`Failed. Run these again with: npm test -- ${failed.join(' ')}`);
 });

@@ -7,7 +7,7 @@ await main(async () => {
   await ensureDependencies();
   const postgres = await step('Starting a throwaway PostgreSQL', startPostgres);
   try {
-    await runNodeTests(['apps/server/test'], { TEST_DATABASE_URL: postgres.url });
+    await runNodeTests(['apps/server/test'], { live: true, env: { TEST_DATABASE_URL: postgres.url } });
   } finally {
     postgres.stop();
   }

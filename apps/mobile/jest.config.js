@@ -19,4 +19,8 @@ const onPlatform = (platform) => ({
   clearMocks: true,
 });
 
-module.exports = { projects: ['android', 'ios'].map(onPlatform) };
+module.exports = {
+  projects: ['android', 'ios'].map(onPlatform),
+  // React Native loads its parts on first use, so on a cold cache a test waits for Babel.
+  testTimeout: 180_000,
+};

@@ -166,7 +166,7 @@ test.describe('when the access token has expired', () => {
   async function expectFreshBalance(page, server, rider) {
     const admin = await server.admin();
     await admin.takeCashTopUp({ userId: rider.id, networkCode: 'jogja_bus', amountIdr: 10_000 });
-    await expect(page.getByTestId('total-balance')).toHaveText('Rp60,000', { timeout: 20_000 });
+    await expect(page.getByTestId('total-balance')).toHaveText('Rp60,000');
   }
 
   test('five calls at once make one refresh', async ({ page, server }) => {

@@ -14,16 +14,11 @@ import {
   typeCode,
 } from '../support/boarding.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { goOffline, goOnline, STORES_APP } from '../support/offline.js';
 
 const SCANS = '**/trips/scan*';
 
-/** Cuts the signal once the browser has stored the app. */
-async function goOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.context().setOffline(true);
-}
-
-const goOnline = (page) => page.context().setOffline(false);
+test.use(STORES_APP);
 
 async function boardOffline(phone, bus) {
   await goOffline(phone.page);

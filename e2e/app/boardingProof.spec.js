@@ -3,6 +3,9 @@ import { PHONE, press, signIn } from '../console/support.js';
 import { button, shown } from '../support/app.js';
 import { balanceOf, openReady, proof, scan, tripsOf } from '../support/boarding.js';
 import { expect, readQrOn, test } from '../support/fixtures.js';
+import { goOffline, goOnline, STORES_APP } from '../support/offline.js';
+
+test.use(STORES_APP);
 
 /** Staff with the console's checking page open on a phone of their own. */
 async function meetStaff(openDevice, server) {
@@ -42,26 +45,20 @@ test('staff accept a live proof, and refuse a picture of it two minutes old', as
   await expectVerdict(picture, /Expired.*This is an old picture/);
 });
 
-test('checking a pending proof settles its ride, once', async ({
-  page,
-  context,
-  camera,
-  server,
-  openDevice,
-}) => {
+test('checking a pending proof settles its ride, once', async ({ page, camera, server, openDevice }) => {
   const rider = await server.rider({ balances: { jogja_bus: 10_000 } });
   const expectVerdict = await meetStaff(openDevice, server);
   await openReady(page, rider);
   await button(page, 'Scan to Board').click();
   await expect.poll(camera.isFilming).toBe(true);
-  await context.setOffline(true);
+  await goOffline(page);
   await camera.showQr((await server.validators('jogja_bus'))[0].qr);
   await expect(proof(page)).toContainText('pending');
 
   await expectVerdict(await photograph(page), 'Boarded');
   expect(await balanceOf(rider, 'jogja_bus')).toBe(6500);
 
-  await context.setOffline(false);
+  await goOnline(page);
   await expect(shown(page, 'Offline ride settled')).toBeVisible();
   expect(await tripsOf(rider)).toHaveLength(1);
 });
@@ -71,7 +68,6 @@ test.describe('on the smallest phone, set to reduce motion', () => {
 
   test('the proof moves, renews its QR with no signal, and ends with the ride', async ({
     page,
-    context,
     camera,
     server,
   }) => {
@@ -81,7 +77,7 @@ test.describe('on the smallest phone, set to reduce motion', () => {
     await openReady(page, rider);
     await scan({ page, camera }, (await server.validators('jogja_bus'))[0]);
     await expect(proof(page).getByRole('img', { name: /Proof of boarding/ })).toBeInViewport({ ratio: 1 });
-    await context.setOffline(true);
+    await goOffline(page);
 
     const motion = page.getByTestId('proof-motion');
     const place = async () => (await motion.boundingBox()).x;

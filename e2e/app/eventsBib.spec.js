@@ -4,6 +4,9 @@ import { createRace, enterRace } from '../../apps/server/test/support/events.js'
 import { button, expectStored, openApp, shown } from '../support/app.js';
 import { bib, steps } from '../support/events.js';
 import { decodeQrs, expect, expectAccessible, readQrOn, test } from '../support/fixtures.js';
+import { goOffline, STORES_APP } from '../support/offline.js';
+
+test.use(STORES_APP);
 
 // Each as long as it may be.
 const MARKUP = {
@@ -28,9 +31,8 @@ test('a BIB that was never opened shows with no signal, after a restart', async 
   const rider = await server.rider();
   const entry = await enterRace(server, rider, await createRace(server));
   await openApp(page, rider, 'pass');
-  await expectStored(page, entry.qrToken);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.context().setOffline(true);
+  await expectStored(page, entry.qrToken, 'totalIdr');
+  await goOffline(page);
 
   await page.goto('/app/');
   await button(page, /Sample Test Race.*10K-0001/).click();

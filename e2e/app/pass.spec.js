@@ -14,6 +14,7 @@ import {
   topUp,
 } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { cutOffServer } from '../support/offline.js';
 
 const receiptOn = (page) => page.frameLocator('iframe[name=document]');
 
@@ -248,13 +249,8 @@ test('the pass and the routes open with the server out of reach, marked with the
 }) => {
   await openApp(page, await server.rider({ balances: { bali_bus: 44_000 } }), 'pass');
   await choice(page, 'Bali').click();
-  await expectStored(page, '"totalIdr":44000');
-  await expectStored(page, 'Malioboro');
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
-  await page.routeWebSocket(/socket/, (socket) => socket.close());
+  await expectStored(page, '"totalIdr":44000', 'Malioboro', 'listNetworks');
+  await cutOffServer(page);
   await page.reload();
 
   await expect(choice(page, 'Bali')).toBeChecked();

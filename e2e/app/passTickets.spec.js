@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, localDate, WITA } from '@bus-ticket-running/rules';
 import { button, choice, expectStored, openApp, question, shown } from '../support/app.js';
 import { expect, expectAccessible, readQrOn, test } from '../support/fixtures.js';
+import { cutOffServer } from '../support/offline.js';
 
 const FUNDS = { jogja_bus: 50_000, bali_bus: 50_000 };
 
@@ -97,11 +98,7 @@ test('a ticket that ended at 18:00 is still expired when, at 19:00, the phone is
   await expect(shown(page, 'Active')).toBeVisible();
   await expectStored(page, ticket.qrToken);
 
-  // From here on the phone hears nothing from the server.
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await cutOffServer(page);
   await page.reload();
   await expect(shown(page, /^Offline/)).toBeVisible();
   await page.clock.setSystemTime(sevenOClock);

@@ -3,7 +3,10 @@ import { formatDistance, formatDuration } from '@bus-ticket-running/text';
 import { button, expectStored, openApp, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { finishRun, liveFigures, openWithGps, runFigures, runThrough } from '../support/gps.js';
+import { goOffline, goOnline, STORES_APP } from '../support/offline.js';
 import { runningPositions } from '../support/positions.js';
+
+test.use(STORES_APP);
 
 const storedFixes = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('run-fixes.')));
@@ -86,8 +89,8 @@ test('a run that is paused, crashes and ends offline has the same figures throug
   const live = await readLive(page);
 
   // Nothing but the autosave's timer stores the last of it.
-  await expect.poll(() => storedFixes(page), { timeout: 15_000 }).toHaveLength(91);
-  await expectStored(page, 'getMe');
+  await expect.poll(() => storedFixes(page)).toHaveLength(91);
+  await expectStored(page);
   const reopened = await context.newPage();
   await page.close();
   await reopened.clock.setSystemTime(Date.now() + 10 * MINUTE_MS);
@@ -96,14 +99,14 @@ test('a run that is paused, crashes and ends offline has the same figures throug
   await expect(shown(reopened, /has been recovered/)).toBeVisible();
   expect(await readLive(reopened)).toEqual(live);
 
-  await context.setOffline(true);
+  await goOffline(reopened);
   await finishRun(reopened);
   await expect(shown(reopened, 'Waiting to upload')).toBeVisible();
   const offlineSplits = await reopened.getByRole('table').innerText();
 
   // The first answer is lost on its way back.
   await reopened.route('**/runs', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await context.setOffline(false);
+  await goOnline(reopened);
   await expect.poll(async () => (await rider.listRuns()).items).toHaveLength(1);
   await reopened.reload();
   await expect(runFigures(reopened)).toContainText(/\+\d+ points/);

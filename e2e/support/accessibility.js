@@ -10,7 +10,11 @@ export async function expectAccessible(page) {
       .filter((motion) => motion.effect.getTiming().iterations !== Infinity);
     return Promise.allSettled(ending.map((motion) => motion.finished));
   });
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // Otherwise it opens a second page and loads itself there too, for the sake of other origins' frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

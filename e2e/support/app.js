@@ -64,6 +64,12 @@ export async function topUp(page, order) {
   await button(page, 'Done').click();
 }
 
-/** Waits until the phone's stored copy of what it has read holds `text`, as it must before a restart. */
-export const expectStored = (page, text) =>
-  expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+/**
+ * Waits until the phone's stored reads hold each of `texts` and the profile, as they must before a restart.
+ * They are written a little late, and after the copy for offline boarding, which has tickets and balances too.
+ */
+export async function expectStored(page, ...texts) {
+  const storedReads = () =>
+    page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('.reads'))?.[1] ?? '');
+  for (const part of [...texts, '"getMe"']) await expect.poll(storedReads).toContain(part);
+}

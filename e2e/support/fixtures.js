@@ -1,10 +1,23 @@
+import { setFlagsFromString } from 'node:v8';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../apps/server/test/support/server.js';
+import { SHORT_LIVED_WASM } from '../../apps/server/test/support/wasm.js';
+import { findTestBrowser } from '../../scripts/support/browser.js';
 import { attachCamera } from './camera.js';
+import { reportSignalChanges } from './offline.js';
 
 export { expect };
 export { expectAccessible } from './accessibility.js';
 export { decodeQrs, readQrOn } from './qr.js';
+
+setFlagsFromString(SHORT_LIVED_WASM);
+
+const THRIFTY_BROWSER_FLAGS = [
+  // Drawing in plain software is cheaper than on an emulated GPU.
+  '--disable-gpu',
+  // A page is closed before optimising its scripts would pay.
+  '--js-flags=--max-optimized-bytecode-size=0',
+];
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 
@@ -23,6 +36,13 @@ function watchForFaults(context, faults) {
 }
 
 export const test = base.extend({
+  /** Set here and not in the configuration, which the benchmark shares. */
+  launchOptions: [
+    ({ launchOptions }, use) =>
+      use({ executablePath: findTestBrowser(), args: [...launchOptions.args, ...THRIFTY_BROWSER_FLAGS] }),
+    { scope: 'worker' },
+  ],
+
   /** `test.use({ serverOptions })` passes them to `startTestServer`. */
   serverOptions: [{}, { option: true }],
 
@@ -44,6 +64,7 @@ export const test = base.extend({
 
   async context({ context, faults }, use) {
     watchForFaults(context, faults);
+    await reportSignalChanges(context);
     await use(context);
   },
 
@@ -56,6 +77,7 @@ export const test = base.extend({
       const context = await browser.newContext({ baseURL, ...options });
       contexts.push(context);
       watchForFaults(context, faults);
+      await reportSignalChanges(context);
       const camera = await attachCamera(context);
       return { context, camera, page: await context.newPage() };
     });

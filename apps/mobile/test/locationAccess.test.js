@@ -48,7 +48,6 @@ async function openRecorder(phone) {
 }
 
 jest.useFakeTimers();
-jest.setTimeout(60_000);
 const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
 const appStateListeners = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });

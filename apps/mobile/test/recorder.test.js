@@ -77,7 +77,6 @@ async function deliverInBatches(all, size) {
 }
 
 jest.useFakeTimers();
-jest.setTimeout(120_000);
 beforeEach(async () => {
   jest.setSystemTime(START_MS);
   [mockStorage, mockGpsOptions, mockSession] = [androidStorage(), null, signInOf('ayu')];

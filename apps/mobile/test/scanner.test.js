@@ -54,7 +54,6 @@ function openScanner(access) {
 
 const report = (data) => act(async () => screen.getByTestId('camera').props.onBarcodeScanned({ data }));
 
-jest.setTimeout(120_000);
 beforeAll(async () => {
   jest.useFakeTimers();
   await restoreAccount();

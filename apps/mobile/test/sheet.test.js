@@ -7,7 +7,6 @@ import { ask } from '../src/context/overlays';
 import '../src/services/language';
 
 jest.useFakeTimers();
-jest.setTimeout(120_000);
 
 const backListeners = new Set();
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { inheritedWasmFlags } from './wasm.js';
 
 const MAIN = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 
@@ -8,7 +9,7 @@ const MAIN = fileURLToPath(new URL('../../src/main.js', import.meta.url));
  * Runs `bus-ticket-running start` as a process of its own, with only these settings. Resolves when it is
  * ready; if it exits first, rejects with its output and `exitCode`.
  */
-export async function spawnServer(environment, nodeOptions = []) {
+export async function spawnServer(environment, nodeOptions = inheritedWasmFlags) {
   const child = spawn(process.execPath, [...nodeOptions, MAIN, 'start'], {
     env: { PORT: '0', ...environment },
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdtemp, rename, rm } from 'node:fs/promises';
+import { copyFileSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -12,6 +12,15 @@ const BLANK_DATABASE = fileURLToPath(
   new URL('../../../../node_modules/.cache/blank-database', import.meta.url),
 );
 
+/** `fs.cp` checks each of a database's thousand files several times, which takes four times as long. */
+export function copyFolder(from, to) {
+  mkdirSync(to, { recursive: true });
+  for (const entry of readdirSync(from, { withFileTypes: true })) {
+    const copy = entry.isDirectory() ? copyFolder : copyFileSync;
+    copy(path.join(from, entry.name), path.join(to, entry.name));
+  }
+}
+
 /** Making an embedded database takes seconds, so it is made once and copied. It has no tables of ours. */
 async function copyBlankDatabase(folder) {
   if (!existsSync(BLANK_DATABASE)) {
@@ -20,7 +29,7 @@ async function copyBlankDatabase(folder) {
     // Of several test files that start together, the first to finish wins.
     await rename(draft, BLANK_DATABASE).catch(() => rm(draft, { recursive: true }));
   }
-  await cp(BLANK_DATABASE, folder, { recursive: true });
+  copyFolder(BLANK_DATABASE, folder);
 }
 
 async function onTestCluster(statement) {
@@ -38,9 +47,8 @@ export async function createStorage({ copyOf } = {}) {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'bus-ticket-running-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
   if (!process.env.TEST_DATABASE_URL) {
-    await (copyOf
-      ? cp(copyOf, DATA_DIR, { recursive: true })
-      : copyBlankDatabase(path.join(DATA_DIR, 'database')));
+    if (copyOf) copyFolder(copyOf, DATA_DIR);
+    else await copyBlankDatabase(path.join(DATA_DIR, 'database'));
     return { environment: { DATA_DIR }, remove: removeFolder };
   }
 
