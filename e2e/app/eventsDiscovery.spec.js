@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@bus-ticket-running/rules';
 import { createRace, enterRunners } from '../../apps/server/test/support/events.js';
 import { button, choice, openApp, openTab, shown } from '../support/app.js';
-import { category } from '../support/events.js';
+import { category, fillDetails } from '../support/events.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 const names = (page) => shown(page, /^Sample (?!Rider)/);
@@ -63,7 +63,7 @@ test("Home leads to an event's course, its nearest route and the calendar", asyn
   );
   await expect(page.getByRole('img', { name: 'Course · Half marathon' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Elevation profile' })).toBeVisible();
-  await expect(shown(page, /21:00 WIB and get 80% of the fee back/)).toBeVisible();
+  await expect(shown(page, /21:00 WIB, you get 80% of the fee back/)).toBeVisible();
   await expectAccessible(page);
 
   const downloading = page.waitForEvent('download');
@@ -101,9 +101,15 @@ test('Register counts down to the opening, opens by itself, and says when it has
   await openApp(page, await server.rider(), `events/${event.id}`);
   await expect(page.getByRole('timer')).toHaveText(/^Opens in 2\d:\d\d$/);
   await expect(button(page, 'Register')).toBeDisabled();
+  await button(page, 'Fill in the form now').click();
+  await fillDetails(page);
+  await expect(button(page, /^Continue/)).toBeDisabled();
 
   server.clock.set('2059-03-10T10:00:00+08:00');
   await page.clock.fastForward('30:00');
+  await expect(button(page, /^Continue/)).toBeEnabled();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
   await expect(button(page, 'Register')).toBeEnabled();
 
   server.clock.advance(8 * DAY_MS);

@@ -20,6 +20,7 @@ test('a paid registration is confirmed with a BIB of its category, after a check
   expect(await entriesOf(rider)).toMatchObject([{ status: 'pending_payment', bib: null }]);
 
   await button(page, 'Back').click();
+  await expect(category(page, '10K')).toContainText('Your category');
   await button(page, 'Finish my registration').click();
   await expect(shown(page, /^Your place is held for 2\d:\d\d$/)).toBeVisible();
   await button(page, 'Resume payment').click();
@@ -111,6 +112,7 @@ test('a runner who loses the last place mid-form waits, is offered a freed one, 
   await expect(page.getByRole('alert')).toContainText('10K is full');
   await expect(field(page, 'Emergency contact name')).toHaveValue('Sample Contact');
   await button(page, 'Join the waiting list').click();
+  await expect(shown(page, 'We tell you in your inbox when your turn comes.')).toBeVisible();
   await button(page, 'Back').click();
   await button(question(page), 'Discard').click();
   await expect(shown(page, 'Number 1 on the waiting list')).toBeVisible();

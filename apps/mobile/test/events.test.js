@@ -72,7 +72,7 @@ describe("an entry's timeline", () => {
 
   test('ends with what happened, without the steps that never did', () => {
     expect(stepsOf({ status: 'cancelled', cancelledAt: AT })).toEqual([
-      'done: Registered',
+      'done: Form received',
       'stopped: Cancelled',
     ]);
     expect(stepsOf({ status: 'dnf', confirmedAt: AT, packCollectedAt: AT }).slice(2)).toEqual([

@@ -14,6 +14,10 @@ export const ENTRY_TONES = {
 
 export const nameOfCategory = ({ code, name }) => name ?? code;
 
+/** A draft, which only its organiser can open, is not open either but may have no opening time. */
+export const opensLater = (event) =>
+  event.whyNotOpen === 'registration_not_open' && event.registrationOpensAt !== null;
+
 export const wordFee = (feeIdr, t, format) => (feeIdr === 0 ? t('events.free') : format.idr(feeIdr));
 
 /** The venue and its city, without "Elsewhere" where a venue says more. */

@@ -8,6 +8,7 @@ import Line from '../../components/Line';
 import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import RouteOutline from './RouteOutline';
 import { VISIBILITY_ICONS, wordDistance, wordStart } from './runWords';
 
@@ -21,6 +22,7 @@ function findStatus({ fixCount, refusal, syncStatus }) {
 export default function RunCard({ run, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const navigation = useNavigation();
   const open = () => navigation.navigate('Run', { runId: run.id });
   const status = findStatus(run);
@@ -28,10 +30,10 @@ export default function RunCard({ run, onPress }) {
   return (
     <Card testID="run" onPress={onPress === undefined ? open : onPress} style={styles.card}>
       <Line>
-        <RouteOutline route={run.outline} size={72} />
+        {!isLarge && <RouteOutline route={run.outline} size={72} />}
         <View style={styles.words}>
           <Line gap={6}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={isLarge ? 3 : 1} style={styles.title}>
               {run.title}
             </Text>
             {run.visibility === 'private' && (

@@ -186,6 +186,7 @@ export default {
     title: 'Connections',
     summary: 'Link a fitness platform, or import a file',
     platforms: 'Fitness platforms',
+    noPlatforms: 'No platform can be linked yet. To take a run elsewhere, export it as GPX from its page.',
     linked: 'Linked',
     notLinked: 'Not linked',
     lastSync: 'Last sync {{time}}',

@@ -13,6 +13,6 @@ export const runsRefusals = {
   run_file_untimed:
     'Berkas ini berisi rute, tetapi waktunya tidak ada atau tidak terbaca. Ekspor aktivitas yang direkam, bukan rencana rute.',
   run_file_not_one_run: 'Berkas ini berisi beberapa aktivitas, atau olahraga lain. Ekspor satu lari saja.',
-  run_not_eligible: 'Lari ini tidak dapat dihitung untuk acara tersebut.',
+  run_not_eligible: 'Lari ini tidak bisa dihitung untuk event tersebut.',
   not_linked: 'Hubungkan platform kebugaran di Koneksi terlebih dahulu.',
 };

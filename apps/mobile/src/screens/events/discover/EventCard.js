@@ -8,6 +8,7 @@ import Line from '../../../components/Line';
 import StatusPill from '../../../components/StatusPill';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { colors } from '../../../styles/colors';
 import { radii } from '../../../styles/metrics';
 import Cover from '../Cover';
@@ -24,7 +25,9 @@ function wordLowestFee({ categories }, t, format) {
 export default function EventCard({ event, compact }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const navigation = useNavigation();
+  const linesUpTo = (most) => (isLarge ? undefined : compact ? 1 : most);
   const { days } = wordPeriod(event.startsAt, event.endsAt, zoneOfEvent(event), t, format);
 
   return (
@@ -39,14 +42,14 @@ export default function EventCard({ event, compact }) {
         </View>
       </Cover>
       <View style={styles.words}>
-        <Text variant={compact ? 'strong' : 'heading'} numberOfLines={compact ? 1 : 3}>
+        <Text variant={compact ? 'strong' : 'heading'} numberOfLines={linesUpTo(3)}>
           {event.name}
         </Text>
-        <Text tone="soft" numberOfLines={compact ? 1 : 2}>
+        <Text tone="soft" numberOfLines={linesUpTo(2)}>
           {event.kind === 'challenge' && `${t('events.kinds.challenge')} · `}
           {days}
         </Text>
-        <Text tone="soft" numberOfLines={1}>
+        <Text tone="soft" numberOfLines={linesUpTo(1)}>
           {wordPlace(event, t)}
         </Text>
         {!compact && (

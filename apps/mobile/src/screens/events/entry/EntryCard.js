@@ -8,6 +8,7 @@ import Perforation from '../../../components/Perforation';
 import StatusPill from '../../../components/StatusPill';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useNow } from '../../../hooks/useNow';
 import Cover from '../Cover';
 import { ENTRY_TONES } from '../eventWords';
@@ -26,6 +27,7 @@ function wordOutlook(entry, now, t, format) {
 export default function EntryCard({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const navigation = useNavigation();
   const now = useNow();
   const { event, status } = entry;
@@ -33,9 +35,9 @@ export default function EntryCard({ entry }) {
   return (
     <Card onPress={() => navigation.navigate('Entry', { registrationId: entry.id })}>
       <Line>
-        <Cover event={event} style={styles.cover} />
+        {!isLarge && <Cover event={event} style={styles.cover} />}
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={isLarge ? 4 : 2}>
             {event.name}
           </Text>
           <Text variant="caption" tone="soft">

@@ -1,6 +1,7 @@
 import { hasResult, zoneOfEvent } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Loaded from '../../../components/Loaded';
 import Notice from '../../../components/Notice';
@@ -10,6 +11,7 @@ import Screen from '../../../components/Screen';
 import StatusPill from '../../../components/StatusPill';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import CalendarButton from '../CalendarButton';
 import ChangeNotice from '../ChangeNotice';
 import LatestAnnouncement from '../event/LatestAnnouncement';
@@ -29,21 +31,14 @@ export default function EntryScreen({ route: { params } }) {
   const { t } = useTranslation();
   const query = useEntry(params.registrationId);
   const status = query.data?.status;
+  const isLarge = useLargeText();
+  const pill = status && (
+    <StatusPill tone={ENTRY_TONES[status]} label={t(`events.statuses.${status}`)} style={styles.pill} />
+  );
 
   return (
-    <Screen
-      title={t('events.entry.title')}
-      bell={false}
-      actions={
-        status && (
-          <StatusPill
-            tone={ENTRY_TONES[status]}
-            label={t(`events.statuses.${status}`)}
-            style={{ marginRight: 8 }}
-          />
-        )
-      }
-    >
+    <Screen title={t('events.entry.title')} bell={false} actions={!isLarge && pill}>
+      {isLarge && pill}
       <Loaded query={query} skeleton={[170, 260, 240]}>
         {(entry) => <Entry key={entry.id} entry={entry} />}
       </Loaded>
@@ -138,3 +133,7 @@ function Links({ entry }) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'center', marginHorizontal: 8 },
+});

@@ -50,24 +50,26 @@ export default function CategoryCard({ event, category, chosen, onPress }) {
         {wordFacts(event, category, t, format)} ·{' '}
         {t('events.category.quota', { places: format.count(category.quota) })}
       </Text>
-      {!isOver && <Places category={category} />}
+      {!isOver && <Places category={category} isOwn={event.myRegistration?.categoryCode === category.code} />}
     </Card>
   );
 }
 
-function Places({ category: { quota, placesLeft, canRegister } }) {
+function Places({ category: { quota, placesLeft, canRegister }, isOwn }) {
   const { t } = useTranslation();
   const format = useFormat();
   const takenShare = quota === 0 ? 1 : 1 - placesLeft / quota;
-  const [tone, words] =
-    placesLeft > 0
-      ? [
-          takenShare >= NEARLY_FULL_SHARE ? 'accent' : 'soft',
-          t('events.category.left', { count: placesLeft, places: format.count(placesLeft) }),
-        ]
-      : canRegister
-        ? ['good', t('events.category.heldForYou')]
-        : ['bad', t('refusals.full')];
+
+  function describe() {
+    if (isOwn) return ['good', t('events.category.yours')];
+    if (placesLeft === 0)
+      return canRegister ? ['good', t('events.category.heldForYou')] : ['bad', t('refusals.full')];
+    return [
+      takenShare >= NEARLY_FULL_SHARE ? 'accent' : 'soft',
+      t('events.category.left', { count: placesLeft, places: format.count(placesLeft) }),
+    ];
+  }
+  const [tone, words] = describe();
 
   return (
     <Line>

@@ -5,19 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Line from '../../../components/Line';
 import Text from '../../../components/Text';
-import { useCountdown } from '../../../hooks/useCountdown';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { colors } from '../../../styles/colors';
 import { gutters } from '../../../styles/metrics';
-import { nameOfCategory, wordFee } from '../eventWords';
+import { nameOfCategory, opensLater, wordFee } from '../eventWords';
+import OpeningCountdown from '../OpeningCountdown';
 import JoinWaitingList from './JoinWaitingList';
 
 /** The foot of an event's page: the runner's own entry, the results, or Register and why it cannot be pressed. */
 export default function EventAction({ event, category }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const navigation = useNavigation();
   const own = event.myRegistration;
+  const openForm = () => navigation.navigate('Register', { eventId: event.id, categoryCode: category.code });
 
   if (own) {
     return (
@@ -41,8 +44,8 @@ export default function EventAction({ event, category }) {
   }
   return (
     <>
-      <Line style={styles.bar}>
-        <View style={styles.words}>
+      <Line style={[styles.bar, isLarge && styles.stacked]}>
+        <View style={!isLarge && styles.words}>
           <Text variant="caption" tone="soft" numberOfLines={1}>
             {nameOfCategory(category)}
           </Text>
@@ -55,10 +58,19 @@ export default function EventAction({ event, category }) {
         <Button
           label={t('events.register.title')}
           disabled={!category.canRegister}
-          onPress={() => navigation.navigate('Register', { eventId: event.id, categoryCode: category.code })}
+          onPress={openForm}
           style={styles.register}
         />
       </Line>
+      {opensLater(event) && (
+        <Button
+          kind="secondary"
+          size="small"
+          icon="create-outline"
+          label={t('events.detail.getReady')}
+          onPress={openForm}
+        />
+      )}
       <JoinWaitingList key={category.code} event={event} category={category} />
     </>
   );
@@ -66,21 +78,10 @@ export default function EventAction({ event, category }) {
 
 function WhyNot({ event, code }) {
   const { t } = useTranslation();
-  if (code === 'registration_not_open' && event.registrationOpensAt)
-    return <Opening at={event.registrationOpensAt} />;
+  if (opensLater(event)) return <OpeningCountdown event={event} />;
   return (
     <Text variant={code === 'full' ? 'heading' : 'bodyStrong'} tone={code === 'full' ? 'bad' : 'plain'}>
       {t(`refusals.${code}`)}
-    </Text>
-  );
-}
-
-function Opening({ at }) {
-  const { t } = useTranslation();
-  const left = useCountdown(at, 'events');
-  return (
-    <Text role="timer" variant="bodyStrong" tone="accent" style={styles.countdown}>
-      {t('events.detail.opensIn', { left })}
     </Text>
   );
 }
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairlineStrong,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', rowGap: 8 },
   words: { flex: 1 },
   register: { minWidth: '44%' },
-  countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -7,9 +7,9 @@ import RowGroup from '../../../components/RowGroup';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { radii } from '../../../styles/metrics';
-import CalendarButton from '../CalendarButton';
+import CalendarButton, { OpeningReminder } from '../CalendarButton';
 import Cover from '../Cover';
-import { howRunsCount, wordPeriod, wordPlace, wordRanked } from '../eventWords';
+import { howRunsCount, opensLater, wordPeriod, wordPlace, wordRanked } from '../eventWords';
 
 /** The cover, the name, when and where. `category` is the one in view. */
 export default function EventSummary({ event, category }) {
@@ -43,7 +43,7 @@ export default function EventSummary({ event, category }) {
             subtitle={t(`events.runs.${howRunsCount(event)}.brief`)}
           />
         )}
-        {event.whyNotOpen === 'registration_not_open' && (
+        {opensLater(event) && (
           <Row
             icon="time-outline"
             title={t('events.detail.opens')}
@@ -68,6 +68,7 @@ export default function EventSummary({ event, category }) {
           />
         )}
       </RowGroup>
+      {opensLater(event) && <OpeningReminder event={event} />}
       <CalendarButton event={event} startsAt={ownCategory?.startsAt} />
     </>
   );

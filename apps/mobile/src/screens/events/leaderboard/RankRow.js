@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { colors, tints } from '../../../styles/colors';
 import { radii, TOUCH_TARGET } from '../../../styles/metrics';
 import FollowButton from '../../community/people/FollowButton';
@@ -22,9 +23,15 @@ function wordResult(value, kind, distanceM, t, format) {
 export default function RankRow({ entry, kind, distanceM, isOwn }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const name = entry.displayName ?? t('events.board.unnamed');
   const medal = MEDALS[entry.rank];
   const [result, note] = wordResult(entry.value, kind, distanceM, t, format);
+  const mainFigure = (
+    <Text variant="strong" tone={isOwn ? 'accent' : 'plain'} style={styles.figure}>
+      {result}
+    </Text>
+  );
 
   return (
     <View testID="rank" style={[styles.row, isOwn && styles.own]}>
@@ -37,18 +44,19 @@ export default function RankRow({ entry, kind, distanceM, isOwn }) {
         <Text variant="bodyStrong" numberOfLines={isOwn ? 1 : 2}>
           {name}
         </Text>
+        {isLarge && mainFigure}
         <Text variant="caption" tone="soft">
           {entry.bib} · {t(`events.board.sources.${entry.source}`)}
         </Text>
       </View>
-      <View style={styles.result}>
-        <Text variant="strong" tone={isOwn ? 'accent' : 'plain'} style={styles.figure}>
-          {result}
-        </Text>
-        <Text variant="caption" tone="soft" style={styles.figure}>
-          {note}
-        </Text>
-      </View>
+      {!isLarge && (
+        <View style={styles.result}>
+          {mainFigure}
+          <Text variant="caption" tone="soft" style={styles.figure}>
+            {note}
+          </Text>
+        </View>
+      )}
       {isOwn ? (
         <Text variant="tag" tone="accent" centered maxFontSizeMultiplier={1} style={styles.you}>
           {t('events.board.you')}

@@ -10,9 +10,10 @@ export default function FormProblem({ form, problem }) {
   const wrong = Object.keys(form.getValues()).filter((name) => errors[name]);
   if (wrong.length === 0) return <Notice tone="bad" message={problem} />;
   return (
-    <Text variant="caption" tone="bad" centered numberOfLines={2}>
-      {t('events.register.check', {
-        fields: wrong.map((name) => t(`events.details.${name}`)).join(', '),
+    <Text variant="caption" tone="bad" centered>
+      {t(wrong.length === 1 ? 'events.register.check' : 'events.register.checkSeveral', {
+        field: t(`events.details.${wrong[0]}`),
+        others: wrong.length - 1,
       })}
     </Text>
   );

@@ -11,6 +11,7 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useCheckout } from '../../../hooks/useCheckout';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useRead, useWatch } from '../../../hooks/useRead';
 import DateTile from '../DateTile';
 import JoinWaitingList from '../event/JoinWaitingList';
@@ -18,6 +19,7 @@ import { nameOfCategory, wordFee } from '../eventWords';
 import FormProblem from './FormProblem';
 import RunnerFields from './RunnerFields';
 import { useRegistering } from './useRegistering';
+import WhyNotNow from './WhyNotNow';
 
 export default function RegisterScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -41,9 +43,9 @@ export default function RegisterScreen({ route: { params } }) {
 function RegisterForm({ event, ...start }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, category, command, submit } = useRegistering(event, start);
+  const isLarge = useLargeText();
+  const { form, category, isBlocked, busy, problem, submit } = useRegistering(event, start);
   const { control } = form;
-  const whyNot = !category.canRegister && !command.busy && category.whyNotRegister;
   const cannotPay = !useCheckout().isOffered && category.feeIdr > 0;
   const label = (each) =>
     `${nameOfCategory(each)} · ${each.whyNotRegister === 'full' ? t('refusals.full') : wordFee(each.feeIdr, t, format)}`;
@@ -55,17 +57,12 @@ function RegisterForm({ event, ...start }) {
       bell={false}
       footer={
         <>
-          {whyNot ? (
-            <Notice
-              tone="bad"
-              message={t(whyNot === 'full' ? 'events.register.filledUp' : `refusals.${whyNot}`, {
-                name: nameOfCategory(category),
-              })}
-            />
+          {isBlocked ? (
+            <WhyNotNow event={event} category={category} />
           ) : (
-            <FormProblem form={form} problem={command.problem} />
+            <FormProblem form={form} problem={problem} />
           )}
-          <Notice message={cannotPay && !whyNot && t('operations.counterOnly.fee')} />
+          <Notice message={cannotPay && !isBlocked && t('operations.counterOnly.fee')} />
           <JoinWaitingList event={event} category={category} />
           {!category.canJoinWaitingList && (
             <Button
@@ -74,8 +71,8 @@ function RegisterForm({ event, ...start }) {
                   ? t('events.register.pay', { fee: format.idr(category.feeIdr) })
                   : t('events.register.enterFree')
               }
-              busy={command.busy}
-              disabled={Boolean(whyNot) || cannotPay}
+              busy={busy}
+              disabled={isBlocked || cannotPay}
               onPress={submit}
             />
           )}
@@ -83,7 +80,7 @@ function RegisterForm({ event, ...start }) {
       }
     >
       <Row
-        leading={<DateTile event={event} />}
+        leading={!isLarge && <DateTile event={event} />}
         title={event.name}
         subtitle={format.dateTime(category.startsAt ?? event.startsAt, zoneOfEvent(event))}
       />

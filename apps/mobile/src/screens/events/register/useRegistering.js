@@ -1,5 +1,7 @@
 import { registrationFormOf } from '@bus-ticket-running/contract';
+import { MINUTE_MS, PAYMENT_WINDOW_MS } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ask } from '../../../context/overlays';
@@ -25,13 +27,17 @@ export function useRegistering(event, { askedCode, remembered }) {
   });
   const category = categoryOf(useWatch({ control: form.control, name: 'categoryCode' }));
   const command = useCommand('register', { form });
+  const isBlocked = !category.canRegister && !command.busy;
+  // Once the event itself says why not, a refusal is old news: it must not return when a place does.
+  const [isRefusalOld, setRefusalOld] = useState(false);
+  if (isBlocked && !isRefusalOld) setRefusalOld(true);
   const markSaved = useLeaveGuard(form.formState.isDirty);
   const summary = t('events.register.summary', { name: event.name });
 
   const confirmFee = () =>
     ask({
       title: `${summary}?`,
-      message: `${t('events.register.holdExplained')} ${wordRefundTerms(event, serverClock.now(), t, format)}`,
+      message: `${t('events.register.holdExplained', { minutes: PAYMENT_WINDOW_MS / MINUTE_MS })} ${wordRefundTerms(event, serverClock.now(), t, format)}`,
       facts: [
         { label: t('events.details.categoryCode'), value: nameOfCategory(category) },
         { label: t('events.details.fee'), value: format.idr(category.feeIdr), total: true },
@@ -43,11 +49,19 @@ export function useRegistering(event, { askedCode, remembered }) {
     if (category.feeIdr > 0 && !(await confirmFee())) return;
     const input = { ...values, id: event.id, categoryCode: category.code, expectedFeeIdr: category.feeIdr };
     const { reply } = await command.run(input, { summary });
+    setRefusalOld(false);
     if (!reply) return;
     markSaved();
     if (reply.payment) navigation.replace('Checkout', { paymentId: reply.payment.id });
     else navigation.replace('Entry', { registrationId: reply.registration.id });
   }
 
-  return { form, category, command, submit: form.handleSubmit(register) };
+  return {
+    form,
+    category,
+    isBlocked,
+    busy: command.busy,
+    problem: isRefusalOld ? null : command.problem,
+    submit: form.handleSubmit(register),
+  };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Loaded from '../../../components/Loaded';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import { useRead } from '../../../hooks/useRead';
@@ -13,7 +14,13 @@ export default function ConnectionsScreen() {
     <Screen title={t('runs.connections.title')}>
       <Section title={t('runs.connections.platforms')}>
         <Loaded query={links} skeleton={[140]}>
-          {({ items }) => items.map((link) => <PlatformCard key={link.platform} link={link} />)}
+          {({ items }) =>
+            items.length === 0 ? (
+              <Notice message={t('runs.connections.noPlatforms')} />
+            ) : (
+              items.map((link) => <PlatformCard key={link.platform} link={link} />)
+            )
+          }
         </Loaded>
       </Section>
       <Section title={t('runs.files.title')}>
