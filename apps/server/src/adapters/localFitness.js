@@ -5,10 +5,15 @@
  */
 const localFitness = {
   name: 'Sample platform',
+  isSample: true,
   async link() {},
   async unlink() {},
   async push() {},
 };
 
-/** The platforms on offer, by the code that is stored with a link. */
+/** The platforms, by the code that is stored with a link. */
 export const fitnessPlatforms = new Map([['local', localFitness]]);
+
+/** Production leaves out a sample, which would tell runners that their runs were sent somewhere. */
+export const platformsOffered = ({ mode }) =>
+  new Map([...fitnessPlatforms].filter(([, { isSample }]) => mode === 'demo' || !isSample));

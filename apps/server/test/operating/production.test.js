@@ -21,12 +21,14 @@ test('production has no samples, demo pages or local checkout', async () => {
   const lists = await Promise.all([
     admin.listValidators(),
     rider.listEvents(),
+    rider.listConnections(),
     rider.listFareProducts({ networkCode: 'jogja_bus' }),
   ]);
   assert.deepEqual(
     lists.flatMap((list) => list.items),
     [],
   );
+  await refused(rider.linkPlatform({ platform: 'local' }), 'not_found');
   for (const path of ['/demo/validators', '/checkout/pay_x', '/metrics', '/ready'])
     assert.equal((await fetch(server.url + path)).status, 404, path);
   const notice = signNotice(newSigningSecret(), { providerRef: 'pay_x', status: 'paid', amountIdr: 1 });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { fitnessPlatforms } from '../../adapters/localFitness.js';
+import { platformsOffered } from '../../adapters/localFitness.js';
 import { insertMany, wholeList } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
@@ -7,20 +7,22 @@ import { freshSync, linksOf } from './syncing.js';
 
 const NEVER_LINKED = { status: null, lastSyncAt: null, pending: 0, synced: 0, failed: 0 };
 
-export async function listConnections({ db, caller }) {
+export async function listConnections({ db, caller, settings }) {
   const countOf = (status) => sql`(
     select count(*) from run_syncs sync
     where (sync.user_id, sync.platform, sync.status) = (link.user_id, link.platform, ${status})) as ${sql.id(status)}`;
   const { rows } = await sql`
     select platform, status, last_sync_at, ${sql.join(['pending', 'synced', 'failed'].map(countOf))}
     from fitness_links link where user_id = ${caller.id}`.execute(db);
-  const items = [...fitnessPlatforms].map(([platform, { name }]) => ({
+  const items = [...platformsOffered(settings)].map(([platform, { name }]) => ({
     platform,
     name,
     ...(rows.find((row) => row.platform === platform) ?? NEVER_LINKED),
   }));
   return wholeList(items);
 }
+
+const findPlatform = ({ settings }, platform) => orNotFound(platformsOffered(settings).get(platform));
 
 /** Runs a change to the caller's link with a platform, and gives the link as it then is. */
 const changeLink = (call, platform, change) =>
@@ -33,7 +35,7 @@ const changeLink = (call, platform, change) =>
 
 export async function linkPlatform(call, { platform }) {
   const userId = call.caller.id;
-  await orNotFound(fitnessPlatforms.get(platform)).link(userId);
+  await findPlatform(call, platform).link(userId);
   const relink = 'on conflict (user_id, platform) do update set status = excluded.status';
   return changeLink(call, platform, ({ db }) =>
     insertMany(db, 'fitnessLinks', [{ userId, platform, status: 'linked' }], relink),
@@ -43,7 +45,7 @@ export async function linkPlatform(call, { platform }) {
 /** Ours first, so that nothing more is sent even if the platform cannot be reached. */
 export async function unlinkPlatform(call, { platform }) {
   const userId = call.caller.id;
-  const fitnessSync = orNotFound(fitnessPlatforms.get(platform));
+  const fitnessSync = findPlatform(call, platform);
   const isThisLink = sql`user_id = ${userId} and platform = ${platform}`;
   const link = await changeLink(call, platform, async ({ db }) => {
     await db.updateTable('fitnessLinks').set({ status: 'revoked' }).where(isThisLink).execute();
@@ -54,7 +56,7 @@ export async function unlinkPlatform(call, { platform }) {
 }
 
 export function retryPlatform(call, { platform }) {
-  orNotFound(fitnessPlatforms.get(platform));
+  findPlatform(call, platform);
   return changeLink(call, platform, async ({ db, caller, now }) => {
     const link = await linksOf(db, caller.id).where('platform', '=', platform).executeTakeFirst();
     if (!link) throw new Refusal('not_linked');
