@@ -210,7 +210,11 @@ test('an event is copied with new dates, and one that nobody entered is withdraw
     'Ends (WIB)': '2060-03-20T12:00',
     'Registration closes (WIB)': '2060-03-01T12:00',
   });
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/admin/events', loseReply, { times: 1 });
   await press(page, 'Save draft');
+  await expect(page.getByRole('alert')).toContainText('No answer came');
+  await press(page, 'Try again');
   await expect(title(page)).toHaveText('Sample Second Edition');
   await expect(row(page, 'Half marathon')).toContainText('Rp300,000');
 

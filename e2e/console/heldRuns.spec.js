@@ -10,7 +10,8 @@ test('an organiser counts a held run, then marks the race as officially timed', 
   await recordRun(server, runner, { seconds: 700 });
   const statusNow = async () => (await runner.getRegistration({ id: runner.entry.id })).status;
 
-  await signIn(page, { as: organiser.credentials, path: 'held-runs' });
+  await signIn(page, { as: organiser.credentials });
+  await page.getByRole('alert').getByRole('link', { name: 'Review' }).click();
   await expect(row(page, 'GOAL-0001')).toContainText('2:20');
   await expectAccessible(page);
   await page.getByRole('link', { name: 'Sample Rider' }).click();

@@ -10,6 +10,9 @@ export const queryClient = new QueryClient({
 /** Reloads whatever is on screen. Every command ends with this. */
 export const refreshReads = () => queryClient.invalidateQueries({ queryKey: ['api'] });
 
+/** For a read that riders change. The console has no socket, so it asks again while its page is in view. */
+export const KEEP_CURRENT = { refetchInterval: 5000 };
+
 export function useRead(endpoint, input = {}, options = {}) {
   return useQuery({
     queryKey: ['api', endpoint, input],

@@ -27,7 +27,6 @@ const HEARD_BY = {
   runs: OWNER,
   bookings: OWNER,
   redemptions: OWNER,
-  heldRuns: [],
   people: ['follower', 'owner'],
   posts: ['follower', 'owner'],
   networks: LISTENERS,

@@ -3,7 +3,15 @@ import { test } from 'node:test';
 import { endpoints } from '@bus-ticket-running/contract';
 import { DAY_MS, toIso } from '@bus-ticket-running/rules';
 import { parse } from 'csv-parse/sync';
-import { asFile, createRace, enterRace, enterRunners, gpxOf, holdPlace } from '../support/events.js';
+import {
+  asFile,
+  createRace,
+  raceInput,
+  enterRace,
+  enterRunners,
+  gpxOf,
+  holdPlace,
+} from '../support/events.js';
 import { inboxOf, readAllPages, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -248,4 +256,13 @@ test('cancelling an event refunds everyone in full, also one who is still paying
   assert.equal((await payer.getPayment(hold.payment)).status, 'refunded');
   await refused(cancel(), 'event_cancelled');
   await refused(admin.updateEvent({ id: event.id, name: 'Back on' }), 'event_cancelled');
+});
+
+test('a challenge is never officially timed, and a repeated creation makes one event', async () => {
+  const organiser = await server.operator('organiser');
+  const input = raceInput(server, { kind: 'challenge', officiallyTimed: true });
+  const create = () => organiser.createEvent(input, { idempotencyKey: 'one-draft' });
+  const [first, again] = [await create(), await create()];
+  assert.deepEqual([first.officiallyTimed, again.id], [false, first.id]);
+  assert.equal((await organiser.listOwnEvents()).items.length, 1);
 });

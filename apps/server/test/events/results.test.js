@@ -79,6 +79,26 @@ test('importing again changes only what differs, and points come once', async ()
   assert.equal((await runners[0].getMe()).xp, 100);
 });
 
+test('a very slow time is saved only if the organiser allows it, and the sheet has its rank', async () => {
+  const event = await createRace(server);
+  const [walker, limper] = await enterRunners(server, event, 2);
+  const admin = await server.admin();
+  const file = { id: event.id, file: asFile('bib,time\n1,6:40:01') };
+  await assert.rejects(admin.importResults(file), { code: 'results_have_problems' });
+  await admin.importResults({ ...file, allowSlow: true });
+  const result = { id: limper.entry.id, status: 'finished', time: '7:00:00' };
+  await assert.rejects(admin.setResult(result), { fields: { time: 'time_doubtful' } });
+  await assert.rejects(admin.setResult({ ...result, time: '1:21', allowSlow: true }), {
+    fields: { time: 'time_doubtful' },
+  });
+  await admin.setResult({ ...result, allowSlow: true });
+  assert.deepEqual(await boardOf(walker, event), ['1 10K-0001 24001', '2 10K-0002 25200']);
+  assert.match(
+    await admin.exportStartList({ id: event.id }),
+    /finished,6:40:01,1\r\n.*finished,7:00:00,2\r\n/,
+  );
+});
+
 test('one problem saves nothing, and each is named by its line', async () => {
   const event = await createRace(server);
   const [runner, quitter] = await enterRunners(server, event, 2);

@@ -28,6 +28,7 @@ export const MAX_RESULT_ROWS = 50_000;
 const MEGABYTE = 1024 * 1024;
 const ByCategory = ById.extend({ categoryCode: CategoryCode });
 const Message = typedText(3, 2000);
+const ALLOW_SLOW = 'Take times slower than 40:00 a km as true';
 const Heading = typedText(0, 200).optional();
 
 // To an organiser, another's event and its entrants are `not_found`.
@@ -216,6 +217,7 @@ export const organiserEndpoints = {
       timeColumn: Heading.describe('Net time by default; name the gun column to use that'),
       statusColumn: Heading,
       skipUnmatched: z.stringbool().default(false).describe('Leave out unknown and cancelled BIBs'),
+      allowSlow: z.stringbool().default(false).describe(ALLOW_SLOW),
     }),
     upload: 10 * MEGABYTE,
     reply: ResultsImport,
@@ -229,6 +231,7 @@ export const organiserEndpoints = {
     body: z.object({
       status: z.enum(['confirmed', ...RESULT_STATUSES], 'required'),
       time: blankable(typedText(1, 20)).describe('For a finisher, such as 45:28 or 2:24:31'),
+      allowSlow: z.boolean().default(false).describe(ALLOW_SLOW),
     }),
     reply: Entrant,
   },

@@ -152,7 +152,6 @@ export const runsEndpoints = {
     access: ORGANISERS,
     query: PageQuery.extend({ review: RunReview.default('held') }),
     reply: pageOf(HeldRun),
-    resource: 'heldRuns',
   },
   getHeldRun: {
     method: 'GET',
@@ -161,7 +160,6 @@ export const runsEndpoints = {
     access: ORGANISERS,
     params: ById,
     reply: HeldRunDetail,
-    resource: 'heldRuns',
   },
   reviewRun: {
     method: 'POST',

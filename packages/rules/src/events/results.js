@@ -1,5 +1,5 @@
 // Outside these paces a time was written or read wrongly: 1:21 meant as hours, or 45:28 that a
-// spreadsheet turned into 45:28:00.
+// spreadsheet turned into 45:28:00. Only a slow one can also be true, so the organiser may allow those.
 const BELIEVABLE_SEC_PER_KM = { min: 60, max: 40 * 60 };
 
 const TIME_FORMATS = [
@@ -33,7 +33,7 @@ export function readResultStatus(text) {
 }
 
 /** `{status, resultSec}` from a time and a status as written, or a problem's `{code, value}`. */
-export function readResult({ time, status }, distanceM) {
+export function readResult({ time, status, allowSlow }, distanceM) {
   const [stated, marked] = [readResultStatus(status), readResultStatus(time)];
   if (!stated && /[^\s\p{Pd}]/u.test(status)) return { code: 'status_unreadable', value: status };
   if (stated && marked && stated !== marked) return { code: 'status_conflict', value: `${time}, ${status}` };
@@ -44,7 +44,8 @@ export function readResult({ time, status }, distanceM) {
   const resultSec = readRaceTime(time);
   if (resultSec === null) return { code: 'time_unreadable', value: time };
   const secPerKm = resultSec / (distanceM / 1000);
-  const isBelievable = secPerKm >= BELIEVABLE_SEC_PER_KM.min && secPerKm <= BELIEVABLE_SEC_PER_KM.max;
+  const isBelievable =
+    secPerKm >= BELIEVABLE_SEC_PER_KM.min && (allowSlow || secPerKm <= BELIEVABLE_SEC_PER_KM.max);
   return isBelievable ? { status: outcome, resultSec } : { code: 'time_doubtful', value: time };
 }
 

@@ -1,7 +1,7 @@
 import { Box, Button, Stack, Tab, Tabs } from '@mui/material';
 import { lazy, Suspense } from 'react';
 import { Link, useParams } from 'react-router-dom';
-import { useRead } from '../../api/reads.js';
+import { KEEP_CURRENT, useRead } from '../../api/reads.js';
 import { CITY_NAMES, Loaded, Page, Placeholder, Row, usePhone } from '../../kit/index.js';
 import { AnnouncementsTab } from './AnnouncementsTab.jsx';
 import { DeskTab } from './entrants/DeskTab.jsx';
@@ -61,7 +61,7 @@ function EventTabs({ event, chosenPath }) {
 
 export default function EventPage() {
   const { id, tab } = useParams();
-  const query = useRead('getOwnEvent', { id });
+  const query = useRead('getOwnEvent', { id }, KEEP_CURRENT);
   const { data: event } = query;
   const isPhone = usePhone();
   const edit = event?.status !== 'cancelled' && (

@@ -14,6 +14,7 @@ import {
   TextLink,
   useFilters,
 } from '../../kit/index.js';
+import { HeldRunsNotice } from '../heldRuns/HeldRunsNotice.jsx';
 import { atVenue, EventPill, KIND_NAMES } from './eventWording.jsx';
 import { Meter } from './Meter.jsx';
 
@@ -61,6 +62,7 @@ export default function EventsPage() {
         </Button>
       }
     >
+      <HeldRunsNotice />
       <FilterBar sx={{ maxWidth: 420 }}>
         <SearchFilter
           label="Search"

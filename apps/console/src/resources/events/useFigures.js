@@ -1,7 +1,3 @@
-import { useRead } from '../../api/reads.js';
+import { KEEP_CURRENT, useRead } from '../../api/reads.js';
 
-const REFRESH_MS = 5000;
-
-/** An event's counts, kept current while the page is in view. */
-export const useFigures = (event) =>
-  useRead('getEventFigures', { id: event.id }, { refetchInterval: REFRESH_MS });
+export const useFigures = (event) => useRead('getEventFigures', { id: event.id }, KEEP_CURRENT);

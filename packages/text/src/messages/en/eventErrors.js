@@ -34,7 +34,8 @@ export const eventFields = {
   bib_repeated: 'This BIB is on an earlier line too.',
   time_missing: 'Give a time, or DNF, DNS or DQ.',
   time_unreadable: 'Write a time as 45:28 or 2:24:31.',
-  time_doubtful: 'This time does not fit the distance. Write it as hours:minutes:seconds.',
+  time_doubtful:
+    'This time does not fit the distance. Write it as hours:minutes:seconds or, if it really is over 40:00 a km, allow slow times.',
   status_unreadable: 'Write a status as Finished, DNF, DNS or DQ.',
   status_conflict: 'The time and the status contradict each other.',
 };

@@ -34,7 +34,8 @@ export const eventFields = {
   bib_repeated: 'BIB ini sudah ada di baris sebelumnya.',
   time_missing: 'Isi waktu, atau DNF, DNS, atau DQ.',
   time_unreadable: 'Tulis waktu seperti 45:28 atau 2:24:31.',
-  time_doubtful: 'Waktu ini tidak wajar untuk jaraknya. Tulis sebagai jam:menit:detik.',
+  time_doubtful:
+    'Waktu ini tidak wajar untuk jaraknya. Tulis sebagai jam:menit:detik, atau izinkan waktu lambat jika memang lebih dari 40:00 per km.',
   status_unreadable: 'Tulis status sebagai Finish, DNF, DNS, atau DQ.',
   status_conflict: 'Waktu dan statusnya saling bertentangan.',
 };

@@ -1,18 +1,23 @@
 import { formatDuration } from '@bus-ticket-running/text';
-import { Button, Typography } from '@mui/material';
 import {
   FilterBar,
   Noted,
   PagedTable,
-  Row,
   SearchFilter,
   SelectFilter,
   TextLink,
   toChoices,
-  useDownload,
   useFilters,
 } from '../../../kit/index.js';
-import { atVenue, categoryChoices, ENTRY_STATUS_NAMES, EntryPill, runnerName } from '../eventWording.jsx';
+import {
+  atVenue,
+  categoryChoices,
+  ENTRY_STATUS_NAMES,
+  EntryPill,
+  runnerName,
+  Unbroken,
+} from '../eventWording.jsx';
+import { ExportRunners } from '../ExportRunners.jsx';
 
 const DESK_FILTERS = {
   no_pack: { name: 'Pack not collected', input: { packCollected: false } },
@@ -35,7 +40,11 @@ const columns = [
       </Noted>
     ),
   },
-  { label: 'BIB', render: (entrant) => entrant.bib ?? `None yet (${entrant.categoryCode})` },
+  {
+    label: 'BIB',
+    render: (entrant) =>
+      entrant.bib ? <Unbroken>{entrant.bib}</Unbroken> : `None yet (${entrant.categoryCode})`,
+  },
   { label: 'Shirt', render: (entrant) => entrant.shirtSize },
   { label: 'Entered', render: (entrant) => atVenue(entrant.createdAt, entrant) },
   { label: 'Checked in', render: describeDesks },
@@ -56,9 +65,7 @@ export function EntrantsTab({ event }) {
     status: undefined,
     desk: undefined,
   });
-  const download = useDownload('exportStartList');
   const { categoryCode } = filters;
-  const fileName = `${[event.name, categoryCode, 'start list'].filter(Boolean).join(' ')}.csv`;
   const isFiltered = desk || Object.values(filters).some(Boolean);
   return (
     <>
@@ -91,18 +98,9 @@ export function EntrantsTab({ event }) {
           onChange={(chosen) => setFilters({ desk: chosen })}
         />
       </FilterBar>
-      <Row sx={{ columnGap: 2 }}>
-        <Button
-          size="small"
-          loading={download.isPending}
-          onClick={() => download.mutate({ input: { id: event.id, categoryCode }, fileName })}
-        >
-          Export start list
-        </Button>
-        <Typography variant="caption" color="textSecondary">
-          A CSV file of everyone with a good BIB{categoryCode && ` in ${categoryCode}`}.
-        </Typography>
-      </Row>
+      <ExportRunners event={event} categoryCode={categoryCode} sheet="start list">
+        A CSV file of everyone with a good BIB{categoryCode && ` in ${categoryCode}`}.
+      </ExportRunners>
       <PagedTable
         label="Entrant list"
         endpoint="listEntrants"

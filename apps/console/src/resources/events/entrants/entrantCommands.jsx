@@ -1,6 +1,6 @@
 import { formatDuration } from '@bus-ticket-running/text';
 import { BooleanInput, TextInput } from 'react-admin';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ChoiceInput, Command, idr, ReasonInput, SIDE_BUTTON } from '../../../kit/index.js';
 import { RESULT_NAMES, runnerName } from '../eventWording.jsx';
 
@@ -33,9 +33,16 @@ export function CancelEntry({ entrant }) {
 }
 
 function FinishingTime() {
+  const [status, allowSlow] = useWatch({ name: ['status', 'allowSlow'] });
+  const isDoubted = Boolean(useFormState({ name: 'time' }).errors.time);
   return (
-    useWatch({ name: 'status' }) === 'finished' && (
-      <TextInput source="time" label="Time" autoComplete="off" helperText="Such as 45:28 or 2:24:31." />
+    status === 'finished' && (
+      <>
+        <TextInput source="time" label="Time" autoComplete="off" helperText="Such as 45:28 or 2:24:31." />
+        {(isDoubted || allowSlow) && (
+          <BooleanInput source="allowSlow" label="Allow slow times" helperText={false} />
+        )}
+      </>
     )
   );
 }

@@ -23,7 +23,7 @@ function Category({ index, onRemove }) {
           </Button>
         )}
       </Row>
-      <SideBySide minWidth={200}>
+      <SideBySide minWidth={160}>
         <TextInput
           source={source('code')}
           label="Code"

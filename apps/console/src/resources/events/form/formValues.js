@@ -42,7 +42,7 @@ export const BLANK_EVENT = {
   offerHours: '24',
   refundPercent: '100',
   freeRides: false,
-  officiallyTimed: false,
+  officiallyTimed: true,
   asks: [],
 };
 

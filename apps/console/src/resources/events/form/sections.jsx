@@ -1,5 +1,5 @@
 import { MAX_PACK_DAYS } from '@bus-ticket-running/rules';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { BooleanInput, CheckboxGroupInput, SelectInput, TextInput } from 'react-admin';
 import { useWholeList } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
@@ -52,6 +52,28 @@ export const AboutSection = ({ event }) => (
   </FormSection>
 );
 
+/** A map copies a position as `-7.7956, 110.3695`, which fills both fields. */
+function LatitudeInput() {
+  const { setValue } = useFormContext();
+  function takePair(event) {
+    const [isPair, lat, lng] =
+      /^\s*(-?\d+\.\d+),\s*(-?\d+\.\d+)\s*$/.exec(event.clipboardData.getData('text')) ?? [];
+    if (!isPair) return;
+    event.preventDefault();
+    setValue('venueLat', lat, { shouldValidate: true });
+    setValue('venueLng', lng, { shouldValidate: true });
+  }
+  return (
+    <AmountInput
+      source="venueLat"
+      label="Latitude"
+      inputMode="text"
+      onPaste={takePair}
+      helperText="Optional, such as -7.7956. You can paste both numbers from a map."
+    />
+  );
+}
+
 export const VenueSection = ({ event }) => (
   <FormSection title="Venue">
     <ChoiceInput
@@ -63,12 +85,7 @@ export const VenueSection = ({ event }) => (
     />
     <TextInput source="venueName" label="Venue name" helperText="Optional." />
     <SideBySide>
-      <AmountInput
-        source="venueLat"
-        label="Latitude"
-        inputMode="text"
-        helperText="Optional, such as -7.7956."
-      />
+      <LatitudeInput />
       <AmountInput
         source="venueLng"
         label="Longitude"

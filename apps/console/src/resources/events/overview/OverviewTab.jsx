@@ -1,6 +1,7 @@
 import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router-dom';
 import { Loaded, Panel, Row, Section } from '../../../kit/index.js';
+import { HeldRunsNotice } from '../../heldRuns/HeldRunsNotice.jsx';
 import { CancelEvent, DeleteEvent, Postpone, Unpublish } from '../eventCommands.jsx';
 import { useFigures } from '../useFigures.js';
 import { EventFacts } from './EventFacts.jsx';
@@ -69,6 +70,7 @@ export function OverviewTab({ event }) {
               Messages, refunds, tickets or points are still going out. You can leave this page.
             </Alert>
           )}
+          <HeldRunsNotice />
           {event.published && <LiveFigures figures={figures} />}
           <EventFacts event={event} />
           <Manage event={event} total={figures.total} />

@@ -2,6 +2,7 @@ import { formatDuration, formatPace } from '@bus-ticket-running/text';
 import { Stack, Typography } from '@mui/material';
 import { Chips, count, counted, Noted, PagedTable, Row, TextLink, useFilters } from '../../../kit/index.js';
 import { km, runnerName, SOURCE_NAMES, Unbroken } from '../eventWording.jsx';
+import { ExportRunners } from '../ExportRunners.jsx';
 
 const timeColumn = (category) => ({
   label: 'Time',
@@ -61,6 +62,11 @@ export function LeaderboardTab({ event }) {
           {counted(category.finishers, event.kind === 'race' ? 'finisher' : 'runner')}
         </Typography>
       </Row>
+      {category.finishers > 0 && (
+        <ExportRunners event={event} categoryCode={category.code} sheet="results">
+          Everyone in {category.code}, with their rank and details, for prize-giving.
+        </ExportRunners>
+      )}
       <PagedTable
         label={`${category.code} ranking`}
         endpoint="getLeaderboard"

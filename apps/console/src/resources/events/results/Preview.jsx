@@ -31,6 +31,13 @@ const usePreview = (input, upload) =>
 function Choices({ event, preview, choices, onChange }) {
   const headings = [...new Set(preview.columns)].filter(Boolean).map((name) => ({ id: name, name }));
   const hasUnmatched = choices.skipUnmatched || preview.rows.some((row) => row.change === 'unmatched');
+  const hasDoubtful = choices.allowSlow || preview.problems.some(({ code }) => code === 'time_doubtful');
+  const tick = (name, label) => (
+    <FormControlLabel
+      label={label}
+      control={<Checkbox checked={choices[name]} onChange={(_event, isOn) => onChange({ [name]: isOn })} />}
+    />
+  );
   return (
     <Stack gap={1}>
       <FilterBar sx={{ gap: 2 }}>
@@ -52,17 +59,8 @@ function Choices({ event, preview, choices, onChange }) {
           />
         ))}
       </FilterBar>
-      {hasUnmatched && (
-        <FormControlLabel
-          label="Leave out unknown and cancelled BIBs"
-          control={
-            <Checkbox
-              checked={choices.skipUnmatched}
-              onChange={(_event, skipUnmatched) => onChange({ skipUnmatched })}
-            />
-          }
-        />
-      )}
+      {hasUnmatched && tick('skipUnmatched', 'Leave out unknown and cancelled BIBs')}
+      {hasDoubtful && tick('allowSlow', 'Allow slow times')}
     </Stack>
   );
 }
@@ -98,7 +96,7 @@ function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved, o
 }
 
 export function Preview({ event, upload, onSaved }) {
-  const [choices, setChoices] = useState({ skipUnmatched: false });
+  const [choices, setChoices] = useState({ skipUnmatched: false, allowSlow: false });
   const input = { id: event.id, ...choices };
   const query = usePreview(input, upload);
   return (

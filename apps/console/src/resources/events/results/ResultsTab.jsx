@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Link } from 'react-router-dom';
 import { v4 as randomId } from 'uuid';
 import { counted, FilePicker, Loaded, Section } from '../../../kit/index.js';
+import { atVenue } from '../eventWording.jsx';
 import { RaceDayCounts } from '../overview/LiveFigures.jsx';
 import { useFigures } from '../useFigures.js';
 import { Preview } from './Preview.jsx';
@@ -36,6 +37,12 @@ export function ResultsTab({ event }) {
           }
         >
           {counted(savedCount, 'result')} saved.
+        </Alert>
+      )}
+      {event.status === 'upcoming' && (
+        <Alert severity="warning">
+          This race starts on {atVenue(event.startsAt, event)}. You can try a file in the preview, but saving
+          it tells runners that they have finished, and gives them their points.
         </Alert>
       )}
       <Section title="Import results">

@@ -57,6 +57,8 @@ async function applyChanges(work, before, { coverUrl, organiserId, ...changes })
     startsAt: toInstant(category.startsAt),
   }));
   event.refundUntil ??= event.registrationClosesAt;
+  // A challenge takes no results, so only runs can finish it.
+  event.officiallyTimed &&= event.kind === 'race';
   event.asks = EXTRA_DETAILS.filter(
     (name) => event.asks.includes(name) || (name === 'birthDate' && event.minAge),
   );

@@ -36,6 +36,7 @@ function columnsOf(event) {
     Status: (entry) => entry.status,
     // With its hours, or a spreadsheet reads 45:28 as 45 hours.
     'Net time': ({ resultSec }) => resultSec && formatDuration(resultSec).padStart(7, '0:00:00'),
+    Rank: (entry) => entry.rank,
   };
 }
 

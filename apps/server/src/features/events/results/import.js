@@ -108,13 +108,13 @@ export async function importResults(call, { id, file: bytes, preview, categoryCo
   });
 }
 
-export async function setResult(work, { id, status, time }) {
+export async function setResult(work, { id, status, time, allowSlow }) {
   const entry = await lockEntrant(work, id);
   checkTakesResults(entry.event);
   if (!holdsBib(entry)) throw new Refusal(entry.status === 'cancelled' ? 'entry_cancelled' : 'entry_unpaid');
   const result =
     status === 'finished'
-      ? readResult({ time: time ?? '', status }, entry.category.distanceM)
+      ? readResult({ time: time ?? '', status, allowSlow }, entry.category.distanceM)
       : { status, resultSec: null };
   if (result.code) throw invalidField('time', result.code === 'time_missing' ? 'required' : result.code);
   if (changeOf(entry, result) !== 'same') await saveResults(work, entry.event, [{ entry, ...result }]);

@@ -33,7 +33,7 @@ function isNote(cells) {
 }
 
 /** A result, a `{code, value}` problem, or null for a line that is only a note. */
-function readRow(cells, { indexes, isAligned, categories, chosenCategory }) {
+function readRow(cells, { indexes, isAligned, categories, chosenCategory, allowSlow }) {
   const cell = (role) => cells[indexes[role]] ?? '';
   const bib = readBib(cell('bibColumn'), categories);
   if (!bib && isNote(cells)) return null;
@@ -46,7 +46,7 @@ function readRow(cells, { indexes, isAligned, categories, chosenCategory }) {
   const isMark = (text) => ![null, 'finished'].includes(readResultStatus(text));
   const remark = indexes.remarks.map((index) => cells[index] ?? '').find(isMark);
   const status = isMark(cell('statusColumn')) ? cell('statusColumn') : (remark ?? cell('statusColumn'));
-  const result = readResult({ time: cell('timeColumn'), status }, category.distanceM);
+  const result = readResult({ time: cell('timeColumn'), status, allowSlow }, category.distanceM);
   return result.code ? result : { ...result, bib: formatBib(category.code, bib.number) };
 }
 
@@ -71,13 +71,13 @@ async function readRows(sheet, context) {
 }
 
 /** What a file says, before it is matched with entries: `{columns, chosen, rows, problems}`. */
-export async function readResultsFile(bytes, { categories, chosenCategory, ...choices }) {
+export async function readResultsFile(bytes, { categories, chosenCategory, allowSlow, ...choices }) {
   try {
     const sheet = await readSheet(bytes, (cells) => scoreHeadings(cells, choices));
     const { indexes, chosen, problems } = chooseColumns(sheet, choices);
     if (problems.length > 0) return { columns: sheet.columns, chosen, rows: [], problems };
     const isAligned = createAlignmentCheck(sheet, indexes.timeColumn);
-    const read = await readRows(sheet, { indexes, isAligned, categories, chosenCategory });
+    const read = await readRows(sheet, { indexes, isAligned, categories, chosenCategory, allowSlow });
     return { columns: sheet.columns, chosen, ...read };
   } catch (error) {
     if (!(error instanceof SheetProblem)) throw error;

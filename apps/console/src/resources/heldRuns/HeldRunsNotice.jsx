@@ -1,0 +1,20 @@
+import { Alert, Button } from '@mui/material';
+import { Link } from 'react-router-dom';
+import { KEEP_CURRENT, useRead } from '../../api/reads.js';
+
+export function HeldRunsNotice() {
+  const { data } = useRead('listHeldRuns', { review: 'held', limit: 1 }, KEEP_CURRENT);
+  if (!data?.items.length) return null;
+  return (
+    <Alert
+      severity="warning"
+      action={
+        <Button size="small" component={Link} to="/held-runs">
+          Review
+        </Button>
+      }
+    >
+      {data.nextCursor ? 'Unusually fast runs are' : 'An unusually fast run is'} waiting for your review.
+    </Alert>
+  );
+}
