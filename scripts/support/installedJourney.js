@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createApiClient } from '@bus-ticket-running/contract';
+import { createApiClient } from '@bus-ticket-running/contract/client';
 import { findFreePort } from './ports.js';
 
 const ADMIN = { identifier: 'admin@example.test', password: randomUUID() };

@@ -1,22 +1,9 @@
 import axios from 'axios';
+import { ApiError, SERVER_TIME_HEADER } from './answers.js';
 import { calls } from './calls.js';
 
-export const SERVER_TIME_HEADER = 'server-time';
 const TIMEOUT_MS = 15_000;
 const LONG_TIMEOUT_MS = 120_000;
-
-/** The one shape of every failed call. `code` is a refusal's, `no_connection`, `unavailable` or `server_error`. */
-export class ApiError extends Error {
-  constructor({ code, message, fields, details }, status = 0) {
-    super(message);
-    Object.assign(this, { name: 'ApiError', code, status, fields, details });
-  }
-
-  /** False if the call may yet have taken effect, or was not looked at: keep its idempotency key. */
-  get isAnswer() {
-    return this.status >= 400 && this.status < 500 && ![401, 408, 429].includes(this.status);
-  }
-}
 
 function splitInput(endpoint, { file, ...input }) {
   const isIn = (fields, name) => fields?.includes(name);

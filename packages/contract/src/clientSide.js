@@ -1,4 +1,5 @@
 // What it takes to call the API and read our QRs. Nothing here imports zod, except through `calls.js`.
+export * from './answers.js';
 export * from './boarding/codes.js';
 export * from './calls.js';
 export * from './client.js';

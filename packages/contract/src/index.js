@@ -1,11 +1,15 @@
+// Everything but the API client, whose axios would slow the server's start: that is in `/client`.
 export * from './account/schemas.js';
+export * from './answers.js';
+export * from './boarding/codes.js';
 export * from './boarding/schemas.js';
-export * from './clientSide.js';
+export * from './calls.js';
 export * from './common.js';
 export * from './community/index.js';
 export * from './endpoints.js';
 export * from './events/index.js';
 export * from './explore/index.js';
+export * from './limits.js';
 export * from './media/index.js';
 export * from './networks/schemas.js';
 export * from './operations/schemas.js';
@@ -15,4 +19,5 @@ export * from './refusals.js';
 export * from './rewards/index.js';
 export * from './runs/index.js';
 export * from './settings/index.js';
+export * from './socket.js';
 export * from './socketRequest.js';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import axios from 'axios';
-import { createApiClient } from '../src/index.js';
+import { createApiClient } from '../src/clientSide.js';
 
 // What the real server never does: these stand for the networks in between.
 

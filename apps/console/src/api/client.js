@@ -1,4 +1,4 @@
-import { createApiClient } from '@bus-ticket-running/contract';
+import { createApiClient } from '@bus-ticket-running/contract/client';
 import { session } from './session.js';
 
 let serverAheadMs = 0;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, endpoints, signScan } from '@bus-ticket-running/contract';
+import { endpoints, signScan } from '@bus-ticket-running/contract';
+import { createApiClient } from '@bus-ticket-running/contract/client';
 import { toIso } from '@bus-ticket-running/rules';
 
 // Tests send hundreds of calls at once to a database of one connection, and do not time them.
