@@ -41,11 +41,12 @@ const FEATURES = [
 
 /**
  * Wires the features together without listening. A feature gives its `routes`, and any of `sweeps`,
- * `bookChecks`, `paymentPurposes`, `qrCheckers`, `eraseUser`, `exportUser` and `plugins` (Fastify routes outside
- * the endpoint table).
+ * `bookChecks`, `paymentPurposes`, `qrCheckers`, `glimpses`, `eraseUser`, `exportUser` and `plugins` (Fastify
+ * routes outside the endpoint table).
  */
 export async function buildApp({ settings, database, clock, log, gateway, codeSenders }) {
-  const realtime = await createRealtime({ database, log });
+  const glimpses = {};
+  const realtime = await createRealtime({ database, log, glimpses });
   const tokens = createTokens(settings.tokenSecret);
   // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
   const context = {
@@ -70,6 +71,7 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
   const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));
   const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
   const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
+  Object.assign(glimpses, merged('glimpses'));
   Object.assign(context, {
     paymentPurposes: merged('paymentPurposes'),
     qrCheckers: merged('qrCheckers'),

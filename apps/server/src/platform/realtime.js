@@ -15,12 +15,24 @@ const REFETCH_GAP_MS = 10;
 
 export const watchersOf = (resource, id) => `${resource}/${id}`;
 
-/** Carries "this went stale" through the database to the sockets of every server. */
-export async function createRealtime({ database, log }) {
+/**
+ * Carries "this went stale" through the database to the sockets of every server.
+ *
+ * @param glimpses by resource, `(db, id)` for the few figures that a crowd should not have to wait for
+ */
+export async function createRealtime({ database, log, glimpses }) {
   const listeners = new Map();
-  function tell(audience, news) {
+
+  async function forCrowd(news, size) {
+    const glimpse = await glimpses[news.resource]?.(database.db, news.id).catch((err) => {
+      log.warn({ err }, 'A crowd was told of a change without its figures');
+    });
+    return { ...news, ...glimpse, withinMs: size * REFETCH_GAP_MS };
+  }
+
+  async function tell(audience, news) {
     const hearers = listeners.get(audience);
-    const message = hearers?.size > CROWD ? { ...news, withinMs: hearers.size * REFETCH_GAP_MS } : news;
+    const message = hearers?.size > CROWD ? await forCrowd(news, hearers.size) : news;
     hearers?.forEach((listener) => listener(message));
   }
 

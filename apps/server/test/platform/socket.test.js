@@ -51,7 +51,7 @@ test('a user has 20 sockets at most, and gets a place back when one closes', asy
   await listenAs(server.url, rider);
 });
 
-test('more than 100 who hear the same news are given time to come back for it', async () => {
+test('more than 100 who hear the same news are given time to come back for it, and the places left', async () => {
   const race = await createRace(server);
   async function watcher(rider) {
     const socket = await listenAs(server.url, rider);
@@ -67,7 +67,8 @@ test('more than 100 who hear the same news are given time to come back for it', 
 
   assert.equal((await hearOfAnEntry(crowd[1])).withinMs, undefined);
   sockets.push(await watcher(crowd[0]));
-  assert.equal((await hearOfAnEntry(crowd[2])).withinMs, 1010);
+  const { withinMs, placesLeft } = await hearOfAnEntry(crowd[2]);
+  assert.deepEqual([withinMs, placesLeft], [1010, { '10K': 98 }]);
   sockets.forEach((socket) => socket.close());
 });
 

@@ -30,6 +30,17 @@ export function whyNotWait(event, category, standing, now) {
   return standing.waiting ? 'already_waiting' : null;
 }
 
+/** Why nobody can enter any of its categories. */
+export const whyNotTakingEntries = (event, now) =>
+  whyNotOpen(event, now) ?? (event.categories.every(({ placesLeft }) => placesLeft === 0) ? 'full' : null);
+
+/** What someone of this standing can do about a category. */
+export function choicesIn(event, category, standing, now) {
+  const whyNot = whyNotRegister(event, category, standing, now);
+  const canJoinWaitingList = whyNotWait(event, category, standing, now) === null;
+  return { canRegister: whyNot === null, whyNotRegister: whyNot, canJoinWaitingList };
+}
+
 export function whyNotCancel(event, entry, now) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
   if (event.cancelledAt) return 'event_cancelled';

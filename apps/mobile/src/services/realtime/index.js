@@ -2,6 +2,7 @@ import { createRefetcher } from '@bus-ticket-running/contract/client';
 import { settings } from '../../config/settings';
 import { markStale } from '../reads';
 import { openLocalChannel } from './localChannel';
+import { showPlaces } from './places';
 import { openSocketChannel } from './socketChannel';
 
 const topics = new Set();
@@ -11,7 +12,11 @@ let channel = null;
 export function startRealtime() {
   const open = settings.usesLocalRealtime ? openLocalChannel : openSocketChannel;
   const refetcher = createRefetcher(markStale);
-  channel = open({ topics, onEvent: refetcher.hear });
+  function onEvent(event) {
+    if (event.placesLeft) showPlaces(event);
+    refetcher.hear(event);
+  }
+  channel = open({ topics, onEvent });
   const { close } = channel;
   return () => {
     close();

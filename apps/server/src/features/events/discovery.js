@@ -1,10 +1,9 @@
 import {
+  choicesIn,
   distanceBetweenM,
   monthSpan,
   networkOfCity,
   toIso,
-  whyNotRegister,
-  whyNotWait,
   WIB,
   WITA,
 } from '@bus-ticket-running/rules';
@@ -76,16 +75,24 @@ export async function listEvents(call, input) {
 export async function getEvent(call, { id }) {
   const event = await findPublishedEvent(call, id);
   const standing = await findStanding(call, event);
-  const categories = event.categories.map((category) => {
-    const whyNot = whyNotRegister(event, category, standing, call.now);
-    const canJoinWaitingList = whyNotWait(event, category, standing, call.now) === null;
-    return { ...category, canRegister: whyNot === null, whyNotRegister: whyNot, canJoinWaitingList };
-  });
+  const categories = event.categories.map((category) => ({
+    ...category,
+    ...choicesIn(event, category, standing, call.now),
+  }));
   return {
     ...presentEvent(call, event),
     categories,
     myRegistration: presentOwnEntry(standing.entry),
     myWaiting: standing.waiting ? await findOwnWaiting(call, id) : null,
+  };
+}
+
+/** What a crowd is told along with the news that an event has changed. Anyone may watch, so not of a draft. */
+export async function glimpseEvent(db, id) {
+  const event = id && (await findEvents(db, [id])).get(id);
+  if (!event?.published) return {};
+  return {
+    placesLeft: Object.fromEntries(event.categories.map(({ code, placesLeft }) => [code, placesLeft])),
   };
 }
 

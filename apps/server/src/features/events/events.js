@@ -1,4 +1,4 @@
-import { eventStatus, freeRideDates, whyNotOpen } from '@bus-ticket-running/rules';
+import { eventStatus, freeRideDates, whyNotTakingEntries } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
@@ -77,11 +77,10 @@ export async function withEvents(db, rows) {
 }
 
 export function presentEvent({ now, origin }, event) {
-  const isFull = event.categories.every((category) => category.placesLeft === 0);
   return {
     status: eventStatus(event, now),
     coverUrl: mediaUrl(origin, event.cover),
-    whyNotOpen: whyNotOpen(event, now) ?? (isFull ? 'full' : null),
+    whyNotOpen: whyNotTakingEntries(event, now),
     freeRideDates: freeRideDates(event),
     ...event,
   };

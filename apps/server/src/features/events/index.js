@@ -2,7 +2,14 @@ import { OPERATOR_ROLES, QR_KINDS } from '@bus-ticket-running/contract';
 import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { eventChecks } from './books.js';
-import { getCourse, getEvent, getNearbyStops, listAnnouncements, listEvents } from './discovery.js';
+import {
+  getCourse,
+  getEvent,
+  getNearbyStops,
+  glimpseEvent,
+  listAnnouncements,
+  listEvents,
+} from './discovery.js';
 import { eventPayments } from './lifeCycle.js';
 import { setCourse, uploadCourse } from './organiser/categories.js';
 import { checkBib, checkIn, undoCheckIn } from './organiser/desk.js';
@@ -74,6 +81,7 @@ export function eventsFeature(platform) {
     },
     paymentPurposes: { event: eventPayments },
     qrCheckers: { [QR_KINDS.bib]: { access: OPERATOR_ROLES, check: checkBib } },
+    glimpses: { events: glimpseEvent },
     sweeps: [
       { name: 'lapsed offers', everyMs: 2 * SECOND_MS, run: passOnLapsedOffers },
       { name: 'event tasks', everyMs: SECOND_MS, run: advanceTasks },
