@@ -2,7 +2,14 @@ import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import { formatDistance, formatDuration } from '@bus-ticket-running/text';
 import { button, expectStored, openApp, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
-import { finishRun, liveFigures, openWithGps, runFigures, runThrough } from '../support/gps.js';
+import {
+  finishRun,
+  liveFigures,
+  openWithGps,
+  readLiveFigures,
+  runFigures,
+  runThrough,
+} from '../support/gps.js';
 import { goOffline, goOnline, STORES_APP } from '../support/offline.js';
 import { runningPositions } from '../support/positions.js';
 
@@ -10,8 +17,6 @@ test.use(STORES_APP);
 
 const storedFixes = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('run-fixes.')));
-const readLive = async (page) =>
-  (await liveFigures(page).innerText()).split('\n').filter((line) => /\d/.test(line));
 
 test('check 6: 5.0 km in 30 minutes shows 5.00 km, 6:00/km and +5 points', async ({ page, server }) => {
   const rider = await server.rider();
@@ -86,7 +91,7 @@ test('a run that is paused, crashes and ends offline has the same figures throug
   await button(page, 'Resume').click();
   await runThrough(page, [...positions.slice(2400, 5761), ...standing]);
   await expect(liveFigures(page)).toContainText('Auto-paused');
-  const live = await readLive(page);
+  const live = await readLiveFigures(page);
 
   // Nothing but the autosave's timer stores the last of it.
   await expect.poll(() => storedFixes(page)).toHaveLength(91);
@@ -97,7 +102,7 @@ test('a run that is paused, crashes and ends offline has the same figures throug
   await reopened.goto('/app/');
   await button(reopened, 'Run paused').click();
   await expect(shown(reopened, /has been recovered/)).toBeVisible();
-  expect(await readLive(reopened)).toEqual(live);
+  expect(await readLiveFigures(reopened)).toEqual(live);
 
   await goOffline(reopened);
   await finishRun(reopened);

@@ -9,11 +9,15 @@ export const sheet = (page, name) => page.getByRole('dialog', { name });
 const storedRides = (page, rider) =>
   page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `account.${rider.id}.rides`);
 
-/** Opens Home, and waits until the phone could board offline. */
-export async function openReady(page, rider) {
-  await openApp(page, rider);
+/** On Home, waits until the phone could board offline. */
+export async function waitUntilReady(page, rider) {
   await expect.poll(async () => (await storedRides(page, rider))?.snapshot).toBeTruthy();
   await expect(page.getByTestId('total-balance')).toBeVisible();
+}
+
+export async function openReady(page, rider) {
+  await openApp(page, rider);
+  await waitUntilReady(page, rider);
 }
 
 /** From Home or Pass: opens the scanner and holds a validator before the camera. */

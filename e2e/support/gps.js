@@ -13,10 +13,14 @@ function replaceGps() {
   window.testGps = watchers;
 }
 
-/** Allows location, and opens the app at `path` with a GPS that `runThrough` feeds. */
-export async function openWithGps(page, rider, path) {
+/** Allows location, and from the next load on gives the page a GPS that `runThrough` feeds. */
+export async function attachGps(page) {
   await page.context().grantPermissions(['geolocation']);
   await page.addInitScript(replaceGps);
+}
+
+export async function openWithGps(page, rider, path) {
+  await attachGps(page);
   await openApp(page, rider, path);
 }
 
@@ -30,6 +34,10 @@ export async function runThrough(page, positions) {
 
 export const liveFigures = (page) => page.getByTestId('live-figures');
 export const runFigures = (page) => page.getByTestId('run-figures');
+
+/** Distance, duration and the rest, as the recorder shows them. */
+export const readLiveFigures = async (page) =>
+  (await liveFigures(page).innerText()).split('\n').filter((line) => /\d/.test(line));
 
 export async function finishRun(page) {
   await button(page, 'Finish').click();

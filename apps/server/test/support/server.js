@@ -9,10 +9,15 @@ import { createStorage } from './storage.js';
 export const ADMIN = { identifier: 'admin@example.test', password: 'sample admin password' };
 const OPERATOR_PASSWORD = 'sample operator password';
 
-/** The real server with the sample content on a database of its own, and shortcuts through its API. */
-export async function startTestServer(environment = {}, { log } = {}) {
+/**
+ * The real server with the sample content on a database of its own, and shortcuts through its API.
+ *
+ * @param startsAt what its clock reads as it starts, if not the real time
+ */
+export async function startTestServer(environment = {}, { log, startsAt } = {}) {
   const storage = await createStorage({ copyOf: process.env.TEST_SAMPLES_DIR });
   const clock = createTestClock();
+  if (startsAt) clock.set(startsAt);
   const settings = await loadSettings({
     PORT: '0',
     ADMIN_EMAIL: ADMIN.identifier,
