@@ -61,6 +61,7 @@ export default function Button({
             variant={size === 'small' ? 'bodyStrong' : 'strong'}
             tone={tone}
             centered
+            maxFontSizeMultiplier={1.7}
             style={styles.label}
           >
             {label}

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 16,
+    paddingVertical: 4,
     borderRadius: radii.sheet,
     backgroundColor: colors.control,
   },

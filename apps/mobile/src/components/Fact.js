@@ -21,5 +21,5 @@ export default function Fact({ label, value, tone, total, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flexShrink: 1 },
+  words: { maxWidth: '100%' },
 });

@@ -5,6 +5,9 @@ import Bell from './Bell';
 import IconButton from './IconButton';
 import Text from './Text';
 
+// The header stays while the page scrolls, so large text must not let it take the page's room.
+const MOST_GROWTH = 1.4;
+
 /** The title between a back arrow and the bell. `eyebrow` is a small line over the title. */
 export default function Header({ title, eyebrow, back = true, bell = true, actions }) {
   const { t } = useTranslation();
@@ -13,9 +16,18 @@ export default function Header({ title, eyebrow, back = true, bell = true, actio
     <View style={[styles.header, !back && styles.withoutBack]}>
       {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
       <View style={styles.words}>
-        {eyebrow && <Text tone="soft">{eyebrow}</Text>}
+        {eyebrow && (
+          <Text tone="soft" maxFontSizeMultiplier={MOST_GROWTH}>
+            {eyebrow}
+          </Text>
+        )}
         {title && (
-          <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={back ? MOST_GROWTH : 1.15}
+          >
             {title}
           </Text>
         )}

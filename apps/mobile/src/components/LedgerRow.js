@@ -27,6 +27,13 @@ export default function LedgerRow({ amount, amountTone, note, noteTone = 'soft',
 
 const styles = StyleSheet.create({
   beside: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
-  below: { alignItems: 'flex-end', gap: 2, width: '100%' },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    columnGap: 12,
+    width: '100%',
+  },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -22,6 +22,7 @@ export default function Row({
 }) {
   const isLarge = useLargeText();
   const Frame = onPress ? Touchable : View;
+  const hasChevron = onPress && !(isLarge && leading);
   const content = (
     <>
       <View style={[styles.words, isLarge && styles.wideWords]}>
@@ -34,7 +35,7 @@ export default function Row({
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" tone="faint" size={18} />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" tone="faint" size={18} />)}
     </>
   );
   return (
@@ -48,6 +49,13 @@ export default function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
-  wideWords: { minWidth: '72%' },
-  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  wideWords: { minWidth: '70%' },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 6,
+  },
 });

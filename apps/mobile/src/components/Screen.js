@@ -1,11 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors } from '../styles/colors';
 import { gutters } from '../styles/metrics';
 import DemoMark from './DemoMark';
 import Header from './Header';
+
+// In a browser, a page with nothing to press must still scroll from the keyboard.
+const KEYBOARD_SCROLLING = Platform.select({ web: { role: 'main', tabIndex: 0 } });
 
 /**
  * The frame of every screen: safe areas, the header (which takes the remaining props), a body that
@@ -30,6 +33,7 @@ export default function Screen({ form, scroll = true, header = true, footer, chi
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
           <ScrollView
+            {...KEYBOARD_SCROLLING}
             keyboardShouldPersistTaps="handled"
             refreshControl={form ? undefined : refreshControl}
             contentContainerStyle={[styles.body, gutter]}

@@ -15,7 +15,7 @@ export default function ClaimCard({ claim: { claimCode, amountIdr } }) {
       <Text variant="label" tone="onAccentSoft" style={styles.codeLabel}>
         {t('settings.claim.code')}
       </Text>
-      <Text selectable variant="heading" tone="onAccent" style={styles.code}>
+      <Text selectable variant="heading" maxFontSizeMultiplier={1.2} tone="onAccent" style={styles.code}>
         {claimCode}
       </Text>
       <Text tone="onAccentSoft" style={styles.codeLabel}>
