@@ -1,14 +1,17 @@
 import { button, field, openApp, question } from '../support/app.js';
 
+// The browser itself logs any reply that is a refusal.
+const REFUSAL_LOG = 'Failed to load resource: the server responded with a status of 403 (Forbidden)';
+
 /**
  * How to see each screen of a signed-in rider, by its name in the navigation tables: the `params` of its
- * link, and something that it `shows` in either language once it holds the scene's data.
+ * link, and something that it `shows` once it holds the scene's data.
  */
-export const ridersVisits = (scene) => ({
+export const ridersVisits = (scene, words) => ({
   Home: { shows: 'Sample name' },
   Profile: { shows: 'rider@example.test' },
   EditProfile: { shows: 'Jogja' },
-  Password: { shows: '8' },
+  Password: { shows: words.account.password.newHint },
   Inbox: { shows: 'Sample Garden' },
 
   Pass: { shows: 'Rp' },
@@ -24,7 +27,7 @@ export const ridersVisits = (scene) => ({
   Routes: { shows: scene.route.name },
   Route: { params: { networkCode: 'jogja_bus', routeId: scene.route.id }, shows: scene.route.name },
 
-  Scan: { shows: '2' },
+  Scan: { shows: words.boarding.code.open },
   Proof: { params: { rideId: scene.ride.id }, shows: scene.ride.routeCode },
   Trips: { shows: 'Rp' },
   Trip: { params: { tripId: scene.trip.id }, shows: 'Sample answer' },
@@ -34,15 +37,15 @@ export const ridersVisits = (scene) => ({
   Events: { shows: scene.sampleEvent.name },
   Event: { params: { eventId: scene.sampleEvent.id }, shows: 'Alun-alun Utara' },
   Announcements: { params: { eventId: scene.sampleEvent.id }, shows: 'Arrive by bus' },
-  Register: { params: { eventId: scene.sampleEvent.id }, shows: '21K' },
+  Register: { params: { eventId: scene.sampleEvent.id }, shows: 'Half marathon' },
   Leaderboard: { params: { eventId: scene.openRace.id }, shows: 'Sample name' },
-  MyEvents: { shows: scene.entry.bibNumber },
+  MyEvents: { shows: scene.entry.bib },
   Entry: { params: { registrationId: scene.entry.id }, shows: 'Sample emergency' },
   EditEntry: { params: { registrationId: scene.entry.id }, shows: 'XL' },
 
   Explore: { shows: 'Borobudur' },
-  ExploreMap: { shows: 'Jogja' },
-  Attraction: { params: { attractionId: scene.samplePlace.id }, shows: scene.samplePlace.description },
+  ExploreMap: { shows: 'Prambanan' },
+  Attraction: { params: { attractionId: scene.samplePlace.id }, shows: 'Hindu temple' },
   BookVisit: {
     params: { attractionId: scene.samplePlace.id, offerId: scene.samplePlace.offers[0].id },
     shows: scene.samplePlace.name,
@@ -50,14 +53,14 @@ export const ridersVisits = (scene) => ({
   Booking: { params: { bookingId: scene.booking.id }, shows: 'Sample Garden' },
 
   Feed: { shows: 'A quiet morning' },
-  Compose: { shows: '0' },
+  Compose: { shows: words.community.photos.add },
   Post: { params: { postId: scene.post.id }, shows: 'Well run' },
-  FindPeople: { shows: 'Sample' },
+  FindPeople: { shows: 'Sample Stranger' },
   Person: { params: { userId: scene.friend.id }, shows: 'A quiet morning' },
   Follows: { params: { userId: scene.rider.id, side: 'followers' }, shows: 'Sample Friend' },
   Blocked: { shows: 'Sample Pest' },
 
-  Recorder: { shows: 'GPS' },
+  Recorder: { shows: words.runs.recorder.title },
   Runs: { shows: 'Sample private run' },
   Run: { params: { runId: scene.runs.public.id }, shows: 'Sample public run' },
   Connections: { shows: 'GPX' },
@@ -67,10 +70,10 @@ export const ridersVisits = (scene) => ({
   Shipping: { params: { rewardId: scene.reward.id }, shows: 'Sample Cap' },
   Redemptions: { shows: 'Sample Voucher' },
   Redemption: { params: { redemptionId: scene.redemption.id }, shows: 'Sample address' },
-  Achievements: { shows: 'XP' },
+  Achievements: { shows: 'First Ride' },
 
   Settings: { shows: 'Bahasa Indonesia' },
-  Alerts: { shows: /\w/ },
+  Alerts: { shows: words.settings.alerts.about },
   Phones: { shows: 'Sample phone' },
   DeleteAccount: { shows: 'Rp' },
 });
@@ -113,7 +116,11 @@ export function doorwayVisits({ page, server, words }) {
     Welcome: { enter: () => page.goto('/app/'), shows: words.account.welcome.pass },
     SignIn: { enter: () => press(words.account.welcome.start), shows: words.account.signIn.title },
     Code: { enter: askAsSuspended, shows: words.account.code.title },
-    Suspended: { enter: () => press(words.account.code.useDemo), shows: 'Sample reason' },
+    Suspended: {
+      enter: () => press(words.account.code.useDemo),
+      shows: 'Sample reason',
+      logs: [REFUSAL_LOG],
+    },
     FirstProfile: { enter: signUp, shows: words.account.firstProfile.title },
     Deleted: { enter: deleteAnAccount, shows: words.settings.deleted.title },
     Claims: { enter: showClaim, shows: /Rp50.000/ },
