@@ -3,6 +3,7 @@ import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { newId } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
+import { addToTallies } from '../../platform/tallies.js';
 import { lockUsers } from '../../platform/work.js';
 import { announceTies, notifyOnce } from './news.js';
 import { findPerson } from './people.js';
@@ -29,6 +30,7 @@ export async function follow(work, { id }) {
     .insertInto('follows')
     .values({ id: newId(), followerId: caller.id, followeeId: id, createdAt: toIso(now) })
     .execute();
+  await addToTallies(db, [id], 1);
   await notifyOnce(work, { userId: id, kind: 'new_follower', data: { userId: caller.id } });
   work.announce(id, 'people');
   announceTies(work, [caller.id]);
@@ -40,7 +42,9 @@ export async function endFollow(work, followerId, followeeId) {
     .where('followerId', '=', followerId)
     .where('followeeId', '=', followeeId)
     .executeTakeFirst();
-  if (numDeletedRows > 0) announceTies(work, [followerId, followeeId]);
+  if (numDeletedRows === 0n) return;
+  await addToTallies(work.db, [followeeId], -1);
+  announceTies(work, [followerId, followeeId]);
 }
 
 export const unfollow = (work, { id }) => endFollow(work, work.caller.id, id);

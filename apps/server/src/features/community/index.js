@@ -1,5 +1,6 @@
 import { transactional } from '../../platform/http/index.js';
 import { removeUnusedPictures } from '../media/index.js';
+import { communityChecks } from './books.js';
 import { setAvatar } from './avatars.js';
 import { block, unblock } from './blocks.js';
 import { addComment, deleteComment, listComments } from './comments.js';
@@ -63,6 +64,7 @@ export const communityFeature = () => ({
     restorePost: transactional(restorePost),
     removePost: releasingPictures(removePost),
   },
+  bookChecks: communityChecks,
   eraseUser: eraseCommunity,
   exportUser: exportCommunity,
 });

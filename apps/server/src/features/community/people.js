@@ -2,6 +2,7 @@ import { levelOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isNamedLike, paginate, wholeList } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
+import { tallyOf } from '../../platform/tallies.js';
 import { mediaUrl } from '../media/index.js';
 import { hasBlocked, isBlockedEitherWay, isFollowing } from './relations.js';
 
@@ -51,7 +52,7 @@ export async function getProfile(call, { id }) {
   const profile = await person(call, id)
     .select([
       'xp',
-      sql`(select count(*) from follows where followee_id = users.id)`.as('followerCount'),
+      tallyOf('users.id').as('followerCount'),
       sql`(select count(*) from follows where follower_id = users.id)`.as('followingCount'),
       isFollowing(personId, call.caller.id).as('followsYou'),
     ])

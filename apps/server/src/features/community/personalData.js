@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { addToTallies } from '../../platform/tallies.js';
 import { mediaUrl } from '../media/index.js';
 import { announcePosts } from './news.js';
 
@@ -28,18 +29,20 @@ function eraseCounted(db, table, userColumn, countColumn, userId) {
 export async function eraseCommunity(work, userId) {
   const { db } = work;
   const eraseWhere = (table, ...columns) =>
-    db
-      .deleteFrom(table)
-      .where((row) => row.or(columns.map((column) => row(column, '=', userId))))
-      .execute();
+    db.deleteFrom(table).where((row) => row.or(columns.map((column) => row(column, '=', userId))));
 
   await announcePosts(work, userId);
-  await eraseWhere('posts', 'authorId');
+  await eraseWhere('posts', 'authorId').execute();
   await eraseCounted(db, 'likes', 'userId', 'likeCount', userId);
   await eraseCounted(db, 'comments', 'authorId', 'commentCount', userId);
-  await eraseWhere('reports', 'reporterId');
-  await eraseWhere('follows', 'followerId', 'followeeId');
-  await eraseWhere('blocks', 'blockerId', 'blockedId');
+  await eraseWhere('reports', 'reporterId').execute();
+  const ended = await eraseWhere('follows', 'followerId', 'followeeId').returning('followeeId').execute();
+  await addToTallies(
+    db,
+    ended.map((tie) => tie.followeeId),
+    -1,
+  );
+  await eraseWhere('blocks', 'blockerId', 'blockedId').execute();
   await db.updateTable('users').set({ avatar: null }).where('id', '=', userId).execute();
 }
 

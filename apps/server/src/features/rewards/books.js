@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { holdersOfBadge } from './badges/tallies.js';
+import { tallyOf } from '../../platform/tallies.js';
 
 export const rewardChecks = {
   "Each reward's stock taken is its redemptions that stand": sql`
@@ -35,5 +35,5 @@ export const rewardChecks = {
     where coalesce(returned, 0) <> case when status = 'cancelled' then cost_points else 0 end`,
 
   "Each badge's count of holders is the riders who hold it": sql`
-    select id from badges where ${holdersOfBadge} <> (select count(*) from user_badges where badge_id = badges.id)`,
+    select id from badges where ${tallyOf('badges.id')} <> (select count(*) from user_badges where badge_id = badges.id)`,
 };

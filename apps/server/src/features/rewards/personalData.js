@@ -1,4 +1,4 @@
-import { tallyHolders } from './badges/tallies.js';
+import { addToTallies } from '../../platform/tallies.js';
 import { undoRedemption } from './lifeCycle.js';
 import { presentToRider, redemptionsOf } from './redemptions.js';
 
@@ -27,7 +27,11 @@ export async function eraseUser(work, userId) {
     .where('userId', '=', userId)
     .execute();
   const lost = await db.deleteFrom('userBadges').where('userId', '=', userId).returning('badgeId').execute();
-  await tallyHolders(db, lost, -1);
+  await addToTallies(
+    db,
+    lost.map((row) => row.badgeId),
+    -1,
+  );
 }
 
 export async function exportUser(call, userId) {

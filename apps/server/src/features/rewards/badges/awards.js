@@ -2,9 +2,9 @@ import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { v7 as idAt } from 'uuid';
 import { distinct } from '../../../platform/lists.js';
+import { addToTallies } from '../../../platform/tallies.js';
 import { notify } from '../../inbox/index.js';
 import { MEASURES } from './measures.js';
-import { tallyHolders } from './tallies.js';
 
 // Each sweep finds the riders whose figures may have risen, and measures only them. A badge is never
 // taken back, and nothing here locks a rider, so no scan waits for it.
@@ -30,7 +30,11 @@ async function awardOn(work, measure, userIds) {
     )
     select user_id, badge_id, name from awarded join offered on offered.id = badge_id
     order by threshold`.execute(work.db);
-  await tallyHolders(work.db, rows, 1);
+  await addToTallies(
+    work.db,
+    rows.map((row) => row.badgeId),
+    1,
+  );
   for (const { userId } of rows) ['me', 'badges'].forEach((resource) => work.announce(userId, resource));
   await notify(
     work,

@@ -5,10 +5,10 @@ import { NIL as BEFORE_ALL_IDS } from 'uuid';
 import { wholeList } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, orNotFound, Refusal } from '../../../platform/refusal.js';
+import { tallyOf } from '../../../platform/tallies.js';
 import { isVisibleTo } from '../../community/index.js';
 import { awardBadges } from './awards.js';
 import { measureUser } from './measures.js';
-import { holdersOfBadge } from './tallies.js';
 
 const badges = (db) =>
   db
@@ -26,7 +26,10 @@ const badgesFor = (db, userId) =>
     .where('published', '=', true);
 
 const managedBadges = (db) =>
-  badges(db).select([holdersOfBadge.as('holders'), sql`catch_up_after_id is not null`.as('isCatchingUp')]);
+  badges(db).select([
+    tallyOf('badges.id').as('holders'),
+    sql`catch_up_after_id is not null`.as('isCatchingUp'),
+  ]);
 
 export async function listBadges(call) {
   const userId = call.caller.id;
