@@ -167,6 +167,13 @@ describe('the cap and concessions', () => {
     const fareAt = (at) => createRider({ concession: concession('student', minute(10)) }).scan(at).fareIdr;
     assert.deepEqual([minute(10) - 1, minute(10)].map(fareAt), [2000, FARE_IDR]);
   });
+
+  test('a concession does not reach back before it was granted, nor cost more than the fare', () => {
+    const granted = { ...concession('student'), validFrom: toIso(minute(10)) };
+    const fareAt = (at, network) => createRider({ concession: granted, network }).scan(at).fareIdr;
+    assert.deepEqual([fareAt(minute(10) - 1), fareAt(minute(10))], [FARE_IDR, 2000]);
+    assert.equal(fareAt(minute(10), { ...BALI, studentFareIdr: FARE_IDR + 1 }), FARE_IDR);
+  });
 });
 
 describe('points', () => {
