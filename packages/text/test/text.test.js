@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { refusalStatuses } from '@bus-ticket-running/contract';
 import { WIB, WITA } from '@bus-ticket-running/rules';
+import { checkoutWords } from '../src/checkout.js';
 import {
   formatDateTime,
   formatDay,
@@ -22,6 +23,7 @@ test('both languages have the same messages with the same blanks', () => {
   const blanksOf = (text) => [...new Set(text.match(/{{\w+/g))].filter((blank) => blank !== '{{count').sort();
   const shapeOf = (tree) => Object.fromEntries(flatten(tree).map(([key, text]) => [key, blanksOf(text)]));
   assert.deepEqual(shapeOf(messages.id), shapeOf(messages.en));
+  assert.deepEqual(shapeOf(checkoutWords.id), shapeOf(checkoutWords.en));
 });
 
 test('every refusal has wording', () => {

@@ -1,45 +1,5 @@
 import { formatIdr, html } from '@bus-ticket-running/text';
-
-const WORDS = {
-  en: {
-    title: 'Demo checkout',
-    note: 'This page stands in for a payment provider. No real money moves.',
-    topup: 'Top up',
-    ticket: 'Ticket',
-    event: 'Event entry',
-    attraction: 'Attraction booking',
-    payment: 'Payment',
-    pending: 'Waiting for confirmation…',
-    unavailable: 'The payment page cannot be reached right now.',
-    retry: 'Try again',
-    reopen: 'Back to the payment page',
-    pay: 'Pay',
-    decline: 'Decline',
-    sent: 'Sent. Waiting for confirmation…',
-    paid: 'Paid. You can return to the app.',
-    failed: 'This payment was not completed.',
-    refunded: 'This payment was refunded.',
-  },
-  id: {
-    title: 'Pembayaran demo',
-    note: 'Halaman ini menggantikan penyedia pembayaran. Tidak ada uang sungguhan.',
-    topup: 'Isi saldo',
-    ticket: 'Tiket',
-    event: 'Pendaftaran event',
-    attraction: 'Pesanan wisata',
-    payment: 'Pembayaran',
-    pending: 'Menunggu konfirmasi…',
-    unavailable: 'Halaman pembayaran sedang tidak bisa dibuka.',
-    retry: 'Coba lagi',
-    reopen: 'Kembali ke halaman pembayaran',
-    pay: 'Bayar',
-    decline: 'Tolak',
-    sent: 'Terkirim. Menunggu konfirmasi…',
-    paid: 'Lunas. Silakan kembali ke aplikasi.',
-    failed: 'Pembayaran ini tidak diselesaikan.',
-    refunded: 'Dana pembayaran ini sudah dikembalikan.',
-  },
-};
+import { checkoutWords } from '@bus-ticket-running/text/checkout';
 
 const STYLE = html`<style>
   main {
@@ -74,6 +34,9 @@ const STYLE = html`<style>
     background: linear-gradient(90deg, #c9a84c, #e8c76b);
     color: #000;
   }
+  [role='alert'] {
+    color: #e77777;
+  }
   a {
     padding: 12px;
     font-weight: 700;
@@ -86,23 +49,25 @@ const STYLE = html`<style>
 // Posting the form itself would add a step to the history of the web app that frames this page.
 const script = (nonce) =>
   html`<script nonce="${nonce}">
-    addEventListener('submit', async (event) => {
+    addEventListener('submit', (event) => {
       event.preventDefault();
-      await fetch('', { method: 'POST', body: new URLSearchParams({ status: event.submitter.value }) });
-      location.reload();
+      fetch('', { method: 'POST', body: new URLSearchParams({ status: event.submitter.value }) }).then(
+        () => location.reload(),
+        () => (document.querySelector('[role=alert]').hidden = false),
+      );
     });
   </script>`;
 
 const summary = ({ purpose, description, amountIdr }, language) =>
   html`<div class="card">
-    <p class="label">${WORDS[language][purpose]}</p>
+    <p class="label">${checkoutWords[language][purpose]}</p>
     <p>${description}</p>
     <p class="amount">${formatIdr(amountIdr, language)}</p>
   </div>`;
 
 /** What the payer sees on our side of a real gateway: the outcome, the wait for it, or that it is down. */
 export function statusPage(payment, { language, isUnavailable }) {
-  const words = WORDS[language];
+  const words = checkoutWords[language];
   const isPending = payment.status === 'pending';
   const again = `/checkout/${payment.providerRef}?lang=${language}`;
   const body = html`<h1>${words.payment}</h1>
@@ -115,8 +80,9 @@ export function statusPage(payment, { language, isUnavailable }) {
 
 /** The demo's checkout. `isSent`: the payer has chosen, and the webhook is on its way. */
 export function checkoutPage(payment, { language, isSent }) {
-  const words = WORDS[language];
+  const words = checkoutWords[language];
   const choice = html`<form method="post">
+    <p role="alert" hidden>${words.notSent}</p>
     <button name="status" value="paid">${words.pay}</button>
     <button name="status" value="failed">${words.decline}</button>
   </form>`;
