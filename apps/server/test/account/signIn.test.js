@@ -54,6 +54,7 @@ describe('one-time codes', () => {
       ['hello', 'identifier'],
       ['a@b', 'identifier'],
       ['0000000000', 'phone'],
+      ['0412 345 678', 'phone'],
       ['', 'required'],
     ]) {
       await assert.rejects(anonymous.requestCode({ identifier }), {
@@ -72,6 +73,21 @@ describe('one-time codes', () => {
       'wrong_code',
       'wrong_code',
     ]);
+  });
+
+  test('after a lost reply, only the phone that spent a code can send it again, for two minutes', async () => {
+    const identifier = 'lost@example.test';
+    const proof = { identifier, code: await codeFor(identifier), installId: randomUUID() };
+    const { deviceId } = await anonymous.verifyCode(proof);
+    await refused(anonymous.verifyCode({ ...proof, installId: randomUUID() }), 'wrong_code');
+    clock.advance(2 * MINUTE_MS - 1);
+    assert.equal((await anonymous.verifyCode(proof)).deviceId, deviceId);
+    clock.advance(1);
+    await refused(anonymous.verifyCode(proof), 'wrong_code');
+  });
+
+  test('a request says where the code went', async () => {
+    assert.equal((await anonymous.requestCode({ identifier: '812 555 0123' })).sentTo, '+628125550123');
   });
 
   test('a code lasts ten minutes', async () => {

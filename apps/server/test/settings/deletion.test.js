@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { HOUR_MS, localDate, MINUTE_MS, WIB } from '@bus-ticket-running/rules';
+import { createTestClient } from '../support/client.js';
 import { createRace, enterRace, enterRunners, holdPlace } from '../support/events.js';
 import { buy, refused, startNewDay, startSuiteServer } from '../support/suite.js';
 
@@ -190,6 +191,24 @@ describe('the sign-in', () => {
     assert.deepEqual(await rider.deleteMe(), first);
     await refused(otherPhone.deleteMe(), 'sign_in_needed');
     await refused(rider.getMe(), 'sign_in_needed');
+  });
+
+  test('needs a code of the last 15 minutes to turn money into a claim, and a password will not do', async () => {
+    const [rider, penniless] = [await holding(30_000), await server.rider()];
+    server.clock.advance(15 * MINUTE_MS);
+    assert.equal((await penniless.deleteMe()).refund, null);
+    assert.equal((await rider.previewDeletion()).needsCode, true);
+    await refused(rider.deleteMe(), 'code_needed');
+
+    const { identifier } = rider;
+    await rider.setPassword({ password: 'set by a borrower' });
+    const borrowed = await server.anonymous.signIn({ identifier, password: 'set by a borrower' });
+    await refused(createTestClient(server.url, borrowed).deleteMe(), 'code_needed');
+
+    const { demoCode: code } = await server.anonymous.requestCode({ identifier });
+    await refused(rider.confirmCode({ code: code === '000000' ? '000001' : '000000' }), 'wrong_code');
+    await rider.confirmCode({ code });
+    assert.equal((await rider.deleteMe()).refund.amountIdr, 30_000);
   });
 
   test('must still stand, and be a rider’s', async () => {

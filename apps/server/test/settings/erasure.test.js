@@ -92,6 +92,9 @@ for (const [identifier, asStored] of Object.entries(IDENTIFIERS)) {
     const traces = ['zebrafish', asStored, EMERGENCY_PHONE.slice(1), '1987-06-05', place];
     for (const trace of traces.slice(0, -1)) assert.notDeepEqual(await tablesHolding(trace), [], trace);
 
+    await rider.confirmCode({
+      code: (await server.anonymous.requestCode({ identifier: rider.identifier })).demoCode,
+    });
     await rider.deleteMe();
     for (const trace of traces) assert.deepEqual(await tablesHolding(trace), [], trace);
     assert.deepEqual(await rowsOf(sql`select run_id from run_tracks`), []);

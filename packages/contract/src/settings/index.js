@@ -53,7 +53,8 @@ export const settingsEndpoints = {
   deleteMe: {
     method: 'DELETE',
     path: '/me',
-    summary: 'Delete your account. After a lost reply, the same access token gets the same answer again',
+    summary:
+      'Delete your account; one that holds money needs a recent code. After a lost reply, the same access token gets the same answer again',
     reply: DeletedUser,
   },
   getClaimStatus: {
@@ -121,6 +122,7 @@ export const settingsRefusals = {
   account_suspended: 403,
   account_deleted: 409,
   operator_account: 409,
+  code_needed: 403,
   claim_paid: 409,
   claim_changed: 409,
 };

@@ -28,6 +28,7 @@ export const DeletionPreview = z.object({
   returnedIdr: z.int().describe('Unused tickets that go back to the balance first'),
   claimIdr: z.int().describe('What staff will pay out'),
   claimCode: z.string().describe('Works once this sign-in has deleted the account. Keep it before you do.'),
+  needsCode: z.boolean().describe('Money would be paid out, and no code was entered in the last 15 minutes'),
   pendingIdr: z.int().describe('Payments under way: closed, and refunded if their money still arrives'),
   points: z.int(),
   holdings: z.array(

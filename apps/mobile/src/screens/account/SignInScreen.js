@@ -47,6 +47,7 @@ export default function SignInScreen({ navigation }) {
         name="identifier"
         label={t('account.signIn.identifier')}
         placeholder={t('account.signIn.identifierExample')}
+        hint={t('account.signIn.abroad')}
         inputMode="email"
         autoComplete="username"
         autoCapitalize="none"

@@ -93,7 +93,10 @@ function RidersHint({ companions }) {
     snapshot?.trips.find((trip) => trip.status === 'paid' && now < Date.parse(trip.transferUntil)),
   );
   const hint = transfer
-    ? t('boarding.scan.transfer', { ...rideValues(transfer, format), count: 1 + transfer.companions })
+    ? t(
+        transfer.companions > 0 ? 'boarding.scan.groupTransfer' : 'boarding.scan.transfer',
+        rideValues(transfer, format),
+      )
     : t(companions > 0 ? 'boarding.companions.payInFull' : 'boarding.scan.alone');
   return (
     <Text variant="caption" tone={transfer ? 'good' : 'soft'}>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
@@ -11,20 +12,30 @@ import { checkClaims, deleteAccount } from '../../context/deletion';
 import { ask } from '../../context/overlays';
 import { useRides } from '../../context/rides';
 import { useFormat } from '../../hooks/useFormat';
+import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
+import { api } from '../../services/api';
 import { describeError } from '../../services/language';
+import ConfirmWithCode from '../account/ConfirmWithCode';
 import DownloadRow from './DownloadRow';
 import WhatIsLeft from './WhatIsLeft';
 
 export default function DeleteAccountScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const me = useMe();
+  const [codeRequest, setCodeRequest] = useState(null);
   const format = useFormat();
   const query = useRead('previewDeletion', {}, { staleTime: 0 });
   const hasQueuedRide = useRides((rides) => Boolean(rides.queued));
 
   async function askAndDelete() {
     // The figures in the question, and the code that is kept, must be the server's of this moment.
-    const { claimIdr, claimCode } = (await query.refetch({ throwOnError: true })).data;
+    const { claimIdr, claimCode, needsCode } = (await query.refetch({ throwOnError: true })).data;
+    if (needsCode) {
+      return setCodeRequest(
+        await api.requestCode({ identifier: me.phone ?? me.email, language: i18n.language }),
+      );
+    }
     const agreed = await ask({
       title: t('settings.deletion.question'),
       message: t('settings.deletion.final'),
@@ -39,6 +50,11 @@ export default function DeleteAccountScreen() {
     if (agreed) await deleteAccount(claimCode);
   }
   const deletion = useMutation({ mutationFn: askAndDelete, networkMode: 'always', onError: checkClaims });
+
+  function goOnConfirmed() {
+    setCodeRequest(null);
+    deletion.mutate();
+  }
 
   return (
     <Screen
@@ -77,6 +93,13 @@ export default function DeleteAccountScreen() {
           <DownloadRow />
         </RowGroup>
       </Section>
+      {codeRequest && (
+        <ConfirmWithCode
+          request={codeRequest}
+          onConfirmed={goOnConfirmed}
+          onClose={() => setCodeRequest(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { accountChecks } from './books.js';
 import { findClaim, listClaims, payClaim } from './claims.js';
-import { forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
+import { confirmCode, forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
 import { createOperator, getOperator, listOperators, updateOperator } from './operators.js';
 import { setPassword, signIn } from './passwords.js';
 import { exportAccount } from './personalData.js';
@@ -12,6 +12,7 @@ import { liftSuspension, listSuspended, suspendRider } from './suspension.js';
 import { getUser, updateMe } from './users.js';
 
 export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
+export { hasJustUsedCode } from './codes.js';
 export { findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
 export { ensureFirstAdmin, hasAdmin, makeAdmin } from './operators.js';
@@ -24,6 +25,7 @@ export const accountFeature = () => ({
   routes: {
     requestCode,
     verifyCode,
+    confirmCode,
     signIn,
     refreshSession,
     signOut,

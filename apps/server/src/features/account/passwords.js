@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { hash, verify } from '@node-rs/argon2';
 import { forgetAttempts, tryGuess } from '../../platform/attempts.js';
 import { Refusal } from '../../platform/refusal.js';
+import { hasJustUsedCode } from './codes.js';
 import { readIdentifier } from './identifiers.js';
 import { checkSecondFactor, needsSecondFactor } from './secondFactor.js';
 import { signOutElsewhere, startSession } from './sessions.js';
@@ -9,7 +10,6 @@ import { refuseIfSuspended } from './suspension.js';
 import { changeUser, findUser } from './users.js';
 
 const PASSWORD_TRIES = { limit: 10, windowMs: 15 * MINUTE_MS };
-const CODE_VOUCHES_FOR_MS = 15 * MINUTE_MS;
 
 // Keyboards differ in how they compose accents.
 export const hashPassword = (password) => hash(password.normalize('NFKC'));
@@ -34,14 +34,12 @@ export async function signIn(call, { identifier, password, totp, installId }) {
 }
 
 export async function setPassword(call, { password, currentPassword }) {
-  const { passwordHash, signedInWith, signedInAt } = await call.db
-    .selectFrom('devices')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['passwordHash', 'signedInWith', 'signedInAt'])
-    .where('devices.id', '=', call.caller.deviceId)
+  const { passwordHash } = await call.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', call.caller.id)
     .executeTakeFirst();
-  const justUsedCode = signedInWith === 'code' && call.now - Date.parse(signedInAt) < CODE_VOUCHES_FOR_MS;
-  if (passwordHash && !justUsedCode) {
+  if (passwordHash && !(await hasJustUsedCode(call))) {
     const isRight =
       currentPassword && (await tryPassword(call, call.caller.id, passwordHash, currentPassword));
     if (!isRight) throw new Refusal('current_password_needed');

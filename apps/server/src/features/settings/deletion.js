@@ -1,7 +1,14 @@
 import { claimableIdr, sumOf } from '@bus-ticket-running/rules';
 import { Refusal } from '../../platform/refusal.js';
 import { lockOutCaller } from '../../platform/work.js';
-import { claimCodeOf, closePass, emptyAccount, findClaimByCode, getUser } from '../account/index.js';
+import {
+  claimCodeOf,
+  closePass,
+  emptyAccount,
+  findClaimByCode,
+  getUser,
+  hasJustUsedCode,
+} from '../account/index.js';
 import { findHeldEntries } from '../events/index.js';
 import { findHeldBookings } from '../explore/index.js';
 import { eraseInbox } from '../inbox/index.js';
@@ -26,11 +33,14 @@ export async function previewDeletion(call) {
   const { totalIdr: balanceIdr, owedIdr, pendingPayments } = await getPass(call, id);
   const holdings = (await Promise.all(FINDERS_OF_HOLDINGS.map((find) => find(call, id)))).flat();
   const returnedIdr = sumOf(holdings, ({ refundTo, refundIdr }) => (refundTo === 'claim' ? refundIdr : 0));
+  const claimIdr = claimableIdr({ balanceIdr: balanceIdr + returnedIdr, owedIdr });
   return {
     balanceIdr,
     owedIdr,
     returnedIdr,
-    claimIdr: claimableIdr({ balanceIdr: balanceIdr + returnedIdr, owedIdr }),
+    claimIdr,
+    // A claim code is as good as cash, so a phone that was only left signed in is not enough to get one.
+    needsCode: claimIdr > 0 && !(await hasJustUsedCode(call)),
     claimCode: claimCodeFor(call),
     pendingIdr: sumOf(pendingPayments, (payment) => payment.amountIdr),
     points,
@@ -42,7 +52,7 @@ async function erase(work) {
   const { id, deviceId, signInId } = work.caller;
   const [device] = await work.findDevices(work.db, [deviceId]);
   if (device?.signInId !== signInId) throw new Refusal('sign_in_needed');
-  await getRider(work);
+  if ((await previewDeletion(work)).needsCode) throw new Refusal('code_needed');
 
   await eraseOperatorTraces(work, id);
   for (const eraseUser of work.erasers) await eraseUser(work, id);

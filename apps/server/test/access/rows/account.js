@@ -27,6 +27,18 @@ export const accountRows = {
       return { ...who, code: (await scene.anonymous.requestCode(who)).demoCode };
     },
   ],
+  confirmCode: [
+    outcomes('operator_account', {
+      stranger: 'wrong_code',
+      follower: 'wrong_code',
+      blocked: 'wrong_code',
+      owner: 'ok',
+    }),
+    async ({ anonymous, owner }) => ({
+      code: (await anonymous.requestCode({ identifier: owner.identifier })).demoCode,
+    }),
+    ALONE,
+  ],
   signIn: [ANYONE, ({ staff }) => staff.credentials],
   'signIn as the owner': [
     outcomes('wrong_password', { anonymous: 'wrong_password' }),

@@ -12,8 +12,9 @@ export default {
     torch: 'Torch',
     howMany: 'How many riders?',
     alone: 'Count yourself, and choose before you scan.',
-    transfer_one: 'Free transfer in {{network}} until {{until}}.',
-    transfer_other: 'Free transfer in {{network}} until {{until}}. Still {{count}} of you? Choose {{count}}.',
+    transfer: 'Free transfer in {{network}} until {{until}}.',
+    groupTransfer:
+      'Free transfer in {{network}} until {{until}}. Still {{riders}} of you? Choose {{riders}}.',
   },
   camera: {
     unasked: {

@@ -12,8 +12,9 @@ export default {
     torch: 'Senter',
     howMany: 'Naik berapa orang?',
     alone: 'Termasuk Anda. Pilih dulu, baru pindai.',
-    transfer_one: 'Gratis transit di {{network}} sampai {{until}}.',
-    transfer_other: 'Gratis transit di {{network}} sampai {{until}}. Masih {{count}} orang? Pilih {{count}}.',
+    transfer: 'Gratis transit di {{network}} sampai {{until}}.',
+    groupTransfer:
+      'Gratis transit di {{network}} sampai {{until}}. Masih {{riders}} orang? Pilih {{riders}}.',
   },
   camera: {
     unasked: {
