@@ -21,6 +21,7 @@ export const ridersVisits = (scene, words) => ({
   BuyTicket: { shows: 'Rp' },
   MyTickets: { shows: scene.ticket.name },
   Ticket: { params: { ticketId: scene.ticket.id }, shows: scene.ticket.name },
+  PassHelp: { shows: 'Trans Jogja' },
   Statement: { shows: 'Rp' },
   Payments: { shows: /Rp50.000/ },
   Payment: { params: { paymentId: scene.payment.id }, shows: /Rp200.000/ },

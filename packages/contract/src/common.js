@@ -13,7 +13,9 @@ const MAX_AMOUNT_IDR = 100_000_000;
 
 export const Id = z.guid().toLowerCase();
 export const ById = z.object({ id: Id });
-export const NetworkCode = z.enum(NETWORK_CODES);
+export const NetworkCode = z.enum(NETWORK_CODES, {
+  error: ({ input }) => (input === null ? 'required' : undefined),
+});
 
 /** An instant in a reply. The server wrote it, so only OpenAPI needs to know the format. */
 export const Instant = z.string().meta({ format: 'date-time' });

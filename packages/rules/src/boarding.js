@@ -134,6 +134,19 @@ export function decideBoarding(pass, network, { validatorId, routeCode, at, comp
   return shortfall ? { status: 'top_up_needed', ride, shortfall } : { status: 'ok', ride };
 }
 
+/**
+ * What the balance lacks for the same people to take `ride` again, paying in full, or null.
+ * A ride that is still pending has yet to come off the balance and the ticket.
+ */
+export function findShortfallOfNextRide(pass, network, ride, at) {
+  const isPending = ride.status === 'pending';
+  const hasRideLeft = ({ id, ridesLeft }) => !(isPending && id === ride.ticketId && ridesLeft === 1);
+  const hasTicket = runningTickets(pass.tickets, network, at).some(hasRideLeft);
+  const holderFareIdr = hasTicket ? 0 : riderFare(ride.fullFareIdr, network, pass.concession, at);
+  const fareIdr = holderFareIdr + ride.companions * ride.fullFareIdr;
+  return findShortfall(pass.accounts, network.code, fareIdr + (isPending ? ride.fareIdr : 0));
+}
+
 /** What adding companions to a ride under way costs: the same as if they had been named at the scan. */
 export function priceCompanions(pass, network, trip, count) {
   const others = pass.trips.filter((other) => other.id !== trip.id);

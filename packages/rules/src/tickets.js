@@ -22,6 +22,16 @@ export function ticketValidity({ validHours, startsAt }, paidAt) {
   return { validFrom, validUntil: validFrom + validHours * HOUR_MS };
 }
 
+/** A held day ticket that runs during part of this time. Tickets cover only their holder, so it is paid twice. */
+export const findOverlappingDayTicket = (tickets, networkCode, { validFrom, validUntil }) =>
+  tickets.find(
+    (held) =>
+      held.type === 'day' &&
+      held.networkCode === networkCode &&
+      Date.parse(held.validFrom) < validUntil &&
+      validFrom < Date.parse(held.validUntil),
+  );
+
 export const isStartTooFar = (startsAt, now) => Date.parse(startsAt) > now + MAX_START_AHEAD_DAYS * DAY_MS;
 
 /** Why a rider cannot refund this ticket, as a refusal code, or null if they can. */

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { decideBoarding, HOUR_MS, MINUTE_MS, priceCompanions, sumOf, toIso } from '../src/index.js';
+import {
+  decideBoarding,
+  findShortfallOfNextRide,
+  HOUR_MS,
+  MINUTE_MS,
+  priceCompanions,
+  sumOf,
+  toIso,
+} from '../src/index.js';
 
 const MIDNIGHT = Date.parse('2027-03-01T00:00:00+08:00');
 const FARE_IDR = 4400;
@@ -174,6 +182,26 @@ describe('the cap and concessions', () => {
     assert.deepEqual([fareAt(minute(10) - 1), fareAt(minute(10))], [FARE_IDR, 2000]);
     assert.equal(fareAt(minute(10), { ...BALI, studentFareIdr: FARE_IDR + 1 }), FARE_IDR);
   });
+});
+
+test('the next ride is short by what the same people would pay, after a ride that is still pending', () => {
+  const lacksIdr = ({ companions, status = 'paid', ...rider }) => {
+    const { pass } = createRider(rider);
+    const { ride } = decideBoarding(pass, BALI, {
+      validatorId: 'bus',
+      routeCode: 'K1B',
+      at: minute(0),
+      companions,
+    });
+    return findShortfallOfNextRide(pass, BALI, { ...ride, status }, minute(1))?.amountIdr ?? 0;
+  };
+  const lastRide = [ticket('one', 'single', { ridesLeft: 1 })];
+  assert.equal(lacksIdr({ balanceIdr: FARE_IDR }), 0);
+  assert.equal(lacksIdr({ balanceIdr: FARE_IDR, status: 'pending' }), FARE_IDR);
+  assert.equal(lacksIdr({ balanceIdr: 1500, concession: concession('student') }), 500);
+  assert.equal(lacksIdr({ balanceIdr: 0, tickets: [ticket('day', 'day')], companions: 3 }), 3 * FARE_IDR);
+  assert.equal(lacksIdr({ balanceIdr: 0, tickets: lastRide }), 0);
+  assert.equal(lacksIdr({ balanceIdr: 0, tickets: lastRide, status: 'pending' }), FARE_IDR);
 });
 
 describe('points', () => {

@@ -6,19 +6,17 @@ import { useRead } from './useRead';
 /** The networks in the order that the app shows them. */
 export const SHOWN_NETWORKS = ['bali_bus', 'jogja_bus'];
 
-const chooseNetwork = (networkCode) => setPreference({ networkCode });
+export const chooseNetwork = (networkCode) => setPreference({ networkCode });
 
 /**
- * The Bali / Jogja choice, which is remembered, and the function that changes it.
+ * The Bali / Jogja choice, which is remembered, the function that changes it, and whether it is a mere guess.
  * A screen that was opened for one network passes it as `asked`.
  */
 export function useChosenNetwork(asked) {
   const chosen = usePreferences((preferences) => preferences.networkCode);
   const city = useMe()?.city;
-  const known = [asked, chosen, networkOfCity(city), 'jogja_bus'].find((code) =>
-    SHOWN_NETWORKS.includes(code),
-  );
-  return [known, chooseNetwork];
+  const known = [asked, chosen, networkOfCity(city)].find((code) => SHOWN_NETWORKS.includes(code));
+  return [known ?? 'jogja_bus', chooseNetwork, !known];
 }
 
 /** A network's name, fare and settings; undefined until they have been fetched once. */

@@ -5,6 +5,8 @@ import { colors } from '../../styles/colors';
 import { gutters, radii } from '../../styles/metrics';
 import Button from '../Button';
 import ErrorState from '../ErrorState';
+import IconButton from '../IconButton';
+import Line from '../Line';
 import Notice from '../Notice';
 import CheckoutPage from './CheckoutPage';
 
@@ -16,6 +18,12 @@ import CheckoutPage from './CheckoutPage';
 export default function PaymentCheckout({ checkoutUrl, origins = [] }) {
   const { t, i18n } = useTranslation();
   const [trouble, setTrouble] = useState(null);
+  // A browser does not tell us that a framed page failed to load, so the payer can always load it again.
+  const [loads, setLoads] = useState(0);
+  function reload() {
+    setTrouble(null);
+    setLoads(loads + 1);
+  }
   const url = `${checkoutUrl}${checkoutUrl.includes('?') ? '&' : '?'}lang=${i18n.language}`;
 
   return (
@@ -23,9 +31,10 @@ export default function PaymentCheckout({ checkoutUrl, origins = [] }) {
       <Notice tone="bad" message={trouble === 'link' && t('pass.checkout.noWallet')} />
       <View style={styles.page}>
         {trouble === 'page' ? (
-          <ErrorState error={{ code: 'no_connection' }} onRetry={() => setTrouble(null)} />
+          <ErrorState error={{ code: 'no_connection' }} onRetry={reload} />
         ) : (
           <CheckoutPage
+            key={loads}
             url={url}
             origins={origins}
             label={t('pass.checkout.page')}
@@ -34,19 +43,24 @@ export default function PaymentCheckout({ checkoutUrl, origins = [] }) {
           />
         )}
       </View>
-      <Button
-        kind="quiet"
-        size="small"
-        icon="open-outline"
-        label={t('pass.checkout.openInBrowser')}
-        onPress={() => Linking.openURL(url)}
-      />
+      <Line gap={0}>
+        <Button
+          style={styles.open}
+          kind="quiet"
+          size="small"
+          icon="open-outline"
+          label={t('pass.checkout.openInBrowser')}
+          onPress={() => Linking.openURL(url)}
+        />
+        <IconButton icon="refresh" tone="accent" label={t('pass.checkout.reload')} onPress={reload} />
+      </Line>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   checkout: { flex: 1, gap: 4, paddingHorizontal: gutters.list },
+  open: { flex: 1 },
   page: {
     flex: 1,
     overflow: 'hidden',

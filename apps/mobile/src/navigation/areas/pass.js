@@ -10,6 +10,7 @@ export default {
     Statement: { path: 'statement' },
     Payments: { path: 'payments' },
     Payment: { path: 'payments/:paymentId' },
+    PassHelp: { path: 'fares' },
     Routes: { path: 'routes' },
     Route: { path: 'routes/:networkCode/:routeId' },
   },

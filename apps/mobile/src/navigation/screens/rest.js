@@ -19,6 +19,7 @@ export const screens = {
   BuyTicket: () => require('../../screens/pass/BuyTicketScreen').default,
   MyTickets: () => require('../../screens/pass/MyTicketsScreen').default,
   Ticket: () => require('../../screens/pass/TicketScreen').default,
+  PassHelp: () => require('../../screens/pass/PassHelpScreen').default,
   Statement: () => require('../../screens/pass/StatementScreen').default,
   Payments: () => require('../../screens/pass/PaymentsScreen').default,
   Payment: () => require('../../screens/pass/PaymentScreen').default,

@@ -12,14 +12,22 @@ import { buzzYes } from '../../services/haptics';
 import RiderCount from './RiderCount';
 import Shortfall from './Shortfall';
 
+const networkOf = (snapshot, trip) => snapshot.networks.find(({ code }) => code === trip.networkCode);
+
+/** How many more could join this ride on the transfer that was paid for them. */
+export function countFreeSeats(snapshot, trip) {
+  const room = MAX_COMPANIONS - trip.companions;
+  return room - priceCompanions(snapshot, networkOf(snapshot, trip), trip, room).paidCompanions;
+}
+
 /** Adds companions to a ride under way, at the price on its button. */
 export default function CompanionsSheet({ trip, snapshot, count, onCount, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const add = useCommand('addCompanions');
   const [isMoved, setMoved] = useState(false);
-  const network = snapshot.networks.find(({ code }) => code === trip.networkCode);
-  const { fareIdr, paidCompanions } = priceCompanions(snapshot, network, trip, count);
+  const { fareIdr } = priceCompanions(snapshot, networkOf(snapshot, trip), trip, count);
+  const freeSeats = countFreeSeats(snapshot, trip);
   const shortfall = !isMoved && findShortfall(snapshot.accounts, trip.networkCode, fareIdr);
   const label = t(fareIdr > 0 ? 'boarding.companions.addFor' : 'boarding.companions.addFree', {
     count,
@@ -45,8 +53,8 @@ export default function CompanionsSheet({ trip, snapshot, count, onCount, onClos
   return (
     <Sheet title={t('boarding.companions.add')} onClose={onClose}>
       <Text tone="soft">
-        {t(paidCompanions < count ? 'boarding.companions.someFree' : 'boarding.companions.payInFull', {
-          count: count - paidCompanions,
+        {t(freeSeats > 0 ? 'boarding.companions.someFree' : 'boarding.companions.payInFull', {
+          count: freeSeats,
         })}
       </Text>
       <RiderCount

@@ -11,6 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRunningRide } from '../../hooks/useRide';
 import { inks, tints } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
+import NextRideNotice from './NextRideNotice';
 import RideNews from './RideNews';
 import { rideValues, STATUS_TONES } from './rideWords';
 
@@ -30,6 +31,7 @@ export default function RideNotices() {
         />
       )}
       <RideNews />
+      <NextRideNotice />
     </>
   );
 }

@@ -1,16 +1,18 @@
 import { MAX_COMPANIONS } from '@bus-ticket-running/rules';
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useRides } from '../../context/rides';
 import { useMe } from '../../hooks/useMe';
+import { chooseNetwork } from '../../hooks/useNetworks';
 import { gutters } from '../../styles/metrics';
 import ProgressCard from '../home/ProgressCard';
-import CompanionsSheet from './CompanionsSheet';
+import CompanionsSheet, { countFreeSeats } from './CompanionsSheet';
 import FareResult from './FareResult';
+import NextRideNotice from './NextRideNotice';
 import RideNews from './RideNews';
 
 /** What the rider reads under the proof: the fare, companions, points and level. */
@@ -22,6 +24,12 @@ export default function RideResult({ ride, onDone }) {
   // Kept here, so that the sheet comes back as it was after Top up.
   const [adding, setAdding] = useState(0);
   const canAdd = ride.status === 'paid' && ride.companions < MAX_COMPANIONS && snapshot !== null;
+  const freeSeats = canAdd ? countFreeSeats(snapshot, ride) : 0;
+  // Pass, Top up and Buy Ticket open where the rider has just boarded.
+  const hasJustBoarded = useRoute().name === 'Scan';
+  useEffect(() => {
+    if (hasJustBoarded) chooseNetwork(ride.networkCode);
+  }, [hasJustBoarded, ride.networkCode]);
   // The scan's answer has the new points before the profile is fetched again. XP never falls.
   const progress = latest?.progress?.xp > me?.xp ? latest.progress : me;
 
@@ -36,10 +44,13 @@ export default function RideResult({ ride, onDone }) {
         <Button
           kind="secondary"
           icon="person-add-outline"
-          label={t('boarding.companions.add')}
-          onPress={() => setAdding(1)}
+          label={t(freeSeats > 0 ? 'boarding.companions.addTransferring' : 'boarding.companions.add', {
+            count: freeSeats,
+          })}
+          onPress={() => setAdding(freeSeats || 1)}
         />
       )}
+      <NextRideNotice />
       {progress && <ProgressCard me={progress} />}
       <Button label={t('common.done')} onPress={onDone} />
       {canAdd && adding > 0 && isFocused && (

@@ -22,6 +22,10 @@ export default function TripsScreen({ navigation }) {
   const queuedRide = useRides((rides) => rides.queued?.ride);
   const pending = [BOTH, queuedRide?.networkCode].includes(filter) && queuedRide;
 
+  // With no signal and no stored list, the phone's copy of the pass still has the last day's rides.
+  const recent = useRides((rides) => rides.snapshot?.trips);
+  const kept = (list.isError && !list.data && recent) || [];
+
   const days = list.data?.pages.flatMap((page) => page.days) ?? [];
   const opensDay = new Set(list.items.filter((trip, index, all) => trip.date !== all[index - 1]?.date));
   const options = [
@@ -46,6 +50,11 @@ export default function TripsScreen({ navigation }) {
             {pending && (
               <TripRow trip={pending} onPress={() => navigation.navigate('Proof', { rideId: pending.id })} />
             )}
+            {kept
+              .filter((trip) => [BOTH, trip.networkCode].includes(filter))
+              .map((trip) => (
+                <TripRow key={trip.id} trip={trip} />
+              ))}
           </>
         }
         renderItem={(trip) => (

@@ -9,6 +9,7 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { SHOWN_NETWORKS } from '../../hooks/useNetworks';
 import { inks } from '../../styles/colors';
+import PendingFare from '../boarding/PendingFare';
 
 export default function BalanceCard({ pass }) {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export default function BalanceCard({ pass }) {
         <Text testID="total-balance" variant="hero" tone="onAccent">
           {format.idr(pass.totalIdr)}
         </Text>
+        <PendingFare tone="onAccent" />
       </View>
       <View style={styles.tear} />
       <Line spread wrap style={styles.foot}>

@@ -37,6 +37,7 @@ export default function BuyTicketScreen({ navigation }) {
   return (
     <Screen title={t('pass.buy.title')}>
       <NetworkChips value={networkCode} onChange={chooseNetwork} />
+      <Text tone="soft">{t('pass.buy.onePerson')}</Text>
       <Loaded query={query} skeleton={[124, 124, 124]}>
         {({ items }) =>
           items.length === 0 ? (

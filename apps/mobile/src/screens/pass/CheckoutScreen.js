@@ -1,3 +1,4 @@
+import { balanceOn } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +69,7 @@ function Pending({ query, now }) {
   async function giveUp() {
     const agreed = await ask({
       title: t('pass.checkout.giveUpTitle'),
-      message: t('pass.checkout.giveUpMessage'),
+      message: t(purposeOf(payment).holdsPlace ? 'pass.checkout.giveUpPlace' : 'pass.checkout.giveUpMessage'),
       confirmLabel: t('pass.checkout.giveUpConfirm'),
       cancelLabel: t('pass.checkout.keepPaying'),
       destructive: true,
@@ -154,8 +155,23 @@ function Settled({ query, state, tone, navigation }) {
           value={format.idr(payment.amountIdr)}
           tone={paid ? 'accent' : 'plain'}
         />
+        {paid && payment.purpose === 'topup' && <NewBalance payment={payment} />}
       </Confirmation>
     </Screen>
+  );
+}
+
+/** Waits until the pass shows this top-up, so that the old balance never passes for the new. */
+function NewBalance({ payment: { id, networkCode } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pass = useRead('getPass').data;
+  if (!pass?.recentEntries.some((entry) => entry.refId === id)) return null;
+  return (
+    <Fact
+      label={t('pass.balanceOf', { network: format.network(networkCode) })}
+      value={format.idr(balanceOn(pass.accounts, networkCode))}
+    />
   );
 }
 

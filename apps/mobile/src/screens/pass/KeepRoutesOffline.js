@@ -5,15 +5,15 @@ import { useOnline } from '../../hooks/useOnline';
 import { queryClient } from '../../services/queryCache';
 import { readOptions } from '../../services/reads';
 
-/** Fetches both route guides once a day, so that Routes works offline even if it was never opened. */
+/** Fetches the fares and both route guides once a day, so that they show offline even if never opened. */
 export default function KeepRoutesOffline() {
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
-    for (const code of SHOWN_NETWORKS) {
-      const guide = readOptions('getRouteGuide', { code });
-      const fetchedAt = queryClient.getQueryState(guide.queryKey)?.dataUpdatedAt ?? 0;
-      if (Date.now() - fetchedAt > DAY_MS) queryClient.prefetchQuery(guide);
+    const guides = SHOWN_NETWORKS.map((code) => readOptions('getRouteGuide', { code }));
+    for (const read of [readOptions('listNetworks'), ...guides]) {
+      const fetchedAt = queryClient.getQueryState(read.queryKey)?.dataUpdatedAt ?? 0;
+      if (Date.now() - fetchedAt > DAY_MS) queryClient.prefetchQuery(read);
     }
   }, [online]);
   return null;

@@ -26,13 +26,15 @@ import AmountField from './AmountField';
 
 const PRESETS_IDR = [10_000, 20_000];
 
-export default function MoveMoneyScreen({ navigation }) {
+/** May be opened with `fromNetworkCode`. */
+export default function MoveMoneyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useRead('getPass');
   const [moved, setMoved] = useState(null);
 
   if (moved) return <Moved {...moved} onDone={navigation.goBack} />;
-  if (query.data?.totalIdr > 0) return <MoveForm pass={query.data} onMoved={setMoved} />;
+  if (query.data?.totalIdr > 0)
+    return <MoveForm pass={query.data} asked={route.params?.fromNetworkCode} onMoved={setMoved} />;
   return (
     <Screen title={t('pass.move.title')}>
       <Loaded query={query} skeleton={[110, 200]}>
@@ -49,10 +51,10 @@ export default function MoveMoneyScreen({ navigation }) {
   );
 }
 
-function MoveForm({ pass, onMoved }) {
+function MoveForm({ pass, asked, onMoved }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [chosen] = useChosenNetwork();
+  const [chosen] = useChosenNetwork(asked);
   const firstFrom = balanceOn(pass.accounts, chosen) > 0 ? chosen : otherNetwork(chosen);
   const form = useSchemaForm(endpoints.moveMoney.body, {
     fromNetworkCode: firstFrom,

@@ -21,6 +21,7 @@ const LINKS = [
   { screen: 'Trips', icon: 'bus-outline', title: 'pass.trips' },
   { screen: 'Statement', icon: 'list-outline', title: 'pass.statement.title' },
   { screen: 'Payments', icon: 'receipt-outline', title: 'pass.payments.link' },
+  { screen: 'PassHelp', icon: 'information-circle-outline', title: 'pass.help.title' },
 ];
 
 export default function PassScreen({ navigation }) {

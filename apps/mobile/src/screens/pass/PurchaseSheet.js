@@ -1,6 +1,8 @@
 import {
   balanceOn,
   DAY_MS,
+  findOverlappingDayTicket,
+  findShortfall,
   fromWallClock,
   HOUR_MS,
   isStartTooFar,
@@ -27,6 +29,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
+import MoveShortfall from './MoveShortfall';
 import { wordProduct } from './ticketWords';
 
 const FIRST_BUS_HOUR = 6;
@@ -59,7 +62,10 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
 
   const startFault = later ? faultOfStart(fromWallClock(start, zone), now) : null;
   const startsAt = later && !startFault ? toIso(fromWallClock(start, zone)) : undefined;
-  const { validUntil } = ticketValidity({ validHours: product.validHours, startsAt }, now);
+  const validity = ticketValidity({ validHours: product.validHours, startsAt }, now);
+  const overlapping =
+    product.type === 'day' && pass && findOverlappingDayTicket(pass.tickets, product.networkCode, validity);
+  const shortfall = pass && findShortfall(pass.accounts, product.networkCode, product.priceIdr);
   const price = format.idr(product.priceIdr);
   const network = format.network(product.networkCode);
 
@@ -116,9 +122,29 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
           ]}
         />
       </FieldFrame>
+      {shortfall?.moveFromNetworkCode && (
+        <MoveShortfall
+          kind="secondary"
+          size="small"
+          shortfall={shortfall}
+          words="pass.buy.move"
+          onMoved={() => setPaidWith('balance')}
+        />
+      )}
       <Divider />
       {startsAt && <Fact label={t('pass.tickets.validFrom')} value={format.dateTime(startsAt, zone)} />}
-      {!startFault && <Fact label={t('pass.tickets.validUntil')} value={format.dateTime(validUntil, zone)} />}
+      {!startFault && (
+        <Fact label={t('pass.tickets.validUntil')} value={format.dateTime(validity.validUntil, zone)} />
+      )}
+      <Notice
+        tone="accent"
+        icon="person-outline"
+        message={
+          overlapping &&
+          !buy.busy &&
+          t('pass.buy.overlaps', { until: format.dateTime(overlapping.validUntil, zone) })
+        }
+      />
       <Notice message={cannotPay && t('operations.counterOnly.ticket')} />
       <Notice tone="bad" message={buy.problem} />
       <Button

@@ -64,10 +64,9 @@ function MonthCard({ networkCode, month, thisMonth, onChange }) {
   const zone = zoneOfNetwork(networkCode);
   const firstMonth = localMonth(Date.parse(useMe().createdAt), zone);
   const { from, until } = monthSpan(month, zone);
-  const summary = useRead('summariseStatement', { month }).data?.networks.find(
-    (network) => network.networkCode === networkCode,
-  );
-  const figure = (word, amountOf) => (summary ? word(amountOf(summary)) : '…');
+  const { data, isError } = useRead('summariseStatement', { month });
+  const summary = data?.networks.find((network) => network.networkCode === networkCode);
+  const figure = (word, amountOf) => (summary ? word(amountOf(summary)) : isError ? '–' : '…');
 
   return (
     <Card style={{ paddingTop: 6, gap: 8 }}>

@@ -3,20 +3,22 @@ import { balanceOn, MAX_TOP_UP_IDR, MIN_TOP_UP_IDR } from '@bus-ticket-running/r
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ChoiceField from '../../components/ChoiceField';
 import Divider from '../../components/Divider';
 import Fact from '../../components/Fact';
-import NetworkChips from '../../components/NetworkChips';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { ask } from '../../context/overlays';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
-import { useChosenNetwork } from '../../hooks/useNetworks';
+import { SHOWN_NETWORKS, useChosenNetwork } from '../../hooks/useNetworks';
+import { useOnline } from '../../hooks/useOnline';
 import { useRead } from '../../hooks/useRead';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import AmountField from './AmountField';
 import CounterTopUp from './CounterTopUp';
+import RidesCovered from './RidesCovered';
 
 const PRESETS = [10_000, 20_000, 50_000, 100_000, 200_000, 500_000].map((value) => ({ value }));
 
@@ -34,16 +36,19 @@ function TopUpForm({ navigation, params }) {
   const { t } = useTranslation();
   const format = useFormat();
   const pass = useRead('getPass').data;
-  const [firstNetwork, rememberNetwork] = useChosenNetwork(params.networkCode);
+  const [firstNetwork, rememberNetwork, isGuess] = useChosenNetwork(params.networkCode);
+  const online = useOnline();
   const form = useSchemaForm(endpoints.startTopUp.body, {
-    networkCode: firstNetwork,
+    // A visitor's money must not land on the wrong island.
+    networkCode: isGuess ? null : firstNetwork,
     amountIdr: params.amountIdr > 0 ? format.count(Math.max(MIN_TOP_UP_IDR, params.amountIdr)) : '',
   });
   const topUp = useCommand('startTopUp', { form, fieldOf: { over_pass_limit: 'amountIdr' } });
 
   const [networkCode, typed] = form.watch(['networkCode', 'amountIdr']);
   const amountIdr = TopUpAmount.safeParse(typed).data ?? 0;
-  const network = format.network(networkCode);
+  const network = networkCode && format.network(networkCode);
+  const afterIdr = pass && networkCode && balanceOn(pass.accounts, networkCode) + amountIdr;
 
   const submit = form.handleSubmit(async (input) => {
     const summary = t('pass.topUp.summary', { network, amount: format.idr(input.amountIdr) });
@@ -74,7 +79,14 @@ function TopUpForm({ navigation, params }) {
         </>
       }
     >
-      <NetworkChips value={networkCode} onChange={(code) => form.setValue('networkCode', code)} />
+      <Notice icon="cloud-offline-outline" message={!online && t('pass.topUp.offline')} />
+      <ChoiceField
+        control={form.control}
+        name="networkCode"
+        layout="fill"
+        label={t('pass.topUp.where')}
+        options={SHOWN_NETWORKS.map((code) => ({ value: code, label: format.network(code) }))}
+      />
       <Card style={{ gap: 14 }}>
         <AmountField
           control={form.control}
@@ -87,11 +99,16 @@ function TopUpForm({ navigation, params }) {
         />
         <Divider />
         <Fact total label={t('pass.topUp.youPay')} value={format.idr(amountIdr)} />
-        {pass && (
-          <Fact
-            label={t('pass.balanceAfter', { network })}
-            value={format.idr(balanceOn(pass.accounts, networkCode) + amountIdr)}
-          />
+        {pass && networkCode && (
+          <>
+            <Fact label={t('pass.balanceAfter', { network })} value={format.idr(afterIdr)} />
+            <RidesCovered
+              variant="caption"
+              networkCode={networkCode}
+              balanceIdr={afterIdr}
+              concession={pass.concession}
+            />
+          </>
         )}
       </Card>
     </Screen>

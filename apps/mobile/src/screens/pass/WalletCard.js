@@ -1,4 +1,4 @@
-import { balanceOn, otherNetwork, riderFare, WIB } from '@bus-ticket-running/rules';
+import { balanceOn, otherNetwork, WIB } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
@@ -8,6 +8,8 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNetwork } from '../../hooks/useNetworks';
 import { useNow } from '../../hooks/useNow';
+import PendingFare from '../boarding/PendingFare';
+import RidesCovered from './RidesCovered';
 
 export default function WalletCard({ pass, networkCode }) {
   const { t } = useTranslation();
@@ -15,8 +17,6 @@ export default function WalletCard({ pass, networkCode }) {
   const now = useNow();
   const network = useNetwork(networkCode);
   const balanceIdr = balanceOn(pass.accounts, networkCode);
-  const fareIdr = network?.fareIdr && riderFare(network.fareIdr, network, pass.concession, now);
-  const rides = Math.floor(balanceIdr / fareIdr);
   const other = otherNetwork(networkCode);
   const concessionEnd = Date.parse(pass.concession?.validUntil);
 
@@ -26,15 +26,8 @@ export default function WalletCard({ pass, networkCode }) {
         <Text testID="network-balance" variant="hero" tone="accent">
           {format.idr(balanceIdr)}
         </Text>
-        {fareIdr > 0 && (
-          <Text tone="soft">
-            {t(rides > 0 ? 'pass.wallet.rides' : 'pass.wallet.fare', {
-              count: rides,
-              rides: format.count(rides),
-              fare: format.idr(fareIdr),
-            })}
-          </Text>
-        )}
+        <PendingFare networkCode={networkCode} tone="info" />
+        <RidesCovered networkCode={networkCode} balanceIdr={balanceIdr} concession={pass.concession} />
         {now < concessionEnd && (
           <Text tone="good">
             {t(`pass.wallet.${pass.concession.kind}`, { date: format.date(concessionEnd - 1, WIB) })}

@@ -135,6 +135,8 @@ export default {
     payInFull: 'Each companion pays the full fare from your balance.',
     someFree_one: '{{count}} companion transfers free. Any other pays the full fare.',
     someFree_other: '{{count}} companions transfer free. Any other pays the full fare.',
+    addTransferring_one: 'Add companions: {{count}} transfers free',
+    addTransferring_other: 'Add companions: {{count}} transfer free',
     addFor: 'Add {{count}} for {{fare}}',
     addFree: 'Add {{count}} for free',
     summary_one: 'Add {{count}} companion on route {{route}}',
@@ -142,8 +144,15 @@ export default {
   },
   pending: {
     title: 'Ride pending',
+    fare: '{{fare}} for an offline ride is still to come off',
     help: 'Ride as usual. The fare settles by itself once you have a signal; your next ride needs one.',
     waiting: 'Route {{route}} at {{time}} settles by itself once you have a signal.',
+  },
+  next: {
+    short: 'Your {{network}} balance is {{amount}} short of another fare.',
+    groupShort: 'Your {{network}} balance is {{amount}} short of another fare for {{riders}}.',
+    topUp: 'Add to {{network}} balance',
+    move: 'Move money from {{other}}',
   },
   running: { paid: 'Boarded {{time}}', pending: 'Pending · boarded {{time}}' },
   news: {

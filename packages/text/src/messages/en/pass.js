@@ -24,6 +24,8 @@ export default {
     title: 'Top up',
     range: '{{min}} to {{max}}, with no fee.',
     room: 'You can add {{room}} more. A pass holds {{limit}} at most.',
+    where: 'Where will you ride?',
+    offline: 'You are offline. Topping up needs a signal.',
     youPay: 'You pay',
     summary: 'Top up {{network}} with {{amount}}',
     next: 'You pay on the next page. Your balance changes as soon as the payment is confirmed.',
@@ -64,11 +66,14 @@ export default {
     timeLeft: 'Pay within {{left}}',
     pendingLine: '{{purpose}}: {{description}}. {{left}} left to pay.',
     resume: 'Resume payment',
+    reload: 'Load the page again',
     openInBrowser: 'Open in the browser',
     noWallet: 'That wallet app did not open. Choose another way to pay, or open this page in the browser.',
     giveUp: 'Give up',
     giveUpTitle: 'Give up this payment?',
     giveUpMessage: 'If you have already paid, that money is refunded when it arrives.',
+    giveUpPlace:
+      'Your place is released, and someone else may take it. If you have already paid, that money is refunded when it arrives.',
     giveUpConfirm: 'Give up payment',
     keepPaying: 'Keep it',
     startOver: 'Try again',
@@ -118,11 +123,14 @@ export default {
     rides_other: '{{count}} rides',
     validFor: 'valid {{length}}',
     paysOff: {
-      atOnce: 'Pays off in one ride',
+      atOnce: 'No dearer than the fare',
       from: 'Pays off from {{rides}} rides',
       never: 'Paying by the ride is cheaper',
     },
     withoutTicket: 'With no ticket, a ride on {{network}} takes {{fare}} from your balance.',
+    onePerson: 'A ticket covers you alone. Companions pay the fare from your balance.',
+    overlaps: 'You have a day ticket until {{until}}. A second one at the same time covers nobody else.',
+    move: 'Move {{amount}} from {{other}}',
     starts: 'Starts',
     startsAt: 'Start date and time ({{zone}})',
     now: 'Now',
@@ -219,6 +227,32 @@ export default {
     ticket_refund: 'Refund: {{note}}',
     adjustment: 'Correction: {{note}}',
     claim: 'Paid out at a counter',
+  },
+  help: {
+    title: 'Fares and how to ride',
+    fareIdr: 'One ride',
+    transfer: 'Changing buses',
+    freeFor: 'Free for {{minutes}} min',
+    newFare: 'A new fare',
+    dailyCapIdr: 'The most you pay a day',
+    studentFareIdr: 'Student',
+    seniorFareIdr: 'Senior',
+    concession: 'For a reduced fare, show your card at a service counter.',
+    group: {
+      title: 'Riding together',
+      message:
+        'One phone boards up to {{most}} companions. Choose how many you are before each scan. They pay the full fare and share your free transfers, but not your ticket or daily cap: for those, each needs an account on a phone of their own.',
+    },
+    offline: {
+      title: 'With no signal',
+      message:
+        'Scan as usual. You can board once, if your balance or ticket covers it, and the fare settles when the signal returns.',
+    },
+    leftOver: {
+      title: 'Money left over',
+      message:
+        'Your balance never expires, and moves between Bali and Jogja for free. To have it back in cash, delete your account in Settings and take the claim code to a service counter before you leave.',
+    },
   },
   routes: {
     title: 'Routes',

@@ -24,6 +24,8 @@ export default {
     title: 'Isi saldo',
     range: '{{min}} sampai {{max}}, tanpa biaya admin.',
     room: 'Anda masih bisa mengisi {{room}}. Batas saldo {{limit}}.',
+    where: 'Mau naik bus di mana?',
+    offline: 'Anda sedang offline. Isi saldo perlu sinyal.',
     youPay: 'Total bayar',
     summary: 'Isi saldo {{network}} {{amount}}',
     next: 'Bayar di halaman berikutnya. Saldo bertambah begitu pembayaran terkonfirmasi.',
@@ -68,12 +70,15 @@ export default {
     timeLeft: 'Bayar dalam {{left}}',
     pendingLine: '{{purpose}}: {{description}}. Sisa waktu {{left}}.',
     resume: 'Lanjutkan pembayaran',
+    reload: 'Muat ulang halaman',
     openInBrowser: 'Buka di browser',
     noWallet:
       'Aplikasi dompet itu tidak bisa dibuka. Pilih cara bayar lain, atau buka halaman ini di browser.',
     giveUp: 'Batalkan',
     giveUpTitle: 'Batalkan pembayaran ini?',
     giveUpMessage: 'Jika Anda terlanjur membayar, dananya kami kembalikan begitu masuk.',
+    giveUpPlace:
+      'Tempat Anda dilepas dan bisa diambil orang lain. Jika Anda terlanjur membayar, dananya kami kembalikan begitu masuk.',
     giveUpConfirm: 'Batalkan pembayaran',
     keepPaying: 'Tidak jadi',
     startOver: 'Coba lagi',
@@ -125,6 +130,10 @@ export default {
       never: 'Lebih murah pakai saldo',
     },
     withoutTicket: 'Tanpa tiket, sekali naik {{network}} memotong saldo {{fare}}.',
+    onePerson: 'Tiket hanya untuk Anda sendiri. Ongkos pendamping dipotong dari saldo.',
+    overlaps:
+      'Anda sudah punya tiket harian sampai {{until}}. Tiket kedua di waktu yang sama tidak bisa dipakai orang lain.',
+    move: 'Ambil {{amount}} dari saldo {{other}}',
     starts: 'Mulai berlaku',
     startsAt: 'Tanggal dan jam mulai ({{zone}})',
     now: 'Sekarang',
@@ -225,6 +234,32 @@ export default {
     ticket_refund: 'Pengembalian: {{note}}',
     adjustment: 'Koreksi: {{note}}',
     claim: 'Dibayarkan di loket',
+  },
+  help: {
+    title: 'Tarif dan cara naik',
+    fareIdr: 'Sekali naik',
+    transfer: 'Ganti bus',
+    freeFor: 'Gratis {{minutes}} menit',
+    newFare: 'Bayar lagi',
+    dailyCapIdr: 'Maksimal sehari',
+    studentFareIdr: 'Pelajar',
+    seniorFareIdr: 'Lansia',
+    concession: 'Untuk tarif khusus, tunjukkan kartu pelajar atau KTP di loket layanan.',
+    group: {
+      title: 'Naik bersama',
+      message:
+        'Satu HP bisa membawa hingga {{most}} pendamping. Pilih jumlah orang setiap kali mau memindai. Pendamping kena tarif penuh dan ikut gratis transit, tetapi tidak ikut tiket atau batas harian Anda. Untuk itu, mereka perlu akun di HP masing-masing.',
+    },
+    offline: {
+      title: 'Saat tidak ada sinyal',
+      message:
+        'Pindai seperti biasa. Anda bisa naik satu kali asalkan saldo atau tiket cukup. Ongkosnya diproses begitu ada sinyal.',
+    },
+    leftOver: {
+      title: 'Sisa saldo',
+      message:
+        'Saldo tidak hangus dan bisa dipindahkan antara Bali dan Jogja tanpa biaya. Mau diuangkan? Hapus akun di Pengaturan, lalu bawa kode klaimnya ke loket layanan.',
+    },
   },
   routes: {
     title: 'Rute',
