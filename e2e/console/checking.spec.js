@@ -31,6 +31,12 @@ test('a live proof is boarded; an old, altered or foreign code is not', async ({
   await expectAccessible(page);
   await next(page, camera);
 
+  await camera.showQr((await server.validators('bali_bus'))[1].qr);
+  await press(page, 'Ini bus saya · My bus');
+  await camera.showQr(proofNow());
+  await expect(verdict(page)).toHaveText('Rute lain Another route');
+  await next(page, camera);
+
   server.clock.advance(MINUTE_MS);
   const picture = proofNow();
   server.clock.advance(2 * MINUTE_MS);
@@ -140,4 +146,26 @@ test('no signal gives no verdict; a denied camera explains itself', async ({
   await context.setOffline(false);
   await press(dialog(page), 'Coba lagi · Try again');
   await expect(verdict(page)).toHaveText('Tidak sah Not valid');
+});
+
+test.describe('on an Indonesian phone', () => {
+  test.use({ locale: 'id-ID' });
+
+  test('staff sign in and take cash in Indonesian', async ({ page, server }) => {
+    const [{ credentials }, rider] = [await server.operator('staff'), await server.rider()];
+    await page.goto(`${server.url}/console/`);
+    await fill(page, { Email: credentials.identifier, 'Kata sandi': credentials.password });
+    await press(page, 'Masuk');
+    await expect(page.getByRole('heading', { name: 'Periksa kode' })).toBeVisible();
+    await press(page, 'Menu');
+    await page.getByRole('link', { name: 'Penumpang' }).click();
+    await fill(page, { 'Nomor HP atau email': rider.identifier });
+    await press(page, 'Cari penumpang');
+    await press(page, 'Isi saldo tunai');
+    await fill(page, { Nominal: '25000' });
+    await press(dialog(page), 'Lanjut');
+    await expect(dialog(page)).toContainText('Sudah terima uang tunai Rp25.000?');
+    await press(dialog(page), 'Uang diterima');
+    await expect(page.getByText('Isi saldo tercatat')).toBeVisible();
+  });
 });

@@ -6,6 +6,7 @@ import { currentOperator, mayCall } from '../api/session.js';
 import { colors, ROLE_NAMES } from '../kit/index.js';
 import { Brand } from './Brand.jsx';
 import { ChangePassword } from './ChangePassword.jsx';
+import { say } from '../kit/language.js';
 
 const linkStyle = {
   display: 'flex',
@@ -35,11 +36,11 @@ function SignedInAs() {
           {operator.displayName}
         </Typography>
         <Typography variant="caption" color="textSecondary">
-          {ROLE_NAMES[operator.role]}
+          {say(ROLE_NAMES[operator.role], 'Petugas')}
         </Typography>
       </Box>
       <ChangePassword />
-      <Tooltip title="Sign out">
+      <Tooltip title={say('Sign out', 'Keluar')}>
         <IconButton color="error" onClick={() => logout({}, '/login', false)}>
           <LogoutIcon fontSize="small" />
         </IconButton>
@@ -60,14 +61,14 @@ export function Navigation({ resources, onChoose }) {
         {groups.map((group) => (
           <div key={group}>
             <Typography variant="h2" component="p" sx={{ fontSize: '0.6875rem', px: 1.5, pt: 1.5, pb: 0.5 }}>
-              {group}
+              {say(group, 'Layanan')}
             </Typography>
             {allowed
               .filter((resource) => resource.group === group)
-              .map(({ name, label, icon: Icon }) => (
+              .map(({ name, label, staffLabel, icon: Icon }) => (
                 <ButtonBase key={name} component={NavLink} to={`/${name}`} onClick={onChoose} sx={linkStyle}>
                   <Icon fontSize="small" />
-                  {label}
+                  {say(label, staffLabel)}
                 </ButtonBase>
               ))}
           </div>

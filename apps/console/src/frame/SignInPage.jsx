@@ -7,6 +7,7 @@ import { Form, PasswordInput, TextInput, useLogin } from 'react-admin';
 import { describeError } from '../kit/index.js';
 import { DemoMark, Emblem } from './Brand.jsx';
 import { SecondFactorStep } from './SecondFactorStep.jsx';
+import { say } from '../kit/language.js';
 
 const resolver = zodResolver(endpoints.signIn.body.extend({ identifier: Email }));
 
@@ -15,11 +16,21 @@ const ASKS_FOR_CODE = ['second_factor_needed', 'second_factor_setup_needed'];
 function PasswordStep({ isPending, onSubmit, children }) {
   return (
     <Form resolver={resolver} onSubmit={onSubmit} noValidate disableInvalidFormNotification>
-      <TextInput source="identifier" label="E-mail" type="email" autoComplete="username" autoFocus />
-      <PasswordInput source="password" label="Password" autoComplete="current-password" />
+      <TextInput
+        source="identifier"
+        label={say('E-mail', 'Email')}
+        type="email"
+        autoComplete="username"
+        autoFocus
+      />
+      <PasswordInput
+        source="password"
+        label={say('Password', 'Kata sandi')}
+        autoComplete="current-password"
+      />
       {children}
       <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
-        Sign in
+        {say('Sign in', 'Masuk')}
       </Button>
     </Form>
   );
@@ -55,7 +66,7 @@ export function SignInPage() {
       <Emblem size={72} />
       <Box sx={{ textAlign: 'center' }}>
         <Typography variant="h1" sx={{ fontSize: '2.125rem', fontWeight: 800 }}>
-          Operator console
+          {say('Operator console', 'Konsol operator')}
         </Typography>
         <Typography component="div" color="textSecondary">
           Bus Ticket Running <DemoMark />
@@ -78,7 +89,10 @@ export function SignInPage() {
       <Typography variant="body2" color="textSecondary" align="center">
         {asked
           ? 'Lost your authenticator? Another admin can reset it.'
-          : 'Forgot your password? An admin can set a new one.'}
+          : say(
+              'Forgot your password? An admin can set a new one.',
+              'Lupa kata sandi? Minta admin membuatkan yang baru.',
+            )}
       </Typography>
     </Stack>
   );

@@ -1,11 +1,12 @@
 import { messages } from '@bus-ticket-running/text';
 import { defaultI18nProvider } from 'react-admin';
-
-const { fields } = messages.en;
+import { language } from '../kit/language.js';
 
 /** The contract's field errors are keys, which react-admin's inputs pass through here. */
 export const i18nProvider = {
   ...defaultI18nProvider,
-  translate: (key, options) =>
-    Object.hasOwn(fields, key) ? fields[key] : defaultI18nProvider.translate(key, options),
+  translate(key, options) {
+    const { fields } = messages[language()];
+    return Object.hasOwn(fields, key) ? fields[key] : defaultI18nProvider.translate(key, options);
+  },
 };

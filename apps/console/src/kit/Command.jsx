@@ -10,6 +10,7 @@ import { Row } from './layout.jsx';
 import { DiscardQuestion, LeaveGuard } from './LeaveGuard.jsx';
 import { useCommand } from './useCommand.js';
 import { describeError } from './wording.js';
+import { say } from './language.js';
 
 const BYTES_IN_MB = 1024 * 1024;
 
@@ -22,7 +23,10 @@ function schemaOf({ body = z.object({}), upload }) {
 
 export const NoAnswer = () => (
   <Alert severity="warning">
-    No answer came, so this may or may not have gone through. Try again to find out: it cannot happen twice.
+    {say(
+      'No answer came, so this may or may not have gone through. Try again to find out: it cannot happen twice.',
+      'Tidak ada jawaban, jadi belum pasti berhasil. Coba lagi untuk memastikan; tidak akan tercatat dua kali.',
+    )}
   </Alert>
 );
 
@@ -62,7 +66,7 @@ function CommandForm({
     }
   }
 
-  const sendLabel = confirm && !asked ? 'Review' : action;
+  const sendLabel = confirm && !asked ? say('Review', 'Lanjut') : action;
   return (
     <Form
       record={record}
@@ -85,7 +89,7 @@ function CommandForm({
         )}
         <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
-            {canGoBack ? 'Back' : isInDoubt ? 'Close' : 'Cancel'}
+            {canGoBack ? say('Back', 'Kembali') : isInDoubt ? say('Close', 'Tutup') : say('Cancel', 'Batal')}
           </Button>
           <Button
             // A double click on Review must not also confirm.
@@ -95,7 +99,7 @@ function CommandForm({
             color={danger && asked ? 'error' : 'primary'}
             loading={command.isPending}
           >
-            {isInDoubt ? 'Try again' : sendLabel}
+            {isInDoubt ? say('Try again', 'Coba lagi') : sendLabel}
           </Button>
         </Row>
       </Stack>

@@ -3,6 +3,7 @@ import { DataTable } from 'react-admin';
 import { usePages } from '../api/reads.js';
 import { Facts, Panel, Row } from './layout.jsx';
 import { Empty, Loaded } from './Loaded.jsx';
+import { say } from './language.js';
 
 export const usePhone = () => useMediaQuery((theme) => theme.breakpoints.down('sm'), { noSsr: true });
 
@@ -74,7 +75,7 @@ export const ShowMore = ({ pages }) =>
       loading={pages.isFetchingNextPage}
       sx={{ alignSelf: 'center' }}
     >
-      Show more
+      {say('Show more', 'Muat lagi')}
     </Button>
   );
 

@@ -5,6 +5,7 @@ export * from './download.jsx';
 export * from './filters.jsx';
 export * from './Grid.jsx';
 export * from './inputs.jsx';
+export * from './language.js';
 export * from './layout.jsx';
 export * from './LeaveGuard.jsx';
 export * from './Loaded.jsx';

@@ -2,6 +2,7 @@ import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Box, Button, FormHelperText, InputAdornment } from '@mui/material';
 import { InputHelperText, RadioButtonGroupInput, TextInput, useInput } from 'react-admin';
 import { asLabel, NETWORK_NAMES } from './wording.js';
+import { say } from './language.js';
 
 /** `{ value: 'Name' }` as react-admin's choices. */
 export const toChoices = (names) => Object.entries(names).map(([id, name]) => ({ id, name }));
@@ -26,7 +27,7 @@ export const ChoiceInput = ({ choices, ...props }) => (
 );
 
 export const NetworkInput = () => (
-  <ChoiceInput source="networkCode" label="Network" choices={NETWORK_NAMES} />
+  <ChoiceInput source="networkCode" label={say('Network', 'Jaringan')} choices={NETWORK_NAMES} />
 );
 
 export const ReasonInput = (props) => (

@@ -38,7 +38,9 @@ export function Pill({ tone = 'plain', children }) {
   );
 }
 
-export const StatusPill = ({ status }) => <Pill tone={STATUS_TONES[status]}>{asLabel(status)}</Pill>;
+export const StatusPill = ({ status, label = asLabel(status) }) => (
+  <Pill tone={STATUS_TONES[status]}>{label}</Pill>
+);
 
 export const SalePill = ({ onSale }) => (onSale ? <Pill tone="good">On sale</Pill> : <Pill>Off sale</Pill>);
 

@@ -8,18 +8,19 @@ import {
   messages,
 } from '@bus-ticket-running/text';
 import { serverNow } from '../api/client.js';
+import { language } from './language.js';
 
 export const NETWORK_NAMES = { jogja_bus: 'Jogja', bali_bus: 'Bali' };
 export const CITY_NAMES = messages.en.common.cities;
 export const ROLE_NAMES = { admin: 'Admin', organiser: 'Organiser', staff: 'Staff' };
 
-export const idr = (amountIdr) => formatIdr(amountIdr, 'en');
-export const signedIdr = (amountIdr) => formatSignedIdr(amountIdr, 'en');
-export const count = (number) => formatCount(number, 'en');
+export const idr = (amountIdr) => formatIdr(amountIdr, language());
+export const signedIdr = (amountIdr) => formatSignedIdr(amountIdr, language());
+export const count = (number) => formatCount(number, language());
 export const counted = (number, noun) => `${count(number)} ${noun}${number === 1 ? '' : 's'}`;
 
 export const people = (number) => `${number} ${number === 1 ? 'person' : 'people'}`;
-export const day = (date) => formatDay(date, 'en');
+export const day = (date) => formatDay(date, language());
 
 /** `counter_top_up` and `refundTopUp` as a label: "Counter top up", "Refund top up". */
 export function asLabel(code) {
@@ -29,14 +30,15 @@ export function asLabel(code) {
 
 /** What belongs to no network is shown in WIB. The browser's own zone is never used. */
 const zoneOf = (networkCode) => (networkCode ? zoneOfNetwork(networkCode) : WIB);
-export const dateTime = (instant, networkCode) => formatDateTime(instant, zoneOf(networkCode), 'en');
+export const dateTime = (instant, networkCode) => formatDateTime(instant, zoneOf(networkCode), language());
 export const today = (networkCode) => localDate(serverNow(), zoneOf(networkCode));
 
-/** The server's own sentence may name a file, line or amount; a call that got none is worded here. */
+/** The server's own sentence may name a file, line or amount; it is English, and a call may have got none. */
 export function describeError({ status, code, message, fields }) {
   if (code === 'invalid_input' && fields) {
-    const problems = new Set(Object.values(fields).map((key) => messages.en.fields[key] ?? key));
+    const problems = new Set(Object.values(fields).map((key) => messages[language()].fields[key] ?? key));
     return [...problems].join(' ');
   }
-  return (status ? null : messages.en.refusals[code]) ?? message;
+  const { refusals } = messages[language()];
+  return (status && language() === 'en' ? null : refusals[code]) ?? message;
 }

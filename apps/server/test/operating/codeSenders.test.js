@@ -16,7 +16,10 @@ test('a code goes to the SMS hook, signed, in one plain SMS of either language',
     ['id', /^\d{6} adalah kode/],
     ['en', /^\d{6} is your/],
   ]) {
-    assert.deepEqual(await anonymous.requestCode({ identifier, language }), { expiresInSec: 600 });
+    assert.deepEqual(await anonymous.requestCode({ identifier, language }), {
+      sentTo: '+6281234567890',
+      expiresInSec: 600,
+    });
     const { to, text, code } = hook.received.at(-1);
     assert.deepEqual([to, text.slice(0, 6)], ['+6281234567890', code]);
     assert.match(text, words);

@@ -41,7 +41,10 @@ test('a code goes by e-mail in the language asked for, and is never in the reply
     [undefined, /Subject: Kode masuk[^]*Kode masuk Anda adalah \d{6}[^]*10 menit/],
     ['en', /Subject: Your Bus Ticket Running sign-in code[^]*Your sign-in code is \d{6}[^]*10 minutes/],
   ]) {
-    assert.deepEqual(await anonymous.requestCode({ identifier, language }), { expiresInSec: 600 });
+    assert.deepEqual(await anonymous.requestCode({ identifier, language }), {
+      sentTo: 'sample.rider@example.test',
+      expiresInSec: 600,
+    });
     const { from, to, raw } = mail.received.at(-1);
     assert.deepEqual([from, to], ['codes@example.test', ['sample.rider@example.test']]);
     assert.match(raw, words);

@@ -3,7 +3,7 @@ import { Backdrop, Button, CircularProgress, Stack, TextField, Typography } from
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { api } from '../../api/client.js';
-import { describeError, Page, Panel, Row } from '../../kit/index.js';
+import { Page, Panel, Row, say } from '../../kit/index.js';
 import { useThisBus, useThisGate } from './served.js';
 import { verdictOfSubject } from './subjects.js';
 import { ThisDesk } from './ThisDesk.jsx';
@@ -18,12 +18,13 @@ const SAME_CODE_REST_MS = 2000;
 const MAX_CODE_LENGTH = 2000;
 
 function NoAnswer({ error, onRetry, onNext }) {
-  const english = describeError(error);
+  const wordedIn = (language) =>
+    messages[language].refusals[error.code] ?? messages[language].refusals.server_error;
   return (
     <Verdict
       tone="info"
       headline={{ id: 'Belum diperiksa', en: 'Not checked' }}
-      reason={{ id: messages.id.refusals[error.code] ?? messages.id.refusals.server_error, en: english }}
+      reason={{ id: wordedIn('id'), en: wordedIn('en') }}
       onNext={onNext}
     >
       <Button {...VERDICT_BUTTON} onClick={onRetry}>
@@ -104,7 +105,7 @@ export default function CheckingPage() {
   const SubjectVerdict = result && verdictOfSubject[result.subject];
   return (
     <Page
-      title="Check codes"
+      title={say('Check codes', 'Periksa kode')}
       intro={
         <>
           <span lang="id">Arahkan kamera ke kode QR.</span> Point the camera at the QR code.
@@ -119,7 +120,7 @@ export default function CheckingPage() {
         <TypedCode onCode={check.mutate} />
       </Stack>
       <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>
-        <CircularProgress aria-label="Checking" size={64} />
+        <CircularProgress aria-label={say('Checking', 'Memeriksa')} size={64} />
       </Backdrop>
       {check.isError && <NoAnswer error={check.error} onRetry={() => check.mutate(qr)} onNext={next} />}
       {result && <SubjectVerdict qr={qr} result={result} onResult={setResult} onNext={next} />}

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-admin';
 import { Command, dateTime, NETWORK_NAMES } from '../../kit/index.js';
-import { CONCESSION_CARDS, headCount, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
+import { CONCESSION_CARDS, headCount, otherRoute, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
 import { useThisBus } from './served.js';
 import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
@@ -22,7 +22,11 @@ function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUnti
 function TakeRide({ ticket, onResult }) {
   const [bus, setBus] = useThisBus();
   function finish(result, { validator }) {
-    setBus({ code: validator, name: `${result.trip.routeCode} · ${result.trip.validatorLabel}` });
+    setBus({
+      code: validator,
+      name: `${result.trip.routeCode} · ${result.trip.validatorLabel}`,
+      routeCode: result.trip.routeCode,
+    });
     onResult(result);
   }
   return (
@@ -61,11 +65,16 @@ function TakeRide({ ticket, onResult }) {
 /** A proof of boarding, a ticket, or a code that is not ours. */
 export function RideVerdict({ result, onResult, onNext }) {
   const { verdict, reason, riders, trip, ticket, concession, canTakeRide } = result;
+  const [bus] = useThisBus();
+  // A proof lasts two hours, so one fare could otherwise be shown on bus after bus.
+  const isOtherRoute = verdict === 'boarded' && bus?.routeCode && bus.routeCode !== trip.routeCode;
+  const answer = isOtherRoute
+    ? otherRoute(trip.routeCode, bus.routeCode)
+    : { ...RIDE_VERDICTS[verdict], reason: RIDE_REASONS[reason] ?? CONCESSION_CARDS[concession] };
   return (
     <Verdict
-      {...RIDE_VERDICTS[verdict]}
-      figure={verdict === 'boarded' && headCount(riders)}
-      reason={RIDE_REASONS[reason] ?? CONCESSION_CARDS[concession]}
+      {...answer}
+      figure={verdict === 'boarded' && !isOtherRoute && headCount(riders)}
       facts={trip ? tripFacts(trip) : ticket && ticketFacts(ticket)}
       onNext={onNext}
     >

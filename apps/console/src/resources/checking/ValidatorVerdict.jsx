@@ -9,7 +9,7 @@ export function ValidatorVerdict({ qr, onNext }) {
   const [, setBus] = useThisBus();
   const sign = readValidatorQr(qr);
   function choose() {
-    setBus({ code: qr, name: `${sign.routeCode} · ${sign.label}` });
+    setBus({ code: qr, name: `${sign.routeCode} · ${sign.label}`, routeCode: sign.routeCode });
     onNext();
   }
   return (

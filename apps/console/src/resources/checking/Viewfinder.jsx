@@ -12,7 +12,7 @@ const WHY_NO_PICTURE = {
     en: 'The camera only reads codes; no picture is kept.',
   },
   denied: {
-    id: 'Izinkan kamera di pengaturan situs pada peramban, lalu coba lagi.',
+    id: 'Izinkan kamera di pengaturan situs pada browser, lalu coba lagi.',
     en: "Allow the camera in the browser's site settings, then try again.",
   },
   missing: { id: 'Perangkat ini tidak punya kamera.', en: 'This device has no camera.' },

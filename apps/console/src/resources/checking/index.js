@@ -4,6 +4,7 @@ import { lazy } from 'react';
 export default {
   name: 'checking',
   label: 'Check codes',
+  staffLabel: 'Periksa kode',
   icon: Icon,
   group: 'Service',
   needs: 'checkCode',

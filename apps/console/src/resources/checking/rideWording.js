@@ -10,7 +10,7 @@ export const RIDE_VERDICTS = {
 export const RIDE_REASONS = {
   not_ours: { id: 'Ini bukan kode kami.', en: 'This is not one of our codes.' },
   forged: {
-    id: 'Kode ini tidak dibuat oleh ponsel penumpang.',
+    id: 'Kode ini tidak dibuat oleh HP penumpang.',
     en: "This code was not made by the rider's phone.",
   },
   old_picture: {
@@ -23,7 +23,7 @@ export const RIDE_REASONS = {
   },
   refunded: { id: 'Uangnya sudah dikembalikan.', en: 'This was refunded.' },
   fare_owed: {
-    id: 'Saldo tidak cukup, jadi tarifnya masih terutang.',
+    id: 'Saldo tidak cukup, jadi ongkosnya belum lunas.',
     en: 'The balance was too low, so the fare is still owed.',
   },
   not_settled: {
@@ -45,3 +45,12 @@ export const CONCESSION_CARDS = {
 };
 
 export const headCount = (number) => ({ id: `${number} orang`, en: people(number) });
+
+export const otherRoute = (boarded, checked) => ({
+  tone: 'warn',
+  headline: { id: 'Rute lain', en: 'Another route' },
+  reason: {
+    id: `Bukti ini untuk rute ${boarded}, bukan ${checked}. Minta pindai kode bus ini.`,
+    en: `This proof is for route ${boarded}, not ${checked}. Ask them to scan this bus's code.`,
+  },
+});

@@ -6,17 +6,18 @@ import {
   Noted,
   Page,
   PagedTable,
+  say,
   Section,
   StatusPill,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
-import { CAUSE_NAMES, PayOut } from './PayOut.jsx';
+import { causeName, PayOut } from './PayOut.jsx';
 
 const columns = [
   {
     label: 'Account',
-    render: ({ userId, cause }) => <TextLink to={`/riders/${userId}`}>{CAUSE_NAMES[cause]}</TextLink>,
+    render: ({ userId, cause }) => <TextLink to={`/riders/${userId}`}>{causeName(cause)}</TextLink>,
   },
   { label: 'Since', render: (claim) => dateTime(claim.createdAt) },
   { label: 'Amount', numeric: true, render: (claim) => idr(claim.amountIdr) },
@@ -55,8 +56,11 @@ function AllClaims() {
 export default function ClaimsPage() {
   return (
     <Page
-      title="Refund claims"
-      intro="The balance of a deleted or suspended account is paid in cash, once, to whoever brings its claim code."
+      title={say('Refund claims', 'Klaim dana')}
+      intro={say(
+        'The balance of a deleted or suspended account is paid in cash, once, to whoever brings its claim code.',
+        'Saldo akun yang dihapus atau ditangguhkan dibayarkan tunai, satu kali, kepada pembawa kode klaimnya.',
+      )}
     >
       <PayOut />
       {mayCall('listClaims') && <AllClaims />}

@@ -14,35 +14,63 @@ import {
   idr,
   MAIN_BUTTON,
   Panel,
+  say,
 } from '../../kit/index.js';
 
-export const CAUSE_NAMES = { deleted: 'Deleted account', suspended: 'Suspended account' };
+export const causeName = (cause) =>
+  cause === 'deleted'
+    ? say('Deleted account', 'Akun terhapus')
+    : say('Suspended account', 'Akun ditangguhkan');
 
 const resolver = zodResolver(endpoints.findClaim.body);
 
 function Claim({ found, claimCode, onFailed }) {
   const [paidHere, setPaidHere] = useState(null);
   const { amountIdr, cause, paidAt, paidByName } = found;
-  if (paidHere) return <Alert severity="success">Recorded. Hand over {idr(paidHere.amountIdr)} now.</Alert>;
+  if (paidHere)
+    return (
+      <Alert severity="success">
+        {say(
+          `Recorded. Hand over ${idr(paidHere.amountIdr)} now.`,
+          `Tercatat. Serahkan ${idr(paidHere.amountIdr)} sekarang.`,
+        )}
+      </Alert>
+    );
   if (paidAt) {
     return (
       <Alert severity="error">
-        Do not pay. {paidByName} paid out {idr(amountIdr)} on {dateTime(paidAt)}.
+        {say(
+          `Do not pay. ${paidByName} paid out ${idr(amountIdr)} on ${dateTime(paidAt)}.`,
+          `Jangan dibayar. ${paidByName} sudah membayarkan ${idr(amountIdr)} pada ${dateTime(paidAt)}.`,
+        )}
       </Alert>
     );
   }
-  if (amountIdr === 0) return <Alert severity="info">Nothing is left to pay on this claim.</Alert>;
+  if (amountIdr === 0)
+    return (
+      <Alert severity="info">
+        {say('Nothing is left to pay on this claim.', 'Tidak ada sisa dana pada klaim ini.')}
+      </Alert>
+    );
   return (
     <Stack gap={1.5}>
-      <Figure gold label="To pay out" value={idr(amountIdr)} note={`${CAUSE_NAMES[cause]} · ${claimCode}`} />
+      <Figure
+        gold
+        label={say('To pay out', 'Harus dibayarkan')}
+        value={idr(amountIdr)}
+        note={`${causeName(cause)} · ${claimCode}`}
+      />
       <Command
         endpoint="payClaim"
         input={{ claimCode, amountIdr }}
-        label="Pay out"
-        action="Record payout"
+        label={say('Pay out', 'Bayarkan')}
+        action={say('Record payout', 'Catat pembayaran')}
         button={MAIN_BUTTON}
         confirm={() =>
-          `Record ${idr(amountIdr)} as paid in cash, under your name? Hand it over only once it is recorded.`
+          say(
+            `Record ${idr(amountIdr)} as paid in cash, under your name? Hand it over only once it is recorded.`,
+            `Catat pembayaran tunai ${idr(amountIdr)} atas nama Anda? Serahkan uangnya hanya setelah tercatat.`,
+          )
         }
         onDone={setPaidHere}
         onFailed={onFailed}
@@ -65,8 +93,11 @@ export function PayOut() {
         >
           <TextInput
             source="claimCode"
-            label="Claim code"
-            helperText="12 letters and digits, from the rider's phone."
+            label={say('Claim code', 'Kode klaim')}
+            helperText={say(
+              "12 letters and digits, from the rider's phone.",
+              '12 huruf dan angka, dari HP penumpang.',
+            )}
             autoComplete="off"
             autoFocus
             slotProps={{ htmlInput: { autoCapitalize: 'characters', spellCheck: false } }}
@@ -78,7 +109,7 @@ export function PayOut() {
             loading={search.isPending}
             sx={{ mt: 1.5 }}
           >
-            Find claim
+            {say('Find claim', 'Cari klaim')}
           </Button>
         </Form>
       </Panel>
@@ -86,7 +117,10 @@ export function PayOut() {
         {error && (
           <Alert severity="error">
             {error.code === 'not_found'
-              ? 'No claim has that code. Check it with them.'
+              ? say(
+                  'No claim has that code. Check it with them.',
+                  'Kode klaim tidak ditemukan. Periksa lagi bersama pemiliknya.',
+                )
               : describeError(error)}
           </Alert>
         )}

@@ -4,6 +4,7 @@ import { lazy } from 'react';
 export default {
   name: 'refund-claims',
   label: 'Refund claims',
+  staffLabel: 'Klaim dana',
   icon: Icon,
   group: 'Service',
   needs: 'findClaim',

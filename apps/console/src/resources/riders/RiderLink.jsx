@@ -1,6 +1,6 @@
-import { TextLink } from '../../kit/index.js';
+import { say, TextLink } from '../../kit/index.js';
 
-export const riderName = (name) => name ?? 'Unnamed rider';
+export const riderName = (name) => name ?? say('Unnamed rider', 'Penumpang tanpa nama');
 
 export const RiderLink = ({ userId, name }) => (
   <TextLink to={`/riders/${userId}`}>{riderName(name)}</TextLink>

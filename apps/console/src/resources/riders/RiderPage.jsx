@@ -10,23 +10,27 @@ import {
   counted,
   Figure,
   idr,
+  language,
   Loaded,
   NETWORK_NAMES,
   Page,
   Panel,
   Row,
+  say,
   SIDE_BUTTON,
   useFilters,
 } from '../../kit/index.js';
-import { AdjustBalance, CashTopUp, CONCESSION_NAMES, ConcessionCommands } from './riderCommands.jsx';
+import { AdjustBalance, CashTopUp, ConcessionCommands, concessionNames } from './riderCommands.jsx';
 import { riderName } from './RiderLink.jsx';
 import { riderTabs } from './riderTabs.jsx';
 import { AccountState, LiftSuspension, SuspendRider } from './suspension.jsx';
 
 function describeConcession(concession) {
-  if (!concession) return 'No concession: pays the full fare.';
-  const lastDay = formatDate(Date.parse(concession.validUntil) - 1, WIB, 'en');
-  return `${CONCESSION_NAMES[concession.kind]} concession through ${lastDay}.`;
+  if (!concession)
+    return say('No concession: pays the full fare.', 'Tanpa tarif khusus: membayar tarif umum.');
+  const name = concessionNames()[concession.kind];
+  const lastDay = formatDate(Date.parse(concession.validUntil) - 1, WIB, language());
+  return say(`${name} concession through ${lastDay}.`, `Tarif ${name.toLowerCase()} sampai ${lastDay}.`);
 }
 
 function PassSummary({ rider }) {
@@ -35,12 +39,18 @@ function PassSummary({ rider }) {
     <>
       {pass.owedIdr > 0 && (
         <Alert severity="warning">
-          Owes {idr(pass.owedIdr)} for riding offline. The next top-up pays it.
+          {say(
+            `Owes ${idr(pass.owedIdr)} for riding offline. The next top-up pays it.`,
+            `Ongkos offline ${idr(pass.owedIdr)} belum lunas, dan dipotong dari isi saldo berikutnya.`,
+          )}
         </Alert>
       )}
       {pass.pendingPayments.length > 0 && (
         <Alert severity="info">
-          {counted(pass.pendingPayments.length, 'payment')} waiting for the provider to confirm.
+          {say(
+            `${counted(pass.pendingPayments.length, 'payment')} waiting for the provider to confirm.`,
+            `${pass.pendingPayments.length} pembayaran masih menunggu konfirmasi.`,
+          )}
         </Alert>
       )}
       <Columns minWidth={136}>
@@ -48,7 +58,7 @@ function PassSummary({ rider }) {
         {Object.entries(NETWORK_NAMES).map(([code, name]) => (
           <Figure key={code} label={name} value={idr(balanceOn(pass.accounts, code))} />
         ))}
-        <Figure label="Points" value={count(user.points)} note={`Level ${user.level}`} />
+        <Figure label={say('Points', 'Poin')} value={count(user.points)} note={`Level ${user.level}`} />
       </Columns>
       <Panel sx={{ py: 1.5 }}>
         <Row sx={{ justifyContent: 'space-between' }}>
@@ -73,7 +83,12 @@ function History({ user }) {
         sx={{ borderBottom: 1, borderColor: 'divider' }}
       >
         {tabs.map((tab) => (
-          <Tab key={tab.label} value={tab.label} label={tab.label} sx={{ px: { xs: 1, sm: 2 } }} />
+          <Tab
+            key={tab.label}
+            value={tab.label}
+            label={say(tab.label, tab.staffLabel)}
+            sx={{ px: { xs: 1, sm: 2 } }}
+          />
         ))}
       </Tabs>
       <Stack role="tabpanel" aria-label={label} gap={2}>
@@ -84,8 +99,8 @@ function History({ user }) {
 }
 
 function titleOf(user) {
-  if (!user) return 'Rider';
-  return user.deletedAt ? 'Deleted account' : riderName(user.displayName);
+  if (!user) return say('Rider', 'Penumpang');
+  return user.deletedAt ? say('Deleted account', 'Akun terhapus') : riderName(user.displayName);
 }
 
 export default function RiderPage() {
@@ -97,10 +112,14 @@ export default function RiderPage() {
   return (
     <Page
       title={titleOf(user)}
-      back={{ to: '/riders', label: 'Find another rider' }}
+      back={{ to: '/riders', label: say('Find another rider', 'Cari penumpang lain') }}
       intro={
         user &&
-        [user.phone, user.email, `Joined ${formatDate(user.createdAt, WIB, 'en')}`]
+        [
+          user.phone,
+          user.email,
+          `${say('Joined', 'Terdaftar')} ${formatDate(user.createdAt, WIB, language())}`,
+        ]
           .filter(Boolean)
           .join(' · ')
       }

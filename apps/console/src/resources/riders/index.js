@@ -4,6 +4,7 @@ import { lazy } from 'react';
 export default {
   name: 'riders',
   label: 'Riders',
+  staffLabel: 'Penumpang',
   icon: Icon,
   group: 'Service',
   needs: 'findRider',

@@ -9,13 +9,18 @@ import {
   NetworkInput,
   ReasonInput,
   RupiahInput,
+  say,
   SIDE_BUTTON,
 } from '../../kit/index.js';
 import { riderName } from './RiderLink.jsx';
 
-export const CONCESSION_NAMES = { student: 'Student', senior: 'Senior' };
+export const concessionNames = () => ({
+  student: say('Student', 'Pelajar'),
+  senior: say('Senior', 'Lansia'),
+});
 
-const homeNetwork = (user) => networkOfCity(user.city) ?? Object.keys(NETWORK_NAMES)[0];
+/** With no home network, staff must choose one: a visitor's cash must not land on the wrong island. */
+const homeNetwork = (user) => networkOfCity(user.city) ?? null;
 const balanceName = (user, networkCode) =>
   `the ${NETWORK_NAMES[networkCode]} balance of ${riderName(user.displayName)}`;
 
@@ -24,20 +29,26 @@ export function CashTopUp({ rider: { user, pass } }) {
     <Command
       endpoint="takeCashTopUp"
       input={{ userId: user.id }}
-      label="Cash top-up"
-      action="Cash received"
+      label={say('Cash top-up', 'Isi saldo tunai')}
+      action={say('Cash received', 'Uang diterima')}
       defaults={{ networkCode: homeNetwork(user) }}
       button={MAIN_BUTTON}
       confirm={({ networkCode, amountIdr }) =>
-        `Have you received ${idr(amountIdr)} in cash? It goes onto ${balanceName(user, networkCode)}, recorded under your name.`
+        say(
+          `Have you received ${idr(amountIdr)} in cash? It goes onto ${balanceName(user, networkCode)}, recorded under your name.`,
+          `Sudah terima uang tunai ${idr(amountIdr)}? Uangnya masuk ke saldo ${NETWORK_NAMES[networkCode]} milik ${riderName(user.displayName)}, dan dicatat atas nama Anda.`,
+        )
       }
-      done="Top-up recorded"
+      done={say('Top-up recorded', 'Isi saldo tercatat')}
     >
       <NetworkInput />
       <RupiahInput
         source="amountIdr"
-        label="Amount"
-        helperText={`The pass has room for ${idr(pass.topUpRoomIdr)}.`}
+        label={say('Amount', 'Nominal')}
+        helperText={say(
+          `The pass has room for ${idr(pass.topUpRoomIdr)}.`,
+          `Masih bisa diisi ${idr(pass.topUpRoomIdr)}.`,
+        )}
         autoFocus
       />
     </Command>
@@ -71,31 +82,46 @@ export function ConcessionCommands({ rider: { user, pass } }) {
       <Command
         endpoint="grantConcession"
         input={{ userId: user.id }}
-        label={pass.concession ? 'Change concession' : 'Grant concession'}
+        label={
+          pass.concession
+            ? say('Change concession', 'Ubah tarif khusus')
+            : say('Grant concession', 'Beri tarif khusus')
+        }
         defaults={{ kind: pass.concession?.kind ?? 'student' }}
-        done="Concession granted"
+        done={say('Concession granted', 'Tarif khusus diberikan')}
       >
         <ChoiceInput
           source="kind"
-          label="Kind"
-          choices={CONCESSION_NAMES}
-          helperText="See their student or identity card first."
+          label={say('Kind', 'Jenis')}
+          choices={concessionNames()}
+          helperText={say(
+            'See their student or identity card first.',
+            'Periksa dulu kartu pelajar atau KTP-nya.',
+          )}
         />
         <DateInput
           source="lastDate"
-          label="Last day"
-          helperText="It holds to the end of this day, WIB, on both networks."
+          label={say('Last day', 'Berlaku sampai')}
+          helperText={say(
+            'It holds to the end of this day, WIB, on both networks.',
+            'Berlaku hingga akhir tanggal tersebut (WIB), di Bali dan Jogja.',
+          )}
         />
       </Command>
       {pass.concession && (
         <Command
           endpoint="endConcession"
           input={{ userId: user.id }}
-          label="End concession"
-          title="End this concession?"
+          label={say('End concession', 'Akhiri tarif khusus')}
+          title={say('End this concession?', 'Akhiri tarif khusus ini?')}
           danger
-          confirm={() => `${riderName(user.displayName)} pays the full fare from now on.`}
-          done="Concession ended"
+          confirm={() =>
+            say(
+              `${riderName(user.displayName)} pays the full fare from now on.`,
+              `Mulai sekarang ${riderName(user.displayName)} membayar tarif umum.`,
+            )
+          }
+          done={say('Concession ended', 'Tarif khusus diakhiri')}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { localMonth, WIB } from '@bus-ticket-running/rules';
-import { formatMonth } from '@bus-ticket-running/text';
+import { formatMonth, messages } from '@bus-ticket-running/text';
 import { Box } from '@mui/material';
 import { mayCall } from '../../api/session.js';
 import {
@@ -8,12 +8,14 @@ import {
   dateTime,
   FilterBar,
   idr,
+  language,
   lastDateBefore,
   NETWORK_NAMES,
   NetworkChips,
   Noted,
   PagedTable,
   ReasonInput,
+  say,
   SelectFilter,
   signedIdr,
   StatusPill,
@@ -98,30 +100,40 @@ function Statement({ userId, joinedAt }) {
   );
 }
 
-const ticketColumns = [
+const ticketColumns = () => [
   {
-    label: 'Ticket',
+    label: say('Ticket', 'Tiket'),
     render: (ticket) => <Noted note={NETWORK_NAMES[ticket.networkCode]}>{ticket.name}</Noted>,
   },
   {
-    label: 'Runs',
+    label: say('Runs', 'Berlaku'),
     render: ({ validFrom, validUntil, networkCode }) => (
-      <Noted note={`until ${dateTime(validUntil, networkCode)}`}>{dateTime(validFrom, networkCode)}</Noted>
+      <Noted note={`${say('until', 'sampai')} ${dateTime(validUntil, networkCode)}`}>
+        {dateTime(validFrom, networkCode)}
+      </Noted>
     ),
   },
   {
-    label: 'Rides',
+    label: say('Rides', 'Perjalanan'),
     render: ({ ridesTaken, ridesLeft }) =>
-      `${ridesTaken} taken${ridesLeft === null ? '' : `, ${ridesLeft} left`}`,
+      [
+        say(`${ridesTaken} taken`, `${ridesTaken} dipakai`),
+        ridesLeft !== null && say(`${ridesLeft} left`, `sisa ${ridesLeft}`),
+      ]
+        .filter(Boolean)
+        .join(', '),
   },
   {
-    label: 'Price',
+    label: say('Price', 'Harga'),
     numeric: true,
-    render: (ticket) => (ticket.paidWith === 'grant' ? 'Free' : idr(ticket.priceIdr)),
+    render: (ticket) => (ticket.paidWith === 'grant' ? say('Free', 'Gratis') : idr(ticket.priceIdr)),
   },
   {
     label: 'Status',
-    render: (ticket) => <StatusPill status={ticket.phase === 'upcoming' ? 'upcoming' : ticket.status} />,
+    render: (ticket) => {
+      const state = ticket.phase === 'upcoming' ? 'upcoming' : ticket.status;
+      return <StatusPill status={state} label={messages[language()].pass.tickets.states[state]} />;
+    },
   },
 ];
 
@@ -147,9 +159,9 @@ const Tickets = ({ userId }) => (
     label="Tickets"
     endpoint="listRiderTickets"
     input={{ userId }}
-    columns={ticketColumns}
+    columns={ticketColumns()}
     actions={mayCall('refundRiderTicket') && refundButton}
-    empty="This rider has bought no tickets."
+    empty={say('This rider has bought no tickets.', 'Penumpang ini belum pernah membeli tiket.')}
   />
 );
 
@@ -176,7 +188,7 @@ const Payments = ({ userId }) => (
 
 export const riderTabs = [
   { label: 'Statement', needs: 'listRiderStatement', Content: Statement },
-  { label: 'Tickets', needs: 'listRiderTickets', Content: Tickets },
+  { label: 'Tickets', staffLabel: 'Tiket', needs: 'listRiderTickets', Content: Tickets },
   { label: 'Trips', needs: 'listRiderTrips', Content: Trips },
   { label: 'Payments', needs: 'listAllPayments', Content: Payments },
 ];

@@ -1,5 +1,5 @@
 import { Alert } from '@mui/material';
-import { Command, dateTime, ReasonInput } from '../../kit/index.js';
+import { Command, dateTime, ReasonInput, say } from '../../kit/index.js';
 import { riderName } from './RiderLink.jsx';
 
 /** @param user needs `id` and `displayName` */
@@ -44,7 +44,7 @@ export function AccountState({ user: { deletedAt, suspendedAt, suspensionReason 
   if (!suspendedAt) return null;
   return (
     <Alert severity="error" sx={{ overflowWrap: 'anywhere' }}>
-      Suspended since {dateTime(suspendedAt)}: {suspensionReason}
+      {say('Suspended since', 'Ditangguhkan sejak')} {dateTime(suspendedAt)}: {suspensionReason}
     </Alert>
   );
 }
