@@ -154,12 +154,13 @@ test.describe('on an Indonesian phone', () => {
   test('staff sign in and take cash in Indonesian', async ({ page, server }) => {
     const [{ credentials }, rider] = [await server.operator('staff'), await server.rider()];
     await page.goto(`${server.url}/console/`);
-    await fill(page, { Email: credentials.identifier, 'Kata sandi': credentials.password });
+    await page.getByLabel('Email').fill(credentials.identifier);
+    await page.getByLabel('Kata sandi').fill(credentials.password);
     await press(page, 'Masuk');
     await expect(page.getByRole('heading', { name: 'Periksa kode' })).toBeVisible();
     await press(page, 'Menu');
     await page.getByRole('link', { name: 'Penumpang' }).click();
-    await fill(page, { 'Nomor HP atau email': rider.identifier });
+    await page.getByLabel('Nomor HP atau email').fill(rider.identifier);
     await press(page, 'Cari penumpang');
     await press(page, 'Isi saldo tunai');
     await fill(page, { Nominal: '25000' });
