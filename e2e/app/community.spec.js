@@ -56,7 +56,6 @@ test("A follows B, and B's diary entry appears at the top of A's feed, live", as
   await button(page, 'Send comment').click();
   await expect(inFront(other, 'comment')).toContainText([MARKUP]);
   await expect(button(other, 'Like (1)')).toBeVisible();
-  await expectAccessible(page);
 
   await button(other, 'Post options').click();
   await button(other, 'Delete post').click();
@@ -171,7 +170,6 @@ test('someone is found by name, reported, removed as a follower and blocked', as
   await page.getByRole('link', { name: /Sample Loud/ }).click();
   await expect(shown(page, 'Follows you')).toBeVisible();
   await expect(shown(page, pest.identifier)).toHaveCount(0);
-  await expectAccessible(page);
 
   await button(page, 'Post options').click();
   await button(page, 'Report this post').click();

@@ -16,7 +16,7 @@ const PHONES = [
 
 for (const { language, fontScale, runsAxe } of PHONES) {
   test.describe(`in ${language}, 320 wide, with text at ${fontScale * 100}%`, () => {
-    test.use({ locale: language, viewport: { width: 320, height: 640 }, serviceWorkers: 'block' });
+    test.use({ locale: language, viewport: { width: 320, height: 640 } });
 
     test('every screen opens with its data, and without a flaw', async ({ page, context, server }) => {
       test.slow();

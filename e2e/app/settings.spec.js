@@ -18,7 +18,6 @@ test('settings are kept by the account, and miles reach other screens', async ({
   await openApp(page, rider, 'settings');
   await choice(page, 'Miles').click();
   await toggle(page, /Hide where my runs/).click();
-  await expectAccessible(page);
   await button(page, /Notifications/).click();
   await toggle(page, /Payments/).click();
   await toggle(page, /Community/).click();

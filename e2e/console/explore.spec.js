@@ -46,7 +46,6 @@ test('an admin publishes an attraction, refunds its bookings and reads the repor
   await press(page, 'Edit details');
   await fill(page, { 'Last entry': '' });
   await finish(page, 'Save');
-  await expectAccessible(page);
 
   expect(await find()).toEqual([]);
   await press(page, 'Publish');

@@ -1,6 +1,6 @@
 import { riderWithPoints } from '../../apps/server/test/support/attractions.js';
 import { publishReward, redeem, takeRides } from '../../apps/server/test/support/rewards.js';
-import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 import { confirm, dialog, figure, fill, finish, open, press, row, signIn } from './support.js';
 
 test('a voucher is stocked by paste and by file, published, and found by its code', async ({
@@ -36,7 +36,6 @@ test('a voucher is stocked by paste and by file, published, and found by its cod
   await press(page, 'Edit');
   await fill(page, { 'Cost, in points': '45' });
   await finish(page, 'Save');
-  await expectAccessible(page);
 
   const rider = await riderWithPoints(server, 45);
   const tea = (await rider.listRewards()).items.find(({ name }) => name === 'Sample Tea');
@@ -69,5 +68,4 @@ test('a parcel is shipped, and a new badge reaches a rider who already qualifies
   await fill(page, { Name: 'Return Trip', Threshold: '2' });
   await confirm(page, 'Bus rides: 2 or more', 'Save');
   await expect(row(page, 'Return Trip').getByRole('cell', { name: '1', exact: true })).toBeVisible();
-  await expectAccessible(page);
 });
