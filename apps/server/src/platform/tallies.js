@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-<<<<<<< Updated upstream
 // A count that would take long to work out, kept by the id of what is counted: a badge's holders, or a
 // person's followers. It is the sum of that id's rows, of which there are several only after writers overlap.
 
@@ -24,24 +23,4 @@ export async function addToTallies(db, subjectIds, change) {
     select subject_id, sum(count) from (
       select * from folded union all select unnest(${subjectIds}::uuid[]), ${change}::int
     ) counted group by 1 having sum(count) <> 0`.execute(db);
-=======
-/** For a select from `badges`. */
-export const holdersOfBadge = sql`(select coalesce(sum(holders), 0) from badge_tallies where badge_id = badges.id)`;
-
-/**
- * Counts these rows of `user_badges` as added (1) or removed (-1). It folds in the tallies that nobody else
- * is folding, so no writer waits for another, as they would for a single counter.
- */
-export async function tallyHolders(db, rows, change) {
-  if (rows.length === 0) return;
-  await sql`
-    with folded as (
-      delete from badge_tallies where id = any(array(select id from badge_tallies for update skip locked))
-      returning badge_id, holders
-    )
-    insert into badge_tallies (badge_id, holders)
-    select badge_id, sum(holders) from (
-      select * from folded union all select unnest(${rows.map((row) => row.badgeId)}::uuid[]), ${change}::int
-    ) counted group by 1`.execute(db);
->>>>>>> Stashed changes
 }
