@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { buyTicket } from '../console/support.js';
-import { button, choice, openApp } from '../support/app.js';
+import { button, choice, openApp, shown } from '../support/app.js';
 import {
   balanceOf,
   fareResult,
@@ -92,10 +92,18 @@ test('a family of four boards on one phone and changes bus for free', async ({ p
   await button(page, 'Done').click();
 
   await later(page, server, 40);
-  await scan({ page, camera }, nextBus, { riders: 4 });
+  await scan({ page, camera }, nextBus, { riders: 2 });
+  await button(page, 'Add companions: 2 transfer free').click();
+  await button(page, 'Add 2 for free').click();
   await expect(riders(4)).toBeVisible();
   await expect(fareResult(page)).toContainText(/No charge.*3 companions, free transfer.*Rp12,400/);
+  await expect(shown(page, 'Your Bali balance is Rp5,200 short of another fare for 4.')).toBeVisible();
   expect((await rider.getMe()).points).toBe(20);
+
+  // The rider's city is Jogja.
+  await button(page, 'Done').click();
+  await button(page, 'Top up').click();
+  await expect(choice(page, 'Bali')).toBeChecked();
 });
 
 test('a companion that the balance does not cover can be paid from the other network', async ({

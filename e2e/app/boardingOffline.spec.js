@@ -46,6 +46,7 @@ test('the app opens and boards with no signal, once, and settles as ok at the ti
   await expect(proof(page)).toContainText(bus.label);
   await button(page, 'Done').click();
   await expect(button(page, /Show proof/)).toContainText('Pending');
+  await expect(shown(page, 'Rp3,500 for an offline ride is still to come off')).toBeVisible();
 
   await scan({ page, camera }, bus);
   await expect(sheet(page, 'Already boarded')).toBeVisible();

@@ -206,6 +206,7 @@ test('a payment made outside the app is picked up on return, even with the socke
     button(page, 'Open in the browser').click(),
   ]);
   await button(outside, 'Pay').click();
+  await expect(outside.getByRole('status')).toBeVisible();
   await outside.close();
 
   await expect(shown(page, 'Top-up complete')).toBeVisible();

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { createRace, enterRace } from '../../apps/server/test/support/events.js';
 import { buy } from '../../apps/server/test/support/suite.js';
 import { button, choice, openApp, question, shown, signInWithCode } from '../support/app.js';
@@ -6,11 +7,6 @@ import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 const storedOn = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function confirmDeletion(page) {
-  await button(page, 'Delete account').click();
-  await button(question(page), 'Delete for good').click();
-}
 
 test('settings are kept by the account, and miles reach other screens', async ({ page, server }) => {
   const rider = await server.rider();
@@ -68,11 +64,14 @@ test('deleting shows what is left, clears the phone and keeps the claim until it
   const rider = await server.rider({ balances: { jogja_bus: 50_000 } });
   await buy(rider, 'jogja_bus', 'day');
   await enterRace(server, rider, await createRace(server, { refundPercent: 50 }));
+  server.clock.advance(15 * MINUTE_MS);
   await openApp(page, rider, 'settings/delete');
   await expect(shown(page, 'Rp75,000 goes back the way you paid')).toBeVisible();
   await expect(shown(page, 'Rp12,000 is added to your refund')).toBeVisible();
   await expectAccessible(page);
-  await confirmDeletion(page);
+  await button(page, 'Delete account').click();
+  await button(page, 'Use this code').click();
+  await button(question(page), 'Delete for good').click();
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
   await expect(shown(page, 'Rp50,000')).toBeVisible();
@@ -100,7 +99,8 @@ test('a deletion whose reply is lost still ends with the claim code', async ({ p
     await route.fetch();
     return route.abort();
   });
-  await confirmDeletion(page);
+  await button(page, 'Delete account').click();
+  await button(question(page), 'Delete for good').click();
   await deleted;
 
   await page.unrouteAll();

@@ -13,6 +13,7 @@ import NetworkChips from '../../components/NetworkChips';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useChosenNetwork, useNetwork } from '../../hooks/useNetworks';
 import { useRead } from '../../hooks/useRead';
 import PurchaseSheet from './PurchaseSheet';
@@ -62,12 +63,13 @@ export default function BuyTicketScreen({ navigation }) {
 function Product({ product, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const count = product.paysOffFromRides;
 
   return (
     <Card onPress={onPress}>
       <Line>
-        <IconDisc name={TICKET_ICONS[product.type]} />
+        {!isLarge && <IconDisc name={TICKET_ICONS[product.type]} />}
         <View style={styles.words}>
           <Text variant="strong">{product.name}</Text>
           <Text variant="caption" tone="soft">
@@ -77,8 +79,8 @@ function Product({ product, onPress }) {
         <Icon name="chevron-forward" tone="faint" size={18} />
       </Line>
       <Divider />
-      <Line>
-        <Text variant="caption" tone={count ? 'good' : 'soft'} style={styles.words}>
+      <Line spread wrap={isLarge}>
+        <Text variant="caption" tone={count ? 'good' : 'soft'} style={styles.paysOff}>
           {t(`pass.buy.paysOff.${!count ? 'never' : count === 1 ? 'atOnce' : 'from'}`, { rides: count })}
         </Text>
         <Text variant="heading" tone="accent">
@@ -90,5 +92,6 @@ function Product({ product, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  paysOff: { flexShrink: 1 },
   words: { flex: 1, gap: 2 },
 });

@@ -9,6 +9,7 @@ import PaymentCheckout from '../../components/checkout/PaymentCheckout';
 import Confirmation from '../../components/Confirmation';
 import Divider from '../../components/Divider';
 import Fact from '../../components/Fact';
+import IconButton from '../../components/IconButton';
 import Line from '../../components/Line';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
@@ -18,6 +19,7 @@ import { ask } from '../../context/overlays';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import { markOwnDataStale } from '../../services/reads';
@@ -63,6 +65,7 @@ function Pending({ query, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const abandon = useCommand('abandonPayment');
+  const isLarge = useLargeText();
   const { origins } = useCheckout();
   const payment = query.data;
 
@@ -91,13 +94,23 @@ function Pending({ query, now }) {
               })}
             </Text>
           </View>
-          <Button
-            kind="danger"
-            size="small"
-            label={t('pass.checkout.giveUp')}
-            busy={abandon.busy}
-            onPress={giveUp}
-          />
+          {isLarge ? (
+            <IconButton
+              icon="trash-outline"
+              tone="bad"
+              label={t('pass.checkout.giveUp')}
+              disabled={abandon.busy}
+              onPress={giveUp}
+            />
+          ) : (
+            <Button
+              kind="danger"
+              size="small"
+              label={t('pass.checkout.giveUp')}
+              busy={abandon.busy}
+              onPress={giveUp}
+            />
+          )}
         </Line>
         <AgeNote query={query} />
         <Notice tone="bad" message={abandon.problem} />

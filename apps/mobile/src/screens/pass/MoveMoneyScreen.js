@@ -17,6 +17,7 @@ import Text from '../../components/Text';
 import { ask } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { SHOWN_NETWORKS, useChosenNetwork } from '../../hooks/useNetworks';
 import { useRead } from '../../hooks/useRead';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -54,6 +55,7 @@ export default function MoveMoneyScreen({ navigation, route }) {
 function MoveForm({ pass, asked, onMoved }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useLargeText();
   const [chosen] = useChosenNetwork(asked);
   const firstFrom = balanceOn(pass.accounts, chosen) > 0 ? chosen : otherNetwork(chosen);
   const form = useSchemaForm(endpoints.moveMoney.body, {
@@ -92,7 +94,7 @@ function MoveForm({ pass, asked, onMoved }) {
   });
 
   const end = (label, code, align) => (
-    <View style={[styles.end, { alignItems: align }]}>
+    <View style={isLarge ? styles.stackedEnd : [styles.end, { alignItems: align }]}>
       <Text variant="tag" tone="soft">
         {label}
       </Text>
@@ -112,10 +114,10 @@ function MoveForm({ pass, asked, onMoved }) {
       }
     >
       <Card>
-        <Line gap={8}>
+        <Line gap={8} style={isLarge && styles.stacked}>
           {end(t('pass.move.from'), from, 'flex-start')}
           <IconButton
-            icon="swap-horizontal"
+            icon={isLarge ? 'swap-vertical' : 'swap-horizontal'}
             tone="accent"
             label={t('pass.move.swap')}
             onPress={swap}
@@ -161,5 +163,7 @@ function Moved({ pass, amountIdr, to, onDone }) {
 
 const styles = StyleSheet.create({
   end: { flex: 1, gap: 2 },
+  stacked: { flexDirection: 'column', rowGap: 8 },
+  stackedEnd: { alignItems: 'center' },
   swap: { borderRadius: radii.pill, backgroundColor: colors.control },
 });

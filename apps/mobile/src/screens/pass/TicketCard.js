@@ -9,18 +9,20 @@ import Perforation from '../../components/Perforation';
 import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { stateOfTicket, TICKET_ICONS, wordRides, wordTime } from './ticketWords';
 
 export default function TicketCard({ ticket, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const { state, tone, live } = stateOfTicket(ticket, now);
 
   return (
     <Card onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}>
       <Line>
-        <IconDisc name={TICKET_ICONS[ticket.type]} tone={live ? 'accent' : 'soft'} />
+        {!isLarge && <IconDisc name={TICKET_ICONS[ticket.type]} tone={live ? 'accent' : 'soft'} />}
         <View style={styles.words}>
           <Text variant="strong">{ticket.name}</Text>
           <Text variant="caption" tone="soft">
