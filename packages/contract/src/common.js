@@ -50,7 +50,11 @@ export const typedText = (min, max) =>
 export const blankable = (schema) =>
   z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
 
-export const wholeNumber = (min, max) => z.int('number').min(min, 'number').max(max, 'number');
+/** Only operators type these, so the problem is a sentence in their English, which can give the range. */
+export function wholeNumber(min, max) {
+  const error = `Enter a whole number from ${min} to ${max}.`;
+  return z.int(error).min(min, error).max(max, error);
+}
 
 /** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */
 export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_range' } = {}) =>

@@ -1,6 +1,6 @@
 import { MAX_TRANSFER_MINUTES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { Id, Instant, NetworkCode, rupiah, typedText } from '../common.js';
+import { Id, Instant, NetworkCode, rupiah, typedText, wholeNumber } from '../common.js';
 
 export const RouteCode = typedText(1, 20);
 export const FareAmount = rupiah({ max: 1_000_000 });
@@ -12,7 +12,7 @@ export const NetworkSettings = z.object({
   dailyCapIdr: rupiah({ min: 1 }).nullable(),
   studentFareIdr: FareAmount.nullable(),
   seniorFareIdr: FareAmount.nullable(),
-  freeRidesEarningPerDay: z.int('number').min(0, 'number').max(300, 'number'),
+  freeRidesEarningPerDay: wholeNumber(0, 300),
 });
 
 /** A fare from a moment on. No route means the whole network; no amount returns a route to the network's. */

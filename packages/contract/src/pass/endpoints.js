@@ -15,6 +15,7 @@ import {
   STAFF,
   TopUpAmount,
   typedText,
+  wholeNumber,
 } from '../common.js';
 import { Checkout, Payment } from '../payments/schemas.js';
 import {
@@ -46,8 +47,8 @@ const NewFareProduct = z
     name: ProductName,
     type: TicketType,
     priceIdr: Price,
-    rides: z.int('number').min(1, 'number').max(500, 'number').nullish(),
-    validHours: z.int('number').min(1, 'number').max(8784, 'number'),
+    rides: wholeNumber(1, 500).nullish(),
+    validHours: wholeNumber(1, 8784),
   })
   .refine((product) => product.type !== 'multi' || product.rides > 1, { path: ['rides'], error: 'rides' });
 
