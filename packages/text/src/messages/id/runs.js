@@ -3,7 +3,7 @@ export default {
   run: 'Lari',
   start: 'Mulai Lari',
   backTo: { recording: 'Lari sedang direkam', paused: 'Lari dijeda' },
-  none: 'Belum ada catatan lari — yuk, mulai',
+  none: 'Belum ada catatan lari. Yuk, mulai!',
   noneHelp: 'Tiap kilometer bernilai satu poin, hingga {{most}} poin sehari.',
   noneShared: 'Belum ada catatan lari',
   more: 'Lari lainnya',

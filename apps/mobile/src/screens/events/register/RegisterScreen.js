@@ -1,5 +1,6 @@
 import { zoneOfEvent } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
+import AgeNote from '../../../components/AgeNote';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CheckField from '../../../components/CheckField';
@@ -29,9 +30,7 @@ export default function RegisterScreen({ route: { params } }) {
   useWatch('events', params.eventId);
 
   if (query.data && runner.isFetchedAfterMount) {
-    return (
-      <RegisterForm event={query.data} askedCode={params.categoryCode} remembered={runner.data?.details} />
-    );
+    return <RegisterForm query={query} askedCode={params.categoryCode} remembered={runner.data?.details} />;
   }
   return (
     <Screen form title={t('events.register.title')} bell={false}>
@@ -40,7 +39,8 @@ export default function RegisterScreen({ route: { params } }) {
   );
 }
 
-function RegisterForm({ event, ...start }) {
+function RegisterForm({ query, ...start }) {
+  const event = query.data;
   const { t } = useTranslation();
   const format = useFormat();
   const isLarge = useLargeText();
@@ -79,6 +79,7 @@ function RegisterForm({ event, ...start }) {
         </>
       }
     >
+      <AgeNote query={query} />
       <Row
         leading={!isLarge && <DateTile event={event} />}
         title={event.name}

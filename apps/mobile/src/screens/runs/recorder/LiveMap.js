@@ -5,6 +5,7 @@ import IconDisc from '../../../components/IconDisc';
 import MapCanvas from '../../../components/map/MapCanvas';
 import Text from '../../../components/Text';
 import { useRuns } from '../../../context/runs';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { gutters } from '../../../styles/metrics';
 import { legsOf } from '../runWords';
 
@@ -12,6 +13,7 @@ import { legsOf } from '../runWords';
 export default function LiveMap() {
   const { t } = useTranslation();
   const [height, setHeight] = useState(0);
+  const isLarge = useLargeText();
   const legs = legsOf(useRuns((runs) => runs.live?.route) ?? []);
 
   return (
@@ -19,9 +21,11 @@ export default function LiveMap() {
       {legs.length === 0 ? (
         <View style={styles.waiting}>
           <IconDisc name="navigate-outline" size={56} />
-          <Text tone="soft" centered>
-            {t('runs.recorder.noRouteYet')}
-          </Text>
+          {!isLarge && (
+            <Text tone="soft" centered>
+              {t('runs.recorder.noRouteYet')}
+            </Text>
+          )}
         </View>
       ) : (
         <View accessible role="img" aria-label={t('runs.route')} style={styles.map}>

@@ -23,7 +23,7 @@ export default function RecorderControls({ status, canRecord }) {
   }
   const isPaused = status === 'paused';
   return (
-    <Line wrap gap={8}>
+    <Line wrap gap={8} style={styles.controls}>
       <Button
         size="tall"
         icon={isPaused ? 'play' : 'pause'}
@@ -54,6 +54,7 @@ export default function RecorderControls({ status, canRecord }) {
 }
 
 const styles = StyleSheet.create({
+  controls: { rowGap: 8 },
   half: { flexGrow: 1, minWidth: '46%' },
   whole: { width: '100%' },
 });
