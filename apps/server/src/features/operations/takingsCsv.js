@@ -3,6 +3,7 @@ import { csvFile } from '../../platform/csvFile.js';
 import { localTime } from '../../platform/database/index.js';
 import { invalidField } from '../../platform/refusal.js';
 import { reportSpan } from '../../platform/reportSpan.js';
+import { mapInTurns } from '../../platform/turns.js';
 import { nameOfUser } from '../../platform/userRows.js';
 import { movementsIn, ZONES } from './takings.js';
 
@@ -49,6 +50,6 @@ export async function exportTakings({ db }, { from, to, zone }) {
   const cellsOf = Object.values(columns);
   return csvFile(`takings-${from}-to-${to}.csv`, [
     Object.keys(columns),
-    ...rows.map((line) => cellsOf.map((cellOf) => cellOf(line))),
+    ...(await mapInTurns(rows, (line) => cellsOf.map((cellOf) => cellOf(line)))),
   ]);
 }
