@@ -3,7 +3,7 @@ import { slicesOf } from './lists.js';
 import { mapInTurns } from './turns.js';
 
 const ROWS_AT_ONCE = 25;
-const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = Buffer.from('\ufeff');
 
 // A number is safe as it is, and must stay a number even below zero.
 const keepNumber = (number) => ({ value: String(number), escape_formulas: false });
@@ -11,6 +11,7 @@ const FORMAT = { record_delimiter: 'windows', escape_formulas: true, cast: { num
 
 /** The reply of a `download` endpoint. Text that a spreadsheet would run as a formula is kept as text. */
 export async function csvFile(filename, rows) {
-  const parts = await mapInTurns(slicesOf(rows, ROWS_AT_ONCE), (some) => stringify(some, FORMAT));
-  return { filename, content: BYTE_ORDER_MARK + parts.join('') };
+  const toBytes = (some) => Buffer.from(stringify(some, FORMAT));
+  const parts = await mapInTurns(slicesOf(rows, ROWS_AT_ONCE), toBytes);
+  return { filename, content: Buffer.concat([BYTE_ORDER_MARK, ...parts]) };
 }
