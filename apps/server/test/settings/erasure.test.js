@@ -28,7 +28,7 @@ const KEPT = [
   'users',
 ];
 /** Tables that point at users, but at no rider whose account stands. */
-const NOT_FOR_RIDERS = ['events', 'refund_claims', 'second_factors'];
+const NOT_FOR_RIDERS = ['events', 'refund_claims', 'refunds', 'second_factors'];
 
 async function tablesHolding(pattern) {
   const holding = [];
