@@ -57,7 +57,7 @@ export const TakingsReport = z.object({
   cash: takingsBy({ operatorId: Id.nullable(), operatorName: z.string().nullable() }),
   events: takingsBy({ eventId: Id, eventName: z.string(), organiserName: z.string().nullable() }),
   unsentRefundsIdr: z.int().describe('Refunds that the provider has yet to accept, now'),
-  openClaimsIdr: z.int().describe('Refund claims that are not yet paid out, now'),
+  openClaimsIdr: z.int().describe('What deleted accounts have yet to collect, now'),
 });
 
 export const AuditEntry = z.object({

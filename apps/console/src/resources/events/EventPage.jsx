@@ -97,7 +97,8 @@ export default function EventPage() {
         )
       }
     >
-      <Loaded query={query}>{() => <EventTabs event={event} chosenPath={tab} />}</Loaded>
+      {/* A lost connection is the tab's to report, or it would be said twice. */}
+      {event ? <EventTabs event={event} chosenPath={tab} /> : <Loaded query={query} />}
     </Page>
   );
 }

@@ -84,7 +84,7 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
         />
         <Figure label="By checkout" value={idr(checkout.total.netIdr)} note="Before the provider's fees" />
         <Figure label="In cash" value={idr(cash.total.netIdr)} note="After refunds and claims" />
-        <Figure label="Claims to pay" value={idr(openClaimsIdr)} note="Not yet collected, as of now" />
+        <Figure label="Claims to pay" value={idr(openClaimsIdr)} note="To deleted accounts, as of now" />
       </Columns>
       {checkout.rows.length + cash.rows.length === 0 && (
         <Empty>No money came in or went out in this period.</Empty>

@@ -56,7 +56,7 @@ function Leaderboard({ event, askedCode }) {
     <Screen
       title={t('events.board.title')}
       scroll={false}
-      footer={own && <View testID="own-rank">{row(own)}</View>}
+      footer={own && finishers > 1 && <View testID="own-rank">{row(own)}</View>}
     >
       <Tabs
         value={scope}
