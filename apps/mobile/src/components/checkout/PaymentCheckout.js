@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
@@ -17,7 +18,11 @@ import CheckoutPage from './CheckoutPage';
  */
 export default function PaymentCheckout({ checkoutUrl, origins = [] }) {
   const { t, i18n } = useTranslation();
-  const [trouble, setTrouble] = useState(null);
+  const [trouble, setTrouble] = useState(() => (onlineManager.isOnline() ? null : 'page'));
+  useEffect(
+    () => onlineManager.subscribe((online) => online && setTrouble((was) => (was === 'page' ? null : was))),
+    [],
+  );
   // A browser does not tell us that a framed page failed to load, so the payer can always load it again.
   const [loads, setLoads] = useState(0);
   function reload() {

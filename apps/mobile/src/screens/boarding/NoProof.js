@@ -4,12 +4,14 @@ import Confirmation from '../../components/Confirmation';
 import Screen from '../../components/Screen';
 import { useRides } from '../../context/rides';
 import { describeError } from '../../services/language';
+import { markOwnDataStale } from '../../services/reads';
 
 const MARKS = {
   over: { icon: 'flag-outline', tone: 'soft' },
   other_phone: { icon: 'phone-portrait-outline', tone: 'info' },
   refunded: { icon: 'arrow-undo', tone: 'soft' },
   owed: { icon: 'wallet-outline', tone: 'bad' },
+  not_loaded: { icon: 'cloud-offline-outline', tone: 'info' },
   refused: { icon: 'close', tone: 'bad' },
 };
 
@@ -17,7 +19,9 @@ const MARKS = {
 export default function NoProof({ ride, rideId, whyNot, navigation }) {
   const { t } = useTranslation();
   const refusal = useRides(({ latest }) => latest?.idempotencyKey === rideId && latest.refusal);
-  const reason = refusal ? 'refused' : whyNot;
+  // Saying that the ride is over, without knowing, would have the rider pay again.
+  const isUnknown = useRides(({ snapshot }) => !ride && !snapshot);
+  const reason = refusal ? 'refused' : isUnknown ? 'not_loaded' : whyNot;
   const toTopUp = () =>
     navigation.navigate('TopUp', { networkCode: ride.networkCode, amountIdr: ride.fareIdr });
   return (
@@ -28,6 +32,8 @@ export default function NoProof({ ride, rideId, whyNot, navigation }) {
         <>
           {reason === 'owed' ? (
             <Button label={t('pass.topUp.title')} onPress={toTopUp} />
+          ) : reason === 'not_loaded' ? (
+            <Button label={t('common.retry')} onPress={() => markOwnDataStale()} />
           ) : (
             <Button
               icon="scan-outline"

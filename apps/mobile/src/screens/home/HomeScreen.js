@@ -37,7 +37,7 @@ export default function HomeScreen({ navigation }) {
         {(data) => <BalanceCard pass={data} />}
       </Loaded>
       <ScanButton size="tall" />
-      {pass.data && <PassNotices pass={pass.data} />}
+      <PassNotices pass={pass.data} />
       <ProgressCard me={me} />
       {homeSections.map((HomeSection, index) => (
         <HomeSection key={index} />

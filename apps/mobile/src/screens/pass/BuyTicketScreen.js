@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract/client';
+import { riderFare } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useChosenNetwork, useNetwork } from '../../hooks/useNetworks';
+import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import PurchaseSheet from './PurchaseSheet';
 import { TICKET_ICONS, wordProduct } from './ticketWords';
@@ -24,6 +26,8 @@ export default function BuyTicketScreen({ navigation }) {
   const format = useFormat();
   const [networkCode, chooseNetwork] = useChosenNetwork();
   const network = useNetwork(networkCode);
+  const concession = useRead('getPass').data?.concession;
+  const now = useNow(60_000);
   // Prices change on their date, with no word from the socket.
   const query = useRead('listFareProducts', { networkCode, limit: MAX_PAGE_SIZE }, { staleTime: 0 });
   const [chosenId, setChosenId] = useState(null);
@@ -52,7 +56,10 @@ export default function BuyTicketScreen({ navigation }) {
       </Loaded>
       {network?.fareIdr > 0 && (
         <Text variant="caption" tone="soft" centered>
-          {t('pass.buy.withoutTicket', { network: network.name, fare: format.idr(network.fareIdr) })}
+          {t('pass.buy.withoutTicket', {
+            network: network.name,
+            fare: format.idr(riderFare(network.fareIdr, network, concession, now)),
+          })}
         </Text>
       )}
       {chosen && <PurchaseSheet product={chosen} onBought={showPurchase} onClose={() => setChosenId(null)} />}

@@ -3,6 +3,7 @@ import { balanceOn, otherNetwork } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AgeNote from '../../components/AgeNote';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Confirmation from '../../components/Confirmation';
@@ -35,7 +36,7 @@ export default function MoveMoneyScreen({ navigation, route }) {
 
   if (moved) return <Moved {...moved} onDone={navigation.goBack} />;
   if (query.data?.totalIdr > 0)
-    return <MoveForm pass={query.data} asked={route.params?.fromNetworkCode} onMoved={setMoved} />;
+    return <MoveForm query={query} asked={route.params?.fromNetworkCode} onMoved={setMoved} />;
   return (
     <Screen title={t('pass.move.title')}>
       <Loaded query={query} skeleton={[110, 200]}>
@@ -52,7 +53,8 @@ export default function MoveMoneyScreen({ navigation, route }) {
   );
 }
 
-function MoveForm({ pass, asked, onMoved }) {
+function MoveForm({ query, asked, onMoved }) {
+  const pass = query.data;
   const { t } = useTranslation();
   const format = useFormat();
   const isLarge = useLargeText();
@@ -113,6 +115,7 @@ function MoveForm({ pass, asked, onMoved }) {
         </>
       }
     >
+      <AgeNote query={query} />
       <Card>
         <Line gap={8} style={isLarge && styles.stacked}>
           {end(t('pass.move.from'), from, 'flex-start')}

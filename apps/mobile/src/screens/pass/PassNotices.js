@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import RideNotices from '../boarding/RideNotices';
 import { purposeOf } from './purposes';
 
-/** What needs the rider's attention, on both Home and Pass. */
+/** What needs the rider's attention, on both Home and Pass. The proof shows even with no `pass` loaded. */
 export default function PassNotices({ pass }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -20,7 +20,7 @@ export default function PassNotices({ pass }) {
     <>
       <RideNotices />
       <UnansweredNotices />
-      {pass.owedIdr > 0 && (
+      {pass?.owedIdr > 0 && (
         <Notice
           tone="bad"
           title={t('pass.owed.title', { amount: format.idr(pass.owedIdr) })}
@@ -34,7 +34,7 @@ export default function PassNotices({ pass }) {
           />
         </Notice>
       )}
-      {pass.pendingPayments
+      {pass?.pendingPayments
         .filter((payment) => !isOverdue(payment, now))
         .map((payment) => (
           <Notice

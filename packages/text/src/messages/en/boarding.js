@@ -116,6 +116,10 @@ export default {
   },
   noProof: {
     over: { title: 'This ride is over', message: 'A proof lasts two hours. Scan again for your next ride.' },
+    not_loaded: {
+      title: 'Fetching your proof',
+      message: 'It is not on this phone yet, and needs a signal. Do not scan again.',
+    },
     other_phone: {
       title: 'The proof is on another phone',
       message: 'A proof shows only on the phone that scanned.',

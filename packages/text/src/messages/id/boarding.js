@@ -120,6 +120,10 @@ export default {
       title: 'Perjalanan sudah selesai',
       message: 'Bukti naik berlaku dua jam. Pindai lagi untuk perjalanan berikutnya.',
     },
+    not_loaded: {
+      title: 'Memuat bukti naik',
+      message: 'Bukti naik belum tersimpan di HP ini dan perlu sinyal. Tidak usah memindai lagi.',
+    },
     other_phone: {
       title: 'Bukti naik ada di HP lain',
       message: 'Bukti naik hanya tampil di HP yang dipakai memindai.',
