@@ -3,11 +3,16 @@ import Text from '../../components/Text';
 import { useRides } from '../../context/rides';
 import { useFormat } from '../../hooks/useFormat';
 
-/** Stands under a balance that an offline ride has yet to come off. `networkCode` limits it to one. */
+/** What an offline ride has yet to take off one network's balance, or off either. */
+export const usePendingFareIdr = (networkCode) =>
+  useRides(({ queued }) =>
+    queued && (!networkCode || networkCode === queued.ride.networkCode) ? queued.ride.fareIdr : 0,
+  );
+
 export default function PendingFare({ networkCode, tone }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const ride = useRides((rides) => rides.queued?.ride);
-  if (!ride?.fareIdr || (networkCode && networkCode !== ride.networkCode)) return null;
-  return <Text tone={tone}>{t('boarding.pending.fare', { fare: format.idr(ride.fareIdr) })}</Text>;
+  const fareIdr = usePendingFareIdr(networkCode);
+  if (fareIdr === 0) return null;
+  return <Text tone={tone}>{t('boarding.pending.fare', { fare: format.idr(fareIdr) })}</Text>;
 }

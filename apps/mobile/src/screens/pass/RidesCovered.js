@@ -4,16 +4,18 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNetwork } from '../../hooks/useNetworks';
 import { useNow } from '../../hooks/useNow';
+import { usePendingFareIdr } from '../boarding/PendingFare';
 
 /** A balance in rides, at this rider's fare. */
 export default function RidesCovered({ networkCode, balanceIdr, concession, ...text }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const pendingIdr = usePendingFareIdr(networkCode);
   const network = useNetwork(networkCode);
   const fareIdr = network?.fareIdr && riderFare(network.fareIdr, network, concession, now);
   if (!fareIdr) return null;
-  const rides = Math.floor(balanceIdr / fareIdr);
+  const rides = Math.floor((balanceIdr - pendingIdr) / fareIdr);
   return (
     <Text tone="soft" {...text}>
       {t(rides > 0 ? 'pass.wallet.rides' : 'pass.wallet.fare', {
