@@ -3,11 +3,11 @@ import { csvFile } from '../../platform/csvFile.js';
 import { localTime } from '../../platform/database/index.js';
 import { invalidField } from '../../platform/refusal.js';
 import { reportSpan } from '../../platform/reportSpan.js';
-import { mapInTurns } from '../../platform/turns.js';
 import { nameOfUser } from '../../platform/userRows.js';
 import { movementsIn, ZONES } from './takings.js';
 
 const MAX_LINES = 100_000;
+const LINES_AT_ONCE = 500;
 const WORDS = {
   payment: 'Payment',
   refund: 'Refund',
@@ -35,21 +35,28 @@ const columnsIn = (zone) => ({
 });
 
 /** It names no rider: a line's reference finds them under Payments. */
-export async function exportTakings({ db }, { from, to, zone }) {
+export async function exportTakings({ db, transact }, { from, to, zone }) {
   const movements = movementsIn(reportSpan(from, to, ZONES[zone]));
   const beyond = await sql`select from ${movements} movement offset ${MAX_LINES} limit 1`.execute(db);
   if (beyond.rows.length > 0) throw invalidField('to', 'too_many_lines');
 
-  const { rows } = await sql`
+  const lines = sql`
     select to_char(${localTime('at', ZONES[zone])}, 'YYYY-MM-DD HH24:MI:SS') as time, kind, method, purpose,
       networks.name as network_name, description, amount_idr, provider_ref, payout_id,
       ${nameOfUser('operatorId')} as operator_name
     from ${movements} movement left join networks on code = network_code
-    order by at, kind, provider_ref`.execute(db);
+    order by at, kind, provider_ref`;
   const columns = columnsIn(zone);
   const cellsOf = Object.values(columns);
-  return csvFile(`takings-${from}-to-${to}.csv`, [
-    Object.keys(columns),
-    ...(await mapInTurns(rows, (line) => cellsOf.map((cellOf) => cellOf(line)))),
-  ]);
+  const rows = [Object.keys(columns)];
+  await transact(async (work) => {
+    // A little at a time, so that scans are answered in between.
+    await sql`declare lines no scroll cursor for ${lines}`.execute(work.db);
+    let some;
+    do {
+      some = (await sql`fetch ${sql.lit(LINES_AT_ONCE)} from lines`.execute(work.db)).rows;
+      rows.push(...some.map((line) => cellsOf.map((cellOf) => cellOf(line))));
+    } while (some.length === LINES_AT_ONCE);
+  });
+  return csvFile(`takings-${from}-to-${to}.csv`, rows);
 }
