@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { basename, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const cutIcons = require('./scripts/cut-icons');
@@ -13,6 +14,8 @@ config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+config.transformerPath = require.resolve('./scripts/transform-worker');
 
 // Metro bundles all that a library imports. These are large, and nothing of ours reaches them.
 // They are left out of every platform alike, so that the browser tests would miss one that is needed.
@@ -71,9 +74,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, wanted, platform);
 };
 
-// These settings are written into cached modules, so a changed one must not find the old cache.
+// These settings and our transformer shape cached modules, so a changed one must not find the old cache.
 const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-config.cacheVersion += publicSettings.sort().join();
+config.cacheVersion += publicSettings.sort().join() + readFileSync(config.transformerPath, 'utf8');
 
 module.exports = Promise.all([
   cutIcons(GENERATED_FOLDER),
