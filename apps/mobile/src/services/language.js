@@ -1,18 +1,15 @@
 import { messages } from '@bus-ticket-running/text';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { phoneLanguages } from './phoneLanguages';
 
 export const LANGUAGES = [
   { value: 'id', label: 'Bahasa Indonesia' },
   { value: 'en', label: 'English' },
 ];
 
-/** Older Android calls Indonesian `in`. Visitors whose phone speaks neither language get English. */
-function phoneLanguage() {
-  const codes = getLocales().map(({ languageCode }) => (languageCode === 'in' ? 'id' : languageCode));
-  return codes.find((code) => code in messages) ?? 'en';
-}
+/** Visitors whose phone speaks neither language get English. */
+const phoneLanguage = () => phoneLanguages().find((code) => code in messages) ?? 'en';
 
 export const i18n = createInstance();
 
