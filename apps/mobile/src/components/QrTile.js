@@ -4,8 +4,8 @@ import { useBrightScreen } from '../hooks/useBrightScreen';
 import { colors } from '../styles/colors';
 import { radii } from '../styles/metrics';
 
-/** Black on white, with the screen kept awake and bright while it shows. */
-export default function QrTile({ value, label, size = 184 }) {
+/** Black on white, with the screen kept awake and bright while it shows. `Code` draws the modules. */
+export default function QrTile({ value, label, size = 184, Code = QRCode }) {
   useBrightScreen();
   // A reader wants four modules of white around the code, and our codes are at least 25 modules wide.
   const quietZone = Math.ceil((size * 4) / 25);
@@ -21,7 +21,7 @@ export default function QrTile({ value, label, size = 184 }) {
         backgroundColor: colors.paper,
       }}
     >
-      <QRCode aria-hidden value={value} size={size} level="M" fgColor={colors.print} bgColor={colors.paper} />
+      <Code aria-hidden value={value} size={size} level="M" fgColor={colors.print} bgColor={colors.paper} />
     </View>
   );
 }

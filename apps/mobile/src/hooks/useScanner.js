@@ -3,6 +3,7 @@ import { useRides } from '../context/rides';
 import { board } from '../context/scanQueue';
 import { buzzNo, buzzYes } from '../services/haptics';
 import { markOwnDataStale } from '../services/reads';
+import { holdNews } from '../services/realtime';
 import { afterPaint } from '../utils/afterPaint';
 import { isValidatorQr } from '../utils/rides';
 
@@ -12,6 +13,18 @@ const OUT_OF_VIEW_MS = 2000;
 const INSTANT_MS = 200;
 
 const hasBoarded = ({ status }) => status === 'ok' || status === 'queued';
+
+/** Keeps reads from holding up the proof. Call the returned function when the scan has ended. */
+function putOffReads() {
+  const releaseNews = holdNews();
+  function read() {
+    releaseNews();
+    // A scan cuts short a renewal of the phone's copy, and a ride changes the rest.
+    markOwnDataStale();
+  }
+  // The next frame may come before the proof is drawn, so the reads wait for the one after.
+  return () => afterPaint(() => afterPaint(read));
+}
 
 /** A refusal leaves the camera scanning; anything else waits for the rider's choice. */
 export const needsChoice = (outcome) =>
@@ -32,7 +45,7 @@ export function useScanner({ companions, paused, onBoarded }) {
     if (isTaken.current) return;
     isTaken.current = true;
     const spinner = setTimeout(() => setState({ busy: true, outcome: null }), INSTANT_MS);
-    const ending = await board(request, retried);
+    const ending = await board(request, retried).finally(putOffReads());
     clearTimeout(spinner);
     if (hasBoarded(ending)) {
       buzzYes();
@@ -44,9 +57,6 @@ export function useScanner({ companions, paused, onBoarded }) {
       const knownAt = useRides.getState().snapshot?.takenAt;
       setState({ busy: false, outcome: { ...ending, request, knownAt } });
     }
-    // A scan cuts short a renewal of the phone's copy, and a ride changes the rest.
-    // The next frame may come before the proof is drawn, so the reads wait for the one after.
-    afterPaint(() => afterPaint(markOwnDataStale));
   }
 
   function see(text) {

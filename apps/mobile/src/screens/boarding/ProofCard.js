@@ -41,7 +41,10 @@ export default function ProofCard({ ride, onClose }) {
   }, [spoken]);
 
   return (
-    <View testID="proof" style={[styles.card, { backgroundColor: ground }, isShort && styles.tight]}>
+    <View
+      testID={ride.isBlank ? undefined : 'proof'}
+      style={[styles.card, { backgroundColor: ground }, isShort && styles.tight]}
+    >
       <Line gap={8} style={styles.head}>
         <Icon
           name={ride.status === 'paid' ? 'checkmark-circle' : 'cloud-offline'}

@@ -6,6 +6,7 @@ import QrTile from '../../components/QrTile';
 import { useRides } from '../../context/rides';
 import { useNow } from '../../hooks/useNow';
 import { session } from '../../services/session';
+import QuickQr from './QuickQr';
 
 /** The code that staff check. The phone makes a new one every 20 seconds, with or without a signal. */
 export default function ProofQr({ ride, size }) {
@@ -19,6 +20,9 @@ export default function ProofQr({ ride, size }) {
   const value =
     phone && (isQueued ? writePendingProofQr(phone, queued, at) : writeProofQr(phone, ride.id, at));
 
-  // Laying out a QR is the slowest thing on this screen, so it is done only when the code changes.
-  return useMemo(() => value && <QrTile value={value} label={label} size={size} />, [value, label, size]);
+  // The clock ticks every second, and the code changes far less often.
+  return useMemo(
+    () => value && <QrTile value={value} label={label} size={size} Code={QuickQr} />,
+    [value, label, size],
+  );
 }

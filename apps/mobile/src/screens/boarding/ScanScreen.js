@@ -1,12 +1,13 @@
-import { useEffect, useMemo, useState } from 'react';
+import { Activity, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { afterPaint } from '../../utils/afterPaint';
 import Proof from './Proof';
 import Scanner from './Scanner';
 
 /**
- * The scanner, and then the proof of its ride. The driver is waiting, so the proof is drawn over the
- * scanner at once; closing the camera and telling the navigator, which redraws every screen, come after.
+ * The scanner, and then the proof of its ride. The driver is waiting, so the proof is built unseen while
+ * the rider aims, and then only filled in. Closing the camera and telling the navigator, which redraws
+ * every screen, come after.
  */
 export default function ScanScreen({ navigation, route }) {
   const routedRideId = route.params?.rideId;
@@ -17,11 +18,11 @@ export default function ScanScreen({ navigation, route }) {
   return (
     <View style={styles.fill}>
       {!routedRideId && scanner}
-      {rideId && (
+      <Activity mode={rideId ? 'visible' : 'hidden'}>
         <View style={styles.cover}>
           <Proof rideId={rideId} navigation={navigation} isProofOnly={!routedRideId} />
         </View>
-      )}
+      </Activity>
     </View>
   );
 }

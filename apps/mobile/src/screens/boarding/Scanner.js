@@ -15,7 +15,6 @@ import { gutters, radii } from '../../styles/metrics';
 import { mayComeFrom } from '../../utils/rides';
 import CameraStage from './CameraStage';
 import OutcomeSheet from './OutcomeSheet';
-import ProofRehearsal from './ProofRehearsal';
 import RiderCount from './RiderCount';
 import { rideValues } from './rideWords';
 import ShortCodeSheet from './ShortCodeSheet';
@@ -65,7 +64,6 @@ export default function Scanner({ showProof }) {
           onPress={() => setTyping(true)}
         />
       </View>
-      <ProofRehearsal />
       {isFocused && isTyping && (
         <ShortCodeSheet code={typedCode} onSubmit={boardByCode} onClose={() => setTyping(false)} />
       )}

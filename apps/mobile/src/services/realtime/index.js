@@ -7,11 +7,22 @@ import { openSocketChannel } from './socketChannel';
 
 const topics = new Set();
 let channel = null;
+let heldNews = null;
+
+/** Puts off what the socket would have fetched again, until the returned function is called. */
+export function holdNews() {
+  heldNews ??= [];
+  return () => {
+    const held = heldNews ?? [];
+    heldNews = null;
+    for (const [resource, id] of held) markStale(resource, id);
+  };
+}
 
 /** Keeps reads fresh until the returned function is called. `ready` names no resource, so all are refetched. */
 export function startRealtime() {
   const open = settings.usesLocalRealtime ? openLocalChannel : openSocketChannel;
-  const refetcher = createRefetcher(markStale);
+  const refetcher = createRefetcher((...topic) => (heldNews ? heldNews.push(topic) : markStale(...topic)));
   function onEvent(event) {
     if (event.placesLeft) showPlaces(event);
     refetcher.hear(event);
