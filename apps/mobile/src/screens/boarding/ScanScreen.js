@@ -19,7 +19,7 @@ export default function ScanScreen({ navigation, route }) {
     <View style={styles.fill}>
       {!routedRideId && scanner}
       <Activity mode={rideId ? 'visible' : 'hidden'}>
-        <View style={styles.cover}>
+        <View aria-hidden={!rideId} style={styles.cover}>
           <Proof rideId={rideId} navigation={navigation} isProofOnly={!routedRideId} />
         </View>
       </Activity>
