@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { ensureBrowser } from './support/browser.js';
 import { ensureBuilds, EXPO_ENV } from './support/builds.js';
 import { ensureDependencies } from './support/dependencies.js';
-import { runNodeTests } from './support/nodeTests.js';
+import { findTests, runNodeTests, runNodeTestsInLanes } from './support/nodeTests.js';
 import { main, npm, projectRoot, step } from './support/run.js';
 
 const tool = (args, options) => npm(['exec', '--', ...args], options);
@@ -19,11 +19,17 @@ function once(task) {
 }
 
 const builds = once(ensureBuilds);
-const samples = once(async () => {
-  // Imported late, as it needs the dependencies.
-  const { makeSampleFolder } = await import('../apps/server/test/support/sampleFolder.js');
-  return { TEST_SAMPLES_DIR: await step('Loading the samples', makeSampleFolder) };
-});
+
+// Imported late, as they need the dependencies.
+const support = (name) => import(`../apps/server/test/support/${name}.js`);
+
+async function loadSamples(startsAt) {
+  const { makeSampleFolder } = await support('sampleFolder');
+  return { TEST_SAMPLES_DIR: await makeSampleFolder({ startsAt }) };
+}
+const serverSamples = once(async () => loadSamples((await support('suite')).SUITE_STARTS_AT));
+// A browser runs on the real time.
+const browserSamples = once(loadSamples);
 
 const packageTests = readdirSync(join(projectRoot, 'packages')).map((name) => `packages/${name}/test`);
 
@@ -31,19 +37,23 @@ const STAGES = {
   format: (output) => tool(['prettier', '--check', '.'], output),
   lint: (output) => tool(['eslint', '--max-warnings=0', '.'], output),
   imports: (output) => tool(['depcruise', 'apps', 'packages'], output),
-  unit: (output) => runNodeTests(packageTests, output),
+  unit: (output) => runNodeTests(findTests(packageTests), output),
   phone: (output) => mobileScript(['test'], output),
   export: (output) => mobileScript(['export:native', '--', '--no-minify'], output),
-  server: async (output) => runNodeTests(['apps/server/test'], { ...output, env: await samples() }),
+  server: async (output) =>
+    runNodeTestsInLanes(findTests(['apps/server/test']), { ...output, env: await serverSamples() }),
   async browser(output) {
     await ensureBrowser();
     await builds();
-    return tool(['playwright', 'test'], { ...output, env: { ...PLAYWRIGHT_ENV, ...(await samples()) } });
+    return tool(['playwright', 'test'], {
+      ...output,
+      env: { ...PLAYWRIGHT_ENV, ...(await browserSamples()) },
+    });
   },
 };
 
-/** The lanes run side by side. The two stages in none then get every core in turn, as they have deadlines. */
-const LANES = [['format', 'lint', 'imports', 'unit'], ['phone'], ['export']];
+/** These groups run side by side. The two stages in none then get every core in turn, as they have deadlines. */
+const SIDE_BY_SIDE = [['format', 'lint', 'imports', 'unit'], ['phone'], ['export']];
 
 await main(async () => {
   const named = process.argv.slice(2);
@@ -65,10 +75,13 @@ await main(async () => {
     }
   }
 
-  const lanes = LANES.filter((lane) => lane.some(isAsked));
-  await Promise.all(lanes.map((lane) => runStages(lane, { live: lanes.length === 1 })));
+  const groups = SIDE_BY_SIDE.filter((group) => group.some(isAsked));
+  await Promise.all(groups.map((group) => runStages(group, { live: groups.length === 1 })));
   // A failure here is told by the stage that needs the result.
-  await Promise.allSettled([isAsked('browser') && builds(), isAsked('server') && samples()]);
+  await Promise.allSettled([
+    isAsked('server') && serverSamples(),
+    ...(isAsked('browser') ? [builds(), browserSamples()] : []),
+  ]);
   await runStages(['server', 'browser'], { live: true });
   if (failed.length > 0) throw new Error(`Failed. Run these again with: npm test -- ${failed.join(' ')}`);
 });

@@ -14,15 +14,18 @@ const HANG_MS = 15_000;
 
 let lastError;
 const log = createLog('error', { write: (line) => (lastError = JSON.parse(line).err?.stack) });
-const server = await startSuiteServer({}, { log });
-const { paths } = await (await fetch(`${server.url}/docs/json`)).json();
-const operations = Object.entries(paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, operation]) => ({
-    path,
-    method: method.toUpperCase(),
-    ...operation,
-  })),
-);
+let server;
+
+async function readOperations() {
+  const { paths } = await (await fetch(`${server.url}/docs/json`)).json();
+  return Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, operation]) => ({
+      path,
+      method: method.toUpperCase(),
+      ...operation,
+    })),
+  );
+}
 
 /** `{path, query, body}`. A path's bare `id` is named after the segment before it. */
 function inputFor({ path, parameters = [], requestBody }, world) {
@@ -84,7 +87,12 @@ test('requests made from the OpenAPI description, valid and malformed, give no 5
   const faults = new Map();
   const accepted = new Set();
   let sent = 0;
-  for (let round = 0; round < Number(FUZZ_ROUNDS); round += 1) {
+  let operations;
+
+  async function playRound(round) {
+    // A server of its own, as the last round's admin may have changed what a ride earns or costs.
+    server = await startSuiteServer({}, { log });
+    operations ??= await readOperations();
     startNewDay(server);
     const world = await createWorld(server, createDice(FUZZ_SEED, round));
     const admin = await server.operator('admin');
@@ -112,6 +120,8 @@ test('requests made from the OpenAPI description, valid and malformed, give no 5
     // What was accepted must not trip a timer later.
     await server.sweep();
   }
+  for (let round = 0; round < Number(FUZZ_ROUNDS); round += 1)
+    await t.test(`round ${round}`, () => playRound(round));
 
   const never = operations.map(({ operationId }) => operationId).filter((name) => !accepted.has(name));
   t.diagnostic(`${sent} requests to ${operations.length} operations. Always refused: ${never.join(', ')}`);

@@ -12,6 +12,9 @@ const RUNS = { seed: Number(FUZZ_SEED), numRuns: 3000 * FUZZ_ROUNDS };
 const LONGEST = 10_000;
 const SLOW_MS = 500;
 
+// A busy machine does not stretch it.
+const processorMs = () => process.cpuUsage().user / 1000;
+
 const SAMPLES = [
   'BTR:V:jogja_bus:1A:abcDEF:Bus%207',
   'BTR:Q:device:123:seal:key:BTR%3AV:0:1:1800000000000:signature',
@@ -80,9 +83,9 @@ for (const [name, [read, isSound]] of Object.entries(PARSERS)) {
 
     for (const sample of SAMPLES) {
       for (const filler of ['1', ' ', '.000', ':', '%', ',']) {
-        const start = performance.now();
+        const start = processorMs();
         assert.ok(holds(`${sample.slice(0, 3).padEnd(LONGEST, filler)}!`));
-        assert.ok(performance.now() - start < SLOW_MS, `${sample} and "${filler}"`);
+        assert.ok(processorMs() - start < SLOW_MS, `${sample} and "${filler}"`);
       }
     }
   });

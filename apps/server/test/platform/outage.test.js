@@ -78,7 +78,9 @@ describe('a PostgreSQL in trouble', { skip: !process.env.TEST_DATABASE_URL && 'n
     async function setReadOnly(value) {
       await operator.query(`alter system set default_transaction_read_only = ${value}`);
       await operator.query('select pg_reload_conf()');
-      await sleep(500);
+      // Every backend is signalled at once, and reads the settings before its next statement.
+      const show = 'show default_transaction_read_only';
+      while ((await operator.query(show)).rows[0].default_transaction_read_only !== value) await sleep(10);
     }
     await setReadOnly('on');
     await assert.rejects(scanOnce(rider), UNAVAILABLE);
@@ -99,7 +101,8 @@ describe('a PostgreSQL in trouble', { skip: !process.env.TEST_DATABASE_URL && 'n
     await holder.query('select from users where id = $1 for update', [stuck.id]);
 
     const failing = assert.rejects(scanOnce(stuck), UNAVAILABLE);
-    await sleep(200);
+    const waiting = 'select from pg_locks where not granted';
+    while ((await holder.query(waiting)).rowCount === 0) await sleep(10);
     assert.equal((await scanOnce(other)).status, 'ok');
     await failing;
     await holder.query('rollback');

@@ -9,6 +9,8 @@ import { recordRun } from '../support/runs.js';
 import { readAllPages, refused, startNewDay, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
+// The sweep finds trips by their ids, which hold the real time, so this clock must be ahead of it.
+server.clock.set(Date.now());
 startNewDay(server);
 
 /** What a sweep has awarded, as told in the inbox: reading it awards nothing. */

@@ -8,15 +8,15 @@ import { copyFolder } from './storage.js';
 const THROWAWAY_SETTINGS = 'fsync = off\nshared_buffers = 16MB\n';
 
 /** Removes the two databases that new ones are made from. They are half the files, and PGlite opens neither. */
-export function dropTemplates(database) {
+function dropTemplates(database) {
   for (const oid of ['1', '4']) rmSync(path.join(database, 'base', oid), { recursive: true });
 }
 
 /** Migrates and loads the samples once, into a folder for `TEST_SAMPLES_DIR` that ends with this process. */
-export async function makeSampleFolder() {
+export async function makeSampleFolder({ startsAt } = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'bus-ticket-running-samples-'));
   process.once('exit', () => rmSync(folder, { recursive: true }));
-  const server = await startTestServer({ LOG_LEVEL: 'error' });
+  const server = await startTestServer({ LOG_LEVEL: 'error' }, { startsAt });
   await server.restart(() => copyFolder(server.settings.dataDir, folder));
   await server.close();
 

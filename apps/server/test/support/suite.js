@@ -1,15 +1,20 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { DAY_MS, HOUR_MS, startOfDay, WITA } from '@bus-ticket-running/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS, startOfDay, WITA } from '@bus-ticket-running/rules';
 import { startTestServer } from './server.js';
+
+/** A Wednesday afternoon. On the real time, a test that lets an hour pass would sometimes cross midnight. */
+export const SUITE_STARTS_AT = '2026-01-07T15:00:00+08:00';
 
 /**
  * One server for a whole test file, with its clock stopped. Whatever the tests did, its books must hold
  * when they end.
  */
 export async function startSuiteServer(environment, options) {
-  const server = await startTestServer(environment, options);
+  const server = await startTestServer(environment, { startsAt: SUITE_STARTS_AT, ...options });
   server.clock.freeze();
+  // This is after the samples were loaded, however long that took.
+  server.clock.set(Date.parse(SUITE_STARTS_AT) + 5 * MINUTE_MS);
   after(async () => {
     const { problems } = await (await server.admin()).checkBooks().finally(server.close);
     assert.deepEqual(problems, []);
