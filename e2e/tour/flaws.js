@@ -7,7 +7,7 @@ function inspect() {
   );
   const ownText = (element) => [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE);
   const describe = (element) => element.ariaLabel || element.innerText || element.outerHTML.slice(0, 200);
-  const controls = inFront.filter((element) => element.tabIndex >= 0 && !element.matches('iframe'));
+  const controls = inFront.filter((element) => element.tabIndex >= 0 && !element.matches('iframe, main'));
 
   function slidesSideways(element) {
     if (!element) return false;

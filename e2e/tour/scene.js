@@ -27,5 +27,7 @@ export async function setTourScene(server) {
   const { payment: unpaid } = await rider.startTopUp({ networkCode: 'bali_bus', amountIdr: 50_000 });
   const [{ qr }] = await server.validators('jogja_bus');
   const { trip: ride } = await rider.scan({ qr, companions: 1 });
+  // A badge that arrived later would put a toast over some screen.
+  await server.sweep();
   return { ...made, ...samples, rider, friend, unpaid, ride };
 }
