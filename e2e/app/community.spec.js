@@ -206,7 +206,7 @@ test("one's own profile takes a picture, and leads to the rest of the account", 
   await expect(page.locator(`img[src="${(await rider.getMe()).avatarUrl}"]`).last()).toBeAttached();
 
   const paths = {
-    'Run history': /runs/,
+    'Run History': /runs/,
     Rewards: /rewards/,
     Achievements: /achievements/,
     Settings: /settings/,

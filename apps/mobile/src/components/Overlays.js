@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
@@ -43,12 +43,22 @@ export default function Overlays({ children }) {
 
 function Question({ title, message, facts, confirmLabel, cancelLabel, destructive, answer }) {
   const { t } = useTranslation();
+  // At large text the answers are below the fold, after the amounts. The scroll bar says that there is more.
+  const scroller = useRef(null);
   // A keypad left open would cover the answers.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-modal aria-label={title} contentContainerStyle={styles.question}>
+        <ScrollView
+          ref={scroller}
+          persistentScrollbar
+          onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          contentContainerStyle={styles.question}
+        >
           <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>

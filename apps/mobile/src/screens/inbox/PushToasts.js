@@ -1,12 +1,12 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '../../context/overlays';
+import { toast, useOverlays } from '../../context/overlays';
 import { useFormat } from '../../hooks/useFormat';
 import { PushChannel } from '../../services/pushChannel';
 import { presentNotification } from './kinds';
 
-/** Shows a notification that arrives while the app is open, unless the screen in front already says it. */
+/** Shows a notification that arrives while the app is open, unless the screen in front already says it or asks something. */
 export default function PushToasts() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,6 +18,8 @@ export default function PushToasts() {
       PushChannel.onMessage((message) => {
         if (['Inbox', 'Checkout', 'Ticket', 'Scan', 'Proof'].includes(navigation.getCurrentRoute()?.name))
           return;
+        const { question, openSheets } = useOverlays.getState();
+        if (question || openSheets > 0) return;
         const { title, body } = presentNotification(message, t, format);
         toast(`${title}. ${body}`);
       }),

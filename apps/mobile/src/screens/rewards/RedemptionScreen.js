@@ -82,7 +82,15 @@ function Code({ code, instructions }) {
   return (
     <>
       <Card solid label={t('rewards.redemption.code')} style={styles.voucher}>
-        <Text testID="voucher-code" selectable variant="heading" tone="onAccent" centered style={styles.code}>
+        <Text
+          testID="voucher-code"
+          selectable
+          variant="heading"
+          maxFontSizeMultiplier={1.1}
+          tone="onAccent"
+          centered
+          style={styles.code}
+        >
           {code}
         </Text>
         {instructions && (

@@ -119,7 +119,7 @@ export default {
     unfollowDone: 'Anda berhenti mengikuti {{name}}',
     followsYou: 'Mengikuti Anda',
   },
-  follows: { followers: 'Pengikut', following: 'Mengikuti', none: 'Masih kosong' },
+  follows: { followers: 'Pengikut', followers_one: 'Pengikut', following: 'Mengikuti', none: 'Masih kosong' },
   profile: {
     tabs: { posts: 'Kiriman', runs: 'Lari', badges: 'Lencana' },
     noPosts: 'Belum ada kiriman',

@@ -19,7 +19,7 @@ function FollowCount({ userId, side, count }) {
         {count === undefined ? '–' : format.count(count)}
       </Text>
       <Text variant="caption" tone="soft" centered>
-        {t(`community.follows.${side}`)}
+        {t(`community.follows.${side}`, { count })}
       </Text>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useRead } from '../../../hooks/useRead';
 import { colors } from '../../../styles/colors';
 import { gutters } from '../../../styles/metrics';
@@ -19,6 +20,8 @@ export default function ExploreMapScreen({ route: { params: { attractionId, ...f
   const { t } = useTranslation();
   const [filters, setFilters] = useState(firstFilters);
   const [chosenId, setChosenId] = useState(attractionId);
+  // At large text the note of the pins' age would take the map's place.
+  const isLarge = useLargeText();
   // The whole set is on the phone already, so the map filters at once and offline.
   const query = useRead('listAttractionPins');
   const places = (query.data?.items ?? []).filter((place) =>
@@ -29,7 +32,7 @@ export default function ExploreMapScreen({ route: { params: { attractionId, ...f
     <Screen title={t('explore.map.title')} scroll={false}>
       <View style={styles.top}>
         <PlaceFilters filters={filters} onChange={setFilters} />
-        <Loaded query={query} skeleton={[320]}>
+        <Loaded query={query} skeleton={[320]} showAge={!isLarge}>
           {() => places.length === 0 && <NoPlaces filters={filters} onClear={() => setFilters({})} />}
         </Loaded>
       </View>
