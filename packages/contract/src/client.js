@@ -85,7 +85,7 @@ export function createApiClient({ baseUrl, session, isExpired = () => false, onS
   }
 
   async function call(endpoint, input = {}, options = {}) {
-    if (endpoint.idempotent && !options.idempotencyKey) {
+    if (endpoint.idempotent === true && !options.idempotencyKey) {
       throw new TypeError(`${endpoint.path} needs an idempotency key`);
     }
     if (endpoint.access === 'public') return send(endpoint, input, options);

@@ -18,7 +18,7 @@ import { settingsEndpoints } from './settings/index.js';
  * - `method`, `path` and `summary`
  * - `access`: `'public'` or a list of roles; without it, anyone signed in
  * - `params`, `query`, `body`, `reply`: zod schemas; no `reply` means 204
- * - `idempotent`: needs an `Idempotency-Key`
+ * - `idempotent`: needs an `Idempotency-Key`; if `'optional'`, only takes one
  * - `maxBodyBytes`: for a JSON body that may be over 256 KB
  * - `upload`: takes a multipart `file`, of at most this many bytes
  * - `download`: replies with a file of this media type

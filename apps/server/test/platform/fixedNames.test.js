@@ -11,6 +11,9 @@ const SECRET = `whsec_${randomBytes(24).toString('base64')}`;
 const server = await startTestServer({ PAYMENT_WEBHOOK_SECRET: SECRET, LOCAL_PAYMENT_DELAY_MS: 'never' });
 after(server.close);
 
+const NEEDS_KEY =
+  /^POST \/(pass\/(top-ups|moves)|trips\/scan|events\/.+\/registrations|registrations\/.+\/cancel|runs|bookings|redemptions)$/;
+
 /** Gives `call('POST /path', body?, headers?)`, which resolves to the reply or rejects with the refusal. */
 const scriptOf = (accessToken) => async (line, body, headers) => {
   const [method, path] = line.split(' ');
@@ -19,7 +22,8 @@ const scriptOf = (accessToken) => async (line, body, headers) => {
     method,
     body: isJson ? JSON.stringify(body) : body,
     headers: {
-      ...(accessToken && { authorization: `Bearer ${accessToken}`, 'idempotency-key': randomUUID() }),
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...(NEEDS_KEY.test(line) && { 'idempotency-key': randomUUID() }),
       ...(isJson && { 'content-type': 'application/json' }),
       ...headers,
     },

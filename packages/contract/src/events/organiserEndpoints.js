@@ -54,7 +54,7 @@ export const organiserEndpoints = {
     path: '/admin/events',
     summary: 'Add an event',
     access: ORGANISERS,
-    idempotent: true,
+    idempotent: 'optional',
     body: EventInput,
     reply: OrganiserEvent,
   },

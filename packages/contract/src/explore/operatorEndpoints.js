@@ -28,7 +28,7 @@ export const operatorEndpoints = {
     path: '/admin/attractions',
     summary: 'Add an attraction, with any offers',
     access: ADMINS,
-    idempotent: true,
+    idempotent: 'optional',
     body: AttractionInput.extend({
       offers: z.array(OfferInput).max(MAX_ATTRACTION_OFFERS, 'too_long').optional(),
     }),
@@ -73,7 +73,7 @@ export const operatorEndpoints = {
     path: '/admin/attractions/:id/offers',
     summary: 'Add an offer, priced in rupiah, points or both',
     access: ADMINS,
-    idempotent: true,
+    idempotent: 'optional',
     params: ById,
     body: OfferInput,
     reply: AttractionOffer,

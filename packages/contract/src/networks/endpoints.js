@@ -136,7 +136,7 @@ export const networkEndpoints = {
     path: '/admin/validators',
     summary: 'Add a validator for a vehicle or stop',
     access: ADMINS,
-    idempotent: true,
+    idempotent: 'optional',
     body: z.object({ networkCode: NetworkCode, routeCode: RouteCode, label: typedText(1, 40) }),
     reply: Validator,
   },

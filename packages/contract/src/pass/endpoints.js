@@ -257,7 +257,7 @@ const productEndpoints = {
     path: '/admin/fare-products',
     summary: 'Put a product on sale; its type, rides and hours never change',
     access: ADMINS,
-    idempotent: true,
+    idempotent: 'optional',
     body: NewFareProduct,
     reply: OperatorFareProduct,
   },

@@ -46,8 +46,8 @@ export async function registerEndpoints(app, platform) {
     const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
     const call = newCall({ caller, origin });
     const key = request.headers['idempotency-key'];
-    const intent =
-      endpoint.idempotent && createIntent({ userId: caller.id, key, endpointName: name, params, body });
+    const isKeyed = endpoint.idempotent === 'optional' ? key !== undefined : endpoint.idempotent;
+    const intent = isKeyed && createIntent({ userId: caller.id, key, endpointName: name, params, body });
     const audited = (action) => async (work) => {
       if (caller?.role === 'rider') await holdCaller(work);
       const reply = await action(work);

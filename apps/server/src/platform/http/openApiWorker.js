@@ -7,13 +7,13 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { version } from '../version.js';
 import { routeSchema } from './routeSchema.js';
 
-const IDEMPOTENCY_HEADER = {
+const idempotencyHeader = ({ idempotent }) => ({
   type: 'object',
-  required: ['Idempotency-Key'],
+  required: idempotent === 'optional' ? [] : ['Idempotency-Key'],
   properties: {
     'Idempotency-Key': { type: 'string', description: 'Made once for each thing the user means to do' },
   },
-};
+});
 const FILE_UPLOAD = {
   type: 'object',
   required: ['file'],
@@ -30,7 +30,7 @@ function describeRoute(route) {
       ...schema,
       tags: [area === 'admin' ? `admin: ${adminArea}` : area],
       ...(Array.isArray(endpoint.access) && { description: `Roles: ${endpoint.access.join(', ')}.` }),
-      ...(endpoint.idempotent && { headers: IDEMPOTENCY_HEADER }),
+      ...(endpoint.idempotent && { headers: idempotencyHeader(endpoint) }),
       ...(endpoint.upload && { consumes: ['multipart/form-data'], body: FILE_UPLOAD }),
     },
   };
