@@ -12,13 +12,6 @@ export { decodeQrs, readQrOn } from './qr.js';
 
 setFlagsFromString(SHORT_LIVED_WASM);
 
-const THRIFTY_BROWSER_FLAGS = [
-  // Drawing in plain software is cheaper than on an emulated GPU.
-  '--disable-gpu',
-  // A page is closed before optimising its scripts would pay.
-  '--js-flags=--max-optimized-bytecode-size=0',
-];
-
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 
 /** Notes every request that leaves loopback, and every error that no code of the page caught. */
@@ -36,10 +29,10 @@ function watchForFaults(context, faults) {
 }
 
 export const test = base.extend({
-  /** Set here and not in the configuration, which the benchmark shares. */
+  /** Cheaper than a whole browser on an emulated GPU. Not in the configuration, which the benchmark shares. */
   launchOptions: [
     ({ launchOptions }, use) =>
-      use({ executablePath: findTestBrowser(), args: [...launchOptions.args, ...THRIFTY_BROWSER_FLAGS] }),
+      use({ executablePath: findTestBrowser(), args: [...launchOptions.args, '--disable-gpu'] }),
     { scope: 'worker' },
   ],
 
