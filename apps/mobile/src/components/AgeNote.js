@@ -28,7 +28,7 @@ function Note({ query, online }) {
   return (
     <Touchable onPress={() => query.refetch()} style={[styles.note, isLarge && styles.stacked]}>
       {!isLarge && <Icon name="cloud-offline-outline" tone="info" size={18} />}
-      <Text variant="caption" style={styles.words}>
+      <Text variant="caption" style={!isLarge && styles.words}>
         {t(offline ? 'common.offlineSince' : 'common.staleSince', { age })}
       </Text>
       <Text variant="bodyStrong" tone="info">
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     backgroundColor: tints.info,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flex: 1 },
 });
