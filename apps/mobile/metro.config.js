@@ -10,9 +10,16 @@ const config = getDefaultConfig(__dirname);
 // The web build serves its own QR decoder.
 config.resolver.assetExts.push('wasm');
 
+// Metro's own list, and zod: these are used so often that looking them up each time would swell the bundle.
+const LOADED_WITH_IMPORTER = ['react', 'react/jsx-runtime', 'react/jsx-dev-runtime', 'react-native', 'zod'];
+
 // A module runs when it is first used and not at start-up. One that is needed for its effect is imported bare.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: true,
+    nonInlinedRequires: LOADED_WITH_IMPORTER,
+  },
 });
 
 config.transformerPath = require.resolve('./scripts/transform-worker');
