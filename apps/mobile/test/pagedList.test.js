@@ -25,14 +25,14 @@ test('a list that reaches its end during a refresh asks for the next page afterw
 
 test('the rows that stay mounted are few, wherever scrolling stops', () => {
   jest.useFakeTimers();
-  // A screen of whole rows puts both edges of the window between rows at once.
-  const [rowHeight, gap, rowsInView] = [60, 20, 4];
+  // Three screens are whole rows, so the top of the screen and of the mounted window fall between rows at once.
+  const [rowHeight, gap, viewHeight] = [70, 20, 390];
   const pitch = rowHeight + gap;
   const items = Array.from({ length: 120 }, (_, id) => ({ id }));
   const renderItem = ({ id }) => <View testID="row" nativeID={String(id)} />;
   render(<PagedList testID="list" list={{ items }} gap={gap} renderItem={renderItem} />);
   const list = () => screen.getByTestId('list');
-  const view = { width: 300, height: rowsInView * pitch };
+  const view = { width: 300, height: viewHeight };
   const content = { width: 300, height: items.length * pitch };
   const gapBetweenCells = StyleSheet.flatten(list().props.contentContainerStyle).gap ?? 0;
 
@@ -49,8 +49,8 @@ test('the rows that stay mounted are few, wherever scrolling stops', () => {
   }
   fireEvent(list(), 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...view } } });
   fireEvent(list(), 'contentSizeChange', content.width, content.height);
-  for (let row = 0; row < 90; row += 2 * rowsInView) scrollTo(row * pitch + 1);
+  for (let row = 0; row < 90; row += 5) scrollTo(row * pitch + 1);
 
   // The first fifteen rows, and seven screenfuls with a row's edge at either end.
-  expect(scrollTo(90 * pitch - gap / 2)).toBeLessThanOrEqual(15 + 7 * rowsInView + 2);
+  expect(scrollTo(90 * pitch - gap / 2)).toBeLessThanOrEqual(15 + (7 * viewHeight) / pitch + 2);
 });
