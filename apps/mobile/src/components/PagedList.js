@@ -63,6 +63,7 @@ export default function PagedList({ list, renderItem, groupOf, header, empty, ga
       keyExtractor={(item) => String(item.id)}
       renderItem={renderUnderHeading}
       initialNumToRender={15}
+      maxToRenderPerBatch={5}
       windowSize={MOUNTED_SCREENS}
       onEndReached={fetchAtEnd}
       onEndReachedThreshold={1}
