@@ -38,6 +38,10 @@ const DOWNLOADS = {
     await bookAndPay(server, rider, await publishAttraction(server, { name: words('garden') }));
     assertSheetKeeps(await admin.exportBookingReport(span), ['garden']);
   },
+  async exportTakings() {
+    await admin.updateNetwork({ code: 'jogja_bus', name: words('network') });
+    assertSheetKeeps(await admin.exportTakings(span), ['network']);
+  },
   async exportRun() {
     const { tracks } = await readTrackFile(Buffer.from(await rider.exportRun(made.runs.public)), {
       maxPoints: 1000,
