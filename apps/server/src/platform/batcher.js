@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Outage } from './outage.js';
 
 // Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
-const WORTH_A_LANE = 12;
+const WORTH_A_LANE = 6;
 const PATIENCE_MS = 50;
 // The caller will soon have given up, and a queue of such calls would only grow.
 const LONGEST_WAIT_MS = 10_000;

@@ -107,6 +107,8 @@ export const createScanner = ({ transact }) =>
   answerInBatches(transact, {
     load: loadRiders,
     handle: boardRiders,
+    // Riders share no lock, so batches side by side use more of the database's cores.
+    lanes: 4,
     // "Top up needed" never reached the phone, which let its rider board: now there is a ride to account for.
     isReopened: (scan, first) => scan.queued && first.status === 'top_up_needed' && !first.trip,
   });
