@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Outage } from './outage.js';
 
 // Beside a running batch, a small one costs more than it saves, unless that batch is stuck on a lock.
-const WORTH_A_LANE = 6;
+const WORTH_ALL_LANES = 24;
 const PATIENCE_MS = 50;
 // The caller will soon have given up, and a queue of such calls would only grow.
 const LONGEST_WAIT_MS = 10_000;
@@ -66,7 +66,7 @@ export function createBatcher({ run, keyOf = (item) => item, lanes = 2, maxSize 
 
   function schedule() {
     if (isScheduled || freeLanes === 0 || waiting.length === 0) return;
-    if (freeLanes < lanes && waiting.length < WORTH_A_LANE) {
+    if (freeLanes < lanes && waiting.length < WORTH_ALL_LANES / lanes) {
       patience ??= setTimeout(startLane, PATIENCE_MS);
     } else {
       isScheduled = true;
