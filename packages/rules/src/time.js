@@ -6,9 +6,14 @@ export const DAY_MS = 24 * HOUR_MS;
 // Indonesia keeps no daylight saving, so fixed offsets are exact and need no Intl on the phone.
 export const WIB = { name: 'WIB', offsetMs: 7 * HOUR_MS };
 export const WITA = { name: 'WITA', offsetMs: 8 * HOUR_MS };
+export const WIT = { name: 'WIT', offsetMs: 9 * HOUR_MS };
+export const ZONES = { WIB, WITA, WIT };
 
 export const CITIES = ['bali', 'jogja', 'other'];
 export const zoneOfCity = (city) => (city === 'bali' ? WITA : WIB);
+
+/** The zone of an event or attraction. Bali and Jogja have theirs; a place elsewhere is given one, or is in WIB. */
+export const zoneOfPlace = ({ city, timeZone }) => (city === 'other' && ZONES[timeZone]) || zoneOfCity(city);
 
 /** Rules take instants as milliseconds; stored and sent records hold them as ISO text. */
 export const toIso = (ms) => new Date(ms).toISOString();

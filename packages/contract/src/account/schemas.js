@@ -1,4 +1,4 @@
-import { CITIES } from '@bus-ticket-running/rules';
+import { CITIES, ZONES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { Id, Instant, OPERATOR_ROLES, typedText } from '../common.js';
 
@@ -22,6 +22,7 @@ export const SignInCode = z
 export const NewPassword = z.string('required').min(8, 'password_short').max(200, 'too_long');
 export const DisplayName = typedText(2, 40);
 export const City = z.enum(CITIES, 'required');
+export const TimeZone = z.enum(Object.keys(ZONES), 'required');
 
 /** Made once by each install of the app, so that signing in again is still the same phone. */
 export const InstallId = z.string().regex(/^[\w-]{16,64}$/);
