@@ -62,8 +62,8 @@ module.exports = {
     ),
     forbid(
       'platform-imports-no-feature',
-      'The platform lies under the features.',
-      { path: '^apps/server/src/platform/' },
+      'The platform and the readers of track files lie under the features.',
+      { path: '^apps/server/src/(platform|trackFiles)/' },
       { path: '^apps/server/src/features/' },
     ),
     forbid(

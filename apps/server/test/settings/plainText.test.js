@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endpoints } from '@bus-ticket-running/contract';
 import { parse } from 'csv-parse/sync';
-import { readTrackFile } from '../../src/platform/trackFile.js';
+import { readTrackFile } from '../../src/trackFiles/index.js';
 import { dateIn, bookAndPay, publishAttraction } from '../support/attractions.js';
 import { riders } from '../support/community.js';
 import { createRace, holdPlace } from '../support/events.js';

@@ -32,6 +32,7 @@ export { hasGoodBib, lockEntries } from './entries.js';
 export { eventMessage } from './events.js';
 export { enterRunners } from './register.js';
 export { savePhoneResults } from './results/phone.js';
+export { markRunsCounted, saveRunLinks, setRunEntered, setRunReview } from './results/runLinks.js';
 
 export function eventsFeature(platform) {
   /** Starts the tasks that a command queued before answering, so that a small event is done at once. */

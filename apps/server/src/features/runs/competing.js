@@ -1,10 +1,17 @@
 import { holdsBib, pathOf, phoneResultOf, raceTimeSec, standingsOfRuns } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { isAnyOf } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { hasGoodBib, lockEntries, savePhoneResults } from '../events/index.js';
+import {
+  hasGoodBib,
+  lockEntries,
+  markRunsCounted,
+  savePhoneResults,
+  saveRunLinks,
+  setRunEntered,
+} from '../events/index.js';
 import { lockOwnRun } from './runs.js';
 import { findFixes, followReadings } from './tracks.js';
 
@@ -54,34 +61,6 @@ async function judgeRuns(db, entry, candidates) {
   return links;
 }
 
-async function saveLinks(work, entries, links) {
-  const changed = links.filter((link) => link.isChanged);
-  const columns = ['id', 'runId', 'registrationId', 'isEntered', ...LINK_FIELDS];
-  await work.db
-    .deleteFrom('eventRuns')
-    .where(
-      isAnyOf(
-        'registrationId',
-        entries.map((entry) => entry.id),
-      ),
-    )
-    .where(
-      sql`not ${isAnyOf(
-        'id',
-        links.map((link) => link.id),
-      )}`,
-    )
-    .execute();
-  await insertMany(
-    work.db,
-    'eventRuns',
-    changed.map((link) => Object.fromEntries(columns.map((name) => [name, link[name]]))),
-    `on conflict (id) do update set (standing, review, race_distance_m, race_sec) =
-      (excluded.standing, excluded.review, excluded.race_distance_m, excluded.race_sec)`,
-  );
-  for (const link of changed) work.announce(link.userId, 'runs');
-}
-
 /** Brings locked entries into line with their owners' runs. `savePhoneResults` explains the options. */
 export async function recount(work, entries, options) {
   const candidatesOf = await findCandidates(work.db, entries.filter(holdsBib));
@@ -92,7 +71,8 @@ export async function recount(work, entries, options) {
     const counted = judged.filter((link) => link.standing === 'counted');
     if (holdsBib(entry)) results.push({ entry, ...phoneResultOf(entry, counted) });
   }
-  await saveLinks(work, entries, links);
+  await saveRunLinks(work, entries, links);
+  for (const link of links) if (link.isChanged) work.announce(link.userId, 'runs');
   await savePhoneResults(work, results, options);
 }
 
@@ -125,11 +105,7 @@ export async function recountStaleEntries(call) {
   if (known.length === 0) return false;
   await call.transact(async (work) => {
     await recount(work, await lockEntries(work, known), { keepsPoints: false });
-    await updateMany(
-      work.db,
-      'registrations',
-      known.map(({ id }) => ({ id, areRunsStale: false })),
-    );
+    await markRunsCounted(work, known);
   });
   return known.length === RECOUNT_AT_ONCE;
 }
@@ -160,7 +136,7 @@ async function setEntered(work, { id, registrationId }, isEntered) {
   const link = links.find((candidate) => candidate.registrationId === registrationId);
   const isEligible = ['private', 'counted', 'held'].includes(link?.standing);
   if (!link || (isEntered && !isEligible)) throw new Refusal('run_not_eligible');
-  await updateMany(work.db, 'eventRuns', [{ id: link.id, isEntered }]);
+  await setRunEntered(work, link.id, isEntered);
   await recount(work, entries, { keepsPoints: true });
   work.announce(run.userId, 'runs');
 }

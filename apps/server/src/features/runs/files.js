@@ -11,7 +11,7 @@ import {
 } from '@bus-ticket-running/rules';
 import { html, messages } from '@bus-ticket-running/text';
 import { Refusal } from '../../platform/refusal.js';
-import { readTrackFile } from '../../platform/trackFile.js';
+import { readTrackFile } from '../../trackFiles/index.js';
 import { findOwnRun } from './runs.js';
 import { findFixes } from './tracks.js';
 

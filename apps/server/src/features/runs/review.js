@@ -1,8 +1,8 @@
 import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate, updateMany } from '../../platform/database/index.js';
+import { paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
-import { eventMessage, hasGoodBib, lockEntries } from '../events/index.js';
+import { eventMessage, hasGoodBib, lockEntries, setRunReview } from '../events/index.js';
 import { notify } from '../inbox/index.js';
 import { recount } from './competing.js';
 
@@ -43,7 +43,7 @@ export async function reviewRun(work, { id, isApproved }) {
   const held = await getHeldRun(work, { id });
   const review = isApproved ? 'approved' : 'rejected';
   if (held.review === review) return held;
-  await updateMany(work.db, 'eventRuns', [{ id, review }]);
+  await setRunReview(work, id, review);
   await notify(work, [eventMessage(entry, 'run_reviewed', { runId: held.runId, isApproved })]);
   await recount(work, [entry], { keepsPoints: false });
   return { ...held, review };

@@ -5,7 +5,7 @@ import { newId } from '../../../platform/ids.js';
 import { indexBy } from '../../../platform/lists.js';
 import { openQuotas, removeQuotas, resizeQuota } from '../../../platform/quota.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
-import { readTrackFile } from '../../../platform/trackFile.js';
+import { readTrackFile } from '../../../trackFiles/index.js';
 import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
 
 const MAX_COURSE_POINTS = 200_000;

@@ -1,0 +1,1 @@
+export { readTrackFile } from './xml.js';
