@@ -43,7 +43,7 @@ export function CoverInput({ stacked }) {
           {upload.isPending ? 'Uploading…' : field.value ? 'Choose another picture' : undefined}
         </FilePicker>
         <FormHelperText error={Boolean(problem)} role="status" sx={{ mx: 1.75 }}>
-          <InputHelperText error={problem} helperText="A wide JPEG, PNG or WebP, up to 10 MB." />
+          <InputHelperText error={problem} helperText="A wide JPEG, PNG or WebP, up to 30 MB." />
         </FormHelperText>
         {field.value && (
           <Button size="small" color="error" onClick={() => field.onChange(null)}>

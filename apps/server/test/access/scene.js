@@ -10,6 +10,7 @@ export async function castRiders(server) {
     (await riders(server, RIDERS.length)).map((rider, index) => [RIDERS[index], rider]),
   );
   await cast.follower.follow({ id: cast.owner.id });
+  await cast.owner.acceptFollower({ id: cast.follower.id });
   await cast.owner.block({ id: cast.blocked.id });
   return cast;
 }

@@ -63,6 +63,7 @@ test('a profile holds no contact, balance or trip', async () => {
     followingCount: 0,
     isFollowed: true,
     followsYou: false,
+    awaitsAcceptance: false,
     isBlocked: false,
   });
 });

@@ -70,6 +70,7 @@ test('a private run is refused, and a run shows in a post only while its reader 
   }
   assert.deepEqual(await whoSeesIt(), [true, true, true]);
   await runner.updateRun({ id, visibility: 'followers' });
+  await runner.acceptFollower({ id: fan.id });
   assert.deepEqual(await whoSeesIt(), [true, true, false]);
   await runner.updateRun({ id, visibility: 'private' });
   assert.deepEqual(await whoSeesIt(), [false, false, false]);

@@ -53,6 +53,14 @@ test("an operator's picture can be a cover, and a rider's cannot", async () => {
   await refused(createRace(server, { coverUrl: (await rider.uploadMedia({ file })).url }), 'invalid_input');
 });
 
+test('photos from phones sold as 16, 50 and 64 megapixels are accepted, at their real weight', async () => {
+  const photo = (width, height, options) => picture(width, height).jpeg(options).toBuffer();
+  // Phones append depth maps and motion clips after the picture.
+  const heavy = Buffer.concat([await photo(8160, 6144), Buffer.alloc(20 * 1024 * 1024)]);
+  for (const bytes of [heavy, await photo(9248, 6936), await photo(4624, 3472, { progressive: true })])
+    assert.equal((await upload(bytes)).width, 1600);
+});
+
 test('a file is judged by its content and its size', async () => {
   const jpeg = await picture(800, 800).jpeg().toBuffer();
   const svg =
@@ -60,8 +68,8 @@ test('a file is judged by its content and its size', async () => {
   for (const wrong of ['', '<html></html>', svg, jpeg.subarray(0, jpeg.length / 2)]) {
     await refused(upload(wrong), 'bad_image');
   }
-  await refused(upload(picture(8000, 6251).jpeg({ quality: 1 }).toBuffer()), 'image_too_large');
-  await refused(upload(picture(4000, 4001).jpeg({ progressive: true }).toBuffer()), 'image_too_large');
+  await refused(upload(picture(10_000, 6501).jpeg({ quality: 1 }).toBuffer()), 'image_too_large');
+  await refused(upload(picture(4000, 4251).jpeg({ progressive: true }).toBuffer()), 'image_too_large');
   await refused(upload(Buffer.alloc(MAX_IMAGE_BYTES + 1)), 'too_large');
 });
 

@@ -15,6 +15,7 @@ const nearestM = (places, end) => Math.min(...places.map((place) => distanceBetw
 test('a run is seen by everyone, by followers or by its owner alone, and never across a block', async () => {
   const [owner, follower, stranger] = await riders(3);
   await follower.follow({ id: owner.id });
+  await owner.acceptFollower({ id: follower.id });
   const runs = [];
   for (const [hours, visibility] of ['public', 'followers', 'private'].entries()) {
     runs.push(await recordRun(server, owner, { visibility, endsAt: clock.now() - hours * HOUR_MS }));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { User } from '../account/schemas.js';
 import { ById, PageQuery, pageOf, typedText } from '../common.js';
-import { MediaUrl, Person, Profile } from './schemas.js';
+import { Follower, MediaUrl, Person, Profile } from './schemas.js';
 
 const peopleList = { method: 'GET', query: PageQuery, reply: pageOf(Person), resource: 'people' };
 
@@ -32,6 +32,7 @@ export const peopleEndpoints = {
     path: '/users/:id/followers',
     summary: 'Who follows a person, latest first',
     params: ById,
+    reply: pageOf(Follower),
   },
   listUserFollowing: {
     ...peopleList,
@@ -50,6 +51,12 @@ export const peopleEndpoints = {
     method: 'DELETE',
     path: '/users/:id/follow',
     summary: 'Stop following someone; safe to repeat',
+    params: ById,
+  },
+  acceptFollower: {
+    method: 'PUT',
+    path: '/followers/:id',
+    summary: 'Let a follower see your runs for followers; safe to repeat',
     params: ById,
   },
   removeFollower: {

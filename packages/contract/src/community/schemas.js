@@ -53,7 +53,13 @@ const Author = z.object({
 
 export const Person = Author.extend({ userId: Id, city: City, isFollowed: z.boolean() });
 
-export const Profile = Person.extend({
+export const Follower = Person.extend({
+  awaitsAcceptance: z
+    .boolean()
+    .describe('They follow you, but see no runs for followers until you accept them or follow back'),
+});
+
+export const Profile = Follower.extend({
   level: z.int(),
   followerCount: z.int(),
   followingCount: z.int(),

@@ -6,8 +6,11 @@ import { showPlaces } from './places';
 import { openSocketChannel } from './socketChannel';
 
 const topics = new Set();
+const listeners = new Map();
 let channel = null;
 let heldNews = null;
+
+const isSameTopic = (one, other) => one.resource === other.resource && one.id === other.id;
 
 /** Puts off what the socket would have fetched again, until the returned function is called. */
 export function holdNews() {
@@ -26,6 +29,7 @@ export function startRealtime() {
   function onEvent(event) {
     if (event.placesLeft) showPlaces(event);
     refetcher.hear(event);
+    for (const [topic, onNews] of listeners) if (isSameTopic(topic, event)) onNews(event);
   }
   channel = open({ topics, onEvent });
   const { close } = channel;
@@ -36,13 +40,15 @@ export function startRealtime() {
 }
 
 /** Hears of something shared, such as an event's places, until the returned function is called. */
-export function watchTopic(resource, id) {
+export function watchTopic(resource, id, onNews) {
   const topic = { resource, id };
   topics.add(topic);
+  if (onNews) listeners.set(topic, onNews);
   channel?.send({ type: 'watch', ...topic });
   return () => {
     topics.delete(topic);
-    const stillWatched = [...topics].some((other) => other.resource === resource && other.id === id);
+    listeners.delete(topic);
+    const stillWatched = [...topics].some((other) => isSameTopic(other, topic));
     if (!stillWatched) channel?.send({ type: 'unwatch', ...topic });
   };
 }

@@ -7,8 +7,7 @@ import { lockUsers } from '../../platform/work.js';
 import { notifyOnce } from './news.js';
 import { presentAuthor } from './people.js';
 import { changeCount, findSentDraft } from './posts.js';
-import { findReadablePost, lockPost, lockReadablePost } from './postViews.js';
-import { isBlockedEitherWay, isVisibleTo } from './relations.js';
+import { findReadablePost, isCommentHidden, lockPost, lockReadablePost } from './postViews.js';
 
 const LATEST_FIRST = { by: ['comments.id'], direction: 'desc' };
 
@@ -30,14 +29,10 @@ const presentComment = (call, post, comment) => ({
   canDelete: mayDelete(call, post, comment),
 });
 
-function commentsShown({ db, caller }, post) {
-  const writerId = sql.ref('comments.authorId');
-  // One that the post's author could neither see nor delete is read by nobody.
-  return comments(db)
+const commentsShown = ({ db, caller }, post) =>
+  comments(db)
     .where('postId', '=', post.id)
-    .where(isVisibleTo(caller.id, writerId))
-    .where(sql`not ${isBlockedEitherWay(post.authorId, writerId)}`);
-}
+    .where(sql`not ${isCommentHidden(caller.id, post.authorId)}`);
 
 export async function listComments(call, { id, ...page }) {
   const post = await findReadablePost(call, id);

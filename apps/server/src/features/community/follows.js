@@ -2,7 +2,7 @@ import { MAX_FOLLOWED } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { newId } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { addToTallies } from '../../platform/tallies.js';
 import { lockUsers } from '../../platform/work.js';
 import { announceTies, notifyOnce } from './news.js';
@@ -34,6 +34,13 @@ export async function follow(work, { id }) {
   await notifyOnce(work, { userId: id, kind: 'new_follower', data: { userId: caller.id } });
   work.announce(id, 'people');
   announceTies(work, [caller.id]);
+}
+
+export async function acceptFollower(work, { id }) {
+  const { db, caller } = work;
+  const tie = db.updateTable('follows').where('followerId', '=', id).where('followeeId', '=', caller.id);
+  orNotFound(await tie.set({ accepted: true }).returning('id').executeTakeFirst());
+  announceTies(work, [caller.id, id]);
 }
 
 export async function endFollow(work, followerId, followeeId) {

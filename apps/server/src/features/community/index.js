@@ -5,7 +5,7 @@ import { setAvatar } from './avatars.js';
 import { block, unblock } from './blocks.js';
 import { addComment, deleteComment, listComments } from './comments.js';
 import { getFeed, listUserPosts } from './feed.js';
-import { follow, removeFollower, unfollow } from './follows.js';
+import { acceptFollower, follow, removeFollower, unfollow } from './follows.js';
 import { like, unlike } from './likes.js';
 import { limited } from './limits.js';
 import { listReportedPosts, removePost, reportPost, restorePost } from './moderation.js';
@@ -23,7 +23,7 @@ import { getPost } from './postViews.js';
 
 export { announcePostsOfRun } from './news.js';
 export { findPerson } from './people.js';
-export { followedBy, isFollowing, isVisibleTo } from './relations.js';
+export { followedBy, isAcceptedFollower, isFollowing, isVisibleTo } from './relations.js';
 
 /** `transactional` for a service that lets go of pictures: their files go once it has committed. */
 const releasingPictures = (service) => async (call, input) => {
@@ -42,6 +42,7 @@ export const communityFeature = () => ({
     listFollowing,
     follow: limited('follow', transactional(follow)),
     unfollow: transactional(unfollow),
+    acceptFollower: transactional(acceptFollower),
     removeFollower: transactional(removeFollower),
     listBlocked,
     block: limited('block', transactional(block)),

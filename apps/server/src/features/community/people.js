@@ -4,7 +4,7 @@ import { isNamedLike, paginate, wholeList } from '../../platform/database/index.
 import { orNotFound } from '../../platform/refusal.js';
 import { tallyOf } from '../../platform/tallies.js';
 import { mediaUrl } from '../media/index.js';
-import { hasBlocked, isBlockedEitherWay, isFollowing } from './relations.js';
+import { hasBlocked, hiddenFrom, isAcceptedFollower, isBlockedEitherWay, isFollowing } from './relations.js';
 
 const SUGGESTIONS = 10;
 const RECENT_ROWS_CONSIDERED = 500;
@@ -48,28 +48,38 @@ const person = (call, id) =>
 /** To someone they blocked, a person is as if they had no account. */
 export const findPerson = async (call, id) => orNotFound(await person(call, id).executeTakeFirst());
 
+const awaitsAcceptanceBy = ({ id }) =>
+  sql`${isFollowing(personId, id)} and not ${isAcceptedFollower(personId, id)}`.as('awaitsAcceptance');
+
 export async function getProfile(call, { id }) {
+  const hidden = hiddenFrom(call.caller.id);
+  const countTies = (test) => sql`(select count(*) from follows where ${test})`;
+  const hiddenFollowers = countTies(sql`followee_id = ${id} and follower_id in ${hidden}`);
   const profile = await person(call, id)
     .select([
       'xp',
-      tallyOf('users.id').as('followerCount'),
-      sql`(select count(*) from follows where follower_id = users.id)`.as('followingCount'),
+      sql`${tallyOf('users.id')} - ${hiddenFollowers}`.as('followerCount'),
+      countTies(sql`follower_id = ${id} and followee_id not in ${hidden}`).as('followingCount'),
       isFollowing(personId, call.caller.id).as('followsYou'),
+      awaitsAcceptanceBy(call.caller),
     ])
     .executeTakeFirst();
   return { ...presentPerson(call, orNotFound(profile)), level: levelOf(profile.xp).level };
 }
 
-const listTies =
-  (ownSide, otherSide) =>
-  async (call, { id = call.caller.id, ...page }) => {
-    await findPerson(call, id);
-    const tied = visiblePeople(call).innerJoin('follows', otherSide, 'users.id').where(ownSide, '=', id);
-    return pageOfPeople(call, tied, page, 'follows.id');
-  };
+const tiedPeople = (call, id, ownSide, otherSide) =>
+  visiblePeople(call).innerJoin('follows', otherSide, 'users.id').where(ownSide, '=', id);
 
-export const listFollowers = listTies('followeeId', 'followerId');
-export const listFollowing = listTies('followerId', 'followeeId');
+export async function listFollowers(call, { id, ...page }) {
+  await findPerson(call, id);
+  const followers = tiedPeople(call, id, 'followeeId', 'followerId').select(awaitsAcceptanceBy(call.caller));
+  return pageOfPeople(call, followers, page, 'follows.id');
+}
+
+export async function listFollowing(call, { id = call.caller.id, ...page }) {
+  await findPerson(call, id);
+  return pageOfPeople(call, tiedPeople(call, id, 'followerId', 'followeeId'), page, 'follows.id');
+}
 
 export function listBlocked(call, page) {
   const blocked = people(call)

@@ -65,7 +65,7 @@ export async function exportCommunity({ db, origin }, userId) {
     likes: await list('likes', 'userId', ['postId']),
     reports: await list('reports', 'reporterId', ['postId', 'reason']),
     following: await list('follows', 'followerId', ['followeeId as userId']),
-    followers: await list('follows', 'followeeId', ['followerId as userId']),
+    followers: await list('follows', 'followeeId', ['followerId as userId', 'accepted']),
     blocked: await list('blocks', 'blockerId', ['blockedId as userId']),
   };
 }

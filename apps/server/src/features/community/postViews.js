@@ -4,7 +4,7 @@ import { distinct } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { mediaUrl } from '../media/index.js';
 import { presentAuthor } from './people.js';
-import { isVisibleTo } from './relations.js';
+import { blockedWith, hiddenFrom, isVisibleTo } from './relations.js';
 
 export const NEWEST_POST_FIRST = { by: ['posts.position'], direction: 'desc' };
 
@@ -21,6 +21,14 @@ export const postsWithAuthors = (db) =>
     .selectAll('posts')
     .select(['displayName', 'avatar']);
 
+/** A comment that the post's author could neither see nor delete is read by nobody. */
+export const isCommentHidden = (viewerId, postAuthorId) =>
+  sql`(comments.author_id in ${hiddenFrom(viewerId)} or comments.author_id = any(array${blockedWith(postAuthorId)}))`;
+
+const hiddenCommentCount = (viewerId) =>
+  sql`case when posts.comment_count = 0 then 0 else (select count(*) from comments
+    where post_id = posts.id and ${isCommentHidden(viewerId, sql.ref('posts.authorId'))}) end`;
+
 /** The rows that `presentPosts` takes. */
 export function postRows({ db, caller }) {
   const hasOwn = (table, column) =>
@@ -28,6 +36,7 @@ export function postRows({ db, caller }) {
   return postsWithAuthors(db)
     .leftJoin('trips', 'trips.id', 'posts.tripId')
     .select(['networkCode', 'routeCode', 'boardedAt'])
+    .select(hiddenCommentCount(caller.id).as('hiddenCommentCount'))
     .select([hasOwn('likes', 'userId').as('isLiked'), hasOwn('reports', 'reporterId').as('isReported')]);
 }
 
@@ -60,6 +69,7 @@ export async function presentPosts(call, rows) {
   const runs = await findSharedRuns(call, rows);
   return rows.map((row) => ({
     ...presentContent(call, row),
+    commentCount: row.commentCount - row.hiddenCommentCount,
     draftId: row.authorId === call.caller.id ? row.draftId : null,
     runId: runs.has(row.runId) ? row.runId : null,
     run: runs.get(row.runId) ?? null,

@@ -9,6 +9,11 @@ export const followedBy = (db, userId) =>
 export const isFollowing = (followerId, followeeId) =>
   sql`exists (select from follows tie where tie.follower_id = ${followerId} and tie.followee_id = ${followeeId})`;
 
+/** A follower whom the owner has accepted or follows back. Following alone takes nobody's consent. */
+export const isAcceptedFollower = (followerId, ownerId) =>
+  sql`exists (select from follows bond where bond.follower_id = ${followerId} and bond.followee_id = ${ownerId}
+    and (bond.accepted or ${isFollowing(ownerId, followerId)}))`;
+
 export const hasBlocked = (blockerId, blockedId) =>
   sql`exists (select from blocks wall where wall.blocker_id = ${blockerId} and wall.blocked_id = ${blockedId})`;
 
@@ -22,3 +27,12 @@ export const isActive = (userId) =>
 /** Whether anything of this person's may be shown to this viewer. */
 export const isVisibleTo = (viewerId, personId) =>
   sql`(${isActive(personId)} and not ${isBlockedEitherWay(viewerId, personId)})`;
+
+/** A query for the ids of those with a block between them and this person. */
+export const blockedWith = (personId) =>
+  sql`(select blocked_id from blocks where blocker_id = ${personId}
+    union all select blocker_id from blocks where blocked_id = ${personId})`;
+
+/** A query for the accounts that fail `isVisibleTo`. They are few, so a kept count is put right by subtracting them. */
+export const hiddenFrom = (viewerId) =>
+  sql`(select id from users where disabled and deleted_at is null union all ${blockedWith(viewerId)})`;

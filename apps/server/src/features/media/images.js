@@ -2,9 +2,10 @@ import pLimit from 'p-limit';
 import { Refusal } from '../../platform/refusal.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
-const MAX_PIXELS = 50_000_000;
+// A camera sold as 64 or 16 megapixels has a few more.
+const MAX_PIXELS = 65_000_000;
 // These cannot be decoded strip by strip, and take up to 8 bytes a pixel.
-const MAX_PIXELS_HELD_WHOLE = 16_000_000;
+const MAX_PIXELS_HELD_WHOLE = 17_000_000;
 const MAX_SIDE = 1600;
 
 const oneAtATime = pLimit(1);

@@ -3,7 +3,7 @@ import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { findPerson, isFollowing, isVisibleTo } from '../community/index.js';
+import { findPerson, isAcceptedFollower, isVisibleTo } from '../community/index.js';
 
 const LATEST_FIRST = { by: ['runs.startedAt', 'runs.id'], direction: 'desc' };
 const OWNERS_FIELDS = { syncStatus: null, pointsEarned: null, whyFewerPoints: null };
@@ -28,7 +28,7 @@ export const runsOf = (db, userId) => runs(db).where('runs.userId', '=', userId)
 function isShownTo(viewerId) {
   const ownerId = sql.ref('runs.userId');
   const isInAudience = sql`(runs.visibility = 'public'
-    or (runs.visibility = 'followers' and ${isFollowing(viewerId, ownerId)}))`;
+    or (runs.visibility = 'followers' and ${isAcceptedFollower(viewerId, ownerId)}))`;
   return sql`(${ownerId} = ${viewerId} or (${isInAudience} and ${isVisibleTo(viewerId, ownerId)}))`;
 }
 

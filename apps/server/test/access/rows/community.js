@@ -24,6 +24,7 @@ export const communityRows = {
   listFollowing: [SIGNED_IN],
   follow: [{ ...NOT_BLOCKED, owner: 'follow_self' }, owner, ALONE],
   unfollow: [SIGNED_IN, owner, ALONE],
+  acceptFollower: [outcomes('not_found', { owner: 'ok' }), byId(({ follower }) => follower)],
   removeFollower: [SIGNED_IN, byId(({ follower }) => follower), ALONE],
   listBlocked: [SIGNED_IN],
   block: [{ ...SIGNED_IN, owner: 'block_self' }, owner, ALONE],

@@ -26,7 +26,7 @@ export default {
   link: {
     run: {
       add: 'Link a run',
-      help: 'Private runs are not listed. A run for followers shows only to them.',
+      help: 'Private runs are not listed. A run for followers shows only to those you accept or follow back.',
       none: 'No runs to share yet',
       linked: 'A run of yours',
       remove: 'Remove the run',
@@ -160,6 +160,13 @@ export default {
     notice: 'You have blocked this person.',
     none: 'You have blocked nobody',
     noneHelp: 'You can block someone from their profile or from one of their posts.',
+  },
+  accept: {
+    action: 'Accept',
+    named: 'Accept {{name}}',
+    notice: '{{name}} does not see your runs for followers until you accept them or follow back.',
+    help: 'Your runs for followers show only to people you accept or follow back.',
+    done: '{{name}} can see your runs for followers.',
   },
   removeFollower: {
     named: 'Remove {{name}} from your followers',

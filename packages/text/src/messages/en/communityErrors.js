@@ -7,7 +7,7 @@ export const communityFields = {
 
 export const communityRefusals = {
   bad_image: 'Choose a JPEG, PNG or WebP picture.',
-  image_too_large: 'A picture can have 50 megapixels at most, or 16 if it is progressive or a WebP.',
+  image_too_large: 'A picture can have 65 megapixels at most, or 17 if it is progressive or a WebP.',
   follow_self: 'You cannot follow yourself.',
   following_too_many: 'You can follow 5,000 people at most.',
   own_post: 'This post is your own. You can delete it instead.',

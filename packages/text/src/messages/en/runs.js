@@ -39,7 +39,7 @@ export default {
     public: 'Public',
     hints: {
       private: 'Only you. It counts for an event only if you enter it.',
-      followers: 'People who follow you. It counts for your events.',
+      followers: 'Followers you accept or follow back. It counts for your events.',
       public: 'Anyone in the app. It counts for your events.',
     },
   },

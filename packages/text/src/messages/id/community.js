@@ -27,7 +27,7 @@ export default {
   link: {
     run: {
       add: 'Tautkan lari',
-      help: 'Lari pribadi tidak ditampilkan. Lari khusus pengikut hanya terlihat oleh pengikut.',
+      help: 'Lari pribadi tidak ditampilkan. Lari khusus pengikut hanya terlihat oleh yang Anda terima atau ikuti balik.',
       none: 'Belum ada lari untuk dibagikan',
       linked: 'Lari Anda',
       remove: 'Lepas tautan lari',
@@ -157,6 +157,13 @@ export default {
     notice: 'Anda memblokir orang ini.',
     none: 'Tidak ada yang diblokir',
     noneHelp: 'Anda bisa memblokir seseorang dari profil atau kirimannya.',
+  },
+  accept: {
+    action: 'Terima',
+    named: 'Terima {{name}}',
+    notice: '{{name}} baru bisa melihat lari khusus pengikut setelah Anda terima atau ikuti balik.',
+    help: 'Lari khusus pengikut hanya terlihat oleh orang yang Anda terima atau ikuti balik.',
+    done: '{{name}} bisa melihat lari Anda yang khusus pengikut.',
   },
   removeFollower: {
     named: 'Hapus {{name}} dari pengikut',

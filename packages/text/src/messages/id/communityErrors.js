@@ -7,7 +7,7 @@ export const communityFields = {
 
 export const communityRefusals = {
   bad_image: 'Pilih gambar JPEG, PNG, atau WebP.',
-  image_too_large: 'Gambar maksimal 50 megapiksel, atau 16 jika progresif atau WebP.',
+  image_too_large: 'Gambar maksimal 65 megapiksel, atau 17 jika progresif atau WebP.',
   follow_self: 'Anda tidak bisa mengikuti diri sendiri.',
   following_too_many: 'Anda bisa mengikuti maksimal 5.000 orang.',
   own_post: 'Ini kiriman Anda sendiri. Anda bisa menghapusnya.',

@@ -34,7 +34,7 @@ export default {
     public: 'Publik',
     hints: {
       private: 'Hanya Anda. Baru dihitung di event jika Anda ikutkan.',
-      followers: 'Hanya pengikut Anda. Otomatis dihitung di event yang Anda ikuti.',
+      followers: 'Pengikut yang Anda terima atau ikuti balik. Otomatis dihitung di event yang Anda ikuti.',
       public: 'Semua pengguna. Otomatis dihitung di event yang Anda ikuti.',
     },
   },

@@ -15,6 +15,7 @@ import { discardDraft, useDrafts } from '../../../context/drafts';
 import { useMe } from '../../../hooks/useMe';
 import SuggestedPeople from '../people/SuggestedPeople';
 import PostCard from '../post/PostCard';
+import { useLivePosts } from '../post/useLivePosts';
 import DraftCard from './DraftCard';
 import { useFeed } from './useFeed';
 
@@ -34,6 +35,7 @@ export default function FeedScreen({ navigation }) {
   const me = useMe();
   const { list, onScroll, hasNewer } = useFeed();
   const drafts = useUnposted(list.items);
+  const keepLive = useLivePosts();
   const scroller = useRef(null);
   const toTop = () => scroller.current.scrollToOffset({ offset: 0 });
   const findPeople = () => navigation.navigate('FindPeople');
@@ -72,6 +74,7 @@ export default function FeedScreen({ navigation }) {
         ref={scroller}
         list={list}
         onScroll={onScroll}
+        onViewableItemsChanged={keepLive}
         scrollEventThrottle={16}
         header={header}
         renderItem={renderPost}

@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import { useMe } from '../../../hooks/useMe';
 import { usePagedRead } from '../../../hooks/useRead';
 import { nameOf } from '../words';
+import AcceptButton from './AcceptButton';
 import PersonRow from './PersonRow';
 import { useRemoveFollower } from './useTies';
 
 const READS = { followers: 'listUserFollowers', following: 'listUserFollowing' };
 
-function RemoveButton({ person }) {
+function FollowerButtons({ person }) {
   const { t } = useTranslation();
   const remove = useRemoveFollower(person);
   const label = t('community.removeFollower.named', { name: nameOf(person, t) });
-  return <IconButton icon="person-remove-outline" tone="soft" label={label} onPress={remove} />;
+  return (
+    <>
+      {person.awaitsAcceptance && <AcceptButton person={person} />}
+      <IconButton icon="person-remove-outline" tone="soft" label={label} onPress={remove} />
+    </>
+  );
 }
 
 export default function FollowsScreen({ navigation, route }) {
@@ -29,9 +36,15 @@ export default function FollowsScreen({ navigation, route }) {
     <Screen title={t(`community.follows.${side}`)} scroll={false}>
       <PagedList
         list={list}
+        header={
+          isOwn &&
+          list.items.some((person) => person.awaitsAcceptance) && (
+            <Notice icon="lock-closed-outline" message={t('community.accept.help')} />
+          )
+        }
         renderItem={(person) => (
           <PersonRow person={person}>
-            {isOwn && side === 'followers' && <RemoveButton person={person} />}
+            {isOwn && side === 'followers' && <FollowerButtons person={person} />}
           </PersonRow>
         )}
         empty={

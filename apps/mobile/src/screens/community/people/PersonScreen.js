@@ -10,6 +10,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useRead } from '../../../hooks/useRead';
 import Missing, { isAtHand } from '../Missing';
 import { nameOf } from '../words';
+import AcceptButton from './AcceptButton';
 import FollowButton from './FollowButton';
 import ProfileHead from './ProfileHead';
 import ProfilePage from './ProfilePage';
@@ -81,7 +82,17 @@ export default function PersonScreen({ route }) {
   }
   return (
     <Screen title={title} scroll={false} actions={isOther && <PersonMenu person={person} />}>
-      <ProfilePage person={person}>{isOther && <FollowButton person={person} />}</ProfilePage>
+      <ProfilePage person={person}>
+        {isOther && <FollowButton person={person} />}
+        {person.awaitsAcceptance && (
+          <Notice
+            icon="lock-closed-outline"
+            message={t('community.accept.notice', { name: nameOf(person, t) })}
+          >
+            <AcceptButton person={person} />
+          </Notice>
+        )}
+      </ProfilePage>
     </Screen>
   );
 }

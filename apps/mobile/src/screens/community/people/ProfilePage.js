@@ -9,6 +9,7 @@ import { usePagedRead } from '../../../hooks/useRead';
 import UserBadges from '../../rewards/UserBadges';
 import UserRuns from '../../runs/UserRuns';
 import PostCard from '../post/PostCard';
+import { useLivePosts } from '../post/useLivePosts';
 import ProfileHead from './ProfileHead';
 
 const PANELS = { posts: null, runs: UserRuns, badges: UserBadges };
@@ -22,6 +23,7 @@ export default function ProfilePage({ person, contact, children }) {
   const isOwn = useMe().id === person.id;
   const [tab, setTab] = useState('posts');
   const posts = usePagedRead('listUserPosts', { id: person.id });
+  const keepLive = useLivePosts();
   const Panel = PANELS[tab];
   const write = {
     label: t('community.compose.title'),
@@ -33,6 +35,7 @@ export default function ProfilePage({ person, contact, children }) {
     <PagedList
       list={Panel ? NO_POSTS : posts}
       renderItem={(post) => <PostCard post={post} />}
+      onViewableItemsChanged={keepLive}
       header={
         <>
           <ProfileHead person={person} contact={contact} />
