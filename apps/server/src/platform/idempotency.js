@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { createBatcher } from './batcher.js';
-import { compiledOnce, insertMany, keepPlans } from './database/index.js';
+import { compiledOnce, insertMany } from './database/index.js';
 import { indexBy } from './lists.js';
 import { Refusal } from './refusal.js';
 import { lockUsers } from './work.js';
@@ -111,9 +111,8 @@ export function answerInBatches(transact, { lanes, ...steps }) {
     lanes,
     keyOf: (request) => request.intent.userId,
     run: (requests) =>
-      transact((work) => {
-        keepPlans(work.db);
-        return answerEach(work, requests, { refuseEach: checkSignIns, ...steps });
+      transact((work) => answerEach(work, requests, { refuseEach: checkSignIns, ...steps }), {
+        isPipelined: true,
       }),
   });
 }

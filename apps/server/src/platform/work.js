@@ -8,21 +8,24 @@ import { Refusal } from './refusal.js';
  * and ways to tell phones what went stale, which take effect only if the transaction commits.
  */
 export function createTransact({ database, clock, realtime, context }) {
-  return async function transact(action, extras) {
+  return async function transact(action, { isPipelined, ...extras } = {}) {
     let news;
-    const result = await database.transaction((db) => {
-      news = [];
-      return action({
-        db,
-        now: clock.now(),
-        lockedUserIds: new Set(),
-        announce: (userId, resource, id) => news.push({ userId, resource, id }),
-        /** With an id, to those who watch it; without, to everyone. */
-        broadcast: (resource, id) => news.push({ resource, id }),
-        ...context,
-        ...extras,
-      });
-    });
+    const result = await database.transaction(
+      (db) => {
+        news = [];
+        return action({
+          db,
+          now: clock.now(),
+          lockedUserIds: new Set(),
+          announce: (userId, resource, id) => news.push({ userId, resource, id }),
+          /** With an id, to those who watch it; without, to everyone. */
+          broadcast: (resource, id) => news.push({ resource, id }),
+          ...context,
+          ...extras,
+        });
+      },
+      { isPipelined },
+    );
     realtime.publish(news);
     return result;
   };
@@ -38,9 +41,10 @@ const lock = compiledOnce(
  * Take it before reading any of them, and before any other lock. Taking it in order avoids deadlocks.
  */
 export async function lockUsers(work, userIds) {
+  if (!work.lockedUserIds) throw new Error('A lock needs a transaction: pass a `work`, not a `call`');
   const unlocked = distinct(userIds).filter((id) => !work.lockedUserIds.has(id));
   if (unlocked.length === 0) return;
-  lock.send(work.db, unlocked);
+  await lock.send(work.db, unlocked);
   unlocked.forEach((id) => work.lockedUserIds.add(id));
 }
 

@@ -16,8 +16,8 @@ function countByCategory(holders) {
 }
 
 /** Takes a place for each holder, whom the caller has already counted off its category's `placesLeft`. */
-export function takePlaces({ db }, holders) {
-  for (const [category, count] of countByCategory(holders)) takeFromQuota(db, category.id, count);
+export async function takePlaces({ db }, holders) {
+  for (const [category, count] of countByCategory(holders)) await takeFromQuota(db, category.id, count);
 }
 
 const selectNextInLine = compiledOnce(
@@ -38,7 +38,7 @@ export async function offerFreePlaces(work, event) {
     waiting.category.placesLeft -= 1;
     announceStanding(work, waiting);
   }
-  takePlaces(work, chosen);
+  await takePlaces(work, chosen);
   const offers = chosen.map(({ id }) => ({ id, status: 'offered', offerUntil }));
   await updateMany(work.db, 'waitingList', offers);
   const offerTo = (waiting) =>
@@ -48,7 +48,7 @@ export async function offerFreePlaces(work, event) {
 
 export async function freePlaces(work, holders) {
   for (const [category, count] of countByCategory(holders)) {
-    returnToQuota(work.db, category.id, count);
+    await returnToQuota(work.db, category.id, count);
     category.placesLeft += count;
   }
   for (const event of distinct(holders.map((holder) => holder.event))) await offerFreePlaces(work, event);

@@ -127,7 +127,7 @@ async function enterLoaded(work, requests, [events, standingOf]) {
     work,
     entriesWhere(({ payment }) => !payment),
   );
-  takePlaces(
+  await takePlaces(
     work,
     entriesWhere(({ waiting }) => !waiting?.isUsed),
   );

@@ -2,7 +2,7 @@ import { judgeNotice, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
 import { createBatcher } from '../../platform/batcher.js';
-import { compiledOnce, isAnyOf, keepPlans } from '../../platform/database/index.js';
+import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockingUsersOf } from '../../platform/work.js';
@@ -24,7 +24,6 @@ async function lockPayments(work, providerRefs) {
 
 /** Applies the provider's notices, one a payment. Repeats and stale ones change nothing. */
 async function applyNotices(work, notices) {
-  keepPlans(work.db);
   const byRef = await lockPayments(
     work,
     notices.map((notice) => notice.providerRef),
@@ -56,7 +55,7 @@ export function createNoticeQueue(transact) {
   const createQueue = (options) =>
     createBatcher({
       keyOf: (notice) => notice.providerRef,
-      run: (notices) => transact((work) => applyNotices(work, notices)),
+      run: (notices) => transact((work) => applyNotices(work, notices), { isPipelined: true }),
       ...options,
     });
   // Freeing what a failed payment held takes locks that paid ones should not wait for, and that buyers need.

@@ -51,7 +51,7 @@ export async function adjustStock(work, reward, change) {
 
 /** Gives a saved redemption its unit: the oldest unused code, if the reward has codes. */
 export async function takeUnit(work, reward, redemptionId) {
-  takeFromQuota(work.db, reward.id, 1);
+  await takeFromQuota(work.db, reward.id, 1);
   if (reward.stock === 1) work.broadcast('rewards');
   if (isShipped(reward)) return;
   const oldest = unusedCodes(work.db, reward).orderBy('id').limit(1);
@@ -59,7 +59,7 @@ export async function takeUnit(work, reward, redemptionId) {
 }
 
 export async function returnUnit(work, reward, redemptionId) {
-  returnToQuota(work.db, reward.id, 1);
+  await returnToQuota(work.db, reward.id, 1);
   if (reward.stock === 0) work.broadcast('rewards');
   await work.db
     .updateTable('voucherCodes')
@@ -70,6 +70,6 @@ export async function returnUnit(work, reward, redemptionId) {
 
 /** For a unit that cannot be given out again. Its code stays with its redemption. */
 export async function writeOffUnit(work, reward) {
-  returnToQuota(work.db, reward.id, 1);
+  await returnToQuota(work.db, reward.id, 1);
   await resize(work, reward, -1);
 }

@@ -45,18 +45,39 @@ function insertion(table, rows, suffix) {
   return [text, [JSON.stringify(rows.map(toRecord))]];
 }
 
-/** Inserts rows that all have the first one's fields, in order. `suffix` is SQL text for `on conflict`. */
+/** Cuts a list wherever a row has other fields than the one before it. */
+function splitByFields(rows) {
+  const lists = [];
+  let names;
+  for (const row of rows) {
+    const own = Object.keys(row);
+    if (
+      own.length !== names?.length ||
+      !own.every((name, at) => name === names[at] || names.includes(name))
+    ) {
+      names = own;
+      lists.push([]);
+    }
+    lists.at(-1).push(row);
+  }
+  return lists;
+}
+
+/**
+ * Inserts rows in order, with one statement for each stretch that has the same fields. A field that a row
+ * lacks gets its column's default. `suffix` is SQL text for `on conflict`.
+ */
 export async function insertMany(db, table, rows, suffix = '') {
-  if (rows.length > 0) await db.send(...insertion(table, rows, suffix));
+  await Promise.all(splitByFields(rows).map((alike) => db.send(...insertion(table, alike, suffix))));
 }
 
 /** `insertMany` for a suffix that ends in `returning`. */
-export const insertManyReturning = async (db, table, rows, suffix) =>
-  rows.length > 0 ? db.fetch(...insertion(table, rows, suffix)) : [];
+export async function insertManyReturning(db, table, rows, suffix) {
+  const inserting = splitByFields(rows).map((alike) => db.fetch(...insertion(table, alike, suffix)));
+  return (await Promise.all(inserting)).flat();
+}
 
-/** Sets the other fields of rows that all have the first one's fields, found by `keys`: ids or text. */
-export async function updateMany(db, table, rows, keys = ['id']) {
-  if (rows.length === 0) return;
+function update(table, rows, keys) {
   const names = Object.keys(rows[0]).filter((name) => !keys.includes(name));
   // Each stored row looks its changes up. A join would be planned badly for a table that was once small.
   const { text, toRecord } = writerFor(`update ${table} ${keys}`, names, () => {
@@ -69,5 +90,10 @@ export async function updateMany(db, table, rows, keys = ['id']) {
   // With no prototype it is a plain table, so V8 builds no new class for each id.
   const changes = Object.create(null);
   for (const row of rows) changes[keys.map((name) => row[name]).join(' ')] = toRecord(row);
-  await db.send(text, [JSON.stringify(changes), rows.map((row) => row[keys[0]])]);
+  return [text, [JSON.stringify(changes), rows.map((row) => row[keys[0]])]];
+}
+
+/** Sets each row's other fields on the stored row that has its `keys`: ids or text. */
+export async function updateMany(db, table, rows, keys = ['id']) {
+  await Promise.all(splitByFields(rows).map((alike) => db.send(...update(table, alike, keys))));
 }

@@ -7,7 +7,7 @@ class Argument {
 /**
  * For hot paths: turns `(db, ...args) => query` into `(db, ...args) => rows`, building its SQL only on
  * the first call. So `build` may place its arguments in the query, but never look at them.
- * The result's `send` runs it without waiting, as `db.send` does.
+ * The result's `send` runs it for no result, as `db.send` does.
  */
 export function compiledOnce(build) {
   let compiled;

@@ -7,7 +7,6 @@ export { compiledOnce } from './compiled.js';
 export { isWithin, localTime } from './localTime.js';
 export { migrate, takeStartupTurn } from './migrate.js';
 export { pageQuery, paginate, toPage, wholeList } from './pages.js';
-export { keepPlans } from './session.js';
 export { hasWords, isNamedLike } from './words.js';
 
 const DEADLOCK = '40P01';
@@ -25,17 +24,19 @@ async function openEngine({ databaseUrl, databasePoolSize, dataDir }, log) {
 export async function openDatabase(settings, log) {
   const { withConnection, listen, maintain, close } = await openEngine(settings, log);
 
-  async function transaction(action, tries = 1) {
-    try {
-      return await withConnection((run) => runTransaction(run, action));
-    } catch (error) {
-      if (error.code !== DEADLOCK) throw error;
-      if (tries === MAX_TRIES) throw new Outage('The transaction kept meeting others', error);
-      return transaction(action, tries + 1);
+  /** `options` are those of `runTransaction`. After a deadlock the action runs again. */
+  async function transaction(action, options) {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return await withConnection((run) => runTransaction(run, action, options), options);
+      } catch (error) {
+        if (error.code !== DEADLOCK) throw error;
+        if (tries === MAX_TRIES) throw new Outage('The transaction kept meeting others', error);
+      }
     }
   }
 
   // Never use `db` inside a transaction: on the embedded database it waits for that transaction to end.
-  const db = createDb((...statement) => withConnection((run) => run(...statement)));
+  const db = createDb((statement) => withConnection((run) => run(statement)));
   return { db, transaction, listen, maintain, close };
 }

@@ -2,11 +2,12 @@ import { Socket } from 'node:net';
 import pg from 'pg';
 import { Outage } from '../outage.js';
 import { StartupError } from '../startupError.js';
-import { startLookout } from './lookout.js';
-import { createRunner, getTypeParser } from './roundTrips.js';
+import { openHeartbeatConnection } from './heartbeatConnection.js';
+import { createPipelinedRunner } from './roundTrips.js';
+import { createRunner, getTypeParser } from './statements.js';
 
 const CONNECT_WITHIN_MS = 5000;
-// The lookout ends this wait when the database is away, so it only sheds overload.
+// The heartbeat ends this wait when the database is away, so it only sheds overload.
 const POOL_WAIT_MS = 10_000;
 const LOCK_WAIT_MS = 5000;
 // Frees the locks of a server that froze or was cut off in the middle of a transaction.
@@ -34,7 +35,7 @@ export async function connectPostgres({ url, poolSize, log }) {
     return socket;
   }
   const onLost = () => sockets.forEach((socket) => socket.destroy());
-  const lookout = await startLookout(connection, { onLost, log }).catch((error) => {
+  const heartbeat = await openHeartbeatConnection(connection, { onLost, log }).catch((error) => {
     throw new StartupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
 
@@ -49,39 +50,40 @@ export async function connectPostgres({ url, poolSize, log }) {
   const broken = new WeakSet();
   const runners = new WeakMap();
   pool.on('connect', (client) => {
-    runners.set(client, createRunner(client));
+    runners.set(client, { ordinary: createRunner(client), pipelined: createPipelinedRunner(client) });
     client.on('error', () => broken.add(client));
   });
   pool.on('error', () => {});
 
-  const runOn = (client, text, values, isFixed) =>
-    runners
-      .get(client)(text, values, isFixed)
-      .catch((error) => {
+  function runnerOn(client, isPipelined) {
+    const run = runners.get(client)[isPipelined ? 'pipelined' : 'ordinary'];
+    return (statement) =>
+      run(statement).catch((error) => {
         if (client.connection.stream.destroyed || OUTAGE_CODES.test(error.code)) broken.add(client);
         throw broken.has(client) ? new Outage('The database did not finish', error) : error;
       });
+  }
 
   return {
-    async withConnection(action) {
-      if (!lookout.isUp()) throw new Outage('The database is away');
+    async withConnection(action, { isPipelined = false } = {}) {
+      if (!heartbeat.isUp()) throw new Outage('The database is away');
       const client = await pool.connect().catch((error) => {
         throw new Outage('No database connection is to be had', error);
       });
       try {
         // It may have gone while this call waited its turn.
-        if (!lookout.isUp()) throw new Outage('The database is away');
-        return await action((text, values, isFixed) => runOn(client, text, values, isFixed));
+        if (!heartbeat.isUp()) throw new Outage('The database is away');
+        return await action(runnerOn(client, isPipelined));
       } finally {
         client.release(broken.has(client));
       }
     },
-    listen: lookout.listen,
+    listen: heartbeat.listen,
     /** The server's own autovacuum and checkpointer do this. */
     async maintain() {},
     async close() {
       await pool.end();
-      await lookout.close();
+      await heartbeat.close();
     },
   };
 }

@@ -1,16 +1,9 @@
 import pg from 'pg';
-import { createRowReader, parsers, toObjects } from './parsers.js';
+import { createRowReader } from './parsers.js';
+import { createNamer, getTypeParser, runStatement, withinTimeLimit } from './statements.js';
 
-// Fixed statements find a few rows by key. Reports and migrations may take as long as they need.
-const FIXED_STATEMENTS_MS = 15_000;
-
-export const getTypeParser = (oid) => parsers[oid] ?? pg.types.getTypeParser(oid);
-
-const statementNames = new Map();
-function nameOf(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
-}
+// Prepared apart from the ordinary statements, so that neither is handed a plan made for the other.
+const nameOf = createNamer('pipelined');
 
 /**
  * A custom query, as pg-cursor is. Its statements go in one packet, come back in one, and succeed or fail
@@ -74,28 +67,21 @@ class RoundTrip {
 /** Text with no values may be several statements, which only the simple protocol takes. */
 const isScript = ({ values, isFixed }) => !isFixed && values.length === 0;
 
-/** Gives `run(text, values, isFixed)` for one connection. Statements run in order, and those of one turn together. */
-export function createRunner(client) {
+/** Gives `run(statement)` for a pipelined transaction. Statements run in order, and those of one turn together. */
+export function createPipelinedRunner(client) {
   const readers = new Map();
   const waiting = [];
   let isSending = false;
 
-  async function sendScript([{ text }]) {
-    const last = [await client.query({ text, rowMode: 'array' })].flat().at(-1);
-    return [{ rows: toObjects(last), count: last.rowCount ?? 0 }];
-  }
+  const sendScript = async ([script]) => [await runStatement(client, script)];
 
   async function sendTogether(statements) {
-    const isBrief = statements.every(({ isFixed }) => isFixed);
-    const timer = isBrief ? setTimeout(() => client.connection.stream.destroy(), FIXED_STATEMENTS_MS) : null;
-    try {
-      const results = await new Promise((resolve, reject) => {
-        client.query(new RoundTrip(statements, readers, resolve, reject));
-      });
-      return results.map(({ rows, readRow, count }) => ({ rows: readRow ? rows.map(readRow) : rows, count }));
-    } finally {
-      clearTimeout(timer);
-    }
+    const answer = new Promise((resolve, reject) => {
+      client.query(new RoundTrip(statements, readers, resolve, reject));
+    });
+    const areFixed = statements.every(({ isFixed }) => isFixed);
+    const results = await (areFixed ? withinTimeLimit(client, answer) : answer);
+    return results.map(({ rows, readRow, count }) => ({ rows: readRow ? rows.map(readRow) : rows, count }));
   }
 
   async function sendWaiting() {
@@ -111,7 +97,7 @@ export function createRunner(client) {
     isSending = false;
   }
 
-  return (text, given = [], isFixed = false) =>
+  return ({ text, values: given, isFixed }) =>
     new Promise((resolve, reject) => {
       const values = given.map(pg.utils.prepareValue);
       waiting.push({ text, values, isFixed, resolve, reject, readRow: undefined });

@@ -27,7 +27,7 @@ function checkPulse(client) {
  *
  * @param onLost called each time the connection is lost
  */
-export async function startLookout(connection, { onLost, log }) {
+export async function openHeartbeatConnection(connection, { onLost, log }) {
   const channels = new Map();
   let client;
   let isUp = false;
