@@ -65,6 +65,15 @@ export const rupiah = ({ min = 0, max = MAX_AMOUNT_IDR, rangeError = 'amount_ran
 
 export const TopUpAmount = rupiah({ min: MIN_TOP_UP_IDR, max: MAX_TOP_UP_IDR, rangeError: 'top_up_range' });
 
+/** The body of an edit that must not overwrite a newer one. Its service calls `refuseStaleSave`. */
+export const edit = (body) =>
+  body.extend({
+    basedOn: z
+      .record(z.string(), z.unknown())
+      .optional()
+      .describe('Fields of the record as you last read them. If any has changed, nothing is saved'),
+  });
+
 export const Reason = typedText(3, 300);
 
 export const PageQuery = z.object({

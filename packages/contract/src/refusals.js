@@ -13,6 +13,7 @@ export const refusalStatuses = {
   forbidden: 403,
   not_found: 404,
   already_exists: 409,
+  changed_meanwhile: 409,
   answer_forgotten: 410,
   too_large: 413,
   idempotency_key_reused: 422,

@@ -11,8 +11,10 @@ import { DiscardQuestion, LeaveGuard } from './LeaveGuard.jsx';
 import { useCommand } from './useCommand.js';
 import { describeError } from './wording.js';
 import { say } from './language.js';
+import { isStaleSave, StaleSave, useOpenedRecord } from './staleSaves.jsx';
 
 const BYTES_IN_MB = 1024 * 1024;
+const KEEP_TYPED = { keepDirtyValues: true };
 
 function schemaOf({ body = z.object({}), upload }) {
   if (!upload) return body;
@@ -30,10 +32,17 @@ export const NoAnswer = () => (
   </Alert>
 );
 
+function Problem({ command: { isInDoubt, error }, hasCaughtUp }) {
+  if (isInDoubt) return <NoAnswer />;
+  if (isStaleSave(error)) return <StaleSave error={error} hasCaughtUp={hasCaughtUp} />;
+  return error && <Alert severity="error">{describeError(error)}</Alert>;
+}
+
 function CommandForm({
   endpoint,
   input,
   defaults,
+  basedOn,
   prepare,
   confirm,
   action,
@@ -43,7 +52,7 @@ function CommandForm({
   command,
   children,
 }) {
-  const [record] = useState(defaults ?? {});
+  const { record, catchUp, ...opened } = useOpenedRecord({ endpoint, defaults, basedOn });
   const [reviewed, setReviewed] = useState(children ? null : record);
   const schema = z.preprocess(
     (values) => ({ ...(prepare?.(values) ?? values), ...input }),
@@ -59,9 +68,10 @@ function CommandForm({
       return setReviewed(values);
     }
     try {
-      onSent(await command.mutateAsync(values), command.unanswered ?? values);
+      onSent(await command.mutateAsync({ ...values, ...opened }), command.unanswered ?? values);
     } catch (error) {
       if (error.isAnswer && children) setReviewed(null);
+      if (isStaleSave(error)) catchUp?.(error);
       return error.fields;
     }
   }
@@ -70,6 +80,7 @@ function CommandForm({
   return (
     <Form
       record={record}
+      resetOptions={KEEP_TYPED}
       resolver={command.unanswered ? undefined : zodResolver(schema)}
       onSubmit={submit}
       noValidate
@@ -82,11 +93,7 @@ function CommandForm({
             {confirm(asked)}
           </Typography>
         )}
-        {isInDoubt ? (
-          <NoAnswer />
-        ) : (
-          command.isError && <Alert severity="error">{describeError(command.error)}</Alert>
-        )}
+        <Problem command={command} hasCaughtUp={Boolean(catchUp)} />
         <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
             {canGoBack ? say('Back', 'Kembali') : isInDoubt ? say('Close', 'Tutup') : say('Cancel', 'Batal')}
@@ -143,6 +150,7 @@ function CommandDialog({ title, asksToDiscard, onFailed, onClose, ...form }) {
  *
  * @param input the fixed part of the call, such as `{ id }`
  * @param children react-admin inputs for the rest, starting from `defaults`
+ * @param basedOn the fields of the record that an edit relies on, if they are not its `defaults`
  * @param prepare reshapes what was typed before it is checked
  * @param confirm `(values) => sentence` adds a step that asks first; all that moves money has one
  * @param action the final button's words, `label` unless given

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, ById, Id, OPERATOR_ROLES, PageQuery, pageOf } from '../common.js';
+import { ADMINS, ById, edit, Id, OPERATOR_ROLES, pageOf, PageQuery } from '../common.js';
 import {
   City,
   DisplayName,
@@ -167,7 +167,7 @@ export const accountEndpoints = {
     summary: "Change an operator's name, role or password, reset their authenticator, or disable them",
     access: ADMINS,
     params: ById,
-    body: OperatorFields.extend({ disabled: z.boolean(), resetSecondFactor: z.boolean() }).partial(),
+    body: edit(OperatorFields.extend({ disabled: z.boolean(), resetSecondFactor: z.boolean() }).partial()),
     reply: Operator,
   },
 };

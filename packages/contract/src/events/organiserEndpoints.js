@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   blankable,
   ById,
+  edit,
   OPERATOR_ROLES,
   ORGANISERS,
   pageOf,
@@ -228,11 +229,13 @@ export const organiserEndpoints = {
     summary: 'Correct one result; the status `confirmed` removes it',
     access: ORGANISERS,
     params: ById,
-    body: z.object({
-      status: z.enum(['confirmed', ...RESULT_STATUSES], 'required'),
-      time: blankable(typedText(1, 20)).describe('For a finisher, such as 45:28 or 2:24:31'),
-      allowSlow: z.boolean().default(false).describe(ALLOW_SLOW),
-    }),
+    body: edit(
+      z.object({
+        status: z.enum(['confirmed', ...RESULT_STATUSES], 'required'),
+        time: blankable(typedText(1, 20)).describe('For a finisher, such as 45:28 or 2:24:31'),
+        allowSlow: z.boolean().default(false).describe(ALLOW_SLOW),
+      }),
+    ),
     reply: Entrant,
   },
 };

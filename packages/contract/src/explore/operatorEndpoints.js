@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, ById, DateInput, Id, PageQuery, pageOf, Reason, STAFF, typedText } from '../common.js';
+import { ADMINS, ById, DateInput, edit, Id, pageOf, PageQuery, Reason, STAFF, typedText } from '../common.js';
 import { AttractionInput, BookingStatus, MAX_ATTRACTION_OFFERS, OfferInput } from './inputs.js';
 import { AttractionFilters } from './riderEndpoints.js';
 import { Attraction, AttractionOffer, BookingReport, OperatorBooking, SoldVisit, Visit } from './schemas.js';
@@ -40,7 +40,7 @@ export const operatorEndpoints = {
     summary: 'Change, publish or withdraw an attraction. Bookings already made stand',
     access: ADMINS,
     params: ById,
-    body: AttractionInput.partial(),
+    body: edit(AttractionInput.partial()),
     reply: Attraction,
   },
   deleteAttraction: {
@@ -84,7 +84,7 @@ export const operatorEndpoints = {
     summary: 'Change an offer or stop its sale. Bookings already made keep their name and price',
     access: ADMINS,
     params: ById,
-    body: OfferInput.partial(),
+    body: edit(OfferInput.partial()),
     reply: AttractionOffer,
   },
   listAllBookings: {

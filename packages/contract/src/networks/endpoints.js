@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, ById, DateInput, NetworkCode, PageQuery, pageOf, typedText } from '../common.js';
+import { ADMINS, ById, DateInput, edit, NetworkCode, pageOf, PageQuery, typedText } from '../common.js';
 import {
   Fare,
   FareAmount,
@@ -45,7 +45,7 @@ export const networkEndpoints = {
     summary: 'Change transfer, cap, concession and points settings, from now on',
     access: ADMINS,
     params: ByNetwork,
-    body: NetworkSettings.partial(),
+    body: edit(NetworkSettings.partial()),
     reply: Network,
   },
   importGtfs: {
@@ -87,7 +87,7 @@ export const networkEndpoints = {
     summary: 'Rename a route, or take it out of service, which stops its validators',
     access: ADMINS,
     params: ById,
-    body: RouteFields.extend({ inService: z.boolean() }).partial(),
+    body: edit(RouteFields.extend({ inService: z.boolean() }).partial()),
     reply: Route,
   },
   listFares: {

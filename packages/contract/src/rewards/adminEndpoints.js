@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, blankable, ById, Id, pageOf, PageQuery, Reason, typedText } from '../common.js';
+import { ADMINS, blankable, ById, edit, Id, pageOf, PageQuery, Reason, typedText } from '../common.js';
 import { BadgeInput, NewReward, RewardTerms, RewardType, StockChange } from './inputs.js';
 import { CodesImport, ManagedBadge, ManagedRedemption, ManagedReward, RedemptionStatus } from './schemas.js';
 
@@ -37,7 +37,7 @@ export const adminEndpoints = {
     summary: 'Edit, publish or withdraw a reward. Redemptions keep the cost that they were charged',
     access: ADMINS,
     params: ById,
-    body: RewardTerms.partial(),
+    body: edit(RewardTerms.partial()),
     reply: ManagedReward,
   },
   changeStock: {
@@ -123,7 +123,7 @@ export const adminEndpoints = {
     summary: 'Edit, publish or hide a badge. Those who have earned it keep it',
     access: ADMINS,
     params: ById,
-    body: BadgeInput.partial(),
+    body: edit(BadgeInput.partial()),
     reply: ManagedBadge,
   },
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { User } from '../account/schemas.js';
-import { ADMINS, ById, Id, PageQuery, pageOf, Reason, rupiah, STAFF, typedText } from '../common.js';
+import { ADMINS, ById, edit, Id, pageOf, PageQuery, Reason, rupiah, STAFF, typedText } from '../common.js';
 import {
   ClaimCode,
   ClaimStatus,
@@ -105,7 +105,7 @@ export const settingsEndpoints = {
     summary: 'Sign a rider out and keep them out. They are shown the reason, and keep their money',
     access: ADMINS,
     params: ByRider,
-    body: z.object({ reason: Reason }),
+    body: edit(z.object({ reason: Reason })),
     reply: User,
   },
   liftSuspension: {

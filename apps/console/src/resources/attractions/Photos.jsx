@@ -11,9 +11,9 @@ export function Photos({ attraction: { id, photos } }) {
   const save = useMutation({
     async mutationFn({ file, order = photos }) {
       const added = file ? [(await api.uploadMedia({ file })).url] : [];
-      await api.updateAttraction({ id, photos: [...order, ...added] });
-      await refreshReads();
+      await api.updateAttraction({ id, photos: [...order, ...added], basedOn: { photos } });
     },
+    onSettled: refreshReads,
   });
   const without = (url) => photos.filter((other) => other !== url);
 
@@ -39,6 +39,7 @@ export function Photos({ attraction: { id, photos } }) {
               <Command
                 endpoint="updateAttraction"
                 input={{ id, photos: without(url) }}
+                basedOn={{ photos }}
                 label="Remove"
                 title="Remove this photo?"
                 danger

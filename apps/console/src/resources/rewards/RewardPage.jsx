@@ -68,6 +68,7 @@ function RewardActions({ reward }) {
       <Command
         endpoint="updateReward"
         input={{ id, published: !published }}
+        basedOn={{ costPoints }}
         label={published ? 'Hide' : 'Publish'}
         title={`${published ? 'Hide' : 'Publish'} ${name}?`}
         danger={published}

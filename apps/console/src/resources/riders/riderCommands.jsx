@@ -82,6 +82,7 @@ export function ConcessionCommands({ rider: { user, pass } }) {
       <Command
         endpoint="grantConcession"
         input={{ userId: user.id }}
+        basedOn={{ pass: { concession: pass.concession } }}
         label={
           pass.concession
             ? say('Change concession', 'Ubah tarif khusus')

@@ -7,6 +7,7 @@ export const SuspendRider = ({ user, button }) => (
   <Command
     endpoint="suspendRider"
     input={{ userId: user.id }}
+    basedOn={{ suspendedAt: null }}
     label="Suspend"
     title={`Suspend ${riderName(user.displayName)}?`}
     danger

@@ -3,6 +3,7 @@ import { recordOperatorAction } from '../../platform/audit.js';
 import { paginate } from '../../platform/database/index.js';
 import { newToken } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { StartupError } from '../../platform/startupError.js';
 import { lockUsers } from '../../platform/work.js';
 import { forgetPasswordTries, hashPassword, isRightPassword } from './passwords.js';
@@ -48,6 +49,7 @@ export async function updateOperator(
     const actor = await getOperator(work, work.caller);
     if (actor.role !== 'admin' || actor.disabled) throw new Refusal('forbidden');
     const before = await getOperator(work, { id });
+    await refuseStaleSave(work, () => before);
     await changeUser(work, id, { displayName, role, disabled, passwordHash });
     if (isReset) await resetSecondFactor(work, id);
     // A new admin's sign-in was made with a password alone.

@@ -1,6 +1,7 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { paginate } from '../../platform/database/index.js';
 import { Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { lockUsers } from '../../platform/work.js';
 import { claimCodeOf, findClaimableIdr, openSuspensionClaim } from './claims.js';
 import { signOutElsewhere } from './sessions.js';
@@ -19,6 +20,7 @@ async function lockRider(work, userId) {
 /** Suspending again changes only the reason. */
 export async function suspendRider(work, { userId, reason }) {
   const { suspendedAt } = await lockRider(work, userId);
+  await refuseStaleSave(work, () => getUser(work, userId));
   await changeUser(work, userId, {
     disabled: true,
     suspendedAt: suspendedAt ?? toIso(work.now),

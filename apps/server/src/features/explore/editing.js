@@ -5,6 +5,7 @@ import { insertMany, updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { distinct } from '../../platform/lists.js';
 import { invalidField, Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { requireMediaName } from '../media/index.js';
 import { getAnyAttraction, lockAttraction, lockOffer } from './attractions.js';
 import { resizeDays } from './places.js';
@@ -71,6 +72,7 @@ export async function createAttraction(work, { photos = [], ...input }) {
 
 export async function updateAttraction(work, { id, photos, ...changes }) {
   const { name, city } = await lockAttraction(work, id);
+  await refuseStaleSave(work, () => getAnyAttraction(work, { id }));
   // The city sets the zone in which every booked date and deadline is read.
   if ((changes.city ?? city) !== city && (await wasBooked(work.db, id))) {
     throw invalidField('city', 'fixed_by_bookings');
@@ -99,6 +101,7 @@ export async function createOffer(work, { id, ...input }) {
 
 export async function updateOffer(work, { id, ...changes }) {
   const { attraction, offer } = await lockOffer(work, id);
+  await refuseStaleSave(work, () => offer);
   const changed = withPrice({ ...offer, ...changes });
   if (changed.dailyQuota !== offer.dailyQuota) {
     await resizeDays(work.db, id, visitDateRange(attraction, work.now).first, changed.dailyQuota);

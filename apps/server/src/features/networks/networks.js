@@ -1,5 +1,6 @@
 import { fareAt } from '@bus-ticket-running/rules';
 import { compiledOnce, wholeList } from '../../platform/database/index.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 
 const selectWithFares = compiledOnce((db) =>
   db
@@ -26,6 +27,8 @@ export async function loadNetworks({ db, now }) {
 export const listNetworks = async (call) => wholeList([...(await loadNetworks(call)).values()]);
 
 export async function updateNetwork(work, { code, ...settings }) {
+  await work.db.selectFrom('networks').select('code').where('code', '=', code).forNoKeyUpdate().execute();
+  await refuseStaleSave(work, async () => (await loadNetworks(work)).get(code));
   await work.db
     .updateTable('networks')
     .set({ code, ...settings })

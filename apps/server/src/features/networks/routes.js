@@ -1,6 +1,7 @@
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { invalidField, orNotFound, Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { giveFirstValidators } from './newValidators.js';
 import { loadFareLookup } from './networks.js';
 
@@ -43,6 +44,8 @@ export async function createRoute(work, route) {
 }
 
 export async function updateRoute(work, route) {
+  await work.db.selectFrom('routes').select('id').where('id', '=', route.id).forNoKeyUpdate().execute();
+  await refuseStaleSave(work, () => getRoute(work, route));
   await work.db.updateTable('routes').set(route).where('id', '=', route.id).execute();
   work.broadcast('networks');
   return getRoute(work, route);

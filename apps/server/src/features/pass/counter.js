@@ -1,6 +1,8 @@
 import { dateSpan, toIso, WIB } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { lockUsers } from '../../platform/work.js';
 import { findUserByIdentifier, getUser } from '../account/index.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
@@ -34,6 +36,8 @@ export async function grantConcession(work, { userId, kind, lastDate }) {
   // WIB's midnight is the later one, so the last date is whole on both networks.
   const { until } = dateSpan(lastDate, lastDate, WIB);
   if (until <= work.now) throw new Refusal('date_in_past');
+  await lockUsers(work, [userId]);
+  await refuseStaleSave(work, () => getRider(work, { userId }));
   if ((await getUser(work, userId)).deletedAt) throw new Refusal('account_deleted');
   const running = await findRunningConcession(work, userId);
   const terms = { kind, validFrom: running?.validFrom ?? toIso(work.now), validUntil: toIso(until) };

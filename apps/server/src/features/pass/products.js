@@ -3,6 +3,7 @@ import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { loadNetworks, startOfChange } from '../networks/index.js';
 import { findRunningConcession } from './concessions.js';
 
@@ -79,6 +80,13 @@ export async function createFareProduct(work, { priceIdr, rides, ...terms }) {
 }
 
 export async function updateFareProduct(work, product) {
+  await work.db
+    .selectFrom('fareProducts')
+    .select('id')
+    .where('id', '=', product.id)
+    .forNoKeyUpdate()
+    .execute();
+  await refuseStaleSave(work, () => getFareProduct(work, product));
   await work.db.updateTable('fareProducts').set(product).where('id', '=', product.id).execute();
   return changed(work, product.id);
 }

@@ -4,6 +4,7 @@ import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { openQuotas } from '../../platform/quota.js';
 import { orNotFound } from '../../platform/refusal.js';
+import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { mediaUrl, requireMediaName } from '../media/index.js';
 import { adjustStock } from './stock.js';
 
@@ -56,6 +57,7 @@ export async function createReward(work, { stock, ...terms }) {
 
 export async function updateReward(work, { id, ...terms }) {
   const { name } = await lockReward(work, id);
+  await refuseStaleSave(work, () => getManagedReward(work, { id }));
   const columns = { name, ...(await toColumns(work, terms)) };
   await work.db.updateTable('rewards').set(columns).where('id', '=', id).execute();
   work.broadcast('rewards');

@@ -50,6 +50,7 @@ export async function registerEndpoints(app, platform) {
     const intent = isKeyed && createIntent({ userId: caller.id, key, endpointName: name, params, body });
     const audited = (action) => async (work) => {
       if (caller?.role === 'rider') await holdCaller(work);
+      if (body?.basedOn && endpoint.body) work.edit = { basedOn: body.basedOn, reply: endpoint.reply };
       const reply = await action(work);
       if (isAudited(endpoint)) await recordOperatorAction(work, name, input, reply);
       return reply;
@@ -82,6 +83,7 @@ export async function registerEndpoints(app, platform) {
           endpoint.body && request.body,
           request.params,
         );
+        delete input.basedOn;
         if (endpoint.upload) input.file = request.upload;
         const handle = () => handlers[name](callFor(name, endpoint, request, input), input);
         const result = await (endpoint.upload ? uploads.inTurn(reply, handle) : handle());

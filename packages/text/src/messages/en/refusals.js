@@ -18,6 +18,7 @@ export default {
   forbidden: 'Your account may not do this.',
   not_found: 'We could not find that.',
   already_exists: 'That already exists.',
+  changed_meanwhile: 'Someone else changed this after you opened it, so nothing was saved.',
   too_large: 'That is too large.',
   idempotency_key_reused: 'This Idempotency-Key was already used for a different request.',
   too_many_attempts: 'Too many tries. Wait a few minutes, then try again.',

@@ -18,6 +18,7 @@ export default {
   forbidden: 'Akun Anda tidak punya akses untuk ini.',
   not_found: 'Data tidak ditemukan.',
   already_exists: 'Data itu sudah ada.',
+  changed_meanwhile: 'Data ini diubah orang lain setelah Anda membukanya, jadi tidak ada yang disimpan.',
   too_large: 'Ukurannya terlalu besar.',
   idempotency_key_reused: 'Idempotency-Key ini sudah dipakai untuk permintaan lain.',
   too_many_attempts: 'Terlalu banyak percobaan. Tunggu beberapa menit, lalu coba lagi.',

@@ -54,6 +54,7 @@ export function SetResult({ entrant, label }) {
     <Command
       endpoint="setResult"
       input={{ id }}
+      basedOn={{ status, resultSec }}
       defaults={{
         status: isOfficial ? status : 'finished',
         time: resultSec && formatDuration(resultSec),

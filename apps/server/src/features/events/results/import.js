@@ -4,6 +4,7 @@ import { messages } from '@bus-ticket-running/text';
 import { updateMany } from '../../../platform/database/index.js';
 import { slicesOf } from '../../../platform/lists.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
+import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { mapInTurns } from '../../../platform/turns.js';
 import { nameOfUser } from '../../../platform/userRows.js';
 import { inOrderOfBib } from '../entries.js';
@@ -110,6 +111,7 @@ export async function importResults(call, { id, file: bytes, preview, categoryCo
 
 export async function setResult(work, { id, status, time, allowSlow }) {
   const entry = await lockEntrant(work, id);
+  await refuseStaleSave(work, () => getEntrant(work, { id }));
   checkTakesResults(entry.event);
   if (!holdsBib(entry)) throw new Refusal(entry.status === 'cancelled' ? 'entry_cancelled' : 'entry_unpaid');
   const result =

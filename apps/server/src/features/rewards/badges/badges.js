@@ -5,6 +5,7 @@ import { NIL as BEFORE_ALL_IDS } from 'uuid';
 import { wholeList } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, orNotFound, Refusal } from '../../../platform/refusal.js';
+import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { tallyOf } from '../../../platform/tallies.js';
 import { isVisibleTo } from '../../community/index.js';
 import { awardBadges } from './awards.js';
@@ -68,9 +69,11 @@ function catchUpPointOf(badge, before) {
   return isEasier ? BEFORE_ALL_IDS : before.catchUpAfterId;
 }
 
+const getManagedBadge = ({ db }, id) => managedBadges(db).where('id', '=', id).executeTakeFirst();
+
 function announceBadge(work, id) {
   work.broadcast('badges');
-  return managedBadges(work.db).where('id', '=', id).executeTakeFirst();
+  return getManagedBadge(work, id);
 }
 
 export async function createBadge(work, input) {
@@ -85,6 +88,7 @@ export async function createBadge(work, input) {
 export async function updateBadge(work, { id, ...changes }) {
   const stored = work.db.selectFrom('badges').selectAll().where('id', '=', id);
   const before = orNotFound(await stored.forNoKeyUpdate().executeTakeFirst());
+  await refuseStaleSave(work, () => getManagedBadge(work, id));
   const badge = { ...before, ...changes };
   checkRule(badge);
   await work.db
