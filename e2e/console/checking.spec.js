@@ -1,5 +1,5 @@
 import { writePendingProofQr, writeProofQr } from '@bus-ticket-running/contract';
-import { MINUTE_MS } from '@bus-ticket-running/rules';
+import { MINUTE_MS, RIDE_LENGTH_MS } from '@bus-ticket-running/rules';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { buyTicket, dialog, fill, PHONE, press, signIn } from './support.js';
 
@@ -10,6 +10,11 @@ const verdict = (page) => page.getByRole('dialog').getByRole('heading');
 async function startChecking(page, server) {
   await signIn(page, { as: (await server.operator('staff')).credentials });
   await press(page, 'Nyalakan kamera · Start');
+}
+
+async function typeCode(page, text) {
+  await page.getByLabel('Kode · Code').fill(text);
+  await page.keyboard.press('Enter');
 }
 
 async function next(page, camera) {
@@ -120,7 +125,53 @@ test("a ticket's QR is not boarded until staff take the ride on their bus", asyn
   await next(page, camera);
 
   await camera.showQr(single.ticket.qrToken);
+  await expect(verdict(page)).toHaveText('Sedang naik Ride under way');
+  await next(page, camera);
+
+  server.clock.advance(RIDE_LENGTH_MS);
+  await typeCode(page, single.ticket.qrToken);
   await expect(dialog(page)).toContainText('This ticket has no rides left.');
+});
+
+test("a ticket's QR shows its ride under way, and gives another only at the cost of a ride", async ({
+  page,
+  server,
+  camera,
+}) => {
+  const [bus] = await server.validators('bali_bus');
+  const rider = await server.rider({ balances: { bali_bus: 50_000 } });
+  const { ticket } = await buyTicket(rider, 'bali_bus', 'multi');
+  await rider.scan({ qr: bus.qr });
+  await startChecking(page, server);
+  await typeCode(page, bus.shortCode);
+  await press(page, 'Ini bus saya · My bus');
+
+  await camera.showQr(ticket.qrToken);
+  await expect(verdict(page)).toHaveText('Sedang naik Ride under way');
+  await expect(dialog(page)).toContainText(/Bali K1B.*Rides left\s*9/);
+  await expectAccessible(page);
+  await press(page, 'Pakai lagi · Take another');
+  await press(dialog(page), 'Pakai · Take');
+  await expect(dialog(page)).toContainText('already boarded this route, so no ride was taken');
+
+  server.clock.advance(10 * MINUTE_MS);
+  await press(dialog(page), 'Pakai · Take');
+  await expect(verdict(page)).toHaveText('Sudah naik Boarded');
+  await expect(dialog(page)).toContainText(/Rides left\s*8/);
+});
+
+test('a revoked sign and a typed BIB number are named', async ({ page, server, camera }) => {
+  const [sign] = await server.validators('jogja_bus');
+  await (await server.admin()).revokeValidator({ id: sign.id });
+  await startChecking(page, server);
+  await camera.showQr(sign.qr);
+  await expect(dialog(page)).toContainText('This sign was revoked');
+  await expect(dialog(page).getByRole('button')).toHaveText(['Berikutnya · Next']);
+  await next(page, camera);
+
+  await typeCode(page, '10K-0001');
+  await expect(verdict(page)).toHaveText('Belum diperiksa Not checked');
+  await expect(dialog(page)).toContainText('This looks like a BIB number.');
 });
 
 test('no signal gives no verdict; a denied camera explains itself', async ({
@@ -132,8 +183,7 @@ test('no signal gives no verdict; a denied camera explains itself', async ({
   await camera.deny();
   await startChecking(page, server);
   await expect(page.getByRole('status')).toContainText('Allow the camera');
-  await page.getByLabel('Kode · Code').fill('typed by a handheld scanner');
-  await page.keyboard.press('Enter');
+  await typeCode(page, 'typed by a handheld scanner');
   await expect(verdict(page)).toHaveText('Tidak sah Not valid');
   await next(page, camera);
 

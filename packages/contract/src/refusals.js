@@ -58,6 +58,7 @@ export const refusalStatuses = {
   fare_not_set: 409,
   ticket_on_other_phone: 409,
   ticket_not_usable: 409,
+  ride_under_way: 409,
   ride_over: 409,
   too_many_companions: 409,
   already_answered: 409,

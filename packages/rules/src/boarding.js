@@ -73,49 +73,32 @@ export function pointsForRide(ride, trips, network, at) {
   return earnedToday.length < network.freeRidesEarningPerDay ? POINTS_PER_RIDE : 0;
 }
 
-/** Null if the network's balance covers the fare; else what is missing, and whether a move would do. */
-export function findShortfall(accounts, networkCode, fareIdr) {
-  const amountIdr = fareIdr - balanceOn(accounts, networkCode);
-  if (amountIdr <= 0) return null;
-  const other = otherNetwork(networkCode);
-  const moveFromNetworkCode = balanceOn(accounts, other) >= amountIdr ? other : null;
-  return { networkCode, fareIdr, amountIdr, moveFromNetworkCode };
-}
+const owedOn = (accounts, networkCode) =>
+  accounts.find((account) => account.networkCode === networkCode).owedIdr ?? 0;
 
 /**
- * Decides one scan, on the server and on an offline phone alike.
- *
- * @param pass `{deviceId, accounts, concession, tickets, trips}`
- * @param network its settings and dated `fares`
- * @param scan `{validatorId, routeCode, at, companions, payFare}`; `payFare` gives up a day ticket
- *   that is on another phone
- * @returns `status` is `ok` or `top_up_needed` with the `ride`, `duplicate` with the earlier `trip`,
- *   `ticket_on_other_phone` with the `ticket`, or `fare_not_set`
+ * Null if the network's balance covers the fare; else what is missing, and whether a move would do.
+ * Money that arrives pays owed rides first, so the `owedIdr` that they would take from it is missing too.
  */
-export function decideBoarding(pass, network, { validatorId, routeCode, at, companions = 0, payFare }) {
-  const earlier = pass.trips.find(
-    (trip) =>
-      trip.validatorId === validatorId &&
-      trip.status !== 'refunded' &&
-      Math.abs(at - boardedAt(trip)) < DUPLICATE_WINDOW_MS,
-  );
-  if (earlier) return { status: 'duplicate', trip: earlier };
+export function findShortfall(accounts, networkCode, fareIdr) {
+  const unpaidIdr = fareIdr - balanceOn(accounts, networkCode);
+  if (unpaidIdr <= 0) return null;
+  const other = otherNetwork(networkCode);
+  const spareIdr = balanceOn(accounts, other) - owedOn(accounts, other);
+  const owedIdr = owedOn(accounts, networkCode) + Math.max(0, -spareIdr);
+  const amountIdr = unpaidIdr + owedIdr;
+  const moveFromNetworkCode = spareIdr >= amountIdr ? other : null;
+  return { networkCode, fareIdr, amountIdr, moveFromNetworkCode, ...(owedIdr > 0 && { owedIdr }) };
+}
 
-  const fullFareIdr = fareAt(network.fares, routeCode, at);
-  if (fullFareIdr === null) return { status: 'fare_not_set' };
-
+/** What a ride costs the holder and their companions, on a route with this full fare. */
+function priceRide(pass, network, { fullFareIdr, companions }, at) {
   const tickets = runningTickets(pass.tickets, network, at);
   const transferring = tripsStillTransferring(pass.trips, network, at);
   const holder = chooseHolderFare({ pass, network, tickets, transferring, fullFareIdr, at });
-
-  const dayTicketElsewhere = tickets.find((ticket) => ticket.type === 'day');
-  if (dayTicketElsewhere && opensTransfer(holder) && !payFare) {
-    return { status: 'ticket_on_other_phone', ticket: dayTicketElsewhere };
-  }
-
   const paidCompanions = Math.max(0, companions - freeSeats(transferring));
   const transferOpenedAt = opensTransfer(holder) ? at : holder.transferOpenedAt;
-  const ride = {
+  return {
     source: holder.ticketId ? 'ticket' : 'balance',
     basis: holder.basis,
     ticketId: holder.ticketId ?? null,
@@ -130,21 +113,74 @@ export function decideBoarding(pass, network, { validatorId, routeCode, at, comp
         ? toIso(transferEnd(network, transferOpenedAt))
         : null,
   };
+}
+
+/**
+ * Decides one scan, on the server and on an offline phone alike.
+ *
+ * @param pass `{deviceId, accounts, concession, tickets, trips}`
+ * @param network its settings and dated `fares`
+ * @param scan `{validatorId, routeCode, at, companions, payFare, expectedFareIdr}`; `payFare` gives up a
+ *   day ticket that is on another phone, and `expectedFareIdr` is the most that the rider agreed to
+ * @returns `status` is `ok`, `top_up_needed` or `price_changed` with the `ride`, `duplicate` with the
+ *   earlier `trip`, `ticket_on_other_phone` with the `ticket`, or `fare_not_set`
+ */
+export function decideBoarding(pass, network, scan) {
+  const { validatorId, routeCode, at, companions = 0, payFare, expectedFareIdr = Infinity } = scan;
+  const earlier = pass.trips.find(
+    (trip) =>
+      trip.validatorId === validatorId &&
+      trip.status !== 'refunded' &&
+      Math.abs(at - boardedAt(trip)) < DUPLICATE_WINDOW_MS,
+  );
+  if (earlier) return { status: 'duplicate', trip: earlier };
+
+  const fullFareIdr = fareAt(network.fares, routeCode, at);
+  if (fullFareIdr === null) return { status: 'fare_not_set' };
+
+  const ride = priceRide(pass, network, { fullFareIdr, companions }, at);
+  const dayTicketElsewhere = runningTickets(pass.tickets, network, at).find(({ type }) => type === 'day');
+  if (dayTicketElsewhere && opensTransfer(ride) && !payFare) {
+    return { status: 'ticket_on_other_phone', ticket: dayTicketElsewhere };
+  }
+  if (ride.fareIdr > expectedFareIdr) return { status: 'price_changed', ride };
+
   const shortfall = findShortfall(pass.accounts, network.code, ride.fareIdr);
   return shortfall ? { status: 'top_up_needed', ride, shortfall } : { status: 'ok', ride };
 }
 
-/**
- * What the balance lacks for the same people to take `ride` again, paying in full, or null.
- * A ride that is still pending has yet to come off the balance and the ticket.
- */
+/** The pass as it will be once this pending ride has been paid. */
+const afterPaying = (pass, ride) => ({
+  ...pass,
+  accounts: pass.accounts.map((account) =>
+    account.networkCode === ride.networkCode
+      ? { ...account, balanceIdr: account.balanceIdr - ride.fareIdr }
+      : account,
+  ),
+  tickets: pass.tickets.filter(({ id, ridesLeft }) => id !== ride.ticketId || ridesLeft !== 1),
+  trips: [{ ...ride, status: 'paid' }, ...pass.trips],
+});
+
+/** What the balance lacks for the same people to take `ride` again at `at`, or null. */
 export function findShortfallOfNextRide(pass, network, ride, at) {
-  const isPending = ride.status === 'pending';
-  const hasRideLeft = ({ id, ridesLeft }) => !(isPending && id === ride.ticketId && ridesLeft === 1);
-  const hasTicket = runningTickets(pass.tickets, network, at).some(hasRideLeft);
-  const holderFareIdr = hasTicket ? 0 : riderFare(ride.fullFareIdr, network, pass.concession, at);
-  const fareIdr = holderFareIdr + ride.companions * ride.fullFareIdr;
-  return findShortfall(pass.accounts, network.code, fareIdr + (isPending ? ride.fareIdr : 0));
+  const settled = ride.status === 'pending' ? afterPaying(pass, ride) : pass;
+  return findShortfall(settled.accounts, network.code, priceRide(settled, network, ride, at).fareIdr);
+}
+
+/**
+ * Those of a trip's companions who would transfer free at `at`: how many, `until` when, and the `fareIdr`
+ * of boarding with them. Null if there are none.
+ */
+export function findTransferringParty(pass, network, trip, at) {
+  const seatsAt = (time) => freeSeats(tripsStillTransferring(pass.trips, network, time));
+  const companions = Math.min(trip.companions, seatsAt(at));
+  if (companions === 0) return null;
+  const ends = tripsStillTransferring(pass.trips, network, at).map((paid) =>
+    transferEnd(network, boardedAt(paid)),
+  );
+  const until = toIso(Math.min(...ends.filter((end) => seatsAt(end) < companions)));
+  const { fareIdr } = priceRide(pass, network, { ...trip, companions }, at);
+  return { networkCode: network.code, companions, until, fareIdr };
 }
 
 /** What adding companions to a ride under way costs: the same as if they had been named at the scan. */

@@ -12,3 +12,4 @@ export * from './rewards/index.js';
 export * from './runs/index.js';
 export * from './tickets.js';
 export * from './time.js';
+export * from './trips.js';

@@ -193,7 +193,8 @@ test('the next ride is short by what the same people would pay, after a ride tha
       at: minute(0),
       companions,
     });
-    return findShortfallOfNextRide(pass, BALI, { ...ride, status }, minute(1))?.amountIdr ?? 0;
+    const last = { ...ride, status, networkCode: BALI.code, boardedAt: toIso(minute(0)) };
+    return findShortfallOfNextRide(pass, BALI, last, minute(90))?.amountIdr ?? 0;
   };
   const lastRide = [ticket('one', 'single', { ridesLeft: 1 })];
   assert.equal(lacksIdr({ balanceIdr: FARE_IDR }), 0);
@@ -202,6 +203,18 @@ test('the next ride is short by what the same people would pay, after a ride tha
   assert.equal(lacksIdr({ balanceIdr: 0, tickets: [ticket('day', 'day')], companions: 3 }), 3 * FARE_IDR);
   assert.equal(lacksIdr({ balanceIdr: 0, tickets: lastRide }), 0);
   assert.equal(lacksIdr({ balanceIdr: 0, tickets: lastRide, status: 'pending' }), FARE_IDR);
+});
+
+test('nothing is short while the next ride is free, on a transfer or under the cap', () => {
+  const { pass, scan } = createRider({ balanceIdr: 3 * FARE_IDR + 800 });
+  const last = [0, 100, 200].map((at) => scan(minute(at))).at(-1);
+  const lacksIdr = (at) => findShortfallOfNextRide(pass, BALI, last, minute(at))?.amountIdr ?? 0;
+  assert.deepEqual([201, 1439, 1440].map(lacksIdr), [0, 0, 3600]);
+
+  const offline = createRider({ balanceIdr: FARE_IDR + 800 }).pass;
+  const afterPending = (at) =>
+    findShortfallOfNextRide(offline, BALI, { ...last, status: 'pending' }, minute(at))?.amountIdr ?? 0;
+  assert.deepEqual([289, 290].map(afterPending), [0, 3600]);
 });
 
 describe('points', () => {

@@ -81,6 +81,15 @@ describe('a queued scan', () => {
     assert.equal((await inboxOf(rider)).at(-1), 'owed_ride_paid');
   });
 
+  test('whose "ticket on another phone" was lost on the way back pays the fare', async () => {
+    const rider = await fundedRider();
+    await buy(rider, 'jogja_bus', 'day');
+    await (await server.rider({ identifier: rider.identifier })).scan(jogja[1]);
+    const scan = signed(rider, jogja[0]);
+    await refused(send(rider, scan, false), 'ticket_on_other_phone');
+    assert.equal((await send(rider, scan)).trip.fareIdr, 3500);
+  });
+
   test('whose "top up needed" was lost on the way back still becomes one owed ride', async () => {
     const rider = await fundedRider(10_000);
     await rider.moveMoney(toBali(10_000));

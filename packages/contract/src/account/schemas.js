@@ -92,7 +92,8 @@ export const PointsEntry = z.object({
  * `payment_paid`, `payment_failed`, `payment_refunded` `{paymentId, purpose, amountIdr, reason?}`;
  * `low_balance` `{networkCode, balanceIdr}`; `balance_adjusted` `{networkCode, amountIdr, reason}`;
  * `ticket_expiring` `{ticketId, name, networkCode, validUntil, ridesLeft}`;
- * `ride_owed`, `owed_ride_paid`, `trip_refunded` `{tripId, networkCode, routeCode, amountIdr}`;
+ * `ride_owed`, `owed_ride_paid`, `trip_refunded` `{tripId, networkCode, routeCode, amountIdr, outcome?}`;
+ * `ride_taken` `{tripId, networkCode, routeCode, name, basis}`;
  * `problem_answered` `{tripId, networkCode, routeCode, reply}`; `test` `{}`; and the events' own kinds.
  */
 export const Notification = z.object({

@@ -16,9 +16,13 @@ export const QR_KINDS = {
 
 export const writeQr = (kind, ...fields) => ['BTR', kind, ...fields.map(encodeURIComponent)].join(':');
 
-/** `{kind, fields}`, or null for a QR that is not ours. */
+const swapCase = (text) =>
+  text.replace(/([a-z]+)|[A-Z]+/g, (letters, small) => (small ? small.toUpperCase() : letters.toLowerCase()));
+
+/** `{kind, fields}`, or null for a QR that is not ours. A scanner that types it may have Caps Lock on. */
 export function readQr(text) {
-  const [mark, kind, ...encoded] = text.trim().split(':');
+  const typed = text.trim();
+  const [mark, kind, ...encoded] = (typed.startsWith('btr:') ? swapCase(typed) : typed).split(':');
   if (mark !== 'BTR' || !Object.values(QR_KINDS).includes(kind)) return null;
   try {
     const fields = encoded.map(decodeURIComponent);
@@ -60,7 +64,7 @@ export const readShortCode = (typed) => readLetterCode(typed, SHORT_CODE_LENGTH)
 const mac = (scanKey, parts) =>
   bytesToHex(hmac(sha256, hexToBytes(scanKey), utf8ToBytes(JSON.stringify(parts)))).slice(0, 32);
 
-/** Ties a scan's body to its idempotency key and to the phone that made it. */
+/** Ties a scan's ride and time to its idempotency key and to the phone that made it. */
 export const signScan = (scanKey, idempotencyKey, { qr, companions = 0, payFare = false, scannedAt }) =>
   mac(scanKey, ['scan', idempotencyKey, qr.trim(), companions, payFare, Date.parse(scannedAt)]);
 
@@ -77,8 +81,9 @@ export function writeProofQr({ deviceId, scanKey }, tripId, at) {
 export function writePendingProofQr({ deviceId, scanKey }, { idempotencyKey, body }, at) {
   const step = proofStep(at);
   const seal = sealProof(scanKey, { idempotencyKey, step });
-  const { qr, companions = 0, payFare = false, scannedAt, signature } = body;
+  const { qr, companions = 0, payFare = false, scannedAt, signature, expectedFareIdr } = body;
   const scanFields = [qr, companions, Number(payFare), Date.parse(scannedAt), signature];
+  if (expectedFareIdr !== undefined) scanFields.push(expectedFareIdr);
   return writeQr(QR_KINDS.pendingProof, deviceId, step, seal, idempotencyKey, ...scanFields);
 }
 
@@ -86,8 +91,9 @@ export function writePendingProofQr({ deviceId, scanKey }, { idempotencyKey, bod
 export function readProof({ kind, fields: [deviceId, step, seal, subject, ...scanFields] }) {
   const proof = { deviceId, step: Number(step), seal };
   if (kind === QR_KINDS.proof) return { ...proof, tripId: subject };
-  const [qr, companions, payFare, scannedAtMs, signature] = scanFields;
+  const [qr, companions, payFare, scannedAtMs, signature, expectedFareIdr] = scanFields;
   const scannedAt = new Date(Number(scannedAtMs)).toJSON();
   const body = { qr, companions: Number(companions), payFare: payFare === '1', scannedAt, signature };
+  if (expectedFareIdr !== undefined) body.expectedFareIdr = Number(expectedFareIdr);
   return { ...proof, idempotencyKey: subject, body };
 }

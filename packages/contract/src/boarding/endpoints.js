@@ -88,7 +88,7 @@ export const boardingEndpoints = {
   checkCode: {
     method: 'POST',
     path: '/admin/checks',
-    summary: 'Check a proof, ticket, BIB or booking; a pending ride is settled by it',
+    summary: 'Check a proof, ticket, BIB, booking or bus sign; a pending ride is settled by it',
     access: OPERATOR_ROLES,
     audited: false,
     body: z.object({ qr: QrText }),
@@ -100,7 +100,13 @@ export const boardingEndpoints = {
     summary: "Board the holder of a ticket's QR at this validator",
     access: STAFF,
     idempotent: true,
-    body: z.object({ ticketId: Id, validator: QrText.describe('Its QR text or short code') }),
+    body: z.object({
+      ticketId: Id,
+      validator: QrText.describe('Its QR text or short code'),
+      seenTripId: Id.optional().describe(
+        'The ride under way that the check showed, to take another on its route',
+      ),
+    }),
     reply: CheckResult,
   },
   listRiderTrips: {

@@ -12,6 +12,11 @@ export const Scan = z
     qr: QrText.describe("The validator's QR text or its short code"),
     companions: z.int().min(0).max(MAX_COMPANIONS).default(0),
     payFare: z.boolean().default(false).describe('Pay even though a day ticket runs on another phone'),
+    expectedFareIdr: z
+      .int()
+      .min(0)
+      .optional()
+      .describe('The fare shown; a higher one is refused as price_changed, unless the scan is queued'),
     scannedAt: InstantInput.optional(),
     signature: z.string().max(64).optional().describe('From signScan; goes with scannedAt'),
   })
@@ -29,6 +34,7 @@ export const Trip = z.object({
   validatorLabel: z.string(),
   routeCode: z.string(),
   status: z.enum(['paid', 'owed', 'refunded']),
+  writtenOff: z.boolean().default(false).describe('It was refunded while owed, so no money went back'),
   source: z.enum(['balance', 'ticket']),
   basis: z
     .enum(['day_ticket', 'transfer', 'ticket', 'fare', 'concession', 'cap'])
@@ -70,6 +76,7 @@ const Shortfall = z.object({
   networkCode: NetworkCode,
   fareIdr: z.int(),
   amountIdr: z.int(),
+  owedIdr: z.int().optional().describe('The part of the amount that would go to owed rides'),
   moveFromNetworkCode: NetworkCode.nullable().describe('Set if the other balance would cover it'),
 });
 
@@ -101,17 +108,21 @@ export const CheckResult = z.looseObject({
   subject: z.string().describe('proof, ticket, validator, bib, booking or unknown'),
   verdict: z
     .string()
-    .describe('boarded, not_boarded, expired or not_valid; a BIB and a booking have their own'),
+    .describe(
+      'boarded, under_way, not_boarded, expired, not_valid or not_checked; a BIB and a booking have their own',
+    ),
   reason: z
     .string()
     .nullable()
     .describe(
       'not_ours, forged, old_picture, ride_over, refunded, fare_owed, not_settled, ticket_only, ' +
-        'not_started, no_rides_left or ticket_expired',
+        'ticket_in_use, not_started, no_rides_left, ticket_expired, sign_only, sign_revoked, ' +
+        'route_suspended, unknown_sign, caps_lock or bib_number',
     ),
   riders: z.int().optional(),
   trip: Trip.optional(),
   concession: z.string().optional().describe('The card to ask for'),
   ticket: Ticket.optional(),
   canTakeRide: z.boolean().optional(),
+  sign: z.object({ qr: z.string(), routeCode: z.string(), label: z.string() }).optional(),
 });

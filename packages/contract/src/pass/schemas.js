@@ -10,6 +10,7 @@ export const PassAccount = z.object({
   networkId: z.string(),
   networkCode: NetworkCode,
   balanceIdr: z.int(),
+  owedIdr: z.int().default(0).describe('For offline rides on this network'),
   updatedAt: Instant,
 });
 

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { api } from '../../api/client.js';
 import { Page, Panel, Row, say } from '../../kit/index.js';
+import { RIDE_VERDICTS } from './rideWording.js';
 import { useThisBus, useThisGate } from './served.js';
 import { verdictOfSubject } from './subjects.js';
 import { ThisDesk } from './ThisDesk.jsx';
@@ -22,8 +23,7 @@ function NoAnswer({ error, onRetry, onNext }) {
     messages[language].refusals[error.code] ?? messages[language].refusals.server_error;
   return (
     <Verdict
-      tone="info"
-      headline={{ id: 'Belum diperiksa', en: 'Not checked' }}
+      {...RIDE_VERDICTS.not_checked}
       reason={{ id: wordedIn('id'), en: wordedIn('en') }}
       onNext={onNext}
     >

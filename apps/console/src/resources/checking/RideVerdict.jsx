@@ -4,10 +4,11 @@ import { CONCESSION_CARDS, headCount, otherRoute, RIDE_REASONS, RIDE_VERDICTS } 
 import { useThisBus } from './served.js';
 import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
-const tripFacts = (trip) => ({
+const tripFacts = (trip, ticket) => ({
   'Rute · Route': `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`,
   Bus: trip.validatorLabel,
   'Naik · Boarded': dateTime(trip.boardedAt, trip.networkCode),
+  'Sisa · Rides left': ticket?.ridesLeft,
 });
 
 function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUntil }) {
@@ -19,7 +20,7 @@ function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUnti
   };
 }
 
-function TakeRide({ ticket, onResult }) {
+function TakeRide({ ticket, seenTrip, onResult }) {
   const [bus, setBus] = useThisBus();
   function finish(result, { validator }) {
     setBus({
@@ -32,9 +33,9 @@ function TakeRide({ ticket, onResult }) {
   return (
     <Command
       endpoint="takeRideFromTicket"
-      input={{ ticketId: ticket.id }}
+      input={{ ticketId: ticket.id, seenTripId: seenTrip?.id }}
       defaults={{ validator: bus?.code }}
-      label="Pakai tiket · Take the ride"
+      label={seenTrip ? 'Pakai lagi · Take another' : 'Pakai tiket · Take the ride'}
       action="Pakai · Take"
       button={VERDICT_BUTTON}
       confirm={({ validator }) => {
@@ -75,10 +76,11 @@ export function RideVerdict({ result, onResult, onNext }) {
     <Verdict
       {...answer}
       figure={verdict === 'boarded' && !isOtherRoute && headCount(riders)}
-      facts={trip ? tripFacts(trip) : ticket && ticketFacts(ticket)}
+      facts={trip ? tripFacts(trip, ticket) : ticket && ticketFacts(ticket)}
+      isDense={verdict === 'under_way'}
       onNext={onNext}
     >
-      {canTakeRide && <TakeRide ticket={ticket} onResult={onResult} />}
+      {canTakeRide && <TakeRide ticket={ticket} seenTrip={trip} onResult={onResult} />}
     </Verdict>
   );
 }

@@ -1,26 +1,27 @@
-import { readValidatorQr } from '@bus-ticket-running/contract';
 import { Button } from '@mui/material';
 import { mayCall } from '../../api/session.js';
+import { RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
 import { useThisBus } from './served.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
+const IN_USE = { tone: 'info', headline: { id: 'Kode bus', en: 'Bus code' } };
+
 /** A bus's own sign. It proves nothing about a rider, but tells this phone which bus it is on. */
-export function ValidatorVerdict({ qr, onNext }) {
+export function ValidatorVerdict({ result: { reason, sign }, onNext }) {
   const [, setBus] = useThisBus();
-  const sign = readValidatorQr(qr);
+  const isInUse = reason === 'sign_only';
   function choose() {
-    setBus({ code: qr, name: `${sign.routeCode} · ${sign.label}`, routeCode: sign.routeCode });
+    setBus({ code: sign.qr, name: `${sign.routeCode} · ${sign.label}`, routeCode: sign.routeCode });
     onNext();
   }
   return (
     <Verdict
-      tone="info"
-      headline={{ id: 'Kode bus', en: 'Bus code' }}
-      reason={{ id: 'Ini bukan bukti naik.', en: 'This is not proof of boarding.' }}
+      {...(isInUse ? IN_USE : RIDE_VERDICTS.not_valid)}
+      reason={RIDE_REASONS[reason]}
       facts={sign && { 'Rute · Route': sign.routeCode, Bus: sign.label }}
       onNext={onNext}
     >
-      {sign && mayCall('takeRideFromTicket') && (
+      {isInUse && mayCall('takeRideFromTicket') && (
         <Button {...VERDICT_BUTTON} onClick={choose}>
           Ini bus saya · My bus
         </Button>

@@ -8,11 +8,10 @@ import {
   Noted,
   Page,
   PagedTable,
-  StatusPill,
   useFilters,
 } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
-import { describeBasis, describeRefund, describeRoute } from '../riders/trips.jsx';
+import { describeBasis, describeRefund, describeRoute, TripStatus } from '../riders/trips.jsx';
 
 const STATUSES = { open: 'Open', answered: 'Answered', refunded: 'Refunded' };
 
@@ -37,15 +36,14 @@ const columns = [
     numeric: true,
     render: ({ trip }) => <Noted note={describeBasis(trip)}>{idr(trip.fareIdr)}</Noted>,
   },
+  { label: 'Trip', render: ({ trip }) => <TripStatus trip={trip} /> },
 ];
-const answerColumn = {
-  label: 'Answer',
-  render: (problem) => (
-    <Noted note={problem.reply}>
-      <StatusPill status={problem.status} />
-    </Noted>
-  ),
-};
+const answerColumn = { label: 'Answer', render: (problem) => problem.reply };
+
+const describeNoRefund = ({ status }) =>
+  status === 'refunded'
+    ? 'The ride was already undone, so nothing more is refunded.'
+    : 'Nothing is refunded.';
 
 const answerButton = ({ id, kind, trip }) => (
   <Command
@@ -55,7 +53,7 @@ const answerButton = ({ id, kind, trip }) => (
     title={`${asLabel(kind)} on ${describeRoute(trip)}`}
     action="Send answer"
     confirm={({ reply, refund }) =>
-      `${refund ? describeRefund(trip) : 'Nothing is refunded.'} The rider will read: “${reply}”`
+      `${refund ? describeRefund(trip) : describeNoRefund(trip)} The rider will read: “${reply}”`
     }
     done="Answer sent"
   >

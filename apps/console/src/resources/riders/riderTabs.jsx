@@ -23,7 +23,7 @@ import {
   useFilters,
 } from '../../kit/index.js';
 import { PaymentTable } from '../payments/PaymentTable.jsx';
-import { RefundTrip, tripColumns } from './trips.jsx';
+import { RefundTrip, tripColumns, TripStatus } from './trips.jsx';
 
 const ENTRY_NAMES = {
   top_up: 'Top-up',
@@ -168,7 +168,7 @@ const Tickets = ({ userId }) => (
 const riderTripColumns = [
   ...tripColumns,
   { label: 'Points', numeric: true, render: (trip) => trip.pointsEarned },
-  { label: 'Status', render: (trip) => <StatusPill status={trip.status} /> },
+  { label: 'Status', render: (trip) => <TripStatus trip={trip} /> },
 ];
 
 const Trips = ({ userId }) => (

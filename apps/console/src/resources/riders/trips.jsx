@@ -1,9 +1,19 @@
-import { Command, counted, dateTime, idr, NETWORK_NAMES, Noted, ReasonInput } from '../../kit/index.js';
+import { tripOutcome } from '@bus-ticket-running/rules';
+import {
+  Command,
+  counted,
+  dateTime,
+  idr,
+  NETWORK_NAMES,
+  Noted,
+  ReasonInput,
+  StatusPill,
+} from '../../kit/index.js';
 
 // How a trip reads wherever the console lists one.
 
 const BASIS_NAMES = {
-  day_ticket: 'Day ticket',
+  day_ticket: 'Unlimited ticket',
   transfer: 'Free transfer',
   ticket: 'Ticket',
   fare: 'Full fare',
@@ -17,6 +27,12 @@ export const describeBasis = (trip) =>
   [BASIS_NAMES[trip.basis], trip.companions > 0 && counted(trip.companions, 'companion')]
     .filter(Boolean)
     .join(' + ');
+
+const OUTCOME_NAMES = { written_off: 'Written off', returned: 'Back on ticket', cancelled: 'Cancelled' };
+
+export const TripStatus = ({ trip }) => (
+  <StatusPill status={trip.status} label={OUTCOME_NAMES[tripOutcome(trip)]} />
+);
 
 export const tripColumns = [
   { label: 'Route', render: (trip) => <Noted note={trip.validatorLabel}>{describeRoute(trip)}</Noted> },
@@ -33,11 +49,11 @@ export function describeRefund(trip) {
   return (
     [
       trip.fareIdr > 0 && `${idr(trip.fareIdr)} goes back to the ${NETWORK_NAMES[trip.networkCode]} balance.`,
-      trip.source === 'ticket' && 'The ride goes back onto its ticket.',
+      trip.basis === 'ticket' && 'The ride goes back onto its ticket.',
       trip.pointsEarned > 0 && `Its ${trip.pointsEarned} points are taken back.`,
     ]
       .filter(Boolean)
-      .join(' ') || 'The ride cost and earned nothing, so it is only marked as refunded.'
+      .join(' ') || 'The ride cost and earned nothing, so it is only marked as cancelled.'
   );
 }
 

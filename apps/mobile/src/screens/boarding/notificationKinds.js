@@ -6,7 +6,13 @@ export const boardingKinds = {
   trip_refunded: {
     icon: 'arrow-undo-outline',
     tone: 'info',
-    words: ({ amountIdr }) => (amountIdr > 0 ? 'boarding.inbox.refunded' : 'boarding.inbox.cancelled'),
+    words: ({ amountIdr, outcome = amountIdr > 0 ? 'refunded' : 'cancelled' }) => `boarding.inbox.${outcome}`,
+    target,
+  },
+  ride_taken: {
+    icon: 'ticket-outline',
+    tone: 'accent',
+    words: ({ basis }) => (basis === 'ticket' ? 'boarding.inbox.taken' : 'boarding.inbox.takenFree'),
     target,
   },
   problem_answered: { icon: 'chatbubble-outline', tone: 'info', words: 'boarding.inbox.answered', target },

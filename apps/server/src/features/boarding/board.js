@@ -6,7 +6,7 @@ import { Refusal } from '../../platform/refusal.js';
 import { recordContact } from '../account/index.js';
 import { openWallets, saveWallets } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
-import { RideBook, scanResult } from './rideBook.js';
+import { TripWriter, scanResult } from './tripWriter.js';
 import { loadPasses } from './snapshot.js';
 
 // Nearly every scan is this fresh, so its pass can be read before its time has been judged.
@@ -30,7 +30,7 @@ export function whyNotBoardable(validator, { at, queued }) {
   return wasRevoked || (!validator.inService && !queued) ? 'validator_revoked' : null;
 }
 
-function answerScan(scan, { validator, networks, wallet, pass, book }) {
+function answerScan(scan, { validator, networks, wallet, pass, writer }) {
   const whyNot = scan.at === null ? 'forged_scan' : whyNotBoardable(validator, scan);
   if (whyNot) return new Refusal(whyNot);
 
@@ -47,17 +47,20 @@ function answerScan(scan, { validator, networks, wallet, pass, book }) {
       companions,
       // A queued rider is already on the bus and cannot be asked.
       payFare: scan.payFare || queued,
+      expectedFareIdr: queued ? undefined : scan.expectedFareIdr,
     },
   );
   const { status, ride, shortfall } = decision;
   if (status === 'fare_not_set') return new Refusal(status);
   if (status === 'ticket_on_other_phone')
     return new Refusal(status, { details: { ticketId: decision.ticket.id } });
+  if (status === 'price_changed')
+    return new Refusal(status, { details: { priceIdr: ride.fareIdr, networkCode } });
 
   const hasRidden = status === 'ok' || (status === 'top_up_needed' && queued);
   const ticket = pass.tickets.find((candidate) => candidate.id === ride?.ticketId);
   const recorded = hasRidden
-    ? book.record({ wallet, validator, ride, ticket, deviceId, at, isOwed: status !== 'ok' })
+    ? writer.record({ wallet, validator, ride, ticket, deviceId, at, isOwed: status !== 'ok' })
     : { trip: decision.trip };
   return scanResult(wallet, networkCode, { status, shortfall, ...recorded });
 }
@@ -88,12 +91,12 @@ async function boardRiders(work, requests, { validatorOf, networks, wallets, ...
   const passOf =
     earliest < now - USUAL_AGE_MS ? await loadPasses(db, scans.map(riderOf), earliest) : loaded.passOf;
 
-  const book = new RideBook();
+  const writer = new TripWriter();
   const answers = scans.map((scan) => {
     const [wallet, pass] = [wallets.get(riderOf(scan)), passOf(riderOf(scan))];
-    return answerScan(scan, { validator: validatorOf.get(scan.qr), networks, wallet, pass, book });
+    return answerScan(scan, { validator: validatorOf.get(scan.qr), networks, wallet, pass, writer });
   });
-  await book.save(work);
+  await writer.save(work);
   await saveWallets(work, wallets);
   await recordContact(
     work,
@@ -102,6 +105,10 @@ async function boardRiders(work, requests, { validatorOf, networks, wallets, ...
   return answers;
 }
 
+/** An answer that took nothing, and left it to the rider whether to go on. */
+const isQuestion = ({ status, trip, code }) =>
+  (status === 'top_up_needed' && !trip) || code === 'price_changed' || code === 'ticket_on_other_phone';
+
 /** Gives `board({intent, caller, …scan})`. */
 export const createScanner = ({ transact }) =>
   answerInBatches(transact, {
@@ -109,6 +116,6 @@ export const createScanner = ({ transact }) =>
     handle: boardRiders,
     // Riders share no lock, so batches side by side use more of the database's cores.
     lanes: 4,
-    // "Top up needed" never reached the phone, which let its rider board: now there is a ride to account for.
-    isReopened: (scan, first) => scan.queued && first.status === 'top_up_needed' && !first.trip,
+    // The question never reached the phone, which let its rider board: now there is a ride to account for.
+    isReopened: (scan, first) => scan.queued && isQuestion(first),
   });

@@ -3,7 +3,7 @@ import { updateMany } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { withWallet } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
-import { RideBook, scanResult } from './rideBook.js';
+import { TripWriter, scanResult } from './tripWriter.js';
 import { findRecentTrips, findTrip } from './trips.js';
 
 export const addCompanions = (work, { id, count, expectedFareIdr }) =>
@@ -29,9 +29,9 @@ export const addCompanions = (work, { id, count, expectedFareIdr }) =>
       paidCompanions: trip.paidCompanions + paidCompanions,
       fareIdr: trip.fareIdr + fareIdr,
     };
-    const book = new RideBook();
-    book.charge(wallet, trip, fareIdr);
-    await Promise.all([updateMany(work.db, 'trips', [grown]), book.save(work)]);
+    const writer = new TripWriter();
+    writer.charge(wallet, trip, fareIdr);
+    await Promise.all([updateMany(work.db, 'trips', [grown]), writer.save(work)]);
     work.announce(wallet.userId, 'pass');
     return scanResult(wallet, networkCode, { status: 'ok', trip: { ...trip, ...grown } });
   });

@@ -1,15 +1,17 @@
-import { QR_KINDS, STAFF } from '@bus-ticket-running/contract';
+import { OPERATOR_ROLES, QR_KINDS, STAFF } from '@bus-ticket-running/contract';
 import { batched, transactional } from '../../platform/http/index.js';
 import { createScanner } from './board.js';
 import { boardingChecks } from './books.js';
-import { checkProof, checkTicket, takeRideFromTicket } from './checks.js';
 import { addCompanions } from './companions.js';
 import { getTrip, listOwedRides, listTrips } from './history.js';
 import { eraseTripProblems, exportTrips } from './personalData.js';
 import { answerProblem, listProblems, reportProblem } from './problems.js';
+import { checkProof } from './proofChecks.js';
 import { refundTrip } from './refunds.js';
 import { getRidership } from './ridership.js';
+import { checkSign } from './signChecks.js';
 import { getBoardingSnapshot } from './snapshot.js';
+import { checkTicket, takeRideFromTicket } from './ticketChecks.js';
 
 export { collectOwedRides } from './owed.js';
 
@@ -36,6 +38,7 @@ export function boardingFeature(platform) {
       [QR_KINDS.proof]: proofChecker,
       [QR_KINDS.pendingProof]: proofChecker,
       [QR_KINDS.ticket]: { access: STAFF, check: checkTicket },
+      [QR_KINDS.validator]: { access: OPERATOR_ROLES, check: checkSign },
     },
     bookChecks: boardingChecks,
     eraseUser: eraseTripProblems,

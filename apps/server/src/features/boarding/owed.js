@@ -1,4 +1,4 @@
-import { findShortfall, pointsForRide } from '@bus-ticket-running/rules';
+import { balanceOn, otherNetwork, pointsForRide } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
 import { notify } from '../inbox/index.js';
 import { loadNetworks } from '../networks/index.js';
@@ -17,14 +17,9 @@ export async function collectOwedRides(work, wallet) {
   for (const trip of owed) {
     const { id, networkCode, fareIdr } = trip;
     if (wallet.totalIdr < fareIdr) continue;
-    const shortfall = findShortfall(wallet.accounts, networkCode, fareIdr);
-    if (shortfall) {
-      wallet.move({
-        fromNetworkCode: shortfall.moveFromNetworkCode,
-        toNetworkCode: networkCode,
-        amountIdr: shortfall.amountIdr,
-      });
-    }
+    const amountIdr = fareIdr - balanceOn(wallet.accounts, networkCode);
+    if (amountIdr > 0)
+      wallet.move({ fromNetworkCode: otherNetwork(networkCode), toNetworkCode: networkCode, amountIdr });
     const at = Date.parse(trip.boardedAt);
     const pointsEarned = pointsForRide(
       trip,

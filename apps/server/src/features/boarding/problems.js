@@ -49,10 +49,11 @@ export async function answerProblem(work, { id, reply, refund }) {
   const { status, trip } = await getProblem(work.db, id);
   if (status !== 'open') throw new Refusal('already_answered');
 
-  if (refund && trip.status !== 'refunded') await refundTrip(work, { id: trip.id, reason: reply });
+  const wasRefunded = trip.status === 'refunded';
+  if (refund && !wasRefunded) await refundTrip(work, { id: trip.id, reason: reply });
   await work.db
     .updateTable('tripProblems')
-    .set({ status: refund ? 'refunded' : 'answered', reply, answeredAt: toIso(work.now) })
+    .set({ status: refund || wasRefunded ? 'refunded' : 'answered', reply, answeredAt: toIso(work.now) })
     .where('id', '=', id)
     .execute();
   await notify(work, [tripMessage(trip, 'problem_answered', { reply })]);

@@ -1,3 +1,4 @@
+import { tripOutcome } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { notify } from '../inbox/index.js';
@@ -12,13 +13,21 @@ export async function refundTrip(work, { id, reason }) {
     const { status, networkCode, fareIdr, routeCode, ticketId } = trip;
     if (status === 'refunded') throw new Refusal('already_refunded');
 
-    if (status === 'owed') wallet.changeDebt(networkCode, -fareIdr);
+    const undone = { id, status: 'refunded', writtenOff: status === 'owed' };
+    if (undone.writtenOff) wallet.changeDebt(networkCode, -fareIdr);
     else wallet.post({ networkCode, kind: 'fare_refund', deltaIdr: fareIdr, refId: id, note: routeCode });
     wallet.takeBack(trip.pointsEarned, id);
     if (ticketId) await returnTicketRide(work.db, ticketId);
-    await updateMany(work.db, 'trips', [{ id, status: 'refunded' }]);
+    await updateMany(work.db, 'trips', [undone]);
+    await work.db
+      .updateTable('tripProblems')
+      .set({ status: 'refunded' })
+      .where('tripId', '=', id)
+      .where('status', '=', 'answered')
+      .execute();
+    const outcome = tripOutcome({ ...trip, ...undone });
     await notify(work, [
-      tripMessage(trip, 'trip_refunded', { reason, amountIdr: status === 'owed' ? 0 : fareIdr }),
+      tripMessage(trip, 'trip_refunded', { reason, outcome, amountIdr: undone.writtenOff ? 0 : fareIdr }),
     ]);
     work.announce(userId, 'pass');
   });

@@ -4,7 +4,7 @@ import { recordContact } from '../account/index.js';
 import { findAccounts } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
 import { findConcessions, findLiveTickets, presentTicket } from '../pass/index.js';
-import { findRecentTrips } from './trips.js';
+import { findRecentTrips, latestFirst } from './trips.js';
 
 /** Gives a function from each of these riders to what, besides their balance, decides a scan from `at` on. */
 export async function loadPasses(db, userIds, at) {
@@ -36,7 +36,7 @@ export async function getBoardingSnapshot(call) {
     owedIdr: sumOf(accounts, (account) => account.owedIdr),
     concession,
     tickets: tickets.map((ticket) => presentTicket(call, ticket)),
-    trips: trips.toSorted((a, b) => Date.parse(b.boardedAt) - Date.parse(a.boardedAt)),
+    trips: latestFirst(trips),
     networks: [...networks.values()],
     takenAt: toIso(call.now),
   };

@@ -20,6 +20,9 @@ const selectSince = compiledOnce((db, userIds, since) =>
 /** Every trip that can bear on a scan made at or after `at`. */
 export const findRecentTrips = (db, userIds, at) => selectSince(db, userIds, toIso(at - BOARDING_MEMORY_MS));
 
+export const latestFirst = (rows) =>
+  rows.toSorted((a, b) => Date.parse(b.boardedAt) - Date.parse(a.boardedAt));
+
 /** The inbox message that tells a rider something about one trip. */
 export const tripMessage = ({ id, userId, networkCode, routeCode, fareIdr }, kind, more) => ({
   userId,

@@ -12,6 +12,11 @@ async function nextBus({ server }) {
   return (await server.validators('jogja_bus'))[0].qr;
 }
 
+async function busOnNewRoute({ server, owner }) {
+  const ridden = (await owner.getBoardingSnapshot()).trips.map(({ routeCode }) => routeCode);
+  return (await server.validators('jogja_bus')).find(({ routeCode }) => !ridden.includes(routeCode)).qr;
+}
+
 export const boardingRows = {
   scan: [SIGNED_IN, async ({ server }) => ({ qr: (await server.validators('bali_bus'))[1].qr })],
   getBoardingSnapshot: [SIGNED_IN],
@@ -29,7 +34,7 @@ export const boardingRows = {
   ],
   takeRideFromTicket: [
     STAFF,
-    async (scene) => ({ ticketId: scene.made.ticket.id, validator: await nextBus(scene) }),
+    async (scene) => ({ ticketId: scene.made.ticket.id, validator: await busOnNewRoute(scene) }),
   ],
   listRiderTrips: [ADMIN, theOwner()],
   refundTrip: [ADMIN, byId(aTrip, { reason })],

@@ -241,6 +241,19 @@ export default {
       body: '{{amount}} for route {{routeCode}} is back in your {{network}} balance.',
     },
     cancelled: { title: 'Ride cancelled', body: 'Your ride on route {{routeCode}} now costs you nothing.' },
+    written_off: {
+      title: 'Owed ride written off',
+      body: 'You owe nothing for your ride on route {{routeCode}}.',
+    },
+    returned: { title: 'Ride returned', body: 'Your ride on route {{routeCode}} went back onto its ticket.' },
+    taken: {
+      title: 'Staff took a ride from your ticket',
+      body: 'One ride on route {{routeCode}} came off {{name}}. If this was not you, report it on the trip.',
+    },
+    takenFree: {
+      title: 'Staff boarded you with your ticket',
+      body: '{{name}} was shown on route {{routeCode}}, at no charge. If this was not you, report it on the trip.',
+    },
     answered: { title: 'Your report was answered', body: 'Route {{routeCode}}: {{reply}}' },
   },
 };

@@ -50,7 +50,9 @@ export default {
   validator_revoked: 'This code is out of use. Ask the crew for the current one.',
   forged_scan: 'This scan was not made by this phone.',
   fare_not_set: 'This route has no fare yet. Please tell the crew.',
-  ticket_on_other_phone: 'Your day ticket is on another phone.',
+  ticket_on_other_phone: 'Your ticket is on another phone.',
+  ride_under_way:
+    'This ticket’s holder has already boarded this route, so no ride was taken. Ask for the moving proof in the app.',
   ticket_not_usable: 'This ticket does not cover a ride on this bus now.',
   ride_over: 'This ride is over. Scan again to board.',
   too_many_companions: 'A ride takes up to 5 companions.',

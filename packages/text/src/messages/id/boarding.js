@@ -251,6 +251,22 @@ export default {
       title: 'Perjalanan dibatalkan',
       body: 'Perjalanan Anda di rute {{routeCode}} tidak jadi ditagih.',
     },
+    written_off: {
+      title: 'Tagihan ongkos dihapus',
+      body: 'Ongkos rute {{routeCode}} tidak perlu Anda bayar.',
+    },
+    returned: {
+      title: 'Jatah tiket dikembalikan',
+      body: 'Jatah untuk perjalanan di rute {{routeCode}} sudah kembali ke tiketnya.',
+    },
+    taken: {
+      title: 'Petugas memakai tiket Anda',
+      body: 'Satu jatah {{name}} terpakai di rute {{routeCode}}. Kalau bukan Anda, laporkan dari perjalanan itu.',
+    },
+    takenFree: {
+      title: 'Petugas mencatat Anda naik',
+      body: '{{name}} ditunjukkan di rute {{routeCode}}, tanpa ongkos. Kalau bukan Anda, laporkan dari perjalanan itu.',
+    },
     answered: { title: 'Laporan Anda sudah dijawab', body: 'Rute {{routeCode}}: {{reply}}' },
   },
 };

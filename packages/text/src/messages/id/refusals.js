@@ -51,7 +51,9 @@ export default {
   validator_revoked: 'Kode ini sudah tidak berlaku. Tanyakan kode terbaru kepada petugas.',
   forged_scan: 'Pindaian ini tidak berasal dari HP ini.',
   fare_not_set: 'Rute ini belum punya tarif. Mohon beri tahu petugas.',
-  ticket_on_other_phone: 'Tiket harian Anda ada di HP lain.',
+  ticket_on_other_phone: 'Tiket Anda ada di HP lain.',
+  ride_under_way:
+    'Pemilik tiket ini sudah tercatat naik di rute ini, jadi tiket tidak dipakai lagi. Minta bukti yang bergerak di aplikasi.',
   ticket_not_usable: 'Tiket ini tidak berlaku untuk bus ini sekarang.',
   ride_over: 'Perjalanan ini sudah selesai. Pindai lagi untuk naik.',
   too_many_companions: 'Satu perjalanan maksimal 5 pendamping.',

@@ -15,12 +15,12 @@ export const scanResult = (wallet, networkCode, outcome) => ({
 });
 
 /** Collects the rides of one transaction, so that they are written together. */
-export class RideBook {
+export class TripWriter {
   #trips = [];
   #ticketRides = [];
   #messages = [];
 
-  /** Books a decided ride and charges it, or leaves it owed. Gives its `trip`, and its `ticket` after it. */
+  /** Records a decided ride and charges it, or leaves it owed. Gives its `trip`, and its `ticket` after it. */
   record({ wallet, validator, ride, ticket, deviceId, at, isOwed }) {
     const { networkCode } = validator;
     const trip = {
