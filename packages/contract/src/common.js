@@ -1,4 +1,10 @@
-import { MAX_TOP_UP_IDR, MIN_TOP_UP_IDR, NETWORK_CODES, parseIdr } from '@bus-ticket-running/rules';
+import {
+  MAX_TOP_UP_IDR,
+  MIN_TOP_UP_IDR,
+  NETWORK_CODES,
+  parseIdr,
+  parseWholeNumber,
+} from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { MAX_PAGE_SIZE } from './limits.js';
 
@@ -37,23 +43,30 @@ export const MonthInput = z
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const isStorable = (text) => !/[\0\p{Cs}]/u.test(text);
 
-/** Trimmed text that a person typed. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Trimmed text that a person typed. Where some is needed, invisible characters alone will not do. */
 export const typedText = (min, max) =>
   z
     .string('required')
     .trim()
     .min(min, min === 1 ? 'required' : 'too_short')
     .max(max, 'too_long')
-    .refine(isStorable, 'characters');
+    .refine(isStorable, 'characters')
+    .refine((text) => min === 0 || VISIBLE.test(text), 'required');
 
 /** May be left out; null or a blank field means none. */
 export const blankable = (schema) =>
   z.preprocess((value) => (value === '' ? null : value), schema.nullable()).optional();
 
-/** Only operators type these, so the problem is a sentence in their English, which can give the range. */
+/**
+ * A number, or one as typed: `4000`, `4.000` and `4,000` are the same. Only operators type these, so the
+ * problem is a sentence in their English, which can give the range.
+ */
 export function wholeNumber(min, max) {
   const error = `Enter a whole number from ${min} to ${max}.`;
-  return z.int(error).min(min, error).max(max, error);
+  const read = (value) => (typeof value === 'string' ? parseWholeNumber(value) : value);
+  return z.preprocess(read, z.int(error).min(min, error).max(max, error));
 }
 
 /** Whole rupiah, as a number or as typed: `50000`, `50.000`, `50,000` and `Rp 50000` are the same. */

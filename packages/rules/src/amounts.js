@@ -1,15 +1,20 @@
 export const MIN_TOP_UP_IDR = 10_000;
 export const MAX_TOP_UP_IDR = 1_000_000;
 
-// Rupiah has no cents in use, so a mark before three digits groups thousands; ",00" and ",-" add nothing.
-const TYPED_RUPIAH =
-  /^(?:rp\.?|idr)?\s*(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)(?:[.,](?:00?|-))?\s*(?:idr)?$/i;
+// A mark before three digits groups thousands, in either language; ",00" and ",-" add nothing.
+const TYPED_WHOLE = /^([-−+]?)\s*(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\3\d{3})*)(?:[.,](?:00?|-))?$/;
+const TYPED_RUPIAH = /^(?:rp\.?|idr)?\s*(\d.*?)(?:idr)?$/i;
 
-/** Whole rupiah from an amount as people type it, or null where it could mean something else. */
-export function parseIdr(typed) {
-  const digits = TYPED_RUPIAH.exec(typed.trim())?.[1].replace(/\D/g, '');
-  return digits && Number.isSafeInteger(Number(digits)) ? Number(digits) : null;
+/** A whole number as people type it, such as `4.000` or `4,000`, or null where it could mean something else. */
+export function parseWholeNumber(typed) {
+  const [, sign, digits] = TYPED_WHOLE.exec(typed.trim()) ?? [];
+  const size = Number(digits?.replace(/\D/g, ''));
+  if (!Number.isSafeInteger(size)) return null;
+  return sign && sign !== '+' ? 0 - size : size;
 }
+
+/** Whole rupiah, with or without the currency's name, or null. */
+export const parseIdr = (typed) => parseWholeNumber(TYPED_RUPIAH.exec(typed.trim())?.[1] ?? '');
 
 export const sumOf = (items, amountOf) => items.reduce((total, item) => total + amountOf(item), 0);
 

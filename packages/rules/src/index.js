@@ -5,6 +5,7 @@ export * from './explore/index.js';
 export * from './fares.js';
 export * from './geo.js';
 export * from './levels.js';
+export * from './names.js';
 export * from './networks.js';
 export * from './payments.js';
 export * from './proof.js';

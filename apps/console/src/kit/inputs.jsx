@@ -10,6 +10,15 @@ export const toChoices = (names) => Object.entries(names).map(([id, name]) => ({
 /** Codes as choices, each named by `asLabel`. */
 export const labelledChoices = (codes) => codes.map((id) => ({ id, name: asLabel(id) }));
 
+/** Kept as typed for the contract to read, since a browser's number field takes `4.000` for 4. */
+export const WholeNumberInput = ({ signed, ...props }) => (
+  <TextInput
+    autoComplete="off"
+    slotProps={{ htmlInput: { inputMode: signed ? 'text' : 'numeric' } }}
+    {...props}
+  />
+);
+
 /** Rupiah as typed; the contract reads `50.000`, `50,000` and `50000` alike. */
 export const RupiahInput = (props) => (
   <TextInput

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { Email, NewPassword } from '@bus-ticket-running/contract';
+import { Email, NewPassword, wholeNumber } from '@bus-ticket-running/contract';
 import { messages } from '@bus-ticket-running/text';
 import { z } from 'zod';
 import { StartupError } from './startupError.js';
@@ -8,7 +8,6 @@ const MIN_KEY_BYTES = 24;
 
 export const isLoopbackUrl = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
-const wholeNumber = (min, max) => z.coerce.number().int().min(min).max(max);
 const listOf = (Item) =>
   z
     .string()

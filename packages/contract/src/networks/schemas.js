@@ -8,7 +8,7 @@ export const FareAmount = rupiah({ max: 1_000_000 });
 /** Null turns a setting off. */
 export const NetworkSettings = z.object({
   name: typedText(2, 60),
-  transferMinutes: z.int('number').min(1, 'number').max(MAX_TRANSFER_MINUTES, 'transfer_range').nullable(),
+  transferMinutes: wholeNumber(1, MAX_TRANSFER_MINUTES).nullable(),
   dailyCapIdr: rupiah({ min: 1 }).nullable(),
   studentFareIdr: FareAmount.nullable(),
   seniorFareIdr: FareAmount.nullable(),

@@ -1,5 +1,5 @@
-import { NumberInput, TextInput } from 'react-admin';
-import { Command, count, RupiahInput, SalePill, Section, Table } from '../../kit/index.js';
+import { TextInput } from 'react-admin';
+import { Command, count, RupiahInput, SalePill, Section, Table, WholeNumberInput } from '../../kit/index.js';
 import { describePrices } from './attractionWording.js';
 
 const columns = [
@@ -17,8 +17,12 @@ const OfferInputs = () => (
       label="Price"
       helperText="For one person. Empty if it is only for points."
     />
-    <NumberInput source="pricePoints" label="Price in points" helperText="Empty if it is only for money." />
-    <NumberInput source="dailyQuota" label="People a day" />
+    <WholeNumberInput
+      source="pricePoints"
+      label="Price in points"
+      helperText="Empty if it is only for money."
+    />
+    <WholeNumberInput source="dailyQuota" label="People a day" />
   </>
 );
 

@@ -1,5 +1,5 @@
 import { BADGE_ICONS } from '@bus-ticket-running/contract';
-import { BooleanInput, NumberInput, SelectInput, TextInput } from 'react-admin';
+import { BooleanInput, SelectInput, TextInput } from 'react-admin';
 import { useRead } from '../../api/reads.js';
 import {
   asLabel,
@@ -13,6 +13,7 @@ import {
   PublishedPill,
   Table,
   toChoices,
+  WholeNumberInput,
 } from '../../kit/index.js';
 
 const CATCH_UP_POLL_MS = 2000;
@@ -54,7 +55,7 @@ const BadgeCommand = (props) => (
       choices={toChoices(MEASURE_NAMES)}
       translateChoice={false}
     />
-    <NumberInput source="threshold" label="Threshold" helperText="The badge is earned at this figure." />
+    <WholeNumberInput source="threshold" label="Threshold" helperText="The badge is earned at this figure." />
     <SelectInput source="icon" label="Icon" choices={labelledChoices(BADGE_ICONS)} translateChoice={false} />
     <BooleanInput source="published" label="Published" helperText={false} />
   </Command>

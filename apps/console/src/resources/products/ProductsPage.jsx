@@ -1,4 +1,4 @@
-import { FormDataConsumer, NumberInput, TextInput } from 'react-admin';
+import { FormDataConsumer, TextInput } from 'react-admin';
 import {
   ChoiceInput,
   Command,
@@ -13,6 +13,7 @@ import {
   SalePill,
   TextLink,
   useNetworkFilters,
+  WholeNumberInput,
 } from '../../kit/index.js';
 import { describePayOff, describeRides, describeValidity, PRODUCT_TYPES } from './productWording.js';
 
@@ -51,9 +52,9 @@ function AddProduct({ networkCode }) {
       <TextInput source="name" label="Name" autoFocus />
       <ChoiceInput source="type" label="Type" choices={PRODUCT_TYPES} />
       <FormDataConsumer>
-        {({ formData }) => formData.type === 'multi' && <NumberInput source="rides" label="Rides" />}
+        {({ formData }) => formData.type === 'multi' && <WholeNumberInput source="rides" label="Rides" />}
       </FormDataConsumer>
-      <NumberInput
+      <WholeNumberInput
         source="validHours"
         label="Runs for, in hours"
         helperText="24 is a day, 168 a week and 720 thirty days."

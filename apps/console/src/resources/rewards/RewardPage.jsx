@@ -1,6 +1,5 @@
 import { isShipped } from '@bus-ticket-running/rules';
 import { Stack, Typography } from '@mui/material';
-import { NumberInput } from 'react-admin';
 import { useParams } from 'react-router-dom';
 import { useRead } from '../../api/reads.js';
 import {
@@ -18,6 +17,7 @@ import {
   PublishedPill,
   Section,
   SIDE_BUTTON,
+  WholeNumberInput,
 } from '../../kit/index.js';
 import { RedemptionTable } from '../redemptions/RedemptionTable.jsx';
 import { AddCodes } from './AddCodes.jsx';
@@ -57,8 +57,9 @@ function RewardActions({ reward }) {
         confirm={({ change }) => describeChange(reward, change)}
         done="Stock changed"
       >
-        <NumberInput
+        <WholeNumberInput
           source="change"
+          signed
           label={isShipped(reward) ? 'Units to add' : 'Codes to make up'}
           helperText={`A minus removes them. In stock now: ${count(stock)}.`}
           autoFocus

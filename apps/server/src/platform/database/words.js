@@ -1,18 +1,28 @@
+import { searchWords } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-
-/** Every word of `search` appears in one of these columns. */
-export function hasWords(columns, search) {
-  const text = sql`lower(concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))}))`;
-  const words = search.split(/\s+/).map((word) => sql`strpos(${text}, lower(${word})) > 0`);
-  return sql`(${sql.join(words, sql` and `)})`;
-}
 
 const MAX_NAME_WORDS = 5;
 
-/** A word of the name starts with each word of `search`. The left side is what the names' indexes hold. */
+/** Every word of `search` appears in one of these columns. It reads every row, so it suits small tables. */
+export function hasWords(columns, search) {
+  const patterns = searchWords(search).map((parts) => parts.join(' ?'));
+  if (patterns.length === 0) return sql`false`;
+  const text = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;
+  return sql`replace(fold_name(${text}), '-', '') ~ all(array[${sql.join(patterns)}]::text[])`;
+}
+
+const startOf = (word) => `'${word}':*`;
+
+function joinedOrApart(parts) {
+  const joined = startOf(parts.join(''));
+  return parts.length === 1
+    ? joined
+    : `(${joined} | ${parts.slice(0, MAX_NAME_WORDS).map(startOf).join(' & ')})`;
+}
+
+/** A word of the name starts with each word of `search`. Index the column `using gin (name_words(column))`. */
 export function isNamedLike(search, column = 'displayName') {
-  const words = search.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.slice(0, MAX_NAME_WORDS);
-  if (!words) return sql`false`;
-  return sql`to_tsvector('simple', regexp_replace(${sql.ref(column)}, '[[:punct:]]', ' ', 'g'))
-    @@ to_tsquery('simple', ${words.map((word) => `${word}:*`).join(' & ')})`;
+  const words = searchWords(search).slice(0, MAX_NAME_WORDS);
+  if (words.length === 0) return sql`false`;
+  return sql`name_words(${sql.ref(column)}) @@ ${words.map(joinedOrApart).join(' & ')}::tsquery`;
 }

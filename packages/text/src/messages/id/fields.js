@@ -22,7 +22,6 @@ export default {
   top_up_range: 'Masukkan Rp10.000 sampai Rp1.000.000.',
   same_network: 'Pilih jaringan yang lain.',
   rides: 'Tiket multi-perjalanan minimal 2 perjalanan.',
-  transfer_range: 'Transit gratis paling lama 240 menit.',
   unknown_route: 'Rute ini tidak ada di jaringan ini.',
   identifier: 'Masukkan nomor HP atau alamat email.',
   email: 'Masukkan alamat email.',

@@ -1,3 +1,4 @@
+import { holdsWords } from '@bus-ticket-running/rules';
 import { formatDuration, messages } from '@bus-ticket-running/text';
 import { Button, Typography } from '@mui/material';
 import { useState } from 'react';
@@ -90,9 +91,9 @@ export function PreviewRows({ rows }) {
   const tallies = Object.entries(CHANGES)
     .map(([key, { name }]) => [key, name, rows.filter((row) => row.change === key).length])
     .filter(([key, , tally]) => tally > 0 || key === change);
-  const wanted = search.toLowerCase();
+  const isSought = holdsWords(search);
   const isWanted = (row) =>
-    (!change || row.change === change) && `${row.bib} ${row.runnerName ?? ''}`.toLowerCase().includes(wanted);
+    (!change || row.change === change) && isSought(`${row.bib} ${row.runnerName ?? ''}`);
   return (
     <Section title="Preview">
       <FilterBar sx={{ gap: 2, my: 0.5 }}>
