@@ -15,10 +15,10 @@ import { rewardsFeature } from './features/rewards/index.js';
 import { linkedRuns, runsFeature } from './features/runs/index.js';
 import { settingsFeature } from './features/settings/index.js';
 import { forgetOldAttempts } from './platform/attempts.js';
+import { createJobStore } from './platform/background/index.js';
 import { createHttpServer } from './platform/http/index.js';
 import { sweepOfOldAnswers } from './platform/oldAnswers.js';
 import { createRealtime } from './platform/realtime.js';
-import { createSweeper } from './platform/sweeper.js';
 import { createTransact } from './platform/work.js';
 
 const FEATURES = [
@@ -59,7 +59,9 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
     linkedRuns,
     collectDebt: collectOwedRides,
   };
-  const transact = createTransact({ database, clock, realtime, context });
+  const queues = new Map();
+  const jobStore = createJobStore({ database, clock, queues });
+  const transact = createTransact({ database, clock, realtime, jobStore, context });
   const newCall = (extras) => ({
     db: database.db,
     now: clock.now(),
@@ -71,6 +73,7 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
   const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));
   const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
   const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
+  for (const queue of listed('queues')) queues.set(queue.name, queue);
   Object.assign(glimpses, merged('glimpses'));
   Object.assign(context, {
     paymentPurposes: merged('paymentPurposes'),
@@ -100,5 +103,5 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
     sweepOfOldAnswers(),
     { name: 'database upkeep', everyMs: 5 * MINUTE_MS, run: database.maintain },
   ];
-  return { http, realtime, newCall, sweeper: createSweeper({ sweeps, newCall, log }) };
+  return { http, realtime, newCall, sweeps, queues, jobStore };
 }

@@ -6,6 +6,7 @@ import { registerDemoPages } from './demo/pages.js';
 import { loadSamples } from './demo/samples.js';
 import { ensureFirstAdmin, hasAdmin } from './features/account/index.js';
 import { createMetrics } from './monitoring/metrics.js';
+import { createBackground } from './platform/background/index.js';
 import { addSecurityHeaders } from './platform/securityHeaders.js';
 import { explainListenError } from './platform/startupError.js';
 
@@ -20,8 +21,10 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
   const gateway = chooseGateway(settings, metrics.watch);
   const codeSenders = createCodeSenders(settings, metrics.watch);
   const parts = { settings, database, clock, log, gateway, codeSenders };
-  const { http, realtime, sweeper, newCall } = await buildApp(parts);
-  cleanUps.push(realtime.close, () => http.close(), sweeper.stop, gateway?.close);
+  const { http, realtime, newCall, sweeps, queues, jobStore } = await buildApp(parts);
+  const background = createBackground({ sweeps, queues, jobStore, newCall, log, tallyOf: metrics.tallyOf });
+  cleanUps.push(realtime.close, () => http.close(), background.stop, gateway?.close);
+  await jobStore.open();
   addSecurityHeaders(http, settings);
   if (settings.monitor) metrics.measure(http);
   if (gateway) await http.register(gateway.checkoutPages, { newCall });
@@ -35,7 +38,7 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
 
   const { host, port } = settings;
   const url = await http.listen({ host, port }).catch(explainListenError(settings, 'HOST or PORT'));
-  sweeper.start();
+  background.start();
   return {
     url,
     adminPasswordWorks,
@@ -44,6 +47,6 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
     database,
     gateway,
     newCall,
-    sweepNow: sweeper.sweepNow,
+    sweepNow: background.runNow,
   };
 }

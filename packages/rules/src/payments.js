@@ -2,8 +2,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 export const PAYMENT_WINDOW_MS = 30 * MINUTE_MS;
 
+/** How long past its deadline a payment may wait, as `graceUntil`, for the provider's last answer about it. */
+export const PAYMENT_GRACE_MS = 5 * MINUTE_MS;
+
 export const isOverdue = (payment, now) =>
-  payment.status === 'pending' && now >= Date.parse(payment.expiresAt);
+  payment.status === 'pending' && now >= Date.parse(payment.graceUntil ?? payment.expiresAt);
 
 /**
  * What a provider's notice means for a payment whose deadline has already been applied:
@@ -19,6 +22,8 @@ export function judgeNotice(payment, notice) {
 
 const LAST_ASK_BEFORE_DEADLINE_MS = 10 * SECOND_MS;
 
+export const lastAskAt = (payment) => Date.parse(payment.expiresAt) - LAST_ASK_BEFORE_DEADLINE_MS;
+
 /**
  * When to ask the provider about a checkout again: less often as it ages, but once just before the
  * deadline, so that a lost webhook does not cost the payer what they paid for in time.
@@ -26,7 +31,7 @@ const LAST_ASK_BEFORE_DEADLINE_MS = 10 * SECOND_MS;
 export function nextAskAt(payment, now, shortestWaitMs) {
   const ageMs = now - Date.parse(payment.createdAt);
   const next = now + Math.min(HOUR_MS, Math.max(shortestWaitMs, ageMs / 4));
-  const lastInTime = Date.parse(payment.expiresAt) - LAST_ASK_BEFORE_DEADLINE_MS;
+  const lastInTime = lastAskAt(payment);
   return Math.round(now < lastInTime ? Math.min(next, lastInTime) : next);
 }
 

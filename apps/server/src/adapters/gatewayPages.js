@@ -21,7 +21,7 @@ export async function gatewayPages(http, { newCall, createCheckout }) {
   /** The gateway's page for this payment, or null if it cannot be had now. */
   async function findPage(call, payment, { origin, language }) {
     // Noted first, so that no checkout can exist that we would not ask about.
-    const known = await watchCheckout(call, payment, language);
+    const known = await call.transact((work) => watchCheckout(work, payment, language));
     if (known.pageUrl) return known.pageUrl;
     const pageUrl = await createCheckout(orderOf(payment, { origin, language: known.language })).catch(
       (err) => {
@@ -37,7 +37,8 @@ export async function gatewayPages(http, { newCall, createCheckout }) {
     const call = newCall();
     const language = request.query.lang;
     const payment = await paymentOf(call, request);
-    if (payment.status !== 'pending') return sendPage(reply, statusPage(payment, { language }));
+    const isPayable = payment.status === 'pending' && call.now < Date.parse(payment.expiresAt);
+    if (!isPayable) return sendPage(reply, statusPage(payment, { language }));
 
     const origin = call.settings.publicUrl ?? `${request.protocol}://${request.host}`;
     const pageUrl = await findPage(call, payment, { origin, language });
@@ -49,7 +50,7 @@ export async function gatewayPages(http, { newCall, createCheckout }) {
   http.get('/checkout/:providerRef/return', { schema: CHECKOUT }, async (request, reply) => {
     const call = newCall();
     const payment = await paymentOf(call, request);
-    if (payment.status === 'pending') await askAboutCheckoutNow(call, payment);
+    if (payment.status === 'pending') await call.transact((work) => askAboutCheckoutNow(work, payment));
     return sendPage(reply, statusPage(payment, { language: request.query.lang }));
   });
 }

@@ -19,11 +19,12 @@ function read(schema, text) {
 export function createHttpGateway({ url, key, pageOrigins }, watch) {
   const authorization = `Bearer ${key}`;
   const send = (path, request) => callService('The payment gateway', url + path, request);
-  const post = (path, idempotencyKey, body) =>
+  const post = (path, idempotencyKey, body, signal) =>
     send(path, {
       method: 'POST',
       headers: { authorization, 'content-type': 'application/json', 'idempotency-key': idempotencyKey },
       body: JSON.stringify(body),
+      signal,
     });
 
   /** Gives the address of the page that takes the money. */
@@ -36,13 +37,13 @@ export function createHttpGateway({ url, key, pageOrigins }, watch) {
     pageOrigins,
     checkoutPages: (http, { newCall }) => gatewayPages(http, { newCall, createCheckout }),
     /** Gives `{status, amountIdr}`, or null for a checkout that the gateway never made. */
-    askStatus: watch('gateway_status', async (providerRef) => {
-      const request = { headers: { authorization }, expected: [404] };
+    askStatus: watch('gateway_status', async (providerRef, signal) => {
+      const request = { headers: { authorization }, expected: [404], signal };
       const { status, text } = await send(`/checkouts/${providerRef}`, request);
       return status === 404 ? null : read(CheckoutState, text);
     }),
-    refund: watch('gateway_refund', ({ id, providerRef, amountIdr }) =>
-      post('/refunds', id, { refundId: id, providerRef, amountIdr }),
+    refund: watch('gateway_refund', ({ id, providerRef, amountIdr }, signal) =>
+      post('/refunds', id, { refundId: id, providerRef, amountIdr }, signal),
     ),
   };
 }

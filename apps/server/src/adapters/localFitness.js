@@ -1,7 +1,7 @@
 /**
- * A `FitnessSync` has a `name`, `link(userId)`, `unlink(userId)` and `push(run)`, where the run has its
- * `userId`, its figures and its `gpx`. A push that rejects is tried again, so a run's `id` must let the
- * platform spot a repeat. This one accepts everything and sends nothing anywhere.
+ * A `FitnessSync` has a `name`, `link(userId)`, `unlink(userId)` and `push(run, signal)`, where the run has its
+ * `userId`, its figures and its `gpx`. A push must reject when the signal aborts. One that rejects is tried again,
+ * so a run's `id` must let the platform spot a repeat. This one accepts everything and sends nothing anywhere.
  */
 const localFitness = {
   name: 'Sample platform',

@@ -22,21 +22,23 @@ export function signNotice(secret, notice) {
 /**
  * Calls an operator's service and gives `{status, text}` for a 2xx or one of the `expected` statuses. After
  * a timeout or a passing fault it sends the very same request again, so the service must spot repeats.
+ * With a job's `signal` it sends once, and waits for as long as the job may, since its queue tries again.
  * Its errors are fit for the log: they hold no address, header or body.
  */
-export async function callService(service, url, { expected = [], ...request }) {
+export async function callService(service, url, { expected = [], signal, ...request }) {
+  const pausesMs = signal ? [] : PAUSES_MS;
   for (let tries = 0; ; tries += 1) {
     const { status, text, fault } = await fetch(url, {
       ...request,
       redirect: 'manual',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      signal: signal ?? AbortSignal.timeout(TIMEOUT_MS),
     })
       .then(async (response) => ({ status: response.status, text: await response.text() }))
       .catch((error) => ({ fault: error.cause?.code ?? error.name }));
 
     if ((status >= 200 && status < 300) || expected.includes(status)) return { status, text };
-    if (tries === PAUSES_MS.length || !(fault || isPassing(status)))
+    if (tries === pausesMs.length || !(fault || isPassing(status)))
       throw new Error(fault ? `${service} did not answer (${fault})` : `${service} answered ${status}`);
-    await sleep(PAUSES_MS[tries]);
+    await sleep(pausesMs[tries]);
   }
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { addWorkMetrics, readWorkBacklog } from './workMetrics.js';
 
 // The first process gives the others five seconds to answer a scrape.
 const DATABASE_PATIENCE_MS = 2000;
@@ -21,19 +22,21 @@ async function readBacklog(db, now) {
       count(*) as unsent_refunds,
       coalesce(extract(epoch from ${toIso(now)}::timestamptz - min(created_at)), 0)::integer as refund_age_sec
     from refunds where sent_at is null`.execute(db);
-  return rows[0];
+  return { ...rows[0], work: await readWorkBacklog(db, now) };
 }
 
-/** Every process reads the same database, so these are not added up across processes. */
-function addDatabaseGauges(registers, { database, clock }) {
-  // The gauges of one scrape share one query.
+/** The gauges of one scrape share one reading, which is null while the database is away. */
+function createBacklogReader({ database, clock }) {
   let reading = null;
-  const read = () =>
+  return () =>
     (reading ??= Promise.race([
       readBacklog(database.db, clock.now()).catch(() => null),
       sleep(DATABASE_PATIENCE_MS, null, { ref: false }),
     ]).finally(() => (reading = null)));
+}
 
+/** Every process reads the same database, so these are not added up across processes. */
+function addDatabaseGauges(registers, read) {
   function addGauge([name, help], aggregator, valueOf) {
     async function collect() {
       this.set(valueOf(await read()));
@@ -49,7 +52,8 @@ function addDatabaseGauges(registers, { database, clock }) {
 export function createMetrics(platform) {
   const registry = new Registry();
   const registers = [registry];
-  addDatabaseGauges(registers, platform);
+  const read = createBacklogReader(platform);
+  addDatabaseGauges(registers, read);
   new Gauge({ name: 'btr_processes', help: 'Server processes that answered', registers }).set(1);
   new Gauge({
     name: 'btr_resident_memory_bytes',
@@ -75,6 +79,7 @@ export function createMetrics(platform) {
 
   return {
     registry,
+    tallyOf: addWorkMetrics(registers, { clock: platform.clock, readBacklog: read }),
     measure(http) {
       http.addHook('onResponse', (request, reply, done) => {
         const endpoint = request.routeOptions.schema?.operationId ?? 'other';
@@ -86,9 +91,9 @@ export function createMetrics(platform) {
     watch(call, action) {
       const [ok, failed] = ['ok', 'failed'].map((outcome) => outgoing.labels(call, outcome));
       [ok, failed].forEach((counter) => counter.inc(0));
-      return async (input) => {
+      return async (...inputs) => {
         try {
-          const result = await action(input);
+          const result = await action(...inputs);
           ok.inc();
           return result;
         } catch (error) {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { installJobStore } from './background/index.js';
 import { migrate } from './database/index.js';
 import { StartupError } from './startupError.js';
 
@@ -23,6 +24,7 @@ export async function checkInstallation({ db }, mode) {
 export async function install(database, mode) {
   await checkInstallation(database, mode);
   await migrate(database);
+  await installJobStore(database);
   await sql`insert into installation (mode) values (${mode}) on conflict do nothing`.execute(database.db);
   // A server of the other mode may have started alongside.
   await checkInstallation(database, mode);

@@ -7,19 +7,21 @@ import { Refusal } from './refusal.js';
  * Services take a `work`: one transaction (`db`), the time read once (`now`), everything in `context`,
  * and ways to tell phones what went stale, which take effect only if the transaction commits.
  */
-export function createTransact({ database, clock, realtime, context }) {
+export function createTransact({ database, clock, realtime, jobStore, context }) {
   return async function transact(action, { isPipelined, ...extras } = {}) {
     let news;
     const result = await database.transaction(
       (db) => {
         news = [];
+        const now = clock.now();
         return action({
           db,
-          now: clock.now(),
+          now,
           lockedUserIds: new Set(),
           announce: (userId, resource, id) => news.push({ userId, resource, id }),
           /** With an id, to those who watch it; without, to everyone. */
           broadcast: (resource, id) => news.push({ resource, id }),
+          enqueue: (queue, jobs) => jobStore.enqueue({ db, now }, queue, jobs),
           ...context,
           ...extras,
         });

@@ -39,7 +39,7 @@ async function startTopUp({ isOpened = true } = {}) {
       Boolean(
         await server.db
           .selectFrom('openCheckouts')
-          .select('askAt')
+          .select('paymentId')
           .where('paymentId', '=', payment.id)
           .executeTakeFirst(),
       ),
@@ -159,7 +159,10 @@ test('late money with no webhook goes back once, though the gateway fails and lo
   server.clock.advance(HOUR_MS);
   await becomes('refunded');
   const sent = () => gateway.calls.filter(({ body }) => body?.refundId && body.providerRef === ref);
-  await sweepUntil(() => sent().length === 3);
+  for (const attempts of [1, 2, 3]) {
+    await sweepUntil(() => sent().length === attempts);
+    server.clock.advance(MINUTE_MS);
+  }
   assert.equal(new Set(sent().map((call) => call.idempotencyKey)).size, 1);
   assert.deepEqual([gateway.checkouts.get(ref).refundedIdr, await totalIdr()], [50_000, 0]);
 });

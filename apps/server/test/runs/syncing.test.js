@@ -5,7 +5,7 @@ import { fitnessPlatforms } from '../../src/adapters/localFitness.js';
 import { recordRun } from '../support/runs.js';
 import { inboxOf, refused, startSuiteServer } from '../support/suite.js';
 
-const server = await startSuiteServer({ LOG_LEVEL: 'error' });
+const server = await startSuiteServer({ LOG_LEVEL: 'silent' });
 const { clock } = server;
 const LOCAL = { platform: 'local' };
 const fitnessSync = fitnessPlatforms.get('local');
@@ -55,7 +55,7 @@ test('a run that fails three times is failed until it is retried', async (t) => 
   for (const tries of [1, 2]) {
     await sweepUntil(() => push.mock.callCount() === tries);
     assert.equal(await statusOf(rider, run), 'pending');
-    clock.advance(MINUTE_MS);
+    clock.advance(tries * MINUTE_MS);
   }
   await sweepUntil(async () => (await statusOf(rider, run)) === 'failed');
   const { failed, lastSyncAt } = await linkOf(rider);

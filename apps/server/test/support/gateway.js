@@ -16,6 +16,7 @@ import { newSigningSecret } from '../../src/platform/dataFolder.js';
  * - `notify(providerRef, {to})`: one webhook now. Gives its HTTP status, or null if nobody answered.
  * - `interfere`: set it to `(call) => fault`. A status answers with that and does nothing, `'hang'` never
  *   answers, and `'drop'` does the work but loses the reply.
+ * - `delayMs`: how long it takes to reply, once it has done the work.
  */
 export async function startTestGateway({ webhookSecret = newSigningSecret() } = {}) {
   const key = randomUUID();
@@ -55,6 +56,10 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
       if (method !== 'POST') return;
       if (!firstBodies.has(call.idempotencyKey)) firstBodies.set(call.idempotencyKey, JSON.stringify(body));
       if (firstBodies.get(call.idempotencyKey) !== JSON.stringify(body)) return reply.code(422).send();
+    });
+
+    scope.addHook('onSend', async () => {
+      if (gateway.delayMs > 0) await sleep(gateway.delayMs, null, { ref: false });
     });
 
     scope.post('/checkouts', async ({ body }) => {
@@ -108,6 +113,7 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
     refunds,
     calls: [],
     interfere: () => null,
+    delayMs: 0,
     /** The `deliveries` of a payment made on its own page. */
     pageDeliveries: [0],
     settle,

@@ -95,7 +95,14 @@ export async function startTestServer(environment = {}, { log, startsAt } = {}) 
     get gateway() {
       return running.gateway;
     },
-    /** Runs every timer's due work now. */
+    /** The value of one line of the metrics, such as `btr_ready`. */
+    async metric(name) {
+      const lines = (await running.registry.metrics()).split('\n');
+      return Number(lines.find((line) => line.startsWith(`${name} `))?.slice(name.length));
+    },
+    /** Runs a service directly, for set-up that would take too long through the API. */
+    transact: (action) => running.newCall().transact(action),
+    /** Runs every sweep and every job that is due. */
     sweep: () => running.sweepNow(),
     /** Stops, runs `whileDown`, and starts again on the same data and port. */
     async restart(whileDown) {

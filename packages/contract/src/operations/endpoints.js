@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ADMINS, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
-import { AuditEntry, FinanceReport, TakingsReport } from './schemas.js';
+import { ADMINS, ById, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
+import { AuditEntry, FailedWork, FinanceReport, TakingsReport } from './schemas.js';
 
 const FinanceQuery = z.object({
   networkCode: NetworkCode,
@@ -81,5 +81,21 @@ export const operationsEndpoints = {
     access: ADMINS,
     query: PageQuery.extend({ operatorId: Id.optional() }),
     reply: pageOf(AuditEntry),
+  },
+  listFailedWork: {
+    method: 'GET',
+    path: '/admin/failed-work',
+    summary: 'Background work whose last attempt failed, the longest due first',
+    access: ADMINS,
+    query: PageQuery,
+    reply: pageOf(FailedWork),
+  },
+  retryFailedWork: {
+    method: 'POST',
+    path: '/admin/failed-work/:id/retry',
+    summary: 'Try a piece of failed work again without waiting',
+    access: ADMINS,
+    params: ById,
+    reply: FailedWork,
   },
 };

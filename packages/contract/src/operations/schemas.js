@@ -68,3 +68,14 @@ export const AuditEntry = z.object({
   input: z.record(z.string(), z.unknown()),
   createdAt: Instant,
 });
+
+export const FailedWork = z.object({
+  id: Id,
+  kind: z.enum(['queue', 'sweep']),
+  name: z.string().describe('Of its queue or sweep, as in the metrics'),
+  subject: z.record(z.string(), z.string()).describe('What it is about, such as a `paymentId`'),
+  attempts: z.int(),
+  lastError: z.string(),
+  dueAt: Instant,
+  retryAt: Instant.nullable().describe('Null for a sweep that failed as a whole, which keeps its own timer'),
+});

@@ -1,5 +1,4 @@
 import { OPERATOR_ROLES, QR_KINDS } from '@bus-ticket-running/contract';
-import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { eventChecks } from './books.js';
 import {
@@ -23,8 +22,8 @@ import { eraseEntries, exportEntries } from './personalData.js';
 import { createRegistrar } from './register.js';
 import { importResults, setResult } from './results/import.js';
 import { getLeaderboard } from './results/leaderboard.js';
-import { advanceTasks } from './tasks.js';
-import { joinWaitingList, leaveWaitingList, listWaiting, passOnLapsedOffers } from './waitingList.js';
+import { eventTaskQueue, startTasks } from './tasks.js';
+import { joinWaitingList, lapsedOfferSweep, leaveWaitingList, listWaiting } from './waitingList.js';
 
 export { announce, createEvent, setCourse, setResult };
 export { findHeldEntries } from './personalData.js';
@@ -38,7 +37,7 @@ export function eventsFeature(platform) {
   /** Starts the tasks that a command queued before answering, so that a small event is done at once. */
   const withTasks = (handler) => async (call, input) => {
     const reply = await handler(call, input);
-    await advanceTasks({ ...call, transact: platform.transact }, reply.eventId ?? input.id);
+    await startTasks({ ...call, transact: platform.transact }, reply.eventId ?? input.id);
     return reply;
   };
 
@@ -83,10 +82,8 @@ export function eventsFeature(platform) {
     paymentPurposes: { event: eventPayments },
     qrCheckers: { [QR_KINDS.bib]: { access: OPERATOR_ROLES, check: checkBib } },
     glimpses: { events: glimpseEvent },
-    sweeps: [
-      { name: 'lapsed offers', everyMs: 2 * SECOND_MS, run: passOnLapsedOffers },
-      { name: 'event tasks', everyMs: SECOND_MS, run: advanceTasks },
-    ],
+    queues: [eventTaskQueue],
+    sweeps: [lapsedOfferSweep],
     bookChecks: eventChecks,
     eraseUser: eraseEntries,
     exportUser: exportEntries,

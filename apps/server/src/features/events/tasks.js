@@ -10,7 +10,7 @@ import { rewardResults } from './results/points.js';
 
 // Work on thousands of entrants goes in short transactions, so that none of them waits long at a bus door.
 const CHUNK_SIZE = 200;
-const TASKS_AT_ONCE = 10;
+const STARTED_AT_ONCE = 10;
 
 const stillLive = (entries) => entries.filter((entry) => entry.status !== 'cancelled');
 
@@ -38,12 +38,14 @@ const KINDS = {
   results: { reaches: sql`is_result_new`, run: rewardResults },
 };
 
-export function queueTask({ db }, event, kind, { data = {}, dueAt = 0 } = {}) {
-  const task = { id: newId(), eventId: event.id, kind, data: JSON.stringify(data) };
-  return db
+/** The row is what is owed and how far it has got. A job with the same id works it off. */
+export async function queueTask(work, { id: eventId }, kind, { data = {}, dueAt = 0 } = {}) {
+  const task = { id: newId(), eventId, kind, data: JSON.stringify(data) };
+  await work.db
     .insertInto('eventTasks')
     .values({ ...task, doneThroughId: BEFORE_ALL_IDS, dueAt: toIso(dueAt) })
     .execute();
+  await work.enqueue(eventTaskQueue.name, [{ id: task.id, data: { eventId, kind }, dueAt }]);
 }
 
 /** Does a task's next chunk, and says whether more may be left. */
@@ -81,20 +83,22 @@ async function advance(work, taskId) {
 export const dueTasks = ({ db, now }) =>
   db.selectFrom('eventTasks').select('id').where('dueAt', '<=', toIso(now)).orderBy('id');
 
-/** One chunk of each due task, of one event or of all. One that fails is tried again and holds up no other. */
-export async function advanceTasks(call, eventId) {
-  const tasks = await dueTasks(call)
-    .$if(eventId, (all) => all.where('eventId', '=', eventId))
-    .limit(TASKS_AT_ONCE)
-    .execute();
-  let hasMore = false;
+/** After each chunk a task goes to the back of the queue, so a large event holds up no other. */
+export const eventTaskQueue = {
+  name: 'event-tasks',
+  concurrency: 2,
+  async run(call, { id }) {
+    const hasMore = await call.transact((work) => advance(work, id));
+    return hasMore ? { dueAt: call.now } : null;
+  },
+};
+
+/** Does one chunk of each of an event's due tasks. Whatever is left, or fails, is left to their jobs. */
+export async function startTasks(call, eventId) {
+  const tasks = await dueTasks(call).where('eventId', '=', eventId).limit(STARTED_AT_ONCE).execute();
   for (const { id } of tasks) {
-    try {
-      const isUnfinished = await call.transact((work) => advance(work, id));
-      hasMore ||= isUnfinished || tasks.length === TASKS_AT_ONCE;
-    } catch (err) {
-      call.log.error({ err, taskId: id }, 'An event task will be tried again');
-    }
+    await call
+      .transact((work) => advance(work, id))
+      .catch((err) => call.log.warn({ err, eventId }, 'An event task is left to its job'));
   }
-  return hasMore;
 }

@@ -1,6 +1,7 @@
-import { toIso, whyNotWait } from '@bus-ticket-running/rules';
+import { SECOND_MS, toIso, whyNotWait } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { paginate } from '../../platform/database/index.js';
+import { rowSweep } from '../../platform/background/index.js';
+import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { notify } from '../inbox/index.js';
@@ -15,8 +16,6 @@ import {
 } from './events.js';
 import { endWaiting } from './places.js';
 import { findStanding } from './standings.js';
-
-const LAPSE_AT_ONCE = 500;
 
 /** The caller's rows that can still lead to a place. */
 const ownWaiting = ({ db, caller, now }) =>
@@ -90,18 +89,26 @@ const lapsedOffers = ({ db, now }) =>
     .where('status', '=', 'offered')
     .where('offerUntil', '<=', toIso(now));
 
-export async function passOnLapsedOffers(call) {
-  const first = await lapsedOffers(call).limit(1).executeTakeFirst();
-  if (!first) return false;
-  await call.transact(async (work) => {
-    const event = (await lockEvents(work, [first.eventId])).get(first.eventId);
-    const rows = await lapsedOffers(work).where('eventId', '=', first.eventId).limit(LAPSE_AT_ONCE).execute();
-    const lapsed = rows.map((row) => placeIn(event, row));
-    await notify(
-      work,
-      lapsed.map((offer) => eventMessage(offer, 'offer_lapsed', { categoryCode: offer.category.code })),
-    );
-    await endWaiting(work, lapsed);
-  });
-  return true;
+async function passOnOffers(work, due) {
+  const events = await lockEvents(
+    work,
+    due.map((offer) => offer.eventId),
+  );
+  const ids = due.map((offer) => offer.id);
+  const rows = await lapsedOffers(work).where(isAnyOf('id', ids)).execute();
+  const lapsed = rows.map((row) => placeIn(events.get(row.eventId), row));
+  await notify(
+    work,
+    lapsed.map((offer) => eventMessage(offer, 'offer_lapsed', { categoryCode: offer.category.code })),
+  );
+  await endWaiting(work, lapsed);
 }
+
+export const lapsedOfferSweep = rowSweep({
+  name: 'lapsed offers',
+  everyMs: 2 * SECOND_MS,
+  size: 500,
+  key: { eventId: 'eventId', offerId: 'id' },
+  due: lapsedOffers,
+  handle: (call, due) => call.transact((work) => passOnOffers(work, due)),
+});

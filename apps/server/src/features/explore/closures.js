@@ -1,4 +1,5 @@
-import { visitDateRange } from '@bus-ticket-running/rules';
+import { SECOND_MS, visitDateRange } from '@bus-ticket-running/rules';
+import { rowSweep } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { invalidField } from '../../platform/refusal.js';
 import { getAnyAttraction, lockAttraction } from './attractions.js';
@@ -10,7 +11,7 @@ const CANCEL_AT_ONCE = 200;
 
 const closureOn = (attractionId, date) => (where) => where.and({ attractionId, date });
 
-/** Sales stop now. Users are locked before attractions, so the bookings are left to `clearClosedDates`. */
+/** Sales stop now. Users are locked before attractions, so the bookings are left to `closedDateSweep`. */
 export async function closeAttraction(work, { id, date }) {
   const attraction = await lockAttraction(work, id);
   if (date < visitDateRange(attraction, work.now).first) throw invalidField('date', 'closure_in_past');
@@ -26,26 +27,27 @@ export async function reopenAttraction(work, { id, date }) {
   return getAnyAttraction(work, { id });
 }
 
-/** Cancels and refunds some bookings of a closed date, and says whether there may be more to do. */
-export async function clearClosedDates(call) {
-  const waiting = call.db.selectFrom('attractionClosures').selectAll().where('isCleared', '=', false);
-  const closure = await waiting.limit(1).executeTakeFirst();
-  if (!closure) return false;
-  const { attractionId, date } = closure;
-
-  await call.transact(async (work) => {
-    const held = await bookings(work.db)
-      .where((where) => where.and({ attractionId, visitDate: date }))
-      .where('status', 'in', ['pending', 'confirmed'])
-      .limit(CANCEL_AT_ONCE)
-      .execute();
-    await cancelForVisitors(work, (await lockBookings(work, held)).filter(isHeld), 'closed');
-    if (held.length === CANCEL_AT_ONCE) return;
-    await work.db
-      .updateTable('attractionClosures')
-      .set({ isCleared: true })
-      .where(closureOn(attractionId, date))
-      .execute();
-  });
-  return true;
+/** Cancels and refunds some bookings of a closed date. With the last of them, the date is cleared. */
+async function clearSome(work, { attractionId, date }) {
+  const held = await bookings(work.db)
+    .where((where) => where.and({ attractionId, visitDate: date }))
+    .where('status', 'in', ['pending', 'confirmed'])
+    .limit(CANCEL_AT_ONCE)
+    .execute();
+  await cancelForVisitors(work, (await lockBookings(work, held)).filter(isHeld), 'closed');
+  if (held.length === CANCEL_AT_ONCE) return;
+  await work.db
+    .updateTable('attractionClosures')
+    .set({ isCleared: true })
+    .where(closureOn(attractionId, date))
+    .execute();
 }
+
+export const closedDateSweep = rowSweep({
+  name: 'closed dates',
+  everyMs: 2 * SECOND_MS,
+  size: 1,
+  key: { attractionId: 'attractionId', date: 'date' },
+  due: ({ db }) => db.selectFrom('attractionClosures').selectAll().where('isCleared', '=', false),
+  handle: (call, [closure]) => call.transact((work) => clearSome(work, closure)),
+});

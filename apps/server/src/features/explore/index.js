@@ -1,11 +1,10 @@
 import { QR_KINDS, STAFF } from '@bus-ticket-running/contract';
-import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import * as attractions from './attractions.js';
 import { cancelBooking, createBooking } from './book.js';
 import { getBooking, listBookings } from './bookings.js';
 import { bookingChecks } from './books.js';
-import { clearClosedDates, closeAttraction, reopenAttraction } from './closures.js';
+import { closeAttraction, closedDateSweep, reopenAttraction } from './closures.js';
 import { admitBooking, cancelAnyBooking, checkBooking, listAllBookings } from './desk.js';
 import * as editing from './editing.js';
 import { bookingPayments } from './lifeCycle.js';
@@ -43,7 +42,7 @@ export const exploreFeature = () => ({
   },
   paymentPurposes: { attraction: bookingPayments },
   qrCheckers: { [QR_KINDS.booking]: { access: STAFF, check: checkBooking } },
-  sweeps: [{ name: 'closed dates', everyMs: 2 * SECOND_MS, run: clearClosedDates }],
+  sweeps: [closedDateSweep],
   bookChecks: bookingChecks,
   eraseUser,
   exportUser,

@@ -1,11 +1,11 @@
-import { toIso } from '@bus-ticket-running/rules';
+import { MINUTE_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf } from '../../platform/database/index.js';
 import { distinct } from '../../platform/lists.js';
 import { invalidField } from '../../platform/refusal.js';
 import { mediaUrl, nameInUrl, removePicture } from './files.js';
 
-const BATCH_SIZE = 200;
 const AT_ONCE = toIso(0);
 
 /** Counts one use of each of the caller's own uploads, and gives their `{name, width, height}` in order. */
@@ -31,32 +31,42 @@ export const releasePictures = ({ db }, names) =>
     .where(isAnyOf('name', names))
     .execute();
 
-async function removeSome({ db, settings, now }) {
+async function removePictures({ db, settings }, due) {
   // Taking the owner away first means that nothing can attach a picture whose file is about to go.
-  const due = await db
+  const unused = await db
     .updateTable('media')
     .set({ ownerId: null })
     .where('uses', '=', 0)
-    .where('name', 'in', (query) =>
-      query
-        .selectFrom('media')
-        .select('name')
-        .where(sql`personal and uses = 0`)
-        .where('discardAt', '<=', toIso(now))
-        .limit(BATCH_SIZE),
+    .where(
+      isAnyOf(
+        'name',
+        due.map(({ name }) => name),
+      ),
     )
     .returning('name')
     .execute();
-  if (due.length === 0) return false;
-  const names = due.map(({ name }) => name);
+  const names = unused.map(({ name }) => name);
   await Promise.all(names.map((name) => removePicture(settings, name)));
   await db.deleteFrom('media').where(isAnyOf('name', names)).execute();
-  return true;
 }
+
+export const unusedPictureSweep = rowSweep({
+  name: 'unused pictures',
+  everyMs: MINUTE_MS,
+  size: 200,
+  key: { picture: 'name' },
+  due: ({ db, now }) =>
+    db
+      .selectFrom('media')
+      .select('name')
+      .where(sql`personal and uses = 0`)
+      .where('discardAt', '<=', toIso(now)),
+  handle: removePictures,
+});
 
 /** Deletes riders' pictures that nothing shows: let go of, or uploaded a day ago and never used. */
 export async function removeUnusedPictures(call) {
-  while (await removeSome(call));
+  while (await unusedPictureSweep.run(call));
 }
 
 export const erasePictures = ({ db }, userId) =>

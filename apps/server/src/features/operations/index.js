@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { transactional } from '../../platform/http/index.js';
 import { listAuditLog } from './auditLog.js';
 import { checkBooks } from './books.js';
 import { checkCode } from './checking.js';
+import { listFailedWork, retryFailedWork } from './failedWork.js';
 import { getFinanceReport } from './finance.js';
 import { exportFinanceReport } from './financeCsv.js';
 import { getTakings } from './takings.js';
@@ -29,5 +31,7 @@ export const operationsFeature = () => ({
     getTakings,
     exportTakings,
     listAuditLog,
+    listFailedWork,
+    retryFailedWork: transactional(retryFailedWork),
   },
 });

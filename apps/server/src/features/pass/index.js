@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { listStatement, summariseStatement } from '../ledger/index.js';
 import { passChecks } from './books.js';
@@ -6,7 +5,7 @@ import { adjustBalance, endConcession, findRider, getRider, grantConcession } fr
 import { getPass, moveMoney } from './pass.js';
 import { erasePass, exportPass } from './personalData.js';
 import * as products from './products.js';
-import { remindOfExpiry } from './reminders.js';
+import { reminderSweep } from './reminders.js';
 import { buyTicket, issuePaidTickets, refundOwnTicket, refundRiderTicket } from './ticketSales.js';
 import { getTicket, listTickets, moveTicket } from './tickets.js';
 import { creditTopUps, refundTopUp, startTopUp, takeCashTopUp } from './topUps.js';
@@ -54,7 +53,7 @@ export const passFeature = () => ({
     cancelPrice: transactional(products.cancelPrice),
   },
   paymentPurposes: { topup: { onPaid: creditTopUps }, ticket: { onPaid: issuePaidTickets } },
-  sweeps: [{ name: 'ticket reminders', everyMs: MINUTE_MS, run: remindOfExpiry }],
+  sweeps: [reminderSweep],
   bookChecks: passChecks,
   eraseUser: erasePass,
   exportUser: exportPass,

@@ -1,8 +1,7 @@
-import { DAY_MS, HOUR_MS, ticketStatus, toIso } from '@bus-ticket-running/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS, ticketStatus, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { rowSweep } from '../../platform/background/index.js';
 import { notify } from '../inbox/index.js';
-
-const SWEEP_SIZE = 500;
 
 /** A day's warning for a ticket that runs for days; an hour, or less, for a short one. */
 export function reminderTime({ validFrom, validUntil }) {
@@ -10,20 +9,33 @@ export function reminderTime({ validFrom, validUntil }) {
   return validUntil - (lengthMs > 2 * DAY_MS ? DAY_MS : Math.min(HOUR_MS, lengthMs / 4));
 }
 
-export const remindOfExpiry = (call) =>
-  call.transact(async (work) => {
-    const { rows: due } = await sql`
-      update tickets set remind_at = null
-      where id in (
-        select id from tickets where remind_at <= ${toIso(work.now)} limit ${SWEEP_SIZE} for no key update skip locked)
-      returning *`.execute(work.db);
-    const messages = due
-      .filter((ticket) => ticketStatus(ticket, work.now) === 'active')
-      .map(({ id, userId, name, networkCode, validUntil, ridesLeft }) => ({
-        userId,
-        kind: 'ticket_expiring',
-        data: { ticketId: id, name, networkCode, validUntil, ridesLeft },
-      }));
-    await notify(work, messages);
-    return due.length === SWEEP_SIZE;
-  });
+async function remindOfExpiry(work, ids) {
+  const { rows: due } = await sql`
+    update tickets set remind_at = null
+    where id in (
+      select id from tickets where id = any(${ids}) and remind_at <= ${toIso(work.now)} for no key update skip locked)
+    returning *`.execute(work.db);
+  const messages = due
+    .filter((ticket) => ticketStatus(ticket, work.now) === 'active')
+    .map(({ id, userId, name, networkCode, validUntil, ridesLeft }) => ({
+      userId,
+      kind: 'ticket_expiring',
+      data: { ticketId: id, name, networkCode, validUntil, ridesLeft },
+    }));
+  await notify(work, messages);
+}
+
+export const reminderSweep = rowSweep({
+  name: 'ticket reminders',
+  everyMs: MINUTE_MS,
+  size: 500,
+  key: { ticketId: 'id' },
+  due: ({ db, now }) => db.selectFrom('tickets').select('id').where('remindAt', '<=', toIso(now)),
+  handle: (call, due) =>
+    call.transact((work) =>
+      remindOfExpiry(
+        work,
+        due.map((ticket) => ticket.id),
+      ),
+    ),
+});

@@ -1,11 +1,10 @@
-import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { paymentChecks } from './books.js';
-import { abandonPayment, expireOverduePayments } from './lifeCycle.js';
-import { askAboutOpenCheckouts } from './openCheckouts.js';
+import { abandonPayment, overduePaymentSweep } from './lifeCycle.js';
+import { createCheckoutQueue } from './openCheckouts.js';
 import { anonymisePayments, exportPayments } from './personalData.js';
 import { getPayment, getPaymentWithRefunds, listAllPayments, listPayments } from './queries.js';
-import { sendRefunds } from './refunds.js';
+import { refundQueue } from './refunds.js';
 import { createNoticeQueue, createWebhook } from './webhook.js';
 
 export { settleCancelled } from './cancelling.js';
@@ -36,11 +35,8 @@ export function paymentsFeature({ settings, transact }) {
       listAllPayments,
       getAnyPayment: getPaymentWithRefunds,
     },
-    sweeps: [
-      { name: 'open checkouts', everyMs: SECOND_MS, run: (call) => askAboutOpenCheckouts(call, applyNotice) },
-      { name: 'overdue payments', everyMs: 2 * SECOND_MS, run: expireOverduePayments },
-      { name: 'refunds', everyMs: 2 * SECOND_MS, run: sendRefunds },
-    ],
+    queues: [createCheckoutQueue(transact, applyNotice), refundQueue],
+    sweeps: [overduePaymentSweep],
     bookChecks: paymentChecks,
     eraseUser: anonymisePayments,
     exportUser: exportPayments,

@@ -1,4 +1,6 @@
-import { isOverdue, PAYMENT_WINDOW_MS, toIso } from '@bus-ticket-running/rules';
+import { isOverdue, PAYMENT_WINDOW_MS, SECOND_MS, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { rowSweep } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { distinct } from '../../platform/lists.js';
@@ -8,8 +10,6 @@ import { announcePayments, saveAndTell } from './changes.js';
 import { findOwnPayment, findPayments, payments, presentPayment } from './queries.js';
 
 // A payment changes only while its payer is locked. These functions update the rows they are handed.
-
-const SWEEP_SIZE = 200;
 
 /**
  * Opens a pending payment for each `{userId, purpose, description, amountIdr, refId?, networkCode?, terms?}`.
@@ -83,26 +83,24 @@ export async function abandonPayment(work, { id }) {
   return presentPayment(work, payment);
 }
 
-export async function expireOverduePayments(call) {
-  const due = await payments(call.db)
-    .where('status', '=', 'pending')
-    .where('expiresAt', '<=', toIso(call.now))
-    .orderBy('expiresAt')
-    .limit(SWEEP_SIZE)
-    .execute();
-  if (due.length === 0) return false;
-  await call.transact(async (work) => {
-    await lockUsers(
-      work,
-      due.map((payment) => payment.userId),
-    );
-    await failOverdue(
-      work,
-      await findPayments(
-        work.db,
-        due.map((payment) => payment.id),
-      ),
-    );
-  });
-  return due.length === SWEEP_SIZE;
+async function expire(work, due) {
+  await lockUsers(work, due.map((payment) => payment.userId));
+  const ids = due.map((payment) => payment.id);
+  await failOverdue(work, await findPayments(work.db, ids));
 }
+
+export const overduePaymentSweep = rowSweep({
+  name: 'overdue payments',
+  everyMs: 2 * SECOND_MS,
+  size: 200,
+  key: { paymentId: 'id' },
+  due: ({ db, now }) =>
+    db
+      .selectFrom('payments')
+      .select(['id', 'userId'])
+      .where('status', '=', 'pending')
+      .where('expiresAt', '<=', toIso(now))
+      .where(sql`coalesce(grace_until, expires_at)`, '<=', toIso(now))
+      .orderBy('expiresAt'),
+  handle: (call, due) => call.transact((work) => expire(work, due)),
+});

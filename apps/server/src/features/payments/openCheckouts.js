@@ -1,77 +1,76 @@
-import { isCheckoutOver, nextAskAt, toIso } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
-import { isAnyOf, updateMany } from '../../platform/database/index.js';
+import { PAYMENT_GRACE_MS, isCheckoutOver, lastAskAt, nextAskAt, toIso } from '@bus-ticket-running/rules';
+import { v5 as idFrom } from 'uuid';
+import { PRIORITY } from '../../platform/background/index.js';
+import { createBatcher } from '../../platform/batcher.js';
+import { insertMany, updateMany } from '../../platform/database/index.js';
+import { lockUsers } from '../../platform/work.js';
+import { payments } from './queries.js';
 
-const ASK_AT_ONCE = 50;
+const QUEUE = 'checkouts';
 
 /**
  * From now on the gateway is asked about this payment, in case its webhook is lost. Gives the `language`
  * in which it was first opened, because the gateway must get the same order each time, and the
  * gateway's `pageUrl` once it is known.
  */
-export function watchCheckout({ db, now, settings }, payment, language) {
-  const askAt = toIso(nextAskAt(payment, now, settings.paymentAskAfterMs));
-  return db
-    .insertInto('openCheckouts')
-    .values({ paymentId: payment.id, language, askAt })
-    .onConflict((conflict) =>
-      conflict.column('paymentId').doUpdateSet({ askAt: sql`least(open_checkouts.ask_at, excluded.ask_at)` }),
-    )
-    .returning(['language', 'pageUrl'])
-    .executeTakeFirst();
+export async function watchCheckout(work, payment, language) {
+  const { db, now, settings } = work;
+  const { id } = payment;
+  await lockUsers(work, [payment.userId]);
+  const known = await db.selectFrom('openCheckouts').selectAll().where('paymentId', '=', id).executeTakeFirst();
+  if (known) return known;
+
+  await insertMany(db, 'openCheckouts', [{ paymentId: id, language }]);
+  await updateMany(db, 'payments', [{ id, graceUntil: toIso(Date.parse(payment.expiresAt) + PAYMENT_GRACE_MS) }]);
+  const dueAt = nextAskAt(payment, now, settings.paymentAskAfterMs);
+  await work.enqueue(QUEUE, [{ id, data: { paymentId: id }, dueAt }]);
+  return { language, pageUrl: null };
 }
 
 export const rememberCheckoutPage = ({ db }, payment, pageUrl) =>
   db.updateTable('openCheckouts').set({ pageUrl }).where('paymentId', '=', payment.id).execute();
 
-export const askAboutCheckoutNow = ({ db, now }, payment) =>
-  db
-    .updateTable('openCheckouts')
-    .set({ askAt: toIso(now) })
-    .where('paymentId', '=', payment.id)
-    .execute();
+/** One extra question, ahead of all others. Its id is always the same, so asking again adds no more. */
+export const askAboutCheckoutNow = (work, { id }) =>
+  work.enqueue(QUEUE, [{ id: idFrom('extra', id), data: { paymentId: id }, priority: PRIORITY.riderWaits }]);
 
-/** Takes the payments that are due and sets their next turn, so that no other server asks about them too. */
-async function takeDue({ db, now, settings }) {
-  const due = await db
-    .selectFrom('openCheckouts')
-    .innerJoin('payments', 'payments.id', 'paymentId')
-    .selectAll('payments')
-    .where('askAt', '<=', toIso(now))
-    .orderBy('askAt')
-    .limit(ASK_AT_ONCE)
-    .forUpdate('openCheckouts')
-    .skipLocked()
-    .execute();
-  const turns = due.map((payment) => ({
-    paymentId: payment.id,
-    askAt: toIso(nextAskAt(payment, now, settings.paymentAskAfterMs)),
-  }));
-  await updateMany(db, 'openCheckouts', turns, ['paymentId']);
-  return due;
+async function endGraces(work, answered) {
+  await lockUsers(work, answered.map((payment) => payment.userId));
+  await updateMany(work.db, 'payments', answered.map(({ id }) => ({ id, graceUntil: null })));
+  return answered;
 }
 
 /** Finds payments whose webhook was lost: the gateway's answer is applied just as its notice would be. */
-export async function askAboutOpenCheckouts(call, applyNotice) {
-  if (!call.gateway?.askStatus) return false;
-  const due = await call.transact(takeDue);
-  const closedIds = [];
+export function createCheckoutQueue(transact, applyNotice) {
+  const endGrace = createBatcher({ lanes: 1, run: (answered) => transact((work) => endGraces(work, answered)) });
 
-  async function ask(payment) {
-    if (payment.paidAt) return closedIds.push(payment.id);
-    const state = await call.gateway.askStatus(payment.providerRef);
-    if (state && state.status !== 'pending')
-      await applyNotice({ ...state, providerRef: payment.providerRef });
-    if (isCheckoutOver(payment, state?.status, call.now)) closedIds.push(payment.id);
+  /** Says whether there is no more to learn. */
+  async function ask({ gateway, now }, payment, signal) {
+    if (!gateway?.askStatus) throw new Error('No payment gateway is set');
+    const { providerRef } = payment;
+    const state = await gateway.askStatus(providerRef, signal);
+    if (state && state.status !== 'pending') await applyNotice({ ...state, providerRef });
+    else if (payment.graceUntil && now >= lastAskAt(payment)) await endGrace(payment);
+    return isCheckoutOver(payment, state?.status, now);
   }
-  await Promise.all(
-    due.map((payment) =>
-      ask(payment).catch((err) =>
-        call.log.warn({ err, paymentId: payment.id }, 'A checkout is still in doubt'),
-      ),
-    ),
-  );
-  if (closedIds.length > 0)
-    await call.db.deleteFrom('openCheckouts').where(isAnyOf('paymentId', closedIds)).execute();
-  return due.length === ASK_AT_ONCE;
+
+  async function run(call, { id, data: { paymentId }, signal }) {
+    const { db, now, settings } = call;
+    const watched = payments(db).innerJoin('openCheckouts', 'paymentId', 'id');
+    const payment = await watched.where('id', '=', paymentId).executeTakeFirst();
+    if (!payment) return null;
+    if (payment.paidAt || (await ask(call, payment, signal))) {
+      await db.deleteFrom('openCheckouts').where('paymentId', '=', paymentId).execute();
+      return null;
+    }
+    const isExtra = id !== paymentId;
+    if (isExtra) return null;
+    const mayStillBuy = payment.status === 'pending' && now < lastAskAt(payment);
+    return {
+      dueAt: nextAskAt(payment, now, settings.paymentAskAfterMs),
+      priority: mayStillBuy ? PRIORITY.usual : PRIORITY.bulk,
+    };
+  }
+
+  return { name: QUEUE, concurrency: 50, run };
 }

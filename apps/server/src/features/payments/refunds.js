@@ -1,12 +1,12 @@
-import { MINUTE_MS, toIso } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
+import { toIso } from '@bus-ticket-running/rules';
+import { PRIORITY } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { saveAndTell } from './changes.js';
 
-const SEND_AT_ONCE = 20;
-const RETRY_MS = MINUTE_MS;
+// More at once come from a cancelled event or a closed date, and nobody is watching for those.
+const MOST_WAITED_FOR = 10;
 
 /**
  * Returns money to where it came from: each is `{payment, amountIdr, reason}`, of a locked payer.
@@ -25,7 +25,6 @@ export async function refundPayments(work, refunds) {
     paymentId: payment.id,
     amountIdr,
     reason,
-    nextTryAt: now,
     // Cash goes back across the counter.
     sentAt: payment.method === 'counter' ? now : null,
     recordedBy: payment.method === 'counter' ? work.caller.id : null,
@@ -35,8 +34,11 @@ export async function refundPayments(work, refunds) {
     amountIdr: refunds[index].amountIdr,
     reason: refunds[index].reason,
   });
+  const priority = rows.length > MOST_WAITED_FOR ? PRIORITY.bulk : PRIORITY.riderWaits;
+  const jobs = rows.filter((row) => !row.sentAt).map(({ id, paymentId }) => ({ id, data: { paymentId }, priority }));
   await Promise.all([
     insertMany(work.db, 'refunds', rows),
+    work.enqueue(refundQueue.name, jobs),
     saveAndTell(
       work,
       refunds.map((refund) => refund.payment),
@@ -46,28 +48,19 @@ export async function refundPayments(work, refunds) {
   ]);
 }
 
-/** Hands due refunds to the provider until it accepts them. A refund's id lets it spot a repeat. */
-export async function sendRefunds({ db, now, gateway, log }) {
-  if (!gateway) return false;
-  const { rows: due } = await sql`
-    update refunds set next_try_at = ${toIso(now + RETRY_MS)}
-    where id in (
-      select id from refunds where sent_at is null and next_try_at <= ${toIso(now)}
-      order by next_try_at limit ${SEND_AT_ONCE} for update skip locked)
-    returning id, amount_idr, (select provider_ref from payments where id = payment_id)`.execute(db);
-
-  async function send(refund) {
-    await gateway.refund(refund);
-    await db
-      .updateTable('refunds')
-      .set({ sentAt: toIso(now) })
-      .where('id', '=', refund.id)
-      .execute();
-  }
-  await Promise.all(
-    due.map((refund) =>
-      send(refund).catch((err) => log.warn({ err, refundId: refund.id }, 'A refund will be tried again')),
-    ),
-  );
-  return due.length === SEND_AT_ONCE;
+/** Hands a refund to the provider. The refund's id, which is also its job's, lets the provider spot a repeat. */
+async function sendRefund({ db, now, gateway }, { id, signal }) {
+  const refund = await db
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .select(['refunds.id', 'refunds.amountIdr', 'providerRef'])
+    .where('refunds.id', '=', id)
+    .where('sentAt', 'is', null)
+    .executeTakeFirst();
+  if (!refund) return;
+  if (!gateway) throw new Error('No payment gateway is set');
+  await gateway.refund(refund, signal);
+  await db.updateTable('refunds').set({ sentAt: toIso(now) }).where('id', '=', id).execute();
 }
+
+export const refundQueue = { name: 'refunds', concurrency: 20, run: sendRefund };

@@ -1,7 +1,6 @@
-import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { listXp } from '../ledger/index.js';
-import { awardForNoted, awardForRides, catchUp } from './badges/awards.js';
+import { badgeSweeps } from './badges/awards.js';
 import { createBadge, listAllBadges, listBadges, listUserBadges, updateBadge } from './badges/badges.js';
 import { rewardChecks } from './books.js';
 import * as catalog from './catalog.js';
@@ -38,11 +37,7 @@ export const rewardsFeature = () => ({
     createBadge: transactional(createBadge),
     updateBadge: transactional(updateBadge),
   },
-  sweeps: [
-    { name: 'badges for rides', everyMs: 10 * SECOND_MS, run: awardForRides },
-    { name: 'badges for runs, finishes and bookings', everyMs: 10 * SECOND_MS, run: awardForNoted },
-    { name: 'new and easier badges', everyMs: 2 * SECOND_MS, run: catchUp },
-  ],
+  sweeps: badgeSweeps,
   bookChecks: rewardChecks,
   eraseUser,
   exportUser,

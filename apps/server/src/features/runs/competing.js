@@ -1,5 +1,13 @@
-import { holdsBib, pathOf, phoneResultOf, raceTimeSec, standingsOfRuns } from '@bus-ticket-running/rules';
+import {
+  holdsBib,
+  pathOf,
+  phoneResultOf,
+  raceTimeSec,
+  SECOND_MS,
+  standingsOfRuns,
+} from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { groupBy } from '../../platform/lists.js';
@@ -17,7 +25,6 @@ import { findFixes, followReadings } from './tracks.js';
 
 // An entry's phone result is always worked out afresh from its owner's runs, whatever it was that changed.
 
-const RECOUNT_AT_ONCE = 100;
 const LINK_FIELDS = ['standing', 'review', 'raceDistanceM', 'raceSec'];
 
 /** Each entry's runs inside its event's window, in order of arrival, with what is stored of the pair. */
@@ -94,21 +101,23 @@ export async function recountAround(work, run) {
 }
 
 /** Entries that were confirmed once their event had begun, or whose event's terms have changed. */
-export async function recountStaleEntries(call) {
-  const known = await call.db
-    .selectFrom('registrations')
-    .select(['id', 'userId', 'eventId'])
-    .where(sql`are_runs_stale`)
-    .orderBy('id')
-    .limit(RECOUNT_AT_ONCE)
-    .execute();
-  if (known.length === 0) return false;
-  await call.transact(async (work) => {
-    await recount(work, await lockEntries(work, known), { keepsPoints: false });
-    await markRunsCounted(work, known);
-  });
-  return known.length === RECOUNT_AT_ONCE;
-}
+export const staleEntrySweep = rowSweep({
+  name: 'runs to recount',
+  everyMs: SECOND_MS,
+  size: 100,
+  key: { eventId: 'eventId', registrationId: 'id' },
+  due: ({ db }) =>
+    db
+      .selectFrom('registrations')
+      .select(['id', 'userId', 'eventId'])
+      .where(sql`are_runs_stale`)
+      .orderBy('id'),
+  handle: (call, known) =>
+    call.transact(async (work) => {
+      await recount(work, await lockEntries(work, known), { keepsPoints: false });
+      await markRunsCounted(work, known);
+    }),
+});
 
 export async function findEntriesOfRun(db, run) {
   const { rows } = await sql`

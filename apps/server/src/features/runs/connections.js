@@ -3,7 +3,7 @@ import { platformsOffered } from '../../adapters/localFitness.js';
 import { insertMany, wholeList } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
-import { freshSync, linksOf } from './syncing.js';
+import { enqueueSyncs, linksOf } from './syncing.js';
 
 const NEVER_LINKED = { status: null, lastSyncAt: null, pending: 0, synced: 0, failed: 0 };
 
@@ -57,15 +57,18 @@ export async function unlinkPlatform(call, { platform }) {
 
 export function retryPlatform(call, { platform }) {
   findPlatform(call, platform);
-  return changeLink(call, platform, async ({ db, caller, now }) => {
+  return changeLink(call, platform, async (work) => {
+    const { db, caller } = work;
     const link = await linksOf(db, caller.id).where('platform', '=', platform).executeTakeFirst();
     if (!link) throw new Refusal('not_linked');
-    await db
+    const retried = await db
       .updateTable('runSyncs')
-      .set(freshSync(now))
+      .set({ status: 'pending' })
       .where('userId', '=', caller.id)
       .where('platform', '=', platform)
       .where('status', '=', 'failed')
+      .returning(['runId', 'platform'])
       .execute();
+    await enqueueSyncs(work, retried);
   });
 }

@@ -1,7 +1,6 @@
-import { SECOND_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { runChecks } from './books.js';
-import { enterRun, recountStaleEntries, withdrawRun } from './competing.js';
+import { enterRun, staleEntrySweep, withdrawRun } from './competing.js';
 import { linkPlatform, listConnections, retryPlatform, unlinkPlatform } from './connections.js';
 import { getRun } from './detail.js';
 import { exportRun } from './files.js';
@@ -10,7 +9,7 @@ import { getHeldRun, listHeldRuns, reviewRun } from './review.js';
 import { listRuns, listUserRuns } from './runs.js';
 import { deleteRun, importRun, saveRun, updateRun } from './saving.js';
 import { getRunStats } from './stats.js';
-import { sendSyncs, syncRun } from './syncing.js';
+import { runSyncQueue, syncRun } from './syncing.js';
 
 export { linkedRuns } from './runs.js';
 
@@ -38,10 +37,8 @@ export const runsFeature = () => ({
     getHeldRun,
     reviewRun: transactional(reviewRun),
   },
-  sweeps: [
-    { name: 'runs to recount', everyMs: SECOND_MS, run: recountStaleEntries },
-    { name: 'runs to sync', everyMs: 2 * SECOND_MS, run: sendSyncs },
-  ],
+  queues: [runSyncQueue],
+  sweeps: [staleEntrySweep],
   bookChecks: runChecks,
   eraseUser,
   exportUser,

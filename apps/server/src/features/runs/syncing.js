@@ -1,4 +1,4 @@
-import { MINUTE_MS, toIso } from '@bus-ticket-running/rules';
+import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { fitnessPlatforms } from '../../adapters/localFitness.js';
 import { insertMany } from '../../platform/database/index.js';
@@ -9,9 +9,7 @@ import { writeGpx } from './files.js';
 import { findOwnRun, lockOwnRun } from './runs.js';
 import { findFixes } from './tracks.js';
 
-const SEND_AT_ONCE = 10;
-const MAX_TRIES = 3;
-const RETRY_MS = MINUTE_MS;
+const MAX_ATTEMPTS = 3;
 
 export const linksOf = (db, userId) =>
   db
@@ -20,7 +18,12 @@ export const linksOf = (db, userId) =>
     .where('userId', '=', userId)
     .where('status', '=', 'linked');
 
-export const freshSync = (now) => ({ status: 'pending', tries: 0, nextTryAt: toIso(now) });
+/** Each is `{runId, platform}`, of a row of `run_syncs` that has just become pending. */
+export const enqueueSyncs = (work, syncs) =>
+  work.enqueue(
+    runSyncQueue.name,
+    syncs.map((data) => ({ data })),
+  );
 
 /** The linked platforms that neither have a run nor are about to get it. */
 export const findPlatformsWithout = (db, userId, runId) =>
@@ -32,15 +35,19 @@ export const findPlatformsWithout = (db, userId, runId) =>
     .execute();
 
 /** Puts the run of a locked caller on its way to those platforms. */
-export async function queueSyncs({ db, caller, now }, runId) {
-  const platforms = await findPlatformsWithout(db, caller.id, runId);
+export async function queueSyncs(work, runId) {
+  const { db, caller } = work;
+  const syncs = (await findPlatformsWithout(db, caller.id, runId)).map(({ platform }) => ({
+    runId,
+    platform,
+  }));
   await insertMany(
     db,
     'runSyncs',
-    platforms.map(({ platform }) => ({ runId, platform, userId: caller.id, ...freshSync(now) })),
-    `on conflict (run_id, platform) do update
-      set status = excluded.status, tries = excluded.tries, next_try_at = excluded.next_try_at`,
+    syncs.map((sync) => ({ ...sync, userId: caller.id, status: 'pending' })),
+    'on conflict (run_id, platform) do update set status = excluded.status',
   );
+  await enqueueSyncs(work, syncs);
 }
 
 export async function syncRun(work, { id }) {
@@ -67,30 +74,28 @@ async function recordOutcome(work, { runId, platform, userId }, status) {
     .execute();
 }
 
-async function send(call, sync) {
+/** Hands a run to its platform. After three attempts, it is left to the runner to retry. */
+async function sendRun(call, { data: { runId, platform }, attempt, signal }) {
   const { db, log } = call;
-  const run = await db.selectFrom('runs').selectAll().where('id', '=', sync.runId).executeTakeFirst();
+  const run = await db
+    .selectFrom('runs')
+    .innerJoin('runSyncs', 'runId', 'runs.id')
+    .selectAll('runs')
+    .where((where) => where.and({ runId, platform, 'runSyncs.status': 'pending' }))
+    .executeTakeFirst();
   if (!run) return;
   const gpx = writeGpx(run, await findFixes(db, run.id));
+  let status = 'synced';
   try {
-    await fitnessPlatforms.get(sync.platform).push({ ...run, gpx });
+    await fitnessPlatforms.get(platform).push({ ...run, gpx }, signal);
   } catch (error) {
     // Only its message: a client's error may carry the request, and so the route.
-    log.warn({ platform: sync.platform, problem: error.message }, 'A fitness platform did not take a run');
-    if (sync.tries >= MAX_TRIES) await call.transact((work) => recordOutcome(work, sync, 'failed'));
-    return;
+    if (attempt < MAX_ATTEMPTS) throw new Error(error.message);
+    log.warn({ platform, problem: error.message }, 'A fitness platform did not take a run');
+    status = 'failed';
   }
-  await call.transact((work) => recordOutcome(work, sync, 'synced'));
+  await call.transact((work) => recordOutcome(work, { runId, platform, userId: run.userId }, status));
 }
 
-/** Hands due runs to their platforms. After three tries a minute apart, it is left to the runner to retry. */
-export async function sendSyncs(call) {
-  const { rows: due } = await sql`
-    update run_syncs set next_try_at = ${toIso(call.now + RETRY_MS)}, tries = tries + 1
-    where (run_id, platform) in (
-      select run_id, platform from run_syncs where status = 'pending' and next_try_at <= ${toIso(call.now)}
-      order by next_try_at limit ${SEND_AT_ONCE} for update skip locked)
-    returning run_id, platform, user_id, tries`.execute(call.db);
-  for (const sync of due) await send(call, sync);
-  return due.length === SEND_AT_ONCE;
-}
+// Few at a time, because the GPX of a day-long run takes much of the server's memory.
+export const runSyncQueue = { name: 'run-syncs', concurrency: 3, firstWaitMs: 30 * SECOND_MS, run: sendRun };

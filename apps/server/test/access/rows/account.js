@@ -1,3 +1,4 @@
+import { plantFailure } from '../../support/backgroundWork.js';
 import { ADMIN, ALONE, ANYONE, outcomes, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
 
 const password = 'sample operator password';
@@ -85,5 +86,7 @@ export const accountRows = {
   ],
   updateOperator: [ADMIN, ({ staff }) => ({ id: staff.id, role: 'staff' })],
   listAuditLog: [ADMIN],
+  listFailedWork: [ADMIN],
+  retryFailedWork: [ADMIN, ({ server }) => plantFailure(server)],
   checkBooks: [ADMIN],
 };

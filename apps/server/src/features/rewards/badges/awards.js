@@ -1,6 +1,8 @@
 import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { v7 as idAt } from 'uuid';
+import { isFaultOfRows, rowSweep } from '../../../platform/background/index.js';
+import { insertMany } from '../../../platform/database/index.js';
 import { distinct } from '../../../platform/lists.js';
 import { addToTallies } from '../../../platform/tallies.js';
 import { notify } from '../../inbox/index.js';
@@ -49,67 +51,95 @@ export async function awardBadges(work, userIds, measures) {
 }
 
 /** Follows the trips by id. It takes one helping a sweep, so that a rush at the doors is not joined by one here. */
-export const awardForRides = (call) =>
-  call.transact(async (work) => {
-    const { db, now } = work;
-    const cursor = await db
-      .selectFrom('badgeTripCursor')
-      .selectAll()
-      .forUpdate()
-      .skipLocked()
-      .executeTakeFirst();
-    if (!cursor) return;
-    const trips = await db
-      .selectFrom('trips')
-      .select(['id', 'userId'])
-      .where('id', '>', cursor.doneThroughId)
-      .where('id', '<', idAt({ msecs: now - TRIP_SETTLING_MS }))
-      .orderBy('id')
-      .limit(TRIPS_PER_SWEEP)
-      .execute();
-    if (trips.length === 0) return;
-    const userIds = trips.map((trip) => trip.userId);
-    await awardBadges(work, userIds, ['rides', 'networks']);
-    await db
-      .updateTable('badgeTripCursor')
-      .set({ doneThroughId: trips.at(-1).id })
-      .execute();
-  });
+async function awardForRides(work, award) {
+  const { db, now } = work;
+  const cursor = await db
+    .selectFrom('badgeTripCursor')
+    .selectAll()
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!cursor) return;
+  const trips = await db
+    .selectFrom('trips')
+    .select(['id', 'userId'])
+    .where('id', '>', cursor.doneThroughId)
+    .where('id', '<', idAt({ msecs: now - TRIP_SETTLING_MS }))
+    .orderBy('id')
+    .limit(TRIPS_PER_SWEEP)
+    .execute();
+  if (trips.length === 0) return;
+  const userIds = trips.map((trip) => trip.userId);
+  await award(work, userIds, ['rides', 'networks']);
+  await db
+    .updateTable('badgeTripCursor')
+    .set({ doneThroughId: trips.at(-1).id })
+    .execute();
+}
 
 /** Works off the riders whom a trigger noted when a run, a finish or a booking was saved. */
-export const awardForNoted = (call) =>
-  call.transact(async (work) => {
-    const { rows } = await sql`
-      with taken as materialized (
-        select id from badge_checks order by id limit ${RIDERS_AT_ONCE} for update skip locked)
-      delete from badge_checks where id in (select id from taken) returning user_id, measure`.execute(
-      work.db,
-    );
-    for (const measure of Object.keys(MEASURES)) {
-      const userIds = rows.filter((row) => row.measure === measure).map((row) => row.userId);
-      await awardBadges(work, userIds, [measure]);
-    }
-    return rows.length === RIDERS_AT_ONCE;
-  });
+async function awardForNoted(work, noteIds) {
+  const { rows } = await sql`
+    with taken as materialized (select id from badge_checks where id = any(${noteIds}) order by id for update)
+    delete from badge_checks where id in (select id from taken) returning user_id, measure`.execute(work.db);
+  for (const measure of Object.keys(MEASURES)) {
+    const userIds = rows.filter((row) => row.measure === measure).map((row) => row.userId);
+    await awardBadges(work, userIds, [measure]);
+  }
+}
 
 /** Takes a badge that is new or easier past every rider, once, a few at a time. */
-export const catchUp = (call) =>
-  call.transact(async (work) => {
-    const { db } = work;
-    const badge = await db
-      .selectFrom('badges')
-      .select(['id', 'measure', 'catchUpAfterId'])
-      .where('catchUpAfterId', 'is not', null)
-      .orderBy('id')
-      .limit(1)
-      .forNoKeyUpdate()
-      .skipLocked()
-      .executeTakeFirst();
-    if (!badge) return false;
-    const users = db.selectFrom('users').select('id').where('id', '>', badge.catchUpAfterId);
-    const userIds = (await users.orderBy('id').limit(RIDERS_AT_ONCE).execute()).map((user) => user.id);
-    await awardBadges(work, userIds, [badge.measure]);
-    const catchUpAfterId = userIds.length < RIDERS_AT_ONCE ? null : userIds.at(-1);
-    await db.updateTable('badges').set({ catchUpAfterId }).where('id', '=', badge.id).execute();
-    return true;
-  });
+async function catchUp(work, award) {
+  const { db } = work;
+  const badge = await db
+    .selectFrom('badges')
+    .select(['id', 'measure', 'catchUpAfterId'])
+    .where('catchUpAfterId', 'is not', null)
+    .orderBy('id')
+    .limit(1)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!badge) return false;
+  const users = db.selectFrom('users').select('id').where('id', '>', badge.catchUpAfterId);
+  const userIds = (await users.orderBy('id').limit(RIDERS_AT_ONCE).execute()).map((user) => user.id);
+  await award(work, userIds, [badge.measure]);
+  const catchUpAfterId = userIds.length < RIDERS_AT_ONCE ? null : userIds.at(-1);
+  await db.updateTable('badges').set({ catchUpAfterId }).where('id', '=', badge.id).execute();
+  return true;
+}
+
+const noteRiders = ({ db }, userIds, measures) =>
+  insertMany(
+    db,
+    'badgeChecks',
+    distinct(userIds).flatMap((userId) => measures.map((measure) => ({ userId, measure }))),
+  );
+
+/** If a step of a cursor fails, its riders are only noted. The sweep of those sets aside the one at fault. */
+const awardingOrNoting = (step) => (call) =>
+  call
+    .transact((work) => step(work, awardBadges))
+    .catch((error) => {
+      if (!isFaultOfRows(error)) throw error;
+      return call.transact((work) => step(work, noteRiders));
+    });
+
+export const badgeSweeps = [
+  { name: 'badges for rides', everyMs: 10 * SECOND_MS, run: awardingOrNoting(awardForRides) },
+  { name: 'new and easier badges', everyMs: 2 * SECOND_MS, run: awardingOrNoting(catchUp) },
+  rowSweep({
+    name: 'badges to check',
+    everyMs: 10 * SECOND_MS,
+    size: RIDERS_AT_ONCE,
+    key: { userId: 'userId', measure: 'measure' },
+    due: ({ db }) => db.selectFrom('badgeChecks').select('id').orderBy('id'),
+    handle: (call, due) =>
+      call.transact((work) =>
+        awardForNoted(
+          work,
+          due.map((note) => note.id),
+        ),
+      ),
+  }),
+];
