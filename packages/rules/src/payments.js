@@ -1,9 +1,17 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from './time.js';
 
 export const PAYMENT_WINDOW_MS = 30 * MINUTE_MS;
 
-/** How long past its deadline a payment may wait, as `graceUntil`, for the provider's last answer about it. */
-export const PAYMENT_GRACE_MS = 5 * MINUTE_MS;
+const GRACE_MS = 5 * MINUTE_MS;
+
+/**
+ * How long a payment may wait for the provider's last answer about it. One with an early deadline may not
+ * wait at all, because what it buys is gone by then.
+ */
+export function graceUntilOf({ createdAt, expiresAt }) {
+  const deadline = Date.parse(expiresAt);
+  return deadline - Date.parse(createdAt) < PAYMENT_WINDOW_MS ? null : toIso(deadline + GRACE_MS);
+}
 
 export const isOverdue = (payment, now) =>
   payment.status === 'pending' && now >= Date.parse(payment.graceUntil ?? payment.expiresAt);

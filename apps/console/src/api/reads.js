@@ -22,13 +22,14 @@ export function useRead(endpoint, input = {}, options = {}) {
 }
 
 /** A list a page at a time; `data` is the items loaded so far. */
-export function usePages(endpoint, input = {}) {
+export function usePages(endpoint, input = {}, options = {}) {
   return useInfiniteQuery({
     queryKey: ['api', endpoint, input, 'pages'],
     queryFn: ({ pageParam, signal }) => api[endpoint]({ ...input, cursor: pageParam }, { signal }),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...options,
   });
 }
 

@@ -80,8 +80,8 @@ export const ShowMore = ({ pages }) =>
   );
 
 /** A `Table` of one of the API's lists, a page at a time. `idOf` is for items that have no `id`. */
-export function PagedTable({ endpoint, input, idOf, ...table }) {
-  const pages = usePages(endpoint, input);
+export function PagedTable({ endpoint, input, idOf, refetchInterval, ...table }) {
+  const pages = usePages(endpoint, input, { refetchInterval });
   return (
     <Loaded query={pages}>
       {(rows) => (

@@ -7,6 +7,7 @@ import books from './books/index.js';
 import checking from './checking/index.js';
 import claims from './claims/index.js';
 import events from './events/index.js';
+import failedWork from './failedWork/index.js';
 import fares from './fares/index.js';
 import finance from './finance/index.js';
 import heldRuns from './heldRuns/index.js';
@@ -64,5 +65,6 @@ export const resources = [
   ridership,
   books,
   operators,
+  failedWork,
   audit,
 ];

@@ -72,7 +72,7 @@ export function createMetrics(platform) {
   });
   const outgoing = new Counter({
     name: 'btr_outgoing_calls_total',
-    help: 'Calls to the gateway, the mail server and the SMS hook, after their retries',
+    help: 'Calls to the gateway, the mail server and the SMS hook',
     labelNames: ['call', 'outcome'],
     registers,
   });

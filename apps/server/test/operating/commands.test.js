@@ -143,6 +143,10 @@ test('a backup restores into an empty database with the books balanced and photo
   }
   if (!isPostgres) await restored.stop();
   const database = await openDatabase(await loadSettings(target.environment), createLog('silent'));
+  const idsIn = (table) => database.db.selectFrom(table).select('id').orderBy('id').execute();
+  const tasks = await idsIn('eventTasks');
+  assert.ok(tasks.length > 0, 'the sample events have work that is not due yet');
+  assert.deepEqual(await idsIn('pgboss.job'), tasks);
   const named = await database.db.selectFrom('media').select('name').execute().finally(database.close);
   const files = await readdir(path.join(target.environment.DATA_DIR, 'media'));
   assert.deepEqual(

@@ -146,6 +146,23 @@ test('the gateway is asked a last time just before the deadline', async () => {
   await becomes('paid');
 });
 
+test('a payment outlives its deadline only while the last answer is missing, and by five minutes at most', async () => {
+  const [answered, unanswered] = [await startTopUp(), await startTopUp()];
+  gateway.interfere = ({ path }) => path.includes(unanswered.ref) && 503;
+  server.clock.advance(30 * MINUTE_MS - 10 * SECOND_MS);
+  await server.sweep();
+  server.clock.advance(10 * SECOND_MS);
+  assert.deepEqual([await answered.status(), await unanswered.status()], ['failed', 'pending']);
+  assert.match((await openCheckout(unanswered.payment)).page, /Waiting for confirmation/);
+
+  server.clock.advance(5 * MINUTE_MS - 1);
+  await server.sweep();
+  assert.equal(await unanswered.status(), 'pending');
+  server.clock.advance(1);
+  await server.sweep();
+  assert.deepEqual(await inboxOf(unanswered.rider), ['payment_failed']);
+});
+
 test('late money with no webhook goes back once, though the gateway fails and loses a reply', async () => {
   const { ref, becomes, totalIdr, isWatched } = await startTopUp();
   gateway.interfere = ({ path }) => path.includes(ref) && 400;

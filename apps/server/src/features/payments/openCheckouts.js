@@ -1,4 +1,4 @@
-import { PAYMENT_GRACE_MS, isCheckoutOver, lastAskAt, nextAskAt, toIso } from '@bus-ticket-running/rules';
+import { graceUntilOf, isCheckoutOver, lastAskAt, nextAskAt } from '@bus-ticket-running/rules';
 import { v5 as idFrom } from 'uuid';
 import { PRIORITY } from '../../platform/background/index.js';
 import { createBatcher } from '../../platform/batcher.js';
@@ -17,11 +17,15 @@ export async function watchCheckout(work, payment, language) {
   const { db, now, settings } = work;
   const { id } = payment;
   await lockUsers(work, [payment.userId]);
-  const known = await db.selectFrom('openCheckouts').selectAll().where('paymentId', '=', id).executeTakeFirst();
+  const known = await db
+    .selectFrom('openCheckouts')
+    .selectAll()
+    .where('paymentId', '=', id)
+    .executeTakeFirst();
   if (known) return known;
 
   await insertMany(db, 'openCheckouts', [{ paymentId: id, language }]);
-  await updateMany(db, 'payments', [{ id, graceUntil: toIso(Date.parse(payment.expiresAt) + PAYMENT_GRACE_MS) }]);
+  await updateMany(db, 'payments', [{ id, graceUntil: graceUntilOf(payment) }]);
   const dueAt = nextAskAt(payment, now, settings.paymentAskAfterMs);
   await work.enqueue(QUEUE, [{ id, data: { paymentId: id }, dueAt }]);
   return { language, pageUrl: null };
@@ -35,14 +39,24 @@ export const askAboutCheckoutNow = (work, { id }) =>
   work.enqueue(QUEUE, [{ id: idFrom('extra', id), data: { paymentId: id }, priority: PRIORITY.riderWaits }]);
 
 async function endGraces(work, answered) {
-  await lockUsers(work, answered.map((payment) => payment.userId));
-  await updateMany(work.db, 'payments', answered.map(({ id }) => ({ id, graceUntil: null })));
+  await lockUsers(
+    work,
+    answered.map((payment) => payment.userId),
+  );
+  await updateMany(
+    work.db,
+    'payments',
+    answered.map(({ id }) => ({ id, graceUntil: null })),
+  );
   return answered;
 }
 
 /** Finds payments whose webhook was lost: the gateway's answer is applied just as its notice would be. */
 export function createCheckoutQueue(transact, applyNotice) {
-  const endGrace = createBatcher({ lanes: 1, run: (answered) => transact((work) => endGraces(work, answered)) });
+  const endGrace = createBatcher({
+    lanes: 1,
+    run: (answered) => transact((work) => endGraces(work, answered)),
+  });
 
   /** Says whether there is no more to learn. */
   async function ask({ gateway, now }, payment, signal) {

@@ -47,21 +47,24 @@ function recordFailure({ db, now }, sweep, { rowKey, subject }, error) {
 export function rowSweep({ name, everyMs, size, due, key, handle }) {
   const columns = Object.values(key).map((column) => sql.ref(column));
   const rowKey = sql`concat_ws(' ', ${sql.join(columns)})`;
-  const subjectOf = (row) => Object.fromEntries(Object.keys(key).map((field, at) => [field, row.rowKey.split(' ')[at]]));
+  const subjectOf = (row) =>
+    Object.fromEntries(Object.keys(key).map((field, at) => [field, row.rowKey.split(' ')[at]]));
 
   async function handleOrSetAside(call, rows, tally) {
     try {
-      await handle(call, rows.map((row) => ({ ...row })));
+      await handle(
+        call,
+        rows.map((row) => ({ ...row })),
+      );
     } catch (error) {
       if (!isFaultOfRows(error)) throw error;
       if (rows.length > 1) {
         for (const row of rows) await handleOrSetAside(call, [row], tally);
         return;
       }
-      const subject = subjectOf(rows[0]);
       tally?.failed();
-      logFailure(call.log, error, { sweep: name, ...subject });
-      await recordFailure(call, name, { rowKey: rows[0].rowKey, subject }, error);
+      logFailure(call.log, error, { sweep: name });
+      await recordFailure(call, name, { rowKey: rows[0].rowKey, subject: subjectOf(rows[0]) }, error);
     }
   }
 
