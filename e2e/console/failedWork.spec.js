@@ -22,11 +22,6 @@ test('an admin sees failed work with its error, and retries it', async ({ page, 
   await signIn(page, { path: 'failed-work' });
   await expect(row(page, 'Overdue payments')).toContainText('Sample defect');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/data/fw.png' });
-  await page.setViewportSize({ width: 360, height: 740 });
-  await page.waitForTimeout(800);
-  await page.screenshot({ path: '/tmp/data/fw2.png' });
-  await page.setViewportSize({ width: 1280, height: 800 }); //SHOT
   await row(page, 'Sending a refund').getByRole('link', { name: 'Open the payment' }).click();
   await expect(page.getByRole('main')).toContainText('Rp30,000');
   await page.goBack();

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
-import { accountFeature, createAuthenticator, createTokens, findDevices } from './features/account/index.js';
-import { boardingFeature, collectOwedRides } from './features/boarding/index.js';
-import { communityFeature } from './features/community/index.js';
+import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
+import { boardingFeature } from './features/boarding/index.js';
+import { communityFeature, findLinkedRunsWith } from './features/community/index.js';
 import { eventsFeature } from './features/events/index.js';
 import { exploreFeature } from './features/explore/index.js';
 import { inboxFeature } from './features/inbox/index.js';
@@ -10,7 +10,7 @@ import { mediaFeature } from './features/media/index.js';
 import { networksFeature } from './features/networks/index.js';
 import { operationsFeature } from './features/operations/index.js';
 import { passFeature } from './features/pass/index.js';
-import { paymentsFeature } from './features/payments/index.js';
+import { addPaymentPurposes, paymentsFeature } from './features/payments/index.js';
 import { rewardsFeature } from './features/rewards/index.js';
 import { linkedRuns, runsFeature } from './features/runs/index.js';
 import { settingsFeature } from './features/settings/index.js';
@@ -19,7 +19,7 @@ import { createJobStore } from './platform/background/index.js';
 import { createHttpServer } from './platform/http/index.js';
 import { sweepOfOldAnswers } from './platform/oldAnswers.js';
 import { createRealtime } from './platform/realtime.js';
-import { createTransact } from './platform/work.js';
+import { createCalls } from './platform/work.js';
 
 const FEATURES = [
   accountFeature,
@@ -35,54 +35,34 @@ const FEATURES = [
   runsFeature,
   exploreFeature,
   rewardsFeature,
-  settingsFeature,
-  operationsFeature,
 ];
 
 /**
- * Wires the features together without listening. A feature gives its `routes`, and any of `sweeps`,
- * `bookChecks`, `paymentPurposes`, `qrCheckers`, `glimpses`, `eraseUser`, `exportUser` and `plugins` (Fastify
- * routes outside the endpoint table).
+ * Wires the features together without listening. A feature gives its `routes`, and any of `queues`, `sweeps`,
+ * `bookChecks`, `paymentPurposes`, `qrCheckers`, `crowdFigures`, `eraseUser`, `exportUser` and `plugins`
+ * (Fastify routes outside the endpoint table).
  */
 export async function buildApp({ settings, database, clock, log, gateway, codeSenders }) {
-  const glimpses = {};
-  const realtime = await createRealtime({ database, log, glimpses });
-  const tokens = createTokens(settings.tokenSecret);
-  // What every service finds on its `call` or `work`. Handlers passed this way keep imports from circling.
-  const context = {
-    settings,
-    log,
-    tokens,
-    gateway,
-    codeSenders,
-    findDevices,
-    linkedRuns,
-    collectDebt: collectOwedRides,
-  };
-  const queues = new Map();
+  // These two are filled once the features exist.
+  const [crowdFigures, queues] = [{}, new Map()];
+  const realtime = await createRealtime({ database, log, crowdFigures });
   const jobStore = createJobStore({ database, clock, queues });
-  const transact = createTransact({ database, clock, realtime, jobStore, context });
-  const newCall = (extras) => ({
-    db: database.db,
-    now: clock.now(),
-    transact: (action) => transact(action, extras),
-    ...context,
-    ...extras,
-  });
+  const tokens = createTokens(settings.tokenSecret);
+  const shared = { settings, log, tokens, gateway, codeSenders };
+  const { newCall, transact } = createCalls({ database, clock, realtime, jobStore, shared });
 
   const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));
   const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
   const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
+  const bookChecks = merged('bookChecks');
+  features.push(
+    settingsFeature({ erasers: listed('eraseUser'), exporters: listed('exportUser') }),
+    operationsFeature({ bookChecks, qrCheckers: merged('qrCheckers') }),
+  );
   for (const queue of listed('queues')) queues.set(queue.name, queue);
-  Object.assign(glimpses, merged('glimpses'));
-  Object.assign(context, {
-    paymentPurposes: merged('paymentPurposes'),
-    qrCheckers: merged('qrCheckers'),
-    bookChecks: merged('bookChecks'),
-    // A feature may stand on those before it, so it lets go of a user first.
-    erasers: listed('eraseUser').reverse(),
-    exporters: listed('exportUser').reverse(),
-  });
+  Object.assign(crowdFigures, merged('crowdFigures'));
+  addPaymentPurposes(merged('paymentPurposes'));
+  findLinkedRunsWith(linkedRuns);
 
   const authenticate = createAuthenticator({ database, clock, tokens });
   const http = await createHttpServer({
@@ -103,5 +83,5 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
     sweepOfOldAnswers(),
     { name: 'database upkeep', everyMs: 5 * MINUTE_MS, run: database.maintain },
   ];
-  return { http, realtime, newCall, sweeps, queues, jobStore };
+  return { http, realtime, newCall, sweeps, queues, jobStore, bookChecks };
 }

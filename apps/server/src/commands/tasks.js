@@ -20,8 +20,8 @@ export async function requireInstalled(database, { mode }) {
 /** Runs a service as the server would, without listening or sweeping. */
 async function runService(settings, database, service) {
   const log = createLog(settings.logLevel);
-  const { realtime, newCall } = await buildApp({ settings, database, clock: Date, log });
-  return service(newCall()).finally(realtime.close);
+  const app = await buildApp({ settings, database, clock: Date, log });
+  return service(app.newCall(), app).finally(app.realtime.close);
 }
 
 export async function migrate(settings) {
@@ -49,7 +49,7 @@ export async function makeAnAdmin(settings, address, { name }) {
 export async function reportOnBooks(settings) {
   const { balanced, checks, problems } = await withDatabase(settings, async (database) => {
     await requireInstalled(database, settings);
-    return runService(settings, database, checkBooks);
+    return runService(settings, database, (call, { bookChecks }) => checkBooks(call, bookChecks));
   });
   if (balanced) return console.log(`The books hold: ${checks.length} checks passed.`);
   console.log(['The books do not hold:', ...problems.map(({ check, id }) => `  ${check}: ${id}`)].join('\n'));

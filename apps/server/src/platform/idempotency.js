@@ -86,23 +86,12 @@ export async function answerOnce(transact, intent, action) {
   return answer;
 }
 
-/** Gives each request its `device` as it is under the lock, and `[request, refusal]` for any signed out. */
-async function checkSignIns(work, requests) {
-  const found = await work.findDevices(
-    work.db,
-    requests.map(({ caller }) => caller.deviceId),
-  );
-  const devices = indexBy(found, (device) => device.id);
-  for (const request of requests) request.device = devices.get(request.caller.deviceId);
-  return requests
-    .filter(({ caller, device }) => device?.signInId !== caller.signInId)
-    .map((request) => [request, new Refusal('sign_in_needed')]);
-}
-
 /**
  * `answerOnce` for a hot path: gives a function from one request, `{intent, caller, …}`, to its answer.
+ * Its transactions are pipelined, so a write that fails there throws later and fails its whole batch.
  *
  * @param load `(work, requests)` may read what `handle` needs in the round trip that takes the lock
+ * @param refuseEach `(work, requests)` gives a `[request, refusal]` for each that may not even have its first answer
  * @param handle `(work, requests, loaded)` gives a reply or a `Refusal` for each, and writes nothing for a refusal
  * @param isReopened `(request, firstAnswer)` says that a repeat brings news and must be decided again
  */
@@ -111,7 +100,7 @@ export function answerInBatches(transact, { lanes, ...steps }) {
     lanes,
     keyOf: (request) => request.intent.userId,
     run: (requests) =>
-      transact((work) => answerEach(work, requests, { refuseEach: checkSignIns, ...steps }), {
+      transact((work) => answerEach(work, requests, steps), {
         isPipelined: true,
       }),
   });

@@ -18,16 +18,16 @@ export const watchersOf = (resource, id) => `${resource}/${id}`;
 /**
  * Carries "this went stale" through the database to the sockets of every server.
  *
- * @param glimpses by resource, `(db, id)` for the few figures that a crowd should not have to wait for
+ * @param crowdFigures by resource, `(db, id)` for the few figures that a crowd should not have to wait for
  */
-export async function createRealtime({ database, log, glimpses }) {
+export async function createRealtime({ database, log, crowdFigures }) {
   const listeners = new Map();
 
   async function forCrowd(news, size) {
-    const glimpse = await glimpses[news.resource]?.(database.db, news.id).catch((err) => {
+    const figures = await crowdFigures[news.resource]?.(database.db, news.id).catch((err) => {
       log.warn({ err }, 'A crowd was told of a change without its figures');
     });
-    return { ...news, ...glimpse, withinMs: size * REFETCH_GAP_MS };
+    return { ...news, ...figures, withinMs: size * REFETCH_GAP_MS };
   }
 
   async function tell(audience, news) {

@@ -4,33 +4,57 @@ import { distinct } from './lists.js';
 import { Refusal } from './refusal.js';
 
 /**
- * Services take a `work`: one transaction (`db`), the time read once (`now`), everything in `context`,
- * and ways to tell phones what went stale, which take effect only if the transaction commits.
+ * Makes the two things that a service is handed: a `call`, outside any transaction, and a `work`, which is one.
+ * They carry nothing of any feature: one feature reaches another by importing it.
+ *
+ * Both have:
+ * - `db`: the pool in a call, and the transaction in a work
+ * - `now`: the time in milliseconds, read once
+ * - `settings`, `log`, `tokens`, `gateway` and `codeSenders`, which the whole server shares
+ * - `caller` and `origin`, in a request: who is signed in, if anyone, and the server's public address
+ *
+ * A call also has:
+ * - `transact(action)`, which runs `action(work)`, again after a deadlock, and gives its result
+ * - `request` and `intent`, in a request: Fastify's own, and the idempotency key with its fingerprint
+ *
+ * A work also has `lockedUserIds`, and three ways to cause something if it commits:
+ * - `announce(userId, resource, id?)` tells one user's phones what went stale
+ * - `broadcast(resource, id?)` tells those who watch that id or, with none, everyone
+ * - `await enqueue(queueName, jobs)` adds jobs, each `{data, id?, priority?, dueAt?}`. `data` is a few ids, as
+ *   text, which an admin sees if the job fails. A job whose `id` is still in that queue is left out.
  */
-export function createTransact({ database, clock, realtime, jobStore, context }) {
-  return async function transact(action, { isPipelined, ...extras } = {}) {
+export function createCalls({ database, clock, realtime, jobStore, shared }) {
+  function newWork(db, news, fromRequest) {
+    const now = clock.now();
+    return {
+      db,
+      now,
+      lockedUserIds: new Set(),
+      announce: (userId, resource, id) => news.push({ userId, resource, id }),
+      broadcast: (resource, id) => news.push({ resource, id }),
+      enqueue: (queueName, jobs) => jobStore.enqueue({ db, now }, queueName, jobs),
+      ...shared,
+      ...fromRequest,
+    };
+  }
+
+  async function transact(action, { isPipelined, fromRequest } = {}) {
     let news;
-    const result = await database.transaction(
-      (db) => {
-        news = [];
-        const now = clock.now();
-        return action({
-          db,
-          now,
-          lockedUserIds: new Set(),
-          announce: (userId, resource, id) => news.push({ userId, resource, id }),
-          /** With an id, to those who watch it; without, to everyone. */
-          broadcast: (resource, id) => news.push({ resource, id }),
-          enqueue: (queue, jobs) => jobStore.enqueue({ db, now }, queue, jobs),
-          ...context,
-          ...extras,
-        });
-      },
-      { isPipelined },
-    );
+    const start = (db) => action(newWork(db, (news = []), fromRequest));
+    const result = await database.transaction(start, { isPipelined });
     realtime.publish(news);
     return result;
-  };
+  }
+
+  const newCall = (fromRequest) => ({
+    db: database.db,
+    now: clock.now(),
+    transact: (action) => transact(action, { fromRequest }),
+    ...shared,
+    ...fromRequest,
+  });
+
+  return { newCall, transact };
 }
 
 const lock = compiledOnce(

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '@bus-ticket-running/rules';
-import { findPayments, refundPayments, startPayments, watchCheckout } from '../../src/features/payments/index.js';
+import {
+  findPayments,
+  refundPayments,
+  startPayments,
+  watchCheckout,
+} from '../../src/features/payments/index.js';
 import { lockUsers } from '../../src/platform/work.js';
 import { eventually } from '../support/backgroundWork.js';
 import { createRace, holdPlace } from '../support/events.js';
@@ -9,10 +14,16 @@ import { openCheckout, startTestGateway } from '../support/gateway.js';
 import { startTestServer } from '../support/server.js';
 import { inboxOf, SUITE_STARTS_AT } from '../support/suite.js';
 
+// The embedded database would take half a minute to open 2,000.
+const ABANDONED = process.env.TEST_DATABASE_URL ? 2000 : 250;
+
 /** Each test leaves a backlog, so each has a server of its own. */
 async function openShop(t) {
   const gateway = await startTestGateway();
-  const server = await startTestServer({ ...gateway.environment, LOG_LEVEL: 'silent' }, { startsAt: SUITE_STARTS_AT });
+  const server = await startTestServer(
+    { ...gateway.environment, LOG_LEVEL: 'silent' },
+    { startsAt: SUITE_STARTS_AT },
+  );
   server.clock.freeze();
   t.after(() => server.close().then(gateway.close));
 
@@ -25,7 +36,13 @@ async function openShop(t) {
 
   async function abandonCheckouts(count) {
     const { id: userId } = await server.rider();
-    const order = { userId, purpose: 'topup', networkCode: 'jogja_bus', description: 'Sample', amountIdr: 10_000 };
+    const order = {
+      userId,
+      purpose: 'topup',
+      networkCode: 'jogja_bus',
+      description: 'Sample',
+      amountIdr: 10_000,
+    };
     await server.transact(async (work) => {
       for (const payment of await startPayments(work, Array(count).fill(order)))
         await watchCheckout(work, payment, 'en');
@@ -34,7 +51,11 @@ async function openShop(t) {
 
   /** One payment goes back a rupiah at a time. */
   async function refundMany(count) {
-    const { rider, payment: { id }, ref } = await openTopUp();
+    const {
+      rider,
+      payment: { id },
+      ref,
+    } = await openTopUp();
     await gateway.settle(ref);
     await server.transact(async (work) => {
       await lockUsers(work, [rider.id]);
@@ -49,7 +70,10 @@ async function openShop(t) {
   async function callsAheadOf(ref, action) {
     await action();
     const from = gateway.calls.length;
-    const place = () => gateway.calls.findLastIndex(({ path, body }) => path.endsWith(ref) || (body?.refundId && body.providerRef === ref));
+    const place = () =>
+      gateway.calls.findLastIndex(
+        ({ path, body }) => path.endsWith(ref) || (body?.refundId && body.providerRef === ref),
+      );
     await eventually(() => place() >= 0);
     return place() - from;
   }
@@ -57,9 +81,9 @@ async function openShop(t) {
   return { server, gateway, openTopUp, abandonCheckouts, refundMany, callsAheadOf };
 }
 
-test('behind 2,000 abandoned checkouts, a payer who comes back is asked about first', async (t) => {
+test(`behind ${ABANDONED} abandoned checkouts, a payer who comes back is asked about first`, async (t) => {
   const { server, gateway, openTopUp, abandonCheckouts, callsAheadOf } = await openShop(t);
-  await abandonCheckouts(2000);
+  await abandonCheckouts(ABANDONED);
   const { rider, payment, ref } = await openTopUp();
   await gateway.settle(ref, 'paid', { deliveries: [] });
   gateway.delayMs = 3500;
@@ -70,9 +94,9 @@ test('behind 2,000 abandoned checkouts, a payer who comes back is asked about fi
   await eventually(async () => (await rider.getPayment(payment)).status === 'paid');
 });
 
-test('behind 2,000 abandoned checkouts, one who paid in time keeps the entry', async (t) => {
+test(`behind ${ABANDONED} abandoned checkouts, one who paid in time keeps the entry`, async (t) => {
   const { server, gateway, abandonCheckouts } = await openShop(t);
-  await abandonCheckouts(2000);
+  await abandonCheckouts(ABANDONED);
   server.clock.advance(SECOND_MS);
   const [event, payer, idler] = await Promise.all([createRace(server), server.rider(), server.rider()]);
   const { registration, payment } = await holdPlace(payer, event);

@@ -10,7 +10,7 @@ import {
 } from '../../src/platform/background/index.js';
 import { install } from '../../src/platform/installation.js';
 import { createLog } from '../../src/platform/log.js';
-import { createTransact } from '../../src/platform/work.js';
+import { createCalls } from '../../src/platform/work.js';
 import { eventually } from '../support/backgroundWork.js';
 import { createTestClock } from '../support/clock.js';
 import { openSuiteDatabase } from '../support/database.js';
@@ -25,12 +25,12 @@ async function openServer(t, list, sweeps = []) {
   const queues = new Map(list.map((queue) => [queue.name, queue]));
   const jobStore = createJobStore({ database, clock, queues });
   await jobStore.open();
-  const transact = createTransact({ database, clock, jobStore, realtime: { publish() {} } });
+  const { newCall, transact } = createCalls({ database, clock, jobStore, realtime: { publish() {} } });
   const background = createBackground({
     sweeps,
     queues,
     jobStore,
-    newCall: () => ({ db: database.db, now: clock.now(), transact }),
+    newCall,
     log: createLog('silent'),
     tallyOf: () => ({ succeeded() {}, failed() {} }),
   });

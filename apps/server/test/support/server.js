@@ -100,6 +100,7 @@ export async function startTestServer(environment = {}, { log, startsAt } = {}) 
       const lines = (await running.registry.metrics()).split('\n');
       return Number(lines.find((line) => line.startsWith(`${name} `))?.slice(name.length));
     },
+    newCall: () => running.newCall(),
     /** Runs a service directly, for set-up that would take too long through the API. */
     transact: (action) => running.newCall().transact(action),
     /** Runs every sweep and every job that is due. */

@@ -7,6 +7,7 @@ import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { nameOfUser } from '../../platform/userRows.js';
 import { lockUsers } from '../../platform/work.js';
 import { findAccounts, withWallet } from '../ledger/index.js';
+import { collectOwedRides } from '../trips/index.js';
 
 // A claim lets someone with no sign-in collect a balance at a counter. Its code is as good as cash, so
 // only a hash is stored, and the code follows from a `seed` that only its owner can bring.
@@ -65,7 +66,7 @@ function emptyInto(wallet, kind, refId) {
 
 /** Pays the owed rides and moves the rest to a claim. Gives that amount, which is 0 while a ride stays owed. */
 async function moveToClaim(work, wallet, claimId) {
-  if (wallet.owedIdr > 0) await work.collectDebt(work, wallet);
+  if (wallet.owedIdr > 0) await collectOwedRides(work, wallet);
   if (wallet.owedIdr > 0) return 0;
   const { totalIdr } = wallet;
   emptyInto(wallet, 'claim', claimId);

@@ -13,7 +13,7 @@ import { getUser, updateMe } from './users.js';
 
 export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
 export { hasJustUsedCode } from './codes.js';
-export { findDevices, recordContact } from './devices.js';
+export { answerCallersInBatches, findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
 export { ensureFirstAdmin, hasAdmin, makeAdmin } from './operators.js';
 export { emptyAccount } from './personalData.js';

@@ -1,9 +1,8 @@
 import { signScan } from '@bus-ticket-running/contract';
 import { believedScanTime, decideBoarding, MINUTE_MS } from '@bus-ticket-running/rules';
-import { answerInBatches } from '../../platform/idempotency.js';
 import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
-import { recordContact } from '../account/index.js';
+import { answerCallersInBatches, recordContact } from '../account/index.js';
 import { openWallets, saveWallets } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
 import { TripWriter, scanResult } from './tripWriter.js';
@@ -111,7 +110,7 @@ const isQuestion = ({ status, trip, code }) =>
 
 /** Gives `board({intent, caller, …scan})`. */
 export const createScanner = ({ transact }) =>
-  answerInBatches(transact, {
+  answerCallersInBatches(transact, {
     load: loadRiders,
     handle: boardRiders,
     // Riders share no lock, so batches side by side use more of the database's cores.

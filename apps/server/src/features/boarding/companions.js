@@ -3,8 +3,8 @@ import { updateMany } from '../../platform/database/index.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { withWallet } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
+import { findRecentTrips, findTrip } from '../trips/index.js';
 import { TripWriter, scanResult } from './tripWriter.js';
-import { findRecentTrips, findTrip } from './trips.js';
 
 export const addCompanions = (work, { id, count, expectedFareIdr }) =>
   withWallet(work, work.caller.id, async (wallet) => {

@@ -12,7 +12,7 @@ import { localTime, paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { findRouteName } from '../networks/index.js';
 import { findTicket } from '../pass/index.js';
-import { findTrip, trips, tripsForOperators } from './trips.js';
+import { findTrip, trips, tripsForOperators } from '../trips/index.js';
 
 const LATEST_FIRST = { by: ['boardedAt', 'id'], direction: 'desc' };
 

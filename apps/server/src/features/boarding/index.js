@@ -13,8 +13,6 @@ import { checkSign } from './signChecks.js';
 import { getBoardingSnapshot } from './snapshot.js';
 import { checkTicket, takeRideFromTicket } from './ticketChecks.js';
 
-export { collectOwedRides } from './owed.js';
-
 export function boardingFeature(platform) {
   const board = createScanner(platform);
   const proofChecker = { access: STAFF, check: (call, qr) => checkProof(call, qr, board) };

@@ -5,9 +5,9 @@ import { indexBy } from '../../platform/lists.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { notify } from '../inbox/index.js';
+import { tripMessage, tripsForOperators } from '../trips/index.js';
 import { getTrip } from './history.js';
 import { refundTrip } from './refunds.js';
-import { tripMessage, tripsForOperators } from './trips.js';
 
 const problems = (db) => db.selectFrom('tripProblems').selectAll();
 

@@ -5,7 +5,7 @@ import { isSameSecret } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
 import { findDevices } from '../account/index.js';
 import { findConcessions } from '../pass/index.js';
-import { findTrip } from './trips.js';
+import { findTrip } from '../trips/index.js';
 
 const onProof = (verdict, reason, more) => ({ subject: 'proof', verdict, reason, ...more });
 

@@ -4,7 +4,7 @@ import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { returnTicketRide } from '../pass/index.js';
-import { findTrip, tripMessage } from './trips.js';
+import { findTrip, tripMessage } from '../trips/index.js';
 
 export async function refundTrip(work, { id, reason }) {
   const { userId } = orNotFound(await findTrip(work.db, { id }));

@@ -4,7 +4,7 @@ import { recordContact } from '../account/index.js';
 import { findAccounts } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
 import { findConcessions, findLiveTickets, presentTicket } from '../pass/index.js';
-import { findRecentTrips, latestFirst } from './trips.js';
+import { findRecentTrips, latestFirst } from '../trips/index.js';
 
 /** Gives a function from each of these riders to what, besides their balance, decides a scan from `at` on. */
 export async function loadPasses(db, userIds, at) {

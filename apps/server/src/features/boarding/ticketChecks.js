@@ -4,10 +4,10 @@ import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';
 import { findTicket, presentTicket } from '../pass/index.js';
+import { findRecentTrips, latestFirst, tripMessage } from '../trips/index.js';
 import { whyNotBoardable } from './board.js';
 import { TripWriter } from './tripWriter.js';
 import { loadPasses } from './snapshot.js';
-import { findRecentTrips, latestFirst, tripMessage } from './trips.js';
 
 const TICKET_VERDICTS = {
   active: ['not_boarded', 'ticket_only'],

@@ -4,7 +4,7 @@ import { newId } from '../../platform/ids.js';
 import { notify } from '../inbox/index.js';
 import { progressOf } from '../ledger/index.js';
 import { takeTicketRides } from '../pass/index.js';
-import { fareEntry, tripMessage } from './trips.js';
+import { fareEntry, tripMessage } from '../trips/index.js';
 
 const LOW_BALANCE_RIDES = 2;
 

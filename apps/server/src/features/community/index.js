@@ -21,6 +21,7 @@ import { eraseCommunity, exportCommunity } from './personalData.js';
 import { createPost, deletePost } from './posts.js';
 import { getPost } from './postViews.js';
 
+export { findLinkedRunsWith } from './linkedRuns.js';
 export { announcePostsOfRun } from './news.js';
 export { findPerson } from './people.js';
 export { followedBy, isAcceptedFollower, isFollowing, isVisibleTo } from './relations.js';

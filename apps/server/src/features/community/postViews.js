@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { distinct } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { mediaUrl } from '../media/index.js';
+import { findLinkedRuns } from './linkedRuns.js';
 import { presentAuthor } from './people.js';
 import { blockedWith, hiddenFrom, isVisibleTo } from './relations.js';
 
@@ -60,7 +61,7 @@ const presentTrip = ({ networkCode, routeCode, boardedAt }) => ({
 async function findSharedRuns(call, rows) {
   const runIds = distinct(rows.flatMap(({ runId }) => runId ?? []));
   if (runIds.length === 0) return new Map();
-  const runs = await call.linkedRuns(call, call.caller.id, runIds);
+  const runs = await findLinkedRuns(call, runIds);
   // A private run is in no post, not even for its owner.
   return new Map([...runs].filter(([, run]) => run.visibility !== 'private'));
 }

@@ -3,6 +3,7 @@ import { newId } from '../../platform/ids.js';
 import { invalidField, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { attachPictures, releasePictures } from '../media/index.js';
+import { findLinkedRuns } from './linkedRuns.js';
 import { announcePost } from './news.js';
 import { getPost, lockReadablePost } from './postViews.js';
 
@@ -17,7 +18,7 @@ export const findSentDraft = ({ db, caller }, table, draftId) =>
     .executeTakeFirst();
 
 async function checkRun(work, runId) {
-  const run = (await work.linkedRuns(work, work.caller.id, [runId])).get(runId);
+  const run = (await findLinkedRuns(work, [runId])).get(runId);
   if (run?.userId !== work.caller.id) throw invalidField('runId', 'unknown_run');
   if (run.visibility === 'private') throw new Refusal('run_is_private');
 }

@@ -88,7 +88,7 @@ export async function getEvent(call, { id }) {
 }
 
 /** What a crowd is told along with the news that an event has changed. Anyone may watch, so not of a draft. */
-export async function glimpseEvent(db, id) {
+export async function crowdFiguresOfEvent(db, id) {
   const event = id && (await findEvents(db, [id])).get(id);
   if (!event?.published) return {};
   return {

@@ -5,7 +5,7 @@ import {
   getCourse,
   getEvent,
   getNearbyStops,
-  glimpseEvent,
+  crowdFiguresOfEvent,
   listAnnouncements,
   listEvents,
 } from './discovery.js';
@@ -81,7 +81,7 @@ export function eventsFeature(platform) {
     },
     paymentPurposes: { event: eventPayments },
     qrCheckers: { [QR_KINDS.bib]: { access: OPERATOR_ROLES, check: checkBib } },
-    glimpses: { events: glimpseEvent },
+    crowdFigures: { events: crowdFiguresOfEvent },
     queues: [eventTaskQueue],
     sweeps: [lapsedOfferSweep],
     bookChecks: eventChecks,

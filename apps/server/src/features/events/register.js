@@ -3,10 +3,9 @@ import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-tick
 import { z } from 'zod';
 import { insertMany } from '../../platform/database/index.js';
 import { batched } from '../../platform/http/index.js';
-import { answerInBatches } from '../../platform/idempotency.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
-import { normalisePhone } from '../account/index.js';
+import { answerCallersInBatches, normalisePhone } from '../account/index.js';
 import { startPayments, toCheckout } from '../payments/index.js';
 import { presentRegistration } from './entries.js';
 import { announceStanding, lockEvents, placeIn } from './events.js';
@@ -145,7 +144,7 @@ export const enterRunners = async (work, requests) =>
 
 export function createRegistrar({ transact }) {
   // An event's batches queue for its lock, so a second lane would only halve their size.
-  const enter = answerInBatches(transact, { load: lockAndLoad, handle: enterLoaded, lanes: 1 });
+  const enter = answerCallersInBatches(transact, { load: lockAndLoad, handle: enterLoaded, lanes: 1 });
   return batched(({ caller, intent, origin }, { id, ...input }) =>
     enter({
       eventId: id,

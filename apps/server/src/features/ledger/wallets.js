@@ -4,6 +4,7 @@ import { compiledOnce, insertMany, updateMany } from '../../platform/database/in
 import { groupBy } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
+import { collectOwedRides } from '../trips/index.js';
 import { Wallet } from './wallet.js';
 
 export function openAccounts({ db, now }, userId) {
@@ -41,7 +42,7 @@ export async function saveWallets(work, walletsByUser) {
   const wallets = [...walletsByUser.values()];
   for (const wallet of wallets) {
     const wasCredited = wallet.moneyEntries.some((entry) => entry.deltaIdr > 0);
-    if (wasCredited && wallet.owedIdr > 0) await work.collectDebt(work, wallet);
+    if (wasCredited && wallet.owedIdr > 0) await collectOwedRides(work, wallet);
   }
 
   const accounts = wallets

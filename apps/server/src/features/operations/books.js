@@ -24,7 +24,7 @@ async function findBroken(db, brokenRows) {
  * Runs every feature's `bookChecks`: queries, by the sentence that they prove, for the ids of rows that
  * break it. Each is one statement, so it sees one moment however busy the server is.
  */
-export async function checkBooks({ transact, bookChecks }) {
+export async function checkBooks({ transact }, bookChecks) {
   const inTurn = pLimit(CHECKS_AT_ONCE);
   async function findProblems([check, brokenRows]) {
     const rows = await inTurn(() => transact(({ db }) => findBroken(db, brokenRows)));

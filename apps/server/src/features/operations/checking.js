@@ -11,16 +11,16 @@ const TYPING_SLIPS = {
 };
 
 /** Hands a code to the feature whose `qrCheckers` has its kind: `{access, check(call, {kind, fields, text})}`. */
-function checkWithFeature(call, text) {
+function checkWithFeature(call, text, qrCheckers) {
   const qr = readShortCode(text) ? { kind: QR_KINDS.validator } : readQr(text);
   if (!qr) return NOT_OURS;
-  const checker = call.qrCheckers[qr.kind];
+  const checker = qrCheckers[qr.kind];
   if (!checker.access.includes(call.caller.role)) throw new Refusal('forbidden');
   return checker.check(call, { ...qr, text });
 }
 
-export async function checkCode(call, { qr: text }) {
-  const result = await checkWithFeature(call, text);
+export async function checkCode(call, { qr: text }, qrCheckers) {
+  const result = await checkWithFeature(call, text, qrCheckers);
   if (!NOT_KNOWN.includes(result.reason)) return result;
   const slip = Object.keys(TYPING_SLIPS).find((reason) => TYPING_SLIPS[reason].test(text));
   return slip ? { subject: 'unknown', verdict: 'not_checked', reason: slip } : result;

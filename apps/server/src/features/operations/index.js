@@ -21,11 +21,11 @@ async function getHealth({ db, settings, gateway }) {
   };
 }
 
-export const operationsFeature = () => ({
+export const operationsFeature = ({ bookChecks, qrCheckers }) => ({
   routes: {
     getHealth,
-    checkBooks,
-    checkCode,
+    checkBooks: (call) => checkBooks(call, bookChecks),
+    checkCode: (call, input) => checkCode(call, input, qrCheckers),
     getFinanceReport,
     exportFinanceReport,
     getTakings,

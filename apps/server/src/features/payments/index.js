@@ -10,6 +10,7 @@ import { createNoticeQueue, createWebhook } from './webhook.js';
 export { settleCancelled } from './cancelling.js';
 export { recordCashPayment, startPayments } from './lifeCycle.js';
 export { askAboutCheckoutNow, rememberCheckoutPage, watchCheckout } from './openCheckouts.js';
+export { addPaymentPurposes } from './purposes.js';
 export {
   findPaymentByRef,
   findPayments,
@@ -20,10 +21,6 @@ export {
 } from './queries.js';
 export { refundPayments } from './refunds.js';
 
-/**
- * A feature sells something by naming a purpose in its `paymentPurposes`: `{onPaid, onFailed?}`, each
- * `(work, payments)`, called with the payers locked and inside the transaction that changes the status.
- */
 export function paymentsFeature({ settings, transact }) {
   const applyNotice = createNoticeQueue(transact);
   return {

@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { rowSweep } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { distinct } from '../../platform/lists.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { announcePayments, saveAndTell } from './changes.js';
-import { findOwnPayment, findPayments, payments, presentPayment } from './queries.js';
+import { tellPurposes } from './purposes.js';
+import { findOwnPayment, findPayments, presentPayment } from './queries.js';
 
 // A payment changes only while its payer is locked. These functions update the rows they are handed.
 
@@ -36,15 +36,6 @@ export async function startPayments(work, orders) {
   await insertMany(work.db, 'payments', started);
   announcePayments(work, started);
   return started;
-}
-
-async function tellPurposes(work, changed, event) {
-  for (const purpose of distinct(changed.map((payment) => payment.purpose)).sort()) {
-    await work.paymentPurposes[purpose][event]?.(
-      work,
-      changed.filter((payment) => payment.purpose === purpose),
-    );
-  }
 }
 
 export async function confirmPayments(work, paid) {
@@ -84,7 +75,10 @@ export async function abandonPayment(work, { id }) {
 }
 
 async function expire(work, due) {
-  await lockUsers(work, due.map((payment) => payment.userId));
+  await lockUsers(
+    work,
+    due.map((payment) => payment.userId),
+  );
   const ids = due.map((payment) => payment.id);
   await failOverdue(work, await findPayments(work.db, ids));
 }

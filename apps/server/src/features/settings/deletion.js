@@ -6,6 +6,7 @@ import {
   closePass,
   emptyAccount,
   findClaimByCode,
+  findDevices,
   getUser,
   hasJustUsedCode,
 } from '../account/index.js';
@@ -48,24 +49,26 @@ export async function previewDeletion(call) {
   };
 }
 
-async function erase(work) {
+async function erase(work, erasers) {
   const { id, deviceId, signInId } = work.caller;
-  const [device] = await work.findDevices(work.db, [deviceId]);
+  const [device] = await findDevices(work.db, [deviceId]);
   if (device?.signInId !== signInId) throw new Refusal('sign_in_needed');
   if ((await previewDeletion(work)).needsCode) throw new Refusal('code_needed');
 
   await eraseOperatorTraces(work, id);
-  for (const eraseUser of work.erasers) await eraseUser(work, id);
+  await work.db.deleteFrom('idempotencyKeys').where('userId', '=', id).execute();
+  // A feature may stand on those before it, so it lets go of a user first.
+  for (const eraseUser of erasers.toReversed()) await eraseUser(work, id);
   // These come last: the steps above refund to the pass, and all of them write to the inbox.
   await closePass(work, id, signInId);
   await eraseInbox(work, id);
   await emptyAccount(work, id);
 }
 
-async function eraseOnce(work) {
+async function eraseOnce(work, erasers) {
   await lockOutCaller(work);
   const claimCode = claimCodeFor(work);
-  if (!(await findClaimByCode(work.db, claimCode))) await erase(work);
+  if (!(await findClaimByCode(work.db, claimCode))) await erase(work, erasers);
   const { amountIdr } = await findClaimByCode(work.db, claimCode);
   return {
     ...(await getUser(work, work.caller.id)),
@@ -74,8 +77,8 @@ async function eraseOnce(work) {
 }
 
 /** Checks the sign-in itself, because the one that deleted the account may ask again. */
-export async function deleteMe(call) {
-  const deleted = await call.transact(eraseOnce);
+export async function deleteMe(call, erasers) {
+  const deleted = await call.transact((work) => eraseOnce(work, erasers));
   await removeUnusedPictures(call);
   return deleted;
 }

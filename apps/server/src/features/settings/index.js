@@ -3,7 +3,10 @@ import { deleteMe, previewDeletion } from './deletion.js';
 import { exportMe } from './download.js';
 
 /** What reaches across every other feature: downloading an account's data, and deleting it. */
-export const settingsFeature = () => ({
-  routes: { exportMe, previewDeletion, deleteMe: batched(deleteMe) },
-  eraseUser: ({ db }, userId) => db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute(),
+export const settingsFeature = ({ erasers, exporters }) => ({
+  routes: {
+    exportMe: (call) => exportMe(call, exporters),
+    previewDeletion,
+    deleteMe: batched((call) => deleteMe(call, erasers)),
+  },
 });

@@ -11,7 +11,7 @@ import { checkInput } from './validation.js';
 /** Makes a handler of a service that takes a `work`. */
 export const transactional = (service) => (call, input) => call.transact((work) => service(work, input));
 
-/** Marks a handler that checks its caller's sign-in under their lock, as `answerInBatches` does. */
+/** Marks a handler that checks its caller's sign-in under their lock, as `answerCallersInBatches` does. */
 export const batched = (handler) => Object.assign(handler, { isBatched: true });
 
 const isAudited = ({ access, method, audited = true }) =>

@@ -2,7 +2,7 @@ import { MAX_WATCHED, SOCKET_PATH, SOCKET_SIGN_IN_NEEDED, SocketRequest } from '
 import websocket from '@fastify/websocket';
 import { watchersOf } from '../realtime.js';
 import { Refusal } from '../refusal.js';
-import { createShares } from '../shares.js';
+import { createPerHolderLimit } from './perHolderLimit.js';
 import { addressOf } from './rates.js';
 
 const SIGN_IN_WITHIN_MS = 10_000;
@@ -96,7 +96,7 @@ export async function registerSocket(app, platform) {
     // A polite close waits 30 s for a phone that has lost its signal.
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
-  const sockets = createShares(MAX_SOCKETS);
+  const sockets = createPerHolderLimit(MAX_SOCKETS);
   app.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
     serve(socket, request, { ...platform, sockets }),
   );

@@ -2,7 +2,7 @@ import { finished, Transform } from 'node:stream';
 import pLimit from 'p-limit';
 import { Outage } from '../outage.js';
 import { invalidField, Refusal } from '../refusal.js';
-import { createShares } from '../shares.js';
+import { createPerHolderLimit } from './perHolderLimit.js';
 
 const MEGABYTE = 2 ** 20;
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 1000 };
@@ -17,7 +17,7 @@ const tooLarge = (maxBytes) =>
 
 /** Reads uploads and large bodies into memory, of which all of them together get only so much. */
 export function createUploads() {
-  const memory = createShares(HELD_BYTES.total);
+  const memory = createPerHolderLimit(HELD_BYTES.total);
   const decoding = pLimit(DECODED_AT_ONCE);
 
   /** Gives `hold(bytes)`, which counts them against the caller until the reply has gone. */

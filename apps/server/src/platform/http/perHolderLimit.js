@@ -1,5 +1,5 @@
 /** Something scarce in this process, `total` of it, of which no holder may have more than a share. */
-export function createShares(total) {
+export function createPerHolderLimit(total) {
   const heldBy = new Map();
   let free = total;
 
