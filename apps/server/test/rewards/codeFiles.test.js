@@ -39,6 +39,8 @@ const REFUSED = {
   'codes with spaces between': ['AB-01 AB-02', 'notCode', 1],
   'an unknown heading': ['Token\nAB-01', 'word', 1],
   'a total': ['Code,Value\nAB-01,1\nTotal,1', 'word', 3],
+  'a total under codes without digits': ['Code\nKOPIHEMAT\nTEHMANIS\nTotal', 'word', 4],
+  'a title over codes without digits': ['Promo\nKOPIHEMAT\nTEHMANIS', 'word', 1],
   'a rounded number': ['Code\n1.23457E+15', 'rounded', 2],
   'dropped zeros': ['Code\n991234\n1234', 'lostZeros', 3],
   'too many': [Array.from({ length: 10_001 }, (_, number) => `AB-${number}`).join('\n'), 'tooMany'],

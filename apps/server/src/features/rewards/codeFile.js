@@ -80,7 +80,7 @@ function checkCodes(entries) {
     if (!CODE.test(entry.code)) refuse('notCode', entry);
   }
   const word = [entries[0], entries.at(-1)].find(({ code }) => WORD.test(code));
-  if (word && entries.some(({ code }) => /\d/.test(code))) refuse('word', word);
+  if (word && entries.some(({ code }) => !WORD.test(code))) refuse('word', word);
   if (entries.every(({ code }) => /^\d+$/.test(code))) {
     const longest = Math.max(...entries.map(({ code }) => code.length));
     const short = entries.find(({ code }) => code.length < longest);
