@@ -227,11 +227,9 @@ test('a move whose reply is lost happens once, however it is retried', async ({ 
   await button(question(page), 'Retry').click();
   await expect.poll(() => keys.length).toBe(2);
   await button(question(page), 'Not now').click();
-
+  await expect(shown(page, 'Move Rp10,000 to Bali. That went through.')).toBeVisible();
   await page.goto('/app/');
-  await expect(shown(page, 'Move Rp10,000 to Bali')).toBeVisible();
-  await button(page, 'Retry').click();
-  await expect(shown(page, 'That went through.')).toBeVisible();
+  await expect(page.getByTestId('total-balance')).toBeVisible();
   await expect(shown(page, 'Move Rp10,000 to Bali')).toBeHidden();
   expect(keys).toEqual([keys[0], keys[0], keys[0]]);
 
@@ -302,4 +300,14 @@ test("the statement splits months in each network's zone and keeps a running bal
   ]);
   await expect(button(page, 'Earlier month')).toBeDisabled();
   await expectAccessible(page);
+});
+
+test("Bali's new month does not carry over to Jogja, where it has not begun", async ({ page, server }) => {
+  server.clock.set('2031-02-01T00:20:00+08:00');
+  await openApp(page, await server.rider(), 'statement?networkCode=bali_bus');
+  await expect(shown(page, 'February 2031')).toBeVisible();
+  await choice(page, 'Jogja').click();
+  await expect(shown(page, 'January 2031')).toBeVisible();
+  await choice(page, 'Bali').click();
+  await expect(shown(page, 'February 2031')).toBeVisible();
 });

@@ -103,6 +103,23 @@ test('cash whose reply is lost is counted once, even across a reload and a sign-
   await expect(figure(page, 'Total')).toContainText('Rp100,000');
 });
 
+test('cash with no answer can be called off, unless it was recorded', async ({ page, server }) => {
+  const rider = await server.rider();
+  await signIn(page, { path: `riders/${rider.id}` });
+  await page.route('**/top-ups', (route) => route.abort(), { times: 1 });
+  await reviewCashTopUp(page, '50000');
+  await press(dialog(page), 'Cash received');
+  await press(dialog(page), 'Call it off');
+  await expect(dialog(page).getByRole('alert')).toContainText('nothing was done');
+  expect(await totalOf(rider)).toBe(0);
+
+  await page.route('**/top-ups', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(dialog(page), 'Cash received');
+  await finish(page, 'Call it off');
+  await expect(page.getByText('That had already gone through.')).toBeVisible();
+  expect(await totalOf(rider)).toBe(50_000);
+});
+
 test('an adjustment that is refused keeps what was typed, and one that passes is audited', async ({
   page,
   server,

@@ -1,12 +1,13 @@
 import { ApiError } from '@bus-ticket-running/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { restoreIntents, sendIntent, useIntents } from '../src/context/intents';
+import { awaitReply, newIntent, restoreIntents, sendIntent, useIntents } from '../src/context/intents';
 import { api } from '../src/services/api';
 
 jest.mock('../src/services/api', () => ({ api: { moveMoney: jest.fn() } }));
 jest.mock('../src/services/session', () => ({ session: { read: () => ({ userId: 'u1' }) } }));
 
-const move = (amountIdr) => sendIntent({ name: 'moveMoney', input: { amountIdr } });
+const aMove = () => newIntent({ name: 'moveMoney', input: { amountIdr: 1000 } });
+const move = (shouldRetry = () => false) => awaitReply(aMove(), shouldRetry);
 const keysSent = () => api.moveMoney.mock.calls.map(([, { idempotencyKey }]) => idempotencyKey);
 const waiting = () => useIntents.getState().intents;
 
@@ -15,39 +16,49 @@ beforeEach(async () => {
   await restoreIntents('u1');
 });
 
-test('a key is stored before its call leaves, so it outlasts the app being killed', async () => {
+test('a key outlasts the app being killed, and an equal call has a key of its own', async () => {
   await new Promise((left) => {
     api.moveMoney.mockImplementationOnce(() => new Promise(() => left()));
-    move(1000);
+    move();
   });
   await restoreIntents('u1');
-  expect(waiting()).toMatchObject([{ key: keysSent()[0], sending: false }]);
+  expect(useIntents.getState()).toMatchObject({ intents: [{ key: keysSent()[0] }], awaitedKeys: [] });
 
-  await move(2000);
-  await move(1000);
+  await move();
+  await sendIntent(waiting()[0]);
   expect(keysSent()[1]).not.toBe(keysSent()[0]);
   expect(keysSent()[2]).toBe(keysSent()[0]);
   expect(waiting()).toEqual([]);
 });
 
 test.each([
-  [0, true],
-  [429, true],
-  [500, true],
-  [409, false],
-])('after status %d, keeping the key is %s', async (status, kept) => {
+  [0, 1],
+  [429, 1],
+  [500, 1],
+  [409, 0],
+])('after status %d, %d intent is kept', async (status, kept) => {
   api.moveMoney.mockRejectedValueOnce(new ApiError({ code: 'any' }, status));
-  await expect(move(1000)).rejects.toMatchObject({ status });
-  await move(1000);
-  expect(keysSent()[0] === keysSent()[1]).toBe(kept);
+  await expect(move()).rejects.toMatchObject({ status });
+  expect(waiting()).toHaveLength(kept);
+});
+
+test('a retry is the same call', async () => {
+  api.moveMoney.mockRejectedValueOnce(new ApiError({ code: 'no_connection' }));
+  await move(() => true);
+  expect(keysSent()).toEqual([keysSent()[0], keysSent()[0]]);
+});
+
+test("one account's intent is never sent as another's", async () => {
+  await expect(sendIntent({ ...aMove(), userId: 'u2' })).rejects.toThrow('another account');
+  expect(api.moveMoney).not.toHaveBeenCalled();
 });
 
 test('a full disk stops a call that has not left, and does not hide an answer', async () => {
   const fillDisk = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
   fillDisk();
-  await expect(move(1000)).rejects.toThrow('Disk full');
+  await expect(move()).rejects.toThrow('Disk full');
   expect(api.moveMoney).not.toHaveBeenCalled();
 
   api.moveMoney.mockImplementationOnce(async () => fillDisk() && 'moved');
-  await expect(move(1000)).resolves.toBe('moved');
+  await expect(move()).resolves.toBe('moved');
 });

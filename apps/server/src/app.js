@@ -5,6 +5,7 @@ import { communityFeature, findLinkedRunsWith } from './features/community/index
 import { eventsFeature } from './features/events/index.js';
 import { exploreFeature } from './features/explore/index.js';
 import { inboxFeature } from './features/inbox/index.js';
+import { intentsFeature } from './features/intents/index.js';
 import { ledgerFeature } from './features/ledger/index.js';
 import { mediaFeature } from './features/media/index.js';
 import { networksFeature } from './features/networks/index.js';
@@ -23,6 +24,7 @@ import { createCalls } from './platform/work.js';
 
 const FEATURES = [
   accountFeature,
+  intentsFeature,
   ledgerFeature,
   inboxFeature,
   networksFeature,

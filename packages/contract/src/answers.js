@@ -1,4 +1,5 @@
 export const SERVER_TIME_HEADER = 'server-time';
+export const IDEMPOTENCY_KEY_FORMAT = /^[!-~]{1,128}$/;
 
 /** The one shape of every failed call. `code` is a refusal's, `no_connection`, `unavailable` or `server_error`. */
 export class ApiError extends Error {

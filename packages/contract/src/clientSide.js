@@ -3,5 +3,6 @@ export * from './answers.js';
 export * from './boarding/codes.js';
 export * from './calls.js';
 export * from './client.js';
+export * from './intents/sender.js';
 export * from './limits.js';
 export * from './socket.js';

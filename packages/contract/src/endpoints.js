@@ -3,6 +3,7 @@ import { boardingEndpoints } from './boarding/endpoints.js';
 import { communityEndpoints } from './community/index.js';
 import { eventsEndpoints } from './events/index.js';
 import { exploreEndpoints } from './explore/index.js';
+import { intentEndpoints } from './intents/endpoints.js';
 import { mediaEndpoints } from './media/index.js';
 import { networkEndpoints } from './networks/endpoints.js';
 import { operationsEndpoints } from './operations/endpoints.js';
@@ -28,6 +29,7 @@ import { settingsEndpoints } from './settings/index.js';
  */
 export const endpoints = {
   ...accountEndpoints,
+  ...intentEndpoints,
   ...networkEndpoints,
   ...paymentEndpoints,
   ...passEndpoints,

@@ -14,6 +14,7 @@ export const refusalStatuses = {
   not_found: 404,
   already_exists: 409,
   changed_meanwhile: 409,
+  called_off: 409,
   answer_forgotten: 410,
   too_large: 413,
   idempotency_key_reused: 422,

@@ -8,7 +8,7 @@ import { refreshReads } from '../api/reads.js';
 import { mayCall } from '../api/session.js';
 import { Row } from './layout.jsx';
 import { DiscardQuestion, LeaveGuard } from './LeaveGuard.jsx';
-import { useCommand } from './useCommand.js';
+import { CALL_OFF, useCommand } from './useCommand.js';
 import { describeError } from './wording.js';
 import { say } from './language.js';
 import { isStaleSave, StaleSave, useOpenedRecord } from './staleSaves.jsx';
@@ -60,6 +60,7 @@ function CommandForm({
   );
   const asked = command.unanswered ?? (confirm && reviewed);
   const { isInDoubt } = command;
+  const notify = useNotify();
   const canGoBack = Boolean(asked && children && !command.unanswered);
 
   async function submit(values) {
@@ -74,6 +75,17 @@ function CommandForm({
       if (isStaleSave(error)) catchUp?.(error);
       return error.fields;
     }
+  }
+
+  async function callOff() {
+    // The dialog says that it was called off, or that there is still no answer.
+    const outcome = await command.mutateAsync(CALL_OFF).then(
+      (reply) => ({ reply }),
+      () => null,
+    );
+    if (!outcome) return;
+    notify(say('That had already gone through.', 'Ternyata sudah tercatat.'), { type: 'warning' });
+    onSent(outcome.reply, command.unanswered);
   }
 
   const sendLabel = confirm && !asked ? say('Review', 'Lanjut') : action;
@@ -98,6 +110,7 @@ function CommandForm({
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
             {canGoBack ? say('Back', 'Kembali') : isInDoubt ? say('Close', 'Tutup') : say('Cancel', 'Batal')}
           </Button>
+          {isInDoubt && <Button onClick={callOff}>{say('Call it off', 'Batalkan')}</Button>}
           <Button
             // A double click on Review must not also confirm.
             onClick={(event) => event.detail > 1 && event.preventDefault()}

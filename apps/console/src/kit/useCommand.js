@@ -1,10 +1,14 @@
 import { endpoints } from '@bus-ticket-running/contract';
+import { createIntentSender, replyOf } from '@bus-ticket-running/contract/client';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as randomId } from 'uuid';
 import { api } from '../api/client.js';
 import { refreshReads } from '../api/reads.js';
 import { currentOperator } from '../api/session.js';
+
+/** In place of a command's values: withdraws its unanswered request. The reply comes if that had gone through. */
+export const CALL_OFF = Symbol('call off');
 
 /** Not in react-admin's store, which a sign-out empties. An idempotency key is one operator's own. */
 function useStoredAttempt(endpoint, subject) {
@@ -34,18 +38,13 @@ export function useCommand(endpoint, subject = {}) {
   async function send(values) {
     if (!endpoints[endpoint].idempotent) return api[endpoint]({ ...values, ...subject });
     const current = attempt ?? { values, idempotencyKey: randomId() };
-    setAttempt(current);
-    try {
-      const reply = await api[endpoint](
-        { ...current.values, ...subject },
-        { idempotencyKey: current.idempotencyKey },
-      );
-      setAttempt(null);
-      return reply;
-    } catch (error) {
-      if (error.isAnswer) setAttempt(null);
-      throw error;
-    }
+    const sender = createIntentSender({
+      api,
+      keep: () => setAttempt(current),
+      forget: () => setAttempt(null),
+    });
+    const intent = { key: current.idempotencyKey, name: endpoint, input: { ...current.values, ...subject } };
+    return replyOf(await (values === CALL_OFF ? sender.withdraw(intent) : sender.send(intent)));
   }
 
   const mutation = useMutation({ mutationFn: send, onSuccess: () => void refreshReads() });

@@ -1,38 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { forgetIntent, useIntents } from '../context/intents';
+import { sendIntent, useIntents, withdrawIntent } from '../context/intents';
 import { toast } from '../context/overlays';
-import { useCommand } from '../hooks/useCommand';
+import { useRead } from '../hooks/useRead';
 import { describeError } from '../services/language';
+import { markOwnDataStale } from '../services/reads';
 import Button from './Button';
 import Line from './Line';
 import Notice from './Notice';
 
-/** Money calls that got no answer, also from before the app was closed, each with its retry. */
+const WHILE_IN_DOUBT = { gcTime: 0, refetchInterval: 15_000 };
+
+/** Money calls that got no answer, also from before the app was closed. Each clears once its outcome is known. */
 export default function UnansweredNotices() {
-  const intents = useIntents((state) => state.intents);
-  return intents.map((intent) => <Unanswered key={intent.key} intent={intent} />);
+  const { intents, awaitedKeys } = useIntents();
+  return intents
+    .filter(({ key }) => !awaitedKeys.includes(key))
+    .map((intent) => <Unanswered key={intent.key} intent={intent} />);
+}
+
+function wordOutcome({ reply, refusal }, t) {
+  if (refusal) return describeError(refusal);
+  return t(reply.shortfall ? 'boarding.short.title' : 'common.wentThrough');
 }
 
 function Unanswered({ intent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const command = useCommand(intent.name);
-  if (intent.sending && !command.busy) return null;
+  const [pressed, setPressed] = useState(null);
+  const status = useRead('getIntentStatus', { key: intent.key }, WHILE_IN_DOUBT);
 
-  async function retry() {
-    const { reply, error } = await command.run(intent.input);
-    if (error) toast(describeError(error));
-    else if (reply.shortfall) toast(t('boarding.short.title'));
-    else if (reply.checkoutUrl) navigation.navigate('Checkout', { paymentId: reply.payment.id });
-    else toast(t('common.wentThrough'));
+  function tell(outcome) {
+    markOwnDataStale();
+    // A checkout has bought nothing yet, and has a notice of its own.
+    if (!outcome.reply?.checkoutUrl)
+      toast([intent.summary, wordOutcome(outcome, t)].filter(Boolean).join('. '));
   }
+
+  // With no answer to this either, the next status brings another try.
+  const fetchAnswer = useEffectEvent(() => sendIntent(intent).then(tell, () => {}));
+  const answeredAt = status.data?.isAnswered && status.dataUpdatedAt;
+  useEffect(() => {
+    if (answeredAt) fetchAnswer();
+  }, [answeredAt]);
+
+  const action = (label, resolve) => ({
+    label,
+    size: 'small',
+    busy: pressed === label,
+    async onPress() {
+      setPressed(label);
+      try {
+        const outcome = await resolve(intent);
+        tell(outcome);
+        if (outcome.reply?.checkoutUrl)
+          navigation.navigate('Checkout', { paymentId: outcome.reply.payment.id });
+      } catch (error) {
+        toast(describeError(error));
+      }
+      setPressed(null);
+    },
+  });
 
   return (
     <Notice tone="accent" title={intent.summary ?? t('common.noAnswer')} message={t('common.unanswered')}>
       <Line wrap gap={8}>
-        <Button size="small" label={t('common.retry')} busy={command.busy} onPress={retry} />
-        <Button size="small" kind="quiet" label={t('common.dismiss')} onPress={() => forgetIntent(intent)} />
+        <Button {...action(t('common.retry'), sendIntent)} />
+        <Button kind="quiet" {...action(t('common.callOff'), withdrawIntent)} />
       </Line>
     </Notice>
   );

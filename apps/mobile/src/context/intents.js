@@ -1,3 +1,4 @@
+import { createIntentSender, replyOf } from '@bus-ticket-running/contract/client';
 import { DAY_MS } from '@bus-ticket-running/rules';
 import { create } from 'zustand';
 import { api } from '../services/api';
@@ -6,43 +7,51 @@ import { serverClock } from '../services/serverClock';
 import { session } from '../services/session';
 import { accountKey, readStored, writeStored } from '../services/storage';
 
-/** Money calls that have no answer yet: { key, name, input, summary, madeAt, sending }. */
-export const useIntents = create(() => ({ intents: [] }));
+/** Money calls that have no answer yet, and the keys of those that a screen is still waiting for. */
+export const useIntents = create(() => ({ intents: [], awaitedKeys: [] }));
 
 const storageKey = (userId) => accountKey(userId, 'intents');
 const others = (intent) => useIntents.getState().intents.filter(({ key }) => key !== intent.key);
 
-async function save(intents, userId) {
-  if (session.read()?.userId !== userId) return;
+export const newIntent = ({ name, input, summary }) => ({
+  key: randomId(),
+  userId: session.read()?.userId,
+  name,
+  input,
+  summary,
+  madeAt: serverClock.now(),
+});
+
+function remember(intents, { userId }) {
+  if (session.read()?.userId !== userId) throw new Error('The intent belongs to another account');
   useIntents.setState({ intents });
-  await writeStored(storageKey(userId), intents);
+  return writeStored(storageKey(userId), intents);
 }
 
-export const forgetIntent = (intent) => save(others(intent), session.read()?.userId);
+export const { send: sendIntent, withdraw: withdrawIntent } = createIntentSender({
+  api,
+  keep: (intent) =>
+    remember(
+      [...others(intent), intent].sort((a, b) => a.madeAt - b.madeAt),
+      intent,
+    ),
+  forget: (intent) => remember(others(intent), intent),
+});
 
-/** Sends a money call. Its key is stored first and kept until the server answers, so a repeat is the same call. */
-export async function sendIntent({ name, input, summary }) {
-  const userId = session.read()?.userId;
-  const isSame = (known) => known.name === name && JSON.stringify(known.input) === JSON.stringify(input);
-  const intent = useIntents.getState().intents.find(isSame) ?? {
-    key: randomId(),
-    name,
-    input,
-    summary,
-    madeAt: serverClock.now(),
-  };
-  await save([...others(intent), { ...intent, sending: true }], userId);
-
-  let answered = true;
+/** Sends an intent for a screen, again for as long as `shouldRetry(error)` says so, and gives the reply. */
+export async function awaitReply(intent, shouldRetry) {
+  const attempt = () =>
+    sendIntent(intent).catch(async (error) => {
+      if (await shouldRetry(error)) return attempt();
+      throw error;
+    });
+  useIntents.setState(({ awaitedKeys }) => ({ awaitedKeys: [...awaitedKeys, intent.key] }));
   try {
-    return await api[name](input, { idempotencyKey: intent.key });
-  } catch (error) {
-    answered = error.isAnswer;
-    throw error;
+    return replyOf(await attempt());
   } finally {
-    const waiting = answered ? others(intent) : [...others(intent), { ...intent, sending: false }];
-    // A full disk must not turn an answer into a failure, which the rider would repeat under a new key.
-    await save(waiting, userId).catch(() => {});
+    useIntents.setState(({ awaitedKeys }) => ({
+      awaitedKeys: awaitedKeys.filter((key) => key !== intent.key),
+    }));
   }
 }
 
@@ -50,5 +59,5 @@ export async function sendIntent({ name, input, summary }) {
 export async function restoreIntents(userId) {
   const stored = (userId && (await readStored(storageKey(userId)))) || [];
   const recent = stored.filter((intent) => serverClock.now() - intent.madeAt < DAY_MS);
-  useIntents.setState({ intents: recent.map((intent) => ({ ...intent, sending: false })) });
+  useIntents.setState({ intents: recent.map((intent) => ({ ...intent, userId })), awaitedKeys: [] });
 }

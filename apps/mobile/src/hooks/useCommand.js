@@ -1,8 +1,7 @@
 import { calls } from '@bus-ticket-running/contract/client';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { sendIntent } from '../context/intents';
-import { ask } from '../context/overlays';
+import { askToRetry, resolveEarlier } from '../context/intentQuestions';
+import { awaitReply, newIntent, useIntents } from '../context/intents';
 import { api } from '../services/api';
 import { describeError } from '../services/language';
 import { markOwnDataStale, markStale } from '../services/reads';
@@ -20,29 +19,31 @@ function showOnFields(error, form, fieldOf) {
  * to `{ reply }` or `{ error }`, and reads are fetched again afterwards.
  *
  * A money call that gets no answer asks whether to retry, with the same idempotency key; if put off, it waits
- * on Home and Pass under its `summary`. With a `form`, refusals go under its fields (`fieldOf` maps a
- * refusal's code to one). Any other failure is worded as `problem`, for a `Notice`.
+ * on Home and Pass under its `summary`. Every `run` is a new intent, made once earlier ones of its kind are
+ * resolved; if the rider then decides against it, `run` resolves to `{}`.
+ *
+ * With a `form`, refusals go under its fields (`fieldOf` maps a refusal's code to one). Any other
+ * failure is worded as `problem`, for a `Notice`.
  */
 export function useCommand(name, { form, fieldOf } = {}) {
-  const { t } = useTranslation();
   const [state, setState] = useState({ busy: false, unshown: null });
   const running = useRef(null);
+  // Its notice may clear unseen, while this screen still invites the same purchase.
+  const lastUnanswered = useRef(null);
 
   async function send(input, summary) {
-    if (!calls[name].idempotent) return api[name](input);
+    if (!calls[name].idempotent) return { reply: await api[name](input) };
+    const stored = useIntents.getState().intents.filter((intent) => intent.name === name);
+    for (const earlier of new Set([lastUnanswered.current, ...stored].filter(Boolean))) {
+      const instead = await resolveEarlier(earlier, input);
+      lastUnanswered.current = null;
+      if (instead) return instead;
+    }
+    const intent = newIntent({ name, input, summary });
     try {
-      return await sendIntent({ name, input, summary });
+      return { reply: await awaitReply(intent, askToRetry) };
     } catch (error) {
-      const retry =
-        !error.isAnswer &&
-        error.status !== 401 &&
-        (await ask({
-          title: t('common.noAnswer'),
-          message: `${describeError(error)} ${t('common.retryIsSafe')}`,
-          confirmLabel: t('common.retry'),
-          cancelLabel: t('common.notNow'),
-        }));
-      if (retry) return send(input, summary);
+      if (!error.isAnswer) lastUnanswered.current = intent;
       throw error;
     }
   }
@@ -50,13 +51,13 @@ export function useCommand(name, { form, fieldOf } = {}) {
   async function settle(input, summary) {
     setState({ busy: true, unshown: null });
     try {
-      const reply = await send(input, summary);
+      const result = await send(input, summary);
       markOwnDataStale();
       setState({ busy: false, unshown: null });
-      return { reply };
+      return result;
     } catch (error) {
-      // A conflict means that the screen showed something out of date.
-      if (error.status === 409) markStale();
+      // The screen showed something that has gone or changed.
+      if (error.status === 404 || error.status === 409) markStale();
       setState({ busy: false, unshown: showOnFields(error, form, fieldOf) ? null : error });
       return { error };
     } finally {
@@ -67,6 +68,7 @@ export function useCommand(name, { form, fieldOf } = {}) {
   return {
     busy: state.busy,
     problem: state.unshown && describeError(state.unshown),
+    clearProblem: () => setState((was) => ({ ...was, unshown: null })),
     // A second tap joins the call that is under way.
     run: (input = {}, { summary } = {}) => (running.current ??= settle(input, summary)),
   };

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { IDEMPOTENCY_KEY_FORMAT } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { createBatcher } from './batcher.js';
@@ -7,7 +8,6 @@ import { indexBy } from './lists.js';
 import { Refusal } from './refusal.js';
 import { lockUsers } from './work.js';
 
-const KEY_FORMAT = /^[!-~]{1,128}$/;
 const REPLACE_ANSWER =
   'on conflict (user_id, key) do update set answer = excluded.answer, created_at = excluded.created_at';
 // After these a client keeps its key and tries again.
@@ -15,7 +15,7 @@ const NOT_YET = [401, 429];
 
 /** One thing that one user meant to do once. The query string is not part of it. */
 export function createIntent({ userId, key, endpointName, params, body }) {
-  if (!KEY_FORMAT.test(key ?? '')) throw new Refusal('idempotency_key_missing');
+  if (!IDEMPOTENCY_KEY_FORMAT.test(key ?? '')) throw new Refusal('idempotency_key_missing');
   const fingerprint = hash('sha256', JSON.stringify([endpointName, params ?? {}, body ?? {}]), 'base64url');
   return { userId, key, fingerprint };
 }
@@ -25,7 +25,9 @@ const writeAnswer = (result) =>
 
 function readAnswer(intent, record) {
   if (record.answer === null) return new Refusal('answer_forgotten');
-  if (record.fingerprint !== intent.fingerprint) return new Refusal('idempotency_key_reused');
+  // A key that was called off never met its request, so it has no fingerprint.
+  if (record.fingerprint && record.fingerprint !== intent.fingerprint)
+    return new Refusal('idempotency_key_reused');
   const { reply, error } = JSON.parse(record.answer);
   return error ? new Refusal(error.code, error) : reply;
 }
@@ -72,6 +74,16 @@ async function answerEach(work, requests, { load, handle, isReopened = () => fal
     records.size > 0 ? REPLACE_ANSWER : '',
   );
   return requests.map((request) => answers.get(request));
+}
+
+export const isAnswered = async (db, { userId, key }) =>
+  (await selectRecords(db, [userId], [key])).length > 0;
+
+/** Waits for a call that is under way. One that has yet to arrive will be refused. */
+export async function refuseUnlessAnswered(work, { userId, key }) {
+  await lockUsers(work, [userId]);
+  const record = { userId, key, answer: writeAnswer(new Refusal('called_off')), createdAt: toIso(work.now) };
+  await insertMany(work.db, 'idempotencyKeys', [record], 'on conflict do nothing');
 }
 
 /** Runs `action` in a transaction, unless the intent has been answered. It refuses by throwing. */

@@ -26,7 +26,9 @@ export default function StatementScreen({ route }) {
   const [networkCode, setNetworkCode] = useState(firstNetwork);
   const zone = zoneOfNetwork(networkCode);
   const thisMonth = localMonth(useNow(60_000), zone);
-  const [month, setMonth] = useState(thisMonth);
+  const [chosenMonth, setMonth] = useState(null);
+  // A month begins in Bali an hour before it does in Jogja.
+  const month = chosenMonth && chosenMonth < thisMonth ? chosenMonth : thisMonth;
   const list = usePagedRead('listStatement', { networkCode, month });
 
   return (

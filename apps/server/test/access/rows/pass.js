@@ -29,6 +29,8 @@ async function aTicketOnAnotherPhone({ server, owner }) {
 }
 
 export const passRows = {
+  getIntentStatus: [SIGNED_IN, () => ({ key: 'sample' })],
+  withdrawIntent: [SIGNED_IN, () => ({ key: 'sample' })],
   listPayments: [SIGNED_IN],
   getPayment: [OWNER, byId(thePayment)],
   abandonPayment: [OWNER, byId(aPendingPayment)],

@@ -10,6 +10,7 @@ export default {
   no_connection: 'No connection. Check your signal and try again.',
   server_error: 'Something went wrong on our side. Try again.',
   unavailable: 'The service is not available just now. Try again in a moment.',
+  called_off: 'This was called off, and nothing was done.',
   answer_forgotten:
     'This was already sent long ago, and is not done again. Your history shows what happened.',
   invalid_input: 'Some details are not right.',
@@ -42,7 +43,7 @@ export default {
   ticket_expired: 'This ticket has ended.',
   ticket_was_free: 'This ticket was free, so there is nothing to refund.',
   ticket_already_here: 'This ticket already works on this phone.',
-  ticket_moved_today: 'A day ticket can change phones once in 24 hours.',
+  ticket_moved_today: 'An unlimited ticket can change phones once in 24 hours.',
   date_in_past: 'That date has passed.',
   already_started: 'This change has started, so it stays on record. Add a new one instead.',
   bad_feed: 'This GTFS feed cannot be read.',
