@@ -11,8 +11,11 @@ export function ticketStatus(ticket, at) {
   return at >= Date.parse(ticket.validUntil) ? 'expired' : 'active';
 }
 
+/** It covers rides at this time, or will once it starts. */
+export const isTicketLive = (ticket, at) => ticketStatus(ticket, at) === 'active';
+
 export function ticketPhase(ticket, at) {
-  if (ticketStatus(ticket, at) !== 'active') return 'past';
+  if (!isTicketLive(ticket, at)) return 'past';
   return at < Date.parse(ticket.validFrom) ? 'upcoming' : 'active';
 }
 
@@ -48,7 +51,7 @@ export const isOnOtherPhone = (ticket, deviceId) => ticket.deviceId !== null && 
 export const nextMoveAt = (ticket) => (ticket.movedAt ? Date.parse(ticket.movedAt) + DAY_MS : null);
 
 export function whyNotMovable(ticket, deviceId, now) {
-  if (ticketStatus(ticket, now) !== 'active') return 'ticket_expired';
+  if (!isTicketLive(ticket, now)) return 'ticket_expired';
   if (!isOnOtherPhone(ticket, deviceId)) return 'ticket_already_here';
   return now < (nextMoveAt(ticket) ?? 0) ? 'ticket_moved_today' : null;
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, ticketPhase, ticketStatus, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { HOUR_MS, isTicketLive, ticketPhase, ticketStatus, zoneOfNetwork } from '@bus-ticket-running/rules';
 
 export const TICKET_ICONS = { single: 'ticket-outline', day: 'infinite-outline', multi: 'albums-outline' };
 
@@ -14,7 +14,7 @@ const TONES = {
 /** Worked out from the server's clock, so that a ticket ends on time on a phone that is offline. */
 export function stateOfTicket(ticket, now) {
   const state = ticketPhase(ticket, now) === 'upcoming' ? 'upcoming' : ticketStatus(ticket, now);
-  return { state, tone: TONES[state], live: state === 'active' || state === 'upcoming' };
+  return { state, tone: TONES[state], live: isTicketLive(ticket, now) };
 }
 
 /** `10 rides · valid 30 days` */

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, ticketStatus, toIso } from '@bus-ticket-running/rules';
+import { DAY_MS, HOUR_MS, isTicketLive, MINUTE_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { rowSweep } from '../../platform/background/index.js';
 import { notify } from '../inbox/index.js';
@@ -16,7 +16,7 @@ async function remindOfExpiry(work, ids) {
       select id from tickets where id = any(${ids}) and remind_at <= ${toIso(work.now)} for no key update skip locked)
     returning *`.execute(work.db);
   const messages = due
-    .filter((ticket) => ticketStatus(ticket, work.now) === 'active')
+    .filter((ticket) => isTicketLive(ticket, work.now))
     .map(({ id, userId, name, networkCode, validUntil, ridesLeft }) => ({
       userId,
       kind: 'ticket_expiring',

@@ -1,6 +1,7 @@
 import { QR_KINDS, writeQr } from '@bus-ticket-running/contract';
 import {
   isOnOtherPhone,
+  isTicketLive,
   nextMoveAt,
   ticketPhase,
   ticketStatus,
@@ -17,14 +18,17 @@ import { reminderTime } from './reminders.js';
 
 const tickets = (db) => db.selectFrom('tickets').selectAll();
 
-const isLiveAt = (at) => sql`(status = 'active' and rides_left is distinct from 0 and valid_until > ${at})`;
-
-const selectLive = compiledOnce((db, userIds, at) =>
-  tickets(db).where(isAnyOf('userId', userIds)).where(isLiveAt(at)).orderBy('validUntil').orderBy('id'),
+const selectEndingAfter = compiledOnce((db, userIds, at) =>
+  tickets(db)
+    .where(isAnyOf('userId', userIds))
+    .where('validUntil', '>=', at)
+    .orderBy('validUntil')
+    .orderBy('id'),
 );
 
 /** Tickets that could still cover a ride at or after `at`, the first to expire first. */
-export const findLiveTickets = (db, userIds, at) => selectLive(db, userIds, toIso(at));
+export const findLiveTickets = async (db, userIds, at) =>
+  (await selectEndingAfter(db, userIds, toIso(at))).filter((ticket) => isTicketLive(ticket, at));
 
 /** By `{id}`, `{token}` or either with a `userId`. */
 export const findTicket = (db, match) =>
@@ -48,16 +52,20 @@ export function presentTicket({ now, caller }, ticket) {
   };
 }
 
-export function listTickets(call, userId, { phase, ...page }) {
-  const isLive = isLiveAt(toIso(call.now));
-  const isInPhase = {
-    active: sql`${isLive} and valid_from <= ${toIso(call.now)}`,
-    upcoming: sql`${isLive} and valid_from > ${toIso(call.now)}`,
-    past: sql`not ${isLive}`,
-  };
-  const query = tickets(call.db)
-    .where('userId', '=', userId)
-    .$if(phase, (all) => all.where(isInPhase[phase]));
+async function isInPhase({ db, now }, userId, phase) {
+  const live = await findLiveTickets(db, [userId], now);
+  const isOneOf = (some) =>
+    isAnyOf(
+      'id',
+      some.map((ticket) => ticket.id),
+    );
+  if (phase === 'past') return sql`not (${isOneOf(live)})`;
+  return isOneOf(live.filter((ticket) => ticketPhase(ticket, now) === phase));
+}
+
+export async function listTickets(call, userId, { phase, ...page }) {
+  const own = tickets(call.db).where('userId', '=', userId);
+  const query = phase ? own.where(await isInPhase(call, userId, phase)) : own;
   return paginate(query, page, { present: (ticket) => presentTicket(call, ticket) });
 }
 
