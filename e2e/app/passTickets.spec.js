@@ -66,6 +66,7 @@ test('a price that changed meanwhile is asked again, not charged', async ({ page
   await button(page, 'Pay Rp12,000 from balance').click();
   await expect(page.getByRole('alert')).toContainText('The price has changed.');
   expect((await rider.getPass()).totalIdr).toBe(100_000);
+  await button(page, 'Accept Rp13,000').click();
   await button(page, 'Pay Rp13,000 from balance').click();
   await expect(shown(page, /^Ticket bought/)).toBeVisible();
   expect((await rider.getPass()).totalIdr).toBe(87_000);

@@ -18,15 +18,21 @@ export function fareAt(fares, routeCode, at) {
   return fareOf(routeCode) ?? fareOf(null) ?? null;
 }
 
+// A ticket that needs more rides than this to pay off is no saving to anybody.
+const MOST_RIDES_A_DAY = 12;
+
 /**
  * The fewest paid rides at which a product costs no more than the balance would have been charged,
- * or null if it never does. A daily cap can keep a ticket from ever paying off.
+ * or null if it never does. A daily cap or a low fare can keep a ticket from ever paying off.
  */
 export function ridesToPayOff(product, { fareIdr, dailyCapIdr }) {
   if (!fareIdr) return null;
   const rides = Math.max(1, Math.ceil(product.priceIdr / fareIdr));
-  const mostChargedIdr = (dailyCapIdr ?? Infinity) * Math.ceil(product.validHours / 24);
-  return rides <= (product.rides ?? Infinity) && product.priceIdr <= mostChargedIdr ? rides : null;
+  const days = Math.ceil(product.validHours / 24);
+  const mostChargedIdr = (dailyCapIdr ?? Infinity) * days;
+  return rides <= (product.rides ?? MOST_RIDES_A_DAY * days) && product.priceIdr <= mostChargedIdr
+    ? rides
+    : null;
 }
 
 /** What this rider pays for one ride from the balance, before any cap. */

@@ -23,6 +23,7 @@ test("a route's own fare overrides its network's, from its start until it is han
 test('a ticket pays off only if enough rides could ever be charged', () => {
   const day = { priceIdr: 14_000, rides: null, validHours: 24 };
   assert.equal(ridesToPayOff(day, { fareIdr: 3500, dailyCapIdr: null }), 4);
+  assert.equal(ridesToPayOff(day, { fareIdr: 60, dailyCapIdr: null }), null);
   assert.equal(ridesToPayOff(day, { fareIdr: 4400, dailyCapIdr: 13_200 }), null);
   const tenRides = { priceIdr: 27_000, rides: 10, validHours: 720 };
   assert.equal(ridesToPayOff(tenRides, { fareIdr: 3500, dailyCapIdr: 13_200 }), 8);

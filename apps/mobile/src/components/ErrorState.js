@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../services/language';
 import EmptyState from './EmptyState';
 
-export default function ErrorState({ error, onRetry }) {
+export default function ErrorState({ error, isOffer, onRetry }) {
   const { t } = useTranslation();
   // Asking again would get the same answer.
   if (error.code === 'not_found')
@@ -10,8 +10,8 @@ export default function ErrorState({ error, onRetry }) {
       <EmptyState
         icon="eye-off-outline"
         tone="soft"
-        title={t('common.notThere')}
-        message={t('common.notThereHelp')}
+        title={t(isOffer ? 'common.notOffered' : 'common.notThere')}
+        message={t(isOffer ? 'common.notOfferedHelp' : 'common.notThereHelp')}
       />
     );
   return (

@@ -4,9 +4,10 @@ import Skeleton from './Skeleton';
 
 /**
  * Draws a `useRead` in each of its states; `children` is a function of the data.
- * Pass `showAge={false}` where another part of the screen already says that it is offline.
+ * Pass `showAge={false}` where another part of the screen already says that it is offline, and `isOffer`
+ * for something that can be taken off sale.
  */
-export default function Loaded({ query, skeleton, showAge = true, children }) {
+export default function Loaded({ query, skeleton, showAge = true, isOffer, children }) {
   if (query.data !== undefined) {
     return (
       <>
@@ -15,6 +16,6 @@ export default function Loaded({ query, skeleton, showAge = true, children }) {
       </>
     );
   }
-  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.isError) return <ErrorState error={query.error} isOffer={isOffer} onRetry={query.refetch} />;
   return <Skeleton heights={skeleton} />;
 }

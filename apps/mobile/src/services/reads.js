@@ -6,6 +6,11 @@ import { queryClient } from './queryCache';
 const SLOW_RESOURCE = 'networks';
 const SLOW_STALE_MS = 10 * 60_000;
 
+// The phone's copy stands in for a server that is out of reach, not for a record that it says has gone.
+queryClient.getQueryCache().subscribe(({ action, query }) => {
+  if (action?.type === 'error' && action.error.code === 'not_found') query.setState({ data: undefined });
+});
+
 /** The react-query options of a read. Its key starts with the resource that the socket names when it goes stale. */
 export function readOptions(name, input = {}) {
   const { resource = name } = calls[name];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, localDate, toIso, zoneOfCity } from '@bus-ticket-running/rules';
+import { DAY_MS, localDate, toIso, zoneOfPlace } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 
 /** Publishes an attraction with one offer, and gives it with that `offer`. */
@@ -22,8 +22,8 @@ export async function publishAttraction(server, { offer, ...fields } = {}) {
 }
 
 /** The date at the attraction, `days` from the server's today. */
-export const dateIn = (server, days, { city } = {}) =>
-  localDate(server.clock.now() + days * DAY_MS, zoneOfCity(city));
+export const dateIn = (server, days, attraction = {}) =>
+  localDate(server.clock.now() + days * DAY_MS, zoneOfPlace(attraction));
 
 /** A new rider who has earned `points`, written as one ledger row to spare the rides. */
 export async function riderWithPoints(server, points) {

@@ -1,6 +1,6 @@
 import { MAX_BOOKING_QTY } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { City } from '../account/schemas.js';
+import { City, TimeZone } from '../account/schemas.js';
 import { blankable, DateInput, Id, rupiah, typedText, wholeNumber } from '../common.js';
 
 export const MAX_ATTRACTIONS = 1000;
@@ -48,6 +48,7 @@ export const OfferInput = z.object({
 export const AttractionInput = z.object({
   name: typedText(1, 120),
   city: City,
+  timeZone: TimeZone.optional().describe('For a place outside Bali and Jogja; WIB unless said'),
   category: AttractionCategory,
   description: typedText(1, 4000),
   lat: degrees(90),

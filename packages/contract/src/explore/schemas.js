@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { City } from '../account/schemas.js';
+import { City, TimeZone } from '../account/schemas.js';
 import { Id, Instant } from '../common.js';
 import { AttractionCategory, AttractionScene, BookingPayment, BookingStatus } from './inputs.js';
 
@@ -32,6 +32,7 @@ export const AttractionPin = z.object({
 });
 
 export const Attraction = AttractionPin.extend({
+  timeZone: TimeZone,
   description: z.string(),
   photos: z.array(z.string()),
   hours: z.string(),
@@ -56,6 +57,7 @@ export const Visit = z.object({
   attractionId: Id,
   attractionName: z.string(),
   city: City,
+  timeZone: TimeZone,
   visitDate: CalendarDate,
   qty: z.int(),
   status: BookingStatus,
@@ -113,6 +115,6 @@ export const BOOKING_FIGURES = [
 const Figures = z.object(Object.fromEntries(BOOKING_FIGURES.map((name) => [name, z.int()])));
 
 export const BookingReport = z.object({
-  rows: z.array(Figures.extend({ attractionId: Id, name: z.string(), city: City })),
+  rows: z.array(Figures.extend({ attractionId: Id, name: z.string(), city: City, timeZone: TimeZone })),
   total: Figures,
 });

@@ -1,24 +1,29 @@
 import { BooleanInput, CheckboxGroupInput, NumberInput, SelectInput, TextInput } from 'react-admin';
+import { useWatch } from 'react-hook-form';
 import { ChoiceInput, CITY_NAMES, toChoices } from '../../kit/index.js';
 import { CATEGORY_NAMES, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
 
+const ZONE_NAMES = { WIB: 'WIB', WITA: 'WITA', WIT: 'WIT' };
 const WEEKDAYS = toChoices(WEEKDAY_NAMES).map(({ id, name }) => ({ id: Number(id), name: name.slice(0, 3) }));
 
-export const NEW_ATTRACTION = { city: 'jogja', category: 'cultural', scene: 'gate', closedWeekdays: [] };
+export const NEW_ATTRACTION = {
+  city: 'jogja',
+  timeZone: 'WIB',
+  category: 'cultural',
+  scene: 'gate',
+  closedWeekdays: [],
+};
 
 /** The fields of these inputs, and no others, so that saving them cannot undo a photo or a withdrawal. */
 export const detailsOf = ({ photos, published, ...details }) => details;
 
 export function AttractionInputs({ hasSamplePrices }) {
+  const city = useWatch({ name: 'city' });
   return (
     <>
       <TextInput source="name" label="Name" autoFocus />
-      <ChoiceInput
-        source="city"
-        label="City"
-        choices={CITY_NAMES}
-        helperText="Bali is on WITA; the others on WIB."
-      />
+      <ChoiceInput source="city" label="City" choices={CITY_NAMES} />
+      {city === 'other' && <ChoiceInput source="timeZone" label="Time zone" choices={ZONE_NAMES} />}
       <ChoiceInput source="category" label="Category" choices={CATEGORY_NAMES} />
       <TextInput source="description" label="Description" multiline minRows={3} />
       <NumberInput source="lat" label="Latitude" helperText="Such as -7.7956." />

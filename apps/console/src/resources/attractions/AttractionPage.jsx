@@ -1,4 +1,3 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
 import { Button, Typography } from '@mui/material';
 import { Link, useNavigate, useParams } from 'react-router-dom';
 import { useRead } from '../../api/reads.js';
@@ -61,7 +60,7 @@ function Actions({ attraction: { id, name, published, fromIdr, fromPoints } }) {
 }
 
 function Details({ attraction }) {
-  const { id, description, hours, lastEntry, closedWeekdays, lat, lng, scene, city } = attraction;
+  const { id, description, hours, lastEntry, closedWeekdays, lat, lng, scene, timeZone } = attraction;
   return (
     <Section
       title="Details"
@@ -85,8 +84,9 @@ function Details({ attraction }) {
         </Typography>
         <Facts
           of={{
+            'Time zone': timeZone,
             'Opening hours': hours,
-            'Last entry': lastEntry && `${lastEntry} ${zoneOfCity(city).name}`,
+            'Last entry': lastEntry && `${lastEntry} ${timeZone}`,
             Closed: closedWeekdays.map((weekday) => WEEKDAY_NAMES[weekday]).join(', '),
             Position: `${lat}, ${lng}`,
             'Cover art': SCENE_NAMES[scene],

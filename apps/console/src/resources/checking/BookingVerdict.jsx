@@ -1,4 +1,4 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDateTime } from '@bus-ticket-running/text';
 import { Button } from '@mui/material';
 import { useState } from 'react';
@@ -18,7 +18,7 @@ const factsOf = (booking) => ({
   'Tiket · Ticket': booking.offerName,
   'Tanggal · Date': day(booking.visitDate),
   'Nama · Name': booking.visitorName,
-  'Masuk · Admitted': booking.usedAt && formatDateTime(booking.usedAt, zoneOfCity(booking.city), 'en'),
+  'Masuk · Admitted': booking.usedAt && formatDateTime(booking.usedAt, zoneOfPlace(booking), 'en'),
 });
 
 function lookOf({ whyNotAdmit, qty }, hasJustEntered, refusal) {

@@ -1,4 +1,4 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -26,7 +26,7 @@ export default function AttractionScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t('explore.place.title')}>
-      <Loaded query={query} skeleton={[190, 120, 140]}>
+      <Loaded isOffer query={query} skeleton={[190, 120, 140]}>
         {(attraction) => (
           <>
             <Gallery attraction={attraction} />
@@ -79,7 +79,8 @@ function Offer({ offer, onBook }) {
   );
 }
 
-function Visiting({ attraction: { hours, city, closedWeekdays, closedDates }, onMap }) {
+function Visiting({ attraction, onMap }) {
+  const { hours, closedWeekdays, closedDates } = attraction;
   const { t } = useTranslation();
   const format = useFormat();
   const closed = [
@@ -92,7 +93,7 @@ function Visiting({ attraction: { hours, city, closedWeekdays, closedDates }, on
         <Row
           icon="time-outline"
           title={hours}
-          subtitle={t('explore.place.hours', { zone: zoneOfCity(city).name })}
+          subtitle={t('explore.place.hours', { zone: zoneOfPlace(attraction).name })}
         />
         {closed.length > 0 && (
           <Row icon="calendar-outline" title={t('explore.place.closed')} subtitle={closed.join(' · ')} />

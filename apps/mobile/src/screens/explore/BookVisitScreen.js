@@ -1,4 +1,4 @@
-import { refundDeadline, zoneOfCity } from '@bus-ticket-running/rules';
+import { refundDeadline, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -17,15 +17,17 @@ import { wordParty, wordPrices, wordTotal } from './exploreWords';
 import { useVisitOrder } from './useVisitOrder';
 import VisitFields from './VisitFields';
 
+/** May be opened with the `visitDate` and `qty` of an order to try again. */
 export default function BookVisitScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const query = useRead('getAttraction', { id: params.attractionId });
   const offer = query.data?.offers.find(({ id }) => id === params.offerId);
-  if (offer) return <VisitForm attraction={query.data} offer={offer} navigation={navigation} />;
+  if (offer)
+    return <VisitForm attraction={query.data} offer={offer} asked={params} navigation={navigation} />;
 
   return (
     <Screen form title={t('explore.book.title')} bell={false}>
-      <Loaded query={query} skeleton={[72, 130, 80]}>
+      <Loaded isOffer query={query} skeleton={[72, 130, 80]}>
         {() => (
           <EmptyState
             icon="ticket-outline"
@@ -40,25 +42,25 @@ export default function BookVisitScreen({ navigation, route: { params } }) {
 }
 
 /** The terms of cancelling, which are shown before anything is paid. */
-function termsOf({ visitDate, now }, city, t, format) {
-  const deadline = refundDeadline(visitDate, city);
+function termsOf({ visitDate, now }, attraction, t, format) {
+  const deadline = refundDeadline(visitDate, attraction);
   return now <= deadline
     ? {
         tone: 'good',
-        message: t('explore.refundUntil', { time: format.dateTime(deadline, zoneOfCity(city)) }),
+        message: t('explore.refundUntil', { time: format.dateTime(deadline, zoneOfPlace(attraction)) }),
       }
     : { tone: 'accent', message: t('explore.book.noRefund') };
 }
 
-function VisitForm({ attraction, offer, navigation }) {
+function VisitForm({ attraction, offer, asked, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const order = useVisitOrder(attraction, offer);
+  const order = useVisitOrder(attraction, offer, asked);
   const create = useCommand('createBooking');
-  const { name, scene, coverUrl, city } = attraction;
+  const { name, scene, coverUrl } = attraction;
   const { visitDate, qty, paidWith, total } = order;
   const price = wordTotal(order, format);
-  const terms = order.faults.visitDate ? {} : termsOf(order, city, t, format);
+  const terms = order.faults.visitDate ? {} : termsOf(order, attraction, t, format);
 
   async function confirm() {
     const agreed = await ask({
@@ -109,7 +111,7 @@ function VisitForm({ attraction, offer, navigation }) {
           subtitle={`${offer.name} · ${wordPrices(offer, t, format)}`}
         />
       </RowGroup>
-      <VisitFields order={order} city={city} />
+      <VisitFields order={order} zone={zoneOfPlace(attraction)} />
       <Notice icon="arrow-undo-outline" {...terms} />
     </Screen>
   );

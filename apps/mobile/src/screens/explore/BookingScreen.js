@@ -1,4 +1,4 @@
-import { stateOfBooking, zoneOfCity } from '@bus-ticket-running/rules';
+import { stateOfBooking, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -73,7 +73,7 @@ export default function BookingScreen({ navigation, route: { params } }) {
 }
 
 function wordState(booking, state, t, format) {
-  const zone = zoneOfCity(booking.city);
+  const zone = zoneOfPlace(booking);
   if (state === 'cancelled') return t(`explore.booking.cancelled.${booking.cancelReason ?? 'unpaid'}`);
   const instant = booking.usedAt ?? booking.holdUntil;
   return t(`explore.booking.help.${state}`, { time: instant && format.time(instant, zone) });
@@ -118,7 +118,7 @@ function BookingFace({ booking, state }) {
 function BookingFacts({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const zone = zoneOfCity(booking.city);
+  const zone = zoneOfPlace(booking);
   const total = wordTotal(booking, format);
   const wasPaidAndCancelled = booking.status === 'cancelled' && booking.qrToken !== null;
   return (

@@ -1,4 +1,4 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
@@ -15,7 +15,7 @@ export default function CancelBooking({ booking }) {
   const cancel = useCommand('cancelBooking');
   const { id, paidWith, isRefundedOnCancelling: expectsRefund } = booking;
   const isPaid = booking.status === 'confirmed';
-  const time = format.dateTime(booking.refundUntil, zoneOfCity(booking.city));
+  const time = format.dateTime(booking.refundUntil, zoneOfPlace(booking));
 
   async function confirm() {
     const summary = t('explore.cancel.summary', { name: booking.attractionName });

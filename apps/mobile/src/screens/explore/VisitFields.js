@@ -1,4 +1,4 @@
-import { DAY_MS, localDate, MAX_BOOKING_QTY, startOfDate, zoneOfCity } from '@bus-ticket-running/rules';
+import { DAY_MS, localDate, MAX_BOOKING_QTY, startOfDate } from '@bus-ticket-running/rules';
 import { formatInZone } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,10 +15,9 @@ import { radii } from '../../styles/metrics';
 const errorOf = (fault) => fault && { message: fault };
 
 /** The date, the number of people and the way to pay of a `useVisitOrder`. */
-export default function VisitFields({ order, city }) {
+export default function VisitFields({ order, zone }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const zone = zoneOfCity(city);
   const { faults, placesLeft, qty } = order;
 
   function wordDate(date) {

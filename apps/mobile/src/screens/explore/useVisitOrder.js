@@ -1,4 +1,4 @@
-import { DateInput } from '@bus-ticket-running/contract';
+import { BookingInput, DateInput } from '@bus-ticket-running/contract';
 import {
   MINUTE_MS,
   nextVisitDates,
@@ -15,13 +15,13 @@ import { useRead, useWatch } from '../../hooks/useRead';
 const SUGGESTED_DATES = 3;
 
 /** What a visitor has chosen of one offer, what it comes to, and each field's fault as a key of the wording. */
-export function useVisitOrder(attraction, offer) {
+export function useVisitOrder(attraction, offer, asked) {
   const now = useNow();
   const { points } = useMe();
   const range = visitDateRange(attraction, now);
   const suggestedDates = nextVisitDates(attraction, now, SUGGESTED_DATES);
-  const [visitDate, setVisitDate] = useState(suggestedDates[0] ?? range.first);
-  const [qty, setQty] = useState(1);
+  const [visitDate, setVisitDate] = useState(asked.visitDate ?? suggestedDates[0] ?? range.first);
+  const [qty, setQty] = useState(() => BookingInput.shape.qty.safeParse(Number(asked.qty)).data ?? 1);
   const { isOffered: hasCheckout } = useCheckout();
   const [preferredWay, setPaidWith] = useState(hasCheckout ? 'money' : 'points');
   const ways = ['money', 'points'].filter((way) => priceOfBooking(offer, way, 1) !== null);

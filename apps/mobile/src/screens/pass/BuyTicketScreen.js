@@ -11,6 +11,7 @@ import IconDisc from '../../components/IconDisc';
 import Line from '../../components/Line';
 import Loaded from '../../components/Loaded';
 import NetworkChips from '../../components/NetworkChips';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,17 +22,25 @@ import { useRead } from '../../hooks/useRead';
 import PurchaseSheet from './PurchaseSheet';
 import { TICKET_ICONS, wordProduct } from './ticketWords';
 
-export default function BuyTicketScreen({ navigation }) {
+/** May be opened with a `networkCode` and one of its products, `fareProductId`. */
+export default function BuyTicketScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [networkCode, chooseNetwork] = useChosenNetwork();
+  const [networkCode, chooseNetwork] = useChosenNetwork(params.networkCode);
   const network = useNetwork(networkCode);
   const concession = useRead('getPass').data?.concession;
   const now = useNow(60_000);
   // Prices change on their date, with no word from the socket.
   const query = useRead('listFareProducts', { networkCode, limit: MAX_PAGE_SIZE }, { staleTime: 0 });
-  const [chosenId, setChosenId] = useState(null);
+  const [chosenId, setChosenId] = useState(params.fareProductId);
   const chosen = query.data?.items.find((product) => product.id === chosenId);
+  const ownFareIdr = network?.fareIdr > 0 ? riderFare(network.fareIdr, network, concession, now) : null;
+
+  function showNetwork(code) {
+    setChosenId(null);
+    navigation.setParams({ networkCode: undefined, fareProductId: undefined });
+    chooseNetwork(code);
+  }
 
   function showPurchase({ payment, ticket }) {
     setChosenId(null);
@@ -41,8 +50,9 @@ export default function BuyTicketScreen({ navigation }) {
 
   return (
     <Screen title={t('pass.buy.title')}>
-      <NetworkChips value={networkCode} onChange={chooseNetwork} />
+      <NetworkChips value={networkCode} onChange={showNetwork} />
       <Text tone="soft">{t('pass.buy.onePerson')}</Text>
+      <Notice tone="bad" message={chosenId && query.data && !chosen && t('refusals.not_on_sale')} />
       <Loaded query={query} skeleton={[124, 124, 124]}>
         {({ items }) =>
           items.length === 0 ? (
@@ -54,15 +64,22 @@ export default function BuyTicketScreen({ navigation }) {
           )
         }
       </Loaded>
-      {network?.fareIdr > 0 && (
+      {ownFareIdr !== null && (
         <Text variant="caption" tone="soft" centered>
           {t('pass.buy.withoutTicket', {
             network: network.name,
-            fare: format.idr(riderFare(network.fareIdr, network, concession, now)),
+            fare: format.idr(ownFareIdr),
           })}
         </Text>
       )}
-      {chosen && <PurchaseSheet product={chosen} onBought={showPurchase} onClose={() => setChosenId(null)} />}
+      {chosen && (
+        <PurchaseSheet
+          product={chosen}
+          ownFareIdr={ownFareIdr}
+          onBought={showPurchase}
+          onClose={() => setChosenId(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -24,13 +24,14 @@ import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import { markOwnDataStale } from '../../services/reads';
 import { gutters } from '../../styles/metrics';
-import { stateOfPayment } from './paymentState';
+import { explainState, stateOfPayment } from './paymentState';
 import { purposeOf } from './purposes';
 
 const POLL_MS = 2000;
 const ICONS = {
   paid: 'checkmark',
   refunded: 'arrow-undo',
+  partlyRefunded: 'arrow-undo',
   declined: 'close',
   expired: 'time-outline',
   abandoned: 'close',
@@ -126,7 +127,7 @@ function Settled({ query, state, tone, navigation }) {
   const payment = query.data;
   const { words, paidTarget, retryTarget } = purposeOf(payment);
   const paid = state === 'paid';
-  const target = (paid ? paidTarget : retryTarget)?.(payment);
+  const target = state !== 'partlyRefunded' && (paid ? paidTarget : retryTarget)?.(payment);
 
   // Polling may have heard it while the socket was down.
   useEffect(() => {
@@ -158,7 +159,7 @@ function Settled({ query, state, tone, navigation }) {
         icon={ICONS[state]}
         tone={tone}
         title={t(paid ? `${words}.paidTitle` : `pass.checkout.${state}.title`)}
-        message={t(paid ? `${words}.paidMessage` : `pass.checkout.${state}.message`)}
+        message={paid ? t(`${words}.paidMessage`) : explainState(payment, state, t, format)}
       >
         <Fact label={t(`${words}.name`)} value={payment.description} />
         <Divider />

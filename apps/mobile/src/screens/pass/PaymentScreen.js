@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
-import { factsOfPayment, stateOfPayment } from './paymentState';
+import { explainState, factsOfPayment, stateOfPayment } from './paymentState';
 import { purposeOf } from './purposes';
 import ReceiptButton from './ReceiptButton';
 
@@ -21,22 +21,18 @@ export default function PaymentScreen({ navigation, route }) {
   return (
     <Screen title={t('pass.payments.one')}>
       <Loaded query={query} skeleton={[170, 170]}>
-        {(payment) => (
-          <PaymentDetail
-            payment={payment}
-            onResume={() => navigation.navigate('Checkout', { paymentId: payment.id })}
-          />
-        )}
+        {(payment) => <PaymentDetail payment={payment} navigation={navigation} />}
       </Loaded>
     </Screen>
   );
 }
 
-function PaymentDetail({ payment, onResume }) {
+function PaymentDetail({ payment, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const homeZone = useHomeZone();
   const { state, tone } = stateOfPayment(payment, useNow());
+  const retryTarget = payment.status === 'failed' && purposeOf(payment).retryTarget?.(payment);
 
   return (
     <>
@@ -46,7 +42,7 @@ function PaymentDetail({ payment, onResume }) {
         <StatusPill tone={tone} label={t(`pass.payments.states.${state}`)} />
         {!['paid', 'pending'].includes(state) && (
           <Text tone="soft" centered>
-            {t(`pass.checkout.${state}.message`)}
+            {explainState(payment, state, t, format)}
           </Text>
         )}
       </Card>
@@ -55,7 +51,15 @@ function PaymentDetail({ payment, onResume }) {
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
-      {state === 'pending' && <Button label={t('pass.checkout.resume')} onPress={onResume} />}
+      {state === 'pending' && (
+        <Button
+          label={t('pass.checkout.resume')}
+          onPress={() => navigation.navigate('Checkout', { paymentId: payment.id })}
+        />
+      )}
+      {retryTarget && (
+        <Button label={t('pass.checkout.startOver')} onPress={() => navigation.navigate(...retryTarget)} />
+      )}
       <ReceiptButton payment={payment} kind={payment.paidAt ? 'primary' : 'secondary'} />
     </>
   );

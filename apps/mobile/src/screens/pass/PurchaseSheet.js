@@ -40,20 +40,22 @@ function faultOfStart(startMs, now) {
   return isStartTooFar(toIso(startMs), now) ? 'start_too_far' : null;
 }
 
-/** Asks when the ticket starts and how it is paid, and buys it at the price shown. */
-export default function PurchaseSheet({ product, onBought, onClose }) {
+/** Asks when the ticket starts and how it is paid, and buys it at the price that the rider has accepted. */
+export default function PurchaseSheet({ product, ownFareIdr, onBought, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const zone = zoneOfNetwork(product.networkCode);
   const pass = useRead('getPass').data;
   const buy = useCommand('buyTicket');
+  const [acceptedIdr, accept] = useState(product.priceIdr);
+  const hasNewPrice = product.priceIdr !== acceptedIdr;
 
   const balanceIdr = pass ? balanceOn(pass.accounts, product.networkCode) : 0;
   const covered = balanceIdr >= product.priceIdr;
   const checkout = useCheckout();
   const [chosen, setPaidWith] = useState(covered ? 'balance' : 'checkout');
-  const paidWith = checkout.isOffered ? chosen : 'balance';
+  const paidWith = !checkout.isOffered ? 'balance' : covered ? chosen : 'checkout';
   const cannotPay = !checkout.isOffered && !covered;
   const [later, setLater] = useState(false);
   const [start, setStart] = useState(
@@ -71,10 +73,15 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
 
   async function pay() {
     const { reply } = await buy.run(
-      { fareProductId: product.id, expectedPriceIdr: product.priceIdr, paidWith, startsAt },
+      { fareProductId: product.id, expectedPriceIdr: acceptedIdr, paidWith, startsAt },
       { summary: `${product.name} · ${price}` },
     );
     if (reply) onBought(reply);
+  }
+
+  function acceptNewPrice() {
+    accept(product.priceIdr);
+    buy.clearProblem();
   }
 
   return (
@@ -146,10 +153,24 @@ export default function PurchaseSheet({ product, onBought, onClose }) {
         }
       />
       <Notice message={cannotPay && t('operations.counterOnly.ticket')} />
-      <Notice tone="bad" message={buy.problem} />
+      {!product.paysOffFromRides && ownFareIdr !== null && (
+        <Notice message={t('pass.buy.dearerThanFare', { fare: format.idr(ownFareIdr) })} />
+      )}
+      {hasNewPrice ? (
+        <Notice tone="bad" message={t('pass.buy.newPrice', { was: format.idr(acceptedIdr), price })}>
+          <Button
+            kind="secondary"
+            size="small"
+            label={t('pass.buy.acceptPrice', { price })}
+            onPress={acceptNewPrice}
+          />
+        </Notice>
+      ) : (
+        <Notice tone="bad" message={buy.problem} />
+      )}
       <Button
         label={t(paidWith === 'balance' ? 'pass.buy.payFromBalance' : 'pass.buy.payByCheckout', { price })}
-        disabled={Boolean(startFault) || cannotPay}
+        disabled={Boolean(startFault) || cannotPay || hasNewPrice}
         busy={buy.busy}
         onPress={pay}
       />

@@ -1,3 +1,5 @@
+import { startOfDate, WIB } from '@bus-ticket-running/rules';
+
 const toPayment = ({ paymentId }) => ['Payment', { paymentId }];
 
 export const passKinds = {
@@ -30,6 +32,19 @@ export const passKinds = {
     tone: 'info',
     words: 'pass.inbox.adjusted',
     target: ({ networkCode }) => ['Statement', { networkCode }],
+  },
+  concession_granted: {
+    icon: 'pricetag-outline',
+    tone: 'good',
+    words: ({ concession }) => `pass.inbox.concessionGranted.${concession}`,
+    values: ({ lastDate }, format) => ({ date: format.date(startOfDate(lastDate, WIB), WIB) }),
+    target: () => ['PassHelp'],
+  },
+  concession_ended: {
+    icon: 'pricetag-outline',
+    tone: 'info',
+    words: ({ concession }) => `pass.inbox.concessionEnded.${concession}`,
+    target: () => ['PassHelp'],
   },
   ticket_expiring: {
     icon: 'ticket-outline',

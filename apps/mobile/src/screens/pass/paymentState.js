@@ -5,20 +5,27 @@ const TONES = {
   pending: 'accent',
   paid: 'good',
   refunded: 'info',
+  partlyRefunded: 'info',
   declined: 'bad',
   expired: 'soft',
   abandoned: 'soft',
 };
 
+function nameOfState(payment, now) {
+  if (isOverdue(payment, now)) return 'expired';
+  if (payment.status === 'failed') return payment.failure ?? 'declined';
+  return payment.status === 'paid' && payment.refundedIdr > 0 ? 'partlyRefunded' : payment.status;
+}
+
 /** A payment's status as the rider is told it, with its tone: a failure goes by its cause. */
 export function stateOfPayment(payment, now) {
-  const state = isOverdue(payment, now)
-    ? 'expired'
-    : payment.status === 'failed'
-      ? (payment.failure ?? 'declined')
-      : payment.status;
+  const state = nameOfState(payment, now);
   return { state, tone: TONES[state] };
 }
+
+/** What became of a payment that is neither pending nor simply paid. */
+export const explainState = (payment, state, t, format) =>
+  t(`pass.checkout.${state}.message`, { refunded: format.idr(payment.refundedIdr) });
 
 export const zoneOfPayment = (payment, homeZone) =>
   payment.networkCode ? zoneOfNetwork(payment.networkCode) : homeZone;

@@ -16,13 +16,17 @@ const PURPOSES = {
     icon: 'ticket-outline',
     words: 'pass.purposes.ticket',
     paidTarget: ({ refId }) => ['Ticket', { ticketId: refId }],
-    retryTarget: () => ['BuyTicket'],
+    retryTarget: ({ networkCode, terms }) => [
+      'BuyTicket',
+      { networkCode, fareProductId: terms?.fareProductId },
+    ],
   },
   attraction: {
     icon: 'compass-outline',
     words: 'explore.purpose',
     holdsPlace: true,
     paidTarget: ({ refId }) => ['MyTickets', { bookingId: refId }],
+    retryTarget: ({ terms }) => terms && ['BookVisit', terms],
   },
   event: {
     icon: 'ribbon-outline',

@@ -20,7 +20,7 @@ export default function RewardScreen({ route: { params } }) {
   const reward = useRead('getReward', { id: params.rewardId });
   return (
     <Screen title={t('rewards.reward.title')} footer={reward.data && <Action reward={reward.data} />}>
-      <Loaded query={reward} skeleton={[200, 80, 120]}>
+      <Loaded isOffer query={reward} skeleton={[200, 80, 120]}>
         {(data) => <Details reward={data} />}
       </Loaded>
     </Screen>

@@ -20,7 +20,7 @@ export default function ShippingScreen({ route: { params } }) {
   if (reward.data) return <AddressForm reward={reward.data} />;
   return (
     <Screen form title={t('rewards.shipping.title')} bell={false}>
-      <Loaded query={reward} skeleton={[72, 80, 80]} />
+      <Loaded isOffer query={reward} skeleton={[72, 80, 80]} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { localDate, refundDeadline, toIso, whyNotVisit, zoneOfCity } from '@bus-ticket-running/rules';
+import { localDate, refundDeadline, toIso, whyNotVisit, WIB } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { hasWords, isAnyOf, paginate } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
@@ -24,7 +24,7 @@ async function withTerms({ db, now }, rows) {
     rows.map((row) => row.id),
   );
   // No attraction's today is before the one in the westmost zone.
-  const earliestToday = localDate(now, zoneOfCity('jogja'));
+  const earliestToday = localDate(now, WIB);
   const [offers, closures] = await Promise.all([
     db.selectFrom('attractionOffers').selectAll().where(ofThese).orderBy('id').execute(),
     db
@@ -114,7 +114,7 @@ export async function getVisitDay(call, { id, visitDate }) {
   return {
     visitDate,
     whyNotVisit: whyNotVisit(attraction, visitDate, call.now),
-    refundUntil: toIso(refundDeadline(visitDate, attraction.city)),
+    refundUntil: toIso(refundDeadline(visitDate, attraction)),
     offers: await findDays(call.db, attraction.offers, visitDate),
   };
 }

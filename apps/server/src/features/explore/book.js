@@ -40,17 +40,17 @@ async function askForMoney(work, attraction, booking) {
   if (pending.filter(({ purpose }) => purpose === 'attraction').length >= MAX_UNPAID_BOOKINGS) {
     throw new Refusal('too_many_pending_payments');
   }
+  const { attractionId, offerId, visitDate, qty } = booking;
   const [payment] = await startPayments(work, [
     {
       userId: booking.userId,
       purpose: 'attraction',
-      description: `${attraction.name} · ${booking.offerName} × ${booking.qty}`,
+      description: `${attraction.name} · ${booking.offerName} × ${qty}`,
       amountIdr: booking.total,
       refId: booking.id,
+      terms: { attractionId, offerId, visitDate, qty },
       // Money that arrives after the visit date has ended is late too.
-      expiresAt: toIso(
-        Math.min(work.now + PAYMENT_WINDOW_MS, endOfVisit(booking.visitDate, attraction.city)),
-      ),
+      expiresAt: toIso(Math.min(work.now + PAYMENT_WINDOW_MS, endOfVisit(visitDate, attraction))),
     },
   ]);
   return payment;
@@ -73,7 +73,7 @@ export async function createBooking(work, input) {
     total: agreeTotal({ attraction, offer }, input, work.now),
     dayId: await takePlaces(work, offer, visitDate, qty),
     token: newToken(),
-    refundUntil: toIso(refundDeadline(visitDate, attraction.city)),
+    refundUntil: toIso(refundDeadline(visitDate, attraction)),
     isRefunded: false,
     createdAt: toIso(work.now),
   };

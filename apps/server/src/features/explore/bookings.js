@@ -6,14 +6,13 @@ import {
   toIso,
   whyNotAdmit,
   whyNotCancelBooking,
-  WIB,
-  WITA,
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isAnyOf, paginate, updateMany } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { mediaUrl } from '../media/index.js';
+import { inOwnZone } from './zones.js';
 
 const NEWEST_FIRST = { by: ['bookings.id'], direction: 'desc' };
 const SOONEST_FIRST = { by: ['visitDate', 'bookings.id'], direction: 'asc' };
@@ -23,7 +22,7 @@ export const bookings = (db) =>
     .selectFrom('bookings')
     .innerJoin('attractions', 'attractions.id', 'attractionId')
     .selectAll('bookings')
-    .select(['attractions.name as attractionName', 'attractions.city', 'scene', 'hours'])
+    .select(['attractions.name as attractionName', 'attractions.city', 'timeZone', 'scene', 'hours'])
     .select(sql`photos[1]`.as('cover'));
 
 export const findBooking = async (query, id) =>
@@ -77,7 +76,7 @@ export function presentBooking({ now, origin }, booking) {
 /** It is still to be visited. */
 export const isCurrentAt = (now) => sql`(
   (status = 'confirmed' or (status = 'pending' and hold_until > ${toIso(now)}))
-  and visit_date >= case attractions.city when 'bali' then ${localDate(now, WITA)}::date else ${localDate(now, WIB)}::date end)`;
+  and visit_date >= ${inOwnZone((zone) => sql`${localDate(now, zone)}::date`)})`;
 
 export const bookingsOf = (db, userId) => bookings(db).where('userId', '=', userId);
 

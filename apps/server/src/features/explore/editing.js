@@ -1,5 +1,5 @@
 import { MAX_ATTRACTION_OFFERS, MAX_ATTRACTIONS } from '@bus-ticket-running/contract';
-import { toIso, visitDateRange } from '@bus-ticket-running/rules';
+import { toIso, visitDateRange, zoneOfPlace } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { insertMany, updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
@@ -50,6 +50,7 @@ export async function addAttractions(work, inputs) {
     published: false,
     createdAt: toIso(work.now),
     ...input,
+    timeZone: zoneOfPlace(input).name,
   }));
   const offerRows = inputs.flatMap(({ offers = [] }, index) =>
     offers.map((offer, position) => newOffer(rows[index].id, offer, `offers.${position}.priceIdr`)),
@@ -71,14 +72,15 @@ export async function createAttraction(work, { photos = [], ...input }) {
 }
 
 export async function updateAttraction(work, { id, photos, ...changes }) {
-  const { name, city } = await lockAttraction(work, id);
+  const before = await lockAttraction(work, id);
   await refuseStaleSave(work, () => getAnyAttraction(work, { id }));
-  // The city sets the zone in which every booked date and deadline is read.
-  if ((changes.city ?? city) !== city && (await wasBooked(work.db, id))) {
-    throw invalidField('city', 'fixed_by_bookings');
-  }
+  const { city = before.city } = changes;
+  const timeZone = zoneOfPlace({ ...before, ...changes }).name;
+  // Every booked date and deadline is read in the zone.
+  const moved = (city !== before.city && 'city') || (timeZone !== before.timeZone && 'timeZone');
+  if (moved && (await wasBooked(work.db, id))) throw invalidField(moved, 'fixed_by_bookings');
   const pictures = photos && { photos: await findPhotoNames(work.db, photos) };
-  await updateMany(work.db, 'attractions', [{ id, name, ...changes, ...pictures }]);
+  await updateMany(work.db, 'attractions', [{ id, ...changes, ...pictures, timeZone }]);
   announceTerms(work, id);
   return getAnyAttraction(work, { id });
 }

@@ -1,9 +1,10 @@
 import { BOOKING_FIGURES } from '@bus-ticket-running/contract';
-import { sumOf, WIB, WITA, zoneOfCity } from '@bus-ticket-running/rules';
+import { sumOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { csvFile } from '../../platform/csvFile.js';
 import { isWithin } from '../../platform/database/index.js';
 import { reportSpan } from '../../platform/reportSpan.js';
+import { inOwnZone } from './zones.js';
 
 const HEADINGS = {
   peopleBooked: 'People booked',
@@ -19,12 +20,10 @@ const HEADINGS = {
 
 /** A sale, a refund and an entry each count on the day that they happened, so a closed month never changes. */
 export async function getBookingReport({ db }, { from, to }) {
-  const within = (column) => sql`case city
-    when 'bali' then ${isWithin(column, reportSpan(from, to, WITA))}
-    else ${isWithin(column, reportSpan(from, to, WIB))} end`;
+  const within = (column) => inOwnZone((zone) => isWithin(column, reportSpan(from, to, zone)));
   const sum = (column, condition) => sql`coalesce(sum(${sql.ref(column)}) filter (where ${condition}), 0)`;
   const { rows: sums } = await sql`
-    select attraction_id, name, city,
+    select attraction_id, name, city, time_zone,
       ${sum('qty', sql`was_sold`)} as people_booked,
       ${sum('qty', sql`was_cancelled`)} as people_cancelled,
       ${sum('qty', sql`was_used`)} as people_admitted,
@@ -36,7 +35,7 @@ export async function getBookingReport({ db }, { from, to }) {
       lateral (select ${within('confirmedAt')} as was_sold, ${within('cancelledAt')} as was_cancelled,
         ${within('usedAt')} as was_used) period
     where confirmed_at is not null and (was_sold or was_cancelled or was_used)
-    group by 1, 2, 3 order by name, attraction_id`.execute(db);
+    group by 1, 2, 3, 4 order by name, attraction_id`.execute(db);
 
   const rows = sums.map((row) => ({
     ...row,
@@ -52,7 +51,7 @@ export async function exportBookingReport(call, { from, to }) {
   const figuresOf = (row) => BOOKING_FIGURES.map((name) => row[name]);
   return csvFile(`bookings-${from}-to-${to}.csv`, [
     ['Attraction', 'Zone', ...figuresOf(HEADINGS)],
-    ...rows.map((row) => [row.name, zoneOfCity(row.city).name, ...figuresOf(row)]),
+    ...rows.map((row) => [row.name, row.timeZone, ...figuresOf(row)]),
     ['Total', '', ...figuresOf(total)],
   ]);
 }

@@ -46,17 +46,23 @@ export async function grantConcession(work, { userId, kind, lastDate }) {
     .values({ userId, ...terms })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(terms))
     .execute();
+  if (running?.kind !== kind || Date.parse(running.validUntil) !== until) {
+    await notify(work, [{ userId, kind: 'concession_granted', data: { concession: kind, lastDate } }]);
+  }
   work.announce(userId, 'pass');
   return getRider(work, { userId });
 }
 
 export async function endConcession(work, { userId }) {
-  await work.db
+  await lockUsers(work, [userId]);
+  const ended = await work.db
     .updateTable('concessions')
     .set({ validUntil: toIso(work.now) })
     .where('userId', '=', userId)
     .where('validUntil', '>', toIso(work.now))
-    .execute();
+    .returning('kind')
+    .executeTakeFirst();
+  if (ended) await notify(work, [{ userId, kind: 'concession_ended', data: { concession: ended.kind } }]);
   work.announce(userId, 'pass');
   return getRider(work, { userId });
 }

@@ -86,6 +86,10 @@ export default {
       title: 'Payment given up',
       message: 'Nothing was bought. Money that still arrives is refunded.',
     },
+    partlyRefunded: {
+      title: 'Payment partly refunded',
+      message: '{{refunded}} of this payment was refunded, and goes back the way it was paid.',
+    },
     refunded: { title: 'Payment refunded', message: 'The money goes back the way it was paid.' },
   },
   payments: {
@@ -104,6 +108,7 @@ export default {
       declined: 'Failed',
       expired: 'Expired',
       abandoned: 'Given up',
+      partlyRefunded: 'Partly refunded',
       refunded: 'Refunded',
     },
     empty: 'No payments yet',
@@ -128,8 +133,12 @@ export default {
       never: 'Paying by the ride is cheaper',
     },
     withoutTicket: 'With no ticket, a ride on {{network}} takes {{fare}} from your balance.',
+    dearerThanFare: 'Paying by the ride is cheaper. A ride costs you {{fare}}.',
+    newPrice: 'The price has changed. It was {{was}} and is now {{price}}.',
+    acceptPrice: 'Accept {{price}}',
     onePerson: 'A ticket covers you alone. Companions pay the fare from your balance.',
-    overlaps: 'You have a day ticket until {{until}}. A second one at the same time covers nobody else.',
+    overlaps:
+      'You have an unlimited ticket until {{until}}. A second one at the same time covers nobody else.',
     move: 'Move {{amount}} from {{other}}',
     starts: 'Starts',
     startsAt: 'Start date and time ({{zone}})',
@@ -196,7 +205,7 @@ export default {
   },
   moveTicket: {
     title: 'This ticket is on another phone',
-    help: 'A day ticket boards from one phone at a time.',
+    help: 'An unlimited ticket boards from one phone at a time.',
     wait: 'It has changed phones today, and can move again from {{time}}.',
     action: 'Move to this phone',
     warning: 'It stops working on the other phone, and cannot move again for 24 hours.',
@@ -285,6 +294,26 @@ export default {
     adjusted: {
       title: 'Balance corrected',
       body: 'Your {{network}} balance changed by {{amount}}: {{reason}}',
+    },
+    concessionGranted: {
+      student: {
+        title: 'Student fare granted',
+        body: 'You pay the student fare, where a network has one, through {{date}}.',
+      },
+      senior: {
+        title: 'Senior fare granted',
+        body: 'You pay the senior fare, where a network has one, through {{date}}.',
+      },
+    },
+    concessionEnded: {
+      student: {
+        title: 'Student fare ended',
+        body: 'You pay the full fare from now on. To renew, show your card at a service counter.',
+      },
+      senior: {
+        title: 'Senior fare ended',
+        body: 'You pay the full fare from now on. To renew, show your card at a service counter.',
+      },
     },
     ticketExpiring: { title: 'Ticket ends soon', body: '{{name}} is valid until {{until}}.' },
   },

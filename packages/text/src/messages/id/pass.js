@@ -88,6 +88,10 @@ export default {
       message: 'Tidak ada pembayaran dalam 30 menit. Dana yang terlambat masuk akan dikembalikan.',
     },
     abandoned: { title: 'Pembayaran dibatalkan', message: 'Dana yang terlanjur dibayar akan dikembalikan.' },
+    partlyRefunded: {
+      title: 'Dana dikembalikan sebagian',
+      message: '{{refunded}} dari pembayaran ini dikembalikan ke metode pembayaran semula.',
+    },
     refunded: { title: 'Dana dikembalikan', message: 'Dana kembali ke metode pembayaran semula.' },
   },
   payments: {
@@ -106,6 +110,7 @@ export default {
       declined: 'Gagal',
       expired: 'Kedaluwarsa',
       abandoned: 'Dibatalkan',
+      partlyRefunded: 'Dikembalikan sebagian',
       refunded: 'Dikembalikan',
     },
     empty: 'Belum ada pembayaran',
@@ -130,9 +135,12 @@ export default {
       never: 'Lebih murah pakai saldo',
     },
     withoutTicket: 'Tanpa tiket, sekali naik {{network}} memotong saldo {{fare}}.',
+    dearerThanFare: 'Lebih murah pakai saldo. Ongkos Anda {{fare}} sekali naik.',
+    newPrice: 'Harga sudah berubah, dari {{was}} menjadi {{price}}.',
+    acceptPrice: 'Setujui {{price}}',
     onePerson: 'Tiket hanya untuk Anda sendiri. Ongkos pendamping dipotong dari saldo.',
     overlaps:
-      'Anda sudah punya tiket harian sampai {{until}}. Tiket kedua di waktu yang sama tidak bisa dipakai orang lain.',
+      'Anda sudah punya tiket tanpa batas sampai {{until}}. Tiket kedua di waktu yang sama tidak bisa dipakai orang lain.',
     move: 'Ambil {{amount}} dari saldo {{other}}',
     starts: 'Mulai berlaku',
     startsAt: 'Tanggal dan jam mulai ({{zone}})',
@@ -203,7 +211,7 @@ export default {
   },
   moveTicket: {
     title: 'Tiket ini ada di HP lain',
-    help: 'Tiket harian hanya bisa dipakai dari satu HP.',
+    help: 'Tiket tanpa batas hanya bisa dipakai dari satu HP.',
     wait: 'Tiket baru saja pindah HP, dan bisa dipindahkan lagi mulai {{time}}.',
     action: 'Pindahkan ke HP ini',
     warning: 'Tiket berhenti berlaku di HP lama, dan baru bisa dipindahkan lagi setelah 24 jam.',
@@ -290,6 +298,26 @@ export default {
       body: 'Saldo {{network}} tinggal {{balance}}. Isi dulu sebelum naik lagi.',
     },
     adjusted: { title: 'Saldo dikoreksi', body: 'Saldo {{network}} Anda berubah {{amount}}: {{reason}}' },
+    concessionGranted: {
+      student: {
+        title: 'Tarif pelajar aktif',
+        body: 'Anda membayar tarif pelajar, di jaringan yang memilikinya, sampai {{date}}.',
+      },
+      senior: {
+        title: 'Tarif lansia aktif',
+        body: 'Anda membayar tarif lansia, di jaringan yang memilikinya, sampai {{date}}.',
+      },
+    },
+    concessionEnded: {
+      student: {
+        title: 'Tarif pelajar berakhir',
+        body: 'Mulai sekarang berlaku tarif penuh. Untuk memperpanjang, tunjukkan kartu Anda di loket.',
+      },
+      senior: {
+        title: 'Tarif lansia berakhir',
+        body: 'Mulai sekarang berlaku tarif penuh. Untuk memperpanjang, tunjukkan kartu Anda di loket.',
+      },
+    },
     ticketExpiring: { title: 'Tiket hampir habis', body: '{{name}} berlaku sampai {{until}}.' },
   },
 };
