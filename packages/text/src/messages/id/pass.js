@@ -140,7 +140,7 @@ export default {
     acceptPrice: 'Setujui {{price}}',
     onePerson: 'Tiket hanya untuk Anda sendiri. Ongkos pendamping dipotong dari saldo.',
     overlaps:
-      'Anda sudah punya tiket tanpa batas sampai {{until}}. Tiket kedua di waktu yang sama tidak bisa dipakai orang lain.',
+      'Anda sudah punya tiket naik sepuasnya sampai {{until}}. Tiket kedua di waktu yang sama tidak bisa dipakai orang lain.',
     move: 'Ambil {{amount}} dari saldo {{other}}',
     starts: 'Mulai berlaku',
     startsAt: 'Tanggal dan jam mulai ({{zone}})',
@@ -211,7 +211,7 @@ export default {
   },
   moveTicket: {
     title: 'Tiket ini ada di HP lain',
-    help: 'Tiket tanpa batas hanya bisa dipakai dari satu HP.',
+    help: 'Tiket naik sepuasnya hanya bisa dipakai dari satu HP.',
     wait: 'Tiket baru saja pindah HP, dan bisa dipindahkan lagi mulai {{time}}.',
     action: 'Pindahkan ke HP ini',
     warning: 'Tiket berhenti berlaku di HP lama, dan baru bisa dipindahkan lagi setelah 24 jam.',

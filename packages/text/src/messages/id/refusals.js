@@ -44,7 +44,7 @@ export default {
   ticket_expired: 'Masa berlaku tiket ini sudah habis.',
   ticket_was_free: 'Tiket ini gratis, jadi tidak ada dana yang dikembalikan.',
   ticket_already_here: 'Tiket ini sudah bisa dipakai di HP ini.',
-  ticket_moved_today: 'Tiket tanpa batas hanya bisa pindah HP sekali dalam 24 jam.',
+  ticket_moved_today: 'Tiket naik sepuasnya hanya bisa pindah HP sekali dalam 24 jam.',
   date_in_past: 'Tanggal itu sudah lewat.',
   already_started: 'Perubahan ini sudah berlaku dan tidak bisa dihapus. Buat perubahan baru.',
   bad_feed: 'Berkas GTFS ini tidak bisa dibaca.',
