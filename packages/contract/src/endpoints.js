@@ -6,6 +6,7 @@ import { exploreEndpoints } from './explore/index.js';
 import { intentEndpoints } from './intents/endpoints.js';
 import { mediaEndpoints } from './media/index.js';
 import { networkEndpoints } from './networks/endpoints.js';
+import { gtfsEndpoints } from './networks/gtfsEndpoints.js';
 import { operationsEndpoints } from './operations/endpoints.js';
 import { passEndpoints } from './pass/endpoints.js';
 import { paymentEndpoints } from './payments/endpoints.js';
@@ -31,6 +32,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...intentEndpoints,
   ...networkEndpoints,
+  ...gtfsEndpoints,
   ...paymentEndpoints,
   ...passEndpoints,
   ...boardingEndpoints,

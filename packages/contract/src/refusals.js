@@ -52,6 +52,8 @@ export const refusalStatuses = {
   date_in_past: 422,
   already_started: 409,
   bad_feed: 422,
+  preview_outdated: 409,
+  not_last_import: 409,
 
   unknown_validator: 404,
   validator_revoked: 410,

@@ -48,15 +48,6 @@ export const networkEndpoints = {
     body: edit(NetworkSettings.partial()),
     reply: Network,
   },
-  importGtfs: {
-    method: 'POST',
-    path: '/admin/networks/:code/gtfs',
-    summary: 'Merge a GTFS feed into a network, all or nothing',
-    access: ADMINS,
-    params: ByNetwork,
-    upload: 20 * 1024 * 1024,
-    reply: z.object({ routes: z.int(), stops: z.int(), newValidators: z.int(), notes: z.array(z.string()) }),
-  },
   listRoutes: {
     method: 'GET',
     path: '/admin/routes',

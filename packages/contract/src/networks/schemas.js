@@ -47,19 +47,27 @@ export const Route = z.object({
   fareIdr: z.int().nullable(),
 });
 
-const Stop = z.object({ id: Id, name: z.string(), lat: z.number(), lng: z.number() });
+const Stop = z.object({
+  id: Id,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  placeId: Id.describe('Shared by the stops of one interchange'),
+});
 
 export const RouteGuide = z.object({
   stops: z.array(Stop),
   routes: z.array(
     Route.extend({
-      directions: z.array(
-        z.object({
-          headsign: z.string(),
-          stopIds: z.array(Id),
-          shape: z.array(z.array(z.number())).nullable().describe('[lat, lng] pairs; null joins the stops'),
-        }),
-      ),
+      directions: z
+        .array(
+          z.object({
+            headsign: z.string(),
+            stopIds: z.array(Id),
+            shape: z.array(z.array(z.number())).nullable().describe('[lat, lng] pairs; null joins the stops'),
+          }),
+        )
+        .describe('Every stop pattern: the longest each way, then the others'),
     }),
   ),
 });

@@ -1,51 +1,60 @@
-import { Alert, Button, Dialog, DialogTitle, Stack } from '@mui/material';
+import { FormControlLabel, Switch, Typography } from '@mui/material';
 import { useState } from 'react';
-import { Command, count, Facts, NETWORK_NAMES, UploadInput } from '../../kit/index.js';
+import { Command, counted, NETWORK_NAMES, UploadInput } from '../../kit/index.js';
+import { ChangesDialog } from './ChangesDialog.jsx';
+import { FeedChanges } from './FeedChanges.jsx';
+
+function Preview({ networkCode, report, choices, onClose }) {
+  const { routes, stops, newValidators, warnings, digest } = report;
+  const toPrint = newValidators > 0 ? `, with ${counted(newValidators, 'new validator')} to print` : '';
+  return (
+    <ChangesDialog
+      title={`Import this feed into ${NETWORK_NAMES[networkCode]}?`}
+      endpoint="importGtfs"
+      input={{ ...choices, code: networkCode, preview: false, digest }}
+      action={warnings.length > 0 ? 'Import anyway' : 'Import'}
+      danger={warnings.length > 0}
+      done={`Feed imported${toPrint}`}
+      onClose={onClose}
+    >
+      <Typography variant="body2" color="textSecondary">
+        It has {counted(routes, 'route')} and {counted(stops, 'stop')}. Its changes reach riders at once, and
+        you can undo them until the next import.
+      </Typography>
+      <FeedChanges report={report} />
+    </ChangesDialog>
+  );
+}
 
 export function ImportFeed({ networkCode, button }) {
-  const [imported, setImported] = useState(null);
-  const close = () => setImported(null);
+  const [previewed, setPreviewed] = useState(null);
+  const [suspendOthers, setSuspendOthers] = useState(false);
+  function showPreview(report, { file }) {
+    setPreviewed({ report, choices: { file, suspendOthers } });
+    setSuspendOthers(false);
+  }
   return (
     <>
       <Command
         endpoint="importGtfs"
-        input={{ code: networkCode }}
+        input={{ code: networkCode, preview: true, suspendOthers }}
         label="Import GTFS"
         title={`Import a GTFS feed into ${NETWORK_NAMES[networkCode]}`}
-        action="Import"
+        action="Preview"
         button={button}
-        onDone={setImported}
+        onDone={showPreview}
       >
         <UploadInput
           label="Choose a GTFS .zip"
           accept=".zip,application/zip"
-          helperText="Routes, stops and rupiah fares are merged in, and fares apply at once. A feed with a fault changes nothing."
+          helperText="You see every change to routes, stops and fares before anything is saved."
+        />
+        <FormControlLabel
+          label="Suspend routes that are not in the feed"
+          control={<Switch checked={suspendOthers} onChange={(_event, isOn) => setSuspendOthers(isOn)} />}
         />
       </Command>
-      {imported && (
-        <Dialog open fullWidth maxWidth="xs" scroll="body" onClose={close}>
-          <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1 }}>
-            Feed imported
-          </DialogTitle>
-          <Stack gap={1.5} sx={{ px: 3, pb: 3 }}>
-            <Facts
-              of={{
-                Routes: count(imported.routes),
-                Stops: count(imported.stops),
-                'New validators to print': count(imported.newValidators),
-              }}
-            />
-            {imported.notes.map((note) => (
-              <Alert key={note} severity="info">
-                {note}
-              </Alert>
-            ))}
-            <Button variant="contained" onClick={close}>
-              Done
-            </Button>
-          </Stack>
-        </Dialog>
-      )}
+      {previewed && <Preview networkCode={networkCode} {...previewed} onClose={() => setPreviewed(null)} />}
     </>
   );
 }

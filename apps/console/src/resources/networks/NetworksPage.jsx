@@ -1,6 +1,6 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 import { Typography } from '@mui/material';
-import { NumberInput, TextInput } from 'react-admin';
+import { TextInput } from 'react-admin';
 import { useWholeList } from '../../api/reads.js';
 import {
   Columns,
@@ -16,8 +16,10 @@ import {
   Row,
   RupiahInput,
   TextLink,
+  WholeNumberInput,
 } from '../../kit/index.js';
 import { ImportFeed } from './ImportFeed.jsx';
+import { UndoImport } from './UndoImport.jsx';
 
 const orOff = (amountIdr) => (amountIdr === null ? 'Off' : idr(amountIdr));
 
@@ -39,7 +41,7 @@ function EditSettings({ network }) {
       done="Settings saved"
     >
       <TextInput source="name" label="Name" />
-      <NumberInput
+      <WholeNumberInput
         source="transferMinutes"
         label="Free transfers, in minutes"
         helperText="Counted from the paid boarding. Empty turns them off."
@@ -51,7 +53,7 @@ function EditSettings({ network }) {
       />
       <RupiahInput source="studentFareIdr" label="Student fare" helperText="Empty charges the full fare." />
       <RupiahInput source="seniorFareIdr" label="Senior fare" helperText="Empty charges the full fare." />
-      <NumberInput
+      <WholeNumberInput
         source="freeRidesEarningPerDay"
         label="Free rides that earn points"
         helperText="Each day, so that a photographed validator cannot mint points. Full fares always earn."
@@ -95,6 +97,7 @@ function NetworkCard({ network }) {
       <Row sx={{ mt: 1.5 }}>
         <EditSettings network={network} />
         <ImportFeed networkCode={code} />
+        <UndoImport networkCode={code} />
       </Row>
     </Panel>
   );

@@ -15,6 +15,7 @@ import {
   useNetworkFilters,
 } from '../../kit/index.js';
 import { ImportFeed } from '../networks/ImportFeed.jsx';
+import { UndoImport } from '../networks/UndoImport.jsx';
 
 const columns = [
   {
@@ -97,6 +98,7 @@ export default function RoutesPage() {
       intro="Stops and maps come from a GTFS feed. A route added by hand can be boarded, but lists no stops."
       actions={
         <>
+          <UndoImport networkCode={networkCode} button={SIDE_BUTTON} />
           <ImportFeed networkCode={networkCode} button={SIDE_BUTTON} />
           <Command
             endpoint="createRoute"

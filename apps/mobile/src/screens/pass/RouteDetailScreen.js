@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AgeNote from '../../components/AgeNote';
-import Chips from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
 import RouteBadge from '../../components/RouteBadge';
@@ -13,7 +12,9 @@ import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useChosenNetwork, useNetwork } from '../../hooks/useNetworks';
 import { gutters } from '../../styles/metrics';
+import DirectionChips from './DirectionChips';
 import StopRow from './StopRow';
+import { useOwnFare } from './useOwnFare';
 import { useRouteGuide } from './useRouteGuide';
 
 const MAP_SHARE_OF_HEIGHT = 0.3;
@@ -40,6 +41,7 @@ function RouteDetail({ guide, route, soughtStopId }) {
   const format = useFormat();
   const { height } = useWindowDimensions();
   const network = useNetwork(route.networkCode);
+  const ownFareOf = useOwnFare(route.networkCode);
   const list = useRef(null);
   const [stopId, setStopId] = useState(soughtStopId);
   const soughtWay = route.directions.findIndex(({ stopIds }) => stopIds.includes(soughtStopId));
@@ -51,8 +53,12 @@ function RouteDetail({ guide, route, soughtStopId }) {
   const showSoughtStop = ({ nativeEvent }) =>
     list.current.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE_STOP, animated: false });
 
+  function describeFare(fullIdr) {
+    const [fare, full] = [format.idr(ownFareOf(fullIdr)), format.idr(fullIdr)];
+    return t(fare === full ? 'pass.routes.fare' : 'pass.routes.ownFare', { fare, full });
+  }
   const terms = [
-    route.fareIdr !== null && t('pass.routes.fare', { fare: format.idr(route.fareIdr) }),
+    route.fareIdr !== null && describeFare(route.fareIdr),
     network?.transferMinutes && t('pass.routes.transfer', { minutes: network.transferMinutes }),
     network?.dailyCapIdr && t('pass.routes.cap', { cap: format.idr(network.dailyCapIdr) }),
   ];
@@ -77,16 +83,7 @@ function RouteDetail({ guide, route, soughtStopId }) {
             subtitle={terms.filter(Boolean).join(' · ')}
           />
           {route.directions.length > 1 && (
-            <Chips
-              layout="fill"
-              label={t('pass.routes.direction')}
-              value={way}
-              onChange={setWay}
-              options={route.directions.map(({ headsign }, value) => ({
-                value,
-                label: t('pass.routes.towards', { headsign }),
-              }))}
-            />
+            <DirectionChips directions={route.directions} value={way} onChange={setWay} />
           )}
           <Text variant="label" tone="soft" style={styles.count}>
             {stops.length > 0 ? t('pass.routes.stops', { count: stops.length }) : t('pass.routes.noStops')}

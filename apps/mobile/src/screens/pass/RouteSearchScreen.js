@@ -11,6 +11,7 @@ import SearchBox from '../../components/SearchBox';
 import { useFormat } from '../../hooks/useFormat';
 import { useChosenNetwork } from '../../hooks/useNetworks';
 import { searchRoutes } from '../../utils/routeSearch';
+import { useOwnFare } from './useOwnFare';
 import { useRouteGuide } from './useRouteGuide';
 
 export default function RouteSearchScreen({ navigation }) {
@@ -19,14 +20,14 @@ export default function RouteSearchScreen({ navigation }) {
   const [networkCode, chooseNetwork] = useChosenNetwork();
   const [typed, setTyped] = useState('');
   const guide = useRouteGuide(networkCode);
+  const ownFareOf = useOwnFare(networkCode);
   const found = useMemo(() => searchRoutes(guide.data ?? [], typed), [guide.data, typed]);
 
   function describe(route, stop) {
     if (stop) return t('pass.routes.callsAt', { stop: stop.name });
     const count = route.directions[0]?.stops.length;
-    return [count && t('pass.routes.stops', { count }), route.fareIdr !== null && format.idr(route.fareIdr)]
-      .filter(Boolean)
-      .join(' · ');
+    const fare = route.fareIdr !== null && format.idr(ownFareOf(route.fareIdr));
+    return [count && t('pass.routes.stops', { count }), fare].filter(Boolean).join(' · ');
   }
 
   return (

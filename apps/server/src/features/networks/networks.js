@@ -1,5 +1,6 @@
 import { fareAt } from '@bus-ticket-running/rules';
 import { compiledOnce, wholeList } from '../../platform/database/index.js';
+import { invalidField } from '../../platform/refusal.js';
 import { refuseStaleSave } from '../../platform/staleSaves.js';
 
 const selectWithFares = compiledOnce((db) =>
@@ -26,9 +27,23 @@ export async function loadNetworks({ db, now }) {
 
 export const listNetworks = async (call) => wholeList([...(await loadNetworks(call)).values()]);
 
+/** Guards a network's settings, its list of routes and its imports. */
+export const lockNetwork = ({ db }, code) =>
+  db.selectFrom('networks').select('code').where('code', '=', code).forNoKeyUpdate().execute();
+
+/** One that is left as it was passes: the standard fare may have been cut below it, and riders pay the lower. */
+function refuseDearConcessions(network, settings) {
+  for (const field of ['studentFareIdr', 'seniorFareIdr']) {
+    if (settings[field] !== network[field] && settings[field] > (network.fareIdr ?? Infinity))
+      throw invalidField(field, 'above_full_fare');
+  }
+}
+
 export async function updateNetwork(work, { code, ...settings }) {
-  await work.db.selectFrom('networks').select('code').where('code', '=', code).forNoKeyUpdate().execute();
-  await refuseStaleSave(work, async () => (await loadNetworks(work)).get(code));
+  await lockNetwork(work, code);
+  const network = (await loadNetworks(work)).get(code);
+  await refuseStaleSave(work, () => network);
+  refuseDearConcessions(network, settings);
   await work.db
     .updateTable('networks')
     .set({ code, ...settings })

@@ -8,8 +8,7 @@ export function newValidator({ networkCode, routeCode, label }) {
   return { id: newToken(), networkCode, routeCode, label, shortCode: readShortCode(letters.join('')) };
 }
 
-/** Makes each of these routes that has never had a validator boardable. Says how many that was. */
-export async function giveFirstValidators(db, networkCode, routeCodes) {
+export async function withoutValidators(db, networkCode, routeCodes) {
   const served = await db
     .selectFrom('validators')
     .select('routeCode')
@@ -17,9 +16,13 @@ export async function giveFirstValidators(db, networkCode, routeCodes) {
     .where('networkCode', '=', networkCode)
     .execute();
   const servedCodes = new Set(served.map((validator) => validator.routeCode));
-  const validators = routeCodes
-    .filter((routeCode) => !servedCodes.has(routeCode))
-    .map((routeCode) => newValidator({ networkCode, routeCode, label: `Bus ${routeCode}-01` }));
+  return routeCodes.filter((routeCode) => !servedCodes.has(routeCode));
+}
+
+/** Makes each of these routes that has never had a validator boardable. */
+export async function giveFirstValidators(db, networkCode, routeCodes) {
+  const validators = (await withoutValidators(db, networkCode, routeCodes)).map((routeCode) =>
+    newValidator({ networkCode, routeCode, label: `Bus ${routeCode}-01` }),
+  );
   await insertMany(db, 'validators', validators);
-  return validators.length;
 }

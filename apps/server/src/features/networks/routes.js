@@ -3,19 +3,30 @@ import { newId } from '../../platform/ids.js';
 import { invalidField, orNotFound, Refusal } from '../../platform/refusal.js';
 import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { giveFirstValidators } from './newValidators.js';
-import { loadFareLookup } from './networks.js';
+import { loadFareLookup, lockNetwork } from './networks.js';
 
-export const routes = (db) => db.selectFrom('routes').selectAll();
+export const routes = (db) => db.selectFrom('routes').selectAll().where('withdrawn', '=', false);
+
+/** Codes with one key read alike on a bus, so a network may have only one of them. */
+export const codeKeyOf = (code) =>
+  code
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Cf}]/gu, '');
 
 export const withFare = (fareOf) => (route) => ({ ...route, fareIdr: fareOf(route.networkCode, route.code) });
 
+const everyRouteOf = (db, networkCode) =>
+  db.selectFrom('routes').selectAll().where('networkCode', '=', networkCode);
+
 const findRoute = (db, networkCode, code) =>
-  routes(db).where('networkCode', '=', networkCode).where('code', '=', code).executeTakeFirst();
+  everyRouteOf(db, networkCode).where('code', '=', code).executeTakeFirst();
 
 export const findRouteName = async (db, networkCode, code) => (await findRoute(db, networkCode, code)).name;
 
 export async function requireRoute(db, networkCode, code) {
-  if (!(await findRoute(db, networkCode, code))) throw invalidField('routeCode', 'unknown_route');
+  const route = await findRoute(db, networkCode, code);
+  if (!route || route.withdrawn) throw invalidField('routeCode', 'unknown_route');
 }
 
 export async function listRoutes(call, { networkCode, ...page }) {
@@ -30,15 +41,19 @@ export async function getRoute(call, { id }) {
 }
 
 export async function createRoute(work, route) {
-  if (await findRoute(work.db, route.networkCode, route.code)) {
-    throw new Refusal('already_exists', { fields: { code: 'taken' } });
-  }
-  const id = newId();
+  await lockNetwork(work, route.networkCode);
+  const stored = await everyRouteOf(work.db, route.networkCode).execute();
+  const namesake = stored.find(({ code }) => codeKeyOf(code) === codeKeyOf(route.code));
+  if (namesake && !namesake.withdrawn) throw new Refusal('already_exists', { fields: { code: 'taken' } });
+
+  const { id, code } = namesake ?? { id: newId(), code: route.code };
+  const row = { color: null, ...route, id, code, inService: true, withdrawn: false };
   await work.db
     .insertInto('routes')
-    .values({ id, ...route })
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
-  await giveFirstValidators(work.db, route.networkCode, [route.code]);
+  await giveFirstValidators(work.db, route.networkCode, [code]);
   work.broadcast('networks');
   return getRoute(work, { id });
 }

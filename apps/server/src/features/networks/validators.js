@@ -44,6 +44,7 @@ const printable = (fareOf) => (validator) => ({
 export async function listValidators(call, { networkCode, routeCode, revoked, ...page }) {
   const query = validators(call.db)
     .select('sortKey')
+    .where('withdrawn', '=', false)
     .where('revokedAt', revoked ? 'is not' : 'is', null)
     .$if(networkCode, (all) => all.where('v.networkCode', '=', networkCode))
     .$if(routeCode, (all) => all.where('routeCode', '=', routeCode));

@@ -1,5 +1,4 @@
-import { zipSync } from 'fflate';
-import { asFile } from '../../support/events.js';
+import { feedFile } from '../../support/gtfs.js';
 import { byId, nextMonth } from '../inputs.js';
 import { ADMIN, SIGNED_IN } from '../outcomes.js';
 
@@ -10,9 +9,13 @@ const FEED = {
   'trips.txt': 'route_id,trip_id\nr,t\n',
   'stop_times.txt': 'trip_id,stop_id,stop_sequence\nt,a,1\nt,b,2\n',
 };
-const file = asFile(
-  zipSync(Object.fromEntries(Object.entries(FEED).map(([name, text]) => [name, Buffer.from(text)]))),
-);
+const file = feedFile(FEED);
+
+async function anImport({ admin, unique }) {
+  const stops = FEED['stops.txt'].replace('Market', unique());
+  await admin.importGtfs({ code: networkCode, file: feedFile({ ...FEED, 'stops.txt': stops }) });
+  return (await admin.listGtfsImports()).items.find((item) => item.networkCode === networkCode);
+}
 
 const newRoute = ({ unique }) => ({ networkCode, code: unique(), name: 'Sample route' });
 const aRoute = async (scene) => scene.admin.createRoute(newRoute(scene));
@@ -33,6 +36,9 @@ export const networkRows = {
   getRouteGuide: [SIGNED_IN, () => ({ code: networkCode })],
   updateNetwork: [ADMIN, () => ({ code: networkCode, name: 'Sample Lines' })],
   importGtfs: [ADMIN, () => ({ code: networkCode, file })],
+  listGtfsImports: [ADMIN],
+  previewGtfsUndo: [ADMIN, byId(anImport)],
+  undoGtfsImport: [ADMIN, byId(anImport)],
   listRoutes: [ADMIN],
   getRoute: [ADMIN, byId(aRoute)],
   createRoute: [ADMIN, newRoute],

@@ -22,6 +22,7 @@ export default {
   top_up_range: 'Enter Rp10,000 to Rp1,000,000.',
   same_network: 'Choose the other network.',
   rides: 'A multi-ride ticket needs 2 rides or more.',
+  above_full_fare: 'A concession cannot cost more than the standard fare.',
   unknown_route: 'This network has no such route.',
   identifier: 'Enter a phone number or an e-mail address.',
   email: 'Enter an e-mail address.',

@@ -46,6 +46,8 @@ export default {
   ticket_moved_today: 'An unlimited ticket can change phones once in 24 hours.',
   date_in_past: 'That date has passed.',
   already_started: 'This change has started, so it stays on record. Add a new one instead.',
+  preview_outdated: 'The network has changed since this preview. Preview the feed again.',
+  not_last_import: 'That import has already been undone, or another has followed it.',
   bad_feed: 'This GTFS feed cannot be read.',
   unknown_validator: 'That is not one of our bus codes.',
   validator_revoked: 'This code is out of use. Ask the crew for the current one.',

@@ -22,6 +22,7 @@ export default {
   top_up_range: 'Masukkan Rp10.000 sampai Rp1.000.000.',
   same_network: 'Pilih jaringan yang lain.',
   rides: 'Tiket multi-perjalanan minimal 2 perjalanan.',
+  above_full_fare: 'Tarif khusus tidak boleh melebihi tarif umum.',
   unknown_route: 'Rute ini tidak ada di jaringan ini.',
   identifier: 'Masukkan nomor HP atau alamat email.',
   email: 'Masukkan alamat email.',

@@ -47,6 +47,8 @@ export default {
   ticket_moved_today: 'Tiket naik sepuasnya hanya bisa pindah HP sekali dalam 24 jam.',
   date_in_past: 'Tanggal itu sudah lewat.',
   already_started: 'Perubahan ini sudah berlaku dan tidak bisa dihapus. Buat perubahan baru.',
+  preview_outdated: 'Jaringan sudah berubah sejak pratinjau ini. Ulangi pratinjaunya.',
+  not_last_import: 'Impor itu sudah dibatalkan, atau sudah ada impor yang lebih baru.',
   bad_feed: 'Berkas GTFS ini tidak bisa dibaca.',
   unknown_validator: 'Itu bukan kode bus kami.',
   validator_revoked: 'Kode ini sudah tidak berlaku. Tanyakan kode terbaru kepada petugas.',

@@ -1,9 +1,11 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { constants, inflateRaw } from 'node:zlib';
+import { endpoints } from '@bus-ticket-running/contract';
 import yauzl from 'yauzl';
 import { readCsv } from '../../../platform/csvReader.js';
 import { Refusal } from '../../../platform/refusal.js';
+import { someOf } from './notes.js';
 
 const MEGABYTE = 2 ** 20;
 const MAX_UNPACKED_MB = 100;
@@ -17,23 +19,28 @@ export const badFeed = (problem, file, line) =>
     details: { file, line },
   });
 
-/** The entries of the named files, wherever they lie: people often zip the folder rather than its contents. */
-async function findEntries(archive, wanted) {
+const nameOf = (entry) => path.posix.basename(entry.fileName).toLowerCase();
+
+async function listEntries(archive) {
   if (archive.entryCount > MAX_ENTRIES) throw badFeed(`The ZIP holds more than ${MAX_ENTRIES} files.`);
-  const entries = new Map();
+  const entries = [];
+  for await (const entry of archive.eachEntry()) if (!nameOf(entry).startsWith('.')) entries.push(entry);
+  return entries;
+}
+
+function checkEntries(entries) {
+  const names = new Set();
   let unpackedBytes = 0;
-  for await (const entry of archive.eachEntry()) {
-    const name = path.posix.basename(entry.fileName).toLowerCase();
-    if (!wanted.includes(name)) continue;
-    if (entries.has(name)) throw badFeed('The ZIP holds this file twice. Upload one feed at a time.', name);
-    entries.set(name, entry);
+  for (const entry of entries) {
+    const name = nameOf(entry);
+    if (names.has(name)) throw badFeed('The ZIP holds this file twice. Upload one feed at a time.', name);
+    names.add(name);
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > MAX_UNPACKED_MB * MEGABYTE)
       throw badFeed(`The feed unpacks to more than ${MAX_UNPACKED_MB} MB.`);
     if (entry.uncompressedSize > Math.max(MEGABYTE, entry.compressedSize * MAX_RATIO))
       throw badFeed(`It unpacks to more than ${MAX_RATIO} times its size, which no timetable does.`, name);
   }
-  return entries;
 }
 
 /** Inflates in one piece, and fails just past the size that the entry claims. */
@@ -47,15 +54,28 @@ async function unpackEntry(zip, archive, entry) {
   return promisify(inflateRaw)(packed, { chunkSize: room, maxOutputLength: room - 1 });
 }
 
-async function unpack(zip, wanted) {
+/** The named files, wherever they lie: people often zip the feed's folder, or its ZIP once more. */
+async function unpack(zip, wanted, { isInner = false } = {}) {
   try {
     const archive = await yauzl.fromBufferPromise(zip);
+    const entries = await listEntries(archive);
+    const tables = entries.filter((entry) => wanted.includes(nameOf(entry)));
+    const zips = entries.filter((entry) => nameOf(entry).endsWith('.zip'));
+    if (tables.length === 0 && zips.length > 0) {
+      if (isInner || zips.length > 1 || zips[0].uncompressedSize > endpoints.importGtfs.upload)
+        throw badFeed(
+          `The ZIP holds other ZIPs: ${someOf(zips.map(nameOf))}. Unpack it and upload one feed.`,
+        );
+      return await unpack(await unpackEntry(zip, archive, zips[0]), wanted, { isInner: true });
+    }
+    checkEntries(tables);
     const files = new Map();
-    for (const [name, entry] of await findEntries(archive, wanted))
-      files.set(name, await unpackEntry(zip, archive, entry));
+    for (const entry of tables) files.set(nameOf(entry), await unpackEntry(zip, archive, entry));
     return files;
   } catch (error) {
-    throw error instanceof Refusal ? error : badFeed('This is not a ZIP file that can be opened.');
+    throw error instanceof Refusal
+      ? error
+      : badFeed('This is not a ZIP file that can be opened. If it opens for you, zip its files again.');
   }
 }
 

@@ -1,125 +1,80 @@
+import { hash } from 'node:crypto';
 import { RouteCode } from '@bus-ticket-running/contract';
 import { badFeed, openArchive } from './archive.js';
-import { readFares } from './readFares.js';
+import { FARE_FILES, readFares } from './fares/index.js';
+import { noteOn } from './notes.js';
+import { readPatterns } from './readPatterns.js';
+import { addOnce, asName, readDegrees } from './values.js';
 
-const FILES = ['agency', 'routes', 'stops', 'trips', 'stop_times', 'shapes', 'fare_attributes', 'fare_rules'];
-const MAX_NAME_LENGTH = 120;
+const FILES = ['agency', 'routes', 'stops', 'trips', 'stop_times', 'shapes', ...FARE_FILES].map(
+  (name) => `${name}.txt`,
+);
+const STATION = 1;
+const MAX_KEY_BYTES = 2000;
+const MAX_INITIALS = 4;
+// Bus and trolleybus, and the extended types of coaches, buses and trolleybuses.
+const BUS_TYPES = /^(3|11|[278]\d\d)$/;
 
-function readNumber({ values, fail }, column, limit) {
-  const number = /^[-+]?\d+(\.\d+)?$/.test(values[column] ?? '') ? Number(values[column]) : NaN;
-  if (Math.abs(number) <= limit) return number;
-  throw fail(
-    `${column} must be a number up to ${limit}, with a dot for decimals, not "${values[column] ?? ''}".`,
-  );
-}
+const fitForIndex = (key) => (Buffer.byteLength(key) > MAX_KEY_BYTES ? hash('sha256', key) : key);
 
-function addOnce(known, { values, fail }, idColumn, item) {
-  if (known.has(values[idColumn]))
-    throw fail(`${idColumn} "${values[idColumn]}" stands on an earlier line too.`);
-  known.set(values[idColumn], item);
-}
-
-function lookUp(known, { values, fail }, idColumn, file) {
-  if (known.has(values[idColumn])) return known.get(values[idColumn]);
-  throw fail(`${idColumn} "${values[idColumn]}" is not in ${file}.`);
-}
-
-async function readAgencyName(rowsOf) {
-  const names = [];
+async function readAgencies(rowsOf) {
+  const agencies = [];
   for await (const { values } of rowsOf('agency.txt', { needs: ['agency_name'], optional: true }))
-    names.push(values.agency_name);
-  return names[0] ?? '';
+    agencies.push({ id: values.agency_id, name: values.agency_name });
+  return agencies;
 }
 
-async function readRoutes(rowsOf) {
+function initialsOf(name) {
+  const initials = name.match(/(?<![\p{L}\p{M}\p{N}])[\p{L}\p{N}]/gu) ?? ['R'];
+  return initials.slice(0, MAX_INITIALS).join('').toUpperCase();
+}
+
+async function readRoutes(rowsOf, agencies, keyOf) {
   const routes = new Map();
-  const codes = new Set();
+  const isCode = (text) => RouteCode.safeParse(text).success;
   for await (const row of rowsOf('routes.txt', { needs: ['route_id'] })) {
-    const { route_id, route_short_name, route_long_name, route_color } = row.values;
-    const code = route_short_name || route_id;
-    if (!RouteCode.safeParse(code).success) throw row.fail(`The route's code "${code}" is too long.`);
-    if (codes.has(code))
-      throw row.fail(`Two routes have the code "${code}". Riders could not tell them apart.`);
-    codes.add(code);
-    const color = /^[0-9a-f]{6}$/i.test(route_color) ? `#${route_color.toUpperCase()}` : null;
+    const { route_id, route_short_name, route_long_name, route_color, route_type } = row.values;
+    const name = asName(route_long_name || (isCode(route_short_name) ? '' : route_short_name));
+    const ownCode = [route_short_name, route_id].find(isCode);
+    const code = ownCode ?? initialsOf(name);
     addOnce(routes, row, 'route_id', {
+      feedId: route_id,
+      feedKey: keyOf(`${route_id}/${route_short_name ?? ''}`),
+      agencyId: row.values.agency_id || (agencies.length === 1 ? agencies[0].id : undefined),
+      networkId: row.values.network_id,
       code,
-      name: route_long_name?.slice(0, MAX_NAME_LENGTH) || null,
-      color,
+      isCodeMadeUp: !ownCode,
+      isBus: !route_type || BUS_TYPES.test(Number(route_type)),
+      name: name || null,
+      color: /^#?[0-9a-f]{6}$/i.test(route_color) ? `#${route_color.slice(-6).toUpperCase()}` : null,
     });
   }
   if (routes.size === 0) throw badFeed('There is no route in this file.', 'routes.txt');
   return routes;
 }
 
-async function readStops(rowsOf, agencyName) {
+async function readStops(rowsOf, keyOf) {
   const stops = new Map();
+  const stationIds = new Set();
   for await (const row of rowsOf('stops.txt', { needs: ['stop_id'] })) {
-    const { stop_id, stop_name, location_type } = row.values;
+    const { stop_id, stop_name, location_type, parent_station, zone_id } = row.values;
+    if (Number(location_type) === STATION) stationIds.add(stop_id);
     // Other location types are stations, entrances and walkways, where no bus calls.
     if (Number(location_type ?? 0) !== 0) continue;
     if (!stop_name) throw row.fail('stop_name is empty.');
     addOnce(stops, row, 'stop_id', {
-      feedKey: `${agencyName}/${stop_id}`,
-      name: stop_name.slice(0, MAX_NAME_LENGTH),
-      lat: readNumber(row, 'stop_lat', 90),
-      lng: readNumber(row, 'stop_lon', 180),
+      feedId: stop_id,
+      feedKey: keyOf(stop_id),
+      stationId: parent_station,
+      zoneId: zone_id,
+      name: asName(stop_name),
+      lat: readDegrees(row, 'stop_lat', 90),
+      lng: readDegrees(row, 'stop_lon', 180),
     });
   }
+  for (const stop of stops.values())
+    stop.stationKey = stationIds.has(stop.stationId) ? keyOf(stop.stationId) : null;
   return stops;
-}
-
-async function readShapes(rowsOf) {
-  const shapes = new Map();
-  for await (const row of rowsOf('shapes.txt', {
-    needs: ['shape_id', 'shape_pt_sequence'],
-    optional: true,
-  })) {
-    if (!shapes.has(row.values.shape_id)) shapes.set(row.values.shape_id, []);
-    shapes.get(row.values.shape_id).push({
-      sequence: readNumber(row, 'shape_pt_sequence', 2 ** 31),
-      value: [readNumber(row, 'shape_pt_lat', 90), readNumber(row, 'shape_pt_lon', 180)],
-    });
-  }
-  return shapes;
-}
-
-async function readTrips(rowsOf, routes, stops) {
-  const trips = new Map();
-  for await (const row of rowsOf('trips.txt', { needs: ['route_id', 'trip_id'] })) {
-    const { direction_id, trip_headsign, shape_id } = row.values;
-    const route = lookUp(routes, row, 'route_id', 'routes.txt');
-    const direction = direction_id === '1' ? 1 : 0;
-    addOnce(trips, row, 'trip_id', {
-      route,
-      direction,
-      headsign: trip_headsign,
-      shapeId: shape_id,
-      calls: [],
-    });
-  }
-  for await (const row of rowsOf('stop_times.txt', { needs: ['trip_id', 'stop_id', 'stop_sequence'] })) {
-    lookUp(trips, row, 'trip_id', 'trips.txt').calls.push({
-      sequence: readNumber(row, 'stop_sequence', 2 ** 31),
-      value: lookUp(stops, row, 'stop_id', 'stops.txt'),
-    });
-  }
-  return [...trips.values()];
-}
-
-const inSequence = (items) => items?.toSorted((a, b) => a.sequence - b.sequence).map((item) => item.value);
-
-/** A route is shown by its longest trip each way; the others are short turns of it. */
-function directionsByRoute(trips, shapes) {
-  const directions = new Map();
-  for (const { route, direction, headsign, shapeId, calls } of trips) {
-    if (!directions.has(route)) directions.set(route, []);
-    if (calls.length <= (directions.get(route)[direction]?.stops.length ?? 0)) continue;
-    const stops = inSequence(calls);
-    const shape = inSequence(shapes.get(shapeId)) ?? null;
-    directions.get(route)[direction] = { headsign: headsign || stops.at(-1).name, stops, shape };
-  }
-  return (route) => directions.get(route)?.filter(Boolean) ?? [];
 }
 
 /**
@@ -127,21 +82,22 @@ function directionsByRoute(trips, shapes) {
  * Timetables are not read.
  */
 export async function readFeed(zip) {
-  const rowsOf = await openArchive(
-    zip,
-    FILES.map((name) => `${name}.txt`),
-  );
-  const routes = await readRoutes(rowsOf);
-  const stops = await readStops(rowsOf, await readAgencyName(rowsOf));
-  const directionsOf = directionsByRoute(await readTrips(rowsOf, routes, stops), await readShapes(rowsOf));
-  const { fareOf, notes } = await readFares(rowsOf, routes);
+  const rowsOf = await openArchive(zip, FILES);
+  const agencies = await readAgencies(rowsOf);
+  // Two feeds merged into one network may number their stops and routes alike.
+  const keyOf = (id) => fitForIndex(`${agencies[0]?.name ?? ''}/${id}`);
+  const routesById = await readRoutes(rowsOf, agencies, keyOf);
+  const stops = await readStops(rowsOf, keyOf);
+  const { routes, notes } = await readPatterns(rowsOf, routesById, stops);
+  const fares = await readFares(rowsOf, { routes, agencies });
+  const others = routes.filter((route) => !route.isBus).map((route) => route.code);
   return {
     stops: [...stops.values()],
-    routes: [...routes].map(([id, route]) => ({
-      ...route,
-      fareIdr: fareOf(id),
-      directions: directionsOf(route),
-    })),
-    notes,
+    routes: routes.map((route) => ({ ...route, fareIdr: fares.byRoute.get(route) ?? null })),
+    notes: [
+      ...notes,
+      ...noteOn(others, 'These routes are not buses, but are listed as such'),
+      ...fares.notes,
+    ],
   };
 }
