@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { buyTicket } from '../console/support.js';
-import { button, choice, openApp, shown } from '../support/app.js';
+import { answerCheckout, button, choice, openApp, question, shown } from '../support/app.js';
 import {
   balanceOf,
   fareResult,
@@ -97,13 +97,97 @@ test('a family of four boards on one phone and changes bus for free', async ({ p
   await button(page, 'Add 2 for free').click();
   await expect(riders(4)).toBeVisible();
   await expect(fareResult(page)).toContainText(/No charge.*3 companions, free transfer.*Rp12,400/);
-  await expect(shown(page, 'Your Bali balance is Rp5,200 short of another fare for 4.')).toBeVisible();
+  await expect(shown(page, /short of another fare/)).toHaveCount(0);
   expect((await rider.getMe()).points).toBe(20);
 
   // The rider's city is Jogja.
   await button(page, 'Done').click();
   await button(page, 'Top up').click();
   await expect(choice(page, 'Bali')).toBeChecked();
+  await button(page, 'Back').click();
+  await later(page, server, 51);
+  await expect(shown(page, 'Your Bali balance is Rp5,200 short of another fare for 4.')).toBeVisible();
+});
+
+test('a party stays chosen while its transfer runs, and is asked before it pays again', async ({
+  page,
+  camera,
+  server,
+}) => {
+  server.clock.set(BALI_MORNING);
+  const rider = await server.rider({ balances: { bali_bus: 30_000, jogja_bus: 10_000 } });
+  const [[bus, nextBus], [jogjaBus]] = [
+    await server.validators('bali_bus'),
+    await server.validators('jogja_bus'),
+  ];
+  await openReady(page, rider);
+  await ride({ page, camera }, bus, ['Rp8,800'], { riders: 2 });
+
+  await camera.showNothing();
+  await button(page, 'Scan to Board').click();
+  await expect(choice(page, '2 riders')).toBeChecked();
+  await expect(
+    shown(page, 'Still 2 of you. Your companion transfers free in Bali until 08:30 WITA.'),
+  ).toBeVisible();
+  await camera.showQr(jogjaBus.qr);
+  await expect(sheet(page, 'The fare has changed')).toContainText(/Riders\s*2\s*Fare\s*Rp7,000/);
+  await button(page, 'Close').click();
+  await camera.showQr(nextBus.qr);
+  await expect(fareResult(page)).toContainText(/No charge.*1 companion, free transfer/);
+  expect(await balanceOf(rider, 'jogja_bus')).toBe(10_000);
+  await button(page, 'Done').click();
+
+  await camera.showNothing();
+  await later(page, server, 91);
+  await button(page, 'Scan to Board').click();
+  await expect(choice(page, '1 rider')).toBeChecked();
+});
+
+test('a transfer that ends during a top-up is asked again at the new fare', async ({
+  page,
+  camera,
+  server,
+}) => {
+  server.clock.set(BALI_MORNING);
+  const rider = await server.rider({ balances: { bali_bus: 10_000 } });
+  const [bus, nextBus] = await server.validators('bali_bus');
+  await rider.scan({ qr: bus.qr });
+  await rider.moveMoney({ fromNetworkCode: 'bali_bus', toNetworkCode: 'jogja_bus', amountIdr: 4800 });
+  server.clock.advance(88 * MINUTE_MS);
+  await openReady(page, rider);
+
+  await scan({ page, camera }, nextBus, { riders: 2 });
+  await button(sheet(page, 'Top up needed'), 'Top up').click();
+  await button(page, 'Continue').click();
+  await button(question(page), 'Go to checkout').click();
+  await answerCheckout(page);
+  await button(page, 'Done').click();
+  await expect(sheet(page, 'Ready to board')).toContainText('Rp4,400');
+  server.clock.advance(3 * MINUTE_MS);
+  // The phone's clock has not moved, but no scan is dated before its last contact.
+  await rider.getBoardingSnapshot();
+
+  await button(page, 'Board this bus').click();
+  await expect(sheet(page, 'The fare has changed')).toContainText(/Riders\s*2\s*Fare\s*Rp8,800/);
+  await expectAccessible(page);
+  expect(await balanceOf(rider, 'bali_bus')).toBe(10_800);
+  await button(page, 'Board for Rp8,800').click();
+  await expect(fareResult(page)).toContainText(/Rp8,800.*Bali balance\s*Rp2,000/);
+});
+
+test('"move and board" covers the owed ride that the money pays first', async ({ page, camera, server }) => {
+  const rider = await server.rider({ balances: { bali_bus: 20_000 } });
+  const [bus, nextBus] = await server.validators('jogja_bus');
+  await rider.scan({ qr: bus.qr, queued: true });
+  await openReady(page, rider);
+
+  await scan({ page, camera }, nextBus);
+  await expect(sheet(page, 'Top up needed')).toContainText(
+    /Fare\s*Rp3,500\s*Owed from before\s*Rp3,500\s*Jogja balance\s*Rp0\s*Short by\s*Rp7,000/,
+  );
+  await button(page, 'Move Rp7,000 from Bali and board').click();
+  await expect(proof(page)).toContainText('Boarded');
+  expect(await rider.getPass()).toMatchObject({ totalIdr: 13_000, owedIdr: 0 });
 });
 
 test('a companion that the balance does not cover can be paid from the other network', async ({
@@ -142,7 +226,7 @@ test('a day ticket on another phone can be left there, or moved here', async ({ 
 
   await scan({ page, camera }, buses[2]);
   await button(page, 'Move it here and board').click();
-  await expect(fareResult(page)).toContainText(/Covered by your day ticket.*Rp4,500/);
+  await expect(fareResult(page)).toContainText(/Covered by your ticket.*Rp4,500/);
 });
 
 test("a student's proof tells the crew which card to ask for", async ({ page, camera, server }) => {

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@bus-ticket-running/rules';
+import { buyTicket } from '../console/support.js';
 import { button, choice, field, openApp, openTab, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 
@@ -75,9 +76,49 @@ test('a reported trip is answered and refunded, and the points history adds up',
   await button(page, 'Points history').click();
   await expect(page.getByTestId('points-balance')).toHaveText('10');
   await expect(page.getByTestId('points-entry')).toHaveText([
-    /Ride refunded.*−10\s*10 points/,
+    /Ride cancelled.*−10\s*10 points/,
     /Bus ride.*\+10\s*20 points/,
     /Bus ride.*\+10\s*10 points/,
   ]);
   await expectAccessible(page);
+});
+
+test("trips around midnight stand under their network's own day, each day once", async ({ page, server }) => {
+  server.clock.set('2059-03-11T00:00:00+08:00');
+  const rider = await server.rider({ balances: { jogja_bus: 10_000, bali_bus: 10_000 } });
+  const [[jogjaBus], [baliBus]] = [await server.validators('jogja_bus'), await server.validators('bali_bus')];
+  await rider.scan({ qr: baliBus.qr });
+  await rider.scan({ qr: jogjaBus.qr });
+  server.clock.advance(63 * MINUTE_MS);
+  await rider.scan({ qr: jogjaBus.qr });
+  await openApp(page, rider, 'trips');
+
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([/11 Mar/, /10 Mar/]);
+  await expect(page.getByTestId('trip')).toHaveText([/00:03 WIB/, /00:00 WITA/, /23:00 WIB/]);
+});
+
+test('a written-off ride, and one that went back onto its ticket, do not read as money refunded', async ({
+  page,
+  server,
+}) => {
+  const rider = await server.rider({ balances: { bali_bus: 37_000 } });
+  const [[jogjaBus], [baliBus]] = [await server.validators('jogja_bus'), await server.validators('bali_bus')];
+  await buyTicket(rider, 'bali_bus', 'multi');
+  const returned = await rider.scan({ qr: baliBus.qr });
+  const owed = await rider.scan({ qr: jogjaBus.qr, companions: 1, queued: true });
+  const admin = await server.admin();
+  const { problem } = await rider.reportProblem({ id: owed.trip.id, kind: 'did_not_ride' });
+  await admin.answerProblem({ id: problem.id, reply: 'We are sorry.', refund: true });
+  await admin.refundTrip({ id: returned.trip.id, reason: 'The bus broke down' });
+  await openApp(page, rider, 'trips');
+
+  for (const [status, explained] of [
+    ['Written off', 'Written off, never charged'],
+    ['Back on ticket', 'The ride went back onto its ticket.'],
+  ]) {
+    await page.getByTestId('trip').filter({ hasText: status }).click();
+    await expect(shown(page, explained)).toBeVisible();
+    await expect(shown(page, /Refunded/)).toHaveCount(0);
+    await button(page, 'Back').click();
+  }
 });

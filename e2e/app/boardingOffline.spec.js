@@ -245,3 +245,20 @@ test("a queued ride outlives signing out, and is never sent under another's acco
   await expect(shown(page, 'Offline ride settled')).toBeVisible();
   await expect(page.getByTestId('total-balance')).toHaveText('Rp6,500');
 });
+
+test('an offline ride on a 30-day ticket speaks of no fare and no day ticket', async ({
+  page,
+  camera,
+  server,
+}) => {
+  const rider = await server.rider({ balances: { jogja_bus: 100_000 } });
+  const month = { networkCode: 'jogja_bus', name: 'Monthly', type: 'day', validHours: 720, priceIdr: 90_000 };
+  const { id } = await (await server.admin()).createFareProduct(month);
+  await rider.buyTicket({ fareProductId: id, expectedPriceIdr: month.priceIdr, paidWith: 'balance' });
+  await openReady(page, rider);
+
+  await boardOffline({ page, camera }, (await server.validators('jogja_bus'))[0]);
+  await expect(fareResult(page)).toContainText(/No charge.*Covered by your ticket.*Monthly/);
+  await expect(shown(page, /The ride is recorded once you have a signal/)).toBeVisible();
+  await expect(shown(page, /fare|day ticket/i)).toHaveCount(0);
+});

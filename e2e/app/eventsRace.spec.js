@@ -64,7 +64,7 @@ test('one whole race, from publishing to 100 points', async ({ page, camera, ser
     await server.sweep();
     await button(page, /Free today/).click();
     const [bus] = await server.validators('jogja_bus');
-    await ride({ page, camera }, bus, ['Covered by your day ticket']);
+    await ride({ page, camera }, bus, ['Covered by your ticket']);
   });
 
   await test.step('the desk scans the QR off the screen and hands over the pack', async () => {

@@ -206,3 +206,18 @@ test('a reported problem is answered with a refund, and an owed ride is written 
   await expect(page.getByText('Every ride is paid for.')).toBeVisible();
   expect((await debtor.getPass()).owedIdr).toBe(0);
 });
+
+test('a report shows that its trip has already been refunded', async ({ page, server }) => {
+  await busyMorning(server);
+  const admin = await server.admin();
+  const [{ tripId }] = (await admin.listProblems()).items;
+  await admin.refundTrip({ id: tripId, reason: 'Asked at the counter' });
+  await signIn(page);
+  await page.getByRole('link', { name: 'See problems to answer' }).click();
+  await expect(row(page, 'The bus was full')).toContainText('Refunded');
+  await press(row(page, 'The bus was full'), 'Answer');
+  await fill(page, { Reply: 'The fare is back.' });
+  await confirm(page, 'nothing more is refunded', 'Send answer');
+  await press(page, 'Refunded');
+  await expect(row(page, 'The fare is back.')).toBeVisible();
+});

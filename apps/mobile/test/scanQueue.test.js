@@ -208,6 +208,51 @@ test("a ticket's last ride covers one scan, and not the offline one after it", a
   expect(await board({ qr: busQr('b') })).toMatchObject({ status: 'unanswered', whyNot: 'top_up_needed' });
 });
 
+test('with no signal, a fare above the one shown is asked about, and is queued only once agreed', async () => {
+  api.scan.mockImplementation(noSignal);
+  const asTwo = { qr: busQr('a'), companions: 1 };
+  expect(await board({ ...asTwo, expectedFareIdr: 3500 })).toMatchObject({
+    code: 'price_changed',
+    details: { priceIdr: 7000 },
+  });
+  expect(useRides.getState().queued).toBeNull();
+  expect(await board({ ...asTwo, expectedFareIdr: 7000 })).toMatchObject({ status: 'queued' });
+  expect(api.scan.mock.calls.map(([body]) => body.expectedFareIdr)).toEqual([3500, 7000]);
+  expect(new Set(keysSent()).size).toBe(2);
+});
+
+test('a scan among calls to catch up, however they interleave, boards once behind the queued ride', async () => {
+  for (let turns = 0; turns < 60; turns += 1) {
+    await signIn('ayu');
+    await queueRide();
+    api.scan.mockClear().mockImplementation(accepting);
+    const scans = [board({ qr: busQr('b') }), board({ qr: busQr('b') })];
+    for (let turn = 0; turn < turns; turn += 1) await null;
+    await catchUp();
+    expect(await Promise.all(scans)).toMatchObject([{ status: 'ok' }, { status: 'ok' }]);
+    expect(api.scan.mock.calls.map(([{ qr }]) => qr)).toEqual([busQr('a'), busQr('b')]);
+  }
+});
+
+test('a rider does not wait at the door for a queued ride whose request hangs', async () => {
+  await queueRide();
+  api.scan.mockImplementation(hanging);
+  const ended = jest.fn();
+  board({ qr: busQr('b') }).then(ended);
+  await jest.advanceTimersByTimeAsync(2999);
+  expect(ended).toHaveBeenCalledWith({ status: 'one_pending' });
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  api.scan.mockImplementation(accepting);
+  expect(await board({ qr: busQr('b') })).toMatchObject({ status: 'ok' });
+});
+
+test('a step that throws does not jam the queue', async () => {
+  api.scan.mockResolvedValue({ status: 'from a captive portal' });
+  await expect(board({ qr: busQr('a') })).rejects.toThrow(TypeError);
+  api.scan.mockImplementation(accepting);
+  expect(await board({ qr: busQr('b') })).toMatchObject({ status: 'ok' });
+});
+
 test('a ride that cannot be stored is not queued', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
   api.scan.mockImplementation(noSignal);

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {
   decideBoarding,
   findShortfallOfNextRide,
+  findTransferringParty,
   HOUR_MS,
   MINUTE_MS,
   priceCompanions,
@@ -215,6 +216,32 @@ test('nothing is short while the next ride is free, on a transfer or under the c
   const afterPending = (at) =>
     findShortfallOfNextRide(offline, BALI, { ...last, status: 'pending' }, minute(at))?.amountIdr ?? 0;
   assert.deepEqual([289, 290].map(afterPending), [0, 3600]);
+});
+
+test('a party is free until the moment named, and costs what was foreseen', () => {
+  const rides = fc.array(fc.record({ gapMin: fc.integer({ min: 1, max: 100 }), companions: fc.nat(5) }), {
+    minLength: 1,
+    maxLength: 5,
+  });
+  const property = fc.property(rides, fc.nat(100), (taken, waitMin) => {
+    const { pass, scan } = createRider();
+    let atMin = 0;
+    const last = taken
+      .map(({ gapMin, companions }) => scan(minute((atMin += gapMin)), { companions }))
+      .at(-1);
+    const now = minute(atMin + waitMin);
+    const rideAt = (at, companions) =>
+      decideBoarding(pass, BALI, { validatorId: 'next', routeCode: 'K1B', at, companions }).ride;
+
+    const party = findTransferringParty(pass, BALI, last, now);
+    assert.equal(party !== null, last.companions > 0 && rideAt(now, 1).paidCompanions === 0);
+    if (!party) return;
+    const until = Date.parse(party.until);
+    assert.equal(rideAt(now, party.companions).fareIdr, party.fareIdr);
+    assert.equal(rideAt(until - 1, party.companions).paidCompanions, 0);
+    assert.ok(rideAt(until, party.companions).paidCompanions > 0);
+  });
+  fc.assert(property, { seed: 20270106, numRuns: 500 });
 });
 
 describe('points', () => {

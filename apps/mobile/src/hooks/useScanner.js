@@ -26,15 +26,17 @@ function putOffReads() {
   return () => afterPaint(() => afterPaint(read));
 }
 
-/** A refusal leaves the camera scanning; anything else waits for the rider's choice. */
+const QUESTIONS = ['ticket_on_other_phone', 'price_changed'];
+
+/** A refusal that asks nothing leaves the camera scanning; anything else waits for the rider's choice. */
 export const needsChoice = (outcome) =>
-  outcome !== null && (outcome.status !== 'refused' || outcome.code === 'ticket_on_other_phone');
+  outcome !== null && (outcome.status !== 'refused' || QUESTIONS.includes(outcome.code));
 
 /**
  * Turns what a camera reports, many times a second, into one scan at a time.
  * `outcome` is how the last one ended, with its `request`, unless that was on board.
  */
-export function useScanner({ companions, paused, onBoarded }) {
+export function useScanner({ companions, expectedFareIdr, paused, onBoarded }) {
   const [{ busy, outcome }, setState] = useState({ busy: false, outcome: null });
   const isTaken = useRef(false);
   const lastSeen = useRef(new Map());
@@ -65,7 +67,7 @@ export function useScanner({ companions, paused, onBoarded }) {
     const isWaiting = paused || isTaken.current || needsChoice(outcome);
     if (isStillInView || !isWaiting) lastSeen.current.set(text, performance.now());
     if (isStillInView || isWaiting) return;
-    if (isValidatorQr(text)) scan({ qr: text, companions });
+    if (isValidatorQr(text)) scan({ qr: text, companions, expectedFareIdr });
     else {
       buzzNo();
       setState({ busy: false, outcome: { status: 'refused', code: 'unknown_validator' } });

@@ -7,9 +7,12 @@ const LONGEST_ENCODED_QR = 1200;
 export const isValidatorQr = (text) =>
   readValidatorQr(text) !== null && encodeURIComponent(text).length <= LONGEST_ENCODED_QR;
 
+export const networkOf = (snapshot, { networkCode }) =>
+  snapshot.networks.find(({ code }) => code === networkCode);
+
 /**
  * What the phone's copy of the pass makes of a scan that gets no answer: the `ride` to queue, shaped
- * like a trip, the trip that it is a `duplicateOf`, or `whyNot`.
+ * like a trip, an `outcome` that the server would give too, or `whyNot`.
  */
 export function judgeOffline(snapshot, { idempotencyKey, body }) {
   const validator = readValidatorQr(body.qr);
@@ -17,11 +20,13 @@ export function judgeOffline(snapshot, { idempotencyKey, body }) {
   if (!snapshot) return { whyNot: 'no_copy' };
 
   const { networkCode, routeCode, validatorId, label } = validator;
-  const network = snapshot.networks.find(({ code }) => code === networkCode);
+  const network = networkOf(snapshot, validator);
   const at = Date.parse(body.scannedAt);
   const { status, ride, trip } = decideBoarding(snapshot, network, { ...body, validatorId, routeCode, at });
-  if (status === 'duplicate') return { duplicateOf: trip };
+  if (status === 'duplicate') return { outcome: { status, trip } };
   if (snapshot.owedIdr > 0) return { whyNot: 'owed' };
+  if (status === 'price_changed')
+    return { outcome: { status: 'refused', code: status, details: { priceIdr: ride.fareIdr, networkCode } } };
   if (status !== 'ok') return { whyNot: status };
   return {
     ride: {
@@ -43,12 +48,15 @@ export function withAnswer(snapshot, { trip, ticket, shortfall, balanceIdr }) {
   const { networkCode } = trip ?? shortfall;
   const others = snapshot.trips.filter(({ id }) => id !== trip?.id);
   const isNewDebt = trip?.status === 'owed' && others.length === snapshot.trips.length;
+  const newDebtIdr = isNewDebt ? trip.fareIdr : 0;
   return {
     ...snapshot,
     accounts: snapshot.accounts.map((account) =>
-      account.networkCode === networkCode ? { ...account, balanceIdr } : account,
+      account.networkCode === networkCode
+        ? { ...account, balanceIdr, owedIdr: (account.owedIdr ?? 0) + newDebtIdr }
+        : account,
     ),
-    owedIdr: snapshot.owedIdr + (isNewDebt ? trip.fareIdr : 0),
+    owedIdr: snapshot.owedIdr + newDebtIdr,
     tickets: snapshot.tickets.map((held) =>
       ticket && held.id === trip.ticketId ? { ...held, ridesLeft: ticket.ridesLeft } : held,
     ),

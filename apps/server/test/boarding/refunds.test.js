@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { buy, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -37,4 +39,17 @@ test('a report is listed as refunded when its trip is refunded elsewhere, before
     for (const step of steps) await step(trip);
     assert.equal((await admin.listProblems({ status: 'refunded' })).items[0]?.tripId, trip.id);
   }
+});
+
+test('the rides that 0.1.0 wrote off are found from the ledger', async () => {
+  const writtenOff = () =>
+    server.db.selectFrom('trips').select('id').where('writtenOff', '=', true).orderBy('id').execute();
+  for (const rider of [await server.rider(), await fundedRider()])
+    await refund((await rider.scan({ qr: bus.qr, queued: true })).trip);
+  const expected = await writtenOff();
+  assert.notEqual(expected.length, 0);
+
+  const migration = await readFile(new URL('../../migrations/0020-written-off-rides.sql', import.meta.url));
+  await sql.raw(`alter table trips drop column written_off; ${migration}`).execute(server.db);
+  assert.deepEqual(await writtenOff(), expected);
 });

@@ -9,10 +9,9 @@ import { rememberAnswer } from '../../context/rides';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { buzzYes } from '../../services/haptics';
+import { networkOf } from '../../utils/rides';
 import RiderCount from './RiderCount';
 import Shortfall from './Shortfall';
-
-const networkOf = (snapshot, trip) => snapshot.networks.find(({ code }) => code === trip.networkCode);
 
 /** How many more could join this ride on the transfer that was paid for them. */
 export function countFreeSeats(snapshot, trip) {

@@ -1,4 +1,4 @@
-import { balanceOn, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { balanceOn, findShortfallOfNextRide, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
@@ -8,12 +8,15 @@ import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
 import { useRides } from '../../context/rides';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { networkOf } from '../../utils/rides';
 import FareFacts from './FareFacts';
 import { rideValues } from './rideWords';
 
 /** What is left once this ride is paid. A pending one has not reached the phone's copy yet. */
 function useWhatIsLeft(ride) {
   const { snapshot, latest } = useRides();
+  const now = useNow(60_000);
   const answer = latest?.trip?.id === ride.id ? latest : {};
   const unsettled = ride.status === 'pending' ? 1 : 0;
   const balanceIdr = snapshot ? balanceOn(snapshot.accounts, ride.networkCode) : answer.balanceIdr;
@@ -21,6 +24,7 @@ function useWhatIsLeft(ride) {
   const ticket = snapshot?.tickets.find(({ id }) => id === ride.ticketId) ?? answer.ticket;
   return {
     balanceIdr: balanceIdr - unsettled * ride.fareIdr,
+    isShort: snapshot && findShortfallOfNextRide(snapshot, networkOf(snapshot, ride), ride, now) !== null,
     ticket: ticket && { ...ticket, ridesLeft: ticket.ridesLeft && ticket.ridesLeft - unsettled },
   };
 }
@@ -29,7 +33,7 @@ function useWhatIsLeft(ride) {
 export default function FareResult({ ride }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { balanceIdr, ticket } = useWhatIsLeft(ride);
+  const { balanceIdr, isShort, ticket } = useWhatIsLeft(ride);
   const values = rideValues(ride, format);
   const isPending = ride.status === 'pending';
 
@@ -71,7 +75,7 @@ export default function FareResult({ ride }) {
       <Fact
         label={t(isPending ? 'pass.balanceAfter' : 'pass.balanceOf', values)}
         value={format.idr(balanceIdr)}
-        tone={!ticket && balanceIdr < ride.fullFareIdr ? 'bad' : 'plain'}
+        tone={isShort ? 'bad' : 'plain'}
       />
     </Card>
   );

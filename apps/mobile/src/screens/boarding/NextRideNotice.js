@@ -6,6 +6,7 @@ import Notice from '../../components/Notice';
 import { useRides } from '../../context/rides';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { networkOf } from '../../utils/rides';
 
 /** Warns, while there is still time, that the balance will not cover the last ride again. */
 export default function NextRideNotice() {
@@ -18,8 +19,7 @@ export default function NextRideNotice() {
   // A debt has a notice of its own.
   if (!snapshot || !ride || snapshot.owedIdr > 0) return null;
 
-  const network = snapshot.networks.find(({ code }) => code === ride.networkCode);
-  const shortfall = findShortfallOfNextRide(snapshot, network, ride, now);
+  const shortfall = findShortfallOfNextRide(snapshot, networkOf(snapshot, ride), ride, now);
   if (!shortfall) return null;
   const { networkCode, amountIdr, moveFromNetworkCode: fromNetworkCode } = shortfall;
   const words = {

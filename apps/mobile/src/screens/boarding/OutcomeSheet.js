@@ -20,14 +20,15 @@ import Shortfall from './Shortfall';
 const SHEETS = {
   duplicate: Duplicate,
   top_up_needed: TopUpNeeded,
-  refused: TicketElsewhere,
+  price_changed: FareChanged,
+  ticket_on_other_phone: TicketElsewhere,
   unanswered: Unanswered,
   one_pending: OnePending,
 };
 
 /** A scan that did not board, and what the rider can do about it. */
 export default function OutcomeSheet(props) {
-  const Chosen = SHEETS[props.outcome.status];
+  const Chosen = SHEETS[props.outcome.code ?? props.outcome.status];
   return <Chosen {...props} />;
 }
 
@@ -48,10 +49,9 @@ function Duplicate({ outcome: { trip }, dismiss, onShowProof }) {
 /** Follows the balance, so that coming back from Top up offers the bus that was refused. */
 function TopUpNeeded({ outcome, scan, dismiss }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const snapshot = useRides((rides) => rides.snapshot);
-  const { request } = outcome;
   const { networkCode, fareIdr } = outcome.shortfall;
+  const request = { ...outcome.request, expectedFareIdr: fareIdr };
   const hasFresherBalance = snapshot && snapshot.takenAt !== outcome.knownAt;
   const shortfall = hasFresherBalance
     ? findShortfall(snapshot.accounts, networkCode, fareIdr)
@@ -69,21 +69,51 @@ function TopUpNeeded({ outcome, scan, dismiss }) {
       </Sheet>
     );
   }
-  const validator = readValidatorQr(request.qr);
   return (
     <Sheet title={t('boarding.ready.title')} onClose={dismiss}>
       <Text tone="soft">{t('boarding.ready.message')}</Text>
-      <Card>
-        <Fact
-          label={t(validator ? 'boarding.route' : 'boarding.code.label')}
-          value={validator?.routeCode ?? request.qr}
-        />
-        <Fact label={t('boarding.trip.riders')} value={1 + request.companions} />
-        <Fact total label={t('boarding.fare.label')} value={format.idr(fareIdr)} />
-      </Card>
+      <RideOnOffer request={request} networkCode={networkCode} />
       <Button label={t('boarding.ready.board')} onPress={() => scan(request)} />
       <Button kind="secondary" label={t('boarding.ready.another')} onPress={dismiss} />
     </Sheet>
+  );
+}
+
+function FareChanged({ outcome, scan, dismiss }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { networkCode, priceIdr } = outcome.details;
+  const request = { ...outcome.request, expectedFareIdr: priceIdr };
+  const fares = { fare: format.idr(priceIdr), before: format.idr(outcome.request.expectedFareIdr) };
+  return (
+    <Sheet title={t('boarding.changed.title')} onClose={dismiss}>
+      <Text tone="soft">
+        {t(
+          outcome.request.expectedFareIdr > 0 ? 'boarding.changed.higher' : 'boarding.changed.notFree',
+          fares,
+        )}
+      </Text>
+      <RideOnOffer request={request} networkCode={networkCode} />
+      <Button label={t('boarding.changed.board', fares)} onPress={() => scan(request)} />
+      <Button kind="secondary" label={t('boarding.changed.back')} onPress={dismiss} />
+    </Sheet>
+  );
+}
+
+/** Shows the fare that the request itself carries, so no more than that can be taken. */
+function RideOnOffer({ request, networkCode }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const validator = readValidatorQr(request.qr);
+  return (
+    <Card>
+      <Fact
+        label={t(validator ? 'boarding.route' : 'boarding.code.label')}
+        value={`${validator?.routeCode ?? request.qr} · ${format.network(networkCode)}`}
+      />
+      <Fact label={t('boarding.trip.riders')} value={1 + request.companions} />
+      <Fact total label={t('boarding.fare.label')} value={format.idr(request.expectedFareIdr)} />
+    </Card>
   );
 }
 

@@ -37,7 +37,10 @@ export default function RideResult({ ride, onDone }) {
     <View style={styles.result}>
       <RideNews about={ride.id} />
       {ride.status === 'pending' && (
-        <Notice title={t('boarding.pending.title')} message={t('boarding.pending.help')} />
+        <Notice
+          title={t('boarding.pending.title')}
+          message={t(ride.fareIdr > 0 ? 'boarding.pending.help' : 'boarding.pending.helpFree')}
+        />
       )}
       <FareResult ride={ride} />
       {canAdd && (

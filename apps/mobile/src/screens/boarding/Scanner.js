@@ -1,4 +1,4 @@
-import { MAX_COMPANIONS } from '@bus-ticket-running/rules';
+import { MAX_COMPANIONS, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,24 +18,24 @@ import OutcomeSheet from './OutcomeSheet';
 import RiderCount from './RiderCount';
 import { rideValues } from './rideWords';
 import ShortCodeSheet from './ShortCodeSheet';
+import { useRiders } from './useRiders';
 
 /** The camera over the choice of riders. `showProof(ride)` is called on boarding. */
 export default function Scanner({ showProof }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const [riders, setRiders] = useState(1);
+  const { companions, setCompanions, party, expectedFareIdr } = useRiders();
   const [isTyping, setTyping] = useState(false);
   const [typedCode, setTypedCode] = useState('');
-  const companions = riders - 1;
 
-  const scanner = useScanner({ companions, paused: isTyping, onBoarded: showProof });
+  const scanner = useScanner({ companions, expectedFareIdr, paused: isTyping, onBoarded: showProof });
   const { outcome } = scanner;
   useFoundTrip(outcome, showProof);
 
   function boardByCode(qr) {
     setTypedCode(qr);
     setTyping(false);
-    scanner.scan({ qr, companions });
+    scanner.scan({ qr, companions, expectedFareIdr });
   }
 
   return (
@@ -51,10 +51,10 @@ export default function Scanner({ showProof }) {
           label={t('boarding.scan.howMany')}
           labelOf={(count) => t('boarding.riders', { count })}
           most={1 + MAX_COMPANIONS}
-          value={riders}
-          onChange={setRiders}
+          value={1 + companions}
+          onChange={(riders) => setCompanions(riders - 1)}
         />
-        <RidersHint companions={companions} />
+        {party ? <PartyHint {...party} /> : <RidersHint companions={companions} />}
         <Button
           kind="secondary"
           size="small"
@@ -82,7 +82,21 @@ function useFoundTrip(outcome, showProof) {
   });
 }
 
-/** Reminds a family of its free transfer, since companions are never added by default. */
+function PartyHint({ companions, networkCode, until }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Text variant="bodyStrong" tone="good">
+      {t('boarding.scan.party', {
+        count: companions,
+        riders: 1 + companions,
+        network: format.network(networkCode),
+        until: format.time(until, zoneOfNetwork(networkCode)),
+      })}
+    </Text>
+  );
+}
+
 function RidersHint({ companions }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -92,7 +106,7 @@ function RidersHint({ companions }) {
   );
   const hint = transfer
     ? t(
-        transfer.companions > 0 ? 'boarding.scan.groupTransfer' : 'boarding.scan.transfer',
+        companions > 0 ? 'boarding.scan.groupTransfer' : 'boarding.scan.transfer',
         rideValues(transfer, format),
       )
     : t(companions > 0 ? 'boarding.companions.payInFull' : 'boarding.scan.alone');

@@ -12,14 +12,15 @@ export default function Shortfall({ shortfall, moveWords, onMoved }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { networkCode, fareIdr, amountIdr, moveFromNetworkCode: fromNetworkCode } = shortfall;
+  const { networkCode, fareIdr, amountIdr, owedIdr = 0, moveFromNetworkCode: fromNetworkCode } = shortfall;
   const words = { amount: format.idr(amountIdr), network: format.network(networkCode) };
 
   return (
     <>
       <Card>
         <Fact label={t('boarding.fare.label')} value={format.idr(fareIdr)} />
-        <Fact label={t('pass.balanceOf', words)} value={format.idr(fareIdr - amountIdr)} />
+        {owedIdr > 0 && <Fact label={t('boarding.short.owed')} value={format.idr(owedIdr)} />}
+        <Fact label={t('pass.balanceOf', words)} value={format.idr(fareIdr + owedIdr - amountIdr)} />
         <Divider />
         <Fact total tone="bad" label={t('boarding.short.by')} value={words.amount} />
       </Card>

@@ -1,3 +1,4 @@
+import { tripOutcome } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import LedgerRow from '../../components/LedgerRow';
 import RouteBadge from '../../components/RouteBadge';
@@ -25,7 +26,7 @@ export default function TripRow({ trip, onPress }) {
         subtitle={details.filter(Boolean).join(' · ')}
         amount={values.fare}
         amountTone={trip.status === 'refunded' ? 'soft' : 'plain'}
-        note={isPaid ? points : t(`boarding.status.${trip.status}`)}
+        note={isPaid ? points : t(`boarding.status.${tripOutcome(trip)}`)}
         noteTone={isPaid ? 'accent' : STATUS_TONES[trip.status]}
         onPress={onPress}
       />

@@ -1,4 +1,4 @@
-import { zoneOfNetwork } from '@bus-ticket-running/rules';
+import { tripOutcome, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,7 +51,7 @@ export default function TripScreen({ navigation, route }) {
             <BoardingFacts trip={trip} />
             {trip.status === 'owed' && <Owed trip={trip} />}
             <FareCard trip={trip} />
-            {trip.problem && <ProblemCard problem={trip.problem} />}
+            {trip.problem && <ProblemCard trip={trip} />}
             <Links trip={trip} />
           </>
         )}
@@ -67,7 +67,7 @@ function BoardingFacts({ trip }) {
     <Card>
       <Line spread>
         <RouteBadge code={trip.routeCode} />
-        <StatusPill tone={STATUS_TONES[trip.status]} label={t(`boarding.status.${trip.status}`)} />
+        <StatusPill tone={STATUS_TONES[trip.status]} label={t(`boarding.status.${tripOutcome(trip)}`)} />
       </Line>
       <Text variant="strong">{trip.routeName}</Text>
       <Divider />
@@ -109,15 +109,23 @@ function FareCard({ trip }) {
         </Text>
       )}
       <Divider />
-      <Fact total label={t(`boarding.trip.total.${trip.status}`)} value={format.idr(trip.fareIdr)} />
+      <Fact
+        total
+        label={t(`boarding.trip.total.${trip.fareIdr > 0 ? tripOutcome(trip) : 'paid'}`)}
+        value={format.idr(trip.fareIdr)}
+      />
+      {trip.status === 'refunded' && trip.basis === 'ticket' && (
+        <Text tone="soft">{t('boarding.trip.returned')}</Text>
+      )}
       {isPaid && <Fact label={t('boarding.points.title')} value={`+${trip.pointsEarned}`} />}
       {isPaid && trip.pointsEarned === 0 && <Text tone="soft">{t('boarding.points.limitReached')}</Text>}
     </Card>
   );
 }
 
-function ProblemCard({ problem }) {
+function ProblemCard({ trip }) {
   const { t } = useTranslation();
+  const { problem } = trip;
   return (
     <Card label={t('boarding.problem.yours')}>
       <Line spread wrap>
@@ -126,7 +134,11 @@ function ProblemCard({ problem }) {
         </Text>
         <StatusPill
           tone={PROBLEM_TONES[problem.status]}
-          label={t(`boarding.problem.states.${problem.status}`)}
+          label={t(
+            problem.status === 'refunded'
+              ? `boarding.status.${tripOutcome(trip)}`
+              : `boarding.problem.states.${problem.status}`,
+          )}
         />
       </Line>
       {Boolean(problem.text) && <Text tone="soft">{problem.text}</Text>}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chips from '../../components/Chips';
@@ -14,6 +14,8 @@ import TripRow from './TripRow';
 
 const BOTH = 'both';
 
+const byLatestDay = (a, b) => Date.parse(b.date) - Date.parse(a.date);
+
 export default function TripsScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -27,7 +29,9 @@ export default function TripsScreen({ navigation }) {
   const kept = (list.isError && !list.data && recent) || [];
 
   const days = list.data?.pages.flatMap((page) => page.days) ?? [];
-  const opensDay = new Set(list.items.filter((trip, index, all) => trip.date !== all[index - 1]?.date));
+  // Bali's day begins an hour before Jogja's, so the order of time is not quite that of days.
+  const items = useMemo(() => [...list.items].sort(byLatestDay), [list.items]);
+  const opensDay = new Set(items.filter((trip, index, all) => trip.date !== all[index - 1]?.date));
   const options = [
     { value: BOTH, label: t('boarding.trips.all') },
     ...SHOWN_NETWORKS.map((code) => ({ value: code, label: format.network(code) })),
@@ -36,7 +40,7 @@ export default function TripsScreen({ navigation }) {
   return (
     <Screen title={t('pass.trips')} scroll={false}>
       <PagedList
-        list={list}
+        list={{ ...list, items }}
         gap={8}
         header={
           <>

@@ -11,7 +11,7 @@ export const exportTrips = async ({ db }, userId) => ({
   ...(await listsOfUser(db, userId, {
     trips: [
       'trips',
-      'id, network_code, route_code, validator_label, status, source, fare_idr, companions, points_earned, boarded_at',
+      'id, network_code, route_code, validator_label, status, written_off, source, fare_idr, companions, points_earned, boarded_at',
     ],
   })),
   tripProblems: await db

@@ -3,7 +3,15 @@ export default {
   routeNamed: 'Route {{route}}',
   riders_one: '{{count}} rider',
   riders_other: '{{count}} riders',
-  status: { paid: 'Paid', pending: 'Pending', owed: 'Owed', refunded: 'Refunded' },
+  status: {
+    paid: 'Paid',
+    pending: 'Pending',
+    owed: 'Owed',
+    refunded: 'Refunded',
+    written_off: 'Written off',
+    returned: 'Back on ticket',
+    cancelled: 'Cancelled',
+  },
   scan: {
     aim: 'Point at the QR on the bus or stop',
     aimOffline: 'Offline, but you can still scan',
@@ -13,8 +21,9 @@ export default {
     howMany: 'How many riders?',
     alone: 'Count yourself, and choose before you scan.',
     transfer: 'Free transfer in {{network}} until {{until}}.',
-    groupTransfer:
-      'Free transfer in {{network}} until {{until}}. Still {{riders}} of you? Choose {{riders}}.',
+    groupTransfer: 'Free transfer in {{network}} until {{until}}. Anyone new pays the full fare.',
+    party_one: 'Still {{riders}} of you. Your companion transfers free in {{network}} until {{until}}.',
+    party_other: 'Still {{riders}} of you. Your companions transfer free in {{network}} until {{until}}.',
   },
   camera: {
     unasked: {
@@ -52,7 +61,7 @@ export default {
       cap: 'Daily cap reached: free for the rest of the day',
       up_to_cap: 'Reduced: this ride reaches the daily cap',
       ticket: 'One ride from your ticket',
-      day_ticket: 'Covered by your day ticket',
+      day_ticket: 'Covered by your ticket',
       transfer: 'Free transfer until {{until}}',
     },
     short: {
@@ -60,7 +69,7 @@ export default {
       concession: 'Concession',
       cap: 'Daily cap',
       ticket: 'Ticket',
-      day_ticket: 'Day ticket',
+      day_ticket: 'Unlimited rides',
       transfer: 'Free transfer',
     },
     freeCompanions_one: '{{count}} companion, free transfer',
@@ -71,7 +80,8 @@ export default {
   },
   short: {
     title: 'Top up needed',
-    message: 'You have not boarded, and nothing was charged.',
+    message: 'You have not boarded, and this ride was not charged.',
+    owed: 'Owed from before',
     by: 'Short by',
     payOwed: 'Top up to pay it',
     moveAndBoard: 'Move {{amount}} from {{other}} and board',
@@ -83,13 +93,20 @@ export default {
     board: 'Board this bus',
     another: 'Scan another bus',
   },
+  changed: {
+    title: 'The fare has changed',
+    higher: 'This ride costs {{fare}} now, not {{before}}. You have not boarded yet.',
+    notFree: 'Your free transfer does not cover this ride. You have not boarded yet.',
+    board: 'Board for {{fare}}',
+    back: 'Back to the scanner',
+  },
   duplicate: {
     title: 'Already boarded',
     message: 'You scanned route {{route}} here at {{time}}. This duplicate scan was not charged.',
     withOthers: 'Paying for someone else? Add companions from your proof.',
   },
   elsewhere: {
-    title: 'Your day ticket is on another phone',
+    title: 'Your ticket is on another phone',
     message: 'If you move it here, it stops working on the other phone and cannot move again for 24 hours.',
     move: 'Move it here and board',
     pay: 'Pay for this ride instead',
@@ -100,7 +117,7 @@ export default {
     no_copy: 'We could not reach the server, and this phone has no saved copy of your pass to board from.',
     owed: 'We could not reach the server. While a ride is owed, boarding needs a signal.',
     top_up_needed: 'We could not reach the server, and the balance saved on this phone is below the fare.',
-    ticket_on_other_phone: 'We could not reach the server, and your day ticket is on another phone.',
+    ticket_on_other_phone: 'We could not reach the server, and your ticket is on another phone.',
     fare_not_set: 'We could not reach the server, and this phone does not know this route’s fare.',
     one_pending: 'Your last offline ride is still pending. Find a signal to settle it, then board again.',
     promise: 'Retrying never charges you twice. If this scan did get through, we will tell you.',
@@ -124,7 +141,7 @@ export default {
       title: 'The proof is on another phone',
       message: 'A proof shows only on the phone that scanned.',
     },
-    refunded: { title: 'This ride was refunded', message: 'It no longer has a proof.' },
+    refunded: { title: 'This ride was cancelled', message: 'It no longer has a proof.' },
     owed: {
       title: 'Top up needed',
       message:
@@ -150,6 +167,7 @@ export default {
     title: 'Ride pending',
     fare: '{{fare}} for an offline ride is still to come off',
     help: 'Ride as usual. The fare settles by itself once you have a signal; your next ride needs one.',
+    helpFree: 'Ride as usual. The ride is recorded once you have a signal; your next ride needs one.',
     waiting: 'Route {{route}} at {{time}} settles by itself once you have a signal.',
   },
   next: {
@@ -192,7 +210,13 @@ export default {
     place: 'Bus or stop',
     riders: 'Riders',
     fullFare: 'The full fare on this route was {{fare}}.',
-    total: { paid: 'Paid from balance', owed: 'Owed', refunded: 'Refunded' },
+    total: {
+      paid: 'Paid from balance',
+      owed: 'Owed',
+      refunded: 'Refunded',
+      written_off: 'Written off, never charged',
+    },
+    returned: 'The ride went back onto its ticket.',
   },
   problem: {
     report: 'Report a problem',
@@ -208,7 +232,7 @@ export default {
     send: 'Send report',
     sent: 'Report sent.',
     yours: 'Your report',
-    states: { open: 'Waiting', answered: 'Answered', refunded: 'Refunded' },
+    states: { open: 'Waiting', answered: 'Answered' },
     next: 'The operator’s answer will show here and in your inbox.',
     reply: 'The operator’s answer',
   },
@@ -225,7 +249,7 @@ export default {
       redeem: 'Reward',
       booking: 'Booking',
       refund: 'Points returned',
-      takenBack: 'Ride refunded',
+      takenBack: 'Ride cancelled',
     },
     empty: 'No points yet',
     emptyHelp: 'Every bus ride earns {{points}} points.',

@@ -3,18 +3,27 @@ export default {
   routeNamed: 'Rute {{route}}',
   riders_one: '{{count}} orang',
   riders_other: '{{count}} orang',
-  status: { paid: 'Lunas', pending: 'Tertunda', owed: 'Belum lunas', refunded: 'Dikembalikan' },
+  status: {
+    paid: 'Lunas',
+    pending: 'Tertunda',
+    owed: 'Belum lunas',
+    refunded: 'Dikembalikan',
+    written_off: 'Tagihan dihapus',
+    returned: 'Kembali ke tiket',
+    cancelled: 'Dibatalkan',
+  },
   scan: {
     aim: 'Arahkan ke QR di bus atau halte',
     aimOffline: 'Offline, tetap bisa memindai',
-    onePending: 'Offline, ada ongkos tertunda',
+    onePending: 'Offline, ada perjalanan tertunda',
     boarding: 'Sebentar…',
     torch: 'Senter',
     howMany: 'Naik berapa orang?',
     alone: 'Termasuk Anda. Pilih dulu, baru pindai.',
     transfer: 'Gratis transit di {{network}} sampai {{until}}.',
-    groupTransfer:
-      'Gratis transit di {{network}} sampai {{until}}. Masih {{riders}} orang? Pilih {{riders}}.',
+    groupTransfer: 'Gratis transit di {{network}} sampai {{until}}. Penumpang baru kena tarif penuh.',
+    party_one: 'Masih {{riders}} orang. Pendamping gratis transit di {{network}} sampai {{until}}.',
+    party_other: 'Masih {{riders}} orang. Pendamping gratis transit di {{network}} sampai {{until}}.',
   },
   camera: {
     unasked: {
@@ -52,7 +61,7 @@ export default {
       cap: 'Batas harian tercapai: selanjutnya gratis hari itu',
       up_to_cap: 'Cukup bayar sisa batas harian',
       ticket: 'Memakai tiket, sekali naik',
-      day_ticket: 'Memakai tiket harian',
+      day_ticket: 'Ditanggung tiket Anda',
       transfer: 'Gratis transit sampai {{until}}',
     },
     short: {
@@ -60,7 +69,7 @@ export default {
       concession: 'Tarif khusus',
       cap: 'Batas harian',
       ticket: 'Tiket',
-      day_ticket: 'Tiket harian',
+      day_ticket: 'Naik sepuasnya',
       transfer: 'Gratis transit',
     },
     freeCompanions_one: '{{count}} pendamping, gratis transit',
@@ -71,7 +80,8 @@ export default {
   },
   short: {
     title: 'Saldo tidak cukup',
-    message: 'Anda belum tercatat naik, dan saldo tidak terpotong.',
+    message: 'Anda belum tercatat naik, dan ongkos ini belum dipotong.',
+    owed: 'Ongkos belum lunas',
     by: 'Kurang',
     payOwed: 'Lunasi sekarang',
     moveAndBoard: 'Ambil {{amount}} dari saldo {{other}}, lalu naik',
@@ -83,13 +93,20 @@ export default {
     board: 'Ya, naik bus ini',
     another: 'Pindai bus lain',
   },
+  changed: {
+    title: 'Ongkosnya berubah',
+    higher: 'Ongkosnya sekarang {{fare}}, bukan {{before}}. Anda belum tercatat naik.',
+    notFree: 'Gratis transit tidak berlaku untuk perjalanan ini. Anda belum tercatat naik.',
+    board: 'Naik, bayar {{fare}}',
+    back: 'Kembali memindai',
+  },
   duplicate: {
     title: 'Anda sudah tercatat naik',
     message: 'Kode rute {{route}} ini sudah Anda pindai pukul {{time}}. Saldo tidak dipotong lagi.',
     withOthers: 'Mau membayari orang lain? Tambah pendamping dari bukti naik.',
   },
   elsewhere: {
-    title: 'Tiket harian Anda ada di HP lain',
+    title: 'Tiket Anda ada di HP lain',
     message: 'Kalau dipindahkan, tiket berhenti berlaku di HP lama dan baru bisa pindah lagi setelah 24 jam.',
     move: 'Pindahkan ke sini, lalu naik',
     pay: 'Bayar saja untuk kali ini',
@@ -100,7 +117,7 @@ export default {
     no_copy: 'Koneksi terputus, dan data kartu Anda belum tersimpan di HP ini.',
     owed: 'Koneksi terputus. Selama ada ongkos yang belum lunas, Anda hanya bisa naik saat online.',
     top_up_needed: 'Koneksi terputus, dan saldo terakhir di HP ini tidak cukup untuk ongkosnya.',
-    ticket_on_other_phone: 'Koneksi terputus, dan tiket harian Anda ada di HP lain.',
+    ticket_on_other_phone: 'Koneksi terputus, dan tiket Anda ada di HP lain.',
     fare_not_set: 'Koneksi terputus, dan tarif rute ini belum tersimpan di HP ini.',
     one_pending: 'Perjalanan offline sebelumnya masih tertunda. Cari sinyal dulu, baru naik lagi.',
     promise:
@@ -128,7 +145,7 @@ export default {
       title: 'Bukti naik ada di HP lain',
       message: 'Bukti naik hanya tampil di HP yang dipakai memindai.',
     },
-    refunded: { title: 'Ongkos sudah dikembalikan', message: 'Bukti naiknya tidak berlaku lagi.' },
+    refunded: { title: 'Perjalanan ini dibatalkan', message: 'Bukti naiknya tidak berlaku lagi.' },
     owed: {
       title: 'Saldo tidak cukup',
       message:
@@ -151,10 +168,12 @@ export default {
     summary_other: 'Tambah {{count}} pendamping di rute {{route}}',
   },
   pending: {
-    title: 'Ongkos tertunda',
+    title: 'Perjalanan tertunda',
     fare: 'Belum dipotong ongkos offline {{fare}}',
     help: 'Silakan naik seperti biasa. Ongkos diproses otomatis begitu ada sinyal. Naik berikutnya perlu sinyal.',
-    waiting: 'Ongkos rute {{route}} pukul {{time}} diproses otomatis begitu ada sinyal.',
+    helpFree:
+      'Silakan naik seperti biasa. Perjalanan dicatat begitu ada sinyal. Naik berikutnya perlu sinyal.',
+    waiting: 'Perjalanan rute {{route}} pukul {{time}} diproses otomatis begitu ada sinyal.',
   },
   next: {
     short: 'Saldo {{network}} kurang {{amount}} untuk ongkos berikutnya.',
@@ -196,7 +215,13 @@ export default {
     place: 'Bus atau halte',
     riders: 'Penumpang',
     fullFare: 'Tarif penuh rute ini {{fare}}.',
-    total: { paid: 'Dibayar dari saldo', owed: 'Belum lunas', refunded: 'Dikembalikan' },
+    total: {
+      paid: 'Dibayar dari saldo',
+      owed: 'Belum lunas',
+      refunded: 'Dikembalikan',
+      written_off: 'Dihapus, tidak ditagih',
+    },
+    returned: 'Jatah perjalanan ini sudah kembali ke tiketnya.',
   },
   problem: {
     report: 'Laporkan masalah',
@@ -212,7 +237,7 @@ export default {
     send: 'Kirim laporan',
     sent: 'Laporan terkirim.',
     yours: 'Laporan Anda',
-    states: { open: 'Menunggu', answered: 'Dijawab', refunded: 'Dikembalikan' },
+    states: { open: 'Menunggu', answered: 'Dijawab' },
     next: 'Jawaban operator akan muncul di sini dan di notifikasi.',
     reply: 'Jawaban operator',
   },
