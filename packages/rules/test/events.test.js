@@ -14,17 +14,9 @@ import {
 } from '../src/index.js';
 
 test('race times are read as timing companies write them', () => {
-  const same = [
-    '45:28',
-    '0:45:28',
-    '00:45:28,03',
-    '45:28.9',
-    '0.45.28',
-    `45'28"`,
-    '0h 45m 28s',
-    '0:45:28  1',
-  ];
+  const same = ['45:28', '0:45:28', '0.45.28', `45'28"`, '0h 45m 28s', '0:45:28  1'];
   for (const text of same) assert.equal(readRaceTime(text), 2728, text);
+  assert.deepEqual(['00:45:28,03', '45:28.9', '0.45.28,5'].map(readRaceTime), [2728.03, 2728.9, 2728.5]);
   assert.deepEqual(['75:00', '2:24:31', '26:00:01'].map(readRaceTime), [4500, 8671, 93_601]);
   for (const text of ['', '2728', '45.28', '45:2', '45:61', '1:61:00', '-45:28', '45:28 1', '0:45:28 AM']) {
     assert.equal(readRaceTime(text), null, text);

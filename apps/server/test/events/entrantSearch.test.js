@@ -17,17 +17,18 @@ async function fillRace() {
       select n, gen_random_uuid() as user_id, (select id from event_categories where event_id = ${event.id}) as category_id
       from generate_series(1, ${RUNNERS}::int) n
     ), people as (
-      insert into users (id, display_name, created_at) select user_id, 'Sample Runner-' || n, now() from runners
+      insert into users (id, created_at) select user_id, now() from runners
     ), places as (
       update quotas set taken = capacity where id in (select category_id from runners)
     ), bibs as (
       update event_categories set last_bib_number = ${RUNNERS} where event_id = ${event.id}
     )
     insert into registrations (id, event_id, category_id, user_id, status, fee_idr, refunded_idr, bib_number, bib_name,
-      token, shirt_size, emergency_name, emergency_phone, ride_dates, is_result_new, points_earned, created_at, confirmed_at)
+      token, shirt_size, emergency_name, emergency_phone, ride_dates, is_result_new, points_earned, created_at, confirmed_at,
+      runner_name)
     select (left(${event.id}::uuid::text, 24) || lpad(n::text, 12, '0'))::uuid, ${event.id}, category_id, user_id,
       'confirmed', 0, 0, n, case when n in (3, 650) then 'KILAT' end, n, 'M', 'Sample Contact', '+6281234567890', '[]',
-      false, 0, now(), now()
+      false, 0, now(), now(), 'Sample Runner-' || n
     from runners`.execute(server.db);
   return event;
 }

@@ -192,7 +192,10 @@ test("a start list keeps a phone number's zero, runs no formula, and holds only 
   await quitter.cancelRegistration(quitter.entry);
   await holdPlace(await server.rider(), event);
 
-  const rows = parse(await admin.exportStartList(event), { bom: true, columns: true });
+  const rows = parse(await admin.exportStartList({ id: event.id, withContacts: true }), {
+    bom: true,
+    columns: true,
+  });
   assert.deepEqual(
     rows.map((row) => [row.BIB, row['Emergency name'], row['Emergency phone']]),
     [

@@ -53,6 +53,23 @@ test('results rank the finishers, equal ones alike, and earn 100 points', async 
   await refused(admin.cancelEvent({ id: event.id, message: 'Too late' }), 'event_has_results');
 });
 
+test('a time goes up to the next second, and its fraction orders those who share one', async () => {
+  const event = await createRace(server);
+  const runners = await enterRunners(server, event, 4);
+  const { rows } = await upload(event, 'bib,time\n1,0:41:07.9\n2,0:41:07.3\n3,"41:07,30"\n4,41:07.0');
+  assert.deepEqual(
+    rows.map((row) => row.resultSec),
+    [2468, 2468, 2468, 2467],
+  );
+  const board = ['1 10K-0004 2467', '2 10K-0002 2468', '2 10K-0003 2468', '4 10K-0001 2468'];
+  assert.deepEqual(await boardOf(runners[0], event), board);
+
+  await upload(event, await admin.exportStartList(event));
+  assert.deepEqual(await boardOf(runners[0], event), board);
+  const corrected = await admin.setResult({ id: runners[0].entry.id, status: 'finished', time: '41:07.1' });
+  assert.deepEqual([corrected.resultSec, corrected.rank], [2468, 2]);
+});
+
 test('importing again changes only what differs, and points come once', async () => {
   const event = await createRace(server);
   const runners = await enterRunners(server, event, 3);

@@ -44,7 +44,7 @@ test('when an offer was used and that entry is cancelled, the next in line gets 
   await refused(holdPlace(line[0], event), 'full');
 });
 
-test('an offer passes on when it lapses, is turned down, or is taken and not paid', async () => {
+test('an offer passes on when it lapses or is turned down', async () => {
   const { event, holder, line, standings } = await fullRace();
   await holder.cancelRegistration(holder.entry);
   server.clock.advance(2 * HOUR_MS - 1);
@@ -55,8 +55,12 @@ test('an offer passes on when it lapses, is turned down, or is taken and not pai
   await server.sweep();
   assert.deepEqual(await inboxOf(line[0]), ['place_offered', 'offer_lapsed']);
 
+  server.clock.advance(2 * HOUR_MS - 1);
   await holdPlace(line[1], event);
-  server.clock.advance(PAYMENT_WINDOW_MS);
+  server.clock.advance(PAYMENT_WINDOW_MS - 1);
+  await server.sweep();
+  assert.deepEqual(await standings(), [null, null, 1]);
+  server.clock.advance(1);
   await server.sweep();
   assert.deepEqual(await standings(), [null, null, 'offered']);
   await line[2].leaveWaitingList(event);
@@ -98,10 +102,55 @@ test('no offer is made after closing, until the organiser reopens', async () => 
   assert.deepEqual(await standings(), ['offered', 1, 2]);
 });
 
-test('cancelling the event empties the line', async () => {
+test('cancelling the event empties the line and tells those in it', async () => {
   const { event, holder, line, standings } = await fullRace();
   await holder.cancelRegistration(holder.entry);
   await (await server.admin()).cancelEvent({ id: event.id, message: 'Flooded course' });
   assert.deepEqual(await standings(), [null, null, null]);
   await refused(holdPlace(line[0], event), 'event_cancelled');
+  for (const rider of line) assert.equal((await inboxOf(rider)).at(-1), 'waiting_list_cancelled');
+});
+
+test('an offer outlasts a payment that is declined, given up or left to run out', async () => {
+  const { event, holder, line, standings } = await fullRace();
+  await holder.cancelRegistration(holder.entry);
+  const { offerUntil } = (await line[0].getEvent(event)).myWaiting;
+  const failures = [
+    (payment) => server.webhook(payment, 'failed'),
+    (payment) => line[0].abandonPayment(payment),
+    () => server.clock.advance(PAYMENT_WINDOW_MS),
+  ];
+  for (const fail of failures) {
+    await fail((await holdPlace(line[0], event)).payment);
+    await server.sweep();
+    assert.deepEqual(await standings(), ['offered', 1, 2]);
+  }
+  assert.equal((await line[0].getEvent(event)).myWaiting.offerUntil, offerUntil);
+  assert.equal((await enterRace(server, line[0], event)).bib, '10K-0002');
+  assert.deepEqual(await standings(), [null, 1, 2]);
+});
+
+test('cancelling the unpaid entry made from an offer passes the place on', async () => {
+  const { event, holder, line, standings } = await fullRace();
+  await holder.cancelRegistration(holder.entry);
+  await line[0].cancelRegistration((await holdPlace(line[0], event)).registration);
+  assert.deepEqual(await standings(), [null, 'offered', 1]);
+});
+
+test('a place in line, or an offer, is kept until an entry in another category is paid', async () => {
+  const categories = [
+    { code: '10K', distanceM: 10_000, feeIdr: 0, quota: 1 },
+    { code: '5K', distanceM: 5000, feeIdr: 50_000, quota: 5 },
+  ];
+  const { event, holder, line, standings } = await fullRace({ categories });
+  const holdFiveK = () => holdPlace(line[0], event, { categoryCode: '5K' });
+  await line[0].cancelRegistration((await holdFiveK()).registration);
+  assert.deepEqual(await standings(), [1, 2, 3]);
+
+  const { payment } = await holdFiveK();
+  await holder.cancelRegistration(holder.entry);
+  await server.webhook(payment, 'failed');
+  assert.deepEqual(await standings(), ['offered', 1, 2]);
+  await server.webhook((await holdFiveK()).payment);
+  assert.deepEqual(await standings(), [null, 'offered', 1]);
 });

@@ -28,7 +28,11 @@ function assertSheetKeeps(csv, labels) {
 
 const DOWNLOADS = {
   async exportStartList() {
-    assertSheetKeeps(await admin.exportStartList(made.event), ['name', 'emergency', 'proxy']);
+    assertSheetKeeps(await admin.exportStartList({ id: made.event.id, withContacts: true }), [
+      'name',
+      'emergency',
+      'proxy',
+    ]);
   },
   async exportFinanceReport() {
     await admin.updateNetwork({ code: 'bali_bus', name: words('network') });

@@ -47,6 +47,13 @@ export async function enterRunners(server, event, count, details) {
   return riders;
 }
 
+/** The data of a rider's inbox messages of one kind, oldest first. */
+export const messagesOf = async (rider, kind) =>
+  (await rider.listNotifications()).items
+    .filter((item) => item.kind === kind)
+    .map((item) => item.data)
+    .reverse();
+
 /** Text or bytes as the `file` of an upload. */
 export const asFile = (content) => new Blob([content]);
 

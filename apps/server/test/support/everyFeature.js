@@ -73,6 +73,7 @@ async function useEvents({ server, rider, admin, words, organiser }) {
   const entry = await enterRace(server, rider, event, details);
   await admin.checkIn({ id: entry.id, point: 'pack', proxyName: words('proxy') });
   const removed = await enterRace(server, rider, await race(), details);
+  await admin.renameEntrant({ id: removed.id, runnerName: words('runner') });
   await admin.cancelEntrant({ id: removed.id, reason: words('removal') });
   await rider.joinWaitingList({ id: (await race({ quota: 0 })).id, categoryCode: '10K' });
 

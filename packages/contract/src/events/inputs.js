@@ -1,6 +1,6 @@
 import { findDetailProblems } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { City, Phone } from '../account/schemas.js';
+import { City, DisplayName, Phone, TimeZone } from '../account/schemas.js';
 import { blankable, Id, isoTime, rupiah, typedText, wholeNumber } from '../common.js';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'];
@@ -37,6 +37,7 @@ export const EventInput = z.object({
   name: typedText(1, 120),
   kind: EventKind,
   city: City,
+  timeZone: TimeZone.optional().describe('For the city `other`; WIB by default'),
   startsAt: VenueTime,
   endsAt: VenueTime,
   registrationClosesAt: VenueTime,
@@ -64,6 +65,9 @@ export const EventInput = z.object({
 });
 
 export const RunnerDetails = z.object({
+  runnerName: DisplayName.optional().describe(
+    "For the start list and results; the profile's name by default",
+  ),
   shirtSize: ShirtSize,
   emergencyName: typedText(1, 80),
   emergencyPhone: Phone,

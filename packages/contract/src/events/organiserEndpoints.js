@@ -1,5 +1,6 @@
 import { RESULT_STATUSES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
+import { DisplayName } from '../account/schemas.js';
 import {
   blankable,
   ById,
@@ -157,7 +158,13 @@ export const organiserEndpoints = {
     summary: 'Everyone with a good BIB, for a spreadsheet or a timing company',
     access: ORGANISERS,
     params: ById,
-    query: z.object({ categoryCode: CategoryCode.optional() }),
+    query: z.object({
+      categoryCode: CategoryCode.optional(),
+      withContacts: z
+        .stringbool()
+        .default(false)
+        .describe('Adds phones, e-mails, emergency contacts and blood types'),
+    }),
     download: 'text/csv',
   },
   getEntrant: {
@@ -166,6 +173,15 @@ export const organiserEndpoints = {
     summary: 'One entrant',
     access: ORGANISERS,
     params: ById,
+    reply: Entrant,
+  },
+  renameEntrant: {
+    method: 'PUT',
+    path: '/admin/registrations/:id/name',
+    summary: 'Correct the name on an entry, its result and its certificate',
+    access: ORGANISERS,
+    params: ById,
+    body: z.object({ runnerName: DisplayName }),
     reply: Entrant,
   },
   cancelEntrant: {

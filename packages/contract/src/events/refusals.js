@@ -16,6 +16,7 @@ export const eventsRefusals = {
   event_has_entries: 409,
   event_has_results: 409,
   event_is_draft: 409,
+  runner_deleted: 409,
   not_a_race: 409,
   bad_course: 422,
   results_have_problems: 422,

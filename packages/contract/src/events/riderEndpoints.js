@@ -21,16 +21,21 @@ const Metres = z.coerce.number().int().min(0).max(100_000_000);
 /**
  * Watch `events` or `leaderboard` with an event's id to hear of its places or its ranks.
  *
- * Inbox kinds, each with `{eventId, eventName, city}` and:
+ * Inbox kinds, each with `{eventId, eventName, city, timeZone}` and:
  * `registration_confirmed` `{registrationId, bib}`;
  * `registration_cancelled` `{registrationId, refundIdr, message}`, by the organiser;
  * `place_offered` `{categoryCode, offerUntil}`; `offer_lapsed` `{categoryCode}`;
  * `event_announcement` `{registrationId, title, message}`;
- * `event_postponed` `{registrationId, startsAt, message}`, where an edited start has no message;
+ * `event_postponed` `{registrationId, startsAt, message, fullRefundUntil}`, with the category's own start,
+ * where an edited start has no message;
+ * `event_end_changed`, `event_venue_changed`, `event_pack_changed` and `event_distance_changed`, with
+ * `registrationId` and those fields of the event or category;
+ * `waiting_list_cancelled` `{categoryCode, message}`, when the event is;
  * `event_cancelled` `{registrationId, refundIdr, message}`;
- * `free_rides_issued` `{registrationId, networkCode, dates}`;
- * `result_published` `{registrationId, status, resultSec, resultSource, points}`, again if it is corrected;
- * a finished challenge has no `resultSec`.
+ * `free_rides_issued` and `free_rides_cancelled` `{registrationId, networkCode, dates}`;
+ * `result_removed` `{registrationId, pointsLost}`;
+ * `result_published` `{registrationId, status, resultSec, resultSource, points, pointsLost}`, again if it is
+ * corrected; a finished challenge has no `resultSec`.
  */
 export const riderEndpoints = {
   listEvents: {

@@ -1,6 +1,6 @@
 import { RESULT_STATUSES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { City } from '../account/schemas.js';
+import { City, TimeZone } from '../account/schemas.js';
 import { Id, Instant, NetworkCode } from '../common.js';
 import { EventKind, EXTRA_DETAILS, ShirtSize } from './inputs.js';
 
@@ -26,12 +26,13 @@ const Category = z.object({
   finishers: z.int().describe('How many its leaderboard ranks'),
 });
 
-/** Show its times in `zoneOfEvent(event)`. */
+/** Show its times in `zoneOfPlace(event)`. */
 export const EventHeading = z.object({
   id: Id,
   name: z.string(),
   kind: EventKind,
   city: City,
+  timeZone: TimeZone,
   status: EventStatus,
   startsAt: Instant,
   endsAt: Instant,
@@ -130,6 +131,7 @@ const Entry = z.object({
   eventId: Id,
   categoryCode: z.string(),
   status: RegistrationStatus,
+  runnerName: Text.describe("The entry's own; renaming a profile leaves it"),
   bib: Text.describe('A cancelled entry keeps its number, which nobody else gets'),
   packCollectedAt: Instant.nullable(),
   packCollectedBy: Text.describe("The proxy's name, if it was not the runner"),
@@ -169,13 +171,14 @@ export const Registration = WholeEntry.extend({
   canCancel: z.boolean(),
   whyNotCancel: WhyNot,
   refundIdr: z.int().describe('What cancelling now gives back'),
+  freeRidesIdr: z.int().describe('The fares of free rides taken, which are already off `refundIdr`'),
 });
 
 /** What a desk needs, with none of the runner's private details. */
 export const DeskEntry = Entry.extend({
   eventName: z.string(),
   city: City,
-  runnerName: Text,
+  timeZone: TimeZone,
   bibName: Text,
   shirtSize: ShirtSize,
   whyNotPack: WhyNot,
@@ -209,11 +212,16 @@ export const LeaderboardEntry = z.object({
   eventId: Id,
   userId: Id,
   value: z.number().describe('Seconds in a race, metres in a challenge'),
-  rank: z.int().describe('In the whole category, also among friends; equal results share one'),
+  rank: z
+    .int()
+    .describe(
+      "In the whole category, also among friends; a time's fraction counts, and equal results share one",
+    ),
   source: ResultSource.describe('Official results rank before those from a phone'),
   bib: z.string(),
-  displayName: Text,
+  displayName: Text.describe("The entry's name; null if one of you has blocked the other"),
   isFollowed: z.boolean(),
+  canFollow: z.boolean(),
 });
 
 const Counts = z.object({

@@ -1,6 +1,6 @@
 import { BEST_DISTANCES_M, MAX_RUN_FIXES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { City } from '../account/schemas.js';
+import { City, TimeZone } from '../account/schemas.js';
 import { Id, Instant, InstantInput, typedText } from '../common.js';
 
 const RUN_VISIBILITIES = ['public', 'followers', 'private'];
@@ -179,6 +179,7 @@ export const HeldRun = z.object({
   eventId: Id,
   eventName: z.string(),
   city: City,
+  timeZone: TimeZone,
   registrationId: Id,
   bib: z.string(),
   runnerName: z.string().nullable(),

@@ -1,5 +1,11 @@
-import { localDate } from '../time.js';
-import { refundsCloseAt, whyNotOpen, zoneOfEvent } from './schedule.js';
+import { localDate, zoneOfPlace } from '../time.js';
+import {
+  freeRideDates,
+  freeRidesIssuedAt,
+  offersFullRefund,
+  refundsCloseAt,
+  whyNotOpen,
+} from './schedule.js';
 
 export const RESULT_STATUSES = ['finished', 'dnf', 'dns', 'disqualified'];
 const OLDEST_RUNNER_YEARS = 120;
@@ -45,8 +51,10 @@ export function whyNotCancel(event, entry, now) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
   if (event.cancelledAt) return 'event_cancelled';
   if (entry.status === 'pending_payment') return null;
+  if (hasResult(entry) || entry.checkedInAt) return 'race_started';
+  if (offersFullRefund(event, now)) return null;
   // A finish whose run was deleted keeps its points, and a fresh entry would earn them again.
-  if (hasResult(entry) || entry.pointsEarned > 0 || entry.checkedInAt) return 'race_started';
+  if (entry.pointsEarned > 0) return 'race_started';
   if (entry.packCollectedAt) return 'pack_collected';
   // A challenge takes entries after its start, and what can be entered can be left.
   const lastMoment = Math.max(
@@ -57,11 +65,30 @@ export function whyNotCancel(event, entry, now) {
   return now >= lastMoment ? 'race_started' : null;
 }
 
-/** What cancelling now gives back, by the event's terms. */
-export const refundOnCancelling = (event, entry, now) =>
+const refundableShare = (event, entry, now) =>
   entry.status === 'confirmed' && now < refundsCloseAt(event)
     ? Math.floor((entry.feeIdr * event.refundPercent) / 100)
     : 0;
+
+/** The fares of its free rides come off an entry's refund, so that nobody rides free and takes the fee back. */
+export const keptForFreeRides = (event, entry, now) =>
+  offersFullRefund(event, now) ? 0 : Math.min(entry.riddenFreeIdr ?? 0, refundableShare(event, entry, now));
+
+/** What cancelling now gives back, by the event's terms. */
+export const refundOnCancelling = (event, entry, now) =>
+  refundableShare(event, entry, now) - keptForFreeRides(event, entry, now);
+
+/**
+ * The dates for which an entry should hold day tickets. One that has begun stays, whatever becomes of the
+ * event, since its runner may have a ride home to take.
+ */
+export function freeRideDatesOf(entry, now) {
+  const { event } = entry;
+  if (!holdsBib(entry) && entry.cancelReason !== 'event_cancelled') return [];
+  const begun = entry.rideDates.filter((date) => date <= localDate(now, zoneOfPlace(event)));
+  const areDue = event.freeRides && !event.cancelledAt && now >= freeRidesIssuedAt(event);
+  return [...new Set([...begun, ...(areDue ? freeRideDates(event) : [])])].sort();
+}
 
 export function whyNotEdit(event, entry, now) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
@@ -89,7 +116,7 @@ export function findDetailProblems(event, details) {
     event.asks.filter((name) => !details[name]).map((name) => [name, 'required']),
   );
   if (event.asks.includes('birthDate') && details.birthDate) {
-    const age = ageOn(details.birthDate, localDate(Date.parse(event.startsAt), zoneOfEvent(event)));
+    const age = ageOn(details.birthDate, localDate(Date.parse(event.startsAt), zoneOfPlace(event)));
     if (age < 0 || age > OLDEST_RUNNER_YEARS) problems.birthDate = 'date';
     else if (age < (event.minAge ?? 0)) problems.birthDate = 'too_young';
   }

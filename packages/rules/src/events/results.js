@@ -3,11 +3,11 @@
 const BELIEVABLE_SEC_PER_KM = { min: 60, max: 40 * 60 };
 
 const TIME_FORMATS = [
-  /^(?:(\d{1,3}):(?=[0-5]?\d:))?(\d{1,3}):([0-5]\d)(?:[.,]\d+)?$/,
+  /^(?:(\d{1,3}):(?=[0-5]?\d:))?(\d{1,3}):([0-5]\d)(?:[.,](\d+))?$/,
   // Cut from a fixed-width report, a whole time can trail the first digit of the next column.
   /^(\d{1,2}):([0-5]\d):([0-5]\d) {2,}\d$/,
   // With dots, as Indonesian clocks have it, only all three parts are beyond doubt.
-  /^(\d{1,3})\.([0-5]\d)\.([0-5]\d)(?:,\d+)?$/,
+  /^(\d{1,3})\.([0-5]\d)\.([0-5]\d)(?:,(\d+))?$/,
   /^(?:(\d{1,3}) ?[hj] ?)?([0-5]?\d) ?(?:m|min|['′’]) ?([0-5]?\d) ?(?:s|d|sec|["″”]|'')?$/i,
 ];
 
@@ -18,11 +18,11 @@ const STATUS_WORDS = {
   disqualified: /^(dq|dsq|disq|disqualified|diskualifikasi)$/,
 };
 
-/** Whole seconds from `45:28`, `2:24:31` or `00:45:28,03`, fractions cut; null if it is not a time. */
+/** Seconds, with any fraction, from `45:28`, `2:24:31` or `00:45:28,03`; null if it is not a time. */
 export function readRaceTime(text) {
   for (const format of TIME_FORMATS) {
-    const [isTime, hours = 0, minutes, seconds] = format.exec(text) ?? [];
-    if (isTime) return hours * 3600 + minutes * 60 + Number(seconds);
+    const [isTime, hours = 0, minutes, seconds, fraction = 0] = format.exec(text) ?? [];
+    if (isTime) return Number(`${hours * 3600 + minutes * 60 + Number(seconds)}.${fraction}`);
   }
   return null;
 }
@@ -32,21 +32,25 @@ export function readResultStatus(text) {
   return Object.keys(STATUS_WORDS).find((status) => STATUS_WORDS[status].test(word)) ?? null;
 }
 
-/** `{status, resultSec}` from a time and a status as written, or a problem's `{code, value}`. */
+/**
+ * `{status, resultSec, exactSec}` from a time and a status as written, or a problem's `{code, value}`.
+ * A road time goes up to the next whole second, as World Athletics has it.
+ */
 export function readResult({ time, status, allowSlow }, distanceM) {
   const [stated, marked] = [readResultStatus(status), readResultStatus(time)];
   if (!stated && /[^\s\p{Pd}]/u.test(status)) return { code: 'status_unreadable', value: status };
   if (stated && marked && stated !== marked) return { code: 'status_conflict', value: `${time}, ${status}` };
   const outcome = stated ?? marked ?? 'finished';
-  if (outcome !== 'finished') return { status: outcome, resultSec: null };
+  if (outcome !== 'finished') return { status: outcome, resultSec: null, exactSec: null };
 
   if (time === '') return { code: 'time_missing', value: null };
-  const resultSec = readRaceTime(time);
-  if (resultSec === null) return { code: 'time_unreadable', value: time };
+  const exactSec = readRaceTime(time);
+  if (exactSec === null) return { code: 'time_unreadable', value: time };
+  const resultSec = Math.ceil(exactSec);
   const secPerKm = resultSec / (distanceM / 1000);
   const isBelievable =
     secPerKm >= BELIEVABLE_SEC_PER_KM.min && (allowSlow || secPerKm <= BELIEVABLE_SEC_PER_KM.max);
-  return isBelievable ? { status: outcome, resultSec } : { code: 'time_doubtful', value: time };
+  return isBelievable ? { status: outcome, resultSec, exactSec } : { code: 'time_doubtful', value: time };
 }
 
 /** `{number, category}` from `10K-0001` or `10k 1`; a bare number has no category. Null if it is no BIB. */

@@ -1,5 +1,14 @@
 import { networkOfCity } from '../networks.js';
-import { DAY_MS, HOUR_MS, localDate, startOfDay, toIso, toWallClock, zoneOfCity } from '../time.js';
+import {
+  DAY_MS,
+  HOUR_MS,
+  localDate,
+  startOfDate,
+  startOfDay,
+  toIso,
+  toWallClock,
+  zoneOfPlace,
+} from '../time.js';
 
 export const MAX_PACK_DAYS = 7;
 
@@ -13,8 +22,6 @@ export const EVENT_TIMES = [
   'packFrom',
   'packUntil',
 ];
-
-export const zoneOfEvent = (event) => zoneOfCity(event.city);
 
 const hasOffset = (time) => /(Z|[+-]\d\d:\d\d)$/.test(time);
 
@@ -49,7 +56,7 @@ export const refundsCloseAt = (event) => (event.refundPercent === 0 ? 0 : Date.p
 /** The dates at the venue on which a BIB rides the bus free: pack collection and race day. */
 export function freeRideDates(event) {
   if (!event.freeRides) return [];
-  const zone = zoneOfEvent(event);
+  const zone = zoneOfPlace(event);
   const dates = new Set([localDate(Date.parse(event.startsAt), zone)]);
   if (event.packFrom) {
     const until = Date.parse(event.packUntil);
@@ -60,9 +67,13 @@ export function freeRideDates(event) {
   return [...dates].sort();
 }
 
-/** Tickets wait for refunds to close, so that nobody rides free and then takes the fee back. */
-export const freeRideDatesDue = (event, now) =>
-  event.cancelledAt || now < refundsCloseAt(event) ? [] : freeRideDates(event);
+/** An event's free tickets wait for refunds to close, but never past the day before the first of them. */
+export const freeRidesIssuedAt = (event) =>
+  Math.min(refundsCloseAt(event), startOfDate(freeRideDates(event)[0], zoneOfPlace(event)) - DAY_MS);
+
+/** A postponed event's full refund has no exceptions: not a collected pack, nor free rides taken. */
+export const offersFullRefund = (event, now) =>
+  Boolean(event.postponedFrom) && event.refundPercent === 100 && now < refundsCloseAt(event);
 
 /** What is wrong with a whole event whose times are instants, as field errors by name. */
 export function findEventProblems(event) {

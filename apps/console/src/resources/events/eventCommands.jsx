@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { Typography } from '@mui/material';
 import { TextInput } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
@@ -59,7 +59,7 @@ export function DeleteEvent({ event }) {
 }
 
 export function Postpone({ event, total }) {
-  const zone = zoneOfEvent(event);
+  const zone = zoneOfPlace(event);
   const describe = ({ startsAt, fullRefundUntil }) =>
     [
       `The start moves to ${describeVenueTime(startsAt, zone)}, and ${counted(total.confirmed, 'runner')} will be told.`,

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDateTime, formatDistance } from '@bus-ticket-running/text';
 import { Pill } from '../../kit/index.js';
 
@@ -31,7 +31,7 @@ const EVENT_STATES = {
 };
 
 /** An instant on the clock at the venue of `place`, an event or an entry. */
-export const atVenue = (instant, place) => instant && formatDateTime(instant, zoneOfEvent(place), 'en');
+export const atVenue = (instant, place) => instant && formatDateTime(instant, zoneOfPlace(place), 'en');
 export const km = (distanceM) => formatDistance(distanceM, 'en');
 export const runnerName = (name) => name ?? 'Unnamed runner';
 export const categoryChoices = (event) => event.categories.map(({ code }) => ({ id: code, name: code }));

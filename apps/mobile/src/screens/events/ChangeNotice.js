@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 export default function ChangeNotice({ event }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const zone = zoneOfEvent(event);
+  const zone = zoneOfPlace(event);
 
   if (event.status === 'cancelled') {
     return (

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatInZone } from '@bus-ticket-running/text';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
@@ -8,7 +8,7 @@ import { colors } from '../../styles/colors';
 /** An event's first day at the venue, as a calendar's leaf. The words beside it say the date in full. */
 export default function DateTile({ event }) {
   const { language } = useFormat();
-  const part = (pattern) => formatInZone(event.startsAt, zoneOfEvent(event), language, pattern);
+  const part = (pattern) => formatInZone(event.startsAt, zoneOfPlace(event), language, pattern);
   return (
     <View aria-hidden style={styles.tile}>
       <Text variant="tag" tone="accent" maxFontSizeMultiplier={1.2}>

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
@@ -10,7 +10,7 @@ export default function PackCard({ event }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!event.packDetails && !event.packFrom) return null;
-  const period = event.packFrom && wordPeriod(event.packFrom, event.packUntil, zoneOfEvent(event), t, format);
+  const period = event.packFrom && wordPeriod(event.packFrom, event.packUntil, zoneOfPlace(event), t, format);
 
   return (
     <Card label={t('events.pack.title')} style={{ gap: 6 }}>

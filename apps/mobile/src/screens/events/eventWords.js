@@ -1,4 +1,4 @@
-import { localDate, refundsCloseAt, zoneOfEvent } from '@bus-ticket-running/rules';
+import { localDate, refundsCloseAt, zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatHours, formatInZone } from '@bus-ticket-running/text';
 
 /** An entry's status, as the tone of its pill. */
@@ -57,7 +57,7 @@ export function pillOfEvent(event, t) {
 
 export function wordRefundTerms(event, now, t, format) {
   if (event.refundPercent === 0) return t('events.refunds.none');
-  const time = format.dateTime(event.refundUntil, zoneOfEvent(event));
+  const time = format.dateTime(event.refundUntil, zoneOfPlace(event));
   if (now >= refundsCloseAt(event)) return t('events.refunds.closed', { time });
   return event.refundPercent === 100
     ? t('events.refunds.whole', { time })

@@ -24,7 +24,7 @@ import { getPost } from './postViews.js';
 export { findLinkedRunsWith } from './linkedRuns.js';
 export { announcePostsOfRun } from './news.js';
 export { findPerson } from './people.js';
-export { followedBy, isAcceptedFollower, isFollowing, isVisibleTo } from './relations.js';
+export { followedBy, isAcceptedFollower, isBlockedEitherWay, isFollowing, isVisibleTo } from './relations.js';
 
 /** `transactional` for a service that lets go of pictures: their files go once it has committed. */
 const releasingPictures = (service) => async (call, input) => {

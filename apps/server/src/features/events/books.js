@@ -34,11 +34,17 @@ export const eventChecks = {
       or (bib_number is not null and payment.refunded_idr <> entry.refunded_idr)
       or (entry.status <> 'cancelled' and payment.refunded_idr > 0)`,
 
-  'Nobody is on the waiting list of an event that they have entered': sql`
+  'Nobody is on the waiting list of an event in which they hold a BIB': sql`
     select waiting.id from waiting_list waiting
     where exists (
       select from registrations
-      where (user_id, event_id) = (waiting.user_id, waiting.event_id) and status <> 'cancelled')`,
+      where (user_id, event_id) = (waiting.user_id, waiting.event_id) and status not in ('cancelled', 'pending_payment'))`,
+
+  'An offer that is being paid for has its unpaid entry': sql`
+    select waiting.id from waiting_list waiting
+    where waiting.status = 'paying' and not exists (
+      select from registrations
+      where (user_id, category_id) = (waiting.user_id, waiting.category_id) and status = 'pending_payment')`,
 
   "Each entry's points are in its runner's ledger, once": sql`
     select id from registrations
@@ -61,9 +67,10 @@ export const eventChecks = {
     left join (select category_id as id, count(*) as ranked from leaderboard_entries group by 1) board using (id)
     where finishers <> coalesce(ranked, 0)`,
 
-  'A cancelled entry holds no free ticket': sql`
+  'A cancelled entry holds no free ticket, but for a day that had begun when its event was cancelled': sql`
     select registrations.id from tickets join registrations on registrations.id = grant_ref_id
-    where tickets.status = 'active' and registrations.status = 'cancelled'`,
+    where tickets.status = 'active' and registrations.status = 'cancelled'
+      and (cancel_reason <> 'event_cancelled' or valid_from > cancelled_at)`,
 
   'A cancelled event has refunded its entrants, or is doing so': sql`
     select registrations.id from registrations join events on events.id = event_id

@@ -4,8 +4,7 @@ import {
   monthSpan,
   networkOfCity,
   toIso,
-  WIB,
-  WITA,
+  ZONES,
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { hasWords, paginate } from '../../platform/database/index.js';
@@ -21,9 +20,9 @@ const NEARBY = { stops: 3, withinM: 2000 };
 function runsIn(month) {
   const overlaps = (zone) => {
     const { from, until } = monthSpan(month, zone);
-    return sql`starts_at < ${toIso(until)} and ends_at > ${toIso(from)}`;
+    return sql`when ${sql.lit(zone.name)} then starts_at < ${toIso(until)} and ends_at > ${toIso(from)}`;
   };
-  return sql`case when city = 'bali' then ${overlaps(WITA)} else ${overlaps(WIB)} end`;
+  return sql`case time_zone ${sql.join(Object.values(ZONES).map(overlaps), sql` `)} end`;
 }
 
 /** One category must meet all of these, so "10 km, open now" never shows a full 10 km. */

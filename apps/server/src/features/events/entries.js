@@ -2,18 +2,20 @@ import { QR_KINDS, writeQr } from '@bus-ticket-running/contract';
 import {
   formatBib,
   freeRideDates,
-  freeRideDatesDue,
+  freeRidesIssuedAt,
   holdsBib,
+  keptForFreeRides,
   refundOnCancelling,
-  refundsCloseAt,
   toIso,
   whyNotCancel,
   whyNotEdit,
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
+import { distinct } from '../../platform/lists.js';
 import { orNotFound } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
+import { faresRiddenOnGrant } from '../pass/index.js';
 import {
   announceStanding,
   eventMessage,
@@ -26,7 +28,10 @@ import {
 
 // An entry is a row of `registrations` with its `event` and `category`.
 
-export const entries = (db) => db.selectFrom('registrations').selectAll('registrations');
+const riddenFree = sql`case when ride_dates = '[]' then 0 else ${faresRiddenOnGrant('registrations.id')} end`;
+
+export const entries = (db) =>
+  db.selectFrom('registrations').selectAll('registrations').select(riddenFree.as('riddenFreeIdr'));
 
 export const isLive = sql`registrations.status <> 'cancelled'`;
 export const hasGoodBib = sql`registrations.status not in ('cancelled', 'pending_payment')`;
@@ -97,8 +102,8 @@ export function presentRegistration(call, entry) {
   const { event } = entry;
   const { now } = call;
   const isGood = holdsBib(entry) && !event.cancelledAt;
-  const rideDates = entry.status === 'cancelled' || event.cancelledAt ? [] : freeRideDates(event);
-  const areRidesToCome = rideDates.length > 0 && freeRideDatesDue(event, now).length === 0;
+  const promisedDates = entry.status === 'cancelled' || event.cancelledAt ? [] : freeRideDates(event);
+  const areRidesToCome = promisedDates.length > 0 && now < freeRidesIssuedAt(event);
   const [whyNotEditable, whyNotCancellable] = [
     whyNotEdit(event, entry, now),
     whyNotCancel(event, entry, now),
@@ -108,12 +113,13 @@ export function presentRegistration(call, entry) {
     ...withBib(entry),
     event: presentEvent(call, event),
     qrToken: isGood ? writeQr(QR_KINDS.bib, entry.id, entry.token) : null,
-    freeRideDates: rideDates,
-    freeRidesFrom: areRidesToCome ? toIso(refundsCloseAt(event)) : null,
+    freeRideDates: distinct([...entry.rideDates, ...promisedDates]).sort(),
+    freeRidesFrom: areRidesToCome ? toIso(freeRidesIssuedAt(event)) : null,
     canEdit: whyNotEditable === null,
     whyNotEdit: whyNotEditable,
     canCancel: whyNotCancellable === null,
     whyNotCancel: whyNotCancellable,
     refundIdr: whyNotCancellable ? 0 : refundOnCancelling(event, entry, now),
+    freeRidesIdr: whyNotCancellable ? 0 : keptForFreeRides(event, entry, now),
   };
 }

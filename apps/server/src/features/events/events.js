@@ -90,7 +90,7 @@ export function presentEvent({ now, origin }, event) {
 export const eventMessage = ({ userId, event }, kind, more) => ({
   userId,
   kind,
-  data: { eventId: event.id, eventName: event.name, city: event.city, ...more },
+  data: { eventId: event.id, eventName: event.name, city: event.city, timeZone: event.timeZone, ...more },
 });
 
 /** Tells a user's phones, and everyone watching the event, that an entry or a place has changed. */

@@ -13,7 +13,7 @@ import { eventPayments } from './lifeCycle.js';
 import { setCourse, uploadCourse } from './organiser/categories.js';
 import { checkBib, checkIn, undoCheckIn } from './organiser/desk.js';
 import { createEvent, deleteEvent, updateEvent } from './organiser/editing.js';
-import { cancelEntrant, getEntrant, listEntrants } from './organiser/entrants.js';
+import { cancelEntrant, getEntrant, listEntrants, renameEntrant } from './organiser/entrants.js';
 import { announce, cancelEvent, postponeEvent } from './organiser/news.js';
 import { getEventFigures, getOwnEvent, listOwnEvents } from './organiser/overview.js';
 import { exportStartList } from './organiser/startList.js';
@@ -73,6 +73,7 @@ export function eventsFeature(platform) {
       listEntrants,
       exportStartList,
       getEntrant,
+      renameEntrant: transactional(renameEntrant),
       cancelEntrant: transactional(cancelEntrant),
       checkIn: transactional(checkIn),
       undoCheckIn: transactional(undoCheckIn),

@@ -6,8 +6,9 @@ import { notify } from '../inbox/index.js';
 import { settleCancelled } from '../payments/index.js';
 import { bibOf, changeEntries, entryMessage, lockEntries } from './entries.js';
 import { settleFreeRides } from './freeRides.js';
-import { freePlaces } from './places.js';
+import { endWaiting, releaseEntries } from './places.js';
 import { rankCategories } from './results/leaderboard.js';
+import { findWaitingOf } from './standings.js';
 
 const advanceBibCounter = compiledOnce(
   (db, id, count) => sql`
@@ -47,12 +48,13 @@ async function endEntries(work, entries, cancelReason, refundOf = () => 0) {
     cancelledAt: toIso(work.now),
     cancelReason,
     resultSec: null,
+    exactSec: null,
     resultSource: null,
     phoneResult: null,
   }));
   await rankCategories(work, ranked);
   await settleFreeRides(work, entries);
-  await freePlaces(work, entries);
+  await releaseEntries(work, entries, { keepsOffers: cancelReason === 'unpaid' });
 }
 
 /** Cancels live, locked entries. A paid one gets back `refundOf(entry)`; an unpaid one's payment is closed. */
@@ -71,10 +73,16 @@ async function lockHolds(work, payments, options) {
   return (await lockEntries(work, known, options)).filter((entry) => entry.status === 'pending_payment');
 }
 
+async function confirmPaidHolds(work, payments) {
+  // The place is already held, so only leaving a waiting list has to queue for the event's lock.
+  const endsWaiting = payments.some(({ terms }) => terms.wasWaiting);
+  const holds = await lockHolds(work, payments, { locksEvents: endsWaiting });
+  await confirmEntries(work, holds);
+  if (endsWaiting) await endWaiting(work, await findWaitingOf(work.db, holds));
+}
+
 /** A hold and its payment end in one transaction, so money that is in time always finds its place. */
 export const eventPayments = {
-  // The place is already held, so confirming need not queue behind new entries for the event's lock.
-  onPaid: async (work, payments) =>
-    confirmEntries(work, await lockHolds(work, payments, { locksEvents: false })),
+  onPaid: confirmPaidHolds,
   onFailed: async (work, payments) => endEntries(work, await lockHolds(work, payments), 'unpaid'),
 };

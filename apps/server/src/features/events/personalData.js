@@ -52,6 +52,7 @@ export async function eraseEntries(work, userId) {
   await db
     .updateTable('registrations')
     .set({
+      runnerName: null,
       emergencyName: '',
       emergencyPhone: '',
       bibName: null,
@@ -72,7 +73,7 @@ export const exportEntries = ({ db }, userId) =>
     eventEntries: [
       'registrations',
       `id, ${EVENT_AND_CATEGORY}, status, bib_number, result_sec, phone_result, fee_idr, refunded_idr, shirt_size,
-      emergency_name, emergency_phone, bib_name, birth_date, gender, blood_type, waiver_accepted_at,
+      runner_name, emergency_name, emergency_phone, bib_name, birth_date, gender, blood_type, waiver_accepted_at,
       pack_collected_at, pack_collected_by, checked_in_at, created_at`,
     ],
     waitingLists: ['waitingList', `id, ${EVENT_AND_CATEGORY}, status, offer_until`],

@@ -6,6 +6,7 @@ import { returnToQuota, takeFromQuota } from '../../platform/quota.js';
 
 import { notify } from '../inbox/index.js';
 import { announceStanding, eventMessage, placeIn } from './events.js';
+import { findWaitingOf } from './standings.js';
 
 // A place is held by a live entry or by a waiting-list offer. Everything here needs the event locked.
 
@@ -54,7 +55,7 @@ export async function freePlaces(work, holders) {
   for (const event of distinct(holders.map((holder) => holder.event))) await offerFreePlaces(work, event);
 }
 
-/** Takes rows off the waiting list. An offer's place goes on down the line, unless it `isUsed`. */
+/** Takes rows off the waiting list. An offer's place goes on down the line. */
 export async function endWaiting(work, rows) {
   if (rows.length === 0) return;
   const ids = rows.map((waiting) => waiting.id);
@@ -62,6 +63,30 @@ export async function endWaiting(work, rows) {
   rows.forEach((waiting) => announceStanding(work, waiting));
   await freePlaces(
     work,
-    rows.filter((waiting) => waiting.status === 'offered' && !waiting.isUsed),
+    rows.filter((waiting) => waiting.status === 'offered'),
+  );
+}
+
+export function markWaiting({ db }, rows, status) {
+  rows.forEach((waiting) => Object.assign(waiting, { status }));
+  return updateMany(
+    db,
+    'waitingList',
+    rows.map(({ id }) => ({ id, status })),
+  );
+}
+
+/**
+ * Frees the places of entries that have ended. With `keepsOffers`, a place that came by an offer goes back
+ * to that offer instead, for another try until it lapses.
+ */
+export async function releaseEntries(work, entries, { keepsOffers }) {
+  const unpaid = entries.filter((entry) => entry.bibNumber === null);
+  const offers = (await findWaitingOf(work.db, unpaid)).filter((waiting) => waiting.status === 'paying');
+  await (keepsOffers ? markWaiting(work, offers, 'offered') : endWaiting(work, offers));
+  const isKept = (entry) => keepsOffers && offers.some((waiting) => waiting.entry === entry);
+  await freePlaces(
+    work,
+    entries.filter((entry) => !isKept(entry)),
   );
 }

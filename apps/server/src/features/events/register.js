@@ -1,20 +1,23 @@
 import { EXTRA_DETAILS, Registration } from '@bus-ticket-running/contract';
 import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import { insertMany } from '../../platform/database/index.js';
+import { compiledOnce, insertMany } from '../../platform/database/index.js';
 import { batched } from '../../platform/http/index.js';
 import { newId, newToken } from '../../platform/ids.js';
+import { indexBy } from '../../platform/lists.js';
 import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
 import { answerCallersInBatches, normalisePhone } from '../account/index.js';
 import { startPayments, toCheckout } from '../payments/index.js';
 import { presentRegistration } from './entries.js';
 import { announceStanding, lockEvents, placeIn } from './events.js';
 import { confirmEntries } from './lifeCycle.js';
-import { endWaiting, takePlaces } from './places.js';
+import { endWaiting, markWaiting, takePlaces } from './places.js';
 import { findStandings } from './standings.js';
 
 /** What is kept of a runner's details: nothing that the organiser did not ask for. */
 export const detailsToKeep = (event, details) => ({
+  runnerName: details.runnerName,
   shirtSize: details.shirtSize,
   emergencyName: details.emergencyName,
   emergencyPhone: details.emergencyPhone,
@@ -57,7 +60,7 @@ const newEntry = (request, event, category, now) => ({
   ...detailsToKeep(event, request),
 });
 
-/** A `Refusal`, or `{entry, waiting}` with the entry's place counted off its category. */
+/** A `Refusal`, or `{entry, waiting, usesOffer}` with the entry's place counted off its category. */
 function decide(request, event, standingOf, now) {
   if (!event?.published) return new Refusal('not_found');
   const category = event.categories.find(({ code }) => code === request.categoryCode);
@@ -74,19 +77,19 @@ function decide(request, event, standingOf, now) {
   if (refusal) return refusal;
 
   const { waiting } = standing;
-  if (holdsOffer(waiting, category, now)) waiting.isUsed = true;
-  else category.placesLeft -= 1;
-  return { entry: placeIn(event, newEntry(request, event, category, now)), waiting };
+  const usesOffer = holdsOffer(waiting, category, now);
+  if (!usesOffer) category.placesLeft -= 1;
+  return { entry: placeIn(event, newEntry(request, event, category, now)), waiting, usesOffer };
 }
 
 async function askForFees(work, decisions) {
-  const orders = decisions.map(({ entry: { id, userId, event, category, feeIdr } }) => ({
+  const orders = decisions.map(({ entry: { id, userId, event, category, feeIdr }, waiting }) => ({
     userId,
     purpose: 'event',
     description: `${event.name} · ${category.code}`,
     amountIdr: feeIdr,
     refId: id,
-    terms: { eventId: event.id },
+    terms: { eventId: event.id, wasWaiting: Boolean(waiting) },
   }));
   (await startPayments(work, orders)).forEach((payment, index) => {
     decisions[index].payment = payment;
@@ -102,15 +105,26 @@ function toReply(call, { entry, payment }) {
   return { registration, ...(payment && toCheckout(call, payment)) };
 }
 
+const selectNames = compiledOnce((db, ids) => sql`select id, display_name from users where id = any(${ids})`);
+
 function lockAndLoad(work, requests) {
-  const eventIds = requests.map((request) => request.eventId);
-  return Promise.all([lockEvents(work, eventIds), findStandings(work.db, requests)]);
+  const each = (name) => requests.map((request) => request[name]);
+  return Promise.all([
+    lockEvents(work, each('eventId')),
+    findStandings(work.db, requests),
+    selectNames(work.db, each('userId')),
+  ]);
 }
 
 /** Decides and writes one request each of several locked runners. With the lock and load, two round trips. */
-async function enterLoaded(work, requests, [events, standingOf]) {
+async function enterLoaded(work, requests, [events, standingOf, users]) {
+  const userOf = indexBy(users, (user) => user.id);
+  const withName = (request) => ({
+    ...request,
+    runnerName: request.runnerName ?? userOf.get(request.userId).displayName,
+  });
   const outcomes = requests.map((request) =>
-    decide(request, events.get(request.eventId), standingOf, work.now),
+    decide(withName(request), events.get(request.eventId), standingOf, work.now),
   );
   const accepted = outcomes.filter((outcome) => !(outcome instanceof Refusal));
   const entriesWhere = (isWanted) => accepted.filter(isWanted).map(({ entry }) => entry);
@@ -128,9 +142,19 @@ async function enterLoaded(work, requests, [events, standingOf]) {
   );
   await takePlaces(
     work,
-    entriesWhere(({ waiting }) => !waiting?.isUsed),
+    entriesWhere(({ usesOffer }) => !usesOffer),
   );
-  await endWaiting(work, accepted.map(({ waiting }) => waiting).filter(Boolean));
+  // An offer or a place in line is kept until the entry is confirmed.
+  const waitingWhere = (isWanted) => accepted.filter(isWanted).flatMap(({ waiting }) => waiting ?? []);
+  await markWaiting(
+    work,
+    waitingWhere(({ usesOffer }) => usesOffer),
+    'paying',
+  );
+  await endWaiting(
+    work,
+    waitingWhere(({ payment }) => !payment),
+  );
 
   return outcomes.map((outcome, index) =>
     outcome instanceof Refusal

@@ -37,3 +37,17 @@ export async function findStanding({ db, caller }, event) {
   const standingOf = await findStandings(db, [{ userId: caller.id, eventId: event.id }]);
   return standingOf(caller.id, event);
 }
+
+/** The waiting-list rows that the runners of these entries have in the same events, each with its `entry`. */
+export async function findWaitingOf(db, entries) {
+  if (entries.length === 0) return [];
+  const entriesOf = groupBy(entries, (entry) => entry.userId);
+  const rows = await selectWaiting(
+    db,
+    entries.map((entry) => entry.userId),
+  );
+  return rows.flatMap((row) => {
+    const entry = entriesOf(row.userId).find(({ eventId }) => eventId === row.eventId);
+    return entry ? [placeIn(entry.event, { ...row, entry })] : [];
+  });
+}

@@ -21,6 +21,19 @@ function tell(work, entries, { kind, ...data }) {
   );
 }
 
+/** `byCategory` holds the new facts for each category that the change touches. */
+function tellOfChange(work, entries, { kind, byCategory, message = null, fullRefundUntil = null }) {
+  const isAffected = (entry) =>
+    byCategory[entry.categoryId] && !(kind === 'event_pack_changed' && entry.packCollectedAt);
+  const toMessage = (entry) =>
+    entryMessage(entry, kind, {
+      ...byCategory[entry.categoryId],
+      message,
+      fullRefundUntil: entry.feeIdr > 0 ? fullRefundUntil : null,
+    });
+  return notify(work, stillLive(entries).filter(isAffected).map(toMessage));
+}
+
 async function refundEveryone(work, entries, { message }) {
   const live = stillLive(entries);
   await cancelEntries(work, live, 'event_cancelled', (entry) => entry.feeIdr);
@@ -33,6 +46,7 @@ async function refundEveryone(work, entries, { message }) {
 /** `run(work, entries, data)` gets locked entries, which may have changed since `reaches` chose them. */
 const KINDS = {
   tell: { reaches: isLive, run: tell },
+  change: { reaches: isLive, run: tellOfChange },
   cancel: { reaches: isLive, run: refundEveryone },
   rides: { reaches: isLive, run: settleFreeRides },
   results: { reaches: sql`is_result_new`, run: rewardResults },

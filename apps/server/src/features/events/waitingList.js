@@ -15,7 +15,7 @@ import {
   withEvents,
 } from './events.js';
 import { endWaiting } from './places.js';
-import { findStanding } from './standings.js';
+import { findStanding, findStandings } from './standings.js';
 
 /** The caller's rows that can still lead to a place. */
 const ownWaiting = ({ db, caller, now }) =>
@@ -30,6 +30,7 @@ const ownWaiting = ({ db, caller, now }) =>
       ) end`.as('position'),
     ])
     .where('userId', '=', caller.id)
+    .where('status', '<>', 'paying')
     .where(
       sql`coalesce(offer_until, (select registration_closes_at from events where id = event_id))`,
       '>',
@@ -74,12 +75,18 @@ export async function leaveWaitingList(work, { id }) {
   if (waiting) await endWaiting(work, [waiting]);
 }
 
+/** Empties a cancelled event's lists. A runner who also has an unpaid entry is told along with the entrants. */
 export async function closeWaitingList(work, event) {
   const rows = await work.db.selectFrom('waitingList').selectAll().where('eventId', '=', event.id).execute();
-  await endWaiting(
-    work,
-    rows.map((row) => placeIn(event, row)),
-  );
+  const line = rows.map((row) => placeIn(event, row));
+  const standingOf = await findStandings(work.db, line);
+  const tell = (waiting) =>
+    eventMessage(waiting, 'waiting_list_cancelled', {
+      categoryCode: waiting.category.code,
+      message: event.cancelMessage,
+    });
+  await notify(work, line.filter(({ userId }) => !standingOf(userId, event).entry).map(tell));
+  await endWaiting(work, line);
 }
 
 const lapsedOffers = ({ db, now }) =>

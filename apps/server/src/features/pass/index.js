@@ -11,7 +11,7 @@ import { getTicket, listTickets, moveTicket } from './tickets.js';
 import { creditTopUps, refundTopUp, startTopUp, takeCashTopUp } from './topUps.js';
 
 export { findConcessions } from './concessions.js';
-export { grantDayTickets, withdrawGrantedTickets } from './grants.js';
+export { faresRiddenOnGrant, grantDayTickets, withdrawGrantedTickets } from './grants.js';
 export { getPass } from './pass.js';
 export { findHeldTickets } from './personalData.js';
 export { createFareProduct } from './products.js';

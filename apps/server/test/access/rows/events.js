@@ -71,6 +71,7 @@ export const eventRows = {
   listEntrants: [ITS_ORGANISER, byId(theEvent)],
   exportStartList: [ITS_ORGANISER, byId(theEvent)],
   getEntrant: [ITS_ORGANISER, byId(theEntry)],
+  renameEntrant: [ITS_ORGANISER, byId(anEntry, { runnerName: 'Sample Runner' })],
   cancelEntrant: [ITS_ORGANISER, byId(anEntry, { reason })],
   checkIn: [AT_THE_DESK, byId(anEntry, { point: 'pack' })],
   undoCheckIn: [AT_THE_DESK, byId(aCheckedInEntry, { point: 'pack' })],

@@ -1,5 +1,5 @@
 import { CategoryInput, EventInput } from '@bus-ticket-running/contract';
-import { EVENT_TIMES, parseIdr, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
+import { EVENT_TIMES, parseIdr, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { count } from '../../../kit/index.js';
 
@@ -47,7 +47,7 @@ export const BLANK_EVENT = {
 };
 
 export function valuesOf(event) {
-  const clock = (instant) => instant && writeVenueTime(instant, zoneOfEvent(event));
+  const clock = (instant) => instant && writeVenueTime(instant, zoneOfPlace(event));
   return {
     ...each(FIELDS, (name) => event[name]),
     ...each(EVENT_TIMES, (name) => clock(event[name])),

@@ -1,4 +1,4 @@
-import { networkOfCity, zoneOfEvent } from '@bus-ticket-running/rules';
+import { networkOfCity, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ export default function EventCard({ event, compact }) {
   const isLarge = useLargeText();
   const navigation = useNavigation();
   const linesUpTo = (most) => (isLarge ? undefined : compact ? 1 : most);
-  const { days } = wordPeriod(event.startsAt, event.endsAt, zoneOfEvent(event), t, format);
+  const { days } = wordPeriod(event.startsAt, event.endsAt, zoneOfPlace(event), t, format);
 
   return (
     <Card

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
@@ -49,7 +49,7 @@ export default function BibFace({ entry }) {
         {entry.bibName ?? me.displayName}
       </Text>
       <Text variant="caption" tone="onAccentSoft" centered style={styles.clearOfHoles}>
-        {wordCategory(entry, format)} · {format.date(startOfEntry(entry), zoneOfEvent(entry.event))}
+        {wordCategory(entry, format)} · {format.date(startOfEntry(entry), zoneOfPlace(entry.event))}
       </Text>
     </Card>
   );

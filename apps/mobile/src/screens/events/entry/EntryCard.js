@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +41,7 @@ export default function EntryCard({ entry }) {
             {event.name}
           </Text>
           <Text variant="caption" tone="soft">
-            {format.dateTime(startOfEntry(entry), zoneOfEvent(event))}
+            {format.dateTime(startOfEntry(entry), zoneOfPlace(event))}
           </Text>
         </View>
       </Line>

@@ -1,4 +1,4 @@
-import { hasResult, zoneOfEvent } from '@bus-ticket-running/rules';
+import { hasResult, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -120,7 +120,7 @@ function Links({ entry }) {
       <Row
         icon="flag-outline"
         title={event.name}
-        subtitle={`${format.dateTime(startOfEntry(entry), zoneOfEvent(event))}\n${wordPlace(event, t)}`}
+        subtitle={`${format.dateTime(startOfEntry(entry), zoneOfPlace(event))}\n${wordPlace(event, t)}`}
         onPress={() => navigation.navigate('Event', { eventId }, { pop: true })}
       />
       {paymentId && entry.confirmedAt && (

@@ -1,4 +1,4 @@
-import { localDate, networkOfCity, zoneOfEvent } from '@bus-ticket-running/rules';
+import { localDate, networkOfCity, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
@@ -15,7 +15,7 @@ export default function FreeRides({ entry }) {
   const format = useFormat();
   const navigation = useNavigation();
   const tickets = useRead('getPass').data?.tickets ?? [];
-  const zone = zoneOfEvent(entry.event);
+  const zone = zoneOfPlace(entry.event);
   const networkCode = networkOfCity(entry.event.city);
   const today = localDate(useNow(), zone);
   const dates = entry.freeRideDates.filter((date) => date >= today);

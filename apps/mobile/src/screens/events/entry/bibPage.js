@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { html } from '@bus-ticket-running/text';
 import createQr from 'qrcode-generator';
 import { printPage } from '../../../utils/printPage';
@@ -126,7 +126,7 @@ function qrSvg(text) {
 /** An A4 page: the BIB, and under a cutting line the slip with its QR, which is not for wearing. */
 export function bibPage(entry, { t, format, displayName, issuer }) {
   const { event } = entry;
-  const at = (instant) => instant && format.dateTime(instant, zoneOfEvent(event));
+  const at = (instant) => instant && format.dateTime(instant, zoneOfPlace(event));
   const numberMm = Math.min(NUMBER_SIZE_MM.most, NUMBER_SIZE_MM.shared / entry.bib.length);
   const facts = [
     [t('events.bib.runner'), displayName],

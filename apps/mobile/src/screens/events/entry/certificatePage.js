@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { html } from '@bus-ticket-running/text';
 import { printPage } from '../../../utils/printPage';
 import { wordPlace } from '../eventWords';
@@ -111,7 +111,7 @@ export function certificatePage(entry, { t, format, displayName, issuer }) {
         <h2>${displayName}</h2>
         <p>${t('events.result.completed', { category: wordCategory(entry, format) })}</p>
         <h3>${event.name}</h3>
-        <p>${wordPlace(event, t)} · ${format.date(startOfEntry(entry), zoneOfEvent(event))}</p>
+        <p>${wordPlace(event, t)} · ${format.date(startOfEntry(entry), zoneOfPlace(event))}</p>
       </section>
       <dl>
         ${figures.map(

@@ -1,4 +1,4 @@
-import { hasResult, zoneOfEvent } from '@bus-ticket-running/rules';
+import { hasResult, zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 
 export const startOfEntry = (entry) => entry.category.startsAt ?? entry.event.startsAt;
@@ -40,7 +40,7 @@ export function figuresOfResult(entry, t, format) {
 /** The steps of an entry: { title, detail, state }, where `state` is done, next, later or stopped. */
 export function stepsOfEntry(entry, t, format) {
   const { event, status } = entry;
-  const at = (instant) => instant && format.dateTime(instant, zoneOfEvent(event));
+  const at = (instant) => instant && format.dateTime(instant, zoneOfPlace(event));
   const step = (name, isDone, detail) => ({
     title: t(`events.steps.${name}.${isDone ? 'done' : 'ahead'}`),
     detail,

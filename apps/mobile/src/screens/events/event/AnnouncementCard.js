@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
@@ -13,7 +13,7 @@ export default function AnnouncementCard({ event, announcement, lines }) {
       <Text variant="strong">{announcement.title ?? t(`events.announcements.${announcement.kind}`)}</Text>
       <Text numberOfLines={lines}>{announcement.message}</Text>
       <Text variant="caption" tone="faint">
-        {format.dateTime(announcement.createdAt, zoneOfEvent(event))}
+        {format.dateTime(announcement.createdAt, zoneOfPlace(event))}
       </Text>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { MINUTE_MS, zoneOfEvent } from '@bus-ticket-running/rules';
+import { MINUTE_MS, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
@@ -15,7 +15,7 @@ const NEARLY_FULL_SHARE = 0.9;
 function wordFacts(event, category, t, format) {
   const distance = format.distance(category.distanceM);
   if (event.kind === 'challenge') return t('events.category.goal', { distance });
-  const zone = zoneOfEvent(event);
+  const zone = zoneOfPlace(event);
   const startsAt = category.startsAt ?? event.startsAt;
   const isFirstDay = format.date(startsAt, zone) === format.date(event.startsAt, zone);
   const { cutOffMinutes } = category;

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ export default function EventSummary({ event, category }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const zone = zoneOfEvent(event);
+  const zone = zoneOfPlace(event);
   const { days, hours } = wordPeriod(event.startsAt, event.endsAt, zone, t, format);
   const finishers = event.categories.reduce((sum, each) => sum + each.finishers, 0);
   const takesEntries = event.whyNotOpen === null || event.whyNotOpen === 'full';

@@ -1,4 +1,4 @@
-import { zoneOfEvent } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import AgeNote from '../../../components/AgeNote';
 import Button from '../../../components/Button';
@@ -83,7 +83,7 @@ function RegisterForm({ query, ...start }) {
       <Row
         leading={!isLarge && <DateTile event={event} />}
         title={event.name}
-        subtitle={format.dateTime(category.startsAt ?? event.startsAt, zoneOfEvent(event))}
+        subtitle={format.dateTime(category.startsAt ?? event.startsAt, zoneOfPlace(event))}
       />
       <ChoiceField
         control={control}

@@ -3,11 +3,13 @@ import {
   EVENT_TIMES,
   findEventProblems,
   freeRideDates,
+  freeRidesIssuedAt,
+  localDate,
   MINUTE_MS,
   readVenueTime,
   refundsCloseAt,
   toIso,
-  zoneOfEvent,
+  zoneOfPlace,
 } from '@bus-ticket-running/rules';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
@@ -18,6 +20,7 @@ import { lockOwnEvent } from '../events.js';
 import { offerFreePlaces } from '../places.js';
 import { queueTask } from '../tasks.js';
 import { findEnteredCategories, saveCategories } from './categories.js';
+import { tellOfChanges } from './changeNews.js';
 import { getOwnEvent } from './overview.js';
 
 const DEFAULTS = {
@@ -47,10 +50,19 @@ async function checkOrganiser({ db }, id) {
   if (!(await organiser.executeTakeFirst())) throw invalidField('organiserId', 'not_an_organiser');
 }
 
+function chooseZone(before, { city = before.city, timeZone }) {
+  const { name } = zoneOfPlace({
+    city,
+    timeZone: timeZone ?? (city === before.city ? before.timeZone : null),
+  });
+  if (timeZone && timeZone !== name) throw invalidField('timeZone', 'zone_of_city');
+  return name;
+}
+
 /** The event as it would be with these changes, its times read at its venue. */
 async function applyChanges(work, before, { coverUrl, organiserId, ...changes }) {
-  const event = { ...before, ...changes };
-  const toInstant = (time) => (time ? readVenueTime(time, zoneOfEvent(event)) : null);
+  const event = { ...before, ...changes, timeZone: chooseZone(before, changes) };
+  const toInstant = (time) => (time ? readVenueTime(time, zoneOfPlace(event)) : null);
   for (const name of EVENT_TIMES) event[name] = toInstant(event[name]);
   event.categories = event.categories.map((category) => ({
     ...category,
@@ -110,20 +122,31 @@ export async function createEvent(work, input) {
   refuseProblems(findEventProblems(event));
   await insertMany(work.db, 'events', [toRow(event)]);
   await saveCategories(work.db, event, []);
-  await scheduleFreeRides(work, null, event);
+  await scheduleFreeRides(work, null, event, { isEntered: false });
   if (event.published) work.broadcast('events');
   return getOwnEvent(work, event);
 }
 
-async function scheduleFreeRides(work, before, event) {
-  const planOf = (terms) => (terms?.freeRides ? [refundsCloseAt(terms), freeRideDates(terms)].join() : '');
+async function scheduleFreeRides(work, before, event, { isEntered }) {
+  const planOf = (terms) => (terms?.freeRides ? [freeRidesIssuedAt(terms), freeRideDates(terms)].join() : '');
   if (planOf(before) === planOf(event)) return;
-  if (before) await queueTask(work, event, 'rides');
-  // The second pass finds an entry that was being confirmed at the very moment that refunds closed.
+  if (isEntered) await queueTask(work, event, 'rides');
+  // The second pass finds an entry that was being confirmed at the very moment that tickets fell due.
   for (const delayMs of event.freeRides ? [0, MINUTE_MS] : []) {
-    await queueTask(work, event, 'rides', { dueAt: refundsCloseAt(event) + delayMs });
+    const dueAt = freeRidesIssuedAt(event) + delayMs;
+    if (isEntered || dueAt > work.now) await queueTask(work, event, 'rides', { dueAt });
   }
 }
+
+const raceDayOf = (event) => localDate(Date.parse(event.startsAt), zoneOfPlace(event));
+
+const clearStartCheckIns = (db, event) =>
+  db
+    .updateTable('registrations')
+    .set({ checkedInAt: null })
+    .where('eventId', '=', event.id)
+    .where('checkedInAt', 'is not', null)
+    .execute();
 
 /** Marks the entries for a recount if what makes a run count has changed, and any can have been run. */
 async function recountRuns({ db, now }, before, event) {
@@ -139,30 +162,32 @@ async function recountRuns({ db, now }, before, event) {
     .execute();
 }
 
-/** Changes a locked event, and sets off all that follows: offers, tickets, results and word of a new start. */
-export async function changeEvent(work, before, changes, { message = null } = {}) {
+/** Changes a locked event, and sets off all that follows: offers, tickets, results and word to its runners. */
+export async function changeEvent(work, before, changes, postponement) {
   if (before.cancelledAt) throw new Refusal('event_cancelled');
   const event = await applyChanges(work, before, changes);
   const entered = await findEnteredCategories(work.db, before);
+  const isEntered = entered.length > 0;
   const dropsEntered = entered.some(({ code }) => !event.categories.some((kept) => kept.code === code));
   refuseProblems({
-    ...(entered.length > 0 && (await findBrokenPromises(work.db, before, event))),
+    ...(isEntered && (await findBrokenPromises(work.db, before, event))),
     ...(dropsEntered && { categories: 'category_has_entries' }),
     ...findEventProblems(event),
   });
   await updateMany(work.db, 'events', [toRow(event)]);
   await saveCategories(work.db, event, before.categories);
 
-  await offerFreePlaces(work, await lockOwnEvent(work, event.id));
-  await scheduleFreeRides(work, before, event);
+  const saved = await lockOwnEvent(work, event.id);
+  await offerFreePlaces(work, saved);
+  await scheduleFreeRides(work, before, event, { isEntered });
   await recountRuns(work, before, event);
-  if (event.startsAt !== before.startsAt) {
-    const data = { kind: 'event_postponed', startsAt: event.startsAt, message };
-    await queueTask(work, event, 'tell', { data });
-  }
+  const startsAnotherDay = raceDayOf(event) !== raceDayOf(before) && Date.parse(event.startsAt) > work.now;
+  if (postponement || startsAnotherDay) await clearStartCheckIns(work.db, event);
+  const isOver = [before, event].every(({ endsAt }) => Date.parse(endsAt) <= work.now);
+  if (isEntered && !isOver) await tellOfChanges(work, before, saved, postponement);
   if (event.published || before.published) work.broadcast('events');
   // A BIB card shows the event's dates, venue and pack details.
-  if (entered.length > 0) work.broadcast('registrations');
+  if (isEntered) work.broadcast('registrations');
   return getOwnEvent(work, event);
 }
 

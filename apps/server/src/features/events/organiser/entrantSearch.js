@@ -12,7 +12,7 @@ export const IN_ORDER_OF_ENTRY = { by: ['registrations.id'], direction: 'asc' };
  * next few hundred entrants are read first, which settles a common name, and any name in a small event.
  */
 async function hasName(entrants, event, search, { limit, cursor }) {
-  const isRunner = isNamedLike(search);
+  const isRunner = isNamedLike(search, 'runnerName');
   const isOnBib = sql`(bib_name is not null and bib_number is not null and ${isNamedLike(search, 'bibName')})`;
   const judged = entrants
     .clearSelect()
@@ -28,7 +28,7 @@ async function hasName(entrants, event, search, { limit, cursor }) {
   // "offset 0" keeps the event out of the plans, which would read all of its entrants after all.
   return sql`registrations.id = any(array(
     select id from (
-      select id, event_id from registrations where user_id = any(array(select id from users where ${isRunner}))
+      select id, event_id from registrations where event_id = ${event.id} and ${isRunner}
       union all select id, event_id from registrations where ${isOnBib} offset 0
     ) named where event_id = ${event.id}))`;
 }

@@ -3,7 +3,15 @@ import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { notify } from '../../inbox/index.js';
-import { entryMessage, findEntry, isOnRecord, lockEntries, rankedEntries, withBib } from '../entries.js';
+import {
+  changeEntries,
+  entryMessage,
+  findEntry,
+  isOnRecord,
+  lockEntries,
+  rankedEntries,
+  withBib,
+} from '../entries.js';
 import { categoryOf, findOwnEvent, mayManage, placeIn } from '../events.js';
 import { cancelEntries } from '../lifeCycle.js';
 import { IN_ORDER_OF_ENTRY, matchEntrants } from './entrantSearch.js';
@@ -11,7 +19,7 @@ import { IN_ORDER_OF_ENTRY, matchEntrants } from './entrantSearch.js';
 export const entrants = (db) =>
   rankedEntries(db)
     .innerJoin('users', 'users.id', 'registrations.userId')
-    .select(['displayName as runnerName', 'phone as runnerPhone', 'email as runnerEmail']);
+    .select(['phone as runnerPhone', 'email as runnerEmail']);
 
 function whyNotRemove(entry) {
   if (entry.status === 'cancelled') return 'entry_cancelled';
@@ -24,6 +32,7 @@ export const presentEntrant = (entry) => ({
   ...withBib(entry),
   eventName: entry.event.name,
   city: entry.event.city,
+  timeZone: entry.event.timeZone,
   whyNotPack: whyNotCheckIn(entry.event, entry, 'pack'),
   whyNotStart: whyNotCheckIn(entry.event, entry, 'start'),
   canCancel: whyNotRemove(entry) === null,
@@ -65,6 +74,15 @@ export async function lockEntrant(work, id, isAllowed) {
   const known = await findEntrant(work, id, isAllowed);
   const [entry] = await lockEntries(work, [known]);
   return { ...known, ...entry };
+}
+
+export async function renameEntrant(work, { id, runnerName }) {
+  const entry = await lockEntrant(work, id);
+  const account = work.db.selectFrom('users').select('deletedAt').where('id', '=', entry.userId);
+  if ((await account.executeTakeFirst()).deletedAt) throw new Refusal('runner_deleted');
+  await changeEntries(work, [entry], () => ({ runnerName }));
+  work.broadcast('leaderboard', entry.eventId);
+  return presentEntrant(entry);
 }
 
 export async function cancelEntrant(work, { id, reason, refund }) {

@@ -1,4 +1,4 @@
-import { readVenueTime, toIso, zoneOfEvent } from '@bus-ticket-running/rules';
+import { readVenueTime, toIso, zoneOfPlace } from '@bus-ticket-running/rules';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
@@ -36,7 +36,7 @@ export async function announce(work, { id, title, message }) {
 
 export async function postponeEvent(work, { id, startsAt, message, registrationClosesAt, fullRefundUntil }) {
   const event = await lockEventToCome(work, id);
-  const newStart = Date.parse(readVenueTime(startsAt, zoneOfEvent(event)));
+  const newStart = Date.parse(readVenueTime(startsAt, zoneOfPlace(event)));
   const delayMs = newStart - Date.parse(event.startsAt);
   if (delayMs <= 0 || newStart <= work.now) throw invalidField('startsAt', 'not_later');
   const delayed = (time) => time && toIso(Date.parse(time) + delayMs);
@@ -51,7 +51,11 @@ export async function postponeEvent(work, { id, startsAt, message, registrationC
     ...(registrationClosesAt && { registrationClosesAt }),
     ...(fullRefundUntil && { refundPercent: 100, refundUntil: fullRefundUntil }),
   };
-  return changeEvent(work, event, changes, { message }).catch((error) => {
+  const postponement = {
+    message,
+    fullRefundUntil: fullRefundUntil && readVenueTime(fullRefundUntil, zoneOfPlace(event)),
+  };
+  return changeEvent(work, event, changes, postponement).catch((error) => {
     throw error.fields?.refundUntil ? invalidField('fullRefundUntil', error.fields.refundUntil) : error;
   });
 }

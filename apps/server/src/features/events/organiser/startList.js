@@ -1,4 +1,4 @@
-import { formatBib, writeVenueTime, zoneOfEvent } from '@bus-ticket-running/rules';
+import { formatBib, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import parsePhoneNumber from 'libphonenumber-js';
 import { csvFile } from '../../../platform/csvFile.js';
@@ -14,8 +14,16 @@ function spellPhone(number) {
   return phone.countryCallingCode === '62' ? phone.formatNational() : phone.formatInternational();
 }
 
-function columnsOf(event) {
-  const zone = zoneOfEvent(event);
+const CONTACT_COLUMNS = {
+  Phone: (entry) => spellPhone(entry.runnerPhone),
+  'E-mail': (entry) => entry.runnerEmail,
+  'Emergency name': (entry) => entry.emergencyName,
+  'Emergency phone': (entry) => spellPhone(entry.emergencyPhone),
+  'Blood type': (entry) => entry.bloodType,
+};
+
+function columnsOf(event, { withContacts }) {
+  const zone = zoneOfPlace(event);
   const atVenue = (instant) => instant && writeVenueTime(instant, zone).replace('T', ' ');
   return {
     BIB: (entry, { code }) => formatBib(code, entry.bibNumber),
@@ -24,12 +32,8 @@ function columnsOf(event) {
     'Name on BIB': (entry) => entry.bibName,
     Gender: (entry) => entry.gender,
     'Birth date': (entry) => entry.birthDate,
-    'Blood type': (entry) => entry.bloodType,
     Shirt: (entry) => entry.shirtSize,
-    Phone: (entry) => spellPhone(entry.runnerPhone),
-    'E-mail': (entry) => entry.runnerEmail,
-    'Emergency name': (entry) => entry.emergencyName,
-    'Emergency phone': (entry) => spellPhone(entry.emergencyPhone),
+    ...(withContacts && CONTACT_COLUMNS),
     [`Pack collected (${zone.name})`]: (entry) => atVenue(entry.packCollectedAt),
     'Pack collected by': (entry) => entry.packCollectedBy,
     [`Checked in (${zone.name})`]: (entry) => atVenue(entry.checkedInAt),
@@ -40,14 +44,17 @@ function columnsOf(event) {
   };
 }
 
-export async function exportStartList(call, { id, categoryCode }) {
+export async function exportStartList(call, { id, categoryCode, withContacts }) {
   const event = await findOwnEvent(call, id);
-  const columns = columnsOf(event);
+  const columns = columnsOf(event, { withContacts });
   const rows = [Object.keys(columns)];
   const categories = categoryCode ? [categoryOf(event, categoryCode)] : event.categories;
   for await (const { category, some } of inOrderOfBib(entrants(call.db).where(hasGoodBib), categories)) {
     const toRow = (entry) => Object.values(columns).map((cellOf) => cellOf(entry, category));
     rows.push(...(await mapInTurns(some, toRow)));
   }
-  return csvFile(`start-list-${[event.name, categoryCode].filter(Boolean).join('-')}.csv`, rows);
+  return csvFile(
+    `start-list-${[event.name, categoryCode, withContacts && 'contacts'].filter(Boolean).join('-')}.csv`,
+    rows,
+  );
 }

@@ -13,7 +13,10 @@ const NAMES = {
     /^(result|hasil)$/,
   ],
   statusColumn: [/^(race|result|finish)?status$/],
-  categoryColumn: [/^(category|kategori)(code)?$/, /^(race|event|contest|distance|jarak|lomba)$/],
+  categoryColumn: [
+    /^(race)?(category|cat|kategori)(code|name|lomba)?$/,
+    /^((race|event|contest|course)(name)?|(distance|jarak)(km)?|lomba)$/,
+  ],
 };
 /** These hold other things, but a DNF or DQ in them counts. */
 const REMARKS =
@@ -48,7 +51,13 @@ export const scoreHeadings = (cells, choices) =>
 /** Each role's column index, where exactly one fits; any doubt is among the `problems`. */
 export function chooseColumns(sheet, choices) {
   const { line, headings, columns } = sheet;
-  const indexes = { remarks: indexesOf(headings, (heading) => REMARKS.test(plain(heading))) };
+  const indexes = {
+    remarks: indexesOf(headings, (heading) => REMARKS.test(plain(heading))),
+    // A file may have both an age group and a race, and either can be headed Category.
+    categories: indexesOf(headings, (heading) =>
+      NAMES.categoryColumn.some((name) => name.test(plain(heading))),
+    ),
+  };
   const problems = [];
   for (const role of Object.keys(NAMES)) {
     const found = findCandidates(sheet, role, choices[role]);

@@ -6,7 +6,6 @@ import { slicesOf } from '../../../platform/lists.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
 import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { mapInTurns } from '../../../platform/turns.js';
-import { nameOfUser } from '../../../platform/userRows.js';
 import { inOrderOfBib } from '../entries.js';
 import { categoryOf, findOwnEvent, lockOwnEvent, placeIn } from '../events.js';
 import { getEntrant, lockEntrant } from '../organiser/entrants.js';
@@ -24,13 +23,14 @@ function checkTakesResults(event) {
   return event;
 }
 
-/** Saves `{entry, status, resultSec}` results in a locked event. Points and messages follow as a task. */
+/** Saves `{entry, status, resultSec, exactSec}` results in a locked event. Points and messages follow as a task. */
 async function saveResults(work, event, results) {
   if (results.length === 0) return;
-  const toRow = ({ entry, status, resultSec }) => ({
+  const toRow = ({ entry, status, resultSec, exactSec }) => ({
     id: entry.id,
     status,
     resultSec,
+    exactSec,
     resultSource: status === 'confirmed' ? null : 'official',
     isResultNew: true,
     // With its official result removed, an entry falls back on its runs.
@@ -51,7 +51,7 @@ async function findEntriesByBib(db, event) {
   const entries = db
     .selectFrom('registrations')
     .select(['id', 'userId', 'eventId', 'categoryId', 'bibNumber', 'status', 'resultSec', 'resultSource'])
-    .select(nameOfUser('userId').as('runnerName'));
+    .select(['exactSec', 'runnerName']);
   const entryOf = new Map();
   for await (const { category, some } of inOrderOfBib(entries, event.categories, ROWS_AT_ONCE)) {
     for (const entry of some) entryOf.set(formatBib(category.code, entry.bibNumber), placeIn(event, entry));
@@ -59,10 +59,12 @@ async function findEntriesByBib(db, event) {
   return entryOf;
 }
 
-function changeOf(entry, { status, resultSec }) {
+function changeOf(entry, { status, resultSec, exactSec }) {
   if (!entry || !holdsBib(entry)) return 'unmatched';
   if (entry.resultSource !== 'official') return status === 'confirmed' ? 'same' : 'new';
-  return entry.status === status && entry.resultSec === resultSec ? 'same' : 'changed';
+  // A sheet of whole seconds, such as our own export, does not wipe the fractions that order them.
+  const isSameTime = entry.resultSec === resultSec && [resultSec, entry.exactSec].includes(exactSec);
+  return entry.status === status && isSameTime ? 'same' : 'changed';
 }
 
 function wordProblem({ line, code, value }) {
@@ -117,7 +119,7 @@ export async function setResult(work, { id, status, time, allowSlow }) {
   const result =
     status === 'finished'
       ? readResult({ time: time ?? '', status, allowSlow }, entry.category.distanceM)
-      : { status, resultSec: null };
+      : { status, resultSec: null, exactSec: null };
   if (result.code) throw invalidField('time', result.code === 'time_missing' ? 'required' : result.code);
   if (changeOf(entry, result) !== 'same') await saveResults(work, entry.event, [{ entry, ...result }]);
   return getEntrant(work, { id });

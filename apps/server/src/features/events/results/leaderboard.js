@@ -2,11 +2,13 @@ import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { distinct, groupBy } from '../../../platform/lists.js';
-import { nameOfUser } from '../../../platform/userRows.js';
-import { followedBy, isFollowing } from '../../community/index.js';
-import { categoryOf, findVisibleEvent } from '../events.js';
+import { followedBy, isBlockedEitherWay, isFollowing, isVisibleTo } from '../../community/index.js';
+import { categoryOf, findVisibleEvent, mayManage } from '../events.js';
 
 const BEST_FIRST = { by: ['rank', 'bibNumber'], direction: 'asc' };
+const RUNNER = sql.ref('leaderboardEntries.userId');
+const NAME_ON_ENTRY = sql`(select runner_name from registrations entry
+  where (entry.category_id, entry.bib_number) = (leaderboard_entries.category_id, leaderboard_entries.bib_number))`;
 
 /** The board of the categories that pass a test, as it should be: official results, then those from phones. */
 export const trueBoard = (isWanted) => sql`
@@ -14,7 +16,7 @@ export const trueBoard = (isWanted) => sql`
     partition by category_id order by source = 'phone', case when kind = 'race' then value else -value end)
   from (
     select user_id, category_id, bib_number, kind, coalesce(result_source, 'phone') as source,
-      case when result_source = 'official' then result_sec else phone_result end as value
+      case when result_source = 'official' then coalesce(exact_sec, result_sec) else phone_result end as value
     from registrations join events on events.id = event_id
     where ${isWanted} and bib_number is not null
   ) results
@@ -86,18 +88,22 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
   const event = await findVisibleEvent(call, id);
   const category = categoryCode ? categoryOf(event, categoryCode) : event.categories[0];
   const followed = followedBy(db, caller.id);
+  // An organiser must be able to read their own results, whoever has blocked them.
+  const isHidden = mayManage(caller, event) ? sql`false` : isBlockedEitherWay(caller.id, RUNNER);
   const board = db
     .selectFrom('leaderboardEntries')
     .selectAll()
     .select([
-      nameOfUser('userId').as('displayName'),
-      isFollowing(caller.id, sql.ref('userId')).as('isFollowed'),
+      sql`case when not ${isHidden} then ${NAME_ON_ENTRY} end`.as('displayName'),
+      isFollowing(caller.id, RUNNER).as('isFollowed'),
+      sql`${RUNNER} <> ${caller.id} and ${isVisibleTo(caller.id, RUNNER)}`.as('canFollow'),
     ])
     .where('categoryId', '=', category.id);
   const isFriend = sql`user_id = any(array${followed} || ${caller.id}::uuid)`;
   const present = (row) => ({
     ...row,
     eventId: id,
+    value: Math.ceil(row.value),
     bib: formatBib(category.code, row.bibNumber),
   });
 

@@ -1,4 +1,4 @@
-import { hasResult, POINTS_PER_FINISH } from '@bus-ticket-running/rules';
+import { hasResult, holdsBib, POINTS_PER_FINISH } from '@bus-ticket-running/rules';
 import { isAnyOf } from '../../../platform/database/index.js';
 import { groupBy } from '../../../platform/lists.js';
 import { notify } from '../../inbox/index.js';
@@ -31,22 +31,31 @@ function settlePoints(wallet, { id, status, pointsEarned }, prize) {
   return 0;
 }
 
+function resultMessage(entry, pointsGained) {
+  const { status, resultSec, resultSource } = entry;
+  const [points, pointsLost] = [Math.max(0, pointsGained), Math.max(0, -pointsGained)];
+  return hasResult(entry)
+    ? entryMessage(entry, 'result_published', { status, resultSec, resultSource, points, pointsLost })
+    : entryMessage(entry, 'result_removed', { pointsLost });
+}
+
 /** Brings points and inboxes into line with the results of locked entries. */
 export async function rewardResults(work, entries) {
   const changed = entries.filter((entry) => entry.isResultNew);
   if (changed.length === 0) return;
   const userIds = changed.map((entry) => entry.userId);
   const prizeOf = await findPrizes(work.db, userIds);
-  const messages = changed.filter(hasResult).map((entry) => {
-    const { status, resultSec, resultSource } = entry;
-    const points = status === 'finished' ? prizeOf(entry) - entry.pointsEarned : 0;
-    return entryMessage(entry, 'result_published', { status, resultSec, resultSource, points });
-  });
+  const pointsBefore = new Map(changed.map((entry) => [entry, entry.pointsEarned]));
   await withWallets(work, userIds, (wallets) =>
     changeEntries(work, changed, (entry) => ({
       isResultNew: false,
       pointsEarned: settlePoints(wallets.get(entry.userId), entry, prizeOf(entry)),
     })),
   );
-  await notify(work, messages);
+  await notify(
+    work,
+    changed
+      .filter(holdsBib)
+      .map((entry) => resultMessage(entry, entry.pointsEarned - pointsBefore.get(entry))),
+  );
 }

@@ -1,5 +1,6 @@
 import { formatBib, readBib, readRaceTime, readResult, readResultStatus } from '@bus-ticket-running/rules';
 import { mapInTurns } from '../../../platform/turns.js';
+import { createCategoryJudge } from './categoryLabels.js';
 import { chooseColumns, scoreHeadings } from './columns.js';
 import { readSheet, SheetProblem } from './sheet.js';
 
@@ -19,11 +20,6 @@ function createAlignmentCheck({ columns, rows }, timeColumn) {
   };
 }
 
-function findNamedCategory(categories, text) {
-  const isNamed = (name) => name?.replace(/\s/g, '').toLowerCase() === text.replace(/\s/g, '').toLowerCase();
-  return categories.find(({ code, name }) => isNamed(code) || isNamed(name));
-}
-
 /** A subtitle, a row of units or a footer: nothing in it could be a result, under any separator. */
 function isNote(cells) {
   const filled = cells.filter(Boolean);
@@ -33,14 +29,15 @@ function isNote(cells) {
 }
 
 /** A result, a `{code, value}` problem, or null for a line that is only a note. */
-function readRow(cells, { indexes, isAligned, categories, chosenCategory, allowSlow }) {
+function readRow(cells, { indexes, isAligned, categories, judgeCategory, allowSlow }) {
   const cell = (role) => cells[indexes[role]] ?? '';
   const bib = readBib(cell('bibColumn'), categories);
   if (!bib && isNote(cells)) return null;
   if (!isAligned(cells)) return { code: 'row_misaligned', value: null };
   if (!bib) return { code: 'bib_unreadable', value: cell('bibColumn') || null };
 
-  const category = bib.category ?? findNamedCategory(categories, cell('categoryColumn')) ?? chosenCategory;
+  const { category, conflict } = judgeCategory(cells, bib.category);
+  if (conflict) return { code: 'category_conflict', value: conflict };
   if (!category) return { code: 'category_needed', value: cell('bibColumn') };
 
   const isMark = (text) => ![null, 'finished'].includes(readResultStatus(text));
@@ -77,7 +74,8 @@ export async function readResultsFile(bytes, { categories, chosenCategory, allow
     const { indexes, chosen, problems } = chooseColumns(sheet, choices);
     if (problems.length > 0) return { columns: sheet.columns, chosen, rows: [], problems };
     const isAligned = createAlignmentCheck(sheet, indexes.timeColumn);
-    const read = await readRows(sheet, { indexes, isAligned, categories, chosenCategory, allowSlow });
+    const judgeCategory = createCategoryJudge(sheet, indexes.categories, { categories, chosenCategory });
+    const read = await readRows(sheet, { indexes, isAligned, categories, judgeCategory, allowSlow });
     return { columns: sheet.columns, chosen, ...read };
   } catch (error) {
     if (!(error instanceof SheetProblem)) throw error;
