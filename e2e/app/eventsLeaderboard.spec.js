@@ -31,7 +31,7 @@ test('following from the board makes the friends board, category by category', a
   const categories = ['5K', '10K'].map((code) => ({ code, distanceM: 5000, feeIdr: 0, quota: 9 }));
   const event = await createRace(server, { categories });
   for (const [index, runner] of (await enterRunners(server, event, 2)).entries()) {
-    await runner.updateMe({ displayName: `Sample ${index + 1}` });
+    await runner.updateRegistration({ id: runner.entry.id, runnerName: `Sample ${index + 1}` });
     await (await server.admin()).setResult({ id: runner.entry.id, status: 'finished', time: `2${index}:00` });
   }
   await openApp(page, await server.rider(), `events/${event.id}`);
@@ -48,4 +48,21 @@ test('following from the board makes the friends board, category by category', a
 
   await choice(page, '10K').click();
   await expect(shown(page, 'No results yet')).toBeVisible();
+});
+
+test('someone who blocked the viewer keeps their rank, with no name and no button', async ({
+  page,
+  server,
+}) => {
+  const event = await createRace(server, { feeIdr: 0 });
+  const runners = await enterRunners(server, event, 3, { runnerName: 'Sample Named' });
+  for (const [index, { entry }] of runners.entries()) {
+    await (await server.admin()).setResult({ id: entry.id, status: 'finished', time: `4${index}:00` });
+  }
+  await runners[0].block({ id: runners[2].id });
+  await openApp(page, runners[2], `events/${event.id}/leaderboard`);
+  await expect(rows(page).first()).toContainText(/^1Runner10K-0001/);
+  await expect(rows(page).first().getByRole('button')).toHaveCount(0);
+  await expect(button(rows(page).nth(1), 'Follow Sample Named')).toBeVisible();
+  await page.screenshot({ path: '/tmp/events/s4.png' });
 });

@@ -50,8 +50,11 @@ test('entrants are found, read, exported and cancelled with a refund', async ({ 
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('Sample Test Race HM start list.csv');
   const sheet = await readFile(await download.path(), 'utf8');
-  expect(sheet).toMatch(/HM-0001.*Sample Three.*0812/);
-  expect(sheet).not.toContain('10K-');
+  expect(sheet).toMatch(/HM-0001.*Sample Three/);
+  expect(sheet).not.toMatch(/10K-|0812|Blood/);
+  await page.getByLabel('With contacts and blood types').check();
+  const [withContacts] = await Promise.all([page.waitForEvent('download'), press(page, 'Export start list')]);
+  expect(await readFile(await withContacts.path(), 'utf8')).toMatch(/Sample Three.*0812-3456-7890,A,/);
   await page.getByLabel('Category').selectOption('All');
 
   for (const [search, found] of [

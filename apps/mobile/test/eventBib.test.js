@@ -18,6 +18,7 @@ const ENTRY = {
   status: 'confirmed',
   bib: '10K-0001',
   qrToken: 'a-sample-token',
+  runnerName: 'Sample Entrant',
   shirtSize: 'M',
   category: { distanceM: 10_000 },
   event: {
@@ -59,4 +60,5 @@ test("the printed BIB has the venue's time, and a printer that fails is reported
   fireEvent.press(screen.getByText('Print'));
   await waitFor(() => expect(useOverlays.getState().toast).toBe('The PDF could not be made. Try again.'));
   expect(sharePdf.mock.lastCall[0].html).toContain('10 Mar 2059, 05:30 WITA');
+  expect(sharePdf.mock.lastCall[0].html).toContain('Sample Entrant');
 }, 60_000);

@@ -101,10 +101,12 @@ test.each(['en', 'id'])('every kind of event news is worded in %s, with no blank
       dates: ['2059-03-10'],
     },
     ...{ status: 'finished', resultSec: 2728, points: 100 },
+    ...{ endsAt: AT, distanceM: 5000, cutOffMinutes: null },
   };
   const variants = [
     {},
-    { refundIdr: 0, points: 0 },
+    { refundIdr: 0, points: 0, pointsLost: 100 },
+    { venueName: 'Sample Field', packFrom: AT, packUntil: AT, fullRefundUntil: AT, cutOffMinutes: 90 },
     ...['dnf', 'dns', 'disqualified'].map((status) => ({ status })),
   ];
 

@@ -24,5 +24,6 @@ drop index users_by_name, registrations_by_bib_name;
 create index users_by_name on users using gin (name_words(display_name));
 create index registrations_by_bib_name on registrations using gin (name_words(bib_name)) with (fastupdate = off)
   where bib_name is not null and bib_number is not null;
+create index registrations_by_runner_name on registrations using gin (name_words(runner_name));
 -- The planner tells a common name from a rare one by the index's statistics.
-analyze users;
+analyze users, registrations;

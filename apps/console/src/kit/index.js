@@ -13,3 +13,4 @@ export * from './period.jsx';
 export * from './pills.jsx';
 export * from './Table.jsx';
 export * from './wording.js';
+export { TimeZoneInput } from './TimeZoneInput.jsx';

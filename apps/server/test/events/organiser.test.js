@@ -121,6 +121,7 @@ test("an organiser can neither read nor change another's event, by any call", as
   const [{ entry }] = await enterRunners(server, event, 1);
   const anyInput = {
     name: 'Taken over',
+    runnerName: 'Taken over',
     title: 'Taken over',
     message: 'Taken over',
     reason: 'Taken over',

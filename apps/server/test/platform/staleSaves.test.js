@@ -46,6 +46,19 @@ const EDITS = {
     basedOn: { suspendedAt: null },
     change: (n) => ({ reason: `Sample reason ${n}` }),
   }),
+  updateEvent: async () => renaming(await createRace(server)),
+  postponeEvent: async () => {
+    const { id, startsAt } = await createRace(server);
+    return {
+      key: { id },
+      basedOn: { startsAt },
+      change: (n) => ({ startsAt: `2027-01-1${n}T06:00`, message: 'Storm' }),
+    };
+  },
+  renameEntrant: async () => {
+    const { id, runnerName } = await enterRace(server, await server.rider(), await createRace(server));
+    return { key: { id }, basedOn: { runnerName }, change: (n) => ({ runnerName: `Sample name ${n}` }) };
+  },
   setResult: async () => {
     const event = await createRace(server);
     const { id } = await enterRace(server, await server.rider(), event);
@@ -89,7 +102,7 @@ test('a field that the record lacks is bad input, not a check that always passes
 test("every operator's PATCH takes basedOn", () => {
   const unguarded = Object.keys(endpoints).filter((name) => {
     const { method, access, body } = endpoints[name];
-    return method === 'PATCH' && Array.isArray(access) && !body.shape.basedOn && name !== 'updateEvent';
+    return method === 'PATCH' && Array.isArray(access) && !body.shape.basedOn;
   });
   assert.deepEqual(unguarded, []);
 });

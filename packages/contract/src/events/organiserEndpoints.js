@@ -66,7 +66,7 @@ export const organiserEndpoints = {
     summary: 'Edit or publish an event. `categories`, if given, is the whole list, matched by code',
     access: ORGANISERS,
     params: ById,
-    body: EventInput.partial(),
+    body: edit(EventInput.partial()),
     reply: OrganiserEvent,
   },
   deleteEvent: {
@@ -118,12 +118,14 @@ export const organiserEndpoints = {
     access: ORGANISERS,
     idempotent: true,
     params: ById,
-    body: z.object({
-      startsAt: VenueTime,
-      message: Message,
-      registrationClosesAt: blankable(VenueTime).describe('Unchanged if none'),
-      fullRefundUntil: blankable(VenueTime).describe('Lets runners cancel for their whole fee until then'),
-    }),
+    body: edit(
+      z.object({
+        startsAt: VenueTime,
+        message: Message,
+        registrationClosesAt: blankable(VenueTime).describe('Unchanged if none'),
+        fullRefundUntil: blankable(VenueTime).describe('Lets runners cancel for their whole fee until then'),
+      }),
+    ),
     reply: OrganiserEvent,
   },
   cancelEvent: {
@@ -181,7 +183,7 @@ export const organiserEndpoints = {
     summary: 'Correct the name on an entry, its result and its certificate',
     access: ORGANISERS,
     params: ById,
-    body: z.object({ runnerName: DisplayName }),
+    body: edit(z.object({ runnerName: DisplayName })),
     reply: Entrant,
   },
   cancelEntrant: {

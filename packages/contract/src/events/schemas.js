@@ -117,6 +117,7 @@ export const NearbyStops = z.object({
 
 /** Those that the event does not ask for are null. */
 export const StoredDetails = z.object({
+  runnerName: Text,
   shirtSize: ShirtSize,
   emergencyName: z.string(),
   emergencyPhone: z.string(),

@@ -11,10 +11,19 @@ export const Payment = z.object({
   description: z.string().describe("What it is for: the network's, product's or event's name"),
   refId: Id.nullable().describe('The ticket or registration that it buys'),
   terms: z
-    .object({ fareProductId: Id, attractionId: Id, offerId: Id, visitDate: z.string(), qty: z.int() })
+    .object({
+      fareProductId: Id,
+      attractionId: Id,
+      offerId: Id,
+      visitDate: z.string(),
+      qty: z.int(),
+      eventId: Id,
+      categoryCode: z.string(),
+      usesOffer: z.boolean(),
+    })
     .partial()
     .nullish()
-    .describe('The ticket or visit that was ordered, so that it can be ordered again'),
+    .describe('The ticket, visit or entry that was ordered, so that it can be ordered again'),
   networkCode: NetworkCode.nullable(),
   amountIdr: z.int(),
   refundedIdr: z.int().describe('The status becomes refunded once this is the whole amount'),

@@ -1,19 +1,32 @@
-import { Button, Typography } from '@mui/material';
+import { Button, Checkbox, FormControlLabel, Typography } from '@mui/material';
+import { useState } from 'react';
 import { Row, useDownload } from '../../kit/index.js';
 
 /** One sheet serves as the start list and, once there are times, as the results. `sheet` names it. */
 export function ExportRunners({ event, categoryCode, sheet, children }) {
   const download = useDownload('exportStartList');
-  const fileName = `${[event.name, categoryCode, sheet].filter(Boolean).join(' ')}.csv`;
+  const [withContacts, setWithContacts] = useState(false);
+  const fileName = `${[event.name, categoryCode, sheet, withContacts && 'with contacts'].filter(Boolean).join(' ')}.csv`;
   return (
     <Row sx={{ columnGap: 2 }}>
       <Button
         size="small"
         loading={download.isPending}
-        onClick={() => download.mutate({ input: { id: event.id, categoryCode }, fileName })}
+        onClick={() => download.mutate({ input: { id: event.id, categoryCode, withContacts }, fileName })}
       >
         Export {sheet}
       </Button>
+      <FormControlLabel
+        label="With contacts and blood types"
+        slotProps={{ typography: { variant: 'body2' } }}
+        control={
+          <Checkbox
+            size="small"
+            checked={withContacts}
+            onChange={({ target }) => setWithContacts(target.checked)}
+          />
+        }
+      />
       <Typography variant="caption" color="textSecondary">
         {children}
       </Typography>

@@ -64,13 +64,14 @@ export function Postpone({ event, total }) {
     [
       `The start moves to ${describeVenueTime(startsAt, zone)}, and ${counted(total.confirmed, 'runner')} will be told.`,
       fullRefundUntil
-        ? `They can cancel for their whole fee until ${describeVenueTime(fullRefundUntil, zone)}.`
+        ? `They can cancel for their whole fee until ${describeVenueTime(fullRefundUntil, zone)}, even with the pack collected.`
         : 'The refund terms stay as they are.',
     ].join(' ');
   return (
     <Command
       endpoint="postponeEvent"
       input={{ id: event.id }}
+      basedOn={{ startsAt: event.startsAt }}
       label="Postpone"
       asksToDiscard
       confirm={describe}
@@ -78,7 +79,7 @@ export function Postpone({ event, total }) {
     >
       <Typography variant="body2" color="textSecondary" sx={{ mb: 1.5 }}>
         It now starts on {atVenue(event.startsAt, event)}. The end, category starts, pack days and free rides
-        move with the start.
+        move with the start, and start check-ins are cleared.
       </Typography>
       <VenueTimeInput source="startsAt" label="New start" zone={zone} />
       <VenueTimeInput
@@ -108,7 +109,7 @@ export const CancelEvent = ({ event, total }) => (
     danger
     asksToDiscard
     confirm={() =>
-      `${counted(total.confirmed, 'runner')} will be told and refunded in full. Their BIBs and free rides stop working. The event now holds ${idr(total.revenueIdr)} in fees. This cannot be undone.`
+      `${counted(total.confirmed, 'runner')} will be told and refunded in full. Their BIBs stop working, and so do free rides after today. The event now holds ${idr(total.revenueIdr)} in fees. This cannot be undone.`
     }
     done="Event cancelled"
   >

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
 
-/** Says that an event was cancelled, or that it is still to come on a new date. */
-export default function ChangeNotice({ event }) {
+/** Says that an event was cancelled, or that it is still to come on a new date. `more` follows a cancellation. */
+export default function ChangeNotice({ event, more }) {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = zoneOfPlace(event);
@@ -14,7 +14,7 @@ export default function ChangeNotice({ event }) {
       <Notice
         tone="bad"
         title={t('refusals.event_cancelled')}
-        message={[event.cancelMessage, t('events.detail.everyoneRefunded')].filter(Boolean).join('\n')}
+        message={[event.cancelMessage, more].filter(Boolean).join('\n')}
       />
     );
   }

@@ -1,4 +1,10 @@
-import { localDate, refundsCloseAt, zoneOfPlace } from '@bus-ticket-running/rules';
+import {
+  localDate,
+  offersFullRefund,
+  refundsCloseAt,
+  startOfDate,
+  zoneOfPlace,
+} from '@bus-ticket-running/rules';
 import { formatHours, formatInZone } from '@bus-ticket-running/text';
 
 /** An entry's status, as the tone of its pill. */
@@ -57,11 +63,15 @@ export function pillOfEvent(event, t) {
 
 export function wordRefundTerms(event, now, t, format) {
   if (event.refundPercent === 0) return t('events.refunds.none');
-  const time = format.dateTime(event.refundUntil, zoneOfPlace(event));
+  const zone = zoneOfPlace(event);
+  const time = format.dateTime(event.refundUntil, zone);
   if (now >= refundsCloseAt(event)) return t('events.refunds.closed', { time });
-  return event.refundPercent === 100
-    ? t('events.refunds.whole', { time })
-    : t('events.refunds.part', { time, percent: event.refundPercent });
+  const terms =
+    event.refundPercent === 100
+      ? t('events.refunds.whole', { time })
+      : t('events.refunds.part', { time, percent: event.refundPercent });
+  const canRideFirst = event.freeRideDates.some((date) => startOfDate(date, zone) < refundsCloseAt(event));
+  return canRideFirst && !offersFullRefund(event, now) ? `${terms} ${t('events.refunds.lessRides')}` : terms;
 }
 
 /** Which words under `events.runs` say what a recorded run does in this event. */

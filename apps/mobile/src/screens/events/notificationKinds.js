@@ -1,10 +1,16 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 
 const toEvent = ({ eventId }) => ['Event', { eventId }];
 const toEntry = ({ registrationId }) => ['Entry', { registrationId }];
 
-const timeOf = (name) => (data, format) => ({ time: format.dateTime(data[name], zoneOfCity(data.city)) });
+const atVenue = (data, name, format) => data[name] && format.dateTime(data[name], zoneOfPlace(data));
+const timeOf = (name, deadlineName) => (data, format) => ({
+  time: atVenue(data, name, format),
+  deadline: atVenue(data, deadlineName, format),
+});
+const daysOf = ({ dates }, format) => ({ days: dates.map(format.day).join('; ') });
+const ofLostPoints = ({ pointsLost }) => pointsLost > 0 && 'events.inbox.pointsLost';
 
 const cancellation = (words) => ({
   icon: 'close-circle-outline',
@@ -48,20 +54,73 @@ export const eventKinds = {
     icon: 'calendar-outline',
     tone: 'accent',
     words: ({ message }) => (message ? 'events.inbox.postponed' : 'events.inbox.moved'),
-    values: timeOf('startsAt'),
+    more: ({ fullRefundUntil }) => fullRefundUntil && 'events.inbox.fullRefund',
+    values: timeOf('startsAt', 'fullRefundUntil'),
+    target: toEntry,
+  },
+  event_end_changed: {
+    icon: 'calendar-outline',
+    tone: 'accent',
+    words: 'events.inbox.newEnd',
+    values: timeOf('endsAt'),
+    target: toEvent,
+  },
+  event_venue_changed: {
+    icon: 'location-outline',
+    tone: 'accent',
+    words: ({ venueName }) => `events.inbox.${venueName ? 'newVenue' : 'newUnnamedVenue'}`,
+    target: toEvent,
+  },
+  event_pack_changed: {
+    icon: 'calendar-outline',
+    tone: 'accent',
+    words: ({ packFrom }) => `events.inbox.${packFrom ? 'newPackDays' : 'newPackDetails'}`,
+    values: timeOf('packFrom', 'packUntil'),
+    target: toEntry,
+  },
+  event_distance_changed: {
+    icon: 'flag-outline',
+    tone: 'accent',
+    words: 'events.inbox.newDistance',
+    more: ({ cutOffMinutes }) => (cutOffMinutes ? 'events.inbox.cutOff' : 'events.inbox.noCutOff'),
+    values: ({ distanceM, cutOffMinutes }, format) => ({
+      distance: format.distance(distanceM),
+      cutOff: formatDuration(cutOffMinutes * 60),
+    }),
+    target: toEvent,
+  },
+  waiting_list_cancelled: {
+    icon: 'close-circle-outline',
+    tone: 'bad',
+    words: 'events.inbox.lineClosed',
+    target: toEvent,
+  },
+  free_rides_cancelled: {
+    icon: 'bus-outline',
+    tone: 'bad',
+    words: 'events.inbox.ridesWithdrawn',
+    values: daysOf,
     target: toEntry,
   },
   free_rides_issued: {
     icon: 'bus-outline',
     tone: 'good',
     words: 'events.inbox.freeRides',
-    values: ({ dates }, format) => ({ days: dates.map(format.day).join('; ') }),
+    values: daysOf,
+    target: toEntry,
+  },
+  result_removed: {
+    icon: 'trophy-outline',
+    tone: 'soft',
+    words: 'events.inbox.resultRemoved',
+    more: ofLostPoints,
     target: toEntry,
   },
   result_published: {
     icon: 'trophy-outline',
     tone: 'accent',
     words: wordResult,
+    more: ofLostPoints,
     values: ({ resultSec }) => ({ time: formatDuration(resultSec) }),
     target: toEntry,
   },

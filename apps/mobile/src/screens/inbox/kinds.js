@@ -8,8 +8,9 @@ import { rewardsKinds } from '../rewards/notificationKinds';
 import { runsKinds } from '../runs/notificationKinds';
 
 /**
- * How each kind of notification shows: { icon, tone, words, values?, target? }. An area adds its table here.
+ * How each kind of notification shows: { icon, tone, words, more?, values?, target? }. An area adds its table here.
  * `words` is the wording's key that holds `title` and `body`, or a function of the data that gives it.
+ * `more(data)` may give the key of a sentence to add to the body.
  * `values(data, format)` fills blanks of the kind's own, and `target(data)` gives the arguments of `navigate`.
  */
 const KINDS = {
@@ -28,7 +29,7 @@ const UNKNOWN = { icon: 'notifications-outline', tone: 'soft', words: 'account.i
 
 /** Wording may use the data's own fields, and `amount`, `balance`, `network` and `until` already formatted. */
 export function presentNotification({ kind, data }, t, format) {
-  const { icon, tone, words, values, target } = KINDS[kind] ?? UNKNOWN;
+  const { icon, tone, words, more, values, target } = KINDS[kind] ?? UNKNOWN;
   const key = typeof words === 'function' ? words(data) : words;
   const replace = {
     ...data,
@@ -42,7 +43,10 @@ export function presentNotification({ kind, data }, t, format) {
     icon,
     tone,
     title: t(`${key}.title`, { replace }),
-    body: t(`${key}.body`, { replace }),
+    body: [`${key}.body`, more?.(data)]
+      .filter(Boolean)
+      .map((sentence) => t(sentence, { replace }))
+      .join(' '),
     target: target?.(data),
   };
 }

@@ -33,6 +33,7 @@ const PURPOSES = {
     words: 'events.purpose',
     holdsPlace: true,
     paidTarget: ({ refId }) => ['Entry', { registrationId: refId }],
+    retryTarget: ({ terms }) => terms && ['Register', terms],
   },
 };
 

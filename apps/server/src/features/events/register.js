@@ -89,7 +89,7 @@ async function askForFees(work, decisions) {
     description: `${event.name} · ${category.code}`,
     amountIdr: feeIdr,
     refId: id,
-    terms: { eventId: event.id, wasWaiting: Boolean(waiting) },
+    terms: { eventId: event.id, categoryCode: category.code, wasWaiting: Boolean(waiting) },
   }));
   (await startPayments(work, orders)).forEach((payment, index) => {
     decisions[index].payment = payment;

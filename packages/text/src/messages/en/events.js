@@ -1,3 +1,5 @@
+import inbox from './eventInbox.js';
+
 export default {
   title: 'Events',
   one: 'Event',
@@ -63,7 +65,7 @@ export default {
     calendarFailed: 'The calendar did not open. Check that this app may use it.',
     postponed: 'Postponed',
     postponedFrom: 'It now starts on {{to}}, instead of {{from}}.',
-    everyoneRefunded: 'Every fee is refunded in full.',
+    entrantsRefunded: 'Runners who still had an entry get their whole fee back.',
   },
   category: {
     goal: 'Goal: {{distance}}',
@@ -90,7 +92,7 @@ export default {
     away: '{{distance}} from the venue',
     bibIsTicket: 'Your BIB is a bus ticket',
     freeOn: 'Confirmed runners ride the {{network}} buses free all day on:',
-    issuedAt: 'The day tickets reach your pass when refunds close, on {{time}}.',
+    issuedAt: 'The day tickets reach your pass on {{time}}.',
     ready: 'Day ticket ready on your pass',
     today: 'Free today. Scan to board as usual.',
   },
@@ -101,7 +103,8 @@ export default {
     part: 'If you cancel before {{time}}, you get {{percent}}% of the fee back.',
     closed: 'Refunds closed on {{time}}.',
     none: 'The fee is not refunded if you cancel.',
-    ifCalledOff: 'If the organiser cancels the event, every fee is refunded in full.',
+    lessRides: 'The fares of any free bus rides that you have taken come off it.',
+    ifCalledOff: 'If the event is cancelled while you have an entry, you get the whole fee back.',
   },
   announcements: {
     title: 'Announcements',
@@ -133,6 +136,7 @@ export default {
   details: {
     categoryCode: 'Category',
     fee: 'Entry fee',
+    runnerName: 'Name in the results',
     shirtSize: 'Shirt size',
     bibName: 'Name on the BIB',
     birthDate: 'Date of birth',
@@ -154,6 +158,7 @@ export default {
     checkSeveral: 'Check: {{field}}, and {{others}} more',
     stay: 'Stay on this form. The button comes on by itself.',
     inLine: 'We tell you in your inbox when your turn comes.',
+    leavesLine: 'Once this entry is confirmed, you leave the waiting list for {{category}}.',
     filledUp: '{{name}} is full. Choose another category, or wait for a place.',
     pay: 'Continue · {{fee}}',
     enterFree: 'Register for free',
@@ -195,6 +200,8 @@ export default {
       organiser: 'The organiser cancelled this entry. The reason is in your inbox.',
     },
     refunded: '{{refund}} is refunded to where you paid from.',
+    partlyRefunded: 'Of your {{fee}} fee, {{refund}} is refunded to where you paid from.',
+    notRefunded: 'Your {{fee}} fee was not refunded.',
     details: 'Your details',
     edit: 'Edit details',
     saved: 'Details saved',
@@ -236,6 +243,7 @@ export default {
     refundGoesBack: 'The refund goes back to where you paid from.',
     noRefund: "By this event's terms, nothing is refunded now.",
     paid: 'You paid',
+    rides: 'Free bus rides taken',
     refund: 'You get back',
     confirm: 'Yes, cancel entry',
     keep: 'Keep my place',
@@ -296,52 +304,5 @@ export default {
     noFriendsHelp: 'Friends are the runners you follow. Follow one with the button beside their time.',
     seeEveryone: 'See everyone',
   },
-  inbox: {
-    confirmed: { title: 'Your BIB is {{bib}}', body: 'You are confirmed for {{eventName}}.' },
-    entryCancelled: { title: 'Your entry for {{eventName}} was cancelled', body: '{{message}}' },
-    entryCancelledRefunded: {
-      title: 'Your entry for {{eventName}} was cancelled',
-      body: '{{refund}} is refunded to you. {{message}}',
-    },
-    eventCancelled: { title: '{{eventName}} is cancelled', body: '{{message}}' },
-    eventCancelledRefunded: {
-      title: '{{eventName}} is cancelled',
-      body: '{{refund}} is refunded to you. {{message}}',
-    },
-    offered: {
-      title: 'A place opened up for you',
-      body: '{{eventName}}, {{categoryCode}}. Register by {{time}} to take it.',
-    },
-    lapsed: {
-      title: 'Your offer ran out',
-      body: 'The {{categoryCode}} place in {{eventName}} is no longer held for you.',
-    },
-    announcement: { title: '{{title}}', body: '{{eventName}}: {{message}}' },
-    postponed: { title: '{{eventName}} is postponed', body: 'It now starts on {{time}}. {{message}}' },
-    moved: { title: '{{eventName}} has a new start time', body: 'It now starts on {{time}}.' },
-    freeRides: {
-      title: 'Your free bus tickets are ready',
-      body: 'Ride the {{network}} buses free for {{eventName}}: {{days}}.',
-    },
-    finishedWithPoints: {
-      title: 'You finished {{eventName}}',
-      body: 'Your official time is {{time}}, and you earned {{points}} points.',
-    },
-    finishedByPhone: { title: 'You finished {{eventName}}', body: 'Your phone time is {{time}}.' },
-    finishedByPhoneWithPoints: {
-      title: 'You finished {{eventName}}',
-      body: 'Your phone time is {{time}}, and you earned {{points}} points.',
-    },
-    goalReached: { title: 'You finished {{eventName}}', body: 'Your runs reached the goal.' },
-    goalReachedWithPoints: {
-      title: 'You finished {{eventName}}',
-      body: 'Your runs reached the goal, and you earned {{points}} points.',
-    },
-    results: {
-      finished: { title: 'You finished {{eventName}}', body: 'Your official time is {{time}}.' },
-      dnf: { title: 'Your result for {{eventName}}', body: 'You are recorded as did not finish (DNF).' },
-      dns: { title: 'Your result for {{eventName}}', body: 'You are recorded as did not start (DNS).' },
-      disqualified: { title: 'Your result for {{eventName}}', body: 'You are recorded as disqualified.' },
-    },
-  },
+  inbox,
 };

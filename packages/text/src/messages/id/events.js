@@ -1,3 +1,5 @@
+import inbox from './eventInbox.js';
+
 export default {
   title: 'Event',
   one: 'Event',
@@ -63,7 +65,7 @@ export default {
     calendarFailed: 'Kalender tidak bisa dibuka. Periksa izin aplikasi ini.',
     postponed: 'Jadwal diundur',
     postponedFrom: 'Start menjadi {{to}}, semula {{from}}.',
-    everyoneRefunded: 'Semua biaya pendaftaran dikembalikan penuh.',
+    entrantsRefunded: 'Peserta yang masih terdaftar menerima kembali seluruh biayanya.',
   },
   category: {
     goal: 'Target {{distance}}',
@@ -90,7 +92,7 @@ export default {
     away: '{{distance}} dari lokasi',
     bibIsTicket: 'BIB Anda sekaligus tiket bus',
     freeOn: 'Peserta terdaftar gratis naik bus {{network}} seharian pada:',
-    issuedAt: 'Tiket harian masuk ke kartu Anda setelah masa refund berakhir, {{time}}.',
+    issuedAt: 'Tiket harian masuk ke kartu Anda pada {{time}}.',
     ready: 'Tiket harian siap dipakai',
     today: 'Hari ini gratis. Pindai seperti biasa.',
   },
@@ -101,7 +103,8 @@ export default {
     part: 'Jika batal ikut sebelum {{time}}, biaya kembali {{percent}}%.',
     closed: 'Masa refund sudah berakhir pada {{time}}.',
     none: 'Biaya tidak dikembalikan jika Anda batal ikut.',
-    ifCalledOff: 'Jika event dibatalkan panitia, biaya dikembalikan penuh.',
+    lessRides: 'Dana itu dikurangi tarif bus gratis yang sudah Anda pakai.',
+    ifCalledOff: 'Jika event dibatalkan selagi Anda terdaftar, biaya dikembalikan penuh.',
   },
   announcements: {
     title: 'Pengumuman',
@@ -134,6 +137,7 @@ export default {
   details: {
     categoryCode: 'Kategori',
     fee: 'Biaya pendaftaran',
+    runnerName: 'Nama di hasil lomba',
     shirtSize: 'Ukuran jersey',
     bibName: 'Nama di BIB',
     birthDate: 'Tanggal lahir',
@@ -155,6 +159,7 @@ export default {
     checkSeveral: 'Periksa lagi: {{field}} dan {{others}} isian lain',
     stay: 'Tetap di sini. Tombolnya aktif otomatis.',
     inLine: 'Kami kabari begitu giliran Anda tiba.',
+    leavesLine: 'Begitu pendaftaran ini dikonfirmasi, Anda keluar dari daftar tunggu {{category}}.',
     filledUp: 'Slot {{name}} sudah penuh. Pilih kategori lain atau tunggu slot kosong.',
     pay: 'Lanjut · {{fee}}',
     enterFree: 'Daftar gratis',
@@ -196,6 +201,8 @@ export default {
       organiser: 'Panitia membatalkan pendaftaran ini. Alasannya ada di kotak masuk.',
     },
     refunded: '{{refund}} dikembalikan ke metode pembayaran Anda.',
+    partlyRefunded: 'Dari biaya {{fee}}, {{refund}} dikembalikan ke metode pembayaran Anda.',
+    notRefunded: 'Biaya {{fee}} tidak dikembalikan.',
     details: 'Data peserta',
     edit: 'Ubah data',
     saved: 'Data tersimpan',
@@ -237,6 +244,7 @@ export default {
     refundGoesBack: 'Dana kembali ke metode pembayaran Anda.',
     noRefund: 'Sesuai ketentuan event, tidak ada dana yang kembali.',
     paid: 'Sudah dibayar',
+    rides: 'Bus gratis yang dipakai',
     refund: 'Dana kembali',
     confirm: 'Ya, batalkan',
     keep: 'Tetap ikut',
@@ -298,55 +306,5 @@ export default {
       'Teman adalah pelari yang Anda ikuti. Ketuk tombol di samping catatan waktunya untuk mengikuti.',
     seeEveryone: 'Lihat semua pelari',
   },
-  inbox: {
-    confirmed: { title: 'Nomor BIB Anda {{bib}}', body: 'Anda resmi terdaftar di {{eventName}}.' },
-    entryCancelled: { title: 'Pendaftaran {{eventName}} dibatalkan', body: '{{message}}' },
-    entryCancelledRefunded: {
-      title: 'Pendaftaran {{eventName}} dibatalkan',
-      body: 'Dana {{refund}} dikembalikan. {{message}}',
-    },
-    eventCancelled: { title: '{{eventName}} dibatalkan', body: '{{message}}' },
-    eventCancelledRefunded: {
-      title: '{{eventName}} dibatalkan',
-      body: 'Dana {{refund}} dikembalikan. {{message}}',
-    },
-    offered: {
-      title: 'Ada slot untuk Anda',
-      body: '{{eventName}}, {{categoryCode}}. Daftar sebelum {{time}}.',
-    },
-    lapsed: {
-      title: 'Waktu klaim slot habis',
-      body: 'Slot {{categoryCode}} di {{eventName}} sudah dilepas.',
-    },
-    announcement: { title: '{{title}}', body: '{{eventName}}: {{message}}' },
-    postponed: { title: '{{eventName}} diundur', body: 'Start menjadi {{time}}. {{message}}' },
-    moved: { title: 'Jadwal start {{eventName}} berubah', body: 'Start menjadi {{time}}.' },
-    freeRides: {
-      title: 'Tiket bus gratis sudah terbit',
-      body: 'Naik bus {{network}} gratis untuk {{eventName}}: {{days}}.',
-    },
-    finishedWithPoints: {
-      title: 'Selamat, Anda finis di {{eventName}}',
-      body: 'Waktu resmi Anda {{time}}, dan Anda mendapat {{points}} poin.',
-    },
-    finishedByPhone: { title: 'Selamat, Anda finis di {{eventName}}', body: 'Waktu HP Anda {{time}}.' },
-    finishedByPhoneWithPoints: {
-      title: 'Selamat, Anda finis di {{eventName}}',
-      body: 'Waktu HP Anda {{time}}, dan Anda mendapat {{points}} poin.',
-    },
-    goalReached: {
-      title: 'Selamat, Anda menuntaskan {{eventName}}',
-      body: 'Lari Anda sudah mencapai target.',
-    },
-    goalReachedWithPoints: {
-      title: 'Selamat, Anda menuntaskan {{eventName}}',
-      body: 'Lari Anda sudah mencapai target, dan Anda mendapat {{points}} poin.',
-    },
-    results: {
-      finished: { title: 'Selamat, Anda finis di {{eventName}}', body: 'Waktu resmi Anda {{time}}.' },
-      dnf: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat tidak finis (DNF).' },
-      dns: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat tidak start (DNS).' },
-      disqualified: { title: 'Hasil Anda di {{eventName}}', body: 'Anda tercatat didiskualifikasi.' },
-    },
-  },
+  inbox,
 };

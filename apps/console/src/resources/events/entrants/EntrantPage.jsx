@@ -8,7 +8,7 @@ import { mayCall } from '../../../api/session.js';
 import { asLabel, Columns, count, Figure, idr, Loaded, Page, TextLink } from '../../../kit/index.js';
 import { atVenue, DETAIL_NAMES, EntryPill, km, RESULT_NAMES, runnerName } from '../eventWording.jsx';
 import { FactPanels } from '../FactPanels.jsx';
-import { CancelEntry, SetResult } from './entrantCommands.jsx';
+import { CancelEntry, CorrectName, SetResult } from './entrantCommands.jsx';
 import { EntrantVerdict } from './EntrantVerdict.jsx';
 
 const CANCELLED_BY = {
@@ -102,6 +102,7 @@ export default function EntrantPage() {
         entrant && (
           <>
             {entrant.canCancel && <CancelEntry entrant={entrant} />}
+            {holdsBib(entrant) && <CorrectName entrant={entrant} />}
             {holdsBib(entrant) && event?.kind === 'race' && (
               <SetResult
                 entrant={entrant}

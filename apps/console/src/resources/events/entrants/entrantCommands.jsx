@@ -32,13 +32,37 @@ export function CancelEntry({ entrant }) {
   );
 }
 
+export const CorrectName = ({ entrant }) => (
+  <Command
+    endpoint="renameEntrant"
+    input={{ id: entrant.id }}
+    defaults={{ runnerName: entrant.runnerName }}
+    label="Correct name"
+    action="Save"
+    button={SIDE_BUTTON}
+    done="Name saved"
+  >
+    <TextInput
+      source="runnerName"
+      label="Name"
+      autoFocus
+      helperText="For the start list, the results and the certificate."
+    />
+  </Command>
+);
+
 function FinishingTime() {
   const [status, allowSlow] = useWatch({ name: ['status', 'allowSlow'] });
   const isDoubted = Boolean(useFormState({ name: 'time' }).errors.time);
   return (
     status === 'finished' && (
       <>
-        <TextInput source="time" label="Time" autoComplete="off" helperText="Such as 45:28 or 2:24:31." />
+        <TextInput
+          source="time"
+          label="Time"
+          autoComplete="off"
+          helperText="Such as 45:28 or 2:24:31. A fraction goes up to the next second."
+        />
         {(isDoubted || allowSlow) && (
           <BooleanInput source="allowSlow" label="Allow slow times" helperText={false} />
         )}

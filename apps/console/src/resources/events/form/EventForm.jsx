@@ -3,12 +3,13 @@ import { Alert, Button, Stack, Typography } from '@mui/material';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { Form, useNotify } from 'react-admin';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Link, Navigate } from 'react-router-dom';
-import { colors, describeError, LeaveGuard, NoAnswer, Row } from '../../../kit/index.js';
+import { asLabel, colors, describeError, LeaveGuard, NoAnswer, Row } from '../../../kit/index.js';
+import { isStaleSave } from '../../../kit/staleSaves.jsx';
 import { useCommand } from '../../../kit/useCommand.js';
 import { CategoriesSection } from './CategoriesSection.jsx';
-import { changesBetween, EventFormSchema, patchOf } from './formValues.js';
+import { basisOf, changesBetween, EventFormSchema, fieldsOf, patchOf, valuesOf } from './formValues.js';
 import {
   AboutSection,
   DatesSection,
@@ -36,14 +37,39 @@ const barStyle = {
   borderColor: 'divider',
 };
 
-function SaveBar({ saved, unsaved, command, label, backTo }) {
+/** Saving again would undo the other person's work, so the only way on is through their version. */
+function TheirChanges({ current, onTake }) {
+  const { getValues, reset } = useFormContext();
+  const parts = Object.keys(current).map((name) => asLabel(name.replace(/(At|Url)$/, '')));
+  return (
+    <Alert severity="warning">
+      Not saved. Someone else has also changed: {parts.join(', ')}. Load their version of that and make your
+      change again. The rest of what you typed stays.
+      <Button
+        size="small"
+        sx={{ display: 'flex', mt: 1 }}
+        onClick={() => reset({ ...getValues(), ...onTake(current) })}
+      >
+        Load their version
+      </Button>
+    </Alert>
+  );
+}
+
+function Problem({ command: { isInDoubt, error }, onTakeTheirs }) {
+  if (isInDoubt) return <NoAnswer />;
+  if (isStaleSave(error)) return <TheirChanges current={error.details.current} onTake={onTakeTheirs} />;
+  return error && !error.fields && <Alert severity="error">Not saved. {describeError(error)}</Alert>;
+}
+
+function SaveBar({ saved, opened, unsaved, command, label, backTo, onTakeTheirs }) {
   const changes = changesBetween(saved, useWatch());
   const { errors, submitCount } = useFormState();
   const isBusy = useIsMutating() > 0;
   const bar = useRef(null);
   const hasErrors = !isEmpty(errors);
 
-  useEffect(() => unsaved.write(changes));
+  useEffect(() => unsaved.write(changes, opened && fieldsOf(opened, Object.keys(changes))));
   useEffect(() => {
     const firstWrong = bar.current.closest('form').querySelector('[aria-invalid="true"]');
     firstWrong?.focus({ preventScroll: true });
@@ -53,10 +79,7 @@ function SaveBar({ saved, unsaved, command, label, backTo }) {
   return (
     <Stack ref={bar} gap={1} sx={barStyle}>
       {hasErrors && <Alert severity="error">Not saved. Correct the fields marked in red.</Alert>}
-      {command.isInDoubt && <NoAnswer />}
-      {command.isError && !command.isInDoubt && !command.error.fields && (
-        <Alert severity="error">Not saved. {describeError(command.error)}</Alert>
-      )}
+      <Problem command={command} onTakeTheirs={onTakeTheirs} />
       <Row sx={{ justifyContent: 'end' }}>
         <Typography
           variant="body2"
@@ -85,7 +108,10 @@ function SaveBar({ saved, unsaved, command, label, backTo }) {
  */
 export function EventForm({ name, event, values }) {
   const unsaved = unsavedChanges(name);
-  const [{ saved, restored }] = useState(() => ({ saved: values, restored: unsaved.read() }));
+  const [restored] = useState(unsaved.read);
+  const [defaultValues] = useState({ ...values, ...restored });
+  const [saved, setSaved] = useState(values);
+  const [opened, setOpened] = useState(() => event && { ...event, ...unsaved.readBasis() });
   const command = useCommand(event ? 'updateEvent' : 'createEvent', event && { id: event.id });
   const notify = useNotify();
   const [savedId, setSavedId] = useState(null);
@@ -94,9 +120,23 @@ export function EventForm({ name, event, values }) {
     if (savedId) unsaved.clear();
   });
 
+  function takeTheirs(current) {
+    const merged = { ...opened, ...current };
+    const theirs = fieldsOf(valuesOf(merged), Object.keys(current));
+    setOpened(merged);
+    setSaved({ ...saved, ...theirs });
+    command.reset();
+    return theirs;
+  }
+
+  function editOf(input) {
+    const patch = patchOf(unsaved.read(), input);
+    return { ...patch, basedOn: basisOf(opened, Object.keys(patch)) };
+  }
+
   async function save(input) {
     try {
-      const { id } = await command.mutateAsync(event ? patchOf(unsaved.read(), input) : input);
+      const { id } = await command.mutateAsync(event ? editOf(input) : input);
       notify(event ? 'Changes saved' : 'Draft saved', { type: 'success' });
       setSavedId(id);
     } catch (error) {
@@ -107,7 +147,7 @@ export function EventForm({ name, event, values }) {
   if (savedId) return <Navigate to={`/events/${savedId}`} replace />;
   return (
     <Form
-      defaultValues={{ ...saved, ...restored }}
+      defaultValues={defaultValues}
       resolver={command.unanswered ? undefined : resolver}
       onSubmit={save}
       shouldFocusError={false}
@@ -130,6 +170,8 @@ export function EventForm({ name, event, values }) {
         </Stack>
         <SaveBar
           saved={saved}
+          opened={opened}
+          onTakeTheirs={takeTheirs}
           unsaved={unsaved}
           command={command}
           label={event ? 'Save changes' : 'Save draft'}

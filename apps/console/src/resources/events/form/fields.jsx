@@ -1,4 +1,4 @@
-import { zoneOfCity } from '@bus-ticket-running/rules';
+import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { InputAdornment, Typography } from '@mui/material';
 import { TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
@@ -24,7 +24,11 @@ export const SideBySide = ({ minWidth = 300, ...props }) => (
   <Columns minWidth={minWidth} sx={{ rowGap: 0, alignItems: 'start' }} {...props} />
 );
 
-export const useZone = () => zoneOfCity(useWatch({ name: 'city' }));
+export function useZone() {
+  const [city, timeZone] = useWatch({ name: ['city', 'timeZone'] });
+  return zoneOfPlace({ city, timeZone });
+}
+
 export const TimeInput = (props) => <VenueTimeInput zone={useZone()} {...props} />;
 
 /** A number kept as typed text; the form's schema reads it. */

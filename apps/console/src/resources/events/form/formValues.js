@@ -1,5 +1,5 @@
 import { CategoryInput, EventInput } from '@bus-ticket-running/contract';
-import { EVENT_TIMES, parseIdr, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
+import { EVENT_TIMES, parseWholeNumber, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { count } from '../../../kit/index.js';
 
@@ -11,8 +11,7 @@ const DISTANCE_PROBLEM = 'Enter kilometres, such as 10 or 21.1.';
 const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 const asText = (number) => (number === null ? null : String(number));
 
-/** Whole numbers are written like amounts: `10.000` is ten thousand, never ten. */
-const readWhole = (text) => parseIdr(text) ?? NaN;
+const readWhole = (text) => parseWholeNumber(text) ?? NaN;
 const readDecimal = (text) => (/^\s*-?\d+([.,]\d+)?\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN);
 const readKm = (text) => Math.round(readDecimal(text) * 1000);
 const typed = (read, schema) => z.preprocess((text) => (text ? read(text) : null), schema);
@@ -30,7 +29,7 @@ export const EventFormSchema = EventInput.extend({
   ...typedFields(readWhole, EventInput, ['offerHours', 'refundPercent', 'minAge']),
   ...typedFields(readDecimal, EventInput, ['venueLat', 'venueLng']),
   categories: z.array(CategoryForm),
-});
+}).transform((input) => ({ ...input, timeZone: zoneOfPlace(input).name }));
 
 export const BLANK_CATEGORY = each(Object.keys(CategoryInput.shape), () => null);
 
@@ -38,6 +37,7 @@ export const BLANK_EVENT = {
   ...each(FIELDS, () => null),
   kind: 'race',
   city: 'jogja',
+  timeZone: 'WIB',
   categories: [BLANK_CATEGORY],
   offerHours: '24',
   refundPercent: '100',
@@ -83,9 +83,17 @@ export function changesBetween(before, after) {
 /** Only what was edited is sent, so that a colleague's change to another field is not undone. */
 export function patchOf(changes, input) {
   const names = Object.keys(changes);
-  // In another city the same clock times are other instants.
-  if ('city' in changes) names.push(...EVENT_TIMES, 'categories');
+  // In another zone the same clock times are other instants.
+  if ('city' in changes || 'timeZone' in changes) names.push('timeZone', ...EVENT_TIMES, 'categories');
   // An empty refund deadline follows the close of registration.
   if ('registrationClosesAt' in changes && !input.refundUntil) names.push('refundUntil');
   return each(names, (name) => input[name]);
+}
+
+export const fieldsOf = (record, names) => each(names, (name) => record[name]);
+
+/** What a save of these fields relies on: their values when the form was opened, and the clock of its times. */
+export function basisOf(event, names) {
+  const categories = event.categories.map((category) => fieldsOf(category, Object.keys(BLANK_CATEGORY)));
+  return fieldsOf({ ...event, categories }, ['city', 'timeZone', ...names]);
 }

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { BooleanInput, CheckboxGroupInput, SelectInput, TextInput } from 'react-admin';
 import { useWholeList } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
-import { ChoiceInput, CITY_NAMES, CoverInput, toChoices } from '../../../kit/index.js';
+import { ChoiceInput, CITY_NAMES, CoverInput, TimeZoneInput, toChoices } from '../../../kit/index.js';
 import { DETAIL_NAMES, KIND_NAMES } from '../eventWording.jsx';
 import { AmountInput, FormSection, SideBySide, TimeInput, useZone } from './fields.jsx';
 
@@ -80,9 +80,10 @@ export const VenueSection = ({ event }) => (
       source="city"
       label="City"
       choices={CITY_NAMES}
-      helperText="It sets the clock: WITA in Bali, otherwise WIB."
+      helperText="It sets the clock: WITA in Bali and WIB in Jogja."
       {...fixedByEntries(event)}
     />
+    <TimeZoneInput />
     <TextInput source="venueName" label="Venue name" helperText="Optional." />
     <SideBySide>
       <LatitudeInput />
@@ -98,7 +99,7 @@ export const VenueSection = ({ event }) => (
 
 export function DatesSection({ event }) {
   const moving = event?.hasEntries
-    ? ' Entrants are told if the start changes; to move the whole event, use Postpone.'
+    ? ' Entrants are told if their start changes; to move the whole event, use Postpone.'
     : '';
   return (
     <FormSection
@@ -197,7 +198,7 @@ export const PackSection = () => (
     <BooleanInput
       source="freeRides"
       label="Free bus rides with the BIB"
-      helperText="Confirmed runners get a day ticket for each collection day and race day, once refunds have closed. Bali and Jogja only."
+      helperText="Confirmed runners get a day ticket for each collection day and race day. Rides taken come off a refund. Bali and Jogja only."
     />
   </FormSection>
 );

@@ -1,4 +1,4 @@
-import { refundsCloseAt } from '@bus-ticket-running/rules';
+import { freeRidesIssuedAt, toIso } from '@bus-ticket-running/rules';
 import { Box, Stack, Typography } from '@mui/material';
 import {
   CITY_NAMES,
@@ -39,7 +39,8 @@ const schedule = (event) => ({
 
 function describeFreeRides(event) {
   if (!event.freeRides) return 'None';
-  const issued = refundsCloseAt(event) === 0 ? 'on confirmation' : 'when refunds close';
+  const issuedAt = freeRidesIssuedAt(event);
+  const issued = issuedAt === 0 ? 'on confirmation' : `from ${atVenue(toIso(issuedAt), event)}`;
   return (
     <Noted note={`In ${CITY_NAMES[event.city]}, issued ${issued}`}>
       {event.freeRideDates.map((date) => (

@@ -64,7 +64,7 @@ export function LeaderboardTab({ event }) {
       </Row>
       {category.finishers > 0 && (
         <ExportRunners event={event} categoryCode={category.code} sheet="results">
-          Everyone in {category.code}, with their rank and details, for prize-giving.
+          Everyone in {category.code}, with their time and rank, for prize-giving.
         </ExportRunners>
       )}
       <PagedTable

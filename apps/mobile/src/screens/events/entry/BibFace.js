@@ -46,7 +46,7 @@ export default function BibFace({ entry }) {
         </Text>
       </View>
       <Text variant="heading" tone="onAccent" centered>
-        {entry.bibName ?? me.displayName}
+        {entry.bibName ?? entry.runnerName ?? me.displayName}
       </Text>
       <Text variant="caption" tone="onAccentSoft" centered style={styles.clearOfHoles}>
         {wordCategory(entry, format)} · {format.date(startOfEntry(entry), zoneOfPlace(entry.event))}

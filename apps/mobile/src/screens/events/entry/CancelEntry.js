@@ -26,6 +26,9 @@ export default function CancelEntry({ entry }) {
       facts: isPaid
         ? [
             { label: t('events.cancel.paid'), value: format.idr(entry.feeIdr) },
+            ...(entry.freeRidesIdr > 0
+              ? [{ label: t('events.cancel.rides'), value: `−${format.idr(entry.freeRidesIdr)}` }]
+              : []),
             { label: t('events.cancel.refund'), value: format.idr(entry.refundIdr), total: true },
           ]
         : undefined,

@@ -14,6 +14,7 @@ export default function EntryDetails({ entry }) {
   const format = useFormat();
   const navigation = useNavigation();
   const facts = {
+    runnerName: entry.runnerName,
     categoryCode: wordCategory(entry, format),
     fee: wordFee(entry.feeIdr, t, format),
     shirtSize: entry.shirtSize,

@@ -20,7 +20,7 @@ import PackCard from '../PackCard';
 import BibCard from './BibCard';
 import CancelEntry from './CancelEntry';
 import EntryDetails from './EntryDetails';
-import { startOfEntry } from './entryWords';
+import { startOfEntry, wordRefund } from './entryWords';
 import FreeRides from './FreeRides';
 import ResultCard from './ResultCard';
 import RunsCard from './RunsCard';
@@ -97,7 +97,7 @@ function CancelledNotice({ entry }) {
   const format = useFormat();
   const lines = [
     entry.cancelReason !== 'event_cancelled' && t(`events.entry.cancelledBy.${entry.cancelReason}`),
-    entry.refundedIdr > 0 && t('events.entry.refunded', { refund: format.idr(entry.refundedIdr) }),
+    wordRefund(entry, t, format),
   ];
   return <Notice message={lines.filter(Boolean).join(' ')} />;
 }

@@ -9,7 +9,8 @@ import { sharePdf } from '../../../services/documents';
 export default function PdfButton({ entry, page, name, orientation, ...button }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { displayName } = useMe();
+  const me = useMe();
+  const displayName = entry.runnerName ?? me.displayName;
   const isDemo = useRead('getHealth').data?.mode === 'demo';
   const issuer = [t('common.appName'), isDemo && t('common.demo')].filter(Boolean).join(' · ');
 

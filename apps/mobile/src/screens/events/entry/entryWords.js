@@ -7,6 +7,13 @@ export const startOfEntry = (entry) => entry.category.startsAt ?? entry.event.st
 export const wordCategory = ({ category }, format) =>
   [category.name, format.distance(category.distanceM)].filter(Boolean).join(' · ');
 
+/** What came back of a cancelled entry's fee, if one was paid. */
+export function wordRefund({ confirmedAt, feeIdr, refundedIdr }, t, format) {
+  if (!confirmedAt || feeIdr === 0) return null;
+  const outcome = refundedIdr === feeIdr ? 'refunded' : refundedIdr > 0 ? 'partlyRefunded' : 'notRefunded';
+  return t(`events.entry.${outcome}`, { refund: format.idr(refundedIdr), fee: format.idr(feeIdr) });
+}
+
 /** An entry's time, or its distance in a challenge, as { label, value }. */
 export function mainResultOf({ event, resultSec, resultSource, phoneResult }, t, format) {
   if (event.kind === 'challenge') {

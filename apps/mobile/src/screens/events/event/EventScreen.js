@@ -48,12 +48,13 @@ function EventDetail({ query }) {
   const now = useNow();
   const event = query.data;
   const [chosen, choose] = useChosenCategory(event);
+  const hasFees = event.categories.some((category) => category.feeIdr > 0);
   const isAhead = event.status === 'upcoming' || event.status === 'under_way';
 
   return (
     <Screen title={t(`events.kinds.${event.kind}`)} footer={<EventAction event={event} category={chosen} />}>
       <AgeNote query={query} />
-      <ChangeNotice event={event} />
+      <ChangeNotice event={event} more={hasFees && t('events.detail.entrantsRefunded')} />
       {event.myWaiting && <WaitingNotice event={event} waiting={event.myWaiting} />}
       <EventSummary event={event} category={chosen} />
       <Section title={t('events.detail.categories')}>
@@ -78,7 +79,7 @@ function EventDetail({ query }) {
       )}
       {isAhead && <GettingThere event={event} />}
       {isAhead && <PackCard event={event} />}
-      {isAhead && event.categories.some((category) => category.feeIdr > 0) && (
+      {isAhead && hasFees && (
         <Card label={t('events.refunds.title')}>
           <Text>{wordRefundTerms(event, now, t, format)}</Text>
           <Text variant="caption" tone="soft">

@@ -58,9 +58,11 @@ export default function RankRow({ entry, kind, distanceM, isOwn }) {
         </View>
       )}
       {isOwn ? (
-        <Text variant="tag" tone="accent" centered maxFontSizeMultiplier={1} style={styles.you}>
+        <Text variant="tag" tone="accent" centered maxFontSizeMultiplier={1} style={styles.buttonRoom}>
           {t('events.board.you')}
         </Text>
+      ) : !entry.canFollow ? (
+        <View style={styles.buttonRoom} />
       ) : (
         <FollowButton
           size="icon"
@@ -95,5 +97,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingHorizontal: 8 },
   result: { alignItems: 'flex-end', paddingRight: 2 },
   figure: { fontVariant: ['tabular-nums'] },
-  you: { width: TOUCH_TARGET },
+  buttonRoom: { width: TOUCH_TARGET },
 });

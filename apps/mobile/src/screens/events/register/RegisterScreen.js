@@ -47,6 +47,7 @@ function RegisterForm({ query, ...start }) {
   const { form, category, isBlocked, busy, problem, submit } = useRegistering(event, start);
   const { control } = form;
   const cannotPay = !useCheckout().isOffered && category.feeIdr > 0;
+  const waitedCode = event.myWaiting?.categoryCode ?? category.code;
   const label = (each) =>
     `${nameOfCategory(each)} · ${each.whyNotRegister === 'full' ? t('refusals.full') : wordFee(each.feeIdr, t, format)}`;
 
@@ -90,6 +91,9 @@ function RegisterForm({ query, ...start }) {
         name="categoryCode"
         label={t('events.details.categoryCode')}
         options={event.categories.map((each) => ({ value: each.code, label: label(each) }))}
+      />
+      <Notice
+        message={waitedCode !== category.code && t('events.register.leavesLine', { category: waitedCode })}
       />
       <RunnerFields event={event} control={control} />
       {event.waiverText && (

@@ -12,6 +12,7 @@ const BIB_NAME_LENGTH = 16;
 export const detailsFor = (event, known) =>
   Object.fromEntries(
     [
+      'runnerName',
       'shirtSize',
       ...EXTRA_DETAILS.filter((name) => event.asks.includes(name)),
       'emergencyName',
@@ -26,6 +27,7 @@ export default function RunnerFields({ event, control }) {
 
   return (
     <>
+      <TextField {...field('runnerName')} autoCapitalize="words" autoCorrect={false} />
       <ChoiceField
         {...field('shirtSize')}
         layout="fill"

@@ -8,6 +8,7 @@ import { ask } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useMe } from '../../../hooks/useMe';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { serverClock } from '../../../services/serverClock';
 import { nameOfCategory, wordRefundTerms } from '../eventWords';
@@ -18,11 +19,12 @@ export function useRegistering(event, { askedCode, remembered }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { displayName } = useMe();
   const categoryOf = (code) =>
     event.categories.find((category) => category.code === code) ?? event.categories[0];
   const form = useSchemaForm(registrationFormOf(event), {
     categoryCode: categoryOf(askedCode).code,
-    ...detailsFor(event, remembered),
+    ...detailsFor(event, { ...remembered, runnerName: remembered?.runnerName ?? displayName }),
     waiverAccepted: false,
   });
   const category = categoryOf(useWatch({ control: form.control, name: 'categoryCode' }));

@@ -14,6 +14,7 @@ import {
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
+import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { requireMediaName } from '../../media/index.js';
 import { entries, hasGoodBib, isLive } from '../entries.js';
 import { lockOwnEvent } from '../events.js';
@@ -191,8 +192,11 @@ export async function changeEvent(work, before, changes, postponement) {
   return getOwnEvent(work, event);
 }
 
-export const updateEvent = async (work, { id, ...changes }) =>
-  changeEvent(work, await lockOwnEvent(work, id), changes);
+export async function updateEvent(work, { id, ...changes }) {
+  const event = await lockOwnEvent(work, id);
+  await refuseStaleSave(work, () => getOwnEvent(work, event));
+  return changeEvent(work, event, changes);
+}
 
 export async function deleteEvent(work, { id }) {
   const event = await lockOwnEvent(work, id);

@@ -1,6 +1,6 @@
 import { readBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { hasWords, isAnyOf, isNamedLike, pageQuery } from '../../../platform/database/index.js';
+import { isAnyOf, isNamedLike, pageQuery } from '../../../platform/database/index.js';
 
 const PHONE_DIGITS_TO_SEARCH = 7;
 const READ_BEFORE_ASKING_INDEXES = 500;
@@ -28,7 +28,7 @@ async function hasName(entrants, event, search, { limit, cursor }) {
   // "offset 0" keeps the event out of the plans, which would read all of its entrants after all.
   return sql`registrations.id = any(array(
     select id from (
-      select id, event_id from registrations where event_id = ${event.id} and ${isRunner}
+      select id, event_id from registrations where ${isRunner}
       union all select id, event_id from registrations where ${isOnBib} offset 0
     ) named where event_id = ${event.id}))`;
 }
@@ -39,7 +39,7 @@ export async function matchEntrants(entrants, event, search, page) {
   if (/^\d+$/.test(digits) && digits.length >= PHONE_DIGITS_TO_SEARCH) {
     return sql`strpos(phone, ${digits.replace(/^0+/, '')}) > 0`;
   }
-  if (search.includes('@')) return hasWords(['email'], search);
+  if (search.includes('@')) return sql`strpos(email, ${search.toLowerCase()}) > 0`;
   const bib = readBib(search, event.categories);
   if (!bib) return hasName(entrants, event, search, page);
   const categoryIds = (bib.category ? [bib.category] : event.categories).map(({ id }) => id);

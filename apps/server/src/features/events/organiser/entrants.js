@@ -2,6 +2,7 @@ import { whyNotCheckIn } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { Refusal } from '../../../platform/refusal.js';
+import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { notify } from '../../inbox/index.js';
 import {
   changeEntries,
@@ -78,6 +79,7 @@ export async function lockEntrant(work, id, isAllowed) {
 
 export async function renameEntrant(work, { id, runnerName }) {
   const entry = await lockEntrant(work, id);
+  await refuseStaleSave(work, () => presentEntrant(entry));
   const account = work.db.selectFrom('users').select('deletedAt').where('id', '=', entry.userId);
   if ((await account.executeTakeFirst()).deletedAt) throw new Refusal('runner_deleted');
   await changeEntries(work, [entry], () => ({ runnerName }));

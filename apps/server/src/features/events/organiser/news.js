@@ -2,6 +2,7 @@ import { readVenueTime, toIso, zoneOfPlace } from '@bus-ticket-running/rules';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
+import { refuseStaleSave } from '../../../platform/staleSaves.js';
 import { lockOwnEvent } from '../events.js';
 import { queueTask } from '../tasks.js';
 import { closeWaitingList } from '../waitingList.js';
@@ -36,6 +37,7 @@ export async function announce(work, { id, title, message }) {
 
 export async function postponeEvent(work, { id, startsAt, message, registrationClosesAt, fullRefundUntil }) {
   const event = await lockEventToCome(work, id);
+  await refuseStaleSave(work, () => getOwnEvent(work, event));
   const newStart = Date.parse(readVenueTime(startsAt, zoneOfPlace(event)));
   const delayMs = newStart - Date.parse(event.startsAt);
   if (delayMs <= 0 || newStart <= work.now) throw invalidField('startsAt', 'not_later');
