@@ -13,7 +13,9 @@ const coversRace = (run, distanceM) => run.distanceM >= distanceM * (1 - RACE_SH
 export function raceTimeSec(path, distanceM) {
   const setOffAt = path[path.findIndex((point) => point.atM > 0) - 1].t;
   const coveredM = Math.min(distanceM, path.at(-1).atM);
-  return Math.round((((valueAt(path, 't', coveredM) - setOffAt) / SECOND_MS) * distanceM) / coveredM);
+  const seconds = (((valueAt(path, 't', coveredM) - setOffAt) / SECOND_MS) * distanceM) / coveredM;
+  // Up to the next second, like an official time, from tenths, so that an error in the last digit costs none.
+  return Math.ceil(roundTo(seconds, 1));
 }
 
 /** The seconds of a path's fastest whole kilometre, if it is too fast to believe unseen; else null. */
