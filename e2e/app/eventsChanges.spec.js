@@ -8,10 +8,9 @@ test('an entry refunded in part says so after its event is cancelled too', async
   const entry = await rider.cancelRegistration(await enterRace(server, rider, event));
   await (await server.admin()).cancelEvent({ id: event.id, message: 'Flooded course' });
   await openApp(page, rider, `my-events/${entry.id}`);
-  await expect(shown(page, 'This event has been cancelled.')).toBeVisible();
+  await expect(shown(page, 'Flooded course')).toBeVisible();
   await expect(page.getByText(/in full|whole fee/)).toHaveCount(0);
   await expect(shown(page, /Of your Rp150,000 fee, Rp120,000 is refunded/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/events/s1.png' });
 });
 
 test("changes to a race in Lombok reach the inbox on the venue's clock", async ({ page, server }) => {
@@ -41,7 +40,6 @@ test("changes to a race in Lombok reach the inbox on the venue's clock", async (
   ).toBeVisible();
   await expect(button(page, /It is at Sample Beach/)).toBeVisible();
   await expect(button(page, /Collect from 19 Mar 2059, 09:00 WITA/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/events/s2.png' });
 });
 
 test('a declined payment for an offered place can be tried again, under the name typed', async ({
@@ -58,7 +56,6 @@ test('a declined payment for an offered place can be tried again, under the name
   await button(page, 'Take the place').click();
   await choice(page, '10K · Rp150,000').click();
   await expect(shown(page, /you leave the waiting list for 5K/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/events/s3.png' });
   await choice(page, '5K · Rp150,000').click();
   await field(page, 'Name in the results').fill('Sample Ayu Lestari');
   await fillDetails(page);

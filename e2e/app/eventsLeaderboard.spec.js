@@ -64,5 +64,4 @@ test('someone who blocked the viewer keeps their rank, with no name and no butto
   await expect(rows(page).first()).toContainText(/^1Runner10K-0001/);
   await expect(rows(page).first().getByRole('button')).toHaveCount(0);
   await expect(button(rows(page).nth(1), 'Follow Sample Named')).toBeVisible();
-  await page.screenshot({ path: '/tmp/events/s4.png' });
 });

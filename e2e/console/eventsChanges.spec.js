@@ -16,7 +16,6 @@ test("an older form, even reloaded, cannot undo a colleague's fee or category", 
   await press(page, 'Save changes');
   await expect(page.getByText('Someone else has also changed: Categories.')).toBeVisible();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/events/s5.png' });
 
   await press(page, 'Load their version');
   await expect(field(figure(page, 'Category 2'), 'Code')).toHaveValue('HM');
@@ -35,7 +34,6 @@ test('a race moved to Lombok keeps its clock times, in WITA', async ({ page, ser
   await field(page, 'Elsewhere').check();
   await field(page, 'WITA').check();
   await expect(field(page, 'Starts (WITA)')).toHaveValue('2059-03-20T09:00');
-  await page.screenshot({ path: '/tmp/events/s6.png' });
   await press(page, 'Save changes');
   await expect(region(page, 'Schedule')).toContainText('20 Mar 2059, 09:00 WITA');
   expect((await organiser.getOwnEvent(event)).startsAt).toBe('2059-03-20T01:00:00.000Z');
@@ -45,8 +43,6 @@ test("an organiser corrects an entrant's name", async ({ page, server }) => {
   const { event, visit } = await organise(server);
   await enterAs(server, event, 'Sample Ayo');
   await visit(page, 'entrants');
-  await expect(page.getByRole('link', { name: 'Sample Ayo' })).toBeVisible(); // /tmp/events
-  await page.screenshot({ path: '/tmp/events/s7.png' });
   await page.getByRole('link', { name: 'Sample Ayo' }).click();
   await press(page, 'Correct name');
   await field(dialog(page), 'Name').fill('Sample Ayu');

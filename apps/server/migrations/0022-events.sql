@@ -2,6 +2,12 @@ alter table events add column time_zone text check (time_zone in ('WIB', 'WITA',
 update events set time_zone = case city when 'bali' then 'WITA' else 'WIB' end;
 alter table events alter column time_zone set not null;
 
+-- Free tickets that were waiting for refunds to close fall due a day before the first of them instead.
+update event_tasks set due_at = least(due_at, first_day - interval '24 hours')
+from events, date_trunc('day', least(pack_from, starts_at),
+  case time_zone when 'WITA' then 'Etc/GMT-8' else 'Etc/GMT-7' end) as first_day
+where events.id = event_id and event_tasks.kind = 'rides';
+
 alter table registrations
   add column runner_name text,
   -- An official time as it was given, fraction included. It orders those who share a result_sec.

@@ -160,7 +160,7 @@ const WholeEntry = Entry.extend({
 });
 
 export const Registration = WholeEntry.extend({
-  event: EventHeading.extend({ ...Pack, officiallyTimed: z.boolean() }),
+  event: EventHeading.extend({ ...Pack, officiallyTimed: z.boolean(), cancelMessage: Text }),
   category: Category.pick({ name: true, distanceM: true, startsAt: true, finishers: true }),
   holdUntil: Instant.nullable().describe('While pending: pay `paymentId` by then'),
   qrToken: Text.describe("The text of the BIB's QR; null unless the BIB is good"),
