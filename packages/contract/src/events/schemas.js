@@ -4,6 +4,8 @@ import { City, TimeZone } from '../account/schemas.js';
 import { Id, Instant, NetworkCode } from '../common.js';
 import { EventKind, EXTRA_DETAILS, ShirtSize } from './inputs.js';
 
+// An answer kept under an idempotency key may be an earlier release's, so a field added since is optional.
+
 const Text = z.string().nullable();
 const WhyNot = z.string().nullable().describe('A refusal code');
 
@@ -32,7 +34,7 @@ export const EventHeading = z.object({
   name: z.string(),
   kind: EventKind,
   city: City,
-  timeZone: TimeZone,
+  timeZone: TimeZone.optional(),
   status: EventStatus,
   startsAt: Instant,
   endsAt: Instant,
@@ -117,7 +119,7 @@ export const NearbyStops = z.object({
 
 /** Those that the event does not ask for are null. */
 export const StoredDetails = z.object({
-  runnerName: Text,
+  runnerName: Text.optional(),
   shirtSize: ShirtSize,
   emergencyName: z.string(),
   emergencyPhone: z.string(),
@@ -132,7 +134,7 @@ const Entry = z.object({
   eventId: Id,
   categoryCode: z.string(),
   status: RegistrationStatus,
-  runnerName: Text.describe("The entry's own; renaming a profile leaves it"),
+  runnerName: Text.optional().describe("The entry's own; renaming a profile leaves it"),
   bib: Text.describe('A cancelled entry keeps its number, which nobody else gets'),
   packCollectedAt: Instant.nullable(),
   packCollectedBy: Text.describe("The proxy's name, if it was not the runner"),
@@ -160,7 +162,7 @@ const WholeEntry = Entry.extend({
 });
 
 export const Registration = WholeEntry.extend({
-  event: EventHeading.extend({ ...Pack, officiallyTimed: z.boolean(), cancelMessage: Text }),
+  event: EventHeading.extend({ ...Pack, officiallyTimed: z.boolean(), cancelMessage: Text.optional() }),
   category: Category.pick({ name: true, distanceM: true, startsAt: true, finishers: true }),
   holdUntil: Instant.nullable().describe('While pending: pay `paymentId` by then'),
   qrToken: Text.describe("The text of the BIB's QR; null unless the BIB is good"),
@@ -172,14 +174,17 @@ export const Registration = WholeEntry.extend({
   canCancel: z.boolean(),
   whyNotCancel: WhyNot,
   refundIdr: z.int().describe('What cancelling now gives back'),
-  freeRidesIdr: z.int().describe('The fares of free rides taken, which are already off `refundIdr`'),
+  freeRidesIdr: z
+    .int()
+    .optional()
+    .describe('The fares of free rides taken, which are already off `refundIdr`'),
 });
 
 /** What a desk needs, with none of the runner's private details. */
 export const DeskEntry = Entry.extend({
   eventName: z.string(),
   city: City,
-  timeZone: TimeZone,
+  timeZone: TimeZone.optional(),
   bibName: Text,
   shirtSize: ShirtSize,
   whyNotPack: WhyNot,

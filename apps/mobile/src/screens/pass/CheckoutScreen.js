@@ -73,7 +73,11 @@ function Pending({ query, now }) {
   async function giveUp() {
     const agreed = await ask({
       title: t('pass.checkout.giveUpTitle'),
-      message: t(purposeOf(payment).holdsPlace ? 'pass.checkout.giveUpPlace' : 'pass.checkout.giveUpMessage'),
+      message: t(
+        purposeOf(payment).holdsPlace?.(payment)
+          ? 'pass.checkout.giveUpPlace'
+          : 'pass.checkout.giveUpMessage',
+      ),
       confirmLabel: t('pass.checkout.giveUpConfirm'),
       cancelLabel: t('pass.checkout.keepPaying'),
       destructive: true,

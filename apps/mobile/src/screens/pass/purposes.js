@@ -2,7 +2,7 @@
  * What the one checkout needs to know of each purpose. An area that takes payments adds its line.
  *
  * - `words`: the wording's key that holds `name`, `paidTitle`, `paidMessage` and, with `paidTarget`, `paidAction`
- * - `holdsPlace`: giving up the payment frees a place for someone else
+ * - `holdsPlace(payment)`: giving up the payment frees a place for someone else
  * - `paidTarget(payment)`, `retryTarget(payment)`: the arguments of `navigate` once it is paid, or to start over.
  *   Without one, the checkout closes to the screen that led to it.
  */
@@ -24,16 +24,17 @@ const PURPOSES = {
   attraction: {
     icon: 'compass-outline',
     words: 'explore.purpose',
-    holdsPlace: true,
+    holdsPlace: () => true,
     paidTarget: ({ refId }) => ['MyTickets', { bookingId: refId }],
     retryTarget: ({ terms }) => terms && ['BookVisit', terms],
   },
   event: {
     icon: 'ribbon-outline',
     words: 'events.purpose',
-    holdsPlace: true,
+    holdsPlace: ({ terms }) => !terms?.usesOffer,
     paidTarget: ({ refId }) => ['Entry', { registrationId: refId }],
-    retryTarget: ({ terms }) => terms && ['Register', terms],
+    retryTarget: ({ terms }) =>
+      terms && ['Register', { eventId: terms.eventId, categoryCode: terms.categoryCode }],
   },
 };
 

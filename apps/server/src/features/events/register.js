@@ -83,13 +83,13 @@ function decide(request, event, standingOf, now) {
 }
 
 async function askForFees(work, decisions) {
-  const orders = decisions.map(({ entry: { id, userId, event, category, feeIdr }, waiting }) => ({
+  const orders = decisions.map(({ entry: { id, userId, event, category, feeIdr }, waiting, usesOffer }) => ({
     userId,
     purpose: 'event',
     description: `${event.name} · ${category.code}`,
     amountIdr: feeIdr,
     refId: id,
-    terms: { eventId: event.id, categoryCode: category.code, wasWaiting: Boolean(waiting) },
+    terms: { eventId: event.id, categoryCode: category.code, usesOffer, wasWaiting: Boolean(waiting) },
   }));
   (await startPayments(work, orders)).forEach((payment, index) => {
     decisions[index].payment = payment;
