@@ -1,5 +1,5 @@
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { dirname, join } = require('node:path');
 const subsetFont = require('subset-font');
 
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
@@ -15,10 +15,10 @@ function quotedWords() {
 }
 
 /**
- * Writes `Ionicons.ttf` and `Ionicons.json` into `folder`, with only the icons whose names stand in quotes
+ * Writes an icon set to `file`, with its font beside it. It has only the Ionicons whose names stand in quotes
  * in our code, each filled and in outline.
  */
-module.exports = async function cutIcons(folder) {
+module.exports = async function cutIcons(file) {
   const filled = (name) => name.replace(/-outline$/, '');
   const named = new Set(quotedWords().map(filled));
   const icons = Object.entries(require(`${IONICONS}/glyphmaps/Ionicons.json`)).filter(([name]) =>
@@ -27,7 +27,14 @@ module.exports = async function cutIcons(folder) {
   const font = readFileSync(require.resolve(`${IONICONS}/Fonts/Ionicons.ttf`));
   const characters = String.fromCodePoint(...icons.map(([, codePoint]) => codePoint));
 
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(join(folder, 'Ionicons.json'), JSON.stringify(Object.fromEntries(icons)));
-  writeFileSync(join(folder, 'Ionicons.ttf'), await subsetFont(font, characters));
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(join(dirname(file), 'Ionicons.ttf'), await subsetFont(font, characters));
+  writeFileSync(
+    file,
+    `import createIconSet from '@expo/vector-icons/createIconSet';
+import font from './Ionicons.ttf';
+
+export default createIconSet(${JSON.stringify(Object.fromEntries(icons))}, 'ionicons', font);
+`,
+  );
 };

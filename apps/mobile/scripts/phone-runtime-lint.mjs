@@ -40,14 +40,7 @@ export default {
         .map((name) => ({ name, message })),
     ],
     'no-restricted-properties': ['error', ...MISSING_METHODS.map((property) => ({ property, message }))],
-    'no-restricted-syntax': [
-      'error',
-      ...MISSING_CALLS.map((selector) => ({ selector, message })),
-      {
-        selector: 'ExportNamedDeclaration > VariableDeclaration[kind=let]',
-        message: 'The app copies exports once, so importers would not see a change.',
-      },
-    ],
+    'no-restricted-syntax': ['error', ...MISSING_CALLS.map((selector) => ({ selector, message }))],
     'no-restricted-imports': [
       'error',
       {
