@@ -10,13 +10,12 @@ import { unpackFolder } from '../stored/archive.js';
 import { readFacts } from '../stored/facts.js';
 import { button, shown } from '../support/app.js';
 import { balanceOf, tripsOf } from '../support/boarding.js';
-import { expect, test as base } from '../support/fixtures.js';
+import { expect, readQrOn, test as base } from '../support/fixtures.js';
 import { finishRun, readLiveFigures, runFigures } from '../support/gps.js';
 import { cutOffServer } from '../support/offline.js';
 
 const RELEASES = new URL('../stored/releases/', import.meta.url);
 const readJson = (url) => JSON.parse(readFileSync(url, 'utf8'));
-const { version: appVersion } = readJson(new URL('../../apps/mobile/package.json', import.meta.url));
 
 /** Another phone of the same rider. Unlike `server.rider`, it leaves their profile alone. */
 async function signIn({ url, anonymous }, identifier) {
@@ -65,14 +64,36 @@ for (const release of readdirSync(RELEASES)) {
       await page.clock.install({ time: startsAt });
       await page.goto('/health');
       const storage = readPhoneStorage(fileOf('phone.json'), server);
+      // Until its next release this app has the last one's number, and it must still count as an update.
+      const readsKey = `account.${rider.session.userId}.reads`;
+      storage[readsKey] = JSON.stringify({ ...JSON.parse(storage[readsKey]), buster: `${release}-stored` });
       await page.evaluate((stored) => Object.assign(localStorage, stored), storage);
       await cutOffServer(page);
       await page.goto('/app/');
-      // Another version of the app drops the stored reads, whose shapes it may not know.
-      const { buster } = JSON.parse(storage[`account.${rider.session.userId}.reads`]);
-      if (buster === appVersion)
-        await expect(page.getByTestId('total-balance')).toHaveText(facts.phone.shownBalance);
-      else await expect(shown(page, 'Could not load this')).toBeVisible();
+      await expect(page.getByTestId('total-balance')).toHaveText(facts.phone.shownBalance);
+    });
+
+    await test.step('with no server, the pass, the ticket, the BIB and the booking open', async () => {
+      const isConfirmed = ({ status }) => status === 'confirmed';
+      const [ticket] = facts.server.tickets;
+      const entry = facts.server.entries.find(isConfirmed);
+      const booking = facts.server.bookings.find(isConfirmed);
+      const lists = {
+        pass: /Rp\d/,
+        tickets: /rides left/,
+        'my-events': entry.bib,
+        events: 'Sample',
+        routes: 'K1B',
+      };
+      for (const [link, words] of Object.entries(lists)) {
+        await page.goto(`/app/${link}`);
+        await expect(shown(page, new RegExp(words)).first()).toBeVisible();
+      }
+      for (const [link, held] of Object.entries({ tickets: ticket, 'my-events': entry, bookings: booking })) {
+        await page.goto(`/app/${link}/${held.id}`);
+        expect(await readQrOn(page.getByRole('img', { name: /QR/ }).first())).toBe(held.qrToken);
+      }
+      await page.goto('/app/');
     });
 
     await test.step('the queued scan is sent, and charged once', async () => {

@@ -21,9 +21,13 @@ export async function openApp(page, rider, path = '') {
   await page.goto(`/app/${path}`);
 }
 
-/** Signs in from the welcome screen, typing the code that the demo shows. */
 export async function signInWithCode(page, identifier) {
   await page.goto('/app/');
+  await signInFromWelcome(page, identifier);
+}
+
+/** Types the code that the demo shows. */
+export async function signInFromWelcome(page, identifier) {
   await button(page, 'Get started').click();
   await field(page, 'Phone number or e-mail').fill(identifier);
   await button(page, 'Send code').click();

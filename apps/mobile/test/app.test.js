@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { version } from '../package.json';
 // Compiling screens is slow, so it happens here and not inside the test's time limit.
 import '../src/navigation/Root';
 import '../src/screens/home/HomeScreen';
@@ -72,10 +71,10 @@ const READS = [
 function cacheFrom(updatedAt) {
   const earlierRun = new QueryClient();
   for (const [key, data] of READS) earlierRun.setQueryData(key, data, { updatedAt });
-  return JSON.stringify({ timestamp: updatedAt, buster: version, clientState: dehydrate(earlierRun) });
+  return JSON.stringify({ timestamp: updatedAt, buster: '0.0.1', clientState: dehydrate(earlierRun) });
 }
 
-test('the whole app starts on a phone with no signal, from the keychain and its stored reads', async () => {
+test("the whole app starts on a phone with no signal, from the keychain and an earlier version's stored reads", async () => {
   jest.useFakeTimers();
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   await vault.write('session', {

@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { discardDraft, findDraft, restoreDrafts, sendDraft, submitDraft } from '../src/context/drafts';
 import { api } from '../src/services/api';
 import { pickPhotos } from '../src/services/photoPicker';
+import { eraseAccountStorage } from '../src/services/storage';
 
 const mockDisk = new Set();
 jest.mock('expo-file-system', () => {
@@ -82,7 +83,7 @@ test('only a draft that cannot have been posted may be edited, and a photo taken
 
 test.each([
   ['discarded', () => discardDraft('d1')],
-  ['left by signing out', () => restoreDrafts(null)],
+  ['left by signing out', () => eraseAccountStorage('u1').then(() => restoreDrafts(null))],
 ])('a draft %s during an upload is never posted, and its photos are erased', async (_, abandon) => {
   const upload = {};
   api.uploadMedia.mockReturnValueOnce(new Promise((resolve) => (upload.finish = resolve)));

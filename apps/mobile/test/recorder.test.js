@@ -321,16 +321,35 @@ describe('a finished run', () => {
     expect([runKeys(), mockGpsOptions]).toEqual([[], null]);
   });
 
-  test('waits through a sign-in that the server ended, but never for another account', async () => {
+  test("waits through a sign-in that the server ended, and through another account's visit", async () => {
     await app.session.clear({ refused: true });
     await app.sendRuns();
     await launch();
     await app.session.write(signInOf('ayu'));
     expect(runs().unsent).toHaveLength(1);
 
+    await app.startRun();
+    await deliver(positions(100, { startMs: Date.now() + 1000 }));
+    const underWay = liveFigures();
     await app.session.clear({ refused: true });
     await app.session.write(signInOf('budi'));
     await app.sendRuns();
-    expect([runs().unsent, runKeys(), mockApi.saveRun.mock.calls]).toEqual([[], [], []]);
+    expect([runs().unsent, runs().recording, mockApi.saveRun.mock.calls]).toEqual([[], null, []]);
+    await app.startRun();
+    await app.discardRun();
+    await app.session.clear();
+
+    await launch();
+    await app.session.write(signInOf('ayu'));
+    await app.sendRuns();
+    expect(sentFixes()).toHaveLength(401);
+    expect([runs().recording.status, liveFigures()]).toEqual(['paused', underWay]);
+  });
+
+  test('that was set aside is erased with its account', async () => {
+    await app.session.clear({ refused: true });
+    await app.session.write(signInOf('budi'));
+    await app.eraseRunsOf('ayu');
+    expect([runKeys(), runs().setAside, runs().userId]).toEqual([['runs'], {}, 'budi']);
   });
 });

@@ -2,6 +2,7 @@ import { Component } from 'react';
 import { View } from 'react-native';
 import { reportCrash } from '../services/crashReports';
 import { i18n } from '../services/language';
+import { dropStaleReads } from '../services/queryCache';
 import EmptyState from './EmptyState';
 
 /** Turns a fault while drawing a screen into a way back, where there would be a blank page. */
@@ -16,6 +17,11 @@ export default class CrashGuard extends Component {
     reportCrash(error);
   }
 
+  reopen = () => {
+    dropStaleReads();
+    this.setState({ crashed: false });
+  };
+
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
@@ -25,7 +31,7 @@ export default class CrashGuard extends Component {
           tone="bad"
           title={i18n.t('common.crashed')}
           message={i18n.t('common.crashedHelp')}
-          action={{ label: i18n.t('common.reopen'), onPress: () => this.setState({ crashed: false }) }}
+          action={{ label: i18n.t('common.reopen'), onPress: this.reopen }}
         />
       </View>
     );

@@ -4,8 +4,9 @@ import { session } from '../services/session';
 import { eraseEverythingOf } from '../services/storage';
 import { eraseSharedFiles } from '../services/textFiles';
 import { vault } from '../services/vault';
+import { forgetUnusedPhotos } from './drafts';
 import { dismissToast } from './overlays';
-import { eraseRuns, loadRuns, useRuns } from './runs';
+import { eraseRunsOf } from './runs';
 
 /**
  * The refund claims of accounts deleted on this phone: `{ claimCode, userId?, amountIdr?, isSeen? }`.
@@ -40,10 +41,10 @@ async function clearPhone({ claimCode, userId }, amountIdr) {
   useClaims.setState({ claims: [confirmed, ...othersThan(claimCode)] });
   if (session.read()?.userId === userId) await session.clear();
   dismissToast();
-  // After a lost reply the server ended the sign-in, which leaves runs waiting for their owner.
-  await loadRuns();
-  if (useRuns.getState().userId === userId) await eraseRuns();
+  // After a lost reply the server ended the sign-in, which leaves runs and drafts waiting for their owner.
+  await eraseRunsOf(userId);
   await eraseEverythingOf(userId);
+  await forgetUnusedPhotos();
   eraseSharedFiles();
   await store(useClaims.getState().claims);
 }

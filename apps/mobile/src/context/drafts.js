@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { api } from '../services/api';
 import { findKeptPhoto, forgetPhoto, keepPhoto, listKeptPhotos, toUpload } from '../services/photoFiles';
 import { markStale } from '../services/reads';
-import { accountKey, readStored, writeStored } from '../services/storage';
+import { accountKey, readOfEveryAccount, readStored, writeStored } from '../services/storage';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -98,9 +98,16 @@ export async function submitDraft({ photos, ...fields }) {
   sendDraft(draft.id);
 }
 
-/** Loads this account's drafts, or none, and erases every photo that is not theirs. */
+/** Erases every photo that is in no account's drafts. If storage cannot be read, they wait for the next start. */
+export const forgetUnusedPhotos = () =>
+  Promise.all([listKeptPhotos(), readOfEveryAccount('drafts')]).then(
+    ([kept, drafts]) => forgetPhotos(kept.filter((id) => !photoIdsOf(drafts.flat()).includes(id))),
+    () => {},
+  );
+
+/** Loads this account's drafts, or none. */
 export async function restoreDrafts(userId) {
   const stored = (userId && (await readStored(storageKey(userId)))) || [];
   useDrafts.setState({ userId, drafts: stored.map((draft) => ({ ...draft, sending: false })) });
-  await forgetPhotos(await listKeptPhotos().catch(() => []));
+  await forgetUnusedPhotos();
 }

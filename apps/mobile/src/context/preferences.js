@@ -17,4 +17,9 @@ export function setPreference(choices) {
   writeStored(KEY, usePreferences.getState());
 }
 
+/** The island is one user's choice, where the language stays with the phone. */
+export function forgetNetwork() {
+  if (usePreferences.getState().networkCode) setPreference({ networkCode: null });
+}
+
 export const restorePreferences = async () => apply((await readStored(KEY)) ?? {});

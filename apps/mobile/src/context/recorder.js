@@ -22,7 +22,7 @@ import {
   traceOf,
   viewOf,
 } from '../utils/recording';
-import { loadRuns, restoreRuns, saveRuns, saveWithoutRun, useRuns } from './runs';
+import { loadRuns, restoreRuns, saveRuns, saveWithoutRun, useRuns, waitingRuns } from './runs';
 
 const AUTOSAVE_MS = 10 * SECOND_MS;
 /** If the system revives the app within this long, its runner is taken to be still running. */
@@ -41,9 +41,11 @@ async function saveNow() {
 }
 
 function findLimit() {
-  const { trace, unsent } = useRuns.getState();
+  const { trace } = useRuns.getState();
   if (trace.track.isFull) return 'longest';
-  return trace.byTime.size + sumOf(unsent, (run) => run.fixCount) >= MOST_STORED_FIXES ? 'noRoom' : null;
+  return trace.byTime.size + sumOf(waitingRuns(), (run) => run.fixCount) >= MOST_STORED_FIXES
+    ? 'noRoom'
+    : null;
 }
 
 async function matchGps() {

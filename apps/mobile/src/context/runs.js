@@ -7,15 +7,16 @@ import { pausedAt, traceOf, viewOf } from '../utils/recording';
 /** A recording that was silent for longer than this comes back paused, so that the gap is not counted. */
 const LONGEST_BRIDGED_MS = 2 * MINUTE_MS;
 
-const NOTHING_STORED = { userId: null, visibility: 'private', recording: null, unsent: [] };
+const NOTHING_STORED = { userId: null, visibility: 'private', recording: null, unsent: [], setAside: {} };
 const NO_RUNS = { ...NOTHING_STORED, trace: null, live: null, heardAt: 0, isUnsaved: false, sentAs: {} };
 
 /**
- * The runs that only this phone has. They are all one account's.
+ * The runs that only this phone has. All but those set aside are one account's.
  *
  * - `visibility`: who may see the next run that is finished
  * - `recording`: the run under way, with its `trace`, its `live` figures and when a fix was last `heardAt`
  * - `unsent`: finished runs that the server does not have, each with its `refusal` if it got one
+ * - `setAside`: the `visibility`, `recording` and `unsent` that other accounts left, by their ids
  * - `sentAs`: the server's id for each run that was sent
  * - `isUnsaved`: the last write to storage failed
  */
@@ -24,16 +25,19 @@ export const useRuns = create(() => NO_RUNS);
 export const useHasUnsentRuns = () =>
   useRuns(({ recording, unsent }) => Boolean(recording) || unsent.length > 0);
 
+async function readTrace(recording) {
+  const trace = recording ? traceOf(await readFixes(recording.id)) : null;
+  return { trace, live: trace && viewOf(trace) };
+}
+
 async function readRuns() {
   const { savedAt, ...stored } = { ...NOTHING_STORED, ...(await readRunList()) };
   const { recording } = stored;
-  const trace = recording && traceOf(await readFixes(recording.id));
   const wasCutOff = recording?.status === 'recording' && Date.now() - savedAt > LONGEST_BRIDGED_MS;
   useRuns.setState({
     ...stored,
     ...(wasCutOff && { recording: pausedAt(recording, savedAt, 'interrupted') }),
-    trace,
-    live: trace && viewOf(trace),
+    ...(await readTrace(recording)),
   });
 }
 
@@ -51,18 +55,23 @@ export function loadRuns() {
 /** Shows the changes at once, and stores them. With storage full they last until the app closes. */
 export async function saveRuns(changes = {}) {
   useRuns.setState(changes);
-  const { userId, visibility, recording, unsent } = useRuns.getState();
-  const isUnsaved = await writeRuns({ userId, visibility, recording, unsent, savedAt: Date.now() }).then(
+  const { userId, visibility, recording, unsent, setAside } = useRuns.getState();
+  const list = { userId, visibility, recording, unsent, setAside, savedAt: Date.now() };
+  const isUnsaved = await writeRuns(list).then(
     () => false,
     () => true,
   );
   useRuns.setState({ isUnsaved });
 }
 
-function isOnPhone(runId) {
-  const { recording, unsent } = useRuns.getState();
-  return runId === recording?.id || unsent.some(({ id }) => id === runId);
+/** Every account's runs that take room on the phone, but for the one under way. */
+export function waitingRuns() {
+  const { unsent, setAside } = useRuns.getState();
+  return unsent.concat(...Object.values(setAside).map((left) => left.unsent.concat(left.recording ?? [])));
 }
+
+const isOnPhone = (runId) =>
+  runId === useRuns.getState().recording?.id || waitingRuns().some(({ id }) => id === runId);
 
 /** Saves changes that take a run off the phone. Its fixes go last, so that no run is listed without them. */
 export async function saveWithoutRun(changes) {
@@ -72,25 +81,31 @@ export async function saveWithoutRun(changes) {
   if (useRuns.getState().isUnsaved) await saveRuns();
 }
 
-/** Stops recording, and leaves nothing of any run on the phone. */
-export async function eraseRuns() {
-  await loadRuns().catch(() => {});
-  useRuns.setState(NO_RUNS);
-  await Promise.all([gps.stop(), removeRunList(), removeFixes(isOnPhone)]);
+/** Leaves nothing of an account's runs on the phone, and stops recording if it was. */
+export async function eraseRunsOf(userId) {
+  await loadRuns();
+  const { [userId]: _erased, ...setAside } = useRuns.getState().setAside;
+  const isCurrent = useRuns.getState().userId === userId;
+  await Promise.all([saveWithoutRun({ ...(isCurrent && NO_RUNS), setAside }), isCurrent && gps.stop()]);
+  if (!useRuns.getState().userId && waitingRuns().length === 0) await removeRunList();
 }
 
-/** A sign-in that the server ended was not the runner's choice, so their runs wait for their return. */
-export async function leaveRuns({ refused }) {
-  if (!refused) return eraseRuns();
+/** Pauses the run under way, which then waits with the others for its runner's return. */
+export async function leaveRuns() {
   const { recording } = useRuns.getState();
   if (recording) await saveRuns({ recording: pausedAt(recording, Date.now()) });
   await gps.stop();
 }
 
-/** Brings back an account's runs, and erases any that another account left. */
+/** Brings back an account's runs, and sets aside any that another account left. */
 export async function restoreRuns(userId) {
   await loadRuns();
-  const owner = useRuns.getState().userId;
-  if (owner && owner !== userId) await eraseRuns();
-  useRuns.setState({ userId });
+  const { userId: owner, visibility, recording, trace, unsent, setAside } = useRuns.getState();
+  if (owner === userId) return;
+  const { [userId]: own, ...others } = setAside;
+  if (recording || unsent.length > 0) {
+    const paused = recording && { ...pausedAt(recording, Date.now()), fixCount: trace.byTime.size };
+    others[owner] = { visibility, recording: paused, unsent };
+  }
+  await saveRuns({ ...NO_RUNS, ...own, ...(await readTrace(own?.recording)), userId, setAside: others });
 }

@@ -21,7 +21,8 @@ export async function startApp() {
   watchPositions();
   Ionicons.loadFont();
   try {
-    await Promise.all([restorePreferences(), restoreClaims(), restoreServerClock().then(restoreAccount)]);
+    await Promise.all([restorePreferences(), restoreClaims(), restoreServerClock()]);
+    await restoreAccount();
   } finally {
     useStarted.setState(true, true);
     SplashScreen.hide();

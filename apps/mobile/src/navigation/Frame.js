@@ -1,4 +1,4 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -19,9 +19,10 @@ const DOCUMENT_TITLE = { enabled: false };
 
 /**
  * A stack of `screens` ({ Name: { path, options? } }), the first at the bottom, under the overlays.
- * One that is itself a navigator has a `component` and its `links`.
+ * One that is itself a navigator has a `component` and its `links`. It opens at `startPath`, if that is
+ * one of its own.
  */
-export default function Frame({ screens, children }) {
+export default function Frame({ screens, startPath, children }) {
   const entries = Object.entries(screens);
   const linking = {
     prefixes: [`${Constants.expoConfig.scheme}://`],
@@ -33,7 +34,12 @@ export default function Frame({ screens, children }) {
   };
 
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      initialState={startPath && getStateFromPath(startPath, linking.config)}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <PaperProvider theme={paperTheme}>
         <Overlays>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

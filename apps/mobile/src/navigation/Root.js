@@ -3,6 +3,7 @@ import { useUnseenClaim } from '../context/deletion';
 import Frame from './Frame';
 import { useRest } from './screens/useRest';
 import SignedIn from './signedIn/SignedIn';
+import { useAskedPath } from './useAskedPath';
 
 const SIGNED_OUT = {
   Welcome: { path: '' },
@@ -17,8 +18,9 @@ const JUST_DELETED = { Deleted: { path: '' } };
 export default function Root() {
   const userId = useAccount((account) => account.userId);
   const unseenClaim = useUnseenClaim();
+  const askedPath = useAskedPath(userId);
   // A browser fetches the rest of the app while a newcomer reads Welcome.
   useRest({ isDue: !userId });
   if (unseenClaim) return <Frame key="deleted" screens={JUST_DELETED} />;
-  return userId ? <SignedIn key={userId} /> : <Frame screens={SIGNED_OUT} />;
+  return userId ? <SignedIn key={userId} startPath={askedPath} /> : <Frame screens={SIGNED_OUT} />;
 }

@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { accountKey } from './storage';
 
 // Android reads no stored value over about 2 MB.
@@ -51,16 +50,24 @@ export function serializeCache(cache) {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
+// Whichever version stored them, they are kept: the first start after an update may have no signal.
+const deserializeCache = (text) => ({ ...JSON.parse(text), buster: '' });
+
+/** A stored read that cannot be drawn would never be fetched again. With no signal, all are kept. */
+export function dropStaleReads() {
+  if (onlineManager.isOnline()) queryClient.removeQueries({ predicate: ({ state }) => state.isInvalidated });
+}
+
 /** Loads what this account saw last and stores what it sees from now on, until the returned function is called. */
 export async function keepCacheFor(userId) {
   let keeping = true;
   const options = {
     queryClient,
     maxAge: Infinity,
-    buster: Constants.expoConfig?.version,
     persister: createAsyncStoragePersister({
       key: accountKey(userId, 'reads'),
       serialize: serializeCache,
+      deserialize: deserializeCache,
       throttleTime: 300,
       storage: {
         getItem: AsyncStorage.getItem,

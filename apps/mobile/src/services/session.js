@@ -20,7 +20,7 @@ export const session = {
   /** `refused` says that the server ended it, not the user. */
   async clear({ refused = false } = {}) {
     await vault.erase('session');
-    await adopt(null, { refused });
+    await adopt(null, { refused, chosen: !refused });
   },
 };
 

@@ -16,17 +16,17 @@ const SCREENS = Object.assign(
   ...areas.map((area) => area.screens),
 );
 
-export default function SignedIn() {
+export default function SignedIn({ startPath }) {
   const me = useRead('getMe');
   useEffect(startRealtime, []);
 
   const isNewcomer = me.data?.displayName === null;
   // A stored copy with no name may be from just before the profile was saved: ask the server first.
   if (!me.data || (isNewcomer && !me.isFetchedAfterMount)) return <OpeningScreen query={me} />;
-  if (isNewcomer) return <Frame screens={NEWCOMER} />;
+  if (isNewcomer) return <Frame key="newcomer" screens={NEWCOMER} />;
   return (
     <GestureRoot>
-      <Frame screens={SCREENS}>
+      <Frame screens={SCREENS} startPath={startPath}>
         <Behind />
       </Frame>
     </GestureRoot>
