@@ -52,6 +52,13 @@ test("a route with only a long name and a long id takes its initials, and never 
   assert.equal((await routeNamed('Made by hand')).code, 'KUE');
 });
 
+test('of routes that share a name, the bus that had its signs keeps them', async () => {
+  await admin.createRoute({ networkCode: code, code: '8', name: 'Old eight' });
+  await admin.createRoute({ networkCode: code, code: '9', name: 'Nine' });
+  await upload(['f,8,Boat,4', 'b,8,Eight,3', 'x,9,Nine express,3', 'n,9,Nine,3'], tripFiles('b A B'));
+  assert.deepEqual([(await routeNamed('Eight')).code, (await routeNamed('Nine')).code], ['8', '9']);
+});
+
 test("a feed's k1b updates the network's K1B", async () => {
   await upload(['r,k1b,Lower case'], tripFiles('r A B'));
   assert.equal((await routeNamed('Lower case')).code, 'K1B');

@@ -112,7 +112,7 @@ export const NearbyStops = z.object({
       lat: z.number(),
       lng: z.number(),
       distanceM: z.int().describe('In a straight line'),
-      routes: z.array(z.object({ id: Id, code: z.string(), name: z.string(), color: Text })),
+      routes: z.array(z.object({ id: Id, code: z.string(), name: z.string(), color: Text, stopId: Id })),
     }),
   ),
 });

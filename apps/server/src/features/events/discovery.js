@@ -1,21 +1,14 @@
-import {
-  choicesIn,
-  distanceBetweenM,
-  monthSpan,
-  networkOfCity,
-  toIso,
-  ZONES,
-} from '@bus-ticket-running/rules';
+import { choicesIn, monthSpan, networkOfCity, toIso, ZONES } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { hasWords, paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/refusal.js';
-import { getRouteGuide } from '../networks/index.js';
+import { findStopsNear } from '../networks/index.js';
 import { withBib } from './entries.js';
 import { categoryOf, findEvents, findPublishedEvent, findVisibleEvent, presentEvent } from './events.js';
 import { findStanding, findStandings } from './standings.js';
 import { findOwnWaiting } from './waitingList.js';
 
-const NEARBY = { stops: 3, withinM: 2000 };
+const NEARBY = { places: 3, withinM: 2000 };
 
 function runsIn(month) {
   const overlaps = (zone) => {
@@ -106,15 +99,8 @@ export async function getNearbyStops(call, { id }) {
   const networkCode = networkOfCity(event.city) ?? null;
   if (!networkCode || event.venueLat === null) return { networkCode, stops: [] };
 
-  const { stops, routes } = await getRouteGuide(call, { code: networkCode });
   const venue = { lat: event.venueLat, lng: event.venueLng };
-  const callsAt = (stop) => (route) => route.directions.some(({ stopIds }) => stopIds.includes(stop.id));
-  const nearest = stops
-    .map((stop) => ({ ...stop, distanceM: Math.round(distanceBetweenM(venue, stop)) }))
-    .filter((stop) => stop.distanceM <= NEARBY.withinM)
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .slice(0, NEARBY.stops);
-  return { networkCode, stops: nearest.map((stop) => ({ ...stop, routes: routes.filter(callsAt(stop)) })) };
+  return { networkCode, stops: await findStopsNear(call, networkCode, venue, NEARBY) };
 }
 
 export async function listAnnouncements(call, { id, ...page }) {

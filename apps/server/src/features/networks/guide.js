@@ -20,7 +20,7 @@ export async function loadDirections(db, routeIds) {
   return (routeId) => rowsOf(routeId).map(({ headsign, shape, stopIds }) => ({ headsign, shape, stopIds }));
 }
 
-export async function getRouteGuide(call, { code }) {
+export async function loadRunningRoutes(call, code) {
   const { db } = call;
   const running = routes(db).where('networkCode', '=', code).where('inService', '=', true);
   const runningIds = running.clearSelect().select('id');
@@ -36,7 +36,12 @@ export async function getRouteGuide(call, { code }) {
     loadFareLookup(call),
   ]);
   return {
-    stops: withPlaces(stops),
+    stops,
     routes: routeRows.map((route) => ({ ...withFare(fareOf)(route), directions: directionsOf(route.id) })),
   };
+}
+
+export async function getRouteGuide(call, { code }) {
+  const { stops, routes } = await loadRunningRoutes(call, code);
+  return { stops: withPlaces(stops), routes };
 }

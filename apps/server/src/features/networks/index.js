@@ -9,7 +9,7 @@ import { createValidator, listValidators, revokeValidator } from './validators.j
 
 export { startOfChange } from './fares.js';
 export { mergeFeed } from './gtfs/import.js';
-export { getRouteGuide } from './guide.js';
+export { findStopsNear } from './nearbyStops.js';
 export { loadNetworks, updateNetwork } from './networks.js';
 export { findRouteName } from './routes.js';
 export { findValidators, listValidators } from './validators.js';

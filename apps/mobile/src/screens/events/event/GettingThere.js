@@ -67,7 +67,9 @@ function NearbyStop({ stop, networkCode }) {
           <Touchable
             key={route.code}
             aria-label={`${route.code}: ${route.name}`}
-            onPress={() => navigation.navigate('Route', { networkCode, routeId: route.id, stopId: stop.id })}
+            onPress={() =>
+              navigation.navigate('Route', { networkCode, routeId: route.id, stopId: route.stopId })
+            }
             style={styles.route}
           >
             <RouteBadge code={route.code} color={route.color} />

@@ -26,12 +26,15 @@ export function assignCodes(storedRoutes, feedRoutes) {
   }
   const claims = [
     ({ feedKey }) => feedKey && byFeedKey.get(feedKey)?.code,
+    ({ code, name }) => byCode.get(code)?.name === name && code,
     ({ code, isCodeMadeUp }) => !isCodeMadeUp && byCode.get(code)?.code,
     ({ code, isCodeMadeUp }) => !isCodeMadeUp && isFree(code) && (storedAs(code)?.code ?? code),
     ({ code }) => unusedCodeLike(code),
   ];
+  // A ferry must not take over the signs of a bus with its number.
+  const busesFirst = feedRoutes.toSorted((a, b) => Boolean(b.isBus) - Boolean(a.isBus));
   for (const claim of claims) {
-    for (const route of feedRoutes) {
+    for (const route of busesFirst) {
       const code = !codes.has(route) && claim(route);
       if (!code || given.has(code)) continue;
       codes.set(route, code);
