@@ -1,8 +1,9 @@
+import { invitationLink } from '@bus-ticket-running/contract';
 import { URI } from 'otpauth';
 import { expect, expectAccessible, readQrOn } from '../support/fixtures.js';
 import { test } from '../support/production.js';
 import { ADMIN } from '../../apps/server/test/support/server.js';
-import { confirm, fill, fillSignIn, finish, open, press, row } from './support.js';
+import { confirm, dialog, fill, fillSignIn, finish, open, press, row } from './support.js';
 
 async function enterCode(page, code) {
   await page.getByLabel('6-digit code').fill(code);
@@ -10,9 +11,9 @@ async function enterCode(page, code) {
 }
 
 /** A first sign-in. Gives a function for the code that the admin's phone shows now. */
-async function setUpAuthenticator(page, { clock }, credentials = ADMIN) {
-  await page.goto('/console/');
-  await fillSignIn(page, credentials);
+async function setUpAuthenticator(page, { clock, invitation }) {
+  await page.goto(invitationLink('', invitation));
+  await fillSignIn(page, ADMIN);
   const qr = page.getByRole('img', { name: 'QR code for an authenticator app' });
   const authenticator = URI.parse(await readQrOn(qr.locator('..')));
   await expectAccessible(page);
@@ -22,11 +23,20 @@ async function setUpAuthenticator(page, { clock }, credentials = ADMIN) {
   return codeNow;
 }
 
+async function takeInvitation(page) {
+  const link = await page.getByLabel('Invitation link').inputValue();
+  await finish(page, 'Done');
+  return link.split('/console/#/login?invitation=')[1];
+}
+
 test('an admin sets up an authenticator, needs a fresh code each time, and resets a colleague’s', async ({
   page,
   server,
 }) => {
   server.clock.freeze();
+  await page.goto('/console/');
+  await fillSignIn(page, ADMIN);
+  await expect(page.getByRole('alert')).toContainText('Sign in at your invitation link.');
   const codeNow = await setUpAuthenticator(page, server);
   await press(page, 'Sign out');
   await fillSignIn(page, ADMIN);
@@ -51,11 +61,18 @@ test('an admin sets up an authenticator, needs a fresh code each time, and reset
     Password: credentials.password,
     Admin: true,
   });
-  await finish(page, 'Add operator');
-  const colleague = await server.enrol(credentials);
+  await press(dialog(page), 'Add operator');
+  const lost = await takeInvitation(page);
+  await expect(row(page, 'Sample Second')).toContainText('Not set up');
+  await press(row(page, 'Sample Second'), 'Invite again');
+  await press(dialog(page), 'Invite again');
+  const invitation = await takeInvitation(page);
+  expect(invitation).not.toBe(lost);
+  const colleague = await server.enrol({ ...credentials, invitation });
   await page.reload();
   await press(row(page, 'Sample Second'), 'Reset authenticator');
-  await finish(page, 'Reset authenticator');
+  await press(dialog(page), 'Reset authenticator');
+  await takeInvitation(page);
   await expect(row(page, 'Sample Second')).not.toContainText('authenticator');
   await expect(colleague.getMe()).rejects.toMatchObject({ code: 'sign_in_needed' });
 });

@@ -13,7 +13,7 @@ test('a point or a comma groups thousands in points, stock and places', async ({
   expect((await admin.getManagedReward({ id })).costPoints).toBe(4000);
   await press(page, 'Change stock');
   await fill(page, { 'Units to add': '1,500' });
-  await confirm(page, '1,510', 'Change stock');
+  await confirm(page, 'adds 1,500 units', 'Change stock');
 
   const garden = await publishAttraction(server);
   await open(page, `attractions/${garden.id}`);

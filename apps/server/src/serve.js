@@ -4,7 +4,7 @@ import { createLocalGateway } from './adapters/localGateway.js';
 import { buildApp } from './app.js';
 import { registerDemoPages } from './demo/pages.js';
 import { loadSamples } from './demo/samples.js';
-import { ensureFirstAdmin, hasAdmin } from './features/account/index.js';
+import { ensureFirstAdmin, hasAdmin, inviteFirstAdmin } from './features/account/index.js';
 import { createMetrics } from './monitoring/metrics.js';
 import { createBackground } from './platform/background/index.js';
 import { addSecurityHeaders } from './platform/securityHeaders.js';
@@ -30,6 +30,7 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
   if (gateway) await http.register(gateway.checkoutPages, { newCall });
 
   const adminPasswordWorks = Boolean(settings.admin) && (await ensureFirstAdmin(newCall()));
+  const invitation = adminPasswordWorks && (await inviteFirstAdmin(newCall()));
   const needsAdmin = !(await hasAdmin(newCall()));
   if (settings.mode === 'demo') {
     await http.register(registerDemoPages, { newCall });
@@ -43,6 +44,7 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
     url,
     adminPasswordWorks,
     needsAdmin,
+    invitation,
     registry: metrics.registry,
     database,
     gateway,

@@ -26,6 +26,7 @@ import { settingsEndpoints } from './settings/index.js';
  * - `download`: replies with a file of this media type
  * - `slow`: adds up whole tables, so the client waits for it as for a file
  * - `resource`: what a read shows, in the words of the socket's `stale` messages
+ * - `deletes`: an operator's POST that deletes its record, so the audit log first notes what it was
  * - `audited: false`: an operator's POST that changes nothing worth logging
  */
 export const endpoints = {

@@ -25,6 +25,7 @@ export const refusalStatuses = {
   current_password_needed: 403,
   own_account: 409,
   code_not_sent: 503,
+  invitation_needed: 401,
   second_factor_needed: 401,
   second_factor_setup_needed: 401,
   wrong_second_factor: 401,

@@ -4,6 +4,7 @@ import { Alert, Box, Button, Card, CssBaseline, Stack, Typography } from '@mui/m
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Form, PasswordInput, TextInput, useLogin } from 'react-admin';
+import { useSearchParams } from 'react-router-dom';
 import { describeError } from '../kit/index.js';
 import { DemoMark, Emblem } from './Brand.jsx';
 import { SecondFactorStep } from './SecondFactorStep.jsx';
@@ -38,11 +39,13 @@ function PasswordStep({ isPending, onSubmit, children }) {
 
 export function SignInPage() {
   const login = useLogin();
+  const [params] = useSearchParams();
+  const invitation = params.get('invitation') ?? undefined;
   // `{credentials, setUp?}`, once the password was right and the server wants a code too.
   const [asked, setAsked] = useState(null);
   const signIn = useMutation({
     mutationFn: (credentials) =>
-      login(credentials).catch((error) => {
+      login({ ...credentials, invitation }).catch((error) => {
         if (!ASKS_FOR_CODE.includes(error.code)) throw error;
         setAsked({ credentials, setUp: error.details });
       }),

@@ -12,5 +12,6 @@ export * from './Loaded.jsx';
 export * from './period.jsx';
 export * from './pills.jsx';
 export * from './Table.jsx';
+export * from './useToday.js';
 export * from './wording.js';
 export { TimeZoneInput } from './TimeZoneInput.jsx';

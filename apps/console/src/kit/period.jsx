@@ -1,9 +1,10 @@
 import { DateInput } from '@bus-ticket-running/contract';
-import { DAY_MS, localDate, monthSpan, WIB } from '@bus-ticket-running/rules';
+import { DAY_MS, localDate, monthSpan, WIB, ZONES } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { Chips, DateFilter, useNetworkFilters } from './filters.jsx';
 import { Row } from './layout.jsx';
-import { today } from './wording.js';
+import { useToday } from './useToday.js';
+import { zoneOf } from './wording.js';
 
 export const lastDateBefore = (month) => localDate(monthSpan(month, WIB).from - DAY_MS, WIB);
 
@@ -18,15 +19,21 @@ function presetsOf(lastDate) {
   };
 }
 
-/** A report's filters: a network and its dates, this month unless chosen. */
+/**
+ * A report's filters: a network or a `zone`, and its dates, this month unless chosen. A named period is kept by
+ * its name, so it follows the zone and the date. Gives `[filters, setFilters, periodFilterProps]`.
+ */
 export function useReportFilters(defaults) {
-  const [{ from, to, ...others }, setFilters] = useNetworkFilters({
+  const [{ period, from, to, ...others }, setFilters] = useNetworkFilters({
+    period: undefined,
     from: undefined,
     to: undefined,
     ...defaults,
   });
-  const thisMonth = presetsOf(today(others.networkCode))['This month'];
-  return [{ ...others, from: from ?? thisMonth.from, to: to ?? thisMonth.to }, setFilters];
+  const presets = presetsOf(useToday(ZONES[others.zone] ?? zoneOf(others.networkCode)));
+  const named = presets[period] ?? presets['This month'];
+  const dates = { from: from ?? named.from, to: to ?? named.to };
+  return [{ ...others, ...dates }, setFilters, { ...dates, presets, setFilters }];
 }
 
 /** Holds a half-typed date, such as the year 0020 on the way to 2027, without asking for its report. */
@@ -40,8 +47,7 @@ function WholeDateFilter({ value, onChange, ...props }) {
   return <DateFilter {...props} value={draft.over === value ? draft.text : value} onChange={type} />;
 }
 
-export function PeriodFilter({ filters: { networkCode, from, to }, setFilters }) {
-  const presets = presetsOf(today(networkCode));
+export function PeriodFilter({ from, to, presets, setFilters }) {
   const names = Object.keys(presets);
   return (
     <>
@@ -49,7 +55,7 @@ export function PeriodFilter({ filters: { networkCode, from, to }, setFilters })
         label="Period"
         choices={Object.fromEntries(names.map((name) => [name, name]))}
         value={names.find((name) => presets[name].from === from && presets[name].to === to)}
-        onChange={(name) => setFilters(presets[name])}
+        onChange={(name) => setFilters({ period: name, from: undefined, to: undefined })}
       />
       <Row sx={{ width: { xs: '100%', sm: 'auto' }, rowGap: 2 }}>
         <WholeDateFilter label="From" value={from} onChange={(date) => setFilters({ from: date })} />

@@ -1,4 +1,4 @@
-import { localDate, WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { WIB, zoneOfNetwork } from '@bus-ticket-running/rules';
 import {
   formatCount,
   formatDateTime,
@@ -7,7 +7,6 @@ import {
   formatSignedIdr,
   messages,
 } from '@bus-ticket-running/text';
-import { serverNow } from '../api/client.js';
 import { language } from './language.js';
 
 export const NETWORK_NAMES = { jogja_bus: 'Jogja', bali_bus: 'Bali' };
@@ -29,9 +28,8 @@ export function asLabel(code) {
 }
 
 /** What belongs to no network is shown in WIB. The browser's own zone is never used. */
-const zoneOf = (networkCode) => (networkCode ? zoneOfNetwork(networkCode) : WIB);
+export const zoneOf = (networkCode) => (networkCode ? zoneOfNetwork(networkCode) : WIB);
 export const dateTime = (instant, networkCode) => formatDateTime(instant, zoneOf(networkCode), language());
-export const today = (networkCode) => localDate(serverNow(), zoneOf(networkCode));
 
 /** The server's own sentence may name a file, line or amount; it is English, and a call may have got none. */
 export function describeError({ status, code, message, fields }) {

@@ -1,3 +1,5 @@
+import { invitationLink } from '@bus-ticket-running/contract';
+
 const table = (rows) =>
   rows
     .filter(([, value]) => value)
@@ -34,10 +36,11 @@ export function describeServer(started, settings) {
   const base = settings.publicUrl ?? started.url;
   const describe = settings.mode === 'demo' ? describeDemo : describeProduction;
   const { headline, rows } = describe(started, settings, base);
+  const invitation = started.invitation && invitationLink(base, started.invitation);
   return `
 Bus Ticket Running is ready, ${headline}
 
-${table([['App', `${base}/app/`], ...rows])}
+${table([['App', `${base}/app/`], ...rows, ['Invitation', invitation]])}
 
 ${table([
   ['Metrics', started.monitorUrl && `${started.monitorUrl}/metrics`],

@@ -12,7 +12,7 @@ const HEAP_GROWTH_PERCENT = 50;
 async function serve(settings) {
   const { startServer } = await import('../server.js');
   const onProgress = cluster.isPrimary ? (step) => console.log(`${step}…`) : undefined;
-  const { url, adminPasswordWorks, needsAdmin, registry, close } = await startServer(settings, {
+  const { url, adminPasswordWorks, needsAdmin, invitation, registry, close } = await startServer(settings, {
     onProgress,
   });
   // Only now, as loading the server makes nothing worth collecting.
@@ -21,7 +21,10 @@ async function serve(settings) {
   let closing;
   onSignal(() => (closing ??= close().then(() => cluster.worker?.disconnect())));
   if (cluster.isWorker) shareMetrics(registry);
-  return { started: { url, adminPasswordWorks, needsAdmin }, readMetrics: () => registry.metrics() };
+  return {
+    started: { url, adminPasswordWorks, needsAdmin, invitation },
+    readMetrics: () => registry.metrics(),
+  };
 }
 
 /** Several processes share the port. If one ends, all do, for whatever supervises the server to restart. */

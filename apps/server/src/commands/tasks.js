@@ -1,4 +1,4 @@
-import { DisplayName, Email } from '@bus-ticket-running/contract';
+import { DisplayName, Email, INVITATION_HOURS, invitationLink } from '@bus-ticket-running/contract';
 import { buildApp } from '../app.js';
 import { makeAdmin } from '../features/account/index.js';
 import { checkBooks } from '../features/operations/index.js';
@@ -33,7 +33,7 @@ export async function makeAnAdmin(settings, address, { name }) {
   const [email, displayName] = [Email.safeParse(address), DisplayName.optional().safeParse(name)];
   if (!email.success) throw new StartupError(`${address} is not an e-mail address.`);
   if (!displayName.success) throw new StartupError('--name must be 2 to 40 characters.');
-  const password = await withDatabase(settings, async (database) => {
+  const { password, invitation } = await withDatabase(settings, async (database) => {
     await install(database, settings.mode);
     const admin = { email: email.data, displayName: displayName.data };
     return runService(settings, database, (call) => makeAdmin(call, admin));
@@ -42,7 +42,11 @@ export async function makeAnAdmin(settings, address, { name }) {
 
   e-mail     ${email.data}
   password   ${password}`);
-  if (settings.requiresSecondFactor) console.log('\nThe first sign-in sets up an authenticator app.');
+  if (!invitation) return;
+  console.log(`
+Sign in first at this link, to set up an authenticator app. It works once, within ${INVITATION_HOURS} hours.
+
+  ${invitationLink(settings.publicUrl ?? `http://localhost:${settings.port}`, invitation)}`);
 }
 
 /** Exits with 2 if the books do not hold, so that a timer can tell that from a failure to check. */

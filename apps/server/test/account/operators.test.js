@@ -88,7 +88,7 @@ test('the audit log has what succeeded, once, without passwords or addresses', a
     [
       ['adjustBalance', { ...adjustment, resultId: rider.id }],
       ['findRider', { resultId: rider.id }],
-      ['createOperator', { displayName: 'Sample', role: 'staff', resultId: created.id }],
+      ['createOperator', { displayName: 'Sample', role: 'staff', passwordSet: true, resultId: created.id }],
     ],
   );
 });

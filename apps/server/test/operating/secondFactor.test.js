@@ -17,7 +17,13 @@ const boss = await server.admin();
 async function addOperator(role = 'admin') {
   const credentials = { identifier: `${randomUUID()}@example.test`, password: 'sample operator password' };
   const { identifier: email, password } = credentials;
-  const { id } = await boss.createOperator({ email, password, displayName: 'Sample operator', role });
+  const { id, invitation } = await boss.createOperator({
+    email,
+    password,
+    displayName: 'Sample operator',
+    role,
+  });
+  credentials.invitation = invitation?.token;
   return { id, credentials, signIn: (totp) => anonymous.signIn({ ...credentials, totp }) };
 }
 
@@ -29,7 +35,7 @@ function codeOf(uri, atMs) {
   return String((digest.readUInt32BE(digest[19] & 15) & 0x7fffffff) % 1e6).padStart(6, '0');
 }
 
-test('a password alone only starts the set-up, and a key shown earlier is worth nothing', async () => {
+test('a password and an invitation only start the set-up, and a key shown earlier is worth nothing', async () => {
   const { id, credentials, signIn } = await addOperator();
   await assert.rejects(anonymous.signIn({ ...credentials, password: 'wrong' }), {
     code: 'wrong_password',
@@ -77,25 +83,27 @@ test('staff need no second factor, until they are made an admin', async () => {
   const staff = createTestClient(server.url, await signIn());
   await boss.updateOperator({ id, role: 'admin' });
   await refused(staff.listOperators(), 'sign_in_needed');
-  await refused(signIn(), 'second_factor_setup_needed');
+  await refused(signIn(), 'invitation_needed');
 });
 
 test('another admin resets a lost authenticator; nobody resets their own', async () => {
   const { id, credentials } = await addOperator();
   const admin = await server.enrol(credentials);
   await refused(admin.updateOperator({ id, resetSecondFactor: true }), 'own_account');
-  assert.equal((await boss.updateOperator({ id, resetSecondFactor: true })).hasSecondFactor, false);
+  const { hasSecondFactor, invitation } = await boss.updateOperator({ id, resetSecondFactor: true });
+  assert.equal(hasSecondFactor, false);
   await refused(admin.getMe(), 'sign_in_needed');
-  assert.notEqual((await server.enrol(credentials)).authenticator.secret.hex, admin.authenticator.secret.hex);
+  const again = await server.enrol({ ...credentials, invitation: invitation.token });
+  assert.notEqual(again.authenticator.secret.hex, admin.authenticator.secret.hex);
 });
 
 test("make-admin gives a locked-out admin their account back, and leaves a rider's alone", async () => {
   const { id, credentials, signIn } = await addOperator();
   const before = await server.enrol(credentials);
-  const password = await makeAdmin(server.newCall(), { email: credentials.identifier });
+  const { password, invitation } = await makeAdmin(server.newCall(), { email: credentials.identifier });
   await refused(before.getMe(), 'sign_in_needed');
   await refused(signIn(), 'wrong_password');
-  const admin = await server.enrol({ ...credentials, password });
+  const admin = await server.enrol({ ...credentials, password, invitation: invitation.token });
   const [entry] = (await admin.listAuditLog({ operatorId: id })).items;
   assert.equal(entry.action, 'makeAdminByCommand');
 

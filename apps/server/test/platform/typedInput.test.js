@@ -61,8 +61,7 @@ for (const [kind, list] of Object.entries(LISTS)) {
 
 test('the database folds a name as the app and the console do', async () => {
   const ranges = [
-    [0x1, 0x149],
-    [0x14c, 0x17f],
+    [0x1, 0x17f],
     [0x2b0, 0x36f],
     [0x386, 0x3ce],
     [0x400, 0x45f],

@@ -58,3 +58,24 @@ test('an operator or a deleted account cannot be suspended, or let in this way',
   await refused(admin.liftSuspension({ userId: staff.id }), 'operator_account');
   await refused(admin.liftSuspension({ userId: gone.id }), 'account_deleted');
 });
+
+test("a suspended rider's claim is listed at what their pass holds now", async () => {
+  const admin = await server.admin();
+  const { id: userId } = await server.rider({ balances: { jogja_bus: 30_000, bali_bus: 20_000 } });
+  const owed = async () =>
+    (await admin.listClaims({ status: 'owed' })).items
+      .filter((claim) => claim.userId === userId)
+      .map((claim) => claim.amountIdr);
+  await admin.suspendRider({ userId, reason: 'Sample reason' });
+  assert.deepEqual(await owed(), [50_000]);
+  const correction = {
+    networkCode: 'bali_bus',
+    direction: 'debit',
+    amountIdr: 5000,
+    reason: 'Sample reason',
+  };
+  await admin.adjustBalance({ userId, ...correction });
+  assert.deepEqual(await owed(), [45_000]);
+  await admin.liftSuspension({ userId });
+  assert.deepEqual(await owed(), []);
+});

@@ -69,7 +69,8 @@ export async function startProductionServer(environment, { log } = {}) {
     anonymous,
     enrol,
     rider,
-    admin: () => (firstAdmin ??= enrol(ADMIN)),
+    invitation: running.invitation,
+    admin: () => (firstAdmin ??= enrol({ ...ADMIN, invitation: running.invitation.token })),
     newCall: running.newCall,
     sweep: running.sweepNow,
     async close() {

@@ -11,6 +11,7 @@ import {
   Operator,
   PointsEntry,
   Preferences,
+  SavedOperator,
   Session,
   SignInCode,
   Tokens,
@@ -61,6 +62,11 @@ export const accountEndpoints = {
       identifier: Identifier,
       password: Password,
       totp: SignInCode.optional(),
+      invitation: z
+        .string()
+        .max(200)
+        .optional()
+        .describe("Its token, until an admin's authenticator is set up"),
       installId: InstallId.optional(),
     }),
     reply: Session,
@@ -159,7 +165,7 @@ export const accountEndpoints = {
     summary: 'Add an operator account',
     access: ADMINS,
     body: OperatorFields.extend({ email: Email }),
-    reply: Operator,
+    reply: SavedOperator,
   },
   updateOperator: {
     method: 'PATCH',
@@ -168,6 +174,6 @@ export const accountEndpoints = {
     access: ADMINS,
     params: ById,
     body: edit(OperatorFields.extend({ disabled: z.boolean(), resetSecondFactor: z.boolean() }).partial()),
-    reply: Operator,
+    reply: SavedOperator,
   },
 };

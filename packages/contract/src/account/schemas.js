@@ -74,7 +74,20 @@ export const Operator = z.object({
   role: z.enum(OPERATOR_ROLES),
   disabled: z.boolean(),
   hasSecondFactor: z.boolean(),
+  needsInvitation: z.boolean().describe('An admin who must still set up an authenticator'),
   createdAt: Instant,
+});
+
+export const INVITATION_HOURS = 48;
+
+/** The token is in the fragment, which reaches no server's or proxy's log. */
+export const invitationLink = (origin, { token }) => `${origin}/console/#/login?invitation=${token}`;
+
+export const SavedOperator = Operator.extend({
+  invitation: z
+    .object({ token: z.string(), expiresAt: Instant })
+    .optional()
+    .describe('For a new admin or a reset authenticator. It is given only here'),
 });
 
 export const PointsEntry = z.object({

@@ -115,6 +115,7 @@ export const postEndpoints = {
     path: '/admin/posts/:id/remove',
     summary: 'Delete a post for good, and tell its author on which ground',
     access: ADMINS,
+    deletes: true,
     params: ById,
     body: z.object({ ground: ReportReason }),
   },

@@ -66,6 +66,11 @@ export const AuditEntry = z.object({
   operatorName: z.string(),
   action: z.string().describe("The endpoint's name"),
   input: z.record(z.string(), z.unknown()),
+  recordName: z.string().nullable().describe('What was acted on'),
+  person: z
+    .object({ id: Id, displayName: z.string().nullable(), role: z.string() })
+    .nullable()
+    .describe('Whose account or record it was'),
   createdAt: Instant,
 });
 

@@ -6,21 +6,15 @@ import {
   FilterBar,
   idr,
   NETWORK_NAMES,
+  Noted,
   Page,
   PagedTable,
   SelectFilter,
-  TextLink,
   useFilters,
 } from '../../kit/index.js';
+import { RiderLink } from '../riders/RiderLink.jsx';
 
 function describeInput([name, value]) {
-  if (name === 'userId')
-    return [
-      'Rider',
-      <TextLink key={name} to={`/riders/${value}`}>
-        Open their pass
-      </TextLink>,
-    ];
   const label = asLabel(name.replace(/Idr$/, ''));
   if (value === null) return [label, 'none'];
   if (name.endsWith('Idr')) return [label, idr(value)];
@@ -30,17 +24,10 @@ function describeInput([name, value]) {
   return [label, typeof value === 'object' ? JSON.stringify(value) : String(value)];
 }
 
-function Details({
-  entry: {
-    action,
-    input: { id, resultId, ...fields },
-  },
-}) {
-  // The entry is about the record that it names, or else the one that it made or found.
-  const recordId = id ?? resultId;
-  const subject = action === 'findRider' ? { userId: recordId } : { record: recordId };
-  const shown = { ...fields, ...(recordId && recordId !== fields.userId && subject) };
-  return Object.entries(shown)
+function Details({ entry: { input, recordName, person } }) {
+  const { id, resultId, userId, priceId, ticketId, passwordSet, ...fields } = input;
+  const record = id ?? resultId;
+  return Object.entries({ ...fields, ...(record && !recordName && !person && { record }) })
     .map(describeInput)
     .map(([label, value]) => (
       <Box key={label} sx={{ typography: 'caption', overflowWrap: 'anywhere' }}>
@@ -52,13 +39,33 @@ function Details({
     ));
 }
 
+/** One call makes several kinds of change to an operator, and these matter most to whoever reads the log. */
+function describeAction({ action, input }) {
+  const changes = [
+    input.passwordSet && 'Reset password',
+    input.resetSecondFactor && 'Reset authenticator',
+    input.disabled === true && 'Disable operator',
+    input.disabled === false && 'Enable operator',
+  ].filter(Boolean);
+  if (action === 'updateOperator' && changes.length > 0) return changes.join(', ');
+  return asLabel(action).replace('gtfs', 'GTFS').replace('top up', 'top-up');
+}
+
+function describeSubject({ recordName, person }) {
+  if (!person) return recordName;
+  const { id, displayName, role } = person;
+  return (
+    <Noted note={recordName}>
+      {role === 'rider' ? <RiderLink userId={id} name={displayName} /> : displayName}
+    </Noted>
+  );
+}
+
 const columns = [
-  {
-    label: 'Action',
-    render: (entry) => asLabel(entry.action).replace('gtfs', 'GTFS').replace('top up', 'top-up'),
-  },
+  { label: 'Action', render: describeAction },
+  { label: 'About', render: describeSubject },
   { label: 'When', render: (entry) => dateTime(entry.createdAt) },
-  { label: 'Operator', render: (entry) => entry.operatorName },
+  { label: 'By', render: (entry) => entry.operatorName },
   {
     label: 'Details',
     render: (entry) => <Details entry={entry} />,

@@ -65,7 +65,7 @@ function Report({ report: { rows, total } }) {
 }
 
 export default function BookingReportPage() {
-  const [{ from, to }, setFilters] = useReportFilters();
+  const [{ from, to }, , period] = useReportFilters();
   const query = useRead('getBookingReport', { from, to });
   return (
     <Page
@@ -81,7 +81,7 @@ export default function BookingReportPage() {
       }
     >
       <FilterBar>
-        <PeriodFilter filters={{ from, to }} setFilters={setFilters} />
+        <PeriodFilter {...period} />
       </FilterBar>
       <Loaded query={query}>{(report) => <Report report={report} />}</Loaded>
     </Page>

@@ -147,7 +147,7 @@ function Report({ report: { networkCode, rows, total }, by }) {
 }
 
 export default function FinancePage() {
-  const [filters, setFilters] = useReportFilters({ by: 'day' });
+  const [filters, setFilters, period] = useReportFilters({ by: 'day' });
   const { networkCode, from, to, by } = filters;
   const query = useRead('getFinanceReport', filters);
   return (
@@ -171,7 +171,7 @@ export default function FinancePage() {
           value={by}
           onChange={(value) => setFilters({ by: value })}
         />
-        <PeriodFilter filters={filters} setFilters={setFilters} />
+        <PeriodFilter {...period} />
       </FilterBar>
       <Loaded query={query}>{(report) => <Report report={report} by={by} />}</Loaded>
     </Page>

@@ -1,5 +1,6 @@
 import { WIB } from '@bus-ticket-running/rules';
 import { formatDate } from '@bus-ticket-running/text';
+import { useState } from 'react';
 import { PasswordInput, TextInput } from 'react-admin';
 import { currentOperator } from '../../api/session.js';
 import {
@@ -12,6 +13,12 @@ import {
   Pill,
   ROLE_NAMES,
 } from '../../kit/index.js';
+import { InvitationDialog } from './InvitationDialog.jsx';
+
+function statusOf({ disabled, needsInvitation }) {
+  if (disabled) return <Pill tone="bad">Disabled</Pill>;
+  return needsInvitation ? <Pill tone="warn">Not set up</Pill> : <Pill tone="good">Active</Pill>;
+}
 
 const columns = [
   { label: 'Name', render: (operator) => <Noted note={operator.email}>{operator.displayName}</Noted> },
@@ -23,8 +30,7 @@ const columns = [
   },
   {
     label: 'Status',
-    render: (operator) =>
-      operator.disabled ? <Pill tone="bad">Disabled</Pill> : <Pill tone="good">Active</Pill>,
+    render: statusOf,
   },
   { label: 'Added', render: (operator) => formatDate(operator.createdAt, WIB, 'en') },
 ];
@@ -38,8 +44,8 @@ const RoleInput = () => (
   />
 );
 
-function OperatorActions({ operator }) {
-  const { id, displayName, role, disabled, hasSecondFactor } = operator;
+function OperatorActions({ operator, onSaved }) {
+  const { id, displayName, role, disabled, hasSecondFactor, needsInvitation } = operator;
   const isSelf = id === currentOperator()?.id;
   return (
     <>
@@ -52,6 +58,7 @@ function OperatorActions({ operator }) {
         defaults={isSelf ? { displayName } : { displayName, role }}
         prepare={({ password, ...others }) => (password ? { ...others, password } : others)}
         done="Operator saved"
+        onDone={onSaved}
       >
         <TextInput source="displayName" label="Name" />
         {!isSelf && <RoleInput />}
@@ -70,9 +77,21 @@ function OperatorActions({ operator }) {
           title={`Reset the authenticator of ${displayName}?`}
           danger
           confirm={() =>
-            'They are signed out, and whoever next signs in with their password sets up a new one. Make sure that it is really they who asked.'
+            'They are signed out, and you get an invitation link with which they set up a new one. Make sure that it is really they who asked.'
           }
           done="Authenticator reset"
+          onDone={onSaved}
+        />
+      )}
+      {!isSelf && needsInvitation && (
+        <Command
+          endpoint="updateOperator"
+          input={{ id, resetSecondFactor: true }}
+          basedOn={{ hasSecondFactor }}
+          label="Invite again"
+          title={`Make a new invitation for ${displayName}?`}
+          confirm={() => 'Any earlier link stops working.'}
+          onDone={onSaved}
         />
       )}
       {!isSelf && (
@@ -95,6 +114,7 @@ function OperatorActions({ operator }) {
 }
 
 export default function OperatorsPage() {
+  const [saved, setSaved] = useState(null);
   return (
     <Page
       title="Operators"
@@ -106,6 +126,7 @@ export default function OperatorsPage() {
           defaults={{ role: 'staff' }}
           button={MAIN_BUTTON}
           done="Operator added"
+          onDone={setSaved}
         >
           <TextInput source="displayName" label="Name" autoFocus />
           <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
@@ -123,8 +144,9 @@ export default function OperatorsPage() {
         label="Operators"
         endpoint="listOperators"
         columns={columns}
-        actions={(operator) => <OperatorActions operator={operator} />}
+        actions={(operator) => <OperatorActions operator={operator} onSaved={setSaved} />}
       />
+      {saved?.invitation && <InvitationDialog operator={saved} onClose={() => setSaved(null)} />}
     </Page>
   );
 }

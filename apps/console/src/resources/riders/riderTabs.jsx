@@ -19,8 +19,9 @@ import {
   SelectFilter,
   signedIdr,
   StatusPill,
-  today,
   useFilters,
+  useToday,
+  zoneOf,
 } from '../../kit/index.js';
 import { PaymentTable } from '../payments/PaymentTable.jsx';
 import { RefundTrip, tripColumns, TripStatus } from './trips.jsx';
@@ -61,11 +62,10 @@ const statementColumns = [
   { label: 'Balance after', numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
 ];
 
-function monthsSince(instant) {
+function monthsSince(instant, today) {
   const first = localMonth(Date.parse(instant), WIB);
   const months = [];
-  // Bali's month turns first.
-  for (let month = today('bali_bus').slice(0, 7); month >= first; month = lastDateBefore(month).slice(0, 7)) {
+  for (let month = today.slice(0, 7); month >= first; month = lastDateBefore(month).slice(0, 7)) {
     months.push({ id: month, name: formatMonth(month, 'en') });
   }
   return months;
@@ -73,6 +73,8 @@ function monthsSince(instant) {
 
 function Statement({ userId, joinedAt }) {
   const [filters, setFilters] = useFilters({ networkCode: undefined, month: undefined });
+  // Of both networks, Bali's month turns first.
+  const today = useToday(zoneOf(filters.networkCode ?? 'bali_bus'));
   return (
     <>
       <FilterBar>
@@ -84,7 +86,7 @@ function Statement({ userId, joinedAt }) {
         <SelectFilter
           label="Month"
           all="All months"
-          choices={monthsSince(joinedAt)}
+          choices={monthsSince(joinedAt, today)}
           value={filters.month}
           onChange={(month) => setFilters({ month })}
         />

@@ -94,7 +94,7 @@ function Ridership({ cells, zoneName }) {
 }
 
 export default function RidershipPage() {
-  const [filters, setFilters] = useReportFilters();
+  const [filters, setFilters, period] = useReportFilters();
   const query = useRead('getRidership', filters);
   const zoneName = zoneOfNetwork(filters.networkCode).name;
   return (
@@ -104,7 +104,7 @@ export default function RidershipPage() {
     >
       <FilterBar>
         <NetworkChips value={filters.networkCode} onChange={(networkCode) => setFilters({ networkCode })} />
-        <PeriodFilter filters={filters} setFilters={setFilters} />
+        <PeriodFilter {...period} />
       </FilterBar>
       <Loaded query={query}>
         {({ cells }) =>

@@ -118,7 +118,7 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
 }
 
 export default function TakingsPage() {
-  const [{ from, to, zone }, setFilters] = useReportFilters({ zone: 'WIB' });
+  const [{ from, to, zone }, setFilters, period] = useReportFilters({ zone: 'WIB' });
   const input = { from, to, zone };
   const query = useRead('getTakings', input);
   return (
@@ -141,7 +141,7 @@ export default function TakingsPage() {
           value={zone}
           onChange={(name) => setFilters({ zone: name })}
         />
-        <PeriodFilter filters={{ from, to }} setFilters={setFilters} />
+        <PeriodFilter {...period} />
       </FilterBar>
       <Loaded query={query}>{(report) => <Report report={report} />}</Loaded>
     </Page>

@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '@bus-ticket-running/contract';
-import { sumOf, zoneOfNetwork } from '@bus-ticket-running/rules';
+import { MINUTE_MS, sumOf, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { formatDate } from '@bus-ticket-running/text';
 import { Button, Typography } from '@mui/material';
 import { Link } from 'react-router-dom';
@@ -16,15 +16,17 @@ import {
   Panel,
   Row,
   Section,
-  today,
+  useToday,
 } from '../../kit/index.js';
 import { toppedUpIdr } from '../finance/figures.js';
 
+const EVERY_MINUTE = { refetchInterval: MINUTE_MS };
+
 function NetworkToday({ networkCode }) {
-  const date = today(networkCode);
+  const date = useToday(zoneOfNetwork(networkCode));
   const period = { networkCode, from: date, to: date };
-  const finance = useRead('getFinanceReport', period);
-  const ridership = useRead('getRidership', period);
+  const finance = useRead('getFinanceReport', period, EVERY_MINUTE);
+  const ridership = useRead('getRidership', period, EVERY_MINUTE);
   return (
     <Section
       title={NETWORK_NAMES[networkCode]}
@@ -52,7 +54,7 @@ function NetworkToday({ networkCode }) {
 }
 
 function Waiting({ label, endpoint, input, to }) {
-  const query = useRead(endpoint, { ...input, limit: MAX_PAGE_SIZE });
+  const query = useRead(endpoint, { ...input, limit: MAX_PAGE_SIZE }, EVERY_MINUTE);
   return (
     <Loaded query={query}>
       {({ items, nextCursor }) => (

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { CLAIM_CODE_LENGTH, ClaimCode, SHORT_CODE_ALPHABET } from '@bus-ticket-running/contract';
 import { claimableIdr, sumOf, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/refusal.js';
@@ -20,8 +21,16 @@ export function claimCodeOf({ tokens }, seed) {
 
 const hashOf = (claimCode) => hash('sha256', claimCode, 'base64url');
 
+/** A suspended rider's money stays on their pass until it is paid out, in case they are let back in. */
+const worthNow = sql`case when cause = 'suspended' and paid_at is null
+  then (select greatest(0, sum(balance_idr - owed_idr))::bigint from pass_accounts where user_id = refund_claims.user_id)
+  else amount_idr end`;
+
 const claims = (db) =>
-  db.selectFrom('refundClaims').selectAll().select(nameOfUser('paidBy').as('paidByName'));
+  db
+    .selectFrom('refundClaims')
+    .select(['id', 'userId', 'cause', 'paidAt', 'paidBy', 'createdAt', worthNow.as('amountIdr')])
+    .select(nameOfUser('paidBy').as('paidByName'));
 
 export async function findClaimableIdr(db, userId) {
   const accounts = await findAccounts(db, userId);
@@ -31,18 +40,14 @@ export async function findClaimableIdr(db, userId) {
   });
 }
 
-/** A suspended rider's money stays on their pass until it is paid out, in case they are let back in. */
-export async function findClaimByCode(db, claimCode) {
-  const claim = await claims(db).where('codeHash', '=', hashOf(claimCode)).executeTakeFirst();
-  if (claim?.cause !== 'suspended' || claim.paidAt) return claim;
-  return { ...claim, amountIdr: await findClaimableIdr(db, claim.userId) };
-}
+export const findClaimByCode = (db, claimCode) =>
+  claims(db).where('codeHash', '=', hashOf(claimCode)).executeTakeFirst();
 
 export const findClaim = async ({ db }, { claimCode }) => orNotFound(await findClaimByCode(db, claimCode));
 
 export function listClaims({ db }, { status, ...page }) {
   const worthSomething = claims(db)
-    .where('amountIdr', '>', 0)
+    .where(worthNow, '>', 0)
     .$if(status, (all) => all.where('paidAt', status === 'paid' ? 'is not' : 'is', null));
   return paginate(worthSomething, page);
 }

@@ -15,7 +15,7 @@ export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
 export { hasJustUsedCode } from './codes.js';
 export { answerCallersInBatches, findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';
-export { ensureFirstAdmin, hasAdmin, makeAdmin } from './operators.js';
+export { ensureFirstAdmin, hasAdmin, inviteFirstAdmin, makeAdmin } from './operators.js';
 export { emptyAccount } from './personalData.js';
 export { createAuthenticator } from './sessions.js';
 export { createTokens } from './tokens.js';

@@ -7,7 +7,7 @@ import { refuseStaleSave } from '../../platform/staleSaves.js';
 import { StartupError } from '../../platform/startupError.js';
 import { lockUsers } from '../../platform/work.js';
 import { forgetPasswordTries, hashPassword, isRightPassword } from './passwords.js';
-import { needsSecondFactor, resetSecondFactor } from './secondFactor.js';
+import { findInvitation, needsSecondFactor, resetSecondFactor } from './secondFactor.js';
 import { signOutElsewhere, signOutEverywhere } from './sessions.js';
 import { changeUser, createUser, findUser } from './users.js';
 
@@ -22,17 +22,24 @@ const operators = (db) =>
     )
     .where('role', '<>', 'rider');
 
-export const listOperators = ({ db }, page) => paginate(operators(db), page);
+const present = (call, operator) => ({
+  ...operator,
+  needsInvitation: needsSecondFactor(call, operator.role) && !operator.hasSecondFactor,
+});
 
-export const getOperator = async ({ db }, { id }) =>
-  orNotFound(await operators(db).where('id', '=', id).executeTakeFirst());
+export const listOperators = (call, page) =>
+  paginate(operators(call.db), page, { present: (operator) => present(call, operator) });
+
+export const getOperator = async (call, { id }) =>
+  present(call, orNotFound(await operators(call.db).where('id', '=', id).executeTakeFirst()));
 
 export async function createOperator(call, { email, displayName, role, password }) {
   const passwordHash = await hashPassword(password);
   return call.transact(async (work) => {
     const user = await createUser(work, { email, displayName, role, passwordHash });
     if (!user) throw new Refusal('already_exists', { fields: { email: 'taken' } });
-    return getOperator(work, user);
+    const operator = await getOperator(work, user);
+    return { ...operator, invitation: await resetSecondFactor(work, operator) };
   });
 }
 
@@ -51,11 +58,12 @@ export async function updateOperator(
     const before = await getOperator(work, { id });
     await refuseStaleSave(work, () => before);
     await changeUser(work, id, { displayName, role, disabled, passwordHash });
-    if (isReset) await resetSecondFactor(work, id);
     // A new admin's sign-in was made with a password alone.
-    const lacksSecondFactor = role !== before.role && needsSecondFactor(work, role);
-    if (password || disabled || isReset || lacksSecondFactor) await signOutElsewhere(work, id);
-    return getOperator(work, { id });
+    const isPromoted = role !== before.role && needsSecondFactor(work, role);
+    if (password || disabled || isReset || isPromoted) await signOutElsewhere(work, id);
+    const invitation =
+      isReset || isPromoted ? await resetSecondFactor(work, { id, role: role ?? before.role }) : undefined;
+    return { ...(await getOperator(work, { id })), invitation };
   });
 }
 
@@ -64,23 +72,22 @@ export const hasAdmin = async ({ db }) =>
 
 /**
  * The way in for whoever runs the server: makes an admin, or gives an operator's account back to its owner
- * as an admin with no sign-in and no authenticator. Gives the new password.
+ * as an admin with no sign-in and no authenticator. Gives the new password, and any invitation.
  */
 export async function makeAdmin(call, { email, displayName }) {
   const password = newToken();
   const access = { role: 'admin', disabled: false, passwordHash: await hashPassword(password) };
-  await call.transact(async (work) => {
+  return call.transact(async (work) => {
     const user =
       (await createUser(work, { email, displayName: 'Admin', ...access })) ??
       (await findUser(work.db, { column: 'email', value: email }));
     if (user.role === 'rider') throw new StartupError(`${email} is a rider's account. Use another address.`);
     await changeUser(work, user.id, { displayName, ...access });
-    await resetSecondFactor(work, user.id);
     await signOutEverywhere(work, user.id);
     await forgetPasswordTries(work.db, email);
     await recordOperatorAction({ ...work, caller: user }, 'makeAdminByCommand', {}, user);
+    return { password, invitation: await resetSecondFactor(work, { id: user.id, role: 'admin' }) };
   });
-  return password;
 }
 
 /** Makes the admin of the settings if there is no admin. Says whether the settings' password signs in. */
@@ -95,3 +102,12 @@ export async function ensureFirstAdmin(call) {
   const admin = await findUser(call.db, { column: 'email', value: email });
   return isRightPassword(admin?.passwordHash, password);
 }
+
+/** The invitation of the settings' admin while they need one, renewed if it has run out. */
+export const inviteFirstAdmin = (call) =>
+  call.transact(async (work) => {
+    const own = operators(work.db).where('email', '=', work.settings.admin.email);
+    const admin = await own.forNoKeyUpdate().executeTakeFirst();
+    if (!admin || !present(work, admin).needsInvitation) return undefined;
+    return (await findInvitation(work, admin.id)) ?? resetSecondFactor(work, admin);
+  });

@@ -23,13 +23,13 @@ const tryPassword = (call, subject, passwordHash, password) =>
 
 export const forgetPasswordTries = (db, email) => forgetAttempts(db, `password ${email}`);
 
-export async function signIn(call, { identifier, password, totp, installId }) {
+export async function signIn(call, { identifier, password, totp, invitation, installId }) {
   const who = readIdentifier(identifier);
   const user = await findUser(call.db, who);
   const isRight = await tryPassword(call, who.value, user?.passwordHash, password);
   if (isRight) await refuseIfSuspended(call, user);
   if (!isRight || user.disabled) throw new Refusal('wrong_password');
-  if (needsSecondFactor(call, user.role)) await checkSecondFactor(call, user, totp);
+  if (needsSecondFactor(call, user.role)) await checkSecondFactor(call, user, { totp, invitation });
   return startSession(call, user.id, { installId, signedInWith: 'password' });
 }
 

@@ -4,6 +4,7 @@ import { Secret, TOTP } from 'otpauth';
 import { countAttempt, forgetAttempts } from '../../platform/attempts.js';
 import { newToken } from '../../platform/ids.js';
 import { Refusal } from '../../platform/refusal.js';
+import { checkInvitation, invitationOf, newInvitation, NO_INVITATION } from './invitations.js';
 
 const KEY_BYTES = 20;
 // Three codes are good at any moment, so a thief of the password has one chance in 10,000 a day.
@@ -43,7 +44,7 @@ async function spendCode(call, user, { seed }, token) {
   const step = authenticator.counter({ timestamp: call.now }) + drift;
   const { numUpdatedRows } = await call.db
     .updateTable('secondFactors')
-    .set({ lastStep: step })
+    .set({ lastStep: step, ...NO_INVITATION })
     .where('userId', '=', user.id)
     .where('seed', '=', seed)
     .where(sql`coalesce(last_step, 0)`, '<', step)
@@ -55,14 +56,16 @@ async function forgetTries(db, userId) {
   for (const span of Object.keys(TRIES)) await forgetAttempts(db, subjectOf(span, userId));
 }
 
-/** For an admin whose password was right. The first good code also completes the set-up. */
-export async function checkSecondFactor(call, user, totp) {
-  const factor = await call.db
-    .selectFrom('secondFactors')
-    .select('seed')
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  if (!factor || !totp) throw await askForCode(call, user);
+const findFactor = (db, userId) =>
+  db.selectFrom('secondFactors').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+export const findInvitation = async (call, userId) => invitationOf(call, await findFactor(call.db, userId));
+
+/** For an admin whose password was right. The first good code completes the set-up and spends the invitation. */
+export async function checkSecondFactor(call, user, { totp, invitation }) {
+  const factor = await findFactor(call.db, user.id);
+  if (!factor?.lastStep) checkInvitation(call, factor, invitation);
+  if (!totp) throw await askForCode(call, user);
 
   for (const [span, allowed] of Object.entries(TRIES))
     await countAttempt(call, subjectOf(span, user.id), allowed);
@@ -70,8 +73,12 @@ export async function checkSecondFactor(call, user, totp) {
   await forgetTries(call.db, user.id);
 }
 
-/** At their next sign-in they set up an authenticator again. */
-export async function resetSecondFactor({ db }, userId) {
-  await db.deleteFrom('secondFactors').where('userId', '=', userId).execute();
-  await forgetTries(db, userId);
+/** Ends an operator's authenticator and invitation. Gives a new invitation if their role needs one. */
+export async function resetSecondFactor(work, { id: userId, role }) {
+  await work.db.deleteFrom('secondFactors').where('userId', '=', userId).execute();
+  await forgetTries(work.db, userId);
+  if (!needsSecondFactor(work, role)) return undefined;
+  const factor = { userId, seed: newToken(), ...newInvitation(work) };
+  await work.db.insertInto('secondFactors').values(factor).execute();
+  return invitationOf(work, factor);
 }

@@ -1,6 +1,6 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import multipart from '@fastify/multipart';
-import { recordOperatorAction } from '../audit.js';
+import { recordOperatorAction, withSubject } from '../audit.js';
 import { answerOnce, createIntent } from '../idempotency.js';
 import { Refusal } from '../refusal.js';
 import { holdCaller } from '../work.js';
@@ -51,8 +51,11 @@ export async function registerEndpoints(app, platform) {
     const audited = (action) => async (work) => {
       if (caller?.role === 'rider') await holdCaller(work);
       if (body?.basedOn && endpoint.body) work.edit = { basedOn: body.basedOn, reply: endpoint.reply };
+      if (!isAudited(endpoint)) return action(work);
+      const logged =
+        endpoint.deletes || endpoint.method === 'DELETE' ? await withSubject(work, input) : input;
       const reply = await action(work);
-      if (isAudited(endpoint)) await recordOperatorAction(work, name, input, reply);
+      await recordOperatorAction(work, name, logged, reply);
       return reply;
     };
     const { transact: plain } = call;

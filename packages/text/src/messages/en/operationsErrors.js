@@ -9,6 +9,7 @@ export const operationsRefusals = {
   no_checkout: 'Online payment is not available here. You can top up with cash at a counter.',
   code_not_sent: 'We could not send your code. Try again in a moment.',
   second_factor_needed: 'Admins sign in at the console, with a code from their authenticator app.',
+  invitation_needed: 'Sign in at your invitation link. If it has expired, ask another admin for a new one.',
   second_factor_setup_needed: 'Admins must first set up an authenticator app, by signing in at the console.',
   wrong_second_factor: 'That code is wrong or was already used. Enter the next one.',
 };

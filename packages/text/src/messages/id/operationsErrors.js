@@ -9,6 +9,8 @@ export const operationsRefusals = {
   no_checkout: 'Pembayaran online belum tersedia. Anda bisa mengisi saldo secara tunai di loket.',
   code_not_sent: 'Kode gagal dikirim. Coba lagi sebentar lagi.',
   second_factor_needed: 'Admin masuk lewat konsol, dengan kode dari aplikasi autentikator.',
+  invitation_needed:
+    'Masuklah lewat tautan undangan Anda. Jika sudah kedaluwarsa, minta yang baru kepada admin lain.',
   second_factor_setup_needed: 'Admin harus menyiapkan aplikasi autentikator dulu, dengan masuk lewat konsol.',
   wrong_second_factor: 'Kode salah atau sudah dipakai. Masukkan kode berikutnya.',
 };
