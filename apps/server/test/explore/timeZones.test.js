@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { book, publishAttraction, riderWithPoints } from '../support/attractions.js';
+import { sql } from 'kysely';
+import { book, dateIn, publishAttraction, riderWithPoints } from '../support/attractions.js';
 import { refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -34,4 +35,22 @@ test("a visit in Papua is booked, reported and over by Papua's clock", async () 
   server.clock.set('2026-03-02T00:00:00+09:00');
   assert.equal(await current(), 0);
   assert.equal((await rider.getBooking(booking)).whyNotAdmit, 'visit_over');
+});
+
+test('an answer that was stored without a time zone is given again', async () => {
+  const admin = await server.admin();
+  const { offer, ...garden } = await publishAttraction(server);
+  const rider = await riderWithPoints(server, 500);
+  const order = { offerId: offer.id, visitDate: dateIn(server, 3), qty: 1, paidWith: 'points' };
+  const once = { idempotencyKey: 'stored' };
+  const send = async () => [
+    (await rider.createBooking(order, once)).booking.id,
+    (await admin.createAttraction(garden, once)).id,
+  ];
+  const first = await send();
+  await sql`
+    update idempotency_keys set answer = replace(answer, '"timeZone"', '"unknown"') where key = 'stored'`.execute(
+    server.db,
+  );
+  assert.deepEqual(await send(), first);
 });

@@ -4,6 +4,8 @@ import { Id, Instant } from '../common.js';
 import { AttractionCategory, AttractionScene, BookingPayment, BookingStatus } from './inputs.js';
 
 const CalendarDate = z.string().meta({ format: 'date' });
+// Answers that 0.1.0 stored under idempotency keys have none, and are sent through these schemas too.
+const OwnZone = TimeZone.optional();
 const Code = z.string().nullable();
 
 export const AttractionOffer = z.object({
@@ -32,7 +34,7 @@ export const AttractionPin = z.object({
 });
 
 export const Attraction = AttractionPin.extend({
-  timeZone: TimeZone,
+  timeZone: OwnZone,
   description: z.string(),
   photos: z.array(z.string()),
   hours: z.string(),
@@ -57,7 +59,7 @@ export const Visit = z.object({
   attractionId: Id,
   attractionName: z.string(),
   city: City,
-  timeZone: TimeZone,
+  timeZone: OwnZone,
   visitDate: CalendarDate,
   qty: z.int(),
   status: BookingStatus,

@@ -1,9 +1,7 @@
 import { BooleanInput, CheckboxGroupInput, NumberInput, SelectInput, TextInput } from 'react-admin';
-import { useWatch } from 'react-hook-form';
-import { ChoiceInput, CITY_NAMES, toChoices } from '../../kit/index.js';
+import { ChoiceInput, CITY_NAMES, TimeZoneInput, toChoices } from '../../kit/index.js';
 import { CATEGORY_NAMES, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
 
-const ZONE_NAMES = { WIB: 'WIB', WITA: 'WITA', WIT: 'WIT' };
 const WEEKDAYS = toChoices(WEEKDAY_NAMES).map(({ id, name }) => ({ id: Number(id), name: name.slice(0, 3) }));
 
 export const NEW_ATTRACTION = {
@@ -18,12 +16,11 @@ export const NEW_ATTRACTION = {
 export const detailsOf = ({ photos, published, ...details }) => details;
 
 export function AttractionInputs({ hasSamplePrices }) {
-  const city = useWatch({ name: 'city' });
   return (
     <>
       <TextInput source="name" label="Name" autoFocus />
       <ChoiceInput source="city" label="City" choices={CITY_NAMES} />
-      {city === 'other' && <ChoiceInput source="timeZone" label="Time zone" choices={ZONE_NAMES} />}
+      <TimeZoneInput />
       <ChoiceInput source="category" label="Category" choices={CATEGORY_NAMES} />
       <TextInput source="description" label="Description" multiline minRows={3} />
       <NumberInput source="lat" label="Latitude" helperText="Such as -7.7956." />
