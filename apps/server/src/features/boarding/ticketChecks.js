@@ -6,8 +6,8 @@ import { findValidators, loadNetworks } from '../networks/index.js';
 import { findTicket, presentTicket } from '../pass/index.js';
 import { findRecentTrips, latestFirst, tripMessage } from '../trips/index.js';
 import { whyNotBoardable } from './board.js';
-import { TripWriter } from './tripWriter.js';
 import { loadPasses } from './snapshot.js';
+import { TripWriter } from './tripWriter.js';
 
 const TICKET_VERDICTS = {
   active: ['not_boarded', 'ticket_only'],
@@ -28,24 +28,23 @@ const isPaidBy = (ticket, ride, trips) =>
   (ride.basis === 'transfer' &&
     trips.some((trip) => trip.ticketId === ticket.id && trip.transferUntil === ride.transferUntil));
 
-function verdictOn(ticket, trip) {
-  if (trip) return ['under_way', 'ticket_in_use'];
-  return ticket.phase === 'upcoming' ? ['not_valid', 'not_started'] : TICKET_VERDICTS[ticket.status];
-}
-
 /** A ticket's QR can be copied, so it never proves that whoever shows it has boarded. */
 export async function checkTicket(call, { fields: [token = ''] }) {
   const stored = await findTicket(call.db, { token });
   if (!stored) return { subject: 'ticket', verdict: 'not_valid', reason: 'forged' };
   const ticket = presentTicket(call, stored);
   const canTakeRide = ticket.phase === 'active';
+  const [verdict, reason] =
+    ticket.phase === 'upcoming' ? ['not_valid', 'not_started'] : TICKET_VERDICTS[ticket.status];
+  const result = { subject: 'ticket', verdict, reason, ticket, canTakeRide };
+  if (verdict === 'not_valid') return result;
+
   const trips = await findRecentTrips(call.db, [ticket.userId], call.now);
   // Before taking a ride, staff must also see one that its holder paid for in another way.
   const trip = ridesUnderWay(trips, ticket.networkCode, call.now).find(
     (ride) => canTakeRide || isPaidBy(ticket, ride, trips),
   );
-  const [verdict, reason] = verdictOn(ticket, trip);
-  return { subject: 'ticket', verdict, reason, ticket, trip, canTakeRide };
+  return trip ? { ...result, verdict: 'under_way', reason: 'ticket_in_use', trip } : result;
 }
 
 /**
