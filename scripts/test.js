@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { SHORT_LIVED_WASM } from '../apps/server/test/support/wasm.js';
 import { ensureBrowser } from './support/browser.js';
 import { ensureBuilds, EXPO_ENV } from './support/builds.js';
 import { ensureDependencies } from './support/dependencies.js';
@@ -15,10 +16,11 @@ const PLAYWRIGHT_ENV = { PW_DISABLE_TS_ESM: '1' };
 
 function once(task) {
   let result;
-  return () => (result ??= task());
+  return (...args) => (result ??= task(...args));
 }
 
 const builds = once(ensureBuilds);
+const exportBundles = once((output) => mobileScript(['export:native'], output));
 
 // Imported late, as they need the dependencies.
 const support = (name) => import(`../apps/server/test/support/${name}.js`);
@@ -28,8 +30,8 @@ async function loadSamples(startsAt) {
   return { TEST_SAMPLES_DIR: await makeSampleFolder({ startsAt }) };
 }
 const serverSamples = once(async () => loadSamples((await support('suite')).SUITE_STARTS_AT));
-// A browser runs on the real time.
-const browserSamples = once(loadSamples);
+// The app runs on the real time.
+const realTimeSamples = once(loadSamples);
 
 const packageTests = readdirSync(join(projectRoot, 'packages')).map((name) => `packages/${name}/test`);
 
@@ -39,7 +41,12 @@ const STAGES = {
   imports: (output) => tool(['depcruise', 'apps', 'packages'], output),
   unit: (output) => runNodeTests(findTests(packageTests), output),
   phone: (output) => mobileScript(['test'], output),
-  export: (output) => mobileScript(['export:native', '--', '--no-minify'], output),
+  export: exportBundles,
+  async bundles(output) {
+    await exportBundles(output);
+    const env = await realTimeSamples();
+    return runNodeTests([SHORT_LIVED_WASM, ...findTests(['e2e/bundles'])], { ...output, env });
+  },
   server: async (output) =>
     runNodeTestsInLanes(findTests(['apps/server/test']), { ...output, env: await serverSamples() }),
   async browser(output) {
@@ -47,12 +54,12 @@ const STAGES = {
     await builds();
     return tool(['playwright', 'test'], {
       ...output,
-      env: { ...PLAYWRIGHT_ENV, ...(await browserSamples()) },
+      env: { ...PLAYWRIGHT_ENV, ...(await realTimeSamples()) },
     });
   },
 };
 
-/** These groups run side by side. The two stages in none then get every core in turn, as they have deadlines. */
+/** These groups run side by side. The stages in none then get every core in turn, as they have deadlines. */
 const SIDE_BY_SIDE = [['format', 'lint', 'imports', 'unit'], ['phone'], ['export']];
 
 await main(async () => {
@@ -80,8 +87,8 @@ await main(async () => {
   // A failure here is told by the stage that needs the result.
   await Promise.allSettled([
     isAsked('server') && serverSamples(),
-    ...(isAsked('browser') ? [builds(), browserSamples()] : []),
+    ...(isAsked('browser') ? [builds(), realTimeSamples()] : []),
   ]);
-  await runStages(['server', 'browser'], { live: true });
+  await runStages(['server', 'bundles', 'browser'], { live: true });
   if (failed.length > 0) throw new Error(`Failed. Run these again with: npm test -- ${failed.join(' ')}`);
 });
