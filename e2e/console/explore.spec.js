@@ -9,6 +9,15 @@ async function photo(background) {
   return { name: 'photo.png', mimeType: 'image/png', buffer: await picture.png().toBuffer() };
 }
 
+test('an attraction outside Bali and Jogja is given its time zone', async ({ page, server }) => {
+  const { id } = await publishAttraction(server);
+  await signIn(page, { path: `attractions/${id}` });
+  await press(page, 'Edit details');
+  await fill(page, { Elsewhere: true, WIT: true });
+  await finish(page, 'Save');
+  expect(await (await server.admin()).getAnyAttraction({ id })).toMatchObject({ timeZone: 'WIT' });
+});
+
 test('an admin publishes an attraction, refunds its bookings and reads the report', async ({
   page,
   server,
