@@ -37,10 +37,10 @@ for (const [kind, options] of [
       (inside, step) => insertMany(inside, 'steps', [{ step }]),
       (inside, step) => insertManyReturning(inside, 'steps', [{ step }], 'returning step'),
     ];
-    const runsInOrder = (chosen) =>
+    const runsInOrder = (isBuiltFirst, chosen) =>
       transaction(async (inside) => {
         await Promise.all([
-          inside.deleteFrom('steps').execute(),
+          isBuiltFirst ? inside.deleteFrom('steps').execute() : inside.send('delete from steps'),
           ...chosen.map((form, step) => forms[form](inside, step)),
         ]);
         const rows = await inside.selectFrom('steps').select('step').orderBy('position').execute();
@@ -50,7 +50,7 @@ for (const [kind, options] of [
         );
       }, options);
     const choices = fc.array(fc.nat(forms.length - 1), { minLength: 1 });
-    await fc.assert(fc.asyncProperty(choices, runsInOrder), { seed: 1, numRuns: 40 });
+    await fc.assert(fc.asyncProperty(fc.boolean(), choices, runsInOrder), { seed: 1, numRuns: 40 });
   });
 
   test(`a failed statement undoes ${kind} transaction, whose statements can all be sent again`, async () => {

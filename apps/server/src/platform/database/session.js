@@ -28,17 +28,23 @@ const KEEP_INDEX_PLANS = `
 /**
  * The `db` that services use: Kysely, and two methods for fixed SQL text, which PostgreSQL prepares once a
  * connection. `fetch(text, values)` gives the rows, and `send(text, values)` is for a statement whose result
- * nobody needs. Both go through Kysely too, so that statements of every form reach `run` in the order written.
+ * nobody needs. Statements of every form reach `run` in the order written.
  *
  * @param run `({text, values, isFixed, needsResult})` gives `{rows, count}`
  */
 export function createDb(run) {
+  let [isKyselyReady, hasBuiltAny] = [false, false];
   const connection = {
     async executeQuery({ sql: text, parameters: values, isFixed = false, needsResult = true }) {
+      isKyselyReady = true;
       const { rows, count } = await run({ text, values, isFixed, needsResult });
       return { rows, numAffectedRows: BigInt(count) };
     },
   };
+  function compileQuery(...query) {
+    hasBuiltAny = true;
+    return compiler.compileQuery(...query);
+  }
   const driver = Object.assign(new DummyDriver(), { acquireConnection: async () => connection });
   const db = new Kysely({
     plugins: [columnNames],
@@ -46,14 +52,18 @@ export function createDb(run) {
       createDriver: () => driver,
       createAdapter: () => adapter,
       createIntrospector: (plain) => new PostgresIntrospector(plain),
-      createQueryCompiler: () => compiler,
+      createQueryCompiler: () => ({ compileQuery }),
     },
   });
+  // A built statement takes a few ticks to pass through Kysely, so fixed ones follow it the same way.
+  // With none to overtake, as in a batch of scans, they are spared that cost.
   const runFixed = (text, values, needsResult) =>
-    db.executeQuery({ ...CompiledQuery.raw(text, values), isFixed: true, needsResult });
+    isKyselyReady && !hasBuiltAny
+      ? run({ text, values, isFixed: true, needsResult })
+      : db.executeQuery({ ...CompiledQuery.raw(text, values), isFixed: true, needsResult });
   return Object.assign(db, {
-    fetch: async (text, values) => (await runFixed(text, values, true)).rows,
-    send: async (text, values) => void (await runFixed(text, values, false)),
+    fetch: async (text, values = []) => (await runFixed(text, values, true)).rows,
+    send: async (text, values = []) => void (await runFixed(text, values, false)),
   });
 }
 
