@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@bus-ticket-running/rules';
 import { enterRace } from '../../apps/server/test/support/events.js';
+import { fit } from '../../apps/server/test/support/runFiles.js';
 import { createOngoingEvent, recordRun, runPoints } from '../../apps/server/test/support/runs.js';
 import { button, choice, field, openApp, openTab, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
@@ -56,9 +57,13 @@ test('a private run is entered in a race, opened up, shared without its ends, an
 
   await other.reload();
   await expect(shown(other, 'The start and finish are hidden.')).toBeVisible();
+  const cutFigures = /4\.\d\d km.*Without its hidden start and finish/;
+  await expect(runFigures(other)).toContainText(cutFigures);
+  await expect(shown(page, /Others see the 4\.\d\d km in between/)).toBeVisible();
   await expect(button(other, /Delete run|Edit run|Share run/)).toHaveCount(0);
 
   await button(page, 'Share run').click();
+  await expect(page.getByTestId('poster')).toContainText(cutFigures);
   const { sharedRoute } = await rider.getRun({ id: run.id });
   const outline = await page.getByTestId('poster').locator('path').getAttribute('d');
   expect(outline.match(/[ML]/g)).toHaveLength(sharedRoute.flat().length);
@@ -98,7 +103,7 @@ test('a run syncs and exports, and its file imports once, heart rate included', 
   await expect(shown(page, 'No runs yet — start your first')).toBeVisible();
   await button(page, /^Connections/).click();
   await importFile(page, { ...gpx, buffer: Buffer.from('no track') });
-  await expect(page.getByRole('alert')).toContainText('No GPS track can be read');
+  await expect(page.getByRole('alert')).toContainText('No run can be read');
   for (const outcome of ['Run imported', 'You already have this run']) {
     await importFile(page, gpx);
     await expect(shown(page, outcome)).toBeVisible();
@@ -109,6 +114,34 @@ test('a run syncs and exports, and its file imports once, heart rate included', 
   await button(page, 'Back').click();
   await expect(page.getByTestId('totals')).toBeVisible();
   expect((await newcomer.listRuns()).items).toHaveLength(1);
+});
+
+test("a watch's files bring heart rate to a recorded run, and a treadmill run, but no ride", async ({
+  page,
+  server,
+}) => {
+  const rider = await server.rider();
+  const hoursAgo = (hours) => server.clock.now() - hours * HOUR_MS;
+  const importFit = (points) =>
+    importFile(page, { name: 'sample.fit', mimeType: 'application/octet-stream', buffer: fit([points]) });
+  const points = runPoints({ endsAt: hoursAgo(1) });
+  await rider.saveRun({ title: 'Sample run', visibility: 'public', points: points.toSpliced(73, 71) });
+
+  await openApp(page, rider, 'runs');
+  await button(page, /^Connections/).click();
+  await importFit(runPoints({ endsAt: hoursAgo(5), distanceM: 24_000, seconds: 3000 }));
+  await expect(page.getByRole('alert')).toContainText('faster than the world record');
+
+  await importFit(points);
+  await expect(shown(page, 'Heart rate added to the run that you already have')).toBeVisible();
+  await expect(runFigures(page)).toContainText(/4\.00 km\+4 points.*There was no GPS for 6:00/);
+  await expect(shown(page, 'Average 150 bpm · highest 150 bpm')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await importFit(runPoints({ endsAt: hoursAgo(3) }).map(({ t }, index) => ({ t, distanceM: index * 15 })));
+  await expect(runFigures(page).last()).toContainText(/5\.40 km.*No route/);
+  await expect(button(page, 'Delete run')).toBeVisible();
+  await expect(button(page, 'Export as GPX')).toBeHidden();
 });
 
 test("totals follow Jogja's calendar and the runner's units, and a best opens its run", async ({

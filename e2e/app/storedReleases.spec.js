@@ -60,6 +60,15 @@ for (const release of readdirSync(RELEASES)) {
       expect(await staff.checkCode({ qr: qrToken })).toMatchObject({ subject: 'bib', verdict: 'valid' });
     });
 
+    await test.step('others get a stored run without its ends, and with the figures of what they see', async () => {
+      await server.sweep();
+      const stranger = await server.rider();
+      const [{ id, outline }] = (await stranger.listUserRuns({ id: rider.session.userId })).items;
+      const [seen, own] = await Promise.all([stranger, rider].map((viewer) => viewer.getRun({ id })));
+      expect([outline.length, seen.route.length, seen.isCut]).toEqual([1, 1, true]);
+      expect(own.distanceM - seen.distanceM).toBeGreaterThan(400);
+    });
+
     await test.step('with no server, the phone is signed in and shows what it last read', async () => {
       await page.clock.install({ time: startsAt });
       await page.goto('/health');

@@ -110,7 +110,9 @@ test("any run's kept fixes give its figures again, and its splits add up to it",
   check(500, messyRun, (readings) => {
     const track = trackOf(readings);
     const [figures, path] = [figuresOf(track), pathOf(track)];
-    assert.deepEqual(figuresOf(trackOf(unpackFixes(packFixes(path)))), figures);
+    const saved = startTrack({ isSettled: true });
+    takeFixes(saved, unpackFixes(packFixes(path)));
+    assert.deepEqual(figuresOf(saved), figures);
     if (isTooShort(figures)) return;
 
     assert.ok(figures.movingSec <= (path.at(-1).t - path[0].t) / 1000 + 0.5);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   analyseTrack,
   doubtfulKmSec,
@@ -139,6 +140,46 @@ test('a gentle climb counts whole, ripples of 2 m do not, and the live figure la
 
   const lastWall = withHeights((atM) => Math.max(0, atM - 4975));
   assert.ok(liveFiguresOf(lastWall).elevGainM < figuresOf(lastWall).elevGainM);
+});
+
+/** Whole metres that drift and jump by several, as a phone's GPS gives them. */
+function withPhoneHeights(fixes, seed, heightAt) {
+  const jolts = fc.sample(fc.noBias(fc.integer({ min: -200, max: 200 })), { seed, numRuns: fixes.length });
+  let errorM = 0;
+  return fixes.map((fix, second) => {
+    errorM = 0.95 * errorM + jolts[second] / 100;
+    return { ...fix, altM: Math.round(heightAt(fix.atM) + errorM) };
+  });
+}
+
+test("a phone's noisy altitudes make little climb on the flat, and keep a real hill", () => {
+  for (let seed = 1; seed <= 20; seed += 1) {
+    const gainOver = (heightAt) => figuresOf(trackOf(withPhoneHeights(fiveKm(), seed, heightAt))).elevGainM;
+    const [flatM, hillM] = [() => 100, (atM) => Math.max(0, Math.min(atM - 1000, 3000)) / 20].map(gainOver);
+    assert.ok(flatM < 35 && hillM > 140 && hillM < 175, `${flatM} m and ${hillM} m with seed ${seed}`);
+  }
+});
+
+test('20 minutes with no fix, ending 830 m away, are left out and marked', () => {
+  const around = (silentSec, metres) => {
+    const fixes = along([600, 3], [silentSec, metres / silentSec], [600, 3]);
+    const heard = fixes.filter((_, second) => second <= 600 || second >= 600 + silentSec);
+    const { distanceM, movingSec, noFixSec, route } = analyseTrack(trackOf(heard));
+    return [distanceM, movingSec, noFixSec, route.length];
+  };
+  assert.deepEqual(around(1200, 830), [3600, 1200, 1200, 2]);
+  assert.deepEqual(around(300, 1500), [3600, 1200, 300, 2], 'a bus ride');
+  assert.deepEqual(around(120, 360), [3960, 1320, 0, 1], 'an underpass');
+  assert.deepEqual(around(1200, 10), [3600, 1200, 0, 1], 'a rest indoors');
+});
+
+test('fixes that are always minutes apart count, up to 10 minutes', () => {
+  const every = (seconds) => measured(fiveKm().filter((_, second) => second % seconds === 0));
+  assert.deepEqual([360, 600, 900].map(every), [
+    [5000, 1800],
+    [5000, 1800],
+    [0, 0],
+  ]);
 });
 
 test('heart rate is averaged over moving time, without impossible readings', () => {

@@ -2,12 +2,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import sax from 'sax';
 
 const CHUNK_BYTES = 64 * 1024;
-const LIMITS = { depth: 30, attributes: 200, tracks: 1000 };
+const LIMITS = { depth: 30, attributes: 200, tracks: 1000, laps: 10_000 };
 
 // GPX and TCX have one shape under different names. Prefixes vary by exporter, so they are dropped.
 const TRACKS = ['trk', 'rte', 'Activity', 'Course'];
 const POINTS = ['trkpt', 'rtept', 'Trackpoint'];
 const TRACK_TEXTS = new Map(Object.entries({ name: 'name', Name: 'name', type: 'sport' }));
+const LAP_NUMBERS = new Map(Object.entries({ TotalTimeSeconds: 'seconds', DistanceMeters: 'distanceM' }));
 const POINT_TEXTS = new Map(
   Object.entries({
     time: 'time',
@@ -16,11 +17,15 @@ const POINT_TEXTS = new Map(
     AltitudeMeters: 'altM',
     LatitudeDegrees: 'lat',
     LongitudeDegrees: 'lng',
+    DistanceMeters: 'distanceM',
     hr: 'hr',
     heartrate: 'hr',
     HeartRateBpm: 'hr',
   }),
 );
+const OTHER_SPORT = /bik(e|ing)|cycl|ride|swim|ski|skat|row|kayak|sail|driv/i;
+// Strava's older exports number their sports. To Garmin, 1 is running.
+const STRAVA_RIDE = '1';
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 /** What is wrong with a file: `damaged`, at a `line` and perhaps a `value`, or `too_many_points`. */
@@ -31,6 +36,7 @@ const localName = (name) => name.slice(name.indexOf(':') + 1);
 function listen(parser, tracks, maxPoints) {
   const open = [];
   let [track, point, text, startsWith, pointCount, attributeCount] = [null, null, '', null, 0, 0];
+  let creator = '';
   const fail = (code, value = null) => {
     throw Object.assign(new FileProblem(code), { problem: { code, line: parser.line + 1, value } });
   };
@@ -43,13 +49,16 @@ function listen(parser, tracks, maxPoints) {
   }
 
   function endPoint() {
-    // A watch logs time and heart rate while it looks for satellites, and some write 0, 0 meanwhile.
-    if (point.lat !== null && point.lng !== null && (point.lat !== 0 || point.lng !== 0)) {
-      if ((pointCount += 1) > maxPoints) fail('too_many_points');
-      track.points.push(point);
-      startsWith = null;
-    }
+    if ((pointCount += 1) > maxPoints) fail('too_many_points');
+    track.points.push(point);
+    startsWith = null;
     point = null;
+  }
+
+  function startLap({ StartTime: time = null }) {
+    const lap = { time, seconds: null, distanceM: null, line: parser.line + 1 };
+    if (track.laps.push(lap) > LIMITS.laps) fail('damaged');
+    startsWith ??= 'lap';
   }
 
   parser.onerror = () => fail('damaged');
@@ -59,13 +68,23 @@ function listen(parser, tracks, maxPoints) {
     const name = localName(written);
     if (open.push(name) > LIMITS.depth || tracks.length > LIMITS.tracks) fail('damaged');
     [text, attributeCount] = ['', 0];
-    if (!track && TRACKS.includes(name)) {
-      track = { element: name, name: null, sport: attributes.Sport ?? null, points: [] };
+    if (name === 'gpx') creator = attributes.creator ?? '';
+    else if (!track && TRACKS.includes(name)) {
+      track = { element: name, creator, name: null, sport: attributes.Sport ?? '', points: [], laps: [] };
       tracks.push(track);
     } else if (track && POINTS.includes(name)) {
       const [lat, lng] = [attributes.lat, attributes.lon].map(toNumber);
-      point = { lat, lng, altM: null, time: null, hr: null, startsWith, line: parser.line + 1 };
-    } else if (name === 'Lap') startsWith ??= 'lap';
+      point = {
+        lat,
+        lng,
+        altM: null,
+        distanceM: null,
+        time: null,
+        hr: null,
+        startsWith,
+        line: parser.line + 1,
+      };
+    } else if (track && name === 'Lap') startLap(attributes);
     else if (name === 'trkseg' || name === 'Track') startsWith ??= 'segment';
   };
   parser.onclosetag = () => {
@@ -77,16 +96,20 @@ function listen(parser, tracks, maxPoints) {
     } else if (name === track?.element) [track, point] = [null, null];
     else if (track && open.at(-1) === track.element && TRACK_TEXTS.has(name)) {
       track[TRACK_TEXTS.get(name)] = text;
+    } else if (track && open.at(-1) === 'Lap' && LAP_NUMBERS.has(name)) {
+      track.laps.at(-1)[LAP_NUMBERS.get(name)] = toNumber(text);
     }
   };
 }
 
-/**
- * Reads GPX or TCX, a little at a time so that scans are answered meanwhile. Gives a `problem`, or
- * `tracks`: the recorded ones, or else the planned routes, as `{name, sport, points}`. A point is
- * `{lat, lng, altM, time, hr, line}`, and `startsWith` says if it is the first of a `lap` or a `segment`.
- */
-export async function readTrackFile(bytes, { maxPoints }) {
+const toTrack = ({ element, creator, sport, ...track }) => ({
+  ...track,
+  isOtherSport: OTHER_SPORT.test(sport) || (creator.startsWith('Strava') && sport.trim() === STRAVA_RIDE),
+  isPlanned: element === 'Course',
+});
+
+/** Reads GPX or TCX a little at a time. A file with recorded tracks gives only those, and not its plans. */
+export async function readXml(bytes, { maxPoints }) {
   const [parser, decoder, tracks] = [sax.parser(true), new TextDecoder(), []];
   listen(parser, tracks, maxPoints);
   try {
@@ -99,7 +122,7 @@ export async function readTrackFile(bytes, { maxPoints }) {
     if (error instanceof FileProblem) return { problem: error.problem };
     throw error;
   }
-  const drawn = tracks.filter((track) => track.points.length > 0);
-  const recorded = drawn.filter((track) => track.element !== 'rte');
-  return { tracks: recorded.length > 0 ? recorded : drawn };
+  const filled = tracks.filter(({ points, laps }) => points.length + laps.length > 0);
+  const recorded = filled.filter(({ element }) => element === 'trk' || element === 'Activity');
+  return { tracks: (recorded.length > 0 ? recorded : filled).map(toTrack) };
 }

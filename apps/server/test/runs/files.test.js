@@ -1,34 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MAX_RUN_FIXES, placeFrom } from '@bus-ticket-running/rules';
-import { asFile, gpxOf } from '../support/events.js';
+import { gpxOf } from '../support/events.js';
+import { gpx, gpxTrack, importAs, tcx, tcxLap } from '../support/runFiles.js';
 import { runPoints, TUGU } from '../support/runs.js';
 import { refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
 const POINTS = runPoints({ endsAt: server.clock.now() - HOUR_MS, distanceM: 2000, everySec: 10 });
 const HALVES = [POINTS.slice(0, 37), POINTS.slice(37)];
-
-const gpxPoint = ({ t, lat, lng }) =>
-  `<trkpt lat="${lat}" lon="${lng}"><ele>110.5</ele><time>${t}</time><extensions>` +
-  `<ns3:TrackPointExtension><ns3:hr>150</ns3:hr><ns3:cad>88</ns3:cad></ns3:TrackPointExtension></extensions></trkpt>`;
-const gpxTrack = (...segments) =>
-  `<trk><name> Pagi &amp; <![CDATA[<kopi>]]> </name><type>running</type>
-${segments.map((points) => `<trkseg>${points.map(gpxPoint).join('\n')}</trkseg>`).join('')}</trk>`;
-const gpx = (...tracks) =>
-  `<?xml version="1.0"?>\n<gpx xmlns:ns3="urn:sample"><metadata><name>Sample file</name></metadata>${tracks.join('')}</gpx>`;
 const GPX = gpx(gpxTrack(POINTS));
 
-const tcxPoint = ({ t, lat, lng }) =>
-  `<Trackpoint><Time>${t}</Time><Position><LatitudeDegrees>${lat}</LatitudeDegrees><LongitudeDegrees>${lng}</LongitudeDegrees></Position>
-<HeartRateBpm>\n<Value>150</Value>\n</HeartRateBpm></Trackpoint>`;
-const tcxLap = (...tracks) =>
-  `<Lap>${tracks.map((points) => `<Track>${points.map(tcxPoint).join('')}</Track>`).join('')}</Lap>`;
-const tcx = (...laps) =>
-  `<TrainingCenterDatabase><Activities><Activity Sport="Running">${laps.join('')}
-<Creator><Name>Sample watch</Name></Creator></Activity></Activities></TrainingCenterDatabase>`;
-
-const importAs = (rider, text, options) => rider.importRun({ file: asFile(text), ...options });
 const read = async (text) => (await importAs(await server.rider(), text)).run;
 
 test('an import is private, has its heart rate, and counts in statistics but not for points', async () => {

@@ -17,6 +17,12 @@ const WATCHES = {
   'marathon.csv': { distanceM: 42_635, maxHr: 170 },
 };
 
+function readPoints(name) {
+  const cast = (value, { column, header }) =>
+    header || column === 't' ? value : value === '' ? null : Number(value);
+  return parse(readFileSync(new URL(name, FOLDER)), { columns: true, cast });
+}
+
 function assertNear(t, run, watch, distanceShare = 0.01) {
   const allowed = {
     distanceM: watch.distanceM * distanceShare,
@@ -34,9 +40,7 @@ function assertNear(t, run, watch, distanceShare = 0.01) {
 describe('real recordings', { skip: !existsSync(FOLDER) && 'the folder of real runs is absent' }, () => {
   for (const [name, watch] of Object.entries(WATCHES)) {
     test(`${name} agrees with its watch, and is the same live, recovered and on the server`, async (t) => {
-      const cast = (value, { column, header }) =>
-        header || column === 't' ? value : value === '' ? null : Number(value);
-      const points = parse(readFileSync(new URL(name, FOLDER)), { columns: true, cast });
+      const points = readPoints(name);
       const [live, chunks] = [startTrack(), []];
       for (let start = 0; start < points.length; start += 10) {
         const batch = points.slice(start, start + 10).map((point) => ({ ...point, t: Date.parse(point.t) }));
@@ -56,6 +60,16 @@ describe('real recordings', { skip: !existsSync(FOLDER) && 'the folder of real r
 
   const imported = async (name) =>
     (await (await server.rider()).importRun({ file: asFile(readFileSync(new URL(name, FOLDER))) })).run;
+
+  test("a phone's altitudes climb under 110 m where a watch climbed 74", async (t) => {
+    const points = readPoints('phone-flat-10k.csv');
+    const run = await (await server.rider()).saveRun({ title: 'Sample run', visibility: 'private', points });
+    t.diagnostic(`elevGainM is ${run.elevGainM}, against 74`);
+    assert.ok(run.elevGainM > 50 && run.elevGainM < 110);
+  });
+
+  test("a watch's FIT file agrees with the watch", async (t) =>
+    assertNear(t, await imported('watch-9k.fit'), { distanceM: 9008, elevGainM: 64 }));
 
   test('the paused TCX run is within 5% of a watch that disagrees with its own fixes', async (t) =>
     assertNear(t, await imported('pauses-12k.tcx'), { distanceM: 12_008, maxHr: 174 }, 0.05));

@@ -34,13 +34,14 @@ export const runsEndpoints = {
   importRun: {
     method: 'POST',
     path: '/runs/imports',
-    summary: 'Read a run from a GPX or TCX file of up to 32 MB. One that you already have is not added again',
+    summary:
+      'Read a run from a FIT, GPX or TCX file of up to 32 MB. One that you already have only gains its heart rate',
     upload: MAX_RUN_FILE_BYTES,
     query: z.object({
       title: RunTitle.default('Run').describe('For a file that names none'),
       visibility: RunVisibility.default('private'),
     }),
-    reply: z.object({ run: Run, isNew: z.boolean() }),
+    reply: z.object({ run: Run, isNew: z.boolean(), gainedHeartRate: z.boolean() }),
   },
   listRuns: {
     method: 'GET',

@@ -8,6 +8,10 @@ export const runsRefusals = {
   bad_run_file: 422,
   run_file_untimed: 422,
   run_file_not_one_run: 422,
+  run_file_packed: 422,
+  run_file_too_fast: 422,
+  run_file_in_future: 422,
+  run_has_no_route: 409,
   run_not_eligible: 409,
   not_linked: 409,
 };

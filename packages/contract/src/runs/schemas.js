@@ -52,6 +52,17 @@ export const RunChanges = z.object({ title: RunTitle, visibility: RunVisibility 
 
 const Route = z.array(z.array(z.array(z.number()))).describe('Lines of [lat, lng] pairs');
 
+export const RunFigures = z.object({
+  distanceM: z.int(),
+  movingSec: z.int(),
+  elevGainM: z.int(),
+  avgPaceSecPerKm: z.int(),
+  isCut: z
+    .boolean()
+    .default(false)
+    .describe('Figures leave out the hidden ends, and times count from the quarter hour before the start'),
+});
+
 /** What only a run's owner is told is null for anyone else. */
 export const Run = z.object({
   id: Id,
@@ -62,10 +73,8 @@ export const Run = z.object({
   city: City.describe("The runner's city when it was saved: show its times in that zone"),
   startedAt: Instant,
   endedAt: Instant,
-  distanceM: z.int(),
-  movingSec: z.int(),
-  elevGainM: z.int(),
-  avgPaceSecPerKm: z.int(),
+  ...RunFigures.shape,
+  hasRoute: z.boolean().default(true).describe('False for a treadmill run'),
   avgHr: Count,
   maxHr: Count,
   eventId: Id.nullable().describe('An event that it counts for; its detail lists them all'),
@@ -120,6 +129,9 @@ export const RunDetail = Run.extend({
   isOwn: z.boolean(),
   route: Route,
   sharedRoute: Route.describe('As others see it: draw this one in a shared image'),
+  sharedFigures: RunFigures.describe('Those that go with `sharedRoute`'),
+  noFixSec: z.int().describe('Time with no GPS, which is left out of its figures'),
+  isTooFast: z.boolean().describe('Part of it beats a world record, so it holds no personal best'),
   hidesEnds: z.boolean().describe('Whether `sharedRoute` is cut'),
   bests: z.array(z.string()).describe("Which of its owner's personal bests it holds; for the owner"),
   entries: z.array(RunEntry).describe('For the owner: their events in whose window it lies'),

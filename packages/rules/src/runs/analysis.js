@@ -9,6 +9,8 @@ export const METRES_PER_MILE = 1609.344;
 export const BEST_DISTANCES_M = { '1k': 1000, '5k': 5000, '10k': 10_000, half: 21_097, marathon: 42_195 };
 export const ROUTE_POINTS = { whole: 600, outline: 60 };
 
+// A little under each distance's world record.
+const HUMAN_LIMITS_SEC = { '1k': 130, '5k': 750, '10k': 1560, half: 3360, marathon: 7080 };
 const PROFILE = { samples: 200, minStepM: 50 };
 const MIN_LAST_SPLIT_M = 10;
 // Distance is rounded to whole metres, so a run shown as 5,000 m may fall this much short of it.
@@ -115,6 +117,9 @@ export function bestEffortsOf(path) {
   return Object.fromEntries(covered.map(([name, seconds]) => [name, Math.round(seconds)]));
 }
 
+export const isFasterThanRunning = (bestEfforts) =>
+  Object.entries(bestEfforts).some(([name, seconds]) => seconds < HUMAN_LIMITS_SEC[name]);
+
 /** Lines of `[lat, lng]` with about `count` points in all, for a map. */
 export function routeOf(points, count = ROUTE_POINTS.whole) {
   const lengthOf = (line) => line.at(-1).atM - line[0].atM;
@@ -132,6 +137,7 @@ export function analyseTrack(track) {
   const heights = moved.length > 1 ? measureClimb(moved).heights : null;
   return {
     ...figuresOf(track),
+    noFixSec: Math.round(track.noFixMs / SECOND_MS),
     splits: splitsOf(path, heights, 1000),
     mileSplits: splitsOf(path, heights, METRES_PER_MILE),
     profile: profileOf(path, heights),

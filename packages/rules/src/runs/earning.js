@@ -6,7 +6,7 @@ export const RUN_ARRIVAL_DAYS = 3;
 // A phone's clock may run a little ahead of the server's.
 const CLOCK_LEEWAY_MS = 5 * MINUTE_MS;
 
-const liesInFuture = (run, now) => Date.parse(run.endedAt) > now + CLOCK_LEEWAY_MS;
+export const liesInFuture = (run, now) => Date.parse(run.endedAt) > now + CLOCK_LEEWAY_MS;
 
 function whyNothing(run, overlaps, now) {
   if (run.source === 'import') return 'imported';

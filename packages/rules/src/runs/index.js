@@ -3,5 +3,7 @@ export * from './competing.js';
 export * from './earning.js';
 export * from './fixes.js';
 export * from './hiddenEnds.js';
+export * from './joining.js';
 export * from './periods.js';
 export * from './track.js';
+export * from './treadmill.js';

@@ -126,14 +126,15 @@ export const markOf = ({ path, totals, climb }) => ({
   pathLength: path.length,
   totals: { ...totals },
   gainM: climb.gainM,
+  noiseM: climb.noiseM,
 });
 
-export function returnTo(motion, { pathLength, totals, gainM }) {
+export function returnTo(motion, { pathLength, totals, gainM, noiseM }) {
   motion.path.length = pathLength;
   Object.assign(motion, {
     pending: [],
     isStopped: false,
     totals: { ...totals },
-    climb: { ...startClimb(), gainM },
+    climb: { ...startClimb(), gainM, noiseM },
   });
 }

@@ -1,6 +1,6 @@
 import { toPair } from '../drawing.js';
 import { distanceBetweenM } from '../geo.js';
-import { SECOND_MS } from '../time.js';
+import { MINUTE_MS, SECOND_MS } from '../time.js';
 import { isUsableFix, MAX_RUN_FIXES, MAX_RUN_MS, toFix } from './fixes.js';
 import { endedCopy, endLine, markOf, move, returnTo, startMotion } from './motion.js';
 
@@ -10,6 +10,9 @@ export const MIN_RUN_SEC = 60;
 const MAX_M_PER_SEC = 12;
 // After jumps for this long, as in a car, the way back to the last kept fix was not run either.
 const MAX_DOUBT_MS = 30 * SECOND_MS;
+// A recording that is sparse throughout may be silent for longer than one with a fix a second.
+const SILENCE = { usualSteps: 5, minMs: 2 * MINUTE_MS, maxMs: 10 * MINUTE_MS };
+const SAME_PLACE_M = 50;
 const CURRENT_PACE_MS = 20 * SECOND_MS;
 const MIN_PACE_M = 10;
 const SKETCH_POINTS = 400;
@@ -18,8 +21,13 @@ const speedBetween = (from, to) => distanceBetweenM(from, to) / ((to.t - from.t)
 
 export const paceOf = (seconds, distanceM) => Math.round(seconds / (distanceM / 1000));
 
-/** A run in the making. A line is a stretch with no manual pause and no lasting jump in it. */
-export const startTrack = () => ({
+/**
+ * A run in the making. A line is a stretch with no manual pause, lasting jump or loss of signal in it.
+ * The fixes of a saved run are `isSettled`: whatever silence is left inside a line of theirs was counted.
+ */
+export const startTrack = ({ isSettled = false } = {}) => ({
+  isSettled,
+  noFixMs: 0,
   fixCount: 0,
   firstFix: null,
   lastFix: null,
@@ -60,10 +68,22 @@ function judge(track, fix) {
   if (wasWild || isLost) startLine(track, line.rivals);
 }
 
+/** Whether a fix ends a long silence somewhere else, so that nobody knows how the way there was made. */
+function endsLossOfSignal({ lastFix, line: { lastKept }, motion: { path, pending } }, fix) {
+  const silentMs = fix.t - lastFix.t;
+  if (silentMs <= SILENCE.minMs || distanceBetweenM(lastKept, fix) <= SAME_PLACE_M) return false;
+  const steps = path.length + pending.length - 1;
+  const usualMs = steps > 0 ? (lastKept.t - (path[0] ?? pending[0]).t) / steps : Infinity;
+  return silentMs > Math.min(SILENCE.usualSteps * usualMs, SILENCE.maxMs);
+}
+
 /** The one step from fixes to figures. Its cost does not grow with the run. */
 function step(track, fix) {
-  if (fix.segment === track.lastFix?.segment) judge(track, fix);
-  else startLine(track, [fix]);
+  if (fix.segment !== track.lastFix?.segment) startLine(track, [fix]);
+  else if (!track.isSettled && endsLossOfSignal(track, fix)) {
+    track.noFixMs += fix.t - track.line.lastKept.t;
+    startLine(track, [fix]);
+  } else judge(track, fix);
   track.firstFix ??= fix;
   track.lastFix = fix;
   track.fixCount += 1;
@@ -120,7 +140,7 @@ function currentPace(path, latest) {
   return distanceM >= MIN_PACE_M ? paceOf((latest.movingMs - from.movingMs) / SECOND_MS, distanceM) : null;
 }
 
-/** What the recorder shows. Its elevation gain leaves out the last 25 m, which smoothing may yet change. */
+/** What the recorder shows. Its elevation gain leaves out the last stretch, which smoothing may yet change. */
 export function liveFiguresOf({ motion, line }) {
   const ended = endedCopy(motion);
   return {

@@ -53,6 +53,11 @@ export default function RunCard({ run, onPress }) {
           <Text variant="caption" tone="soft">
             {wordStart(run, format)}
           </Text>
+          {run.isCut && (
+            <Text variant="caption" tone="soft">
+              {t('runs.cutFigures')}
+            </Text>
+          )}
           {status && <StatusPill label={t(status.words)} tone={status.tone} style={styles.status} />}
         </View>
       </Line>

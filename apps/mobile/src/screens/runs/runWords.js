@@ -14,7 +14,9 @@ export const visibilityOptions = (t) =>
 
 export const wordDistance = (distanceM, format) => format.distance(distanceM, { decimals: 2 });
 
-export const wordStart = (run, format) => format.dateTime(run.startedAt, zoneOfCity(run.city));
+/** A cut run's time of day is only rough. */
+export const wordStart = (run, format) =>
+  (run.isCut ? format.date : format.dateTime)(run.startedAt, zoneOfCity(run.city));
 
 /** `run-2027-03-01`: a title may hold what a file's name cannot. */
 export const fileNameOf = (run) => `run-${localDate(Date.parse(run.startedAt), zoneOfCity(run.city))}`;

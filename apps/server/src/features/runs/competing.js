@@ -21,7 +21,7 @@ import {
   setRunEntered,
 } from '../events/index.js';
 import { lockOwnRun } from './runs.js';
-import { findFixes, followReadings } from './tracks.js';
+import { followSaved } from './tracks.js';
 
 // An entry's phone result is always worked out afresh from its owner's runs, whatever it was that changed.
 
@@ -51,7 +51,7 @@ async function timeRace(db, { event, category }, run, standing) {
   }
   const raceDistanceM = category.distanceM;
   if (run.raceDistanceM === raceDistanceM) return { raceDistanceM, raceSec: run.raceSec };
-  const path = pathOf(await followReadings(await findFixes(db, run.runId)));
+  const path = pathOf(await followSaved(db, run.runId));
   return { raceDistanceM, raceSec: raceTimeSec(path, raceDistanceM) };
 }
 

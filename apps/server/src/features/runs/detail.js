@@ -1,10 +1,11 @@
-import { cutZones, toIso } from '@bus-ticket-running/rules';
+import { RunFigures } from '@bus-ticket-running/contract';
+import { cutZones, toIso, unpackFixes } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
 import { orNotFound } from '../../platform/refusal.js';
 import { findEntriesOfRun } from './competing.js';
 import { presentRun, runsShownTo } from './runs.js';
 import { findBests } from './stats.js';
 import { findPlatformsWithout } from './syncing.js';
-import { findFixes } from './tracks.js';
 
 const NOT_FOR_OTHERS = { bests: [], entries: [], canSync: false };
 
@@ -17,32 +18,34 @@ async function findOwnersPart(db, run) {
   return {
     bests: bests.filter((best) => best.runId === run.id).map((best) => best.name),
     entries,
-    canSync: platforms.length > 0,
+    canSync: run.hasRoute && platforms.length > 0,
   };
 }
 
-async function findPoints(db, run, isCut) {
-  const fixes = await findFixes(db, run.id);
-  return (isCut ? cutZones(fixes, run.hiddenZones) : fixes).map((fix) => ({ ...fix, t: toIso(fix.t) }));
+function pointsOf(run) {
+  const fixes = run.route.length > 0 ? unpackFixes(run.packedFixes) : [];
+  return (run.isCut ? cutZones(fixes, run.hiddenZones) : fixes).map((fix) => ({ ...fix, t: toIso(fix.t) }));
 }
 
 export async function getRun({ db, caller }, { id, points: wantsPoints }) {
-  const run = orNotFound(
+  const { analysis, cutSummary, cutAnalysis, ...stored } = orNotFound(
     await runsShownTo(db, caller.id)
-      .select(['analysis', 'hiddenZones', 'displayName as runnerName', 'hideRunEnds as hidesEnds'])
+      .select(['analysis', 'cutSummary', 'cutAnalysis', 'hiddenZones', 'displayName as runnerName'])
+      .select(sql`hide_run_ends and has_route`.as('hidesEnds'))
+      .$if(wantsPoints, (query) => query.select('packedFixes'))
       .where('runs.id', '=', id)
       .executeTakeFirst(),
   );
-  const isOwn = run.userId === caller.id;
-  const { route, cutRoute, ...charts } = run.analysis;
-  const sharedRoute = run.hidesEnds ? cutRoute : route;
+  const isOwn = stored.userId === caller.id;
+  const whole = { ...stored, ...analysis };
+  const shared = stored.hidesEnds ? { ...whole, route: [], ...cutSummary, ...cutAnalysis } : whole;
+  const run = presentRun(isOwn ? whole : shared, caller.id);
   return {
-    ...presentRun(run, caller.id),
-    ...charts,
+    ...run,
     ...(isOwn ? await findOwnersPart(db, run) : NOT_FOR_OTHERS),
     isOwn,
-    route: isOwn ? route : sharedRoute,
-    sharedRoute,
-    points: wantsPoints ? await findPoints(db, run, run.hidesEnds && !isOwn) : undefined,
+    sharedRoute: shared.route,
+    sharedFigures: RunFigures.parse(shared),
+    points: wantsPoints ? pointsOf(run) : undefined,
   };
 }

@@ -3,13 +3,15 @@ import { runChecks } from './books.js';
 import { enterRun, staleEntrySweep, withdrawRun } from './competing.js';
 import { linkPlatform, listConnections, retryPlatform, unlinkPlatform } from './connections.js';
 import { getRun } from './detail.js';
-import { exportRun } from './files.js';
+import { exportRun } from './exporting.js';
+import { importRun } from './importing.js';
 import { eraseUser, exportUser } from './personalData.js';
 import { getHeldRun, listHeldRuns, reviewRun } from './review.js';
 import { listRuns, listUserRuns } from './runs.js';
-import { deleteRun, importRun, saveRun, updateRun } from './saving.js';
+import { deleteRun, saveRun, updateRun } from './saving.js';
 import { getRunStats } from './stats.js';
 import { runSyncQueue, syncRun } from './syncing.js';
+import { uncutRunSweep } from './uncutRuns.js';
 
 export { linkedRuns } from './runs.js';
 
@@ -38,7 +40,7 @@ export const runsFeature = () => ({
     reviewRun: transactional(reviewRun),
   },
   queues: [runSyncQueue],
-  sweeps: [staleEntrySweep],
+  sweeps: [staleEntrySweep, uncutRunSweep],
   bookChecks: runChecks,
   eraseUser,
   exportUser,

@@ -31,7 +31,7 @@ export async function exportUser({ db, origin }, userId) {
     runs: runs.map((run) => ({
       ...Run.parse(run),
       route: run.route,
-      gpxUrl: `${origin}/runs/${run.id}/gpx`,
+      gpxUrl: run.hasRoute ? `${origin}/runs/${run.id}/gpx` : null,
     })),
     fitnessLinks,
   };

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { findPerson, isAcceptedFollower, isVisibleTo } from '../community/index.js';
 
 const LATEST_FIRST = { by: ['runs.startedAt', 'runs.id'], direction: 'desc' };
+// A cursor gives its sort key away, and others are not told just when a run began.
+const LATEST_FIRST_FOR_OTHERS = { by: ['runs.startQuarter', 'runs.id'], direction: 'desc' };
 const OWNERS_FIELDS = { syncStatus: null, pointsEarned: null, whyFewerPoints: null };
 
 const syncStatus = sql`coalesce((
@@ -39,16 +41,26 @@ export const runsShownTo = (db, viewerId) =>
     .innerJoin('users', 'users.id', 'runs.userId')
     .where(isShownTo(viewerId));
 
-export const presentRun = (run, viewerId) => (run.userId === viewerId ? run : { ...run, ...OWNERS_FIELDS });
+/** A run as a viewer gets it. Its `cut`, if it has one, takes the place of its own figures. */
+export const presentRun = ({ cut, ...run }, viewerId) => ({
+  ...run,
+  ...cut,
+  ...(run.userId !== viewerId && OWNERS_FIELDS),
+});
 
-const summaries = (db, viewerId, isWhole) =>
-  runsShownTo(db, viewerId).select(sql`case when ${isWhole} then outline else cut_outline end`.as('outline'));
+const summaries = (db, viewerId) =>
+  runsShownTo(db, viewerId).select(
+    sql`case when hide_run_ends and runs.user_id <> ${viewerId}
+    then coalesce(cut_summary, '{"outline": []}') end`.as('cut'),
+  );
 
 function pageOfRuns({ db, caller }, { id, shareable, ...page }) {
-  const query = summaries(db, caller.id, sql`(runs.user_id = ${caller.id} or not hide_run_ends)`)
+  const query = summaries(db, caller.id)
+    .select('outline')
     .where('runs.userId', '=', id)
     .$if(shareable, (all) => all.where('visibility', '<>', 'private'));
-  return paginate(query, page, { order: LATEST_FIRST, present: (run) => presentRun(run, caller.id) });
+  const order = id === caller.id ? LATEST_FIRST : LATEST_FIRST_FOR_OTHERS;
+  return paginate(query, page, { order, present: (run) => presentRun(run, caller.id) });
 }
 
 export const listRuns = (call, input) => pageOfRuns(call, { ...input, id: call.caller.id });
@@ -58,10 +70,15 @@ export async function listUserRuns(call, input) {
   return pageOfRuns(call, input);
 }
 
-/** Summaries by id, for posts. Their owner too sees them as they are shared, with the ends cut. */
+/** Summaries by id, for posts. Their owner too sees the route as it is shared, with the ends cut. */
 export async function linkedRuns({ db }, viewerId, runIds) {
   if (runIds.length === 0) return new Map();
-  const rows = await summaries(db, viewerId, sql`not hide_run_ends`)
+  const rows = await summaries(db, viewerId)
+    .select(
+      sql`case when hide_run_ends then coalesce(cut_summary -> 'outline', '[]') else outline end`.as(
+        'outline',
+      ),
+    )
     .where(isAnyOf('runs.id', runIds))
     .execute();
   return indexBy(
@@ -72,6 +89,12 @@ export async function linkedRuns({ db }, viewerId, runIds) {
 
 export const findOwnRun = async ({ db, caller }, id) =>
   orNotFound(await runsOf(db, caller.id).where('runs.id', '=', id).executeTakeFirst());
+
+/** GPX cannot hold a run with no positions. */
+export function withRoute(run) {
+  if (!run.hasRoute) throw new Refusal('run_has_no_route');
+  return run;
+}
 
 export async function lockOwnRun(work, id) {
   await lockUsers(work, [work.caller.id]);

@@ -4,7 +4,6 @@ import {
   localDate,
   MAX_RUN_FIXES,
   pointsForRun,
-  SECOND_MS,
   toIso,
   unpackFixes,
   zoneOfCity,
@@ -18,16 +17,16 @@ import { getUser } from '../account/index.js';
 import { announcePostsOfRun } from '../community/index.js';
 import { withWallet } from '../ledger/index.js';
 import { recountAround } from './competing.js';
-import { readRunFile } from './files.js';
-import { findOwnRun, lockOwnRun, runsOf } from './runs.js';
+import { addHeartRate, findImportCoveredBy } from './joining.js';
+import { findOwnRun, lockOwnRun } from './runs.js';
 import { pointsEarnedOn } from './stats.js';
 import { queueSyncs } from './syncing.js';
-import { measureRun } from './tracks.js';
+import { measureRun, saveTrack } from './tracks.js';
 
 const RECORDINGS = { from: Date.parse('2000-01-01'), until: Date.parse('2200-01-01') };
 
 /** Refused outside the transaction, where the answer would be kept: the same upload may come again tomorrow. */
-async function checkAllowance({ db, caller, now }) {
+export async function checkAllowance({ db, caller, now }) {
   const { fixCount } = await db
     .selectFrom('runs')
     .select(sql`coalesce(sum(fix_count), 0)`.as('fixCount'))
@@ -38,31 +37,49 @@ async function checkAllowance({ db, caller, now }) {
 }
 
 async function findRivals(db, { userId, startedAt, endedAt }, day) {
-  const overlapsOneIn = (table) => sql`exists (
-    select from ${sql.table(table)}
-    where user_id = ${userId} and started_at < ${endedAt} and ended_at > ${startedAt})`;
+  const sharesTime = sql`user_id = ${userId} and started_at < ${endedAt} and ended_at > ${startedAt}`;
   const { rows } = await sql`
-    select ${overlapsOneIn('runs')} or ${overlapsOneIn('run_earnings')} as overlaps,
+    select exists (select from runs where ${sharesTime} and source = 'recorded')
+        or exists (select from run_earnings where ${sharesTime}) as overlaps,
       ${pointsEarnedOn(userId, day)} as earned_that_day`.execute(db);
   return rows[0];
 }
 
-/** Stores a locked user's measured run, with its points and its place in their events. */
-async function addRun(work, measured, choices) {
+async function payRun(work, { id: runId, userId, pointsEarned: points, startedAt, endedAt }, day) {
+  await insertMany(work.db, 'runEarnings', [{ runId, userId, day, points, startedAt, endedAt }]);
+  await withWallet(work, userId, (wallet) => wallet.earn(points, 'run', runId));
+}
+
+/** What a run keeps of the import whose place it takes. A recording has the runner's own, newer choices. */
+const keptOf = ({ id, title, visibility }, { source }) =>
+  source === 'import' ? { id, title, visibility } : { id };
+
+/** An event whose window holds either of two runs holds the time that they share. */
+const sharedBy = (run, other) => ({
+  userId: run.userId,
+  startedAt: [run.startedAt, other.startedAt].sort()[1],
+  endedAt: [run.endedAt, other.endedAt].sort()[0],
+});
+
+/**
+ * Stores a locked user's measured run, with its points and its place in their events. If it covers an
+ * imported one, it takes that one's place and heart rate.
+ */
+export async function addRun(work, fresh, choices) {
   const { db, caller, now } = work;
   const { city } = await getUser(work, caller.id);
-  const run = { id: newId(), userId: caller.id, city, ...choices, ...measured.run, createdAt: toIso(now) };
+  const covered = await findImportCoveredBy(work, fresh);
+  const measured = (covered && (await addHeartRate(work, fresh, covered))) ?? fresh;
+  const own = covered ? keptOf(covered.run, choices) : { id: newId() };
+  const run = { ...choices, ...own, userId: caller.id, city, ...measured.run, createdAt: toIso(now) };
   const day = localDate(Date.parse(run.startedAt), zoneOfCity(city));
   Object.assign(run, pointsForRun(run, await findRivals(db, run, day), now));
 
-  await insertMany(db, 'runs', [run]);
-  await insertMany(db, 'runTracks', [{ runId: run.id, ...measured.track }]);
-  if (run.pointsEarned > 0) {
-    const { id: runId, userId, pointsEarned: points, startedAt, endedAt } = run;
-    await insertMany(db, 'runEarnings', [{ runId, userId, day, points, startedAt, endedAt }]);
-    await withWallet(work, userId, (wallet) => wallet.earn(points, 'run', runId));
-  }
-  await recountAround(work, run);
+  await (covered ? updateMany : insertMany)(db, 'runs', [run]);
+  await saveTrack(db, run.id, measured.track);
+  if (run.pointsEarned > 0) await payRun(work, run, day);
+  await recountAround(work, covered ? sharedBy(run, covered.run) : run);
+  if (covered) await announcePostsOfRun(work, run);
   work.announce(caller.id, 'runs');
   return run.id;
 }
@@ -81,34 +98,10 @@ export async function saveRun(call, { title, visibility, points, packed }) {
   await checkAllowance(call);
   const measured = await measureRun(call, points ?? readPacked(packed));
   return call.transact(async (work) => {
+    await lockUsers(work, [work.caller.id]);
     const id = await addRun(work, measured, { title, visibility, source: 'recorded' });
     await queueSyncs(work, id);
     return Run.parse(await findOwnRun(work, id));
-  });
-}
-
-/** By its times, so that one run is also known in another format, or in our own export of it. */
-function findSameRun({ db, caller }, run) {
-  const isNear = (column, instant) => {
-    const [from, until] = [-SECOND_MS, SECOND_MS].map((ms) => toIso(Date.parse(instant) + ms));
-    return sql`${sql.ref(column)} between ${from} and ${until}`;
-  };
-  return runsOf(db, caller.id)
-    .where(isNear('startedAt', run.startedAt))
-    .where(isNear('endedAt', run.endedAt))
-    .executeTakeFirst();
-}
-
-export async function importRun(call, { file, title, visibility }) {
-  await checkAllowance(call);
-  const { name, readings } = await readRunFile(file);
-  const measured = await measureRun(call, readings);
-  return call.transact(async (work) => {
-    await lockUsers(work, [work.caller.id]);
-    const same = await findSameRun(work, measured.run);
-    if (same) return { run: same, isNew: false };
-    const id = await addRun(work, measured, { title: name ?? title, visibility, source: 'import' });
-    return { run: await findOwnRun(work, id), isNew: true };
   });
 }
 

@@ -25,7 +25,8 @@ function bestOver(name, userId) {
   return sql`(
     select ${sql.lit(name)} as name, id as run_id, started_at, ${sql.lit(BEST_DISTANCES_M[name])} as distance_m,
       ${seconds} as seconds
-    from runs where user_id = ${userId} and best_efforts ? ${sql.lit(name)} order by ${seconds}, started_at limit 1)`;
+    from runs where user_id = ${userId} and best_efforts ? ${sql.lit(name)} and not is_too_fast
+    order by ${seconds}, started_at limit 1)`;
 }
 
 /** Shortest first, with `longest` last. Of equal efforts the earlier holds the best. */
@@ -35,7 +36,7 @@ export const findBests = compiledOnce((db, userId) => {
     select * from (
       ${sql.join(bests, sql` union all `)}
       union all (select 'longest', id, started_at, distance_m, moving_sec from runs
-        where user_id = ${userId} order by distance_m desc, started_at limit 1)
+        where user_id = ${userId} and not is_too_fast order by distance_m desc, started_at limit 1)
     ) bests order by name = 'longest', distance_m`;
 });
 

@@ -5,8 +5,8 @@ import { insertMany } from '../../platform/database/index.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockUsers } from '../../platform/work.js';
 import { notify } from '../inbox/index.js';
-import { writeGpx } from './files.js';
-import { findOwnRun, lockOwnRun } from './runs.js';
+import { writeGpx } from './exporting.js';
+import { findOwnRun, lockOwnRun, withRoute } from './runs.js';
 import { findFixes } from './tracks.js';
 
 const MAX_ATTEMPTS = 3;
@@ -51,7 +51,7 @@ export async function queueSyncs(work, runId) {
 }
 
 export async function syncRun(work, { id }) {
-  const { userId } = await lockOwnRun(work, id);
+  const { userId } = withRoute(await lockOwnRun(work, id));
   if (!(await linksOf(work.db, userId).executeTakeFirst())) throw new Refusal('not_linked');
   await queueSyncs(work, id);
   work.announce(userId, 'runs');

@@ -29,7 +29,8 @@ export default function ImportCard() {
     if (error?.details?.line)
       setProblem(`${describeError(error)} ${t('runs.files.seeLine', { line: error.details.line })}`);
     if (error) return;
-    toast(t(reply.isNew ? 'runs.files.imported' : 'runs.files.known'));
+    const ifKnown = reply.gainedHeartRate ? 'runs.files.joined' : 'runs.files.known';
+    toast(t(reply.isNew ? 'runs.files.imported' : ifKnown));
     navigation.navigate('Run', { runId: reply.run.id });
   }
 

@@ -68,13 +68,15 @@ export default function RunActions({ run, onEdit }) {
           onPress={() => sync.run({ id })}
         />
       )}
-      <TaskButton
-        kind="secondary"
-        icon="download-outline"
-        label={t('runs.exportGpx')}
-        task={exportGpx}
-        failure={t('runs.exportFailed')}
-      />
+      {run.hasRoute !== false && (
+        <TaskButton
+          kind="secondary"
+          icon="download-outline"
+          label={t('runs.exportGpx')}
+          task={exportGpx}
+          failure={t('runs.exportFailed')}
+        />
+      )}
       <Button
         kind="danger"
         icon="trash-outline"

@@ -1,4 +1,5 @@
 import { RUN_ARRIVAL_DAYS, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules';
+import { formatDuration } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
@@ -10,10 +11,22 @@ import Text from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { figuresOfRun, wordDistance, wordStart } from '../runWords';
 
+/** Whatever makes the figures or the points other than the reader expects. */
+const notesOn = (run, t) =>
+  [
+    run.isCut && t('runs.cutFigures'),
+    run.hasRoute === false && t('runs.noRoute'),
+    run.noFixSec > 0 && t('runs.noFix', { time: formatDuration(run.noFixSec) }),
+    run.isOwn && run.isTooFast && t('runs.tooFast'),
+    run.whyFewerPoints &&
+      t(`runs.fewerPoints.${run.whyFewerPoints}`, { most: RUN_POINTS_PER_DAY, days: RUN_ARRIVAL_DAYS }),
+  ].filter(Boolean);
+
 export default function RunFigures({ run }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pointsEarned, whyFewerPoints, bests = [] } = run;
+  const { pointsEarned, bests = [] } = run;
+  const notes = notesOn(run, t);
 
   return (
     <Card testID="run-figures">
@@ -28,17 +41,17 @@ export default function RunFigures({ run }) {
       </Line>
       <Divider />
       <Figures figures={figuresOfRun(run, t, format)} />
-      {(bests.length > 0 || whyFewerPoints) && <Divider />}
+      {(bests.length > 0 || notes.length > 0) && <Divider />}
       {bests.length > 0 && (
         <Text variant="bodyStrong" tone="accent">
           {t('runs.holdsBests', { names: bests.map((name) => t(`runs.bests.${name}`)).join(', ') })}
         </Text>
       )}
-      {whyFewerPoints && (
-        <Text variant="caption" tone="soft">
-          {t(`runs.fewerPoints.${whyFewerPoints}`, { most: RUN_POINTS_PER_DAY, days: RUN_ARRIVAL_DAYS })}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" tone="soft">
+          {note}
         </Text>
-      )}
+      ))}
     </Card>
   );
 }

@@ -4,7 +4,9 @@ import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
+import { wordDistance } from '../runWords';
 import EditRunSheet from './EditRunSheet';
 import RunActions from './RunActions';
 import RunAnalysis from './RunAnalysis';
@@ -13,8 +15,16 @@ import RunFigures from './RunFigures';
 import RunMap from './RunMap';
 import ShareRunSheet from './ShareRunSheet';
 
+function wordHiddenEnds({ isOwn, sharedFigures }, t, format) {
+  if (!isOwn) return t('runs.endsHidden');
+  const shown =
+    sharedFigures?.isCut && t('runs.othersSee', { distance: wordDistance(sharedFigures.distanceM, format) });
+  return [t('runs.endsHiddenFromOthers'), shown].filter(Boolean).join(' ');
+}
+
 export default function SavedRun({ runId }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const query = useRead('getRun', { id: runId, points: false });
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -47,7 +57,7 @@ export default function SavedRun({ runId }) {
             <RunMap
               route={run.route}
               marksEnds={run.isOwn || !run.hidesEnds}
-              note={run.hidesEnds && t(run.isOwn ? 'runs.endsHiddenFromOthers' : 'runs.endsHidden')}
+              note={run.hidesEnds && wordHiddenEnds(run, t, format)}
             />
             <RunEntries run={run} />
             <RunAnalysis run={run} />

@@ -14,12 +14,14 @@ import { colors } from '../../../styles/colors';
 import RouteOutline from '../RouteOutline';
 import { figuresOfRun, fileNameOf, wordDistance } from '../runWords';
 
-/** Shows the picture before it is shared. Its route is the one that the server gives to others. */
+/** Shows the picture before it is shared. Its route and figures are those that the server gives to others. */
 export default function ShareRunSheet({ run, onEdit, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const poster = useRef(null);
+  // A copy that an older app stored lacks the shared figures, and the whole ones never go with a cut route.
+  const [figures, route] = run.sharedFigures ? [run.sharedFigures, run.sharedRoute] : [run, []];
 
   function compose() {
     onClose();
@@ -29,16 +31,21 @@ export default function ShareRunSheet({ run, onEdit, onClose }) {
   return (
     <Sheet title={t('runs.share.title')} onClose={onClose}>
       <View ref={poster} testID="poster" collapsable={false} style={styles.poster}>
-        <RouteOutline route={run.sharedRoute} size={200} style={styles.route} />
+        <RouteOutline route={route} size={200} style={styles.route} />
         <View>
           <Text variant="bodyStrong" centered>
             {run.title}
           </Text>
           <Text variant="hero" tone="accent" centered>
-            {wordDistance(run.distanceM, format)}
+            {wordDistance(figures.distanceM, format)}
           </Text>
+          {figures.isCut && (
+            <Text variant="caption" tone="soft" centered>
+              {t('runs.cutFigures')}
+            </Text>
+          )}
         </View>
-        <Figures figures={figuresOfRun(run, t, format)} />
+        <Figures figures={figuresOfRun(figures, t, format)} />
         <Text variant="tag" tone="accent" centered>
           {t('common.appName')}
         </Text>

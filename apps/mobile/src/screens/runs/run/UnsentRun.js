@@ -47,7 +47,7 @@ export default function UnsentRun({ run }) {
 
   return (
     <Screen title={run.title} bell={false}>
-      <RunFigures run={run} />
+      <RunFigures run={{ ...run, ...analysis }} />
       <Notice
         tone={run.refusal ? 'bad' : 'info'}
         icon="cloud-upload-outline"

@@ -5,7 +5,7 @@ import { newId } from '../../../platform/ids.js';
 import { indexBy } from '../../../platform/lists.js';
 import { openQuotas, removeQuotas, resizeQuota } from '../../../platform/quota.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
-import { readTrackFile } from '../../../trackFiles/index.js';
+import { hasPlace, readTrackFile } from '../../../trackFiles/index.js';
 import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
 
 const MAX_COURSE_POINTS = 200_000;
@@ -56,7 +56,7 @@ export async function setCourse(work, { id, categoryCode, course }) {
 export async function uploadCourse(call, { id, categoryCode, file }) {
   await findOwnEvent(call, id);
   const { tracks = [] } = await readTrackFile(file, { maxPoints: MAX_COURSE_POINTS });
-  const course = describeCourse(tracks.flatMap((track) => track.points));
+  const course = describeCourse(tracks.flatMap((track) => track.points).filter(hasPlace));
   if (!course) throw new Refusal('bad_course');
   return call.transact((work) => setCourse(work, { id, categoryCode, course }));
 }
