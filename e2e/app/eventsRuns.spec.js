@@ -19,7 +19,7 @@ test("a challenge's entry and board follow the runs, up to the finish", async ({
   await expectAccessible(page);
 
   await button(page, 'Leaderboard').click();
-  await expect(rows(page).first()).toContainText(/^1.*GOAL-0002 · Phone.*6\.00 km.*50%/);
+  await expect(rows(page).first()).toContainText(/^1.*GOAL-0002 · Phone.*6 km\+.*50%/);
   await recordRun(server, runner, { distanceM: 7500 });
   await expect(rows(page).first()).toContainText(/^1.*GOAL-0001 · Phone.*12\.50 km.*Finished/);
 

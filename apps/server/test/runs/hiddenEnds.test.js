@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { distanceBetweenM, HOUR_MS, MINUTE_MS, SECOND_MS, sumOf, toIso } from '@bus-ticket-running/rules';
 import fc from 'fast-check';
-import { recordRun, runPoints, TUGU } from '../support/runs.js';
+import { enterRunners } from '../support/events.js';
+import { createOngoingEvent, recordRun, runPoints, TUGU } from '../support/runs.js';
 import { startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -76,4 +77,16 @@ test("the figures that others get are those of the route that they see, and the 
   await owner.updateMe({ hideRunEnds: false });
   const { isCut, distanceM, startedAt } = await viewer.getRun({ id });
   assert.deepEqual([isCut, distanceM, startedAt], [false, 5000, own.startedAt]);
+});
+
+test("a challenge's board gives others only the whole kilometres of a runner who hides their ends", async () => {
+  const event = await createOngoingEvent(server, { kind: 'challenge', distanceM: 6200 });
+  const [owner, viewer] = await enterRunners(server, event, 2);
+  await recordRun(server, owner, { distanceM: 5678 });
+  const seenBy = async (rider) => (await rider.getLeaderboard({ id: event.id })).items[0].value;
+  assert.deepEqual([await seenBy(owner), await seenBy(viewer)], [5678, 5000]);
+  await recordRun(server, owner, { distanceM: 1000, endsAt: onTheHour });
+  assert.equal(await seenBy(viewer), 6200, 'the goal, once it is reached');
+  await owner.updateMe({ hideRunEnds: false });
+  assert.equal(await seenBy(viewer), 6678);
 });

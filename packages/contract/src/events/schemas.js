@@ -218,6 +218,7 @@ export const LeaderboardEntry = z.object({
   eventId: Id,
   userId: Id,
   value: z.number().describe('Seconds in a race, metres in a challenge'),
+  isRough: z.boolean().describe("Cut to whole kilometres, because the runner hides their runs' ends"),
   rank: z
     .int()
     .describe(

@@ -51,6 +51,12 @@ export function standingsOfRuns(runs, entry) {
   });
 }
 
+/**
+ * A challenge's total as others get it while its runner hides their ends: whole kilometres, or the goal once
+ * it is reached. The exact total less the shown routes would be the length of the cuts.
+ */
+export const roughTotalM = (totalM, goalM) => Math.max(totalM - (totalM % 1000), totalM >= goalM ? goalM : 0);
+
 /** What an entry's counted runs come to: the best time of a race, or the total distance of a challenge. */
 export function phoneResultOf({ event, category }, counted) {
   if (counted.length === 0) return { value: null, isFinish: false };

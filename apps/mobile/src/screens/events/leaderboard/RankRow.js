@@ -11,11 +11,11 @@ import FollowButton from '../../community/people/FollowButton';
 const MEDALS = { 1: colors.accentBright, 2: '#C9CCD6', 3: '#D9A074' };
 
 /** A result, and under it a race's pace or how much of a challenge's goal it is. */
-function wordResult(value, kind, distanceM, t, format) {
+function wordResult({ value, isRough }, kind, distanceM, t, format) {
   if (kind === 'race') return [formatDuration(value), format.pace(value / (distanceM / 1000))];
   const percent = Math.floor((100 * value) / distanceM);
   return [
-    format.distance(value, { decimals: 2 }),
+    isRough ? `${format.distance(value, { decimals: 0 })}+` : format.distance(value, { decimals: 2 }),
     percent >= 100 ? t('events.statuses.finished') : `${percent}%`,
   ];
 }
@@ -26,7 +26,7 @@ export default function RankRow({ entry, kind, distanceM, isOwn }) {
   const isLarge = useLargeText();
   const name = entry.displayName ?? t('events.board.unnamed');
   const medal = MEDALS[entry.rank];
-  const [result, note] = wordResult(entry.value, kind, distanceM, t, format);
+  const [result, note] = wordResult(entry, kind, distanceM, t, format);
   const mainFigure = (
     <Text variant="strong" tone={isOwn ? 'accent' : 'plain'} style={styles.figure}>
       {result}

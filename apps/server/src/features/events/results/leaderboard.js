@@ -1,4 +1,4 @@
-import { formatBib } from '@bus-ticket-running/rules';
+import { formatBib, roughTotalM } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
 import { distinct, groupBy } from '../../../platform/lists.js';
@@ -90,6 +90,10 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
   const followed = followedBy(db, caller.id);
   // An organiser must be able to read their own results, whoever has blocked them.
   const isHidden = mayManage(caller, event) ? sql`false` : isBlockedEitherWay(caller.id, RUNNER);
+  const isRough =
+    event.kind === 'challenge' && !mayManage(caller, event)
+      ? sql`(select hide_run_ends and id <> ${caller.id} from users where id = ${RUNNER})`
+      : sql`false`;
   const board = db
     .selectFrom('leaderboardEntries')
     .selectAll()
@@ -97,13 +101,14 @@ export async function getLeaderboard(call, { id, categoryCode, scope, ...input }
       sql`case when not ${isHidden} then ${NAME_ON_ENTRY} end`.as('displayName'),
       isFollowing(caller.id, RUNNER).as('isFollowed'),
       sql`${RUNNER} <> ${caller.id} and ${isVisibleTo(caller.id, RUNNER)}`.as('canFollow'),
+      isRough.as('isRough'),
     ])
     .where('categoryId', '=', category.id);
   const isFriend = sql`user_id = any(array${followed} || ${caller.id}::uuid)`;
   const present = (row) => ({
     ...row,
     eventId: id,
-    value: Math.ceil(row.value),
+    value: row.isRough ? roughTotalM(row.value, category.distanceM) : Math.ceil(row.value),
     bib: formatBib(category.code, row.bibNumber),
   });
 
