@@ -7,7 +7,7 @@ import { projectRoot, run } from './run.js';
 const LANE_MODULE = new URL('../../apps/server/test/support/lane.js', import.meta.url);
 
 // These start first, so that no core is left with one of them at the end.
-const SLOWEST = ['embedded', 'access', 'openApi', 'places.property', 'limits', 'kill'];
+const SLOWEST = ['embedded', 'slowGateway', 'access', 'openApi', 'places.property', 'limits', 'kill'];
 const isSlow = (file) => SLOWEST.includes(basename(file, '.test.js'));
 
 /** The *.test.js files under the folders. Node 20 takes no globs, and would run helpers as tests. */

@@ -2,7 +2,7 @@ import { formatBib, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rule
 import { formatDuration } from '@bus-ticket-running/text';
 import parsePhoneNumber from 'libphonenumber-js';
 import { csvFile } from '../../../platform/csvFile.js';
-import { mapInTurns } from '../../../platform/turns.js';
+import { mapWithoutBlocking } from '../../../platform/mapWithoutBlocking.js';
 import { hasGoodBib, inOrderOfBib } from '../entries.js';
 import { categoryOf, findOwnEvent } from '../events.js';
 import { entrants } from './entrants.js';
@@ -51,7 +51,7 @@ export async function exportStartList(call, { id, categoryCode, withContacts }) 
   const categories = categoryCode ? [categoryOf(event, categoryCode)] : event.categories;
   for await (const { category, some } of inOrderOfBib(entrants(call.db).where(hasGoodBib), categories)) {
     const toRow = (entry) => Object.values(columns).map((cellOf) => cellOf(entry, category));
-    rows.push(...(await mapInTurns(some, toRow)));
+    rows.push(...(await mapWithoutBlocking(some, toRow)));
   }
   return csvFile(
     `start-list-${[event.name, categoryCode, withContacts && 'contacts'].filter(Boolean).join('-')}.csv`,

@@ -5,7 +5,7 @@ import { updateMany } from '../../../platform/database/index.js';
 import { slicesOf } from '../../../platform/lists.js';
 import { invalidField, Refusal } from '../../../platform/refusal.js';
 import { refuseStaleSave } from '../../../platform/staleSaves.js';
-import { mapInTurns } from '../../../platform/turns.js';
+import { mapWithoutBlocking } from '../../../platform/mapWithoutBlocking.js';
 import { inOrderOfBib } from '../entries.js';
 import { categoryOf, findOwnEvent, lockOwnEvent, placeIn } from '../events.js';
 import { getEntrant, lockEntrant } from '../organiser/entrants.js';
@@ -74,7 +74,7 @@ function wordProblem({ line, code, value }) {
 
 async function matchWithEntries(db, event, file, { skipUnmatched }) {
   const entryOf = await findEntriesByBib(db, event);
-  const rows = await mapInTurns(file.rows, (row) => {
+  const rows = await mapWithoutBlocking(file.rows, (row) => {
     const entry = entryOf.get(row.bib);
     return { ...row, entry, runnerName: entry?.runnerName ?? null, change: changeOf(entry, row) };
   });

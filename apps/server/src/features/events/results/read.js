@@ -1,5 +1,5 @@
 import { formatBib, readBib, readRaceTime, readResult, readResultStatus } from '@bus-ticket-running/rules';
-import { mapInTurns } from '../../../platform/turns.js';
+import { mapWithoutBlocking } from '../../../platform/mapWithoutBlocking.js';
 import { createCategoryJudge } from './categoryLabels.js';
 import { chooseColumns, scoreHeadings } from './columns.js';
 import { readSheet, SheetProblem } from './sheet.js';
@@ -50,7 +50,10 @@ function readRow(cells, { indexes, isAligned, categories, judgeCategory, allowSl
 async function readRows(sheet, context) {
   const [rows, problems, seen] = [[], [], new Set()];
   let needsCategory = false;
-  const lines = await mapInTurns(sheet.rows, ({ line, cells }) => ({ line, read: readRow(cells, context) }));
+  const lines = await mapWithoutBlocking(sheet.rows, ({ line, cells }) => ({
+    line,
+    read: readRow(cells, context),
+  }));
   for (const { line, read } of lines) {
     if (read?.code === 'category_needed') {
       if (!needsCategory) problems.push({ line, ...read });

@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const TURN_MS = 2;
 
 /** `items.map(change)` for a long list. It lets other calls be answered in between. */
-export async function mapInTurns(items, change) {
+export async function mapWithoutBlocking(items, change) {
   const changed = [];
   let turnEndsAt = performance.now() + TURN_MS;
   for (const item of items) {
