@@ -52,6 +52,19 @@ export default [
     },
   },
   {
+    files: ['apps/console/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/^(?!\\s*(Rp|Bus Ticket Running)\\s*$)[^]*[a-z]/], JSXAttribute[name.name=/^(label|title|intro|helperText|empty|done|action)$/] > Literal',
+          message: 'Write it in both languages in packages/text/src/console, and use `t`.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/**'],
     languageOptions: {
       globals: {

@@ -205,7 +205,7 @@ test.describe('on an Indonesian phone', () => {
     const [{ credentials }, rider] = [await server.operator('staff'), await server.rider()];
     await page.goto(`${server.url}/console/`);
     await page.getByLabel('Email').fill(credentials.identifier);
-    await page.getByLabel('Kata sandi').fill(credentials.password);
+    await page.getByLabel('Kata sandi', { exact: true }).fill(credentials.password);
     await press(page, 'Masuk');
     await expect(page.getByRole('heading', { name: 'Periksa kode' })).toBeVisible();
     await press(page, 'Menu');

@@ -1,3 +1,4 @@
+import { consoleWords } from '@bus-ticket-running/text/console';
 import { enterRunners } from '../../apps/server/test/support/events.js';
 import { createOngoingEvent, recordRun } from '../../apps/server/test/support/runs.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
@@ -78,6 +79,32 @@ for (const [size, viewport] of Object.entries(WIDTHS)) {
     for (const path of paths) await test.step(path, () => visit(path));
   });
 }
+
+test('an admin chooses Indonesian, and every page has it and fits a small phone', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  const scene = await setTourScene(server);
+  const details = detailVisits(scene, await fillQueues(server, scene));
+  const heading = page.getByRole('heading', { level: 1 });
+  const keyOrBlank = new RegExp(`{{|\\b(${Object.keys(consoleWords.id).join('|')})\\.[a-z]`);
+  await signIn(page);
+  await page.getByRole('button', { name: 'Bahasa Indonesia' }).click();
+  await expect(heading).toHaveText('Hari ini');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'id');
+
+  await page.setViewportSize(WIDTHS['small phone']);
+  for (const path of readConsolePaths()) {
+    await open(page, 'no-such-page');
+    await expect(heading).toHaveText('Halaman tidak ditemukan');
+    await open(page, fillPath(path, details[path]?.[0]));
+    await expect(heading).not.toHaveText('Halaman tidak ditemukan');
+    await expect(page.locator('[role="progressbar"]:not([aria-valuenow])')).toHaveCount(0);
+    await expect.soft(page.getByRole('main'), path).not.toContainText(keyOrBlank);
+    expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), path).toBe(320);
+  }
+});
 
 test('a failed read says so and offers Retry, rather than looking empty', async ({ page }) => {
   await signIn(page);

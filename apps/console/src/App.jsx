@@ -8,10 +8,11 @@ import { Frame } from './frame/Frame.jsx';
 import { i18nProvider } from './frame/i18nProvider.js';
 import { SignInPage } from './frame/SignInPage.jsx';
 import { theme } from './frame/theme.js';
+import { t } from './kit/index.js';
 import { resources } from './resources/index.js';
 
 const Layout = ({ children }) => <Frame resources={resources}>{children}</Frame>;
-const NotFound = () => <DeadEnd title="Page not found">There is nothing at this address.</DeadEnd>;
+const NotFound = () => <DeadEnd title={t('frame.pageNotFound')}>{t('frame.nothingHere')}</DeadEnd>;
 
 function Home() {
   const home =
@@ -22,7 +23,7 @@ function Home() {
 
 function Guard({ needs }) {
   if (mayCall(needs)) return <Outlet />;
-  return <DeadEnd title="Not for your role">Ask an admin if you need this page.</DeadEnd>;
+  return <DeadEnd title={t('frame.notForYourRole')}>{t('frame.askAdmin')}</DeadEnd>;
 }
 
 export default function App() {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { refusalStatuses } from '@bus-ticket-running/contract';
 import { WIB, WITA } from '@bus-ticket-running/rules';
 import { checkoutWords } from '../src/checkout.js';
+import { consoleWords } from '../src/console/index.js';
 import {
   formatDateTime,
   formatDay,
@@ -24,6 +25,7 @@ test('both languages have the same messages with the same blanks', () => {
   const shapeOf = (tree) => Object.fromEntries(flatten(tree).map(([key, text]) => [key, blanksOf(text)]));
   assert.deepEqual(shapeOf(messages.id), shapeOf(messages.en));
   assert.deepEqual(shapeOf(checkoutWords.id), shapeOf(checkoutWords.en));
+  assert.deepEqual(shapeOf(consoleWords.id), shapeOf(consoleWords.en));
 });
 
 test('every refusal has wording', () => {

@@ -1,11 +1,12 @@
 import { ApiError, OPERATOR_ROLES } from '@bus-ticket-running/contract';
+import { t } from '../kit/language.js';
 import { api } from './client.js';
 import { session } from './session.js';
 
 async function rememberOperator() {
   const { id, displayName, email, role } = await api.getMe();
   if (!OPERATOR_ROLES.includes(role)) {
-    throw new ApiError({ code: 'not_an_operator', message: 'This is a rider’s account. Use it in the app.' });
+    throw new ApiError({ code: 'not_an_operator', message: t('frame.ridersAccount') });
   }
   session.write({ ...session.read(), operator: { id, displayName, email, role } });
 }

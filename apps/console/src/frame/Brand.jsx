@@ -1,6 +1,6 @@
 import { Box, Stack, Typography } from '@mui/material';
 import { useRead } from '../api/reads.js';
-import { Pill } from '../kit/index.js';
+import { Pill, t } from '../kit/index.js';
 
 export const Emblem = ({ size }) => (
   <img src={`${import.meta.env.BASE_URL}icon.svg`} alt="" width={size} height={size} />
@@ -8,7 +8,7 @@ export const Emblem = ({ size }) => (
 
 export function DemoMark() {
   const { data: health } = useRead('getHealth', {}, { staleTime: Infinity });
-  return health?.mode === 'demo' && <Pill tone="info">Demo</Pill>;
+  return health?.mode === 'demo' && <Pill tone="info">{t('frame.demo')}</Pill>;
 }
 
 export function Brand() {
@@ -20,7 +20,7 @@ export function Brand() {
           Bus Ticket Running
         </Typography>
         <Typography variant="caption" color="textSecondary" sx={{ mr: 1 }}>
-          Console
+          {t('frame.console')}
         </Typography>
         <DemoMark />
       </Box>

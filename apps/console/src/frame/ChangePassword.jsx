@@ -1,6 +1,6 @@
 import KeyIcon from '@mui/icons-material/KeyOutlined';
 import { PasswordInput } from 'react-admin';
-import { Command, say } from '../kit/index.js';
+import { Command, t } from '../kit/index.js';
 
 const ICON_BUTTON = {
   variant: 'text',
@@ -10,7 +10,7 @@ const ICON_BUTTON = {
 
 /** An operator's first password is known to whoever set it. */
 export function ChangePassword() {
-  const title = say('Change password', 'Ganti kata sandi');
+  const title = t('frame.changePassword');
   return (
     <Command
       endpoint="setPassword"
@@ -18,22 +18,19 @@ export function ChangePassword() {
       title={title}
       action={title}
       button={{ ...ICON_BUTTON, 'aria-label': title, title }}
-      done={say('Password changed', 'Kata sandi diganti')}
+      done={t('frame.passwordChanged')}
     >
       <PasswordInput
         source="currentPassword"
-        label={say('Current password', 'Kata sandi saat ini')}
+        label={t('frame.currentPassword')}
         autoComplete="current-password"
         autoFocus
       />
       <PasswordInput
         source="password"
-        label={say('New password', 'Kata sandi baru')}
+        label={t('common.newPassword')}
         autoComplete="new-password"
-        helperText={say(
-          '8 characters or more. You are signed out everywhere else.',
-          'Minimal 8 karakter. Akun Anda keluar dari perangkat lain.',
-        )}
+        helperText={t('frame.passwordHelp')}
       />
     </Command>
   );

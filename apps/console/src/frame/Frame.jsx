@@ -3,7 +3,7 @@ import { Box, CssBaseline, Drawer, IconButton, Stack, useMediaQuery } from '@mui
 import { Suspense, useEffect, useState, useSyncExternalStore } from 'react';
 import { useLogout } from 'react-admin';
 import { currentOperator, onSessionChange } from '../api/session.js';
-import { Placeholder } from '../kit/index.js';
+import { Placeholder, t } from '../kit/index.js';
 import { Brand } from './Brand.jsx';
 import { Navigation } from './Navigation.jsx';
 
@@ -39,7 +39,7 @@ export function Frame({ resources, children }) {
             displayPrint: 'none',
           }}
         >
-          <IconButton aria-label="Menu" onClick={() => setMenuOpen(true)}>
+          <IconButton aria-label={t('frame.menu')} onClick={() => setMenuOpen(true)}>
             <MenuIcon />
           </IconButton>
           <Brand />
@@ -49,7 +49,9 @@ export function Frame({ resources, children }) {
         variant={isWide ? 'permanent' : 'temporary'}
         open={isMenuOpen}
         onClose={closeMenu}
-        slotProps={{ paper: { 'aria-label': isWide ? undefined : 'Menu', sx: { width: MENU_WIDTH } } }}
+        slotProps={{
+          paper: { 'aria-label': isWide ? undefined : t('frame.menu'), sx: { width: MENU_WIDTH } },
+        }}
         sx={{ width: MENU_WIDTH, displayPrint: 'none' }}
       >
         <Navigation resources={resources} onChoose={closeMenu} />

@@ -3,10 +3,10 @@ import { alpha, Box, ButtonBase, IconButton, Stack, Tooltip, Typography } from '
 import { useLogout } from 'react-admin';
 import { NavLink } from 'react-router-dom';
 import { currentOperator, mayCall } from '../api/session.js';
-import { colors, ROLE_NAMES } from '../kit/index.js';
+import { colors, ROLE_NAMES, t } from '../kit/index.js';
 import { Brand } from './Brand.jsx';
 import { ChangePassword } from './ChangePassword.jsx';
-import { say } from '../kit/language.js';
+import { LanguageButton } from './LanguageButton.jsx';
 
 const linkStyle = {
   display: 'flex',
@@ -36,11 +36,12 @@ function SignedInAs() {
           {operator.displayName}
         </Typography>
         <Typography variant="caption" color="textSecondary">
-          {say(ROLE_NAMES[operator.role], 'Petugas')}
+          {ROLE_NAMES[operator.role]}
         </Typography>
       </Box>
+      <LanguageButton />
       <ChangePassword />
-      <Tooltip title={say('Sign out', 'Keluar')}>
+      <Tooltip title={t('frame.signOut')}>
         <IconButton color="error" onClick={() => logout({}, '/login', false)}>
           <LogoutIcon fontSize="small" />
         </IconButton>
@@ -57,18 +58,18 @@ export function Navigation({ resources, onChoose }) {
       <Box sx={{ px: 2.5, py: 2 }}>
         <Brand />
       </Box>
-      <Box component="nav" aria-label="Main" sx={{ flex: 1, overflowY: 'auto', px: 1.5, pb: 1.5 }}>
+      <Box component="nav" aria-label={t('frame.main')} sx={{ flex: 1, overflowY: 'auto', px: 1.5, pb: 1.5 }}>
         {groups.map((group) => (
           <div key={group}>
             <Typography variant="h2" component="p" sx={{ fontSize: '0.6875rem', px: 1.5, pt: 1.5, pb: 0.5 }}>
-              {say(group, 'Layanan')}
+              {t(`menuGroups.${group}`)}
             </Typography>
             {allowed
               .filter((resource) => resource.group === group)
-              .map(({ name, label, staffLabel, icon: Icon }) => (
+              .map(({ name, label, icon: Icon }) => (
                 <ButtonBase key={name} component={NavLink} to={`/${name}`} onClick={onChoose} sx={linkStyle}>
                   <Icon fontSize="small" />
-                  {say(label, staffLabel)}
+                  {label}
                 </ButtonBase>
               ))}
           </div>

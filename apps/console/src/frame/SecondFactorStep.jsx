@@ -4,22 +4,20 @@ import { Box, Button, Stack, Typography } from '@mui/material';
 import { Form, TextInput } from 'react-admin';
 import { QRCode } from 'react-qr-code';
 import { z } from 'zod';
+import { t } from '../kit/index.js';
 
 const resolver = zodResolver(z.object({ totp: SignInCode }));
 
 function SetUp({ uri, secret }) {
   return (
     <>
-      <Typography color="textSecondary">
-        Admins need a second step. Scan this with an authenticator app on your phone, then enter the code that
-        it shows.
-      </Typography>
+      <Typography color="textSecondary">{t('frame.secondStepHelp')}</Typography>
       <Box sx={{ alignSelf: 'center', p: 2, lineHeight: 0, borderRadius: 3, bgcolor: 'common.white' }}>
-        <QRCode value={uri} size={184} role="img" aria-label="QR code for an authenticator app" />
+        <QRCode value={uri} size={184} role="img" aria-label={t('frame.authenticatorQr')} />
       </Box>
       <Box sx={{ textAlign: 'center' }}>
         <Typography variant="caption" color="textSecondary" component="p">
-          Or type this key into it
+          {t('frame.typeKey')}
         </Typography>
         <Typography component="code" sx={{ fontFamily: 'monospace', userSelect: 'all' }}>
           {secret.replace(/.{4}(?=.)/g, '$& ')}
@@ -35,27 +33,27 @@ export function SecondFactorStep({ setUp, isPending, onSubmit, onBack, children 
     <Form resolver={resolver} onSubmit={onSubmit} noValidate disableInvalidFormNotification>
       <Stack gap={2} sx={{ mb: 1 }}>
         <Typography variant="h3" component="h2">
-          {setUp ? 'Set up your authenticator' : 'Enter your code'}
+          {setUp ? t('frame.setUpYourAuthenticator') : t('frame.enterYourCode')}
         </Typography>
         {setUp ? (
           <SetUp uri={setUp.uri} secret={setUp.key} />
         ) : (
-          <Typography color="textSecondary">Open your authenticator app at Bus Ticket Running.</Typography>
+          <Typography color="textSecondary">{t('frame.openAuthenticator')}</Typography>
         )}
       </Stack>
       <TextInput
         source="totp"
-        label="6-digit code"
+        label={t('frame.sixDigitCode')}
         autoComplete="one-time-code"
         autoFocus={!setUp}
         slotProps={{ htmlInput: { inputMode: 'numeric' } }}
       />
       {children}
       <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
-        Sign in
+        {t('frame.signIn')}
       </Button>
       <Button fullWidth disabled={isPending} onClick={onBack} sx={{ mt: 1 }}>
-        Back
+        {t('common.back')}
       </Button>
     </Form>
   );

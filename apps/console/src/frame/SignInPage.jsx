@@ -5,10 +5,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Form, PasswordInput, TextInput, useLogin } from 'react-admin';
 import { useSearchParams } from 'react-router-dom';
-import { describeError } from '../kit/index.js';
+import { describeError, t } from '../kit/index.js';
 import { DemoMark, Emblem } from './Brand.jsx';
+import { LanguageButton } from './LanguageButton.jsx';
 import { SecondFactorStep } from './SecondFactorStep.jsx';
-import { say } from '../kit/language.js';
 
 const resolver = zodResolver(endpoints.signIn.body.extend({ identifier: Email }));
 
@@ -19,19 +19,15 @@ function PasswordStep({ isPending, onSubmit, children }) {
     <Form resolver={resolver} onSubmit={onSubmit} noValidate disableInvalidFormNotification>
       <TextInput
         source="identifier"
-        label={say('E-mail', 'Email')}
+        label={t('common.email')}
         type="email"
         autoComplete="username"
         autoFocus
       />
-      <PasswordInput
-        source="password"
-        label={say('Password', 'Kata sandi')}
-        autoComplete="current-password"
-      />
+      <PasswordInput source="password" label={t('common.password')} autoComplete="current-password" />
       {children}
       <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
-        {say('Sign in', 'Masuk')}
+        {t('frame.signIn')}
       </Button>
     </Form>
   );
@@ -64,12 +60,12 @@ export function SignInPage() {
       gap={3}
       sx={{ minHeight: '100dvh', p: 2.5 }}
     >
-      <title>Sign in · Bus Ticket Running console</title>
+      <title>{t('frame.signInTitle')}</title>
       <CssBaseline enableColorScheme />
       <Emblem size={72} />
       <Box sx={{ textAlign: 'center' }}>
         <Typography variant="h1" sx={{ fontSize: '2.125rem', fontWeight: 800 }}>
-          {say('Operator console', 'Konsol operator')}
+          {t('frame.operatorConsole')}
         </Typography>
         <Typography component="div" color="textSecondary">
           Bus Ticket Running <DemoMark />
@@ -90,13 +86,9 @@ export function SignInPage() {
         </Step>
       </Card>
       <Typography variant="body2" color="textSecondary" align="center">
-        {asked
-          ? 'Lost your authenticator? Another admin can reset it.'
-          : say(
-              'Forgot your password? An admin can set a new one.',
-              'Lupa kata sandi? Minta admin membuatkan yang baru.',
-            )}
+        {asked ? t('frame.lostAuthenticator') : t('frame.forgotPassword')}
       </Typography>
+      <LanguageButton />
     </Stack>
   );
 }

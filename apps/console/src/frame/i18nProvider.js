@@ -1,12 +1,18 @@
-import { messages } from '@bus-ticket-running/text';
 import { defaultI18nProvider } from 'react-admin';
-import { language } from '../kit/language.js';
+import { language, t, wording } from '../kit/language.js';
 
-/** The contract's field errors are keys, which react-admin's inputs pass through here. */
+const LIBRARY_WORDS = {
+  'ra.action.clear_input_value': t('frame.clearValue'),
+  'ra.input.password.toggle_hidden': t('frame.showPassword'),
+  'ra.input.password.toggle_visible': t('frame.hidePassword'),
+  'ra.notification.logged_out': t('frame.signedOut'),
+};
+
+// The contract's field errors are keys too, which react-admin's inputs pass through here.
+const WORDS = new Map(Object.entries({ ...LIBRARY_WORDS, ...wording.fields }));
+
 export const i18nProvider = {
   ...defaultI18nProvider,
-  translate(key, options) {
-    const { fields } = messages[language()];
-    return Object.hasOwn(fields, key) ? fields[key] : defaultI18nProvider.translate(key, options);
-  },
+  getLocale: () => language,
+  translate: (key, options) => WORDS.get(key) ?? defaultI18nProvider.translate(key, options),
 };

@@ -11,11 +11,12 @@ import {
   YAxis,
 } from 'recharts';
 import { colors } from './colors.js';
+import { language } from './language.js';
 import { Panel } from './layout.jsx';
 
 // Imported by its own path, not through index.js, so that only the pages with a chart download recharts.
 
-const compact = new Intl.NumberFormat('en', { notation: 'compact', maximumFractionDigits: 1 });
+const compact = new Intl.NumberFormat(language, { notation: 'compact', maximumFractionDigits: 1 });
 const axis = { tick: { fill: colors.muted, fontSize: 12 }, tickLine: false, axisLine: false };
 const tooltipStyle = { background: colors.control, border: `1px solid ${colors.outline}`, borderRadius: 12 };
 

@@ -10,7 +10,7 @@ import { Row } from './layout.jsx';
 import { DiscardQuestion, LeaveGuard } from './LeaveGuard.jsx';
 import { CALL_OFF, useCommand } from './useCommand.js';
 import { describeError } from './wording.js';
-import { say } from './language.js';
+import { t } from './language.js';
 import { isStaleSave, StaleSave, useOpenedRecord } from './staleSaves.jsx';
 
 const BYTES_IN_MB = 1024 * 1024;
@@ -19,18 +19,13 @@ const KEEP_TYPED = { keepDirtyValues: true };
 function schemaOf({ body = z.object({}), upload }) {
   if (!upload) return body;
   return z.object({
-    file: z.file('Choose a file.').max(upload, `Choose a file of ${upload / BYTES_IN_MB} MB or less.`),
+    file: z
+      .file(t('kit.chooseAFile'))
+      .max(upload, t('kit.fileTooLarge', { megabytes: upload / BYTES_IN_MB })),
   });
 }
 
-export const NoAnswer = () => (
-  <Alert severity="warning">
-    {say(
-      'No answer came, so this may or may not have gone through. Try again to find out: it cannot happen twice.',
-      'Tidak ada jawaban, jadi belum pasti berhasil. Coba lagi untuk memastikan; tidak akan tercatat dua kali.',
-    )}
-  </Alert>
-);
+export const NoAnswer = () => <Alert severity="warning">{t('kit.inDoubt')}</Alert>;
 
 function Problem({ command: { isInDoubt, error }, hasCaughtUp }) {
   if (isInDoubt) return <NoAnswer />;
@@ -84,11 +79,11 @@ function CommandForm({
       () => null,
     );
     if (!outcome) return;
-    notify(say('That had already gone through.', 'Ternyata sudah tercatat.'), { type: 'warning' });
+    notify(t('kit.alreadyDone'), { type: 'warning' });
     onSent(outcome.reply, command.unanswered);
   }
 
-  const sendLabel = confirm && !asked ? say('Review', 'Lanjut') : action;
+  const sendLabel = confirm && !asked ? t('kit.review') : action;
   return (
     <Form
       record={record}
@@ -108,9 +103,9 @@ function CommandForm({
         <Problem command={command} hasCaughtUp={Boolean(catchUp)} />
         <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
-            {canGoBack ? say('Back', 'Kembali') : isInDoubt ? say('Close', 'Tutup') : say('Cancel', 'Batal')}
+            {canGoBack ? t('common.back') : isInDoubt ? t('common.close') : t('common.cancel')}
           </Button>
-          {isInDoubt && <Button onClick={callOff}>{say('Call it off', 'Batalkan')}</Button>}
+          {isInDoubt && <Button onClick={callOff}>{t('kit.callItOff')}</Button>}
           <Button
             // A double click on Review must not also confirm.
             onClick={(event) => event.detail > 1 && event.preventDefault()}
@@ -119,7 +114,7 @@ function CommandForm({
             color={danger && asked ? 'error' : 'primary'}
             loading={command.isPending}
           >
-            {isInDoubt ? say('Try again', 'Coba lagi') : sendLabel}
+            {isInDoubt ? t('common.tryAgain') : sendLabel}
           </Button>
         </Row>
       </Stack>

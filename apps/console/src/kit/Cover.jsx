@@ -5,6 +5,7 @@ import { InputHelperText, useInput } from 'react-admin';
 import { api } from '../api/client.js';
 import { colors } from './colors.js';
 import { FilePicker } from './inputs.jsx';
+import { t } from './language.js';
 import { describeError } from './wording.js';
 
 const frame = { aspectRatio: '16 / 9', flexShrink: 0, borderRadius: 3, bgcolor: colors.control };
@@ -33,21 +34,23 @@ export function CoverInput({ stacked }) {
       alignItems={{ sm: stacked ? 'stretch' : 'start' }}
       sx={{ mb: 1 }}
     >
-      {field.value && <Cover url={field.value} alt="The cover picture" width={{ xs: '100%', sm: 280 }} />}
+      {field.value && (
+        <Cover url={field.value} alt={t('kit.theCoverPicture')} width={{ xs: '100%', sm: 280 }} />
+      )}
       <Box sx={{ flex: 1 }}>
         <FilePicker
-          label="Choose a cover picture"
+          label={t('kit.chooseACoverPicture')}
           accept="image/jpeg,image/png,image/webp"
           onFile={upload.mutate}
         >
-          {upload.isPending ? 'Uploading…' : field.value ? 'Choose another picture' : undefined}
+          {upload.isPending ? t('kit.uploading') : field.value ? t('kit.chooseAnotherPicture') : undefined}
         </FilePicker>
         <FormHelperText error={Boolean(problem)} role="status" sx={{ mx: 1.75 }}>
-          <InputHelperText error={problem} helperText="A wide JPEG, PNG or WebP, up to 30 MB." />
+          <InputHelperText error={problem} helperText={t('kit.coverHelp')} />
         </FormHelperText>
         {field.value && (
           <Button size="small" color="error" onClick={() => field.onChange(null)}>
-            Remove picture
+            {t('kit.removePicture')}
           </Button>
         )}
       </Box>

@@ -1,21 +1,22 @@
 import { Button, Dialog, DialogTitle, Stack, Typography } from '@mui/material';
 import { useBeforeUnload, useBlocker } from 'react-router-dom';
+import { t } from './language.js';
 import { Row } from './layout.jsx';
 
 export function DiscardQuestion({ onKeep, onDiscard }) {
   return (
     <Dialog open fullWidth maxWidth="xs" onClose={onKeep}>
       <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1.5 }}>
-        Discard what you typed?
+        {t('kit.discardWhatYouTyped')}
       </DialogTitle>
       <Stack gap={2} sx={{ px: 3, pb: 3 }}>
-        <Typography>It has not been saved.</Typography>
+        <Typography>{t('kit.notSaved')}</Typography>
         <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button color="error" onClick={onDiscard}>
-            Discard
+            {t('kit.discard')}
           </Button>
           <Button variant="contained" autoFocus onClick={onKeep}>
-            Keep editing
+            {t('kit.keepEditing')}
           </Button>
         </Row>
       </Stack>

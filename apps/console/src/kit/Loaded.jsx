@@ -1,11 +1,11 @@
 import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
 import { Panel } from './layout.jsx';
 import { describeError } from './wording.js';
-import { say } from './language.js';
+import { t } from './language.js';
 
 export function Placeholder() {
   return (
-    <Panel role="progressbar" aria-label={say('Loading', 'Memuat')}>
+    <Panel role="progressbar" aria-label={t('kit.loading')}>
       {['40%', '90%', '75%'].map((width) => (
         <Skeleton key={width} width={width} height={36} />
       ))}
@@ -34,7 +34,7 @@ export function Loaded({ query, children }) {
           severity="error"
           action={
             <Button size="small" onClick={retry} loading={query.isFetching}>
-              {say('Retry', 'Coba lagi')}
+              {t('common.retry')}
             </Button>
           }
         >

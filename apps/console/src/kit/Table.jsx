@@ -3,7 +3,7 @@ import { DataTable } from 'react-admin';
 import { usePages } from '../api/reads.js';
 import { Facts, Panel, Row } from './layout.jsx';
 import { Empty, Loaded } from './Loaded.jsx';
-import { say } from './language.js';
+import { t } from './language.js';
 
 export const usePhone = () => useMediaQuery((theme) => theme.breakpoints.down('sm'), { noSsr: true });
 
@@ -57,7 +57,7 @@ export function Table({ label, rows, columns, actions, empty, fitsPhone }) {
         ))}
         {actions && (
           <DataTable.Col
-            label="Actions"
+            label={t('kit.actions')}
             align="right"
             render={(row) => <Row sx={{ justifyContent: 'end', flexWrap: 'nowrap' }}>{actions(row)}</Row>}
           />
@@ -75,7 +75,7 @@ export const ShowMore = ({ pages }) =>
       loading={pages.isFetchingNextPage}
       sx={{ alignSelf: 'center' }}
     >
-      {say('Show more', 'Muat lagi')}
+      {t('common.showMore')}
     </Button>
   );
 

@@ -1,6 +1,7 @@
 import { ZONES } from '@bus-ticket-running/rules';
 import { useWatch } from 'react-hook-form';
 import { ChoiceInput } from './inputs.jsx';
+import { t } from './language.js';
 
 const CHOICES = Object.fromEntries(Object.keys(ZONES).map((name) => [name, name]));
 
@@ -9,8 +10,8 @@ export const TimeZoneInput = () =>
   useWatch({ name: 'city' }) === 'other' && (
     <ChoiceInput
       source="timeZone"
-      label="Time zone"
+      label={t('common.timeZone')}
       choices={CHOICES}
-      helperText="Such as WIB in Java and Sumatra, WITA in Lombok and Sulawesi, and WIT in Maluku and Papua."
+      helperText={t('kit.timeZoneHelp')}
     />
   );

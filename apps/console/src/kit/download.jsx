@@ -4,6 +4,7 @@ import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useNotify } from 'react-admin';
 import { api } from '../api/client.js';
+import { t } from './language.js';
 import { describeError } from './wording.js';
 
 // Reading a reply as text drops the mark by which a spreadsheet knows UTF-8.
@@ -36,7 +37,7 @@ export function DownloadCsv({ endpoint, input, fileName, disabled }) {
       loading={download.isPending}
       onClick={() => download.mutate({ input, fileName })}
     >
-      Download CSV
+      {t('kit.downloadCsv')}
     </Button>
   );
 }

@@ -1,6 +1,7 @@
 import { Button, TextField } from '@mui/material';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSearchParams } from 'react-router-dom';
+import { t } from './language.js';
 import { Row } from './layout.jsx';
 import { NETWORK_NAMES } from './wording.js';
 
@@ -50,7 +51,9 @@ export function Chips({ label, choices, all, value, onChange }) {
   );
 }
 
-export const NetworkChips = (props) => <Chips label="Network" choices={NETWORK_NAMES} {...props} />;
+export const NetworkChips = (props) => (
+  <Chips label={t('common.network')} choices={NETWORK_NAMES} {...props} />
+);
 
 const compact = { size: 'small', margin: 'none', sx: { flex: { xs: '1 1 160px', sm: '0 0 176px' } } };
 

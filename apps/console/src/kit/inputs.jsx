@@ -1,14 +1,14 @@
 import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Box, Button, FormHelperText, InputAdornment } from '@mui/material';
 import { InputHelperText, RadioButtonGroupInput, TextInput, useInput } from 'react-admin';
-import { asLabel, NETWORK_NAMES } from './wording.js';
-import { say } from './language.js';
+import { nameOfCode, NETWORK_NAMES } from './wording.js';
+import { t } from './language.js';
 
 /** `{ value: 'Name' }` as react-admin's choices. */
 export const toChoices = (names) => Object.entries(names).map(([id, name]) => ({ id, name }));
 
-/** Codes as choices, each named by `asLabel`. */
-export const labelledChoices = (codes) => codes.map((id) => ({ id, name: asLabel(id) }));
+/** Codes as choices, each named by `nameOfCode`. */
+export const labelledChoices = (codes) => codes.map((id) => ({ id, name: nameOfCode(id) }));
 
 /** Kept as typed for the contract to read, since a browser's number field takes `4.000` for 4. */
 export const WholeNumberInput = ({ signed, ...props }) => (
@@ -36,16 +36,16 @@ export const ChoiceInput = ({ choices, ...props }) => (
 );
 
 export const NetworkInput = () => (
-  <ChoiceInput source="networkCode" label={say('Network', 'Jaringan')} choices={NETWORK_NAMES} />
+  <ChoiceInput source="networkCode" label={t('common.network')} choices={NETWORK_NAMES} />
 );
 
 export const ReasonInput = (props) => (
   <TextInput
     source="reason"
-    label="Reason"
+    label={t('common.reason')}
     multiline
     minRows={2}
-    helperText="Kept in the audit log."
+    helperText={t('kit.reasonHelp')}
     {...props}
   />
 );

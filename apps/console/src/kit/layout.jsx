@@ -2,6 +2,7 @@ import BackIcon from '@mui/icons-material/ArrowBack';
 import { Box, Card, Link, Stack, Typography } from '@mui/material';
 import { Link as RouterLink } from 'react-router-dom';
 import { accentFade, colors } from './colors.js';
+import { t } from './language.js';
 
 /** Buttons, chips or filters side by side, wrapping on a phone. */
 export const Row = ({ sx, ...props }) => (
@@ -37,7 +38,7 @@ export const Noted = ({ note, children }) => (
 export function Page({ title, intro, actions, back, children }) {
   return (
     <Stack gap={2.5}>
-      <title>{`${title} · Bus Ticket Running console`}</title>
+      <title>{t('kit.pageTitle', { title })}</title>
       <Row sx={{ gap: 2, alignItems: 'end', displayPrint: 'none' }}>
         <Box sx={{ flex: '1 1 320px', minWidth: 0 }}>
           {back && (

@@ -2,6 +2,7 @@ import { DateInput } from '@bus-ticket-running/contract';
 import { DAY_MS, localDate, monthSpan, WIB, ZONES } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { Chips, DateFilter, useNetworkFilters } from './filters.jsx';
+import { t } from './language.js';
 import { Row } from './layout.jsx';
 import { useToday } from './useToday.js';
 import { zoneOf } from './wording.js';
@@ -12,10 +13,10 @@ function presetsOf(lastDate) {
   const month = lastDate.slice(0, 7);
   const endOfLastMonth = lastDateBefore(month);
   return {
-    Today: { from: lastDate, to: lastDate },
-    'This month': { from: `${month}-01`, to: lastDate },
-    'Last month': { from: `${endOfLastMonth.slice(0, 7)}-01`, to: endOfLastMonth },
-    'This year': { from: `${lastDate.slice(0, 4)}-01-01`, to: lastDate },
+    [t('common.today')]: { from: lastDate, to: lastDate },
+    [t('kit.thisMonth')]: { from: `${month}-01`, to: lastDate },
+    [t('kit.lastMonth')]: { from: `${endOfLastMonth.slice(0, 7)}-01`, to: endOfLastMonth },
+    [t('kit.thisYear')]: { from: `${lastDate.slice(0, 4)}-01-01`, to: lastDate },
   };
 }
 
@@ -31,7 +32,7 @@ export function useReportFilters(defaults) {
     ...defaults,
   });
   const presets = presetsOf(useToday(ZONES[others.zone] ?? zoneOf(others.networkCode)));
-  const named = presets[period] ?? presets['This month'];
+  const named = presets[period] ?? presets[t('kit.thisMonth')];
   const dates = { from: from ?? named.from, to: to ?? named.to };
   return [{ ...others, ...dates }, setFilters, { ...dates, presets, setFilters }];
 }
@@ -52,14 +53,18 @@ export function PeriodFilter({ from, to, presets, setFilters }) {
   return (
     <>
       <Chips
-        label="Period"
+        label={t('kit.period')}
         choices={Object.fromEntries(names.map((name) => [name, name]))}
         value={names.find((name) => presets[name].from === from && presets[name].to === to)}
         onChange={(name) => setFilters({ period: name, from: undefined, to: undefined })}
       />
       <Row sx={{ width: { xs: '100%', sm: 'auto' }, rowGap: 2 }}>
-        <WholeDateFilter label="From" value={from} onChange={(date) => setFilters({ from: date })} />
-        <WholeDateFilter label="To" value={to} onChange={(date) => setFilters({ to: date })} />
+        <WholeDateFilter
+          label={t('common.from')}
+          value={from}
+          onChange={(date) => setFilters({ from: date })}
+        />
+        <WholeDateFilter label={t('kit.to')} value={to} onChange={(date) => setFilters({ to: date })} />
       </Row>
     </>
   );

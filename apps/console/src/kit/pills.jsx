@@ -1,6 +1,7 @@
 import { alpha, Box } from '@mui/material';
 import { toneColors } from './colors.js';
-import { asLabel } from './wording.js';
+import { t } from './language.js';
+import { nameOfCode } from './wording.js';
 
 const STATUS_TONES = {
   active: 'good',
@@ -38,11 +39,12 @@ export function Pill({ tone = 'plain', children }) {
   );
 }
 
-export const StatusPill = ({ status, label = asLabel(status) }) => (
+export const StatusPill = ({ status, label = nameOfCode(status) }) => (
   <Pill tone={STATUS_TONES[status]}>{label}</Pill>
 );
 
-export const SalePill = ({ onSale }) => (onSale ? <Pill tone="good">On sale</Pill> : <Pill>Off sale</Pill>);
+export const SalePill = ({ onSale }) =>
+  onSale ? <Pill tone="good">{t('kit.onSale')}</Pill> : <Pill>{t('kit.offSale')}</Pill>;
 
-export const PublishedPill = ({ published, otherwise = 'Hidden' }) =>
-  published ? <Pill tone="good">Published</Pill> : <Pill>{otherwise}</Pill>;
+export const PublishedPill = ({ published, otherwise = t('common.hidden') }) =>
+  published ? <Pill tone="good">{t('common.published')}</Pill> : <Pill>{otherwise}</Pill>;

@@ -1,7 +1,7 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { Alert } from '@mui/material';
 import { useState } from 'react';
-import { say } from './language.js';
+import { t } from './language.js';
 import { asLabel, describeError } from './wording.js';
 
 export const isStaleSave = (error) => error?.code === 'changed_meanwhile';
@@ -28,7 +28,7 @@ export function useOpenedRecord({ endpoint, defaults = {}, basedOn }) {
 
 function describeChange([field, value]) {
   const label = asLabel(field.replace(/(Idr|Url)$/, ''));
-  if (value === null || value === '') return `${label}: none`;
+  if (value === null || value === '') return t('kit.emptyField', { label });
   return typeof value === 'object' || field.endsWith('Url') ? label : `${label}: ${value}`;
 }
 
@@ -38,16 +38,16 @@ export function StaleSave({ error, hasCaughtUp }) {
       {describeError(error)}{' '}
       {hasCaughtUp ? (
         <>
-          They saved:
+          {t('kit.theySaved')}
           <ul>
             {Object.entries(error.details.current).map((change) => (
               <li key={change[0]}>{describeChange(change)}</li>
             ))}
           </ul>
-          The form has their changes, except where you typed your own. Check it and save again.
+          {t('kit.staleMerged')}
         </>
       ) : (
-        say('Close this to see their change.', 'Tutup untuk melihat perubahannya.')
+        t('kit.staleClose')
       )}
     </Alert>
   );

@@ -33,7 +33,6 @@ import validators from './validators/index.js';
  *
  * - `name`: its address, `#/<name>`, and `pages`: a component for each path under it
  * - `label`, `icon` and `group`: its place in the menu
- * - `staffLabel`: the label in Indonesian, for a page that staff may open
  * - `needs`: an endpoint; only roles that may call it see the resource
  * - `homeOf`: a role that lands here after signing in
  */

@@ -1,5 +1,5 @@
 import { BooleanInput, CheckboxGroupInput, NumberInput, SelectInput, TextInput } from 'react-admin';
-import { ChoiceInput, CITY_NAMES, TimeZoneInput, toChoices } from '../../kit/index.js';
+import { ChoiceInput, CITY_NAMES, t, TimeZoneInput, toChoices } from '../../kit/index.js';
 import { CATEGORY_NAMES, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
 
 const WEEKDAYS = toChoices(WEEKDAY_NAMES).map(({ id, name }) => ({ id: Number(id), name: name.slice(0, 3) }));
@@ -18,41 +18,41 @@ export const detailsOf = ({ photos, published, ...details }) => details;
 export function AttractionInputs({ hasSamplePrices }) {
   return (
     <>
-      <TextInput source="name" label="Name" autoFocus />
-      <ChoiceInput source="city" label="City" choices={CITY_NAMES} />
+      <TextInput source="name" label={t('common.name')} autoFocus />
+      <ChoiceInput source="city" label={t('common.city')} choices={CITY_NAMES} />
       <TimeZoneInput />
-      <ChoiceInput source="category" label="Category" choices={CATEGORY_NAMES} />
-      <TextInput source="description" label="Description" multiline minRows={3} />
-      <NumberInput source="lat" label="Latitude" helperText="Such as -7.7956." />
-      <NumberInput source="lng" label="Longitude" helperText="Such as 110.3695." />
+      <ChoiceInput source="category" label={t('common.category')} choices={CATEGORY_NAMES} />
+      <TextInput source="description" label={t('common.description')} multiline minRows={3} />
+      <NumberInput source="lat" label={t('common.latitude')} helperText={t('attractions.latitudeHelp')} />
+      <NumberInput source="lng" label={t('common.longitude')} helperText={t('attractions.longitudeHelp')} />
       <TextInput
         source="hours"
-        label="Opening hours"
-        helperText="As visitors read them, such as 08:00–17:00."
+        label={t('attractions.openingHours')}
+        helperText={t('attractions.openingHoursHelp')}
       />
       <TextInput
         source="lastEntry"
         type="time"
-        label="Last entry"
+        label={t('attractions.lastEntry')}
         slotProps={{ inputLabel: { shrink: true } }}
-        helperText="Sales for the same day stop then; at midnight if empty."
+        helperText={t('attractions.lastEntryHelp')}
       />
       <CheckboxGroupInput
         source="closedWeekdays"
-        label="Closed every"
+        label={t('attractions.closedEvery')}
         choices={WEEKDAYS}
         translateChoice={false}
-        helperText="Bookings already made for such a day stand. To refund them, close their date."
+        helperText={t('attractions.closedEveryHelp')}
       />
       <SelectInput
         source="scene"
-        label="Cover art"
+        label={t('attractions.coverArt')}
         choices={toChoices(SCENE_NAMES)}
         translateChoice={false}
         isRequired
-        helperText="Drawn by the app while there is no photo."
+        helperText={t('attractions.coverArtHelp')}
       />
-      {hasSamplePrices && <BooleanInput source="hasSamplePrices" label="Mark the prices as samples" />}
+      {hasSamplePrices && <BooleanInput source="hasSamplePrices" label={t('attractions.markAsSamples')} />}
     </>
   );
 }

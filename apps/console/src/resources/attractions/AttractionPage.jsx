@@ -12,6 +12,7 @@ import {
   PublishedPill,
   Section,
   SIDE_BUTTON,
+  t,
 } from '../../kit/index.js';
 import { AttractionInputs, detailsOf } from './AttractionInputs.jsx';
 import { describeKind, SCENE_NAMES, WEEKDAY_NAMES } from './attractionWording.js';
@@ -22,38 +23,34 @@ import { Photos } from './Photos.jsx';
 function Actions({ attraction: { id, name, published, fromIdr, fromPoints } }) {
   const navigate = useNavigate();
   const onceShown =
-    fromIdr || fromPoints
-      ? 'Riders can find and book it at once.'
-      : 'Riders will see it, but it has no offer on sale.';
+    fromIdr || fromPoints ? t('attractions.publishConfirm') : t('attractions.publishWithoutOffer');
   return (
     <>
       <Button component={Link} to={`/bookings?attractionId=${id}`}>
-        Bookings
+        {t('common.bookings')}
       </Button>
       {!published && (
         <Command
           endpoint="deleteAttraction"
           input={{ id }}
-          label="Delete"
-          title={`Delete ${name}?`}
+          label={t('common.delete')}
+          title={t('common.deleteName', { name })}
           danger
           button={SIDE_BUTTON}
-          confirm={() => 'It goes with its offers, and cannot be brought back.'}
-          done="Attraction deleted"
+          confirm={() => t('attractions.deleteConfirm')}
+          done={t('attractions.attractionDeleted')}
           onDone={() => navigate('/attractions')}
         />
       )}
       <Command
         endpoint="updateAttraction"
         input={{ id, published: !published }}
-        label={published ? 'Withdraw' : 'Publish'}
-        title={`${published ? 'Withdraw' : 'Publish'} ${name}?`}
+        label={published ? t('attractions.withdraw') : t('common.publish')}
+        title={`${published ? t('attractions.withdraw') : t('common.publish')} ${name}?`}
         danger={published}
         button={published ? SIDE_BUTTON : MAIN_BUTTON}
-        confirm={() =>
-          published ? 'It leaves the app and its sales stop. Bookings already made stand.' : onceShown
-        }
-        done={published ? 'Attraction withdrawn' : 'Attraction published'}
+        confirm={() => (published ? t('attractions.withdrawConfirm') : onceShown)}
+        done={published ? t('attractions.attractionWithdrawn') : t('attractions.attractionPublished')}
       />
     </>
   );
@@ -63,16 +60,16 @@ function Details({ attraction }) {
   const { id, description, hours, lastEntry, closedWeekdays, lat, lng, scene, timeZone } = attraction;
   return (
     <Section
-      title="Details"
+      title={t('common.details')}
       actions={
         <Command
           endpoint="updateAttraction"
           input={{ id }}
-          label="Edit details"
-          action="Save"
+          label={t('attractions.editDetails')}
+          action={t('common.save')}
           defaults={detailsOf(attraction)}
           asksToDiscard
-          done="Details saved"
+          done={t('attractions.detailsSaved')}
         >
           <AttractionInputs hasSamplePrices={attraction.hasSamplePrices} />
         </Command>
@@ -84,13 +81,13 @@ function Details({ attraction }) {
         </Typography>
         <Facts
           of={{
-            'Time zone': timeZone,
-            'Opening hours': hours,
-            'Last entry': lastEntry && `${lastEntry} ${timeZone}`,
-            Closed: closedWeekdays.map((weekday) => WEEKDAY_NAMES[weekday]).join(', '),
-            Position: `${lat}, ${lng}`,
-            'Cover art': SCENE_NAMES[scene],
-            Prices: attraction.hasSamplePrices && 'Marked as samples',
+            [t('common.timeZone')]: timeZone,
+            [t('attractions.openingHours')]: hours,
+            [t('attractions.lastEntry')]: lastEntry && `${lastEntry} ${timeZone}`,
+            [t('attractions.closed')]: closedWeekdays.map((weekday) => WEEKDAY_NAMES[weekday]).join(', '),
+            [t('attractions.position')]: `${lat}, ${lng}`,
+            [t('attractions.coverArt')]: SCENE_NAMES[scene],
+            [t('common.prices')]: attraction.hasSamplePrices && t('attractions.markedAsSamples'),
           }}
         />
       </Panel>
@@ -103,12 +100,13 @@ export default function AttractionPage() {
   const { data: attraction } = query;
   return (
     <Page
-      title={attraction?.name ?? 'Attraction'}
-      back={{ to: '/attractions', label: 'Attractions' }}
+      title={attraction?.name ?? t('common.attraction')}
+      back={{ to: '/attractions', label: t('common.attractions') }}
       intro={
         attraction && (
           <>
-            {describeKind(attraction)} <PublishedPill published={attraction.published} otherwise="Draft" />
+            {describeKind(attraction)}{' '}
+            <PublishedPill published={attraction.published} otherwise={t('common.draft')} />
           </>
         )
       }

@@ -12,6 +12,7 @@ import {
   PagedTable,
   PublishedPill,
   SearchFilter,
+  t,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
@@ -20,7 +21,7 @@ import { describeKind, describePrices } from './attractionWording.js';
 
 const columns = [
   {
-    label: 'Attraction',
+    label: t('common.attraction'),
     render: (place) => (
       <Noted note={describeKind(place)}>
         <TextLink to={`/attractions/${place.id}`}>{place.name}</TextLink>
@@ -28,16 +29,19 @@ const columns = [
     ),
   },
   {
-    label: 'From',
+    label: t('common.from'),
     render: (place) => (
-      <Noted note={place.hasSamplePrices && 'Sample prices'}>
-        {describePrices(place.fromIdr, place.fromPoints) || 'Nothing on sale'}
+      <Noted note={place.hasSamplePrices && t('attractions.samplePrices')}>
+        {describePrices(place.fromIdr, place.fromPoints) || t('attractions.nothingOnSale')}
       </Noted>
     ),
   },
-  { label: 'Offers', numeric: true, render: (place) => count(place.offers.length) },
-  { label: 'Photos', numeric: true, render: (place) => count(place.photos.length) },
-  { label: 'Status', render: (place) => <PublishedPill published={place.published} otherwise="Draft" /> },
+  { label: t('attractions.offers'), numeric: true, render: (place) => count(place.offers.length) },
+  { label: t('attractions.photos'), numeric: true, render: (place) => count(place.photos.length) },
+  {
+    label: t('common.status'),
+    render: (place) => <PublishedPill published={place.published} otherwise={t('common.draft')} />,
+  },
 ];
 
 export default function AttractionsPage() {
@@ -47,17 +51,17 @@ export default function AttractionsPage() {
   if (created) return <Navigate to={`/attractions/${created.id}`} />;
   return (
     <Page
-      title="Attractions"
-      intro="The places in the app's Explore tab. Riders see only those that are published."
+      title={t('common.attractions')}
+      intro={t('attractions.intro')}
       actions={
         <Command
           endpoint="createAttraction"
-          label="New attraction"
-          action="Save as draft"
+          label={t('attractions.newAttraction')}
+          action={t('attractions.saveAsDraft')}
           defaults={NEW_ATTRACTION}
           button={MAIN_BUTTON}
           asksToDiscard
-          done="Draft saved"
+          done={t('common.draftSaved')}
           onDone={setCreated}
         >
           <AttractionInputs />
@@ -66,29 +70,25 @@ export default function AttractionsPage() {
     >
       <FilterBar>
         <Chips
-          label="City"
-          all="All"
+          label={t('common.city')}
+          all={t('common.all')}
           choices={CITY_NAMES}
           value={filters.city}
           onChange={(city) => setFilters({ city })}
         />
         <SearchFilter
-          label="Search"
-          placeholder="Name or description"
+          label={t('common.search')}
+          placeholder={t('attractions.nameOrDescription')}
           value={filters.search}
           onChange={(search) => setFilters({ search })}
         />
       </FilterBar>
       <PagedTable
-        label="Attractions"
+        label={t('common.attractions')}
         endpoint="listAllAttractions"
         input={filters}
         columns={columns}
-        empty={
-          filters.search || filters.city
-            ? 'No attraction matches these filters.'
-            : 'No attractions yet. Choose New attraction to draft your first.'
-        }
+        empty={filters.search || filters.city ? t('attractions.noMatch') : t('attractions.empty')}
       />
     </Page>
   );

@@ -1,46 +1,44 @@
 import { DateInput } from 'react-admin';
-import { Command, day, ReasonInput, Section, Table } from '../../kit/index.js';
+import { Command, day, ReasonInput, Section, t, Table } from '../../kit/index.js';
 
-const columns = [{ label: 'Date', render: (closure) => day(closure.id) }];
+const columns = [{ label: t('common.date'), render: (closure) => day(closure.id) }];
 
 export function Closures({ attraction: { id, name, closedDates } }) {
   const reopenButton = ({ id: date }) => (
     <Command
       endpoint="reopenAttraction"
       input={{ id, date }}
-      label="Reopen"
-      title={`Reopen on ${day(date)}?`}
-      confirm={() => 'The date goes on sale again. Its cancelled bookings stay cancelled.'}
-      done="Date reopened"
+      label={t('attractions.reopen')}
+      title={t('attractions.reopenOnDate', { date: day(date) })}
+      confirm={() => t('attractions.reopenConfirm')}
+      done={t('attractions.dateReopened')}
     />
   );
   return (
     <Section
-      title="Closed dates"
+      title={t('attractions.closedDates')}
       actions={
         <Command
           endpoint="closeAttraction"
           input={{ id }}
-          label="Close a date"
-          action="Close and refund"
+          label={t('attractions.closeADate')}
+          action={t('attractions.closeAndRefund')}
           danger
-          confirm={({ date }) =>
-            `${name} closes on ${day(date)}. Every unused booking for that date is cancelled and refunded in full, and its visitor is told.`
-          }
-          done="Date closed"
+          confirm={({ date }) => t('attractions.closeConfirm', { name, date: day(date) })}
+          done={t('common.dateClosed')}
         >
-          <DateInput source="date" label="Date" />
+          <DateInput source="date" label={t('common.date')} />
           <ReasonInput />
         </Command>
       }
     >
       <Table
-        label="Closed dates"
+        label={t('attractions.closedDates')}
         fitsPhone
         rows={closedDates.map((date) => ({ id: date }))}
         columns={columns}
         actions={reopenButton}
-        empty="None ahead. Close a date for a holiday or an emergency."
+        empty={t('attractions.noClosures')}
       />
     </Section>
   );

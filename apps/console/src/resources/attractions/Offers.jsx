@@ -1,28 +1,36 @@
 import { TextInput } from 'react-admin';
-import { Command, count, RupiahInput, SalePill, Section, Table, WholeNumberInput } from '../../kit/index.js';
+import {
+  Command,
+  count,
+  RupiahInput,
+  SalePill,
+  Section,
+  t,
+  Table,
+  WholeNumberInput,
+} from '../../kit/index.js';
 import { describePrices } from './attractionWording.js';
 
 const columns = [
-  { label: 'Offer', render: (offer) => offer.name },
-  { label: 'For one person', render: (offer) => describePrices(offer.priceIdr, offer.pricePoints) },
-  { label: 'People a day', numeric: true, render: (offer) => count(offer.dailyQuota) },
-  { label: 'Status', render: (offer) => <SalePill onSale={offer.onSale} /> },
+  { label: t('attractions.offer'), render: (offer) => offer.name },
+  {
+    label: t('attractions.forOnePerson'),
+    render: (offer) => describePrices(offer.priceIdr, offer.pricePoints),
+  },
+  { label: t('attractions.peopleADay'), numeric: true, render: (offer) => count(offer.dailyQuota) },
+  { label: t('common.status'), render: (offer) => <SalePill onSale={offer.onSale} /> },
 ];
 
 const OfferInputs = () => (
   <>
-    <TextInput source="name" label="Name" autoFocus />
-    <RupiahInput
-      source="priceIdr"
-      label="Price"
-      helperText="For one person. Empty if it is only for points."
-    />
+    <TextInput source="name" label={t('common.name')} autoFocus />
+    <RupiahInput source="priceIdr" label={t('common.price')} helperText={t('attractions.priceHelp')} />
     <WholeNumberInput
       source="pricePoints"
-      label="Price in points"
-      helperText="Empty if it is only for money."
+      label={t('attractions.priceInPoints')}
+      helperText={t('attractions.pointsHelp')}
     />
-    <WholeNumberInput source="dailyQuota" label="People a day" />
+    <WholeNumberInput source="dailyQuota" label={t('attractions.peopleADay')} />
   </>
 );
 
@@ -31,22 +39,22 @@ const offerButtons = ({ id, onSale, name, priceIdr, pricePoints, dailyQuota }) =
     <Command
       endpoint="updateOffer"
       input={{ id }}
-      label="Edit"
-      title={`Edit ${name}`}
-      action="Save"
+      label={t('common.edit')}
+      title={t('common.editName', { name })}
+      action={t('common.save')}
       defaults={{ name, priceIdr, pricePoints, dailyQuota }}
-      done="Offer saved"
+      done={t('attractions.offerSaved')}
     >
       <OfferInputs />
     </Command>
     <Command
       endpoint="updateOffer"
       input={{ id, onSale: !onSale }}
-      label={onSale ? 'Stop sale' : 'Resume sale'}
-      title={`${onSale ? 'Stop' : 'Resume'} selling ${name}?`}
+      label={onSale ? t('common.stopSale') : t('common.resumeSale')}
+      title={onSale ? t('common.stopSellingTitle', { name }) : t('common.resumeSellingTitle', { name })}
       danger={onSale}
-      confirm={() => (onSale ? 'Bookings already made stand.' : 'Riders can book it again at once.')}
-      done={onSale ? 'Sale stopped' : 'Sale resumed'}
+      confirm={() => (onSale ? t('attractions.bookingsAlreadyMadeStand') : t('attractions.resumeConfirm'))}
+      done={onSale ? t('common.saleStopped') : t('common.saleResumed')}
     />
   </>
 );
@@ -54,19 +62,24 @@ const offerButtons = ({ id, onSale, name, priceIdr, pricePoints, dailyQuota }) =
 export function Offers({ attraction: { id, offers } }) {
   return (
     <Section
-      title="Offers"
+      title={t('attractions.offers')}
       actions={
-        <Command endpoint="createOffer" input={{ id }} label="Add offer" done="Offer added">
+        <Command
+          endpoint="createOffer"
+          input={{ id }}
+          label={t('attractions.addOffer')}
+          done={t('attractions.offerAdded')}
+        >
           <OfferInputs />
         </Command>
       }
     >
       <Table
-        label="Offers"
+        label={t('attractions.offers')}
         rows={offers}
         columns={columns}
         actions={offerButtons}
-        empty="Nothing can be booked here yet. Choose Add offer."
+        empty={t('attractions.noOffers')}
       />
     </Section>
   );

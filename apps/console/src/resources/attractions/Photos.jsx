@@ -3,7 +3,7 @@ import { Alert, Box, Button, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../api/client.js';
 import { refreshReads } from '../../api/reads.js';
-import { Command, Cover, describeError, FilePicker, Pill, Row, Section } from '../../kit/index.js';
+import { Command, Cover, describeError, FilePicker, Pill, Row, Section, t } from '../../kit/index.js';
 
 const GRID = { display: 'grid', gap: 2, gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))' };
 
@@ -18,33 +18,33 @@ export function Photos({ attraction: { id, photos } }) {
   const without = (url) => photos.filter((other) => other !== url);
 
   return (
-    <Section title="Photos">
+    <Section title={t('attractions.photos')}>
       {save.isError && <Alert severity="error">{describeError(save.error)}</Alert>}
       <Box sx={GRID}>
         {photos.map((url, index) => (
           <Stack key={url} gap={1}>
-            <Cover url={url} alt={`Photo ${index + 1}`} />
+            <Cover url={url} alt={t('attractions.photoNumber', { number: index + 1 })} />
             <Row sx={{ justifyContent: 'space-between' }}>
               {index === 0 ? (
-                <Pill tone="warn">Cover</Pill>
+                <Pill tone="warn">{t('attractions.cover')}</Pill>
               ) : (
                 <Button
                   size="small"
                   disabled={save.isPending}
                   onClick={() => save.mutate({ order: [url, ...without(url)] })}
                 >
-                  Make cover
+                  {t('attractions.makeCover')}
                 </Button>
               )}
               <Command
                 endpoint="updateAttraction"
                 input={{ id, photos: without(url) }}
                 basedOn={{ photos }}
-                label="Remove"
-                title="Remove this photo?"
+                label={t('common.remove')}
+                title={t('attractions.removeThisPhoto')}
                 danger
-                confirm={() => 'Riders stop seeing it at once.'}
-                done="Photo removed"
+                confirm={() => t('attractions.removePhotoConfirm')}
+                done={t('attractions.photoRemoved')}
               />
             </Row>
           </Stack>
@@ -52,11 +52,11 @@ export function Photos({ attraction: { id, photos } }) {
         {photos.length < MAX_ATTRACTION_PHOTOS && (
           <Box inert={save.isPending}>
             <FilePicker
-              label="Add a photo"
+              label={t('attractions.addAPhoto')}
               accept="image/jpeg,image/png,image/webp"
               onFile={(file) => save.mutate({ file })}
             >
-              {save.isPending ? 'Saving…' : undefined}
+              {save.isPending ? t('attractions.saving') : undefined}
             </FilePicker>
           </Box>
         )}

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/AttractionsOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'attractions',
-  label: 'Attractions',
+  label: t('common.attractions'),
   icon: Icon,
-  group: 'Explore',
+  group: 'explore',
   needs: 'listAllAttractions',
   pages: {
     '': lazy(() => import('./AttractionsPage.jsx')),

@@ -10,17 +10,18 @@ import {
   Page,
   PagedTable,
   SelectFilter,
+  t,
   useFilters,
 } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 
 function describeInput([name, value]) {
   const label = asLabel(name.replace(/Idr$/, ''));
-  if (value === null) return [label, 'none'];
+  if (value === null) return [label, t('audit.noValue')];
   if (name.endsWith('Idr')) return [label, idr(value)];
   if (/^(network)?code$/i.test(name) && Object.hasOwn(NETWORK_NAMES, value))
-    return ['Network', NETWORK_NAMES[value]];
-  if (typeof value === 'boolean') return [label, value ? 'yes' : 'no'];
+    return [t('common.network'), NETWORK_NAMES[value]];
+  if (typeof value === 'boolean') return [label, t(value ? 'audit.yes' : 'audit.no')];
   return [label, typeof value === 'object' ? JSON.stringify(value) : String(value)];
 }
 
@@ -42,13 +43,13 @@ function Details({ entry: { input, recordName, person } }) {
 /** One call makes several kinds of change to an operator, and these matter most to whoever reads the log. */
 function describeAction({ action, input }) {
   const changes = [
-    input.passwordSet && 'Reset password',
-    input.resetSecondFactor && 'Reset authenticator',
-    input.disabled === true && 'Disable operator',
-    input.disabled === false && 'Enable operator',
+    input.passwordSet && t('audit.resetPassword'),
+    input.resetSecondFactor && t('common.resetAuthenticator'),
+    input.disabled === true && t('audit.disableOperator'),
+    input.disabled === false && t('audit.enableOperator'),
   ].filter(Boolean);
   if (action === 'updateOperator' && changes.length > 0) return changes.join(', ');
-  return asLabel(action).replace('gtfs', 'GTFS').replace('top up', 'top-up');
+  return t(`actions.${action}`, asLabel(action));
 }
 
 function describeSubject({ recordName, person }) {
@@ -62,12 +63,12 @@ function describeSubject({ recordName, person }) {
 }
 
 const columns = [
-  { label: 'Action', render: describeAction },
-  { label: 'About', render: describeSubject },
-  { label: 'When', render: (entry) => dateTime(entry.createdAt) },
-  { label: 'By', render: (entry) => entry.operatorName },
+  { label: t('audit.action'), render: describeAction },
+  { label: t('common.about'), render: describeSubject },
+  { label: t('common.when'), render: (entry) => dateTime(entry.createdAt) },
+  { label: t('common.by'), render: (entry) => entry.operatorName },
   {
-    label: 'Details',
+    label: t('common.details'),
     render: (entry) => <Details entry={entry} />,
   },
 ];
@@ -76,25 +77,22 @@ export default function AuditPage() {
   const [filters, setFilters] = useFilters({ operatorId: undefined });
   const { data: operators = [] } = useWholeList('listOperators');
   return (
-    <Page
-      title="Audit log"
-      intro="Every change by an operator and every search for a rider, newest first. Nobody can edit it here."
-    >
+    <Page title={t('audit.auditLog')} intro={t('audit.intro')}>
       <FilterBar>
         <SelectFilter
-          label="Operator"
-          all="Everyone"
+          label={t('audit.operator')}
+          all={t('audit.everyone')}
           choices={operators.map(({ id, displayName }) => ({ id, name: displayName }))}
           value={filters.operatorId}
           onChange={(operatorId) => setFilters({ operatorId })}
         />
       </FilterBar>
       <PagedTable
-        label="Audit log"
+        label={t('audit.auditLog')}
         endpoint="listAuditLog"
         input={filters}
         columns={columns}
-        empty="Nothing is recorded here yet."
+        empty={t('audit.empty')}
       />
     </Page>
   );

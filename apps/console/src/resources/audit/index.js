@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/HistoryOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'audit',
-  label: 'Audit log',
+  label: t('audit.auditLog'),
   icon: Icon,
-  group: 'Administration',
+  group: 'administration',
   needs: 'listAuditLog',
   pages: {
     '': lazy(() => import('./AuditPage.jsx')),

@@ -2,15 +2,16 @@ import { BADGE_ICONS } from '@bus-ticket-running/contract';
 import { BooleanInput, SelectInput, TextInput } from 'react-admin';
 import { useRead } from '../../api/reads.js';
 import {
-  asLabel,
   Command,
   count,
   labelledChoices,
   Loaded,
   MAIN_BUTTON,
+  nameOfCode,
   Noted,
   Page,
   PublishedPill,
+  t,
   Table,
   toChoices,
   WholeNumberInput,
@@ -19,45 +20,60 @@ import {
 const CATCH_UP_POLL_MS = 2000;
 
 const MEASURE_NAMES = {
-  rides: 'Bus rides',
-  networks: 'Networks ridden',
-  km_run: 'Kilometres run',
-  events_finished: 'Events finished',
-  bookings: 'Bookings used',
+  rides: t('badges.busRides'),
+  networks: t('badges.networksRidden'),
+  km_run: t('badges.kilometresRun'),
+  events_finished: t('badges.eventsFinished'),
+  bookings: t('badges.bookingsUsed'),
 };
 
-const describeRule = ({ measure, threshold }) => `${MEASURE_NAMES[measure]}: ${count(threshold)} or more`;
+const describeRule = ({ measure, threshold }) =>
+  t('badges.ruleText', { measure: MEASURE_NAMES[measure], threshold: count(threshold) });
 
 const describeEffect = (badge) =>
   badge.published
-    ? `${badge.name} goes to everyone who meets its rule, now or later, and they are told. It is not taken back if you change the rule again. ${describeRule(badge)}.`
-    : `${badge.name} is hidden from riders, and nobody earns it.`;
+    ? t('badges.publishConfirm', { name: badge.name, rule: describeRule(badge) })
+    : t('badges.hideConfirm', { name: badge.name });
 
 const columns = [
-  { label: 'Badge', render: ({ name, icon }) => <Noted note={`${asLabel(icon)} icon`}>{name}</Noted> },
-  { label: 'Rule', render: describeRule },
   {
-    label: 'Earned by',
-    numeric: true,
-    render: ({ holders, isCatchingUp }) => (
-      <Noted note={isCatchingUp && 'Still awarding'}>{count(holders)}</Noted>
+    label: t('badges.badge'),
+    render: ({ name, icon }) => (
+      <Noted note={t('badges.iconNamed', { icon: nameOfCode(icon) })}>{name}</Noted>
     ),
   },
-  { label: 'Status', render: (badge) => <PublishedPill published={badge.published} /> },
+  { label: t('badges.rule'), render: describeRule },
+  {
+    label: t('badges.earnedBy'),
+    numeric: true,
+    render: ({ holders, isCatchingUp }) => (
+      <Noted note={isCatchingUp && t('badges.stillAwarding')}>{count(holders)}</Noted>
+    ),
+  },
+  { label: t('common.status'), render: (badge) => <PublishedPill published={badge.published} /> },
 ];
 
 const BadgeCommand = (props) => (
-  <Command action="Save" confirm={describeEffect} done="Badge saved" {...props}>
-    <TextInput source="name" label="Name" autoFocus />
+  <Command action={t('common.save')} confirm={describeEffect} done={t('badges.badgeSaved')} {...props}>
+    <TextInput source="name" label={t('common.name')} autoFocus />
     <SelectInput
       source="measure"
-      label="Measure"
+      label={t('badges.measure')}
       choices={toChoices(MEASURE_NAMES)}
       translateChoice={false}
     />
-    <WholeNumberInput source="threshold" label="Threshold" helperText="The badge is earned at this figure." />
-    <SelectInput source="icon" label="Icon" choices={labelledChoices(BADGE_ICONS)} translateChoice={false} />
-    <BooleanInput source="published" label="Published" helperText={false} />
+    <WholeNumberInput
+      source="threshold"
+      label={t('badges.threshold')}
+      helperText={t('badges.thresholdHelp')}
+    />
+    <SelectInput
+      source="icon"
+      label={t('badges.icon')}
+      choices={labelledChoices(BADGE_ICONS)}
+      translateChoice={false}
+    />
+    <BooleanInput source="published" label={t('common.published')} helperText={false} />
   </Command>
 );
 
@@ -65,8 +81,8 @@ const editButton = (badge) => (
   <BadgeCommand
     endpoint="updateBadge"
     input={{ id: badge.id }}
-    label="Edit"
-    title={`Edit ${badge.name}`}
+    label={t('common.edit')}
+    title={t('common.editName', { name: badge.name })}
     defaults={badge}
   />
 );
@@ -78,12 +94,12 @@ export default function BadgesPage() {
   const query = useRead('listAllBadges', {}, { refetchInterval: whileCatchingUp });
   return (
     <Page
-      title="Badges"
-      intro="A badge is earned when a rider's figure reaches its threshold. The app words the rule in the rider's language."
+      title={t('badges.badges')}
+      intro={t('badges.intro')}
       actions={
         <BadgeCommand
           endpoint="createBadge"
-          label="Add badge"
+          label={t('badges.addBadge')}
           defaults={{ measure: 'rides', icon: 'star', published: true }}
           button={MAIN_BUTTON}
         />
@@ -92,11 +108,11 @@ export default function BadgesPage() {
       <Loaded query={query}>
         {({ items }) => (
           <Table
-            label="Badges"
+            label={t('badges.badges')}
             rows={items}
             columns={columns}
             actions={editButton}
-            empty="There are no badges yet. Choose Add badge."
+            empty={t('badges.empty')}
           />
         )}
       </Loaded>

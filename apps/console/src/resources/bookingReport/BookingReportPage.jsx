@@ -12,51 +12,52 @@ import {
   Page,
   PeriodFilter,
   Section,
+  t,
   useReportFilters,
 } from '../../kit/index.js';
 
 const linesOf = (row) => ({
-  Booked: count(row.peopleBooked),
-  Cancelled: count(row.peopleCancelled),
-  Admitted: count(row.peopleAdmitted),
-  Paid: idr(row.paidIdr),
-  Refunded: idr(row.refundedIdr),
-  Net: idr(row.netIdr),
-  'Points spent': count(row.spentPoints),
-  Returned: count(row.returnedPoints),
+  [t('bookingReport.booked')]: count(row.peopleBooked),
+  [t('common.cancelled')]: count(row.peopleCancelled),
+  [t('bookingReport.admitted')]: count(row.peopleAdmitted),
+  [t('common.paid')]: idr(row.paidIdr),
+  [t('common.refunded')]: idr(row.refundedIdr),
+  [t('common.net')]: idr(row.netIdr),
+  [t('bookingReport.pointsSpent')]: count(row.spentPoints),
+  [t('bookingReport.returned')]: count(row.returnedPoints),
 });
 const cellsOf = (row) => Object.values(linesOf(row)).map((text) => ({ text }));
 
 function Report({ report: { rows, total } }) {
-  if (rows.length === 0) return <Empty>Nothing was booked, cancelled or admitted in this period.</Empty>;
+  if (rows.length === 0) return <Empty>{t('bookingReport.empty')}</Empty>;
   return (
     <>
       <Columns minWidth={190}>
         <Figure
           gold
-          label="Sales"
+          label={t('common.sales')}
           value={idr(total.netIdr)}
-          note={`After ${idr(total.refundedIdr)} of refunds`}
+          note={t('bookingReport.afterRefunds', { refunded: idr(total.refundedIdr) })}
         />
         <Figure
-          label="Points spent"
+          label={t('bookingReport.pointsSpent')}
           value={count(total.netPoints)}
-          note={`After ${count(total.returnedPoints)} returned`}
+          note={t('bookingReport.afterReturned', { returnedPoints: count(total.returnedPoints) })}
         />
         <Figure
-          label="People admitted"
+          label={t('bookingReport.peopleAdmitted')}
           value={count(total.peopleAdmitted)}
-          note={`${count(total.peopleBooked)} booked in this period`}
+          note={t('bookingReport.bookedInPeriod', { peopleBooked: count(total.peopleBooked) })}
         />
       </Columns>
-      <Section title="By attraction">
+      <Section title={t('bookingReport.byAttraction')}>
         <Grid
-          label="Figures by attraction"
-          corner="Attraction"
+          label={t('bookingReport.figuresByAttraction')}
+          corner={t('common.attraction')}
           headings={Object.keys(linesOf(total))}
           rows={[
             ...rows.map((row) => ({ id: row.attractionId, heading: row.name, cells: cellsOf(row) })),
-            { id: 'total', heading: 'Total', cells: cellsOf(total), strong: true },
+            { id: 'total', heading: t('common.total'), cells: cellsOf(total), strong: true },
           ]}
         />
       </Section>
@@ -69,8 +70,8 @@ export default function BookingReportPage() {
   const query = useRead('getBookingReport', { from, to });
   return (
     <Page
-      title="Bookings report"
-      intro="People, money and points for each attraction. A sale, a refund and an entry each count on the day that they happened, on the attraction's clock."
+      title={t('bookingReport.bookingsReport')}
+      intro={t('bookingReport.intro')}
       actions={
         <DownloadCsv
           endpoint="exportBookingReport"

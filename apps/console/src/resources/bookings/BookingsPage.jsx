@@ -11,11 +11,11 @@ import {
   Noted,
   Page,
   PagedTable,
-  people,
   Pill,
   ReasonInput,
   SearchFilter,
   SelectFilter,
+  t,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
@@ -24,30 +24,33 @@ import { RiderLink } from '../riders/RiderLink.jsx';
 const STATUSES = labelledChoices(BookingStatus.options);
 const STATUS_TONES = { pending: 'warn', confirmed: 'good', used: 'info', cancelled: 'bad' };
 const CANCELLED = {
-  visitor: 'By the visitor',
-  unpaid: 'Not paid',
-  operator: 'By an admin',
-  closed: 'Date closed',
+  visitor: t('bookings.byTheVisitor'),
+  unpaid: t('bookings.notPaid'),
+  operator: t('bookings.byAnAdmin'),
+  closed: t('common.dateClosed'),
 };
 
 const describeTotal = ({ paidWith, total }) => (paidWith === 'money' ? idr(total) : counted(total, 'point'));
 
 const columns = [
   {
-    label: 'Booking',
+    label: t('bookings.booking'),
     render: (booking) => (
-      <Noted note={`${booking.offerName} · ${people(booking.qty)}`}>
+      <Noted note={`${booking.offerName} · ${counted(booking.qty, 'person')}`}>
         <TextLink to={`/attractions/${booking.attractionId}`}>{booking.attractionName}</TextLink>
       </Noted>
     ),
   },
-  { label: 'Visitor', render: (booking) => <RiderLink userId={booking.userId} name={booking.visitorName} /> },
-  { label: 'Visit date', render: (booking) => day(booking.visitDate) },
   {
-    label: 'Total',
+    label: t('bookings.visitor'),
+    render: (booking) => <RiderLink userId={booking.userId} name={booking.visitorName} />,
+  },
+  { label: t('bookings.visitDate'), render: (booking) => day(booking.visitDate) },
+  {
+    label: t('common.total'),
     numeric: true,
     render: (booking) => (
-      <Noted note={booking.isRefunded && 'Refunded'}>
+      <Noted note={booking.isRefunded && t('common.refunded')}>
         {booking.paymentId ? (
           <TextLink to={`/payments/${booking.paymentId}`}>{describeTotal(booking)}</TextLink>
         ) : (
@@ -57,9 +60,9 @@ const columns = [
     ),
   },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: ({ status, cancelReason, whyNotAdmit }) => (
-      <Noted note={whyNotAdmit === 'visit_over' ? 'Did not come' : CANCELLED[cancelReason]}>
+      <Noted note={whyNotAdmit === 'visit_over' ? t('bookings.didNotCome') : CANCELLED[cancelReason]}>
         <Pill tone={STATUS_TONES[status]}>{status}</Pill>
       </Noted>
     ),
@@ -70,34 +73,36 @@ function bookingButtons(booking) {
   const { id, status, qty, attractionName, visitorName } = booking;
   const outcome =
     status === 'confirmed'
-      ? `${describeTotal(booking)} goes back to them`
-      : 'Their unpaid checkout is closed';
+      ? t('bookings.goesBack', { total: describeTotal(booking) })
+      : t('bookings.checkoutClosed');
   return (
     <>
       {booking.whyNotAdmit === null && (
         <Command
           endpoint="admitBooking"
           input={{ id }}
-          label="Admit"
-          title={`Admit ${visitorName ?? 'this visitor'}?`}
-          confirm={() =>
-            `${people(qty)} at ${attractionName}. The booking is used up, and this cannot be undone.`
-          }
-          done="Booking admitted"
+          label={t('common.admit')}
+          title={t('bookings.admitVisitorname', { visitorName: visitorName ?? t('bookings.thisVisitor') })}
+          confirm={() => t('bookings.admitConfirm', { people: counted(qty, 'person'), attractionName })}
+          done={t('bookings.bookingAdmitted')}
         />
       )}
       {(status === 'pending' || status === 'confirmed') && (
         <Command
           endpoint="cancelAnyBooking"
           input={{ id }}
-          label="Cancel"
-          title="Cancel this booking"
-          action="Cancel booking"
+          label={t('common.cancel')}
+          title={t('bookings.cancelThisBooking')}
+          action={t('bookings.cancelBooking')}
           danger
           confirm={() =>
-            `The visit of ${visitorName ?? 'this visitor'} to ${attractionName} is cancelled. ${outcome}, and they are told.`
+            t('bookings.cancelConfirm', {
+              visitorName: visitorName ?? t('bookings.thisVisitor'),
+              attractionName,
+              outcome,
+            })
           }
-          done="Booking cancelled"
+          done={t('bookings.bookingCancelled')}
         >
           <ReasonInput autoFocus />
         </Command>
@@ -115,49 +120,42 @@ export default function BookingsPage() {
   });
   const attractions = useWholeList('listAllAttractions').data ?? [];
   return (
-    <Page
-      title="Bookings"
-      intro="Visits booked with money or points, newest first. Dates are each attraction's own."
-    >
+    <Page title={t('common.bookings')} intro={t('bookings.intro')}>
       <FilterBar>
         <SelectFilter
-          label="Attraction"
-          all="Any"
+          label={t('common.attraction')}
+          all={t('common.any')}
           choices={attractions}
           value={filters.attractionId}
           onChange={(attractionId) => setFilters({ attractionId })}
         />
         <SelectFilter
-          label="Status"
-          all="Any"
+          label={t('common.status')}
+          all={t('common.any')}
           choices={STATUSES}
           value={filters.status}
           onChange={(status) => setFilters({ status })}
         />
         <DateFilter
-          label="Visit date"
+          label={t('bookings.visitDate')}
           value={filters.visitDate}
           onChange={(visitDate) => setFilters({ visitDate })}
         />
         <SearchFilter
-          label="Visitor"
-          placeholder="Name"
+          label={t('bookings.visitor')}
+          placeholder={t('common.name')}
           value={filters.search}
           onChange={(search) => setFilters({ search })}
         />
       </FilterBar>
       <PagedTable
-        label="Bookings"
+        label={t('common.bookings')}
         endpoint="listAllBookings"
         // A year that is still being typed is no filter yet.
         input={{ ...filters, visitDate: DateInput.safeParse(filters.visitDate).data }}
         columns={columns}
         actions={bookingButtons}
-        empty={
-          Object.values(filters).some(Boolean)
-            ? 'No booking matches these filters.'
-            : 'Nobody has booked a visit yet.'
-        }
+        empty={Object.values(filters).some(Boolean) ? t('bookings.noMatch') : t('bookings.empty')}
       />
     </Page>
   );

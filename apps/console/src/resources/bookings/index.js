@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/LocalActivityOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'bookings',
-  label: 'Bookings',
+  label: t('common.bookings'),
   icon: Icon,
-  group: 'Explore',
+  group: 'explore',
   needs: 'listAllBookings',
   pages: {
     '': lazy(() => import('./BookingsPage.jsx')),

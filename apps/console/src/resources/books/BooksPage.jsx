@@ -1,17 +1,21 @@
 import { Alert, AlertTitle, Box, Button } from '@mui/material';
 import { useRead } from '../../api/reads.js';
-import { counted, Loaded, Page, Pill, Table } from '../../kit/index.js';
+import { counted, Loaded, Page, Pill, t, Table } from '../../kit/index.js';
 
 const columns = [
-  { label: 'Check', render: (check) => check.id },
+  { label: t('books.check'), render: (check) => check.id },
   {
-    label: 'Result',
+    label: t('common.result'),
     render: (check) =>
-      check.failing.length === 0 ? <Pill tone="good">Holds</Pill> : <Pill tone="bad">Broken</Pill>,
+      check.failing.length === 0 ? (
+        <Pill tone="good">{t('books.holds')}</Pill>
+      ) : (
+        <Pill tone="bad">{t('books.broken')}</Pill>
+      ),
   },
 ];
 const failingColumn = {
-  label: 'Records at fault (the first 20)',
+  label: t('books.atFault'),
   render: ({ failing }) =>
     failing.length > 0 &&
     failing.map((id) => (
@@ -31,12 +35,16 @@ function Findings({ books: { balanced, checks, problems } }) {
   return (
     <>
       <Alert severity={balanced ? 'success' : 'error'}>
-        <AlertTitle>{balanced ? 'The books balance' : 'The books do not balance'}</AlertTitle>
+        <AlertTitle>{balanced ? t('books.theBooksBalance') : t('books.unbalanced')}</AlertTitle>
         {balanced
-          ? `All ${counted(checks.length, 'check')} hold.`
-          : 'An adjustment will not mend this. Give the records below to whoever runs the server.'}
+          ? t('books.allChecksHold', { checks: counted(checks.length, 'check') })
+          : t('books.unbalancedHelp')}
       </Alert>
-      <Table label="Checks" rows={rows} columns={balanced ? columns : [...columns, failingColumn]} />
+      <Table
+        label={t('books.checks')}
+        rows={rows}
+        columns={balanced ? columns : [...columns, failingColumn]}
+      />
     </>
   );
 }
@@ -50,11 +58,11 @@ export default function BooksPage() {
   );
   return (
     <Page
-      title="Books check"
-      intro="Adds up every ledger, payment, ticket and quota again, as they stand now."
+      title={t('books.booksCheck')}
+      intro={t('books.intro')}
       actions={
         <Button variant="contained" loading={query.isFetching} onClick={() => query.refetch()}>
-          Check again
+          {t('books.checkAgain')}
         </Button>
       }
     >

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/BalanceOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'books',
-  label: 'Books check',
+  label: t('books.booksCheck'),
   icon: Icon,
-  group: 'Finance',
+  group: 'finance',
   needs: 'checkBooks',
   pages: {
     '': lazy(() => import('./BooksPage.jsx')),

@@ -1,6 +1,7 @@
 import { Button } from '@mui/material';
 import { useState } from 'react';
 import { api } from '../../api/client.js';
+import { sideBySide, t } from '../../kit/index.js';
 import { reasonFor, REFUSED } from './bibWording.js';
 import { DeskVerdict } from './DeskVerdict.jsx';
 import { useThisDesk } from './ThisDesk.jsx';
@@ -22,11 +23,15 @@ export function BibVerdict({ qr, result, onResult, onNext }) {
         tone="bad"
         headline={REFUSED}
         reason={reasonFor('other_event')}
-        facts={{ BIB: entry.bib, Event: entry.eventName, 'Meja ini · This desk': event.name }}
+        facts={{
+          [t('common.bib')]: entry.bib,
+          [t('common.event')]: entry.eventName,
+          [sideBySide('checking.thisDesk')]: event.name,
+        }}
         onNext={onNext}
       >
         <Button {...VERDICT_BUTTON} onClick={serveItsEvent}>
-          Pindah event · Switch event
+          {sideBySide('checking.switchEvent')}
         </Button>
       </Verdict>
     );

@@ -3,31 +3,31 @@ import { formatDateTime } from '@bus-ticket-running/text';
 import { Button } from '@mui/material';
 import { useState } from 'react';
 import { api } from '../../api/client.js';
-import { day } from '../../kit/index.js';
+import { day, inBoth, language, sideBySide } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 import { IN_DOUBT, reasonFor, REFUSED } from './bibWording.js';
 import { headCount } from './rideWording.js';
 import { useThisGate } from './served.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
-const UNKNOWN = { id: 'Pesanan ini tidak dikenal.', en: 'This booking is not known.' };
-const ELSEWHERE = { id: 'Pesanan ini untuk tempat lain.', en: 'This booking is for another attraction.' };
+const UNKNOWN = inBoth('checking.unknownBooking');
+const ELSEWHERE = inBoth('checking.otherAttraction');
 
 const factsOf = (booking) => ({
-  'Tempat · Place': booking.attractionName,
-  'Tiket · Ticket': booking.offerName,
-  'Tanggal · Date': day(booking.visitDate),
-  'Nama · Name': booking.visitorName,
-  'Masuk · Admitted': booking.usedAt && formatDateTime(booking.usedAt, zoneOfPlace(booking), 'en'),
+  [sideBySide('checking.place')]: booking.attractionName,
+  [sideBySide('common.ticket')]: booking.offerName,
+  [sideBySide('common.date')]: day(booking.visitDate),
+  [sideBySide('common.name')]: booking.visitorName,
+  [sideBySide('checking.admitted')]:
+    booking.usedAt && formatDateTime(booking.usedAt, zoneOfPlace(booking), language),
 });
 
 function lookOf({ whyNotAdmit, qty }, hasJustEntered, refusal) {
   const figure = headCount(qty);
-  if (hasJustEntered) return { tone: 'good', headline: { id: 'Silakan masuk', en: 'Admitted' }, figure };
-  if (whyNotAdmit === 'booking_used')
-    return { tone: 'bad', headline: { id: 'Sudah dipakai', en: 'Already used' } };
+  if (hasJustEntered) return { tone: 'good', headline: inBoth('checking.admittedShort'), figure };
+  if (whyNotAdmit === 'booking_used') return { tone: 'bad', headline: inBoth('checking.alreadyUsed') };
   if (whyNotAdmit) return { tone: 'bad', headline: REFUSED, reason: reasonFor(whyNotAdmit) };
-  const headline = { id: 'Belum masuk', en: 'Valid, not admitted yet' };
+  const headline = inBoth('checking.validNotAdmittedYet');
   return { tone: 'warn', headline, figure, reason: refusal && reasonFor(refusal.code) };
 }
 
@@ -58,7 +58,7 @@ function Admission({ qr, result, onResult, onAdmitted, onNext }) {
           loading={command.isPending}
           onClick={() => command.mutate({}, { onSuccess: markEntered, onError: catchUp })}
         >
-          {isInDoubt ? 'Coba lagi · Try again' : 'Izinkan masuk · Admit'}
+          {isInDoubt ? sideBySide('common.tryAgain') : sideBySide('common.admit')}
         </Button>
       )}
     </Verdict>
@@ -73,11 +73,14 @@ export function BookingVerdict({ qr, result, onResult, onNext }) {
 
   const serveItsGate = () => setGate({ id: booking.attractionId, name: booking.attractionName });
   if (gate && gate.id !== booking.attractionId) {
-    const facts = { 'Tempat · Place': booking.attractionName, 'Pintu ini · This gate': gate.name };
+    const facts = {
+      [sideBySide('checking.place')]: booking.attractionName,
+      [sideBySide('checking.thisGate')]: gate.name,
+    };
     return (
       <Verdict tone="bad" headline={REFUSED} reason={ELSEWHERE} facts={facts} onNext={onNext}>
         <Button {...VERDICT_BUTTON} onClick={serveItsGate}>
-          Pindah pintu · Switch gate
+          {sideBySide('checking.switchGate')}
         </Button>
       </Verdict>
     );

@@ -1,9 +1,9 @@
-import { messages } from '@bus-ticket-running/text';
 import { Backdrop, Button, CircularProgress, Stack, TextField, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { api } from '../../api/client.js';
-import { Page, Panel, Row, say } from '../../kit/index.js';
+import { inBoth, Page, Panel, Row, sideBySide, t } from '../../kit/index.js';
+import { reasonFor } from './bibWording.js';
 import { RIDE_VERDICTS } from './rideWording.js';
 import { useThisBus, useThisGate } from './served.js';
 import { verdictOfSubject } from './subjects.js';
@@ -17,18 +17,13 @@ const CHECK_TIMEOUT_MS = 6000;
 const SAME_CODE_REST_MS = 2000;
 // All that the server takes, and far longer than any code of ours.
 const MAX_CODE_LENGTH = 2000;
+const INTRO = inBoth('checking.intro');
 
 function NoAnswer({ error, onRetry, onNext }) {
-  const wordedIn = (language) =>
-    messages[language].refusals[error.code] ?? messages[language].refusals.server_error;
   return (
-    <Verdict
-      {...RIDE_VERDICTS.not_checked}
-      reason={{ id: wordedIn('id'), en: wordedIn('en') }}
-      onNext={onNext}
-    >
+    <Verdict {...RIDE_VERDICTS.not_checked} reason={reasonFor(error.code)} onNext={onNext}>
       <Button {...VERDICT_BUTTON} onClick={onRetry}>
-        Coba lagi · Try again
+        {sideBySide('common.tryAgain')}
       </Button>
     </Verdict>
   );
@@ -45,7 +40,7 @@ function TypedCode({ onCode }) {
   return (
     <Stack component="form" direction="row" gap={1} onSubmit={submit}>
       <TextField
-        label="Kode · Code"
+        label={sideBySide('common.code')}
         size="small"
         margin="none"
         autoComplete="off"
@@ -53,7 +48,7 @@ function TypedCode({ onCode }) {
         onChange={(event) => setText(event.target.value)}
       />
       <Button type="submit" sx={{ flexShrink: 0 }}>
-        Cek · Check
+        {sideBySide('checking.check')}
       </Button>
     </Stack>
   );
@@ -105,22 +100,22 @@ export default function CheckingPage() {
   const SubjectVerdict = result && verdictOfSubject[result.subject];
   return (
     <Page
-      title={say('Check codes', 'Periksa kode')}
+      title={t('checking.checkCodes')}
       intro={
         <>
-          <span lang="id">Arahkan kamera ke kode QR.</span> Point the camera at the QR code.
+          <span lang="id">{INTRO.id}</span> {INTRO.en}
         </>
       }
     >
       <Stack gap={2} sx={{ maxWidth: 560 }}>
         <Viewfinder isPaused={!check.isIdle} onCode={see} />
-        <Served label="Bus" leaveLabel="Ganti · Change" state={bus} />
+        <Served label={t('checking.bus')} leaveLabel={sideBySide('checking.change')} state={bus} />
         <ThisDesk />
-        <Served label="Pintu · Gate" leaveLabel="Selesai · Leave" state={gate} />
+        <Served label={sideBySide('checking.gate')} leaveLabel={sideBySide('checking.leave')} state={gate} />
         <TypedCode onCode={check.mutate} />
       </Stack>
       <Backdrop open={check.isPending} unmountOnExit sx={{ zIndex: 'drawer' }}>
-        <CircularProgress aria-label={say('Checking', 'Memeriksa')} size={64} />
+        <CircularProgress aria-label={t('checking.checking')} size={64} />
       </Backdrop>
       {check.isError && <NoAnswer error={check.error} onRetry={() => check.mutate(qr)} onNext={next} />}
       {result && <SubjectVerdict qr={qr} result={result} onResult={setResult} onNext={next} />}

@@ -1,7 +1,7 @@
 import { Button } from '@mui/material';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput } from 'react-admin';
-import { Command, Noted } from '../../kit/index.js';
+import { Command, inBoth, Noted, sideBySide, t } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 import { atVenue, runnerName } from '../events/eventWording.jsx';
 import { CANCELLED_BY, DESKS, IN_DOUBT, reasonFor, REFUSED } from './bibWording.js';
@@ -15,17 +15,17 @@ function factsOf(entry, point, hasJustPassed) {
   const passedAt = !hasJustPassed && atVenue(entry[DESKS[point].passedAt], entry);
   const collector = entry.packCollectedBy ?? (passedAt && runnerName(entry.runnerName));
   return {
-    'Oleh · By': CANCELLED_BY[entry.cancelReason] ?? (point === 'pack' && collector),
-    'Waktu · When': atVenue(entry.cancelledAt, entry) ?? passedAt,
-    'Pelari · Runner': <Noted note={entry.bibName}>{runnerName(entry.runnerName)}</Noted>,
-    Event: entry.eventName,
-    Meja: <DeskChips />,
+    [sideBySide('common.by')]: CANCELLED_BY[entry.cancelReason] ?? (point === 'pack' && collector),
+    [sideBySide('common.when')]: atVenue(entry.cancelledAt, entry) ?? passedAt,
+    [sideBySide('common.runner')]: <Noted note={entry.bibName}>{runnerName(entry.runnerName)}</Noted>,
+    [t('common.event')]: entry.eventName,
+    [sideBySide('checking.desk')]: <DeskChips />,
   };
 }
 
 const shirtOf = (entry) => (
   <>
-    Kaus · Shirt <b style={{ fontSize: '1.6em' }}>{entry.shirtSize}</b>
+    {sideBySide('common.shirt')} <b style={{ fontSize: '1.6em' }}>{entry.shirtSize}</b>
   </>
 );
 
@@ -47,12 +47,17 @@ function Proxy({ entry, ...outcomes }) {
       input={{ id: entry.id, point: 'pack' }}
       // An empty name would be recorded as the runner in person.
       prepare={({ proxyName }) => ({ proxyName: proxyName ?? ' ' })}
-      label="Diwakilkan · By proxy"
+      label={sideBySide('checking.byProxy')}
       action={DESKS.pack.action}
       button={SMALL_BUTTON}
       {...outcomes}
     >
-      <TextInput source="proxyName" label="Nama pengambil · Collector's name" autoComplete="off" autoFocus />
+      <TextInput
+        source="proxyName"
+        label={sideBySide('checking.collectorsName')}
+        autoComplete="off"
+        autoFocus
+      />
     </Command>
   );
 }
@@ -62,14 +67,9 @@ function Undo({ entry, point, ...outcomes }) {
     <Command
       endpoint="undoCheckIn"
       input={{ id: entry.id, point }}
-      label="Urungkan · Undo"
+      label={sideBySide('checking.undo')}
       button={SMALL_BUTTON}
-      confirm={() => (
-        <Both
-          id={`${entry.bib} akan tercatat: ${DESKS[point].ready.id}.`}
-          en={`${entry.bib} goes back to: ${DESKS[point].ready.en}.`}
-        />
-      )}
+      confirm={() => <Both {...inBoth(DESKS[point].undoKey, { bib: entry.bib })} />}
       {...outcomes}
     />
   );
@@ -116,7 +116,7 @@ export function DeskVerdict({ entry, passesAtOnce, onEntry, onPassed, readAgain,
     >
       {(mayPass || command.unanswered) && (
         <Button {...VERDICT_BUTTON} loading={command.isPending} onClick={pass}>
-          {isInDoubt ? 'Coba lagi · Try again' : desk.action}
+          {isInDoubt ? sideBySide('common.tryAgain') : desk.action}
         </Button>
       )}
       {mayPass && !isInDoubt && point === 'pack' && (

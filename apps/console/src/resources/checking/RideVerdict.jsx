@@ -1,22 +1,22 @@
 import { TextInput } from 'react-admin';
-import { Command, dateTime, NETWORK_NAMES } from '../../kit/index.js';
+import { Command, dateTime, inBoth, NETWORK_NAMES, sideBySide, t } from '../../kit/index.js';
 import { CONCESSION_CARDS, headCount, otherRoute, RIDE_REASONS, RIDE_VERDICTS } from './rideWording.js';
 import { useThisBus } from './served.js';
 import { Both, Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const tripFacts = (trip, ticket) => ({
-  'Rute · Route': `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`,
-  Bus: trip.validatorLabel,
-  'Naik · Boarded': dateTime(trip.boardedAt, trip.networkCode),
-  'Sisa · Rides left': ticket?.ridesLeft,
+  [sideBySide('common.route')]: `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`,
+  [t('checking.bus')]: trip.validatorLabel,
+  [sideBySide('common.boarded')]: dateTime(trip.boardedAt, trip.networkCode),
+  [sideBySide('checking.ridesLeft')]: ticket?.ridesLeft,
 });
 
 function ticketFacts({ name, networkCode, ridesLeft, phase, validFrom, validUntil }) {
   return {
-    'Tiket · Ticket': `${name}, ${NETWORK_NAMES[networkCode]}`,
-    'Sisa · Rides left': ridesLeft,
-    'Mulai · From': phase === 'upcoming' && dateTime(validFrom, networkCode),
-    'Sampai · Until': dateTime(validUntil, networkCode),
+    [sideBySide('common.ticket')]: `${name}, ${NETWORK_NAMES[networkCode]}`,
+    [sideBySide('checking.ridesLeft')]: ridesLeft,
+    [sideBySide('checking.from')]: phase === 'upcoming' && dateTime(validFrom, networkCode),
+    [sideBySide('checking.until')]: dateTime(validUntil, networkCode),
   };
 }
 
@@ -35,26 +35,21 @@ function TakeRide({ ticket, seenTrip, onResult }) {
       endpoint="takeRideFromTicket"
       input={{ ticketId: ticket.id, seenTripId: seenTrip?.id }}
       defaults={{ validator: bus?.code }}
-      label={seenTrip ? 'Pakai lagi · Take another' : 'Pakai tiket · Take the ride'}
-      action="Pakai · Take"
+      label={seenTrip ? sideBySide('checking.takeAnother') : sideBySide('checking.takeTheRide')}
+      action={sideBySide('checking.take')}
       button={VERDICT_BUTTON}
       confirm={({ validator }) => {
         const where = validator === bus?.code ? bus.name : validator;
-        return (
-          <Both
-            id={`Pakai ${ticket.name} untuk naik di ${where}?`}
-            en={`Take a ride from ${ticket.name} on ${where}?`}
-          />
-        );
+        return <Both {...inBoth('checking.takeConfirm', { ticket: ticket.name, where })} />;
       }}
       onDone={finish}
     >
       {!bus && (
         <TextInput
           source="validator"
-          label="Kode bus ini · This bus's code"
+          label={sideBySide('checking.thisBussCode')}
           placeholder="ABCD-1234"
-          helperText="Tercetak di bawah QR bus. Printed under the bus's QR."
+          helperText={sideBySide('checking.busCodeHelp')}
           autoComplete="off"
           autoFocus
         />

@@ -1,6 +1,6 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { useStore } from 'react-admin';
-import { Chips, Panel, Row } from '../../kit/index.js';
+import { Chips, Panel, Row, sideBySide, t } from '../../kit/index.js';
 import { DESKS } from './bibWording.js';
 
 /** Where this phone checks BIBs: its `point`, pack or start, and the `event` that it serves, once known. */
@@ -19,7 +19,7 @@ export function DeskChips() {
   const { point, setPoint } = useThisDesk();
   return (
     <Chips
-      label="Desk"
+      label={t('checking.desk')}
       choices={{ pack: DESKS.pack.name, start: DESKS.start.name }}
       value={point}
       onChange={setPoint}
@@ -34,12 +34,12 @@ export function ThisDesk() {
       <Panel sx={{ py: 1.5 }}>
         <Stack gap={1}>
           <Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>
-            Event: <b>{event.name}</b>
+            {t('common.event')}: <b>{event.name}</b>
           </Typography>
           <Row sx={{ justifyContent: 'space-between' }}>
             <DeskChips />
             <Button size="small" onClick={() => serve(null)}>
-              Selesai · Leave
+              {sideBySide('checking.leave')}
             </Button>
           </Row>
         </Stack>

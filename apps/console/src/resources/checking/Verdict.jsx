@@ -4,7 +4,7 @@ import ErrorIcon from '@mui/icons-material/Error';
 import InfoIcon from '@mui/icons-material/Info';
 import { Box, Button, Dialog, Stack } from '@mui/material';
 import { useEffect } from 'react';
-import { colors, Facts, Panel, toneColors } from '../../kit/index.js';
+import { colors, Facts, Panel, sideBySide, toneColors } from '../../kit/index.js';
 
 // Each tone has its own shape and buzz too, for sunlight and for those who do not tell red from green.
 const TONES = {
@@ -106,7 +106,7 @@ export function Verdict({ tone, headline, figure, reason, facts, isDense, onNext
             onClick={onNext}
             sx={{ minHeight: 56, bgcolor: colors.page, border: 0, '&:hover': { bgcolor: colors.control } }}
           >
-            Berikutnya · Next
+            {sideBySide('common.next')}
           </Button>
         </Stack>
       </Stack>

@@ -2,28 +2,16 @@ import CameraIcon from '@mui/icons-material/PhotoCameraOutlined';
 import { Box, Button, Card, CircularProgress, Stack, Typography } from '@mui/material';
 import { useRef } from 'react';
 import { useStore } from 'react-admin';
-import { colors } from '../../kit/index.js';
+import { colors, inBoth, sideBySide, t } from '../../kit/index.js';
 import { useQrCamera } from './useQrCamera.js';
 import { Both } from './Verdict.jsx';
 
 const WHY_NO_PICTURE = {
-  off: {
-    id: 'Kamera hanya membaca kode; tidak ada gambar yang disimpan.',
-    en: 'The camera only reads codes; no picture is kept.',
-  },
-  denied: {
-    id: 'Izinkan kamera di pengaturan situs pada browser, lalu coba lagi.',
-    en: "Allow the camera in the browser's site settings, then try again.",
-  },
-  missing: { id: 'Perangkat ini tidak punya kamera.', en: 'This device has no camera.' },
-  failed: {
-    id: 'Kamera tidak menyala. Tutup aplikasi lain yang memakainya.',
-    en: 'The camera is not running. Close any other app that uses it.',
-  },
-  insecure: {
-    id: 'Kamera hanya bekerja lewat alamat https.',
-    en: 'The camera works only at an https address.',
-  },
+  off: inBoth('checking.cameraOff'),
+  denied: inBoth('checking.cameraDenied'),
+  missing: inBoth('checking.cameraMissing'),
+  failed: inBoth('checking.cameraFailed'),
+  insecure: inBoth('checking.cameraInsecure'),
 };
 
 const cover = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
@@ -49,12 +37,12 @@ export function Viewfinder({ isPaused, onCode }) {
         gap={2}
         sx={{ position: 'relative', p: 2.5, textAlign: 'center' }}
       >
-        {state === 'starting' && <CircularProgress aria-label="Starting the camera" />}
+        {state === 'starting' && <CircularProgress aria-label={t('checking.startingTheCamera')} />}
         {state === 'on' && (
           <>
             <Box
               role="status"
-              aria-label="Looking for a code"
+              aria-label={t('checking.lookingForACode')}
               sx={{
                 width: 'min(64vw, 38dvh, 280px)',
                 aspectRatio: 1,
@@ -64,7 +52,7 @@ export function Viewfinder({ isPaused, onCode }) {
               }}
             />
             <Button size="small" onClick={() => setWanted(false)} sx={{ bgcolor: colors.page }}>
-              Matikan kamera · Stop
+              {sideBySide('checking.stop')}
             </Button>
           </>
         )}
@@ -80,7 +68,7 @@ export function Viewfinder({ isPaused, onCode }) {
                 size="large"
                 onClick={state === 'off' ? () => setWanted(true) : retry}
               >
-                {state === 'off' ? 'Nyalakan kamera · Start' : 'Coba lagi · Try again'}
+                {state === 'off' ? sideBySide('checking.start') : sideBySide('common.tryAgain')}
               </Button>
             )}
           </>

@@ -1,38 +1,41 @@
 import { messages } from '@bus-ticket-running/text';
+import { inBoth, sideBySide, t } from '../../kit/index.js';
 
 /** The two places where a BIB is checked, with the entry's fields that each reads. */
 export const DESKS = {
   pack: {
-    name: 'Race pack',
+    name: t('common.racePack'),
     passedAt: 'packCollectedAt',
     whyNot: 'whyNotPack',
-    action: 'Serahkan · Hand over',
-    ready: { id: 'Belum diambil', en: 'Pack not collected yet' },
-    done: { id: 'Diserahkan', en: 'Handed over' },
-    repeat: { id: 'Sudah diambil', en: 'Already collected' },
+    action: sideBySide('checking.handOver'),
+    ready: inBoth('checking.packNotCollectedYet'),
+    done: inBoth('checking.handedOver'),
+    repeat: inBoth('checking.alreadyCollected'),
+    undoKey: 'checking.undoPack',
   },
   start: {
-    name: 'Start',
+    name: t('common.start'),
     passedAt: 'checkedInAt',
     whyNot: 'whyNotStart',
-    action: 'Catat hadir · Check in',
-    ready: { id: 'Belum hadir', en: 'Not checked in yet' },
-    done: { id: 'Silakan masuk', en: 'Checked in' },
-    repeat: { id: 'Sudah masuk', en: 'Already checked in' },
+    action: sideBySide('common.checkIn'),
+    ready: inBoth('checking.notCheckedInYet'),
+    done: inBoth('checking.checkedIn'),
+    repeat: inBoth('checking.alreadyCheckedIn'),
+    undoKey: 'checking.undoStart',
   },
 };
 
-export const REFUSED = { id: 'Ditolak', en: 'Refused' };
+export const REFUSED = inBoth('checking.refused');
 
 export const IN_DOUBT = {
   tone: 'info',
-  headline: { id: 'Belum pasti', en: 'No answer' },
-  reason: { id: 'Coba lagi; tidak akan tercatat dua kali.', en: 'Try again; it cannot be recorded twice.' },
+  headline: inBoth('checking.noAnswer'),
+  reason: inBoth('checking.safeToRetry'),
 };
 
 const BIB_REASONS = {
-  unknown_bib: { id: 'BIB ini tidak dikenal.', en: 'This BIB is not known.' },
-  other_event: { id: 'BIB ini untuk event lain.', en: 'This BIB is for another event.' },
+  unknown_bib: inBoth('checking.unknownBib'),
+  other_event: inBoth('checking.otherEvent'),
 };
 
 export const reasonFor = (code) =>
@@ -42,7 +45,7 @@ export const reasonFor = (code) =>
   };
 
 export const CANCELLED_BY = {
-  runner: 'Peserta · The runner',
-  organiser: 'Panitia · The organiser',
-  event_cancelled: 'Panitia · The organiser',
+  runner: sideBySide('checking.theRunner'),
+  organiser: sideBySide('checking.theOrganiser'),
+  event_cancelled: sideBySide('checking.theOrganiser'),
 };

@@ -1,12 +1,12 @@
 import Icon from '@mui/icons-material/QrCodeScanner';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'checking',
-  label: 'Check codes',
-  staffLabel: 'Periksa kode',
+  label: t('checking.checkCodes'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'checkCode',
   homeOf: 'staff',
   pages: {

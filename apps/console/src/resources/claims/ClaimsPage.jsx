@@ -6,9 +6,9 @@ import {
   Noted,
   Page,
   PagedTable,
-  say,
   Section,
   StatusPill,
+  t,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
@@ -16,13 +16,13 @@ import { causeName, PayOut } from './PayOut.jsx';
 
 const columns = [
   {
-    label: 'Account',
+    label: t('claims.account'),
     render: ({ userId, cause }) => <TextLink to={`/riders/${userId}`}>{causeName(cause)}</TextLink>,
   },
-  { label: 'Since', render: (claim) => dateTime(claim.createdAt) },
-  { label: 'Amount', numeric: true, render: (claim) => idr(claim.amountIdr) },
+  { label: t('common.since'), render: (claim) => dateTime(claim.createdAt) },
+  { label: t('common.amount'), numeric: true, render: (claim) => idr(claim.amountIdr) },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: ({ paidAt, paidByName }) => (
       <Noted note={paidAt && `${paidByName}, ${dateTime(paidAt)}`}>
         <StatusPill status={paidAt ? 'paid' : 'owed'} />
@@ -34,20 +34,20 @@ const columns = [
 function AllClaims() {
   const [filters, setFilters] = useFilters({ status: undefined });
   return (
-    <Section title="All claims">
+    <Section title={t('claims.allClaims')}>
       <Chips
-        label="Status"
-        all="All"
-        choices={{ owed: 'Owed', paid: 'Paid' }}
+        label={t('common.status')}
+        all={t('common.all')}
+        choices={{ owed: t('claims.owed'), paid: t('common.paid') }}
         value={filters.status}
         onChange={(status) => setFilters({ status })}
       />
       <PagedTable
-        label="Refund claims"
+        label={t('claims.refundClaims')}
         endpoint="listClaims"
         input={filters}
         columns={columns}
-        empty="There is no claim here."
+        empty={t('claims.empty')}
       />
     </Section>
   );
@@ -55,13 +55,7 @@ function AllClaims() {
 
 export default function ClaimsPage() {
   return (
-    <Page
-      title={say('Refund claims', 'Klaim dana')}
-      intro={say(
-        'The balance of a deleted or suspended account is paid in cash, once, to whoever brings its claim code.',
-        'Saldo akun yang dihapus atau ditangguhkan dibayarkan tunai, satu kali, kepada pembawa kode klaimnya.',
-      )}
-    >
+    <Page title={t('claims.refundClaims')} intro={t('claims.intro')}>
       <PayOut />
       {mayCall('listClaims') && <AllClaims />}
     </Page>

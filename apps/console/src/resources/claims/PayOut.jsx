@@ -14,13 +14,11 @@ import {
   idr,
   MAIN_BUTTON,
   Panel,
-  say,
+  t,
 } from '../../kit/index.js';
 
 export const causeName = (cause) =>
-  cause === 'deleted'
-    ? say('Deleted account', 'Akun terhapus')
-    : say('Suspended account', 'Akun ditangguhkan');
+  cause === 'deleted' ? t('common.deletedAccount') : t('claims.suspendedAccount');
 
 const resolver = zodResolver(endpoints.findClaim.body);
 
@@ -28,50 +26,30 @@ function Claim({ found, claimCode, onFailed }) {
   const [paidHere, setPaidHere] = useState(null);
   const { amountIdr, cause, paidAt, paidByName } = found;
   if (paidHere)
-    return (
-      <Alert severity="success">
-        {say(
-          `Recorded. Hand over ${idr(paidHere.amountIdr)} now.`,
-          `Tercatat. Serahkan ${idr(paidHere.amountIdr)} sekarang.`,
-        )}
-      </Alert>
-    );
+    return <Alert severity="success">{t('claims.handOver', { amount: idr(paidHere.amountIdr) })}</Alert>;
   if (paidAt) {
     return (
       <Alert severity="error">
-        {say(
-          `Do not pay. ${paidByName} paid out ${idr(amountIdr)} on ${dateTime(paidAt)}.`,
-          `Jangan dibayar. ${paidByName} sudah membayarkan ${idr(amountIdr)} pada ${dateTime(paidAt)}.`,
-        )}
+        {t('claims.alreadyPaid', { paidByName, amount: idr(amountIdr), paidAt: dateTime(paidAt) })}
       </Alert>
     );
   }
-  if (amountIdr === 0)
-    return (
-      <Alert severity="info">
-        {say('Nothing is left to pay on this claim.', 'Tidak ada sisa dana pada klaim ini.')}
-      </Alert>
-    );
+  if (amountIdr === 0) return <Alert severity="info">{t('claims.nothingLeft')}</Alert>;
   return (
     <Stack gap={1.5}>
       <Figure
         gold
-        label={say('To pay out', 'Harus dibayarkan')}
+        label={t('claims.toPayOut')}
         value={idr(amountIdr)}
         note={`${causeName(cause)} · ${claimCode}`}
       />
       <Command
         endpoint="payClaim"
         input={{ claimCode, amountIdr }}
-        label={say('Pay out', 'Bayarkan')}
-        action={say('Record payout', 'Catat pembayaran')}
+        label={t('claims.payOut')}
+        action={t('claims.recordPayout')}
         button={MAIN_BUTTON}
-        confirm={() =>
-          say(
-            `Record ${idr(amountIdr)} as paid in cash, under your name? Hand it over only once it is recorded.`,
-            `Catat pembayaran tunai ${idr(amountIdr)} atas nama Anda? Serahkan uangnya hanya setelah tercatat.`,
-          )
-        }
+        confirm={() => t('claims.payConfirm', { amount: idr(amountIdr) })}
         onDone={setPaidHere}
         onFailed={onFailed}
       />
@@ -93,11 +71,8 @@ export function PayOut() {
         >
           <TextInput
             source="claimCode"
-            label={say('Claim code', 'Kode klaim')}
-            helperText={say(
-              "12 letters and digits, from the rider's phone.",
-              '12 huruf dan angka, dari HP penumpang.',
-            )}
+            label={t('claims.claimCode')}
+            helperText={t('claims.codeHelp')}
             autoComplete="off"
             autoFocus
             slotProps={{ htmlInput: { autoCapitalize: 'characters', spellCheck: false } }}
@@ -109,19 +84,14 @@ export function PayOut() {
             loading={search.isPending}
             sx={{ mt: 1.5 }}
           >
-            {say('Find claim', 'Cari klaim')}
+            {t('claims.findClaim')}
           </Button>
         </Form>
       </Panel>
       <div>
         {error && (
           <Alert severity="error">
-            {error.code === 'not_found'
-              ? say(
-                  'No claim has that code. Check it with them.',
-                  'Kode klaim tidak ditemukan. Periksa lagi bersama pemiliknya.',
-                )
-              : describeError(error)}
+            {error.code === 'not_found' ? t('claims.noMatch') : describeError(error)}
           </Alert>
         )}
         {found && (

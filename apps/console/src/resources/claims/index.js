@@ -1,12 +1,12 @@
 import Icon from '@mui/icons-material/PriceCheckOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'refund-claims',
-  label: 'Refund claims',
-  staffLabel: 'Klaim dana',
+  label: t('claims.refundClaims'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'findClaim',
   pages: { '': lazy(() => import('./ClaimsPage.jsx')) },
 };

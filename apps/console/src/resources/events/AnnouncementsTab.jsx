@@ -1,11 +1,11 @@
 import { Box, Stack, Typography } from '@mui/material';
 import { TextInput } from 'react-admin';
 import { useWholeList } from '../../api/reads.js';
-import { Command, Empty, Loaded, MAIN_BUTTON, Panel, Section } from '../../kit/index.js';
+import { Command, Empty, Loaded, MAIN_BUTTON, Panel, Section, t } from '../../kit/index.js';
 import { MessageInput } from './eventCommands.jsx';
 import { atVenue } from './eventWording.jsx';
 
-const KIND_TITLES = { postponed: 'Postponed', cancelled: 'Cancelled' };
+const KIND_TITLES = { postponed: t('events.postponed'), cancelled: t('common.cancelled') };
 
 const Message = ({ title, message, note }) => (
   <Box sx={{ overflowWrap: 'anywhere' }}>
@@ -21,8 +21,8 @@ const Announce = ({ event }) => (
   <Command
     endpoint="announce"
     input={{ id: event.id }}
-    label="New announcement"
-    action="Send"
+    label={t('events.newAnnouncement')}
+    action={t('events.send')}
     button={MAIN_BUTTON}
     asksToDiscard
     confirm={(announcement) => (
@@ -30,26 +30,27 @@ const Announce = ({ event }) => (
         <Panel>
           <Message {...announcement} />
         </Panel>
-        This goes to every entrant's inbox and cannot be taken back.
+        {t('events.announceConfirm')}
       </Stack>
     )}
-    done="Announcement sent"
+    done={t('events.announcementSent')}
   >
-    <TextInput source="title" label="Title" autoFocus />
-    <MessageInput minRows={6} helperText="Up to 2,000 characters. It also shows on the event's page." />
+    <TextInput source="title" label={t('events.title')} autoFocus />
+    <MessageInput minRows={6} helperText={t('events.announcementHelp')} />
   </Command>
 );
 
 export function AnnouncementsTab({ event }) {
   const query = useWholeList('listAnnouncements', { id: event.id });
   return (
-    <Section title="Sent to runners" actions={event.status !== 'cancelled' && <Announce event={event} />}>
+    <Section
+      title={t('events.sentToRunners')}
+      actions={event.status !== 'cancelled' && <Announce event={event} />}
+    >
       <Loaded query={query}>
         {(announcements) =>
           announcements.length === 0 ? (
-            <Empty>
-              Nothing sent yet. Announce what every runner must know, such as parking or road closures.
-            </Empty>
+            <Empty>{t('events.noAnnouncements')}</Empty>
           ) : (
             announcements.map(({ id, kind, title, message, createdAt }) => (
               <Panel key={id} component="article">

@@ -10,6 +10,7 @@ import {
   Loaded,
   Panel,
   Section,
+  t,
   UploadInput,
 } from '../../kit/index.js';
 import { km } from './eventWording.jsx';
@@ -17,9 +18,9 @@ import { km } from './eventWording.jsx';
 // A GPS trace of a measured course is usually within a few percent of it.
 const LENGTH_TOLERANCE = 0.05;
 const MAP_SIZE = 100;
-const ELEVATION = [{ key: 'altM', name: 'Elevation', color: colors.accentBright }];
+const ELEVATION = [{ key: 'altM', name: t('events.elevation'), color: colors.accentBright }];
 
-const roughKm = (distanceM) => `${(distanceM / 1000).toFixed(1)} km`;
+const roughKm = (distanceM) => t('events.kilometres', { distance: (distanceM / 1000).toFixed(1) });
 
 /** `[lat, lng]` pairs on a flat page, north up, with the longer side `MAP_SIZE` long. */
 function project(path) {
@@ -69,16 +70,19 @@ function Course({ event, category }) {
         <>
           {event.kind === 'race' && Math.abs(distanceM / category.distanceM - 1) > LENGTH_TOLERANCE && (
             <Alert severity="warning">
-              This track is {roughKm(distanceM)}, but {category.code} is {km(category.distanceM)}. Check that
-              it is the right file.
+              {t('events.courseMismatch', {
+                trackDistance: roughKm(distanceM),
+                code: category.code,
+                distance: km(category.distanceM),
+              })}
             </Alert>
           )}
           <Columns>
-            <CourseMap label={`Map of the ${category.code} course`} path={path} />
+            <CourseMap label={t('events.courseMap', { code: category.code })} path={path} />
             {profile.length > 0 && (
               <Chart
                 lines
-                label={`Elevation of the ${category.code} course`}
+                label={t('events.courseElevation', { code: category.code })}
                 rows={profile.map(([alongM, altM]) => ({ name: roughKm(alongM), altM }))}
                 series={ELEVATION}
                 format={(altM) => `${Math.round(altM)} m`}
@@ -86,8 +90,10 @@ function Course({ event, category }) {
             )}
           </Columns>
           <Typography variant="body2" color="textSecondary" sx={{ mt: -1 }}>
-            {roughKm(distanceM)} from the green dot to the red
-            {elevGainM === null ? '. The file has no altitudes.' : `, climbing ${count(elevGainM)} m.`}
+            {t(elevGainM === null ? 'events.courseWithoutAltitudes' : 'events.climbingCourse', {
+              distance: roughKm(distanceM),
+              climb: count(elevGainM),
+            })}
           </Typography>
         </>
       )}
@@ -103,22 +109,26 @@ function CourseCommands({ event, category: { code, hasCourse } }) {
         <Command
           endpoint="removeCourse"
           input={input}
-          label="Remove"
-          title={`Remove the ${code} course?`}
+          label={t('common.remove')}
+          title={t('events.removeTheCodeCourse', { code })}
           danger
-          confirm={() => 'Runners will no longer see its map and elevation.'}
-          done="Course removed"
+          confirm={() => t('events.removeCourseConfirm')}
+          done={t('events.courseRemoved')}
         />
       )}
       <Command
         endpoint="uploadCourse"
         input={input}
-        label={hasCourse ? 'Replace GPX' : 'Upload GPX'}
-        title={`The ${code} course`}
-        action="Upload"
-        done="Course saved"
+        label={hasCourse ? t('events.replaceGpx') : t('events.uploadGpx')}
+        title={t('events.theCodeCourse', { code })}
+        action={t('events.upload')}
+        done={t('events.courseSaved')}
       >
-        <UploadInput label="Choose a GPX file" accept=".gpx" helperText="A track or a route, up to 10 MB." />
+        <UploadInput
+          label={t('events.chooseAGpxFile')}
+          accept=".gpx"
+          helperText={t('events.courseFileHelp')}
+        />
       </Command>
     </>
   );
@@ -134,7 +144,7 @@ export default function CoursesTab({ event }) {
       {category.hasCourse ? (
         <Course event={event} category={category} />
       ) : (
-        <Empty>No course yet. Upload a GPX file to show runners the map and the climbs.</Empty>
+        <Empty>{t('events.noCourse')}</Empty>
       )}
     </Section>
   ));

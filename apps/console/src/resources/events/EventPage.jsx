@@ -2,7 +2,7 @@ import { Box, Button, Stack, Tab, Tabs } from '@mui/material';
 import { lazy, Suspense } from 'react';
 import { Link, useParams } from 'react-router-dom';
 import { KEEP_CURRENT, useRead } from '../../api/reads.js';
-import { CITY_NAMES, Loaded, Page, Placeholder, Row, usePhone } from '../../kit/index.js';
+import { CITY_NAMES, Loaded, Page, Placeholder, Row, t, usePhone } from '../../kit/index.js';
 import { AnnouncementsTab } from './AnnouncementsTab.jsx';
 import { DeskTab } from './entrants/DeskTab.jsx';
 import { EntrantsTab } from './entrants/EntrantsTab.jsx';
@@ -14,18 +14,18 @@ import { ResultsTab } from './results/ResultsTab.jsx';
 
 const isPublished = (event) => event.published;
 const TABS = [
-  { path: '', label: 'Overview', Content: OverviewTab },
-  { path: 'entrants', label: 'Entrants', Content: EntrantsTab, isFor: isPublished },
-  { path: 'desk', label: 'Check-in', Content: DeskTab, isFor: isPublished },
-  { path: 'announcements', label: 'Announcements', Content: AnnouncementsTab, isFor: isPublished },
-  { path: 'courses', label: 'Courses', Content: lazy(() => import('./CoursesTab.jsx')) },
+  { path: '', label: t('events.overview'), Content: OverviewTab },
+  { path: 'entrants', label: t('common.entrants'), Content: EntrantsTab, isFor: isPublished },
+  { path: 'desk', label: t('common.checkInLabel'), Content: DeskTab, isFor: isPublished },
+  { path: 'announcements', label: t('events.announcements'), Content: AnnouncementsTab, isFor: isPublished },
+  { path: 'courses', label: t('events.courses'), Content: lazy(() => import('./CoursesTab.jsx')) },
   {
     path: 'results',
-    label: 'Results',
+    label: t('events.results'),
     Content: ResultsTab,
     isFor: (event) => event.published && event.kind === 'race' && event.status !== 'cancelled',
   },
-  { path: 'leaderboard', label: 'Leaderboard', Content: LeaderboardTab, isFor: isPublished },
+  { path: 'leaderboard', label: t('events.leaderboard'), Content: LeaderboardTab, isFor: isPublished },
 ];
 
 function EventTabs({ event, chosenPath }) {
@@ -36,7 +36,7 @@ function EventTabs({ event, chosenPath }) {
       <Tabs
         value={path}
         variant="scrollable"
-        aria-label="Event"
+        aria-label={t('common.event')}
         sx={{ borderBottom: 1, borderColor: 'divider' }}
       >
         {tabs.map((tab) => (
@@ -66,15 +66,15 @@ export default function EventPage() {
   const isPhone = usePhone();
   const edit = event?.status !== 'cancelled' && (
     <Button size={isPhone ? 'small' : 'medium'} component={Link} to={`/events/${id}/edit`}>
-      Edit
+      {t('common.edit')}
     </Button>
   );
   // On a phone a row for Edit alone would push a desk's search under the keyboard.
   const hasActions = event && (!isPhone || event.status === 'draft');
   return (
     <Page
-      title={event?.name ?? 'Event'}
-      back={{ to: '/events', label: 'Events' }}
+      title={event?.name ?? t('common.event')}
+      back={{ to: '/events', label: t('common.events') }}
       intro={
         event && (
           <Row sx={{ flexWrap: 'nowrap' }}>

@@ -11,6 +11,7 @@ import {
   Page,
   PagedTable,
   SearchFilter,
+  t,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
@@ -37,50 +38,46 @@ function PlacesTaken({ categories }) {
   const taken = quota - sumOf(categories, (category) => category.placesLeft);
   return (
     <Box sx={{ minWidth: 120 }}>
-      {count(taken)} of {count(quota)}
+      {t('events.takenOfQuota', { taken: count(taken), quota: count(quota) })}
       <Meter part={taken} whole={quota} />
     </Box>
   );
 }
 
 const columns = [
-  { label: 'Event', render: (event) => <EventName event={event} /> },
-  { label: 'Starts', render: (event) => atVenue(event.startsAt, event) },
-  { label: 'Places taken', render: (event) => <PlacesTaken categories={event.categories} /> },
-  { label: 'Status', render: (event) => <EventPill event={event} /> },
+  { label: t('common.event'), render: (event) => <EventName event={event} /> },
+  { label: t('common.starts'), render: (event) => atVenue(event.startsAt, event) },
+  { label: t('events.placesTaken'), render: (event) => <PlacesTaken categories={event.categories} /> },
+  { label: t('common.status'), render: (event) => <EventPill event={event} /> },
 ];
 
 export default function EventsPage() {
   const [filters, setFilters] = useFilters({ search: undefined });
   return (
     <Page
-      title="Events"
-      intro="Races and challenges, from draft to results. Times are on each venue's clock."
+      title={t('common.events')}
+      intro={t('events.intro')}
       actions={
         <Button {...MAIN_BUTTON} component={Link} to="/events/new">
-          New event
+          {t('common.newEvent')}
         </Button>
       }
     >
       <HeldRunsNotice />
       <FilterBar sx={{ maxWidth: 420 }}>
         <SearchFilter
-          label="Search"
-          placeholder="Name or venue"
+          label={t('common.search')}
+          placeholder={t('events.nameOrVenue')}
           value={filters.search}
           onChange={(search) => setFilters({ search })}
         />
       </FilterBar>
       <PagedTable
-        label="Events"
+        label={t('common.events')}
         endpoint="listOwnEvents"
         input={filters}
         columns={columns}
-        empty={
-          filters.search
-            ? 'No event matches. Try fewer words.'
-            : 'No events yet. Choose New event to draft your first.'
-        }
+        empty={filters.search ? t('events.noMatch') : t('events.empty')}
       />
     </Page>
   );

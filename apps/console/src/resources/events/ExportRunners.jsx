@@ -1,12 +1,12 @@
 import { Button, Checkbox, FormControlLabel, Typography } from '@mui/material';
 import { useState } from 'react';
-import { Row, useDownload } from '../../kit/index.js';
+import { Row, t, useDownload } from '../../kit/index.js';
 
 /** One sheet serves as the start list and, once there are times, as the results. `sheet` names it. */
 export function ExportRunners({ event, categoryCode, sheet, children }) {
   const download = useDownload('exportStartList');
   const [withContacts, setWithContacts] = useState(false);
-  const fileName = `${[event.name, categoryCode, sheet, withContacts && 'with contacts'].filter(Boolean).join(' ')}.csv`;
+  const fileName = `${[event.name, categoryCode, sheet, withContacts && t('events.withContactsFile')].filter(Boolean).join(' ')}.csv`;
   return (
     <Row sx={{ columnGap: 2 }}>
       <Button
@@ -14,10 +14,10 @@ export function ExportRunners({ event, categoryCode, sheet, children }) {
         loading={download.isPending}
         onClick={() => download.mutate({ input: { id: event.id, categoryCode, withContacts }, fileName })}
       >
-        Export {sheet}
+        {t('events.exportSheet', { sheet })}
       </Button>
       <FormControlLabel
-        label="With contacts and blood types"
+        label={t('events.withContacts')}
         slotProps={{ typography: { variant: 'body2' } }}
         control={
           <Checkbox

@@ -1,7 +1,7 @@
 import { VenueTime } from '@bus-ticket-running/contract';
 import { TextField } from '@mui/material';
 import { InputHelperText, useInput } from 'react-admin';
-import { day } from '../../kit/index.js';
+import { day, t } from '../../kit/index.js';
 
 // A browser reports a half-typed time as empty, which for an optional field would pass as "none".
 const HALF_TYPED = 'half typed';
@@ -16,8 +16,7 @@ export function VenueTimeInput({ source, label, zone, helperText }) {
   const isWhole = VenueTime.safeParse(field.value).success;
   const isHalfTyped = field.value === HALF_TYPED;
   const problem =
-    fieldState.invalid &&
-    (isHalfTyped || !field.value ? 'Enter both the date and the time.' : fieldState.error.message);
+    fieldState.invalid && (isHalfTyped || !field.value ? t('events.halfTyped') : fieldState.error.message);
   return (
     <TextField
       id={id}

@@ -3,30 +3,33 @@ import { Typography } from '@mui/material';
 import { TextInput } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 import { serverNow } from '../../api/client.js';
-import { Command, counted, idr, MAIN_BUTTON } from '../../kit/index.js';
+import { Command, counted, idr, MAIN_BUTTON, t } from '../../kit/index.js';
 import { atVenue } from './eventWording.jsx';
 import { describeVenueTime, VenueTimeInput } from './VenueTimeInput.jsx';
 
 export const MessageInput = (props) => (
-  <TextInput source="message" label="Message to runners" multiline minRows={4} {...props} />
+  <TextInput source="message" label={t('events.messageToRunners')} multiline minRows={4} {...props} />
 );
 
 export function Publish({ event }) {
   const { id, name, registrationOpensAt: opensAt, registrationClosesAt: closesAt } = event;
-  const opening = opensAt && Date.parse(opensAt) > serverNow() ? `on ${atVenue(opensAt, event)}` : 'at once';
+  const opening =
+    opensAt && Date.parse(opensAt) > serverNow()
+      ? t('events.onOpensat', { opensAt: atVenue(opensAt, event) })
+      : t('events.atOnce');
   return (
     <Command
       endpoint="updateEvent"
       input={{ id, published: true }}
-      label="Publish"
-      title={`Publish ${name}?`}
+      label={t('common.publish')}
+      title={t('events.publishName', { name })}
       button={MAIN_BUTTON}
       confirm={() =>
         Date.parse(closesAt) > serverNow()
-          ? `Runners will see it in the app. Registration opens ${opening} and closes on ${atVenue(closesAt, event)}.`
-          : `Runners will see it in the app, but cannot enter: registration closed on ${atVenue(closesAt, event)}.`
+          ? t('events.publishConfirm', { opening, closesAt: atVenue(closesAt, event) })
+          : t('events.publishClosedConfirm', { closesAt: atVenue(closesAt, event) })
       }
-      done="Event published"
+      done={t('events.eventPublished')}
     />
   );
 }
@@ -35,10 +38,10 @@ export const Unpublish = ({ event }) => (
   <Command
     endpoint="updateEvent"
     input={{ id: event.id, published: false }}
-    label="Unpublish"
-    title={`Unpublish ${event.name}?`}
-    confirm={() => 'It leaves the app and becomes a draft again.'}
-    done="Event unpublished"
+    label={t('events.unpublish')}
+    title={t('events.unpublishName', { name: event.name })}
+    confirm={() => t('events.unpublishConfirm')}
+    done={t('events.eventUnpublished')}
   />
 );
 
@@ -48,11 +51,11 @@ export function DeleteEvent({ event }) {
     <Command
       endpoint="deleteEvent"
       input={{ id: event.id }}
-      label="Delete"
-      title={`Delete ${event.name}?`}
+      label={t('common.delete')}
+      title={t('common.deleteName', { name: event.name })}
       danger
-      confirm={() => 'Its details and courses are deleted for good.'}
-      done="Event deleted"
+      confirm={() => t('events.deleteConfirm')}
+      done={t('events.eventDeleted')}
       onDone={() => navigate('/events', { replace: true })}
     />
   );
@@ -62,37 +65,41 @@ export function Postpone({ event, total }) {
   const zone = zoneOfPlace(event);
   const describe = ({ startsAt, fullRefundUntil }) =>
     [
-      `The start moves to ${describeVenueTime(startsAt, zone)}, and ${counted(total.confirmed, 'runner')} will be told.`,
+      t('events.postponeConfirm', {
+        startsAt: describeVenueTime(startsAt, zone),
+        runners: counted(total.confirmed, 'runner'),
+      }),
       fullRefundUntil
-        ? `They can cancel for their whole fee until ${describeVenueTime(fullRefundUntil, zone)}, even with the pack collected.`
-        : 'The refund terms stay as they are.',
+        ? t('events.fullRefundConfirm', { fullRefundUntil: describeVenueTime(fullRefundUntil, zone) })
+        : t('events.termsStay'),
     ].join(' ');
   return (
     <Command
       endpoint="postponeEvent"
       input={{ id: event.id }}
       basedOn={{ startsAt: event.startsAt }}
-      label="Postpone"
+      label={t('events.postpone')}
       asksToDiscard
       confirm={describe}
-      done="Event postponed"
+      done={t('events.eventPostponed')}
     >
       <Typography variant="body2" color="textSecondary" sx={{ mb: 1.5 }}>
-        It now starts on {atVenue(event.startsAt, event)}. The end, category starts, pack days and free rides
-        move with the start, and start check-ins are cleared.
+        {t('events.postponeHelp', { startsAt: atVenue(event.startsAt, event) })}
       </Typography>
-      <VenueTimeInput source="startsAt" label="New start" zone={zone} />
+      <VenueTimeInput source="startsAt" label={t('events.newStart')} zone={zone} />
       <VenueTimeInput
         source="registrationClosesAt"
-        label="Registration closes"
+        label={t('common.registrationCloses')}
         zone={zone}
-        helperText={`Empty keeps ${atVenue(event.registrationClosesAt, event)}.`}
+        helperText={t('events.closesHelp', {
+          registrationClosesAt: atVenue(event.registrationClosesAt, event),
+        })}
       />
       <VenueTimeInput
         source="fullRefundUntil"
-        label="Full refunds until"
+        label={t('events.fullRefundsUntil')}
         zone={zone}
-        helperText="Optional: for runners who cannot make the new date."
+        helperText={t('events.fullRefundHelp')}
       />
       <MessageInput />
     </Command>
@@ -103,16 +110,19 @@ export const CancelEvent = ({ event, total }) => (
   <Command
     endpoint="cancelEvent"
     input={{ id: event.id }}
-    label="Cancel event"
-    title={`Cancel ${event.name}?`}
-    action="Cancel and refund"
+    label={t('events.cancelEvent')}
+    title={t('events.cancelName', { name: event.name })}
+    action={t('events.cancelAndRefund')}
     danger
     asksToDiscard
     confirm={() =>
-      `${counted(total.confirmed, 'runner')} will be told and refunded in full. Their BIBs stop working, and so do free rides after today. The event now holds ${idr(total.revenueIdr)} in fees. This cannot be undone.`
+      t('events.cancelConfirm', {
+        runners: counted(total.confirmed, 'runner'),
+        revenue: idr(total.revenueIdr),
+      })
     }
-    done="Event cancelled"
+    done={t('events.eventCancelled')}
   >
-    <MessageInput autoFocus helperText="Say why. It goes to every inbox and stays on the event's page." />
+    <MessageInput autoFocus helperText={t('events.cancelMessageHelp')} />
   </Command>
 );

@@ -1,39 +1,44 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDateTime, formatDistance } from '@bus-ticket-running/text';
-import { Pill } from '../../kit/index.js';
+import { language, Pill, t } from '../../kit/index.js';
 
-export const KIND_NAMES = { race: 'Race', challenge: 'Challenge' };
+export const KIND_NAMES = { race: t('events.race'), challenge: t('events.challenge') };
 export const DETAIL_NAMES = {
-  bibName: 'Name on the BIB',
-  birthDate: 'Birth date',
-  gender: 'Gender',
-  bloodType: 'Blood type',
+  bibName: t('events.nameOnTheBib'),
+  birthDate: t('events.birthDate'),
+  gender: t('events.gender'),
+  bloodType: t('events.bloodType'),
 };
-export const RESULT_NAMES = { finished: 'Finished', dnf: 'DNF', dns: 'DNS', disqualified: 'Disqualified' };
-export const SOURCE_NAMES = { official: 'Official', phone: 'Phone' };
+export const RESULT_NAMES = {
+  finished: t('events.finished'),
+  dnf: 'DNF',
+  dns: 'DNS',
+  disqualified: t('events.disqualified'),
+};
+export const SOURCE_NAMES = { official: t('events.official'), phone: t('common.phone') };
 export const ENTRY_STATUS_NAMES = {
-  pending_payment: 'Paying',
-  confirmed: 'Confirmed',
+  pending_payment: t('common.paying'),
+  confirmed: t('common.confirmed'),
   ...RESULT_NAMES,
-  cancelled: 'Cancelled',
+  cancelled: t('common.cancelled'),
 };
 
 const ENTRY_TONES = { pending_payment: 'warn', confirmed: 'good', finished: 'info', cancelled: 'bad' };
 const EVENT_STATES = {
-  draft: ['plain', 'Draft'],
-  open: ['good', 'Open'],
-  registration_not_open: ['info', 'Opens later'],
-  registration_closed: ['info', 'Entries closed'],
-  full: ['warn', 'Full'],
-  under_way: ['good', 'Under way'],
-  ended: ['plain', 'Ended'],
-  cancelled: ['bad', 'Cancelled'],
+  draft: ['plain', t('common.draft')],
+  open: ['good', t('common.open')],
+  registration_not_open: ['info', t('events.opensLater')],
+  registration_closed: ['info', t('events.entriesClosed')],
+  full: ['warn', t('events.full')],
+  under_way: ['good', t('events.underWay')],
+  ended: ['plain', t('events.ended')],
+  cancelled: ['bad', t('common.cancelled')],
 };
 
 /** An instant on the clock at the venue of `place`, an event or an entry. */
-export const atVenue = (instant, place) => instant && formatDateTime(instant, zoneOfPlace(place), 'en');
-export const km = (distanceM) => formatDistance(distanceM, 'en');
-export const runnerName = (name) => name ?? 'Unnamed runner';
+export const atVenue = (instant, place) => instant && formatDateTime(instant, zoneOfPlace(place), language);
+export const km = (distanceM) => formatDistance(distanceM, language);
+export const runnerName = (name) => name ?? t('events.unnamedRunner');
 export const categoryChoices = (event) => event.categories.map(({ code }) => ({ id: code, name: code }));
 
 export function EventPill({ event: { status, whyNotOpen } }) {

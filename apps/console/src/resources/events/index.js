@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/DirectionsRun';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'events',
-  label: 'Events',
+  label: t('common.events'),
   icon: Icon,
-  group: 'Races',
+  group: 'races',
   needs: 'listOwnEvents',
   homeOf: 'organiser',
   pages: {

@@ -1,19 +1,19 @@
 import { Stack, Typography } from '@mui/material';
-import { asLabel, Command, dateTime, Page, PagedTable, TextLink } from '../../kit/index.js';
+import { asLabel, Command, dateTime, Page, PagedTable, t, TextLink } from '../../kit/index.js';
 
 const QUEUE_TITLES = {
-  refunds: 'Sending a refund',
-  checkouts: 'Asking about a checkout',
-  'event-tasks': 'Updating an event’s entrants',
-  'run-syncs': 'Sending a run',
+  refunds: t('failedWork.sendingARefund'),
+  checkouts: t('failedWork.askingAboutACheckout'),
+  'event-tasks': t('failedWork.updatingAnEventsEntrants'),
+  'run-syncs': t('failedWork.sendingARun'),
 };
 const titleOf = ({ name }) => QUEUE_TITLES[name] ?? asLabel(name);
 
 const LINKS = {
-  paymentId: ['/payments', 'Open the payment'],
-  eventId: ['/events', 'Open the event'],
-  attractionId: ['/attractions', 'Open the attraction'],
-  userId: ['/riders', 'Open the rider'],
+  paymentId: ['/payments', t('failedWork.openThePayment')],
+  eventId: ['/events', t('failedWork.openTheEvent')],
+  attractionId: ['/attractions', t('failedWork.openTheAttraction')],
+  userId: ['/riders', t('failedWork.openTheRider')],
 };
 
 function SubjectPart({ field, value }) {
@@ -23,9 +23,9 @@ function SubjectPart({ field, value }) {
 }
 
 const columns = [
-  { label: 'Work', render: titleOf },
+  { label: t('failedWork.work'), render: titleOf },
   {
-    label: 'About',
+    label: t('common.about'),
     render: ({ subject }) => (
       <Stack>
         {Object.entries(subject).map(([field, value]) => (
@@ -34,37 +34,37 @@ const columns = [
       </Stack>
     ),
   },
-  { label: 'Last error', render: (work) => work.lastError },
-  { label: 'Attempts', render: (work) => work.attempts, numeric: true },
-  { label: 'Waiting since', render: (work) => dateTime(work.dueAt) },
-  { label: 'Next attempt', render: (work) => (work.retryAt ? dateTime(work.retryAt) : 'On its timer') },
+  { label: t('failedWork.lastError'), render: (work) => work.lastError },
+  { label: t('failedWork.attempts'), render: (work) => work.attempts, numeric: true },
+  { label: t('failedWork.waitingSince'), render: (work) => dateTime(work.dueAt) },
+  {
+    label: t('failedWork.nextAttempt'),
+    render: (work) => (work.retryAt ? dateTime(work.retryAt) : t('failedWork.onItsTimer')),
+  },
 ];
 
 const retry = (work) =>
   work.retryAt && (
     <Command
-      label="Retry"
+      label={t('common.retry')}
       title={titleOf(work)}
       endpoint="retryFailedWork"
       input={{ id: work.id }}
-      confirm={() => 'Try this again without waiting? Nothing is paid or refunded twice.'}
-      done="It is due again, and leaves this list once it succeeds"
+      confirm={() => t('failedWork.retryConfirm')}
+      done={t('failedWork.retried')}
     />
   );
 
 export default function FailedWorkPage() {
   return (
-    <Page
-      title="Failed work"
-      intro="What the server could not finish in the background. It keeps trying, so mend the cause and the list empties."
-    >
+    <Page title={t('failedWork.failedWork')} intro={t('failedWork.intro')}>
       <PagedTable
-        label="Failed work"
+        label={t('failedWork.failedWork')}
         endpoint="listFailedWork"
         refetchInterval={3000}
         columns={columns}
         actions={retry}
-        empty="Nothing is failing."
+        empty={t('failedWork.nothingIsFailing')}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/SyncProblemOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'failed-work',
-  label: 'Failed work',
+  label: t('failedWork.failedWork'),
   icon: Icon,
-  group: 'Administration',
+  group: 'administration',
   needs: 'listFailedWork',
   pages: {
     '': lazy(() => import('./FailedWorkPage.jsx')),

@@ -10,24 +10,29 @@ import {
   NetworkChips,
   Page,
   RupiahInput,
+  t,
   Table,
   useNetworkFilters,
 } from '../../kit/index.js';
 import { useRouteChoices } from '../routes/routeChoices.js';
 import { ChangePill, describeStart, isPlanned, StartsOnInput } from './datedChanges.jsx';
 
-const describeFare = (fareIdr) => (fareIdr === null ? 'the standard fare' : idr(fareIdr));
+const describeFare = (fareIdr) => (fareIdr === null ? t('fares.theStandardFare') : idr(fareIdr));
 
 const columnsOf = (fares) => [
-  { label: 'Applies to', render: (fare) => (fare.routeCode ? `Route ${fare.routeCode}` : 'Whole network') },
   {
-    label: 'Fare',
-    numeric: true,
-    render: (fare) => (fare.fareIdr === null ? 'Standard fare' : idr(fare.fareIdr)),
+    label: t('fares.appliesTo'),
+    render: (fare) =>
+      fare.routeCode ? t('common.routeNamed', { routeCode: fare.routeCode }) : t('fares.wholeNetwork'),
   },
-  { label: 'Starts', render: (fare) => dateTime(fare.startsAt, fare.networkCode) },
   {
-    label: 'Status',
+    label: t('common.fare'),
+    numeric: true,
+    render: (fare) => (fare.fareIdr === null ? t('common.standardFare') : idr(fare.fareIdr)),
+  },
+  { label: t('common.starts'), render: (fare) => dateTime(fare.startsAt, fare.networkCode) },
+  {
+    label: t('common.status'),
     render: (fare) => (
       <ChangePill
         change={fare}
@@ -44,29 +49,29 @@ function ChangeFare({ networkCode }) {
     <Command
       endpoint="scheduleFare"
       input={{ networkCode }}
-      label="Change a fare"
-      title={`Change a ${network} fare`}
-      action="Change fare"
+      label={t('fares.changeAFare')}
+      title={t('fares.changeANetworkFare', { network })}
+      action={t('fares.changeFare')}
       defaults={{ routeCode: null, fareIdr: null }}
       button={MAIN_BUTTON}
       confirm={({ routeCode, fareIdr, startsOn }) =>
-        `A ride on ${routeCode ? `route ${routeCode}` : `every ${network} route without a fare of its own`} will cost ${describeFare(fareIdr)} ${describeStart(startsOn, networkCode)}.`
+        t('fares.changeConfirm', {
+          routes: routeCode ? t('fares.oneRoute', { routeCode }) : t('fares.everyRoute', { network }),
+          fare: describeFare(fareIdr),
+          start: describeStart(startsOn, networkCode),
+        })
       }
-      done="Fare change saved"
+      done={t('fares.fareChangeSaved')}
     >
       <SelectInput
         source="routeCode"
-        label="Route"
+        label={t('common.route')}
         choices={routes}
         translateChoice={false}
-        emptyText="Whole network"
-        helperText="Empty changes the standard fare of the whole network."
+        emptyText={t('fares.wholeNetwork')}
+        helperText={t('fares.routeHelp')}
       />
-      <RupiahInput
-        source="fareIdr"
-        label="Fare"
-        helperText="For a route, empty returns it to the standard fare."
-      />
+      <RupiahInput source="fareIdr" label={t('common.fare')} helperText={t('fares.fareHelp')} />
       <StartsOnInput networkCode={networkCode} />
     </Command>
   );
@@ -77,13 +82,16 @@ const dropButton = (fare) =>
     <Command
       endpoint="cancelFare"
       input={{ id: fare.id }}
-      label="Drop"
-      title="Drop this fare change?"
+      label={t('common.drop')}
+      title={t('fares.dropThisFareChange')}
       danger
       confirm={() =>
-        `The change to ${describeFare(fare.fareIdr)} on ${dateTime(fare.startsAt, fare.networkCode)} will not happen.`
+        t('fares.dropConfirm', {
+          fare: describeFare(fare.fareIdr),
+          startsAt: dateTime(fare.startsAt, fare.networkCode),
+        })
       }
-      done="Fare change dropped"
+      done={t('fares.fareChangeDropped')}
     />
   );
 
@@ -92,19 +100,19 @@ export default function FaresPage() {
   const fares = useWholeList('listFares', { networkCode });
   return (
     <Page
-      title="Fares"
-      intro="What one ride costs from the balance. A change starts on a date and never rewrites past trips."
+      title={t('common.fares')}
+      intro={t('fares.intro')}
       actions={<ChangeFare networkCode={networkCode} />}
     >
       <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
       <Loaded query={fares}>
         {(rows) => (
           <Table
-            label="Fares"
+            label={t('common.fares')}
             rows={rows}
             columns={columnsOf(rows)}
             actions={rows.some(isPlanned) && dropButton}
-            empty="No fare is set, so nobody can board yet. Choose Change a fare."
+            empty={t('fares.empty')}
           />
         )}
       </Loaded>

@@ -1,7 +1,7 @@
 import { changeInForce, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { DateInput } from 'react-admin';
 import { serverNow } from '../../api/client.js';
-import { day, Pill } from '../../kit/index.js';
+import { day, Pill, t } from '../../kit/index.js';
 
 // What fares and ticket prices share: a change starts on a date, and the past stays on record.
 
@@ -9,18 +9,20 @@ export const isPlanned = (change) => Date.parse(change.startsAt) > serverNow();
 
 /** @param history the changes of the same fare or price, earliest first */
 export function ChangePill({ change, history }) {
-  if (isPlanned(change)) return <Pill tone="info">Planned</Pill>;
+  if (isPlanned(change)) return <Pill tone="info">{t('fares.planned')}</Pill>;
   const isInForce = changeInForce(history, serverNow()) === change;
-  return isInForce ? <Pill tone="good">In force</Pill> : <Pill>Past</Pill>;
+  return isInForce ? <Pill tone="good">{t('fares.inForce')}</Pill> : <Pill>{t('fares.past')}</Pill>;
 }
 
 export const StartsOnInput = ({ networkCode }) => (
   <DateInput
     source="startsOn"
-    label="Starts on"
-    helperText={`At 00:00 ${zoneOfNetwork(networkCode).name}. Empty starts it now.`}
+    label={t('fares.startsOn')}
+    helperText={t('fares.startsOnHelp', { zone: zoneOfNetwork(networkCode).name })}
   />
 );
 
 export const describeStart = (startsOn, networkCode) =>
-  startsOn ? `from 00:00 ${zoneOfNetwork(networkCode).name} on ${day(startsOn)}` : 'from now';
+  startsOn
+    ? t('fares.fromDate', { zone: zoneOfNetwork(networkCode).name, startsOn: day(startsOn) })
+    : t('fares.fromNow');

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/SellOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'fares',
-  label: 'Fares',
+  label: t('common.fares'),
   icon: Icon,
-  group: 'Buses',
+  group: 'buses',
   needs: 'listFares',
   pages: {
     '': lazy(() => import('./FaresPage.jsx')),

@@ -15,6 +15,7 @@ import {
   FilterBar,
   Grid,
   idr,
+  language,
   Loaded,
   NetworkChips,
   Page,
@@ -22,52 +23,59 @@ import {
   PeriodFilter,
   Section,
   signedIdr,
+  t,
   useReportFilters,
 } from '../../kit/index.js';
 import { describeSettlement, MOVEMENT_NAMES, toppedUpIdr } from './figures.js';
 
+const UNITS = { day: t('finance.day'), month: t('finance.month') };
+
 const FLOW_SERIES = [
-  { key: 'toppedUpIdr', name: 'Topped up', color: colors.accentBright },
-  { key: 'salesIdr', name: 'Sales', color: colors.info },
+  { key: 'toppedUpIdr', name: t('common.toppedUp'), color: colors.accentBright },
+  { key: 'salesIdr', name: t('common.sales'), color: colors.info },
 ];
-const BALANCE_SERIES = [{ key: 'closingIdr', name: 'Closing balance', color: colors.good }];
+const BALANCE_SERIES = [{ key: 'closingIdr', name: t('finance.closingBalance'), color: colors.good }];
 
 function periodName(period) {
   const isMonth = period.length === 'YYYY-MM'.length;
   return formatInZone(
     startOfDate(isMonth ? `${period}-01` : period, WIB),
     WIB,
-    'en',
+    language,
     isMonth ? 'MMM YYYY' : 'D MMM',
   );
 }
 
 const balanceLines = (row) => ({
-  'Opening balance': idr(row.openingIdr),
+  [t('finance.openingBalance')]: idr(row.openingIdr),
   ...Object.fromEntries(BALANCE_MOVEMENTS.map((name) => [MOVEMENT_NAMES[name], signedIdr(row[name])])),
-  'Closing balance': idr(row.closingIdr),
+  [t('finance.closingBalance')]: idr(row.closingIdr),
 });
 
 const otherLines = (row) => ({
-  'Tickets by checkout': idr(row.checkoutTicketsIdr),
-  'Checkout tickets refunded': idr(row.checkoutTicketRefundsIdr),
-  'Refund claims paid out': idr(row.claimsPaidIdr),
-  'Owed to other network': idr(row.owedToOtherNetworkIdr),
-  'Free event tickets': count(row.eventTickets),
-  'Rides on event tickets': count(row.eventTicketRides),
+  [t('finance.ticketsByCheckout')]: idr(row.checkoutTicketsIdr),
+  [t('finance.checkoutTicketsRefunded')]: idr(row.checkoutTicketRefundsIdr),
+  [t('finance.refundClaimsPaidOut')]: idr(row.claimsPaidIdr),
+  [t('finance.owedToOtherNetwork')]: idr(row.owedToOtherNetworkIdr),
+  [t('finance.freeEventTickets')]: count(row.eventTickets),
+  [t('finance.ridesOnEventTickets')]: count(row.eventTicketRides),
 });
 
 /** The operator's side of what riders spent, so the balances' signs are turned round. */
 const salesLines = (row) => ({
-  Fares: signedIdr(0 - row.faresIdr),
-  'Tickets from balances': signedIdr(0 - row.ticketsIdr),
-  'Tickets by checkout': signedIdr(row.checkoutTicketsIdr),
-  'Refunds to balances': signedIdr(0 - row.refundsInIdr),
-  'Checkout tickets refunded': signedIdr(row.checkoutTicketRefundsIdr),
-  Sales: idr(row.salesIdr),
+  [t('common.fares')]: signedIdr(0 - row.faresIdr),
+  [t('finance.ticketsFromBalances')]: signedIdr(0 - row.ticketsIdr),
+  [t('finance.ticketsByCheckout')]: signedIdr(row.checkoutTicketsIdr),
+  [t('finance.refundsToBalances')]: signedIdr(0 - row.refundsInIdr),
+  [t('finance.checkoutTicketsRefunded')]: signedIdr(row.checkoutTicketRefundsIdr),
+  [t('common.sales')]: idr(row.salesIdr),
 });
 
-const allLines = (row) => ({ ...balanceLines(row), ...otherLines(row), Sales: idr(row.salesIdr) });
+const allLines = (row) => ({
+  ...balanceLines(row),
+  ...otherLines(row),
+  [t('common.sales')]: idr(row.salesIdr),
+});
 const cellsOf = (row) =>
   Object.values(allLines(row)).map((text) => ({
     text,
@@ -84,27 +92,31 @@ function Report({ report: { networkCode, rows, total }, by }) {
   return (
     <>
       <Columns minWidth={190}>
-        <Figure gold label="Sales" value={idr(total.salesIdr)} note="Fares and tickets, less their refunds" />
+        <Figure gold label={t('common.sales')} value={idr(total.salesIdr)} note={t('finance.salesNote')} />
         <Figure
-          label="Topped up"
+          label={t('common.toppedUp')}
           value={idr(toppedUpIdr(total))}
-          note={`${idr(total.counterTopUpsIdr)} of it in cash`}
+          note={t('finance.cashNote', { counterTopUps: idr(total.counterTopUpsIdr) })}
         />
-        <Figure label="Held for riders" value={idr(total.closingIdr)} note="All balances at the end" />
-        <Figure {...describeSettlement(networkCode, total)} note="From riders' moves in this period" />
+        <Figure
+          label={t('common.heldForRiders')}
+          value={idr(total.closingIdr)}
+          note={t('finance.heldNote')}
+        />
+        <Figure {...describeSettlement(networkCode, total)} note={t('finance.movesNote')} />
       </Columns>
       <Columns>
-        <Section title="Top-ups and sales">
+        <Section title={t('finance.topUpsAndSales')}>
           <Chart
-            label={`Top-ups and sales by ${by}, as in the table below`}
+            label={t('finance.salesChart', { unit: UNITS[by] })}
             rows={points}
             series={FLOW_SERIES}
             format={idr}
           />
         </Section>
-        <Section title="Held for riders">
+        <Section title={t('common.heldForRiders')}>
           <Chart
-            label={`Closing balance by ${by}, as in the table below`}
+            label={t('finance.balanceChart', { unit: UNITS[by] })}
             rows={points}
             series={BALANCE_SERIES}
             format={idr}
@@ -113,32 +125,32 @@ function Report({ report: { networkCode, rows, total }, by }) {
         </Section>
       </Columns>
       <Columns>
-        <Section title="Riders' balances">
+        <Section title={t('finance.ridersBalances')}>
           <Panel sx={{ py: 1 }}>
             <Facts of={balanceLines(total)} />
           </Panel>
         </Section>
         <Stack gap={2}>
-          <Section title="What makes up sales">
+          <Section title={t('finance.whatMakesUpSales')}>
             <Panel sx={{ py: 1 }}>
               <Facts of={salesLines(total)} />
             </Panel>
           </Section>
-          <Section title="Outside the balances">
+          <Section title={t('finance.outsideTheBalances')}>
             <Panel sx={{ py: 1 }}>
               <Facts of={otherLines(total)} />
             </Panel>
           </Section>
         </Stack>
       </Columns>
-      <Section title={`By ${by}`}>
+      <Section title={t('finance.byUnit', { unit: UNITS[by] })}>
         <Grid
-          label={`Figures by ${by}`}
+          label={t('finance.figuresByUnit', { unit: UNITS[by] })}
           corner={by}
           headings={Object.keys(allLines(total))}
           rows={[
             ...rows.map((row) => ({ id: row.period, heading: periodName(row.period), cells: cellsOf(row) })),
-            { id: 'total', heading: 'Total', cells: cellsOf(total), strong: true },
+            { id: 'total', heading: t('common.total'), cells: cellsOf(total), strong: true },
           ]}
         />
       </Section>
@@ -152,8 +164,8 @@ export default function FinancePage() {
   const query = useRead('getFinanceReport', filters);
   return (
     <Page
-      title="Finance report"
-      intro={`One network's balances and sales. Days end at midnight ${zoneOfNetwork(networkCode).name}. Event fees, attractions and each cashier's cash are under Takings.`}
+      title={t('finance.financeReport')}
+      intro={t('finance.intro', { zone: zoneOfNetwork(networkCode).name })}
       actions={
         <DownloadCsv
           endpoint="exportFinanceReport"
@@ -166,8 +178,8 @@ export default function FinancePage() {
       <FilterBar>
         <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
         <Chips
-          label="Rows"
-          choices={{ day: 'Daily', month: 'Monthly' }}
+          label={t('finance.rows')}
+          choices={{ day: t('finance.daily'), month: t('finance.monthly') }}
           value={by}
           onChange={(value) => setFilters({ by: value })}
         />

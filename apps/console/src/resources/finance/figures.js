@@ -1,17 +1,17 @@
 import { otherNetwork } from '@bus-ticket-running/rules';
-import { idr, NETWORK_NAMES } from '../../kit/index.js';
+import { idr, NETWORK_NAMES, t } from '../../kit/index.js';
 
 export const MOVEMENT_NAMES = {
-  topUpsIdr: 'Top-ups',
-  counterTopUpsIdr: 'Cash top-ups',
-  movedInIdr: 'Moved in',
-  movedOutIdr: 'Moved out',
-  faresIdr: 'Fares',
-  ticketsIdr: 'Tickets',
-  refundsInIdr: 'Refunds to balances',
-  refundsOutIdr: 'Top-ups refunded',
-  adjustmentsIdr: 'Adjustments',
-  claimsIdr: 'Moved to refund claims',
+  topUpsIdr: t('common.topUps'),
+  counterTopUpsIdr: t('finance.cashTopUps'),
+  movedInIdr: t('common.movedIn'),
+  movedOutIdr: t('common.movedOut'),
+  faresIdr: t('common.fares'),
+  ticketsIdr: t('common.tickets'),
+  refundsInIdr: t('finance.refundsToBalances'),
+  refundsOutIdr: t('finance.topUpsRefunded'),
+  adjustmentsIdr: t('finance.adjustments'),
+  claimsIdr: t('finance.movedToRefundClaims'),
 };
 
 export const toppedUpIdr = (row) => row.topUpsIdr + row.counterTopUpsIdr;
@@ -20,7 +20,8 @@ export function describeSettlement(networkCode, { owedToOtherNetworkIdr: owedIdr
   const names = [networkCode, otherNetwork(networkCode)].map((code) => NETWORK_NAMES[code]);
   const [debtor, creditor] = owedIdr < 0 ? names.toReversed() : names;
   return {
-    label: owedIdr === 0 ? 'Between networks' : `${debtor} owes ${creditor}`,
+    label:
+      owedIdr === 0 ? t('finance.betweenNetworks') : t('finance.debtorOwesCreditor', { debtor, creditor }),
     value: idr(Math.abs(owedIdr)),
   };
 }

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/InsertChartOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'finance',
-  label: 'Finance report',
+  label: t('finance.financeReport'),
   icon: Icon,
-  group: 'Finance',
+  group: 'finance',
   needs: 'getFinanceReport',
   pages: {
     '': lazy(() => import('./FinancePage.jsx')),

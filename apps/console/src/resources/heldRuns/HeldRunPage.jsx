@@ -13,6 +13,7 @@ import {
   Pill,
   Section,
   SIDE_BUTTON,
+  t,
   Table,
   TextLink,
 } from '../../kit/index.js';
@@ -20,9 +21,13 @@ import { atVenue, km, runnerName } from '../events/eventWording.jsx';
 import { REVIEWS } from './reviewWording.js';
 
 const splitColumns = [
-  { label: 'Km', render: ({ id, distanceM }) => (distanceM === 1000 ? id : `Last ${km(distanceM)}`) },
   {
-    label: 'Pace',
+    label: t('heldRuns.km'),
+    render: ({ id, distanceM }) =>
+      distanceM === 1000 ? id : t('heldRuns.lastStretch', { distance: km(distanceM) }),
+  },
+  {
+    label: t('heldRuns.pace'),
     numeric: true,
     render: ({ paceSecPerKm }) =>
       paceSecPerKm < REVIEW_SEC_PER_KM ? (
@@ -32,15 +37,15 @@ const splitColumns = [
       ),
   },
   {
-    label: 'Rise',
+    label: t('heldRuns.rise'),
     numeric: true,
     render: ({ elevChangeM }) => (elevChangeM === null ? '–' : `${elevChangeM} m`),
   },
-  { label: 'Heart rate', numeric: true, render: ({ avgHr }) => avgHr ?? '–' },
+  { label: t('heldRuns.heartRate'), numeric: true, render: ({ avgHr }) => avgHr ?? '–' },
 ];
 
 function Verdicts({ run }) {
-  const whose = `${runnerName(run.runnerName)}'s run`;
+  const whose = t('heldRuns.runOf', { runnerName: runnerName(run.runnerName) });
   const verdict = (isApproved) => ({ endpoint: 'reviewRun', input: { id: run.id, isApproved } });
   return (
     <>
@@ -48,19 +53,19 @@ function Verdicts({ run }) {
         <Command
           {...verdict(false)}
           danger
-          label="Do not count"
-          confirm={() => `${whose} will not count for ${run.eventName}. They keep the run, and are told.`}
+          label={t('heldRuns.doNotCount')}
+          confirm={() => t('heldRuns.rejectConfirm', { run: whose, eventName: run.eventName })}
           button={SIDE_BUTTON}
-          done="The run does not count"
+          done={t('heldRuns.rejected')}
         />
       )}
       {run.review !== 'approved' && (
         <Command
           {...verdict(true)}
-          label="Count it"
-          confirm={() => `${whose} will count for ${run.eventName}, and they are told.`}
+          label={t('heldRuns.countIt')}
+          confirm={() => t('heldRuns.approveConfirm', { run: whose, eventName: run.eventName })}
           button={MAIN_BUTTON}
-          done="The run counts"
+          done={t('heldRuns.theRunCounts')}
         />
       )}
     </>
@@ -70,15 +75,20 @@ function Verdicts({ run }) {
 const Details = ({ run }) => (
   <>
     <Columns minWidth={136}>
-      <Figure gold label="Fastest km" value={formatDuration(run.fastestKmSec)} note="Anywhere in the run" />
-      <Figure label="Distance" value={km(run.distanceM)} />
-      <Figure label="Moving time" value={formatDuration(run.movingSec)} />
-      {run.raceSec !== null && <Figure label="Race time" value={formatDuration(run.raceSec)} />}
+      <Figure
+        gold
+        label={t('heldRuns.fastestKm')}
+        value={formatDuration(run.fastestKmSec)}
+        note={t('heldRuns.anywhereInTheRun')}
+      />
+      <Figure label={t('common.distance')} value={km(run.distanceM)} />
+      <Figure label={t('heldRuns.movingTime')} value={formatDuration(run.movingSec)} />
+      {run.raceSec !== null && <Figure label={t('heldRuns.raceTime')} value={formatDuration(run.raceSec)} />}
     </Columns>
     <Box sx={{ maxWidth: 720 }}>
-      <Section title="Splits">
+      <Section title={t('heldRuns.splits')}>
         <Table
-          label="Pace of each kilometre"
+          label={t('heldRuns.paceOfEachKilometre')}
           fitsPhone
           rows={run.splits.map((split, index) => ({ ...split, id: index + 1 }))}
           columns={splitColumns}
@@ -94,8 +104,8 @@ export default function HeldRunPage() {
   const { data: run } = query;
   return (
     <Page
-      title={run ? runnerName(run.runnerName) : 'Run'}
-      back={{ to: '/held-runs', label: 'Runs to review' }}
+      title={run ? runnerName(run.runnerName) : t('heldRuns.run')}
+      back={{ to: '/held-runs', label: t('heldRuns.runsToReview') }}
       intro={
         run && (
           <>

@@ -1,6 +1,7 @@
 import { Alert, Button } from '@mui/material';
 import { Link } from 'react-router-dom';
 import { KEEP_CURRENT, useRead } from '../../api/reads.js';
+import { t } from '../../kit/index.js';
 
 export function HeldRunsNotice() {
   const { data } = useRead('listHeldRuns', { review: 'held', limit: 1 }, KEEP_CURRENT);
@@ -10,11 +11,11 @@ export function HeldRunsNotice() {
       severity="warning"
       action={
         <Button size="small" component={Link} to="/held-runs">
-          Review
+          {t('common.review')}
         </Button>
       }
     >
-      {data.nextCursor ? 'Unusually fast runs are' : 'An unusually fast run is'} waiting for your review.
+      {t(data.nextCursor ? 'heldRuns.severalWaiting' : 'heldRuns.oneWaiting')}
     </Alert>
   );
 }

@@ -1,6 +1,6 @@
 import { REVIEW_SEC_PER_KM } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
-import { Chips, Noted, Page, PagedTable, TextLink, useFilters } from '../../kit/index.js';
+import { Chips, Noted, Page, PagedTable, t, TextLink, useFilters } from '../../kit/index.js';
 import { atVenue, km, runnerName } from '../events/eventWording.jsx';
 import { REVIEWS } from './reviewWording.js';
 
@@ -8,17 +8,24 @@ const CHOICES = Object.fromEntries(Object.entries(REVIEWS).map(([review, { name 
 
 const columns = [
   {
-    label: 'Runner',
+    label: t('common.runner'),
     render: (run) => (
       <Noted note={run.bib}>
         <TextLink to={`/held-runs/${run.id}`}>{runnerName(run.runnerName)}</TextLink>
       </Noted>
     ),
   },
-  { label: 'Event', render: (run) => <Noted note={atVenue(run.startedAt, run)}>{run.eventName}</Noted> },
-  { label: 'Distance', numeric: true, render: (run) => km(run.distanceM) },
-  { label: 'Moving time', numeric: true, render: (run) => formatDuration(run.movingSec) },
-  { label: 'Fastest km', numeric: true, render: (run) => <b>{formatDuration(run.fastestKmSec)}</b> },
+  {
+    label: t('common.event'),
+    render: (run) => <Noted note={atVenue(run.startedAt, run)}>{run.eventName}</Noted>,
+  },
+  { label: t('common.distance'), numeric: true, render: (run) => km(run.distanceM) },
+  { label: t('heldRuns.movingTime'), numeric: true, render: (run) => formatDuration(run.movingSec) },
+  {
+    label: t('heldRuns.fastestKm'),
+    numeric: true,
+    render: (run) => <b>{formatDuration(run.fastestKmSec)}</b>,
+  },
 ];
 
 export default function HeldRunsPage() {
@@ -26,17 +33,17 @@ export default function HeldRunsPage() {
   const review = Object.hasOwn(REVIEWS, filters.review) ? filters.review : 'held';
   return (
     <Page
-      title="Runs to review"
-      intro={`A recorded run with a kilometre faster than ${formatDuration(REVIEW_SEC_PER_KM)} stays off the leaderboard until you count it. Open one to see its splits.`}
+      title={t('heldRuns.runsToReview')}
+      intro={t('heldRuns.intro', { pace: formatDuration(REVIEW_SEC_PER_KM) })}
     >
       <Chips
-        label="Review"
+        label={t('common.review')}
         choices={CHOICES}
         value={review}
         onChange={(chosen) => setFilters({ review: chosen })}
       />
       <PagedTable
-        label="Runs to review"
+        label={t('heldRuns.runsToReview')}
         endpoint="listHeldRuns"
         input={{ review }}
         columns={columns}

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/SpeedOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'held-runs',
-  label: 'Runs to review',
+  label: t('heldRuns.runsToReview'),
   icon: Icon,
-  group: 'Races',
+  group: 'races',
   needs: 'listHeldRuns',
   pages: {
     '': lazy(() => import('./HeldRunsPage.jsx')),

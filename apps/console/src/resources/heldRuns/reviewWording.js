@@ -1,5 +1,7 @@
+import { t } from '../../kit/index.js';
+
 export const REVIEWS = {
-  held: { name: 'Waiting', tone: 'warn', empty: 'No run is waiting for review.' },
-  approved: { name: 'Counted', tone: 'good', empty: 'No held run has been counted.' },
-  rejected: { name: 'Not counted', tone: 'bad', empty: 'No held run has been turned down.' },
+  held: { name: t('common.waiting'), tone: 'warn', empty: t('heldRuns.noneWaiting') },
+  approved: { name: t('heldRuns.counted'), tone: 'good', empty: t('heldRuns.noneCounted') },
+  rejected: { name: t('heldRuns.notCounted'), tone: 'bad', empty: t('heldRuns.noneRejected') },
 };

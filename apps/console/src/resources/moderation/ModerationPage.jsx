@@ -1,12 +1,12 @@
 import { REPORTS_TO_HIDE } from '@bus-ticket-running/contract';
 import { usePages } from '../../api/reads.js';
-import { Chips, Empty, Loaded, Page, ShowMore, useFilters } from '../../kit/index.js';
+import { Chips, Empty, Loaded, Page, ShowMore, t, useFilters } from '../../kit/index.js';
 import { ReportedPost } from './ReportedPost.jsx';
 
-const STATUSES = { hidden: 'Hidden', reported: 'Still showing' };
+const STATUSES = { hidden: t('common.hidden'), reported: t('moderation.stillShowing') };
 const NOTHING = {
-  hidden: 'No hidden post is waiting for review.',
-  reported: 'No other post has been reported.',
+  hidden: t('moderation.noneHidden'),
+  reported: t('moderation.noneShowing'),
 };
 
 export default function ModerationPage() {
@@ -14,11 +14,11 @@ export default function ModerationPage() {
   const pages = usePages('listReportedPosts', { status });
   return (
     <Page
-      title="Reported posts"
-      intro={`Oldest first. Reports from ${REPORTS_TO_HIDE} accounts hide a post until you restore or remove it.`}
+      title={t('moderation.reportedPosts')}
+      intro={t('moderation.intro', { reportsToHide: REPORTS_TO_HIDE })}
     >
       <Chips
-        label="Status"
+        label={t('common.status')}
         choices={STATUSES}
         value={status}
         onChange={(chosen) => setFilters({ status: chosen })}

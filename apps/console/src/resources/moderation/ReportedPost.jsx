@@ -1,10 +1,20 @@
-import { messages } from '@bus-ticket-running/text';
 import { Box, Link, Stack, Typography } from '@mui/material';
-import { asLabel, ChoiceInput, Command, dateTime, Noted, Panel, Pill, Row } from '../../kit/index.js';
+import {
+  ChoiceInput,
+  Command,
+  dateTime,
+  nameOfCode,
+  Noted,
+  Panel,
+  Pill,
+  Row,
+  t,
+  wording,
+} from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { SuspendRider } from '../riders/suspension.jsx';
 
-const { report, inbox } = messages.en.community;
+const { report, inbox } = wording.community;
 
 function Reasons({ reasons }) {
   return [...new Set(reasons)].map((reason) => (
@@ -20,26 +30,22 @@ function Decisions({ post: { id, hidden, reasons, author, isAuthorSuspended } })
       <Command
         endpoint="restorePost"
         input={{ id }}
-        label={hidden ? 'Restore' : 'Keep'}
-        title={hidden ? 'Restore this post?' : 'Keep this post?'}
-        confirm={() =>
-          `${hidden ? 'It shows again, and its author is told. ' : ''}Its reports are cleared, and the same accounts cannot report it again.`
-        }
-        done={hidden ? 'Post restored' : 'Reports cleared'}
+        label={hidden ? t('moderation.restore') : t('moderation.keep')}
+        title={hidden ? t('moderation.restoreThisPost') : t('moderation.keepThisPost')}
+        confirm={() => t(hidden ? 'moderation.restoreConfirm' : 'moderation.keepConfirm')}
+        done={hidden ? t('moderation.postRestored') : t('moderation.reportsCleared')}
       />
       <Command
         endpoint="removePost"
         input={{ id }}
-        label="Remove"
-        title="Remove this post?"
+        label={t('common.remove')}
+        title={t('moderation.removeThisPost')}
         danger
         defaults={{ ground: reasons[0] }}
-        confirm={({ ground }) =>
-          `It is deleted for good, with its photos and comments. Its author will read: “${inbox.removed[ground].body}”`
-        }
-        done="Post removed"
+        confirm={({ ground }) => t('moderation.removeConfirm', { body: inbox.removed[ground].body })}
+        done={t('moderation.postRemoved')}
       >
-        <ChoiceInput source="ground" label="Ground" choices={report.reasons} row={false} />
+        <ChoiceInput source="ground" label={t('moderation.ground')} choices={report.reasons} row={false} />
       </Command>
       {!isAuthorSuspended && <SuspendRider user={author} />}
     </Row>
@@ -53,17 +59,17 @@ export function ReportedPost({ post }) {
       <Stack gap={1.5}>
         <Row sx={{ justifyContent: 'space-between' }}>
           <div>
-            <Noted note={`${asLabel(post.type)} · ${dateTime(post.createdAt)}`}>
+            <Noted note={`${nameOfCode(post.type)} · ${dateTime(post.createdAt)}`}>
               <RiderLink userId={author.id} name={author.displayName} />
             </Noted>
           </div>
           <Row>
-            {post.isAuthorSuspended && <Pill tone="bad">Suspended</Pill>}
+            {post.isAuthorSuspended && <Pill tone="bad">{t('common.suspended')}</Pill>}
             <Reasons reasons={post.reasons} />
           </Row>
         </Row>
         {text && <Typography sx={{ whiteSpace: 'pre-wrap' }}>{text}</Typography>}
-        {runTitle && <Typography color="textSecondary">Linked run: {runTitle}</Typography>}
+        {runTitle && <Typography color="textSecondary">{t('moderation.linkedRun', { runTitle })}</Typography>}
         {mediaUrls.length > 0 && (
           <Row>
             {mediaUrls.map((url, index) => (
@@ -71,7 +77,7 @@ export function ReportedPost({ post }) {
                 <Box
                   component="img"
                   src={url}
-                  alt={`Photo ${index + 1}, in a new tab`}
+                  alt={t('moderation.openPhoto', { number: index + 1 })}
                   loading="lazy"
                   sx={{ display: 'block', width: 120, height: 120, objectFit: 'cover', borderRadius: '12px' }}
                 />

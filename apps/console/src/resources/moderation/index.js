@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/OutlinedFlag';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'moderation',
-  label: 'Reported posts',
+  label: t('moderation.reportedPosts'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'listReportedPosts',
   pages: { '': lazy(() => import('./ModerationPage.jsx')) },
 };

@@ -1,7 +1,7 @@
 import { Alert, Button, Dialog, DialogTitle, Stack } from '@mui/material';
 import { useNotify } from 'react-admin';
 import { refreshReads } from '../../api/reads.js';
-import { describeError, NoAnswer, Row } from '../../kit/index.js';
+import { describeError, NoAnswer, Row, t } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 
 /** Asks before a command whose effects, the `children`, need more room than a `Command`'s sentence. */
@@ -34,7 +34,7 @@ export function ChangesDialog({ title, endpoint, input, action, danger, disabled
           ))}
         <Row sx={{ justifyContent: 'end' }}>
           <Button disabled={command.isPending} onClick={close}>
-            {command.isError ? 'Close' : 'Cancel'}
+            {command.isError ? t('common.close') : t('common.cancel')}
           </Button>
           <Button
             variant="contained"

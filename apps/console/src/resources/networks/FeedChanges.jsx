@@ -1,7 +1,7 @@
 import ExpandIcon from '@mui/icons-material/ExpandMore';
 import { Accordion, AccordionDetails, AccordionSummary, Alert, Box, Button, Typography } from '@mui/material';
 import { useId, useState } from 'react';
-import { asLabel, count, Noted, Pill } from '../../kit/index.js';
+import { count, nameOfCode, Noted, Pill, t } from '../../kit/index.js';
 
 const TONES = { added: 'good', changed: 'warn', dropped: 'bad' };
 const PAGE_SIZE = 100;
@@ -10,7 +10,7 @@ const MOST_SHOWN_UNASKED = 3;
 function tallyOf(changes) {
   const tallies = Object.keys(TONES).flatMap((kind) => {
     const { length } = changes.filter(({ change }) => change === kind);
-    return length > 0 ? `${count(length)} ${kind}` : [];
+    return length > 0 ? `${count(length)} ${nameOfCode(kind).toLowerCase()}` : [];
   });
   return tallies.join(', ');
 }
@@ -32,7 +32,7 @@ function ChangeList({ title, changes }) {
   if (changes.length === 0) {
     return (
       <Box sx={{ py: 1.75 }}>
-        <Heading title={title}>No change</Heading>
+        <Heading title={title}>{t('networks.noChange')}</Heading>
       </Box>
     );
   }
@@ -52,7 +52,7 @@ function ChangeList({ title, changes }) {
           {changes.slice(0, shown).map(({ change, name, details }, index) => (
             <Box component="li" key={index} sx={{ display: 'flex', gap: 1.5, py: 0.75 }}>
               <Box sx={{ flex: '0 0 88px' }}>
-                <Pill tone={TONES[change]}>{asLabel(change)}</Pill>
+                <Pill tone={TONES[change]}>{nameOfCode(change)}</Pill>
               </Box>
               <Typography component="div" variant="body2" sx={{ overflowWrap: 'anywhere' }}>
                 <Noted
@@ -66,7 +66,9 @@ function ChangeList({ title, changes }) {
             </Box>
           ))}
         </Box>
-        {changes.length > shown && <Button onClick={() => setShown(shown + PAGE_SIZE)}>Show more</Button>}
+        {changes.length > shown && (
+          <Button onClick={() => setShown(shown + PAGE_SIZE)}>{t('common.showMore')}</Button>
+        )}
       </AccordionDetails>
     </Accordion>
   );
@@ -85,9 +87,9 @@ export function FeedChanges({ report: { warnings = [], changes, notes } }) {
     <>
       <Alerts severity="warning" sentences={warnings} />
       <Box sx={{ '&& > * + *': { borderTop: 1, borderColor: 'divider' } }}>
-        <ChangeList title="Fares" changes={changes.fares} />
-        <ChangeList title="Routes" changes={changes.routes} />
-        <ChangeList title="Stops" changes={changes.stops} />
+        <ChangeList title={t('common.fares')} changes={changes.fares} />
+        <ChangeList title={t('common.routes')} changes={changes.routes} />
+        <ChangeList title={t('networks.stops')} changes={changes.stops} />
       </Box>
       <Alerts severity="info" sentences={notes} />
     </>

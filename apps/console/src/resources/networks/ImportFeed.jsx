@@ -1,25 +1,25 @@
 import { FormControlLabel, Switch, Typography } from '@mui/material';
 import { useState } from 'react';
-import { Command, counted, NETWORK_NAMES, UploadInput } from '../../kit/index.js';
+import { Command, counted, NETWORK_NAMES, t, UploadInput } from '../../kit/index.js';
 import { ChangesDialog } from './ChangesDialog.jsx';
 import { FeedChanges } from './FeedChanges.jsx';
 
 function Preview({ networkCode, report, choices, onClose }) {
   const { routes, stops, newValidators, warnings, digest } = report;
-  const toPrint = newValidators > 0 ? `, with ${counted(newValidators, 'new validator')} to print` : '';
+  const toPrint =
+    newValidators > 0 ? t('networks.toPrint', { validators: counted(newValidators, 'newValidator') }) : '';
   return (
     <ChangesDialog
-      title={`Import this feed into ${NETWORK_NAMES[networkCode]}?`}
+      title={t('networks.importTitle', { network: NETWORK_NAMES[networkCode] })}
       endpoint="importGtfs"
       input={{ ...choices, code: networkCode, preview: false, digest }}
-      action={warnings.length > 0 ? 'Import anyway' : 'Import'}
+      action={warnings.length > 0 ? t('networks.importAnyway') : t('networks.import')}
       danger={warnings.length > 0}
-      done={`Feed imported${toPrint}`}
+      done={t('networks.imported', { toPrint })}
       onClose={onClose}
     >
       <Typography variant="body2" color="textSecondary">
-        It has {counted(routes, 'route')} and {counted(stops, 'stop')}. Its changes reach riders at once, and
-        you can undo them until the next import.
+        {t('networks.importConfirm', { routes: counted(routes, 'route'), stops: counted(stops, 'stop') })}
       </Typography>
       <FeedChanges report={report} />
     </ChangesDialog>
@@ -38,19 +38,19 @@ export function ImportFeed({ networkCode, button }) {
       <Command
         endpoint="importGtfs"
         input={{ code: networkCode, preview: true, suspendOthers }}
-        label="Import GTFS"
-        title={`Import a GTFS feed into ${NETWORK_NAMES[networkCode]}`}
-        action="Preview"
+        label={t('networks.importGtfs')}
+        title={t('networks.chooseTitle', { network: NETWORK_NAMES[networkCode] })}
+        action={t('common.preview')}
         button={button}
         onDone={showPreview}
       >
         <UploadInput
-          label="Choose a GTFS .zip"
+          label={t('networks.chooseAGtfsZip')}
           accept=".zip,application/zip"
-          helperText="You see every change to routes, stops and fares before anything is saved."
+          helperText={t('networks.chooseHelp')}
         />
         <FormControlLabel
-          label="Suspend routes that are not in the feed"
+          label={t('networks.suspendOthers')}
           control={<Switch checked={suspendOthers} onChange={(_event, isOn) => setSuspendOthers(isOn)} />}
         />
       </Command>

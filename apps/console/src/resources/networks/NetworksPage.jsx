@@ -15,48 +15,53 @@ import {
   Pill,
   Row,
   RupiahInput,
+  t,
   TextLink,
   WholeNumberInput,
 } from '../../kit/index.js';
 import { ImportFeed } from './ImportFeed.jsx';
 import { UndoImport } from './UndoImport.jsx';
 
-const orOff = (amountIdr) => (amountIdr === null ? 'Off' : idr(amountIdr));
+const orOff = (amountIdr) => (amountIdr === null ? t('networks.off') : idr(amountIdr));
 
 function EditSettings({ network }) {
   return (
     <Command
       endpoint="updateNetwork"
       input={{ code: network.code }}
-      label="Edit settings"
-      title={`${network.name} settings`}
-      action="Save"
+      label={t('networks.editSettings')}
+      title={t('networks.nameSettings', { name: network.name })}
+      action={t('common.save')}
       defaults={network}
       confirm={(settings) => (
         <>
-          These apply to every ride from now on. Past trips keep what they cost.
+          {t('networks.settingsConfirm')}
           <Facts of={settingFacts(settings)} />
         </>
       )}
-      done="Settings saved"
+      done={t('networks.settingsSaved')}
     >
-      <TextInput source="name" label="Name" />
+      <TextInput source="name" label={t('common.name')} />
       <WholeNumberInput
         source="transferMinutes"
-        label="Free transfers, in minutes"
-        helperText="Counted from the paid boarding. Empty turns them off."
+        label={t('networks.freeTransfersInMinutes')}
+        helperText={t('networks.transfersHelp')}
+      />
+      <RupiahInput source="dailyCapIdr" label={t('common.dailyCap')} helperText={t('networks.capHelp')} />
+      <RupiahInput
+        source="studentFareIdr"
+        label={t('networks.studentFare')}
+        helperText={t('networks.concessionHelp')}
       />
       <RupiahInput
-        source="dailyCapIdr"
-        label="Daily cap"
-        helperText="The most a rider pays in a day. Empty turns it off."
+        source="seniorFareIdr"
+        label={t('networks.seniorFare')}
+        helperText={t('networks.concessionHelp')}
       />
-      <RupiahInput source="studentFareIdr" label="Student fare" helperText="Empty charges the full fare." />
-      <RupiahInput source="seniorFareIdr" label="Senior fare" helperText="Empty charges the full fare." />
       <WholeNumberInput
         source="freeRidesEarningPerDay"
-        label="Free rides that earn points"
-        helperText="Each day, so that a photographed validator cannot mint points. Full fares always earn."
+        label={t('networks.earningRides')}
+        helperText={t('networks.earningRidesHelp')}
       />
     </Command>
   );
@@ -64,11 +69,12 @@ function EditSettings({ network }) {
 
 function settingFacts(settings) {
   return {
-    'Free transfers': settings.transferMinutes === null ? 'Off' : counted(settings.transferMinutes, 'minute'),
-    'Daily cap': orOff(settings.dailyCapIdr),
-    'Student fare': orOff(settings.studentFareIdr),
-    'Senior fare': orOff(settings.seniorFareIdr),
-    'Free rides that earn points': `${settings.freeRidesEarningPerDay} a day`,
+    [t('networks.freeTransfers')]:
+      settings.transferMinutes === null ? t('networks.off') : counted(settings.transferMinutes, 'minute'),
+    [t('common.dailyCap')]: orOff(settings.dailyCapIdr),
+    [t('networks.studentFare')]: orOff(settings.studentFareIdr),
+    [t('networks.seniorFare')]: orOff(settings.seniorFareIdr),
+    [t('networks.earningRides')]: t('networks.perDay', { rides: settings.freeRidesEarningPerDay }),
   };
 }
 
@@ -86,9 +92,9 @@ function NetworkCard({ network }) {
       </Row>
       <Facts
         of={{
-          'Standard fare': (
+          [t('common.standardFare')]: (
             <TextLink to={`/fares?networkCode=${code}`}>
-              {fareIdr === null ? 'Set a fare' : idr(fareIdr)}
+              {fareIdr === null ? t('networks.setAFare') : idr(fareIdr)}
             </TextLink>
           ),
           ...settingFacts(network),
@@ -106,7 +112,7 @@ function NetworkCard({ network }) {
 export default function NetworksPage() {
   const networks = useWholeList('listNetworks');
   return (
-    <Page title="Networks" intro="Each network has its own balances, fare rules and clock.">
+    <Page title={t('networks.networks')} intro={t('networks.intro')}>
       <Loaded query={networks}>
         {(items) => (
           <Columns>

@@ -1,7 +1,7 @@
 import { Button, Typography } from '@mui/material';
 import { useState } from 'react';
 import { useRead } from '../../api/reads.js';
-import { dateTime, Loaded, NETWORK_NAMES } from '../../kit/index.js';
+import { dateTime, Loaded, NETWORK_NAMES, t } from '../../kit/index.js';
 import { ChangesDialog } from './ChangesDialog.jsx';
 import { FeedChanges } from './FeedChanges.jsx';
 
@@ -10,18 +10,17 @@ function UndoDialog({ lastImport: { id, networkCode, importedAt }, onClose }) {
   const preview = useRead('previewGtfsUndo', { id }, { gcTime: 0 });
   return (
     <ChangesDialog
-      title={`Undo the last import into ${NETWORK_NAMES[networkCode]}?`}
+      title={t('networks.undoTitle', { network: NETWORK_NAMES[networkCode] })}
       endpoint="undoGtfsImport"
       input={{ id }}
-      action="Undo import"
+      action={t('networks.undoImport')}
       danger
       disabled={!preview.isSuccess}
-      done="Import undone"
+      done={t('networks.importUndone')}
       onClose={onClose}
     >
       <Typography variant="body2" color="textSecondary">
-        The feed was imported on {dateTime(importedAt, networkCode)}. Undoing it makes these changes at once.
-        Past trips keep what they cost.
+        {t('networks.undoConfirm', { importedAt: dateTime(importedAt, networkCode) })}
       </Typography>
       <Loaded query={preview}>{(report) => <FeedChanges report={report} />}</Loaded>
     </ChangesDialog>
@@ -36,7 +35,7 @@ export function UndoImport({ networkCode, button }) {
     <>
       {lastImport && (
         <Button size="small" onClick={() => setAsked(lastImport)} {...button}>
-          Undo import
+          {t('networks.undoImport')}
         </Button>
       )}
       {asked && <UndoDialog lastImport={asked} onClose={() => setAsked(null)} />}

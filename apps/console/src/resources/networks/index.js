@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/HubOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'networks',
-  label: 'Networks',
+  label: t('networks.networks'),
   icon: Icon,
-  group: 'Buses',
+  group: 'buses',
   needs: 'updateNetwork',
   pages: {
     '': lazy(() => import('./NetworksPage.jsx')),

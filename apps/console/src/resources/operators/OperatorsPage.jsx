@@ -6,41 +6,50 @@ import { currentOperator } from '../../api/session.js';
 import {
   ChoiceInput,
   Command,
+  language,
   MAIN_BUTTON,
   Noted,
   Page,
   PagedTable,
   Pill,
   ROLE_NAMES,
+  t,
 } from '../../kit/index.js';
 import { InvitationDialog } from './InvitationDialog.jsx';
 
 function statusOf({ disabled, needsInvitation }) {
-  if (disabled) return <Pill tone="bad">Disabled</Pill>;
-  return needsInvitation ? <Pill tone="warn">Not set up</Pill> : <Pill tone="good">Active</Pill>;
+  if (disabled) return <Pill tone="bad">{t('operators.disabled')}</Pill>;
+  return needsInvitation ? (
+    <Pill tone="warn">{t('operators.notSetUp')}</Pill>
+  ) : (
+    <Pill tone="good">{t('operators.active')}</Pill>
+  );
 }
 
 const columns = [
-  { label: 'Name', render: (operator) => <Noted note={operator.email}>{operator.displayName}</Noted> },
   {
-    label: 'Role',
+    label: t('common.name'),
+    render: (operator) => <Noted note={operator.email}>{operator.displayName}</Noted>,
+  },
+  {
+    label: t('operators.role'),
     render: ({ role, hasSecondFactor }) => (
-      <Noted note={hasSecondFactor && 'With an authenticator'}>{ROLE_NAMES[role]}</Noted>
+      <Noted note={hasSecondFactor && t('operators.withAnAuthenticator')}>{ROLE_NAMES[role]}</Noted>
     ),
   },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: statusOf,
   },
-  { label: 'Added', render: (operator) => formatDate(operator.createdAt, WIB, 'en') },
+  { label: t('operators.added'), render: (operator) => formatDate(operator.createdAt, WIB, language) },
 ];
 
 const RoleInput = () => (
   <ChoiceInput
     source="role"
-    label="Role"
+    label={t('operators.role')}
     choices={ROLE_NAMES}
-    helperText="Staff check codes and run counters. Organisers run their own events. Admins do everything."
+    helperText={t('operators.roleHelp')}
   />
 );
 
@@ -52,34 +61,32 @@ function OperatorActions({ operator, onSaved }) {
       <Command
         endpoint="updateOperator"
         input={{ id }}
-        label="Edit"
-        title={`Edit ${displayName}`}
-        action="Save"
+        label={t('common.edit')}
+        title={t('common.editName', { name: displayName })}
+        action={t('common.save')}
         defaults={isSelf ? { displayName } : { displayName, role }}
         prepare={({ password, ...others }) => (password ? { ...others, password } : others)}
-        done="Operator saved"
+        done={t('operators.operatorSaved')}
         onDone={onSaved}
       >
-        <TextInput source="displayName" label="Name" />
+        <TextInput source="displayName" label={t('common.name')} />
         {!isSelf && <RoleInput />}
         <PasswordInput
           source="password"
-          label="New password"
+          label={t('common.newPassword')}
           autoComplete="new-password"
-          helperText="Leave empty to keep the current one."
+          helperText={t('operators.newPasswordHelp')}
         />
       </Command>
       {!isSelf && hasSecondFactor && (
         <Command
           endpoint="updateOperator"
           input={{ id, resetSecondFactor: true }}
-          label="Reset authenticator"
-          title={`Reset the authenticator of ${displayName}?`}
+          label={t('common.resetAuthenticator')}
+          title={t('operators.resetTitle', { name: displayName })}
           danger
-          confirm={() =>
-            'They are signed out, and you get an invitation link with which they set up a new one. Make sure that it is really they who asked.'
-          }
-          done="Authenticator reset"
+          confirm={() => t('operators.resetConfirm')}
+          done={t('operators.authenticatorReset')}
           onDone={onSaved}
         />
       )}
@@ -88,9 +95,9 @@ function OperatorActions({ operator, onSaved }) {
           endpoint="updateOperator"
           input={{ id, resetSecondFactor: true }}
           basedOn={{ hasSecondFactor }}
-          label="Invite again"
-          title={`Make a new invitation for ${displayName}?`}
-          confirm={() => 'Any earlier link stops working.'}
+          label={t('operators.inviteAgain')}
+          title={t('operators.inviteTitle', { name: displayName })}
+          confirm={() => t('operators.inviteConfirm')}
           onDone={onSaved}
         />
       )}
@@ -98,15 +105,11 @@ function OperatorActions({ operator, onSaved }) {
         <Command
           endpoint="updateOperator"
           input={{ id, disabled: !disabled }}
-          label={disabled ? 'Enable' : 'Disable'}
-          title={`${disabled ? 'Enable' : 'Disable'} ${displayName}?`}
+          label={disabled ? t('operators.enable') : t('operators.disable')}
+          title={`${disabled ? t('operators.enable') : t('operators.disable')} ${displayName}?`}
           danger={!disabled}
-          confirm={() =>
-            disabled
-              ? 'They can sign in again with their password.'
-              : 'They are signed out and cannot sign in. What they did stays in the audit log.'
-          }
-          done={disabled ? 'Operator enabled' : 'Operator disabled'}
+          confirm={() => (disabled ? t('operators.enableConfirm') : t('operators.disableConfirm'))}
+          done={disabled ? t('operators.operatorEnabled') : t('operators.operatorDisabled')}
         />
       )}
     </>
@@ -117,31 +120,31 @@ export default function OperatorsPage() {
   const [saved, setSaved] = useState(null);
   return (
     <Page
-      title="Operators"
-      intro="Everyone who can sign in to this console. Give each person their own account, so that the audit log names them."
+      title={t('operators.operators')}
+      intro={t('operators.intro')}
       actions={
         <Command
           endpoint="createOperator"
-          label="Add operator"
+          label={t('operators.addOperator')}
           defaults={{ role: 'staff' }}
           button={MAIN_BUTTON}
-          done="Operator added"
+          done={t('operators.operatorAdded')}
           onDone={setSaved}
         >
-          <TextInput source="displayName" label="Name" autoFocus />
-          <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
+          <TextInput source="displayName" label={t('common.name')} autoFocus />
+          <TextInput source="email" label={t('common.email')} type="email" autoComplete="off" />
           <PasswordInput
             source="password"
-            label="Password"
+            label={t('common.password')}
             autoComplete="new-password"
-            helperText="8 characters or more."
+            helperText={t('operators.passwordHelp')}
           />
           <RoleInput />
         </Command>
       }
     >
       <PagedTable
-        label="Operators"
+        label={t('operators.operators')}
         endpoint="listOperators"
         columns={columns}
         actions={(operator) => <OperatorActions operator={operator} onSaved={setSaved} />}

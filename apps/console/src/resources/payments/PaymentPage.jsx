@@ -2,7 +2,6 @@ import { Alert } from '@mui/material';
 import { useParams } from 'react-router-dom';
 import { useRead } from '../../api/reads.js';
 import {
-  asLabel,
   Columns,
   Command,
   dateTime,
@@ -11,6 +10,7 @@ import {
   idr,
   Loaded,
   MAIN_BUTTON,
+  nameOfCode,
   NETWORK_NAMES,
   Page,
   Panel,
@@ -18,60 +18,71 @@ import {
   RupiahInput,
   Section,
   StatusPill,
+  t,
   Table,
 } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { METHOD_NAMES, PURPOSE_NAMES } from './PaymentTable.jsx';
 
 const WHERE_TO_REFUND = {
-  ticket: "A ticket is refunded from the rider's Tickets tab.",
-  attraction: 'A booking is refunded by cancelling it, under Bookings.',
-  event: 'An entry is refunded by cancelling it.',
+  ticket: t('payments.ticketRefundHint'),
+  attraction: t('payments.bookingRefundHint'),
+  event: t('payments.entryRefundHint'),
 };
 
 // Any other reason is an operator's own words.
 const REFUND_REASONS = new Map([
-  ['paid_too_late', 'The money arrived after the payment had failed'],
-  ['ticket_returned', 'The rider returned the ticket'],
-  ['entry_cancelled', 'The entry was cancelled'],
-  ['event_cancelled', 'The event was cancelled'],
-  ['booking_cancelled', 'The booking was cancelled'],
-  ['erased', 'Erased with the account'],
+  ['paid_too_late', t('payments.paidLate')],
+  ['ticket_returned', t('payments.ticketReturned')],
+  ['entry_cancelled', t('payments.theEntryWasCancelled')],
+  ['event_cancelled', t('payments.theEventWasCancelled')],
+  ['booking_cancelled', t('payments.theBookingWasCancelled')],
+  ['erased', t('payments.erasedWithTheAccount')],
 ]);
 
 function Refunds({ payment: { refunds, networkCode, method } }) {
   const wordSent = ({ sentAt }) =>
-    sentAt ? `Accepted ${dateTime(sentAt, networkCode)}` : 'Not yet accepted';
+    sentAt
+      ? t('payments.acceptedSentat', { sentAt: dateTime(sentAt, networkCode) })
+      : t('payments.notYetAccepted');
   const columns = [
-    { label: 'When', render: (refund) => dateTime(refund.createdAt, networkCode) },
-    { label: 'Why', render: ({ reason }) => REFUND_REASONS.get(reason) ?? reason },
-    ...(method === 'checkout' ? [{ label: 'Provider', render: wordSent }] : []),
-    { label: 'Amount', numeric: true, render: (refund) => idr(refund.amountIdr) },
+    { label: t('common.when'), render: (refund) => dateTime(refund.createdAt, networkCode) },
+    { label: t('payments.why'), render: ({ reason }) => REFUND_REASONS.get(reason) ?? reason },
+    ...(method === 'checkout' ? [{ label: t('payments.provider'), render: wordSent }] : []),
+    { label: t('common.amount'), numeric: true, render: (refund) => idr(refund.amountIdr) },
   ];
   return (
-    <Section title="Refunds">
-      <Table label="Refunds of this payment" rows={refunds} columns={columns} />
+    <Section title={t('common.refunds')}>
+      <Table label={t('payments.refundsOfThisPayment')} rows={refunds} columns={columns} />
     </Section>
   );
 }
 
 function RefundTopUp({ payment }) {
-  const wayBack =
-    payment.method === 'counter' ? 'Hand it to them in cash.' : 'It goes back the way it was paid.';
+  const wayBack = payment.method === 'counter' ? t('payments.inCash') : t('payments.sameWayBack');
   return (
     <Command
       endpoint="refundTopUp"
       input={{ id: payment.id }}
-      label="Refund"
-      title="Refund this top-up"
+      label={t('common.refund')}
+      title={t('payments.refundThisTopUp')}
       defaults={{ amountIdr: String(payment.refundableIdr) }}
       button={{ ...MAIN_BUTTON, disabled: payment.refundableIdr === 0 }}
       confirm={({ amountIdr }) =>
-        `Take ${idr(amountIdr)} off the ${NETWORK_NAMES[payment.networkCode]} balance of ${payment.payerName ?? 'this rider'}? ${wayBack}`
+        t('payments.refundConfirm', {
+          amount: idr(amountIdr),
+          network: NETWORK_NAMES[payment.networkCode],
+          payerName: payment.payerName ?? t('payments.thisRider'),
+          wayBack,
+        })
       }
-      done="Refund recorded"
+      done={t('payments.refundRecorded')}
     >
-      <RupiahInput source="amountIdr" label="Amount" helperText={`Up to ${idr(payment.refundableIdr)}.`} />
+      <RupiahInput
+        source="amountIdr"
+        label={t('common.amount')}
+        helperText={t('payments.upToRefundable', { refundable: idr(payment.refundableIdr) })}
+      />
       <ReasonInput />
     </Command>
   );
@@ -83,34 +94,37 @@ function PaymentDetail({ payment }) {
     <>
       {payment.unsentRefundIdr > 0 && (
         <Alert severity="warning">
-          The payment provider has not yet accepted {idr(payment.unsentRefundIdr)} of the refund. It is sent
-          again until they do.
+          {t('payments.unsentRefund', { amount: idr(payment.unsentRefundIdr) })}
         </Alert>
       )}
       <Columns minWidth={200}>
-        <Figure gold label="Amount" value={idr(payment.amountIdr)} />
-        <Figure label="Refunded" value={idr(payment.refundedIdr)} note={WHERE_TO_REFUND[payment.purpose]} />
+        <Figure gold label={t('common.amount')} value={idr(payment.amountIdr)} />
+        <Figure
+          label={t('common.refunded')}
+          value={idr(payment.refundedIdr)}
+          note={WHERE_TO_REFUND[payment.purpose]}
+        />
         {payment.purpose === 'topup' && (
           <Figure
-            label="Refundable"
+            label={t('payments.refundable')}
             value={idr(payment.refundableIdr)}
-            note="As far as the rider's balance covers it"
+            note={t('payments.refundableNote')}
           />
         )}
       </Columns>
       <Panel sx={{ py: 1 }}>
         <Facts
           of={{
-            Status: <StatusPill status={payment.status} />,
-            'Failed because': payment.failure && asLabel(payment.failure),
-            Rider: <RiderLink userId={payment.userId} name={payment.payerName} />,
-            Network: NETWORK_NAMES[payment.networkCode],
-            Method: METHOD_NAMES[payment.method],
-            'Cash taken by': payment.recordedByName,
-            Started: time(payment.createdAt),
-            Paid: time(payment.paidAt),
-            'Fails if unpaid at': payment.status === 'pending' && time(payment.expiresAt),
-            Reference: payment.providerRef,
+            [t('common.status')]: <StatusPill status={payment.status} />,
+            [t('payments.failedBecause')]: payment.failure && nameOfCode(payment.failure),
+            [t('common.rider')]: <RiderLink userId={payment.userId} name={payment.payerName} />,
+            [t('common.network')]: NETWORK_NAMES[payment.networkCode],
+            [t('payments.method')]: METHOD_NAMES[payment.method],
+            [t('payments.cashTakenBy')]: payment.recordedByName,
+            [t('payments.started')]: time(payment.createdAt),
+            [t('common.paid')]: time(payment.paidAt),
+            [t('payments.failsIfUnpaidAt')]: payment.status === 'pending' && time(payment.expiresAt),
+            [t('payments.reference')]: payment.providerRef,
           }}
         />
       </Panel>
@@ -124,8 +138,8 @@ export default function PaymentPage() {
   const { data: payment } = query;
   return (
     <Page
-      title={payment ? `${PURPOSE_NAMES[payment.purpose]}: ${payment.description}` : 'Payment'}
-      back={{ to: '/payments', label: 'Payments' }}
+      title={payment ? `${PURPOSE_NAMES[payment.purpose]}: ${payment.description}` : t('common.payment')}
+      back={{ to: '/payments', label: t('common.payments') }}
       actions={payment?.purpose === 'topup' && <RefundTopUp payment={payment} />}
     >
       <Loaded query={query}>{() => <PaymentDetail payment={payment} />}</Loaded>

@@ -1,38 +1,48 @@
-import { dateTime, idr, Noted, PagedTable, StatusPill, TextLink } from '../../kit/index.js';
+import { dateTime, idr, Noted, PagedTable, StatusPill, t, TextLink } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 
-export const PURPOSE_NAMES = { topup: 'Top-up', ticket: 'Ticket', attraction: 'Attraction', event: 'Event' };
-export const METHOD_NAMES = { checkout: 'Checkout', counter: 'Cash at a counter' };
+export const PURPOSE_NAMES = {
+  topup: t('common.topUp'),
+  ticket: t('common.ticket'),
+  attraction: t('common.attraction'),
+  event: t('common.event'),
+};
+export const METHOD_NAMES = { checkout: t('common.checkout'), counter: t('payments.cashAtACounter') };
 
 const columns = [
   {
-    label: 'Payment',
+    label: t('common.payment'),
     render: (payment) => (
       <Noted note={payment.description}>
         <TextLink to={`/payments/${payment.id}`}>{PURPOSE_NAMES[payment.purpose]}</TextLink>
       </Noted>
     ),
   },
-  { label: 'When', render: (payment) => dateTime(payment.createdAt, payment.networkCode) },
-  { label: 'Rider', render: (payment) => <RiderLink userId={payment.userId} name={payment.payerName} /> },
+  { label: t('common.when'), render: (payment) => dateTime(payment.createdAt, payment.networkCode) },
   {
-    label: 'Method',
+    label: t('common.rider'),
+    render: (payment) => <RiderLink userId={payment.userId} name={payment.payerName} />,
+  },
+  {
+    label: t('payments.method'),
     render: (payment) => <Noted note={payment.recordedByName}>{METHOD_NAMES[payment.method]}</Noted>,
   },
   {
-    label: 'Amount',
+    label: t('common.amount'),
     numeric: true,
     render: ({ amountIdr, refundedIdr }) => (
-      <Noted note={refundedIdr > 0 && `${idr(refundedIdr)} refunded`}>{idr(amountIdr)}</Noted>
+      <Noted note={refundedIdr > 0 && t('common.amountRefunded', { refunded: idr(refundedIdr) })}>
+        {idr(amountIdr)}
+      </Noted>
     ),
   },
-  { label: 'Status', render: (payment) => <StatusPill status={payment.status} /> },
+  { label: t('common.status'), render: (payment) => <StatusPill status={payment.status} /> },
 ];
 
 export function PaymentTable({ filters, empty }) {
   return (
     <PagedTable
-      label="Payments"
+      label={t('common.payments')}
       endpoint="listAllPayments"
       input={filters}
       columns={columns.filter((column) => !(filters.userId && column.label === 'Rider'))}

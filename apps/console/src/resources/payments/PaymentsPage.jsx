@@ -6,6 +6,7 @@ import {
   Page,
   SearchFilter,
   SelectFilter,
+  t,
   toChoices,
   useFilters,
 } from '../../kit/index.js';
@@ -22,49 +23,44 @@ export default function PaymentsPage() {
     providerRef: undefined,
   });
   return (
-    <Page
-      title="Payments"
-      intro="Money paid by checkout or in cash, newest first. Open a top-up to refund it."
-    >
+    <Page title={t('common.payments')} intro={t('payments.intro')}>
       <FilterBar>
         <NetworkChips
-          all="All"
+          all={t('common.all')}
           value={filters.networkCode}
           onChange={(networkCode) => setFilters({ networkCode })}
         />
         <SelectFilter
-          label="For"
-          all="Anything"
+          label={t('common.for')}
+          all={t('payments.anything')}
           choices={toChoices(PURPOSE_NAMES)}
           value={filters.purpose}
           onChange={(purpose) => setFilters({ purpose })}
         />
         <SelectFilter
-          label="Method"
-          all="Any"
+          label={t('payments.method')}
+          all={t('common.any')}
           choices={toChoices(METHOD_NAMES)}
           value={filters.method}
           onChange={(method) => setFilters({ method })}
         />
         <SelectFilter
-          label="Status"
-          all="Any"
+          label={t('common.status')}
+          all={t('common.any')}
           choices={STATUSES}
           value={filters.status}
           onChange={(status) => setFilters({ status })}
         />
         <SearchFilter
-          label="Reference"
-          placeholder="From a receipt or statement"
+          label={t('payments.reference')}
+          placeholder={t('payments.referenceHint')}
           value={filters.providerRef}
           onChange={(providerRef) => setFilters({ providerRef })}
         />
       </FilterBar>
       <PaymentTable
         filters={filters}
-        empty={
-          Object.values(filters).some(Boolean) ? 'No payment matches these filters.' : 'Nobody has paid yet.'
-        }
+        empty={Object.values(filters).some(Boolean) ? t('payments.noMatch') : t('payments.nobodyHasPaidYet')}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/PaymentsOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'payments',
-  label: 'Payments',
+  label: t('common.payments'),
   icon: Icon,
-  group: 'Finance',
+  group: 'finance',
   needs: 'listAllPayments',
   pages: {
     '': lazy(() => import('./PaymentsPage.jsx')),

@@ -1,72 +1,74 @@
 import { BooleanInput, TextInput } from 'react-admin';
 import {
-  asLabel,
   Chips,
   Command,
   dateTime,
   idr,
+  nameOfCode,
   Noted,
   Page,
   PagedTable,
+  t,
   useFilters,
 } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { describeBasis, describeRefund, describeRoute, TripStatus } from '../riders/trips.jsx';
 
-const STATUSES = { open: 'Open', answered: 'Answered', refunded: 'Refunded' };
+const STATUSES = { open: t('common.open'), answered: t('problems.answered'), refunded: t('common.refunded') };
 
 const columns = [
-  { label: 'Problem', render: (problem) => <Noted note={problem.text}>{asLabel(problem.kind)}</Noted> },
   {
-    label: 'Rider',
+    label: t('common.problem'),
+    render: (problem) => <Noted note={problem.text}>{nameOfCode(problem.kind)}</Noted>,
+  },
+  {
+    label: t('common.rider'),
     render: ({ trip, createdAt }) => (
-      <Noted note={`Reported ${dateTime(createdAt, trip.networkCode)}`}>
+      <Noted note={t('problems.reportedCreatedat', { createdAt: dateTime(createdAt, trip.networkCode) })}>
         <RiderLink userId={trip.userId} name={trip.riderName} />
       </Noted>
     ),
   },
   {
-    label: 'Ride',
+    label: t('problems.ride'),
     render: ({ trip }) => (
       <Noted note={dateTime(trip.boardedAt, trip.networkCode)}>{describeRoute(trip)}</Noted>
     ),
   },
   {
-    label: 'Fare',
+    label: t('common.fare'),
     numeric: true,
     render: ({ trip }) => <Noted note={describeBasis(trip)}>{idr(trip.fareIdr)}</Noted>,
   },
-  { label: 'Trip', render: ({ trip }) => <TripStatus trip={trip} /> },
+  { label: t('problems.trip'), render: ({ trip }) => <TripStatus trip={trip} /> },
 ];
-const answerColumn = { label: 'Answer', render: (problem) => problem.reply };
+const answerColumn = { label: t('problems.answer'), render: (problem) => problem.reply };
 
 const describeNoRefund = ({ status }) =>
-  status === 'refunded'
-    ? 'The ride was already undone, so nothing more is refunded.'
-    : 'Nothing is refunded.';
+  status === 'refunded' ? t('problems.alreadyUndone') : t('common.nothingIsRefunded');
 
 const answerButton = ({ id, kind, trip }) => (
   <Command
     endpoint="answerProblem"
     input={{ id }}
-    label="Answer"
-    title={`${asLabel(kind)} on ${describeRoute(trip)}`}
-    action="Send answer"
+    label={t('problems.answer')}
+    title={t('problems.kindOnTrip', { kind: nameOfCode(kind), trip: describeRoute(trip) })}
+    action={t('problems.sendAnswer')}
     confirm={({ reply, refund }) =>
-      `${refund ? describeRefund(trip) : describeNoRefund(trip)} The rider will read: “${reply}”`
+      t('problems.answerConfirm', { refund: refund ? describeRefund(trip) : describeNoRefund(trip), reply })
     }
-    done="Answer sent"
+    done={t('problems.answerSent')}
   >
     <TextInput
       source="reply"
-      label="Reply"
+      label={t('problems.reply')}
       multiline
       minRows={3}
-      helperText="It goes to the rider's inbox. A report is answered once."
+      helperText={t('problems.replyHelp')}
       autoFocus
     />
     {trip.status !== 'refunded' && (
-      <BooleanInput source="refund" label="Refund the ride" helperText={false} />
+      <BooleanInput source="refund" label={t('problems.refundTheRide')} helperText={false} />
     )}
   </Command>
 );
@@ -75,20 +77,24 @@ export default function ProblemsPage() {
   const [{ status }, setFilters] = useFilters({ status: 'open' });
   const isOpen = status === 'open';
   return (
-    <Page title="Reported problems" intro="What riders reported about a trip, newest first.">
+    <Page title={t('problems.reportedProblems')} intro={t('problems.intro')}>
       <Chips
-        label="Status"
+        label={t('common.status')}
         choices={STATUSES}
         value={status}
         onChange={(chosen) => setFilters({ status: chosen })}
       />
       <PagedTable
-        label="Reported problems"
+        label={t('problems.reportedProblems')}
         endpoint="listProblems"
         input={{ status }}
         columns={isOpen ? columns : [...columns, answerColumn]}
         actions={isOpen && answerButton}
-        empty={isOpen ? 'No report is waiting for an answer.' : `No report has been ${status} yet.`}
+        empty={
+          isOpen
+            ? t('problems.noneOpen')
+            : t('problems.noneClosed', { status: nameOfCode(status).toLowerCase() })
+        }
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/ReportOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'problems',
-  label: 'Reported problems',
+  label: t('problems.reportedProblems'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'listProblems',
   pages: {
     '': lazy(() => import('./ProblemsPage.jsx')),

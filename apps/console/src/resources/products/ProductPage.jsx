@@ -15,6 +15,7 @@ import {
   SalePill,
   Section,
   SIDE_BUTTON,
+  t,
   Table,
 } from '../../kit/index.js';
 import { ChangePill, describeStart, isPlanned, StartsOnInput } from '../fares/datedChanges.jsx';
@@ -26,34 +27,38 @@ function ProductActions({ product: { id, name, onSale, networkCode } }) {
       <Command
         endpoint="updateFareProduct"
         input={{ id }}
-        label="Rename"
+        label={t('products.rename')}
         defaults={{ name }}
         button={SIDE_BUTTON}
-        done="Product renamed"
+        done={t('products.productRenamed')}
       >
-        <TextInput source="name" label="Name" autoFocus />
+        <TextInput source="name" label={t('common.name')} autoFocus />
       </Command>
       <Command
         endpoint="updateFareProduct"
         input={{ id, onSale: !onSale }}
-        label={onSale ? 'Stop sale' : 'Resume sale'}
-        title={`${onSale ? 'Stop' : 'Resume'} selling ${name}?`}
+        label={onSale ? t('common.stopSale') : t('common.resumeSale')}
+        title={onSale ? t('common.stopSellingTitle', { name }) : t('common.resumeSellingTitle', { name })}
         danger={onSale}
         button={SIDE_BUTTON}
-        confirm={() => (onSale ? 'Tickets already bought keep working.' : 'Riders can buy it again at once.')}
-        done={onSale ? 'Sale stopped' : 'Sale resumed'}
+        confirm={() => (onSale ? t('products.stopConfirm') : t('products.resumeConfirm'))}
+        done={onSale ? t('common.saleStopped') : t('common.saleResumed')}
       />
       <Command
         endpoint="schedulePrice"
         input={{ id }}
-        label="Change price"
+        label={t('products.changePrice')}
         button={MAIN_BUTTON}
         confirm={({ priceIdr, startsOn }) =>
-          `${name} will cost ${idr(priceIdr)} ${describeStart(startsOn, networkCode)}.`
+          t('products.priceConfirm', {
+            name,
+            price: idr(priceIdr),
+            start: describeStart(startsOn, networkCode),
+          })
         }
-        done="Price change saved"
+        done={t('products.priceChangeSaved')}
       >
-        <RupiahInput source="priceIdr" label="New price" autoFocus />
+        <RupiahInput source="priceIdr" label={t('products.newPrice')} autoFocus />
         <StartsOnInput networkCode={networkCode} />
       </Command>
     </>
@@ -62,27 +67,30 @@ function ProductActions({ product: { id, name, onSale, networkCode } }) {
 
 function Prices({ product: { id, networkCode, prices } }) {
   const columns = [
-    { label: 'Price', render: (price) => idr(price.priceIdr) },
-    { label: 'Starts', render: (price) => dateTime(price.startsAt, networkCode) },
-    { label: 'Status', render: (price) => <ChangePill change={price} history={prices} /> },
+    { label: t('common.price'), render: (price) => idr(price.priceIdr) },
+    { label: t('common.starts'), render: (price) => dateTime(price.startsAt, networkCode) },
+    { label: t('common.status'), render: (price) => <ChangePill change={price} history={prices} /> },
   ];
   const dropButton = (price) =>
     isPlanned(price) && (
       <Command
         endpoint="cancelPrice"
         input={{ id, priceId: price.id }}
-        label="Drop"
-        title="Drop this price change?"
+        label={t('common.drop')}
+        title={t('products.dropThisPriceChange')}
         danger
         confirm={() =>
-          `The change to ${idr(price.priceIdr)} on ${dateTime(price.startsAt, networkCode)} will not happen.`
+          t('products.dropConfirm', {
+            price: idr(price.priceIdr),
+            startsAt: dateTime(price.startsAt, networkCode),
+          })
         }
-        done="Price change dropped"
+        done={t('products.priceChangeDropped')}
       />
     );
   return (
     <Table
-      label="Price history"
+      label={t('products.priceHistory')}
       rows={prices.toReversed()}
       columns={columns}
       actions={prices.some(isPlanned) && dropButton}
@@ -95,10 +103,10 @@ export default function ProductPage() {
   const { data: product } = query;
   return (
     <Page
-      title={product?.name ?? 'Fare product'}
+      title={product?.name ?? t('products.fareProduct')}
       back={{
         to: `/fare-products${product ? `?networkCode=${product.networkCode}` : ''}`,
-        label: 'Fare products',
+        label: t('products.fareProducts'),
       }}
       intro={
         product && (
@@ -114,19 +122,19 @@ export default function ProductPage() {
         {() => (
           <>
             <Columns minWidth={200}>
-              <Figure gold label="Price now" value={idr(product.priceIdr)} />
+              <Figure gold label={t('products.priceNow')} value={idr(product.priceIdr)} />
               <Figure
-                label="Covers"
+                label={t('products.covers')}
                 value={describeRides(product)}
-                note={`Within ${describeValidity(product)}`}
+                note={t('products.within', { validity: describeValidity(product) })}
               />
               <Figure
-                label="Pays off"
+                label={t('products.paysOff')}
                 value={describePayOff(product)}
-                note="Against the standard fare and the cap"
+                note={t('products.paysOffNote')}
               />
             </Columns>
-            <Section title="Prices">
+            <Section title={t('common.prices')}>
               <Prices product={product} />
             </Section>
           </>

@@ -11,6 +11,7 @@ import {
   PagedTable,
   RupiahInput,
   SalePill,
+  t,
   TextLink,
   useNetworkFilters,
   WholeNumberInput,
@@ -19,18 +20,18 @@ import { describePayOff, describeRides, describeValidity, PRODUCT_TYPES } from '
 
 const columns = [
   {
-    label: 'Product',
+    label: t('products.product'),
     render: (product) => (
       <Noted note={PRODUCT_TYPES[product.type]}>
         <TextLink to={product.id}>{product.name}</TextLink>
       </Noted>
     ),
   },
-  { label: 'Price now', numeric: true, render: (product) => idr(product.priceIdr) },
-  { label: 'Covers', render: describeRides },
-  { label: 'Runs for', render: describeValidity },
-  { label: 'Pays off', render: describePayOff },
-  { label: 'Status', render: (product) => <SalePill onSale={product.onSale} /> },
+  { label: t('products.priceNow'), numeric: true, render: (product) => idr(product.priceIdr) },
+  { label: t('products.covers'), render: describeRides },
+  { label: t('products.runsFor'), render: describeValidity },
+  { label: t('products.paysOff'), render: describePayOff },
+  { label: t('common.status'), render: (product) => <SalePill onSale={product.onSale} /> },
 ];
 
 function AddProduct({ networkCode }) {
@@ -38,28 +39,35 @@ function AddProduct({ networkCode }) {
     <Command
       endpoint="createFareProduct"
       input={{ networkCode }}
-      label="Add product"
-      title={`Add a ${NETWORK_NAMES[networkCode]} product`}
-      action="Put on sale"
+      label={t('products.addProduct')}
+      title={t('products.addANetworkProduct', { network: NETWORK_NAMES[networkCode] })}
+      action={t('products.putOnSale')}
       defaults={{ type: 'day', validHours: 24 }}
       prepare={(values) => ({ ...values, rides: values.type === 'multi' ? values.rides : null })}
       button={MAIN_BUTTON}
       confirm={(product) =>
-        `${product.name} goes on sale now at ${idr(product.priceIdr)}: ${describeRides(product).toLowerCase()} within ${describeValidity(product)}. Its rides and hours cannot be changed afterwards.`
+        t('products.addConfirm', {
+          name: product.name,
+          price: idr(product.priceIdr),
+          rides: describeRides(product).toLowerCase(),
+          validity: describeValidity(product),
+        })
       }
-      done="Product is on sale"
+      done={t('products.productIsOnSale')}
     >
-      <TextInput source="name" label="Name" autoFocus />
-      <ChoiceInput source="type" label="Type" choices={PRODUCT_TYPES} />
+      <TextInput source="name" label={t('common.name')} autoFocus />
+      <ChoiceInput source="type" label={t('common.type')} choices={PRODUCT_TYPES} />
       <FormDataConsumer>
-        {({ formData }) => formData.type === 'multi' && <WholeNumberInput source="rides" label="Rides" />}
+        {({ formData }) =>
+          formData.type === 'multi' && <WholeNumberInput source="rides" label={t('common.rides')} />
+        }
       </FormDataConsumer>
       <WholeNumberInput
         source="validHours"
-        label="Runs for, in hours"
-        helperText="24 is a day, 168 a week and 720 thirty days."
+        label={t('products.runsForInHours')}
+        helperText={t('products.hoursHelp')}
       />
-      <RupiahInput source="priceIdr" label="Price" />
+      <RupiahInput source="priceIdr" label={t('common.price')} />
     </Command>
   );
 }
@@ -68,17 +76,17 @@ export default function ProductsPage() {
   const [{ networkCode }, setFilters] = useNetworkFilters();
   return (
     <Page
-      title="Fare products"
-      intro="The tickets that riders can buy. Open one to change its price or stop its sale."
+      title={t('products.fareProducts')}
+      intro={t('products.intro')}
       actions={<AddProduct networkCode={networkCode} />}
     >
       <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
       <PagedTable
-        label="Fare products"
+        label={t('products.fareProducts')}
         endpoint="listAllFareProducts"
         input={{ networkCode }}
         columns={columns}
-        empty="This network sells no tickets yet. Choose Add product."
+        empty={t('products.empty')}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/ConfirmationNumberOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'fare-products',
-  label: 'Fare products',
+  label: t('products.fareProducts'),
   icon: Icon,
-  group: 'Buses',
+  group: 'buses',
   needs: 'listAllFareProducts',
   pages: {
     '': lazy(() => import('./ProductsPage.jsx')),

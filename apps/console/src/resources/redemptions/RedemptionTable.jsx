@@ -8,15 +8,16 @@ import {
   PagedTable,
   Pill,
   ReasonInput,
+  t,
   TextLink,
 } from '../../kit/index.js';
 import { RiderLink, riderName } from '../riders/RiderLink.jsx';
 
 export const STATUS_NAMES = {
-  requested: 'To ship',
-  shipped: 'Shipped',
-  issued: 'Issued',
-  cancelled: 'Cancelled',
+  requested: t('redemptions.toShip'),
+  shipped: t('redemptions.shipped'),
+  issued: t('redemptions.issued'),
+  cancelled: t('common.cancelled'),
 };
 const STATUS_TONES = { requested: 'warn', shipped: 'info', issued: 'good' };
 
@@ -24,7 +25,7 @@ const Label = ({ children }) => <Box sx={{ whiteSpace: 'pre-line' }}>{children}<
 
 const columns = [
   {
-    label: 'Reward',
+    label: t('common.reward'),
     render: ({ reward, costPoints }) => (
       <Noted note={counted(costPoints, 'point')}>
         <TextLink to={`/rewards/${reward.id}`}>{reward.name}</TextLink>
@@ -32,7 +33,7 @@ const columns = [
     ),
   },
   {
-    label: 'Rider',
+    label: t('common.rider'),
     render: (redemption) => (
       <Noted note={dateTime(redemption.createdAt)}>
         <RiderLink userId={redemption.userId} name={redemption.riderName} />
@@ -40,11 +41,11 @@ const columns = [
     ),
   },
   {
-    label: 'Address or code',
+    label: t('redemptions.addressOrCode'),
     render: ({ shippingAddress, code }) => <Label>{shippingAddress ?? code ?? '–'}</Label>,
   },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: ({ status, cancelReason, shippingNote }) => (
       <Noted note={cancelReason ?? shippingNote}>
         <Pill tone={STATUS_TONES[status]}>{STATUS_NAMES[status]}</Pill>
@@ -54,9 +55,18 @@ const columns = [
 ];
 
 function describeRefund(redemption, { reason, restock }) {
-  const unit = redemption.code ? 'code' : 'item';
-  const fate = redemption.status === 'requested' || restock ? 'goes back in stock' : 'is written off';
-  return `${riderName(redemption.riderName)} gets ${counted(redemption.costPoints, 'point')} back, and the ${unit} ${fate}. They will read: “${reason}”`;
+  const unit = t(redemption.code ? 'redemptions.codeInText' : 'redemptions.itemInText');
+  const fate =
+    redemption.status === 'requested' || restock
+      ? t('redemptions.goesBackInStock')
+      : t('redemptions.isWrittenOff');
+  return t('redemptions.cancelConfirm', {
+    riderName: riderName(redemption.riderName),
+    points: counted(redemption.costPoints, 'point'),
+    unit,
+    fate,
+    reason,
+  });
 }
 
 function actions(redemption) {
@@ -68,16 +78,16 @@ function actions(redemption) {
         <Command
           endpoint="shipRedemption"
           input={{ id }}
-          label="Ship"
-          title={`Ship ${reward.name}`}
-          action="Mark as shipped"
-          done="Marked as shipped"
+          label={t('redemptions.ship')}
+          title={t('redemptions.shipName', { name: reward.name })}
+          action={t('redemptions.markAsShipped')}
+          done={t('redemptions.markedAsShipped')}
         >
           <Label>{shippingAddress}</Label>
           <TextInput
             source="note"
-            label="Courier and tracking number"
-            helperText="The rider sees this. Mark it before it leaves: until then they can cancel."
+            label={t('redemptions.courierAndTrackingNumber')}
+            helperText={t('redemptions.trackingHelp')}
             sx={{ mt: 2 }}
             autoFocus
           />
@@ -86,21 +96,19 @@ function actions(redemption) {
       <Command
         endpoint="refundRedemption"
         input={{ id }}
-        label="Refund"
-        title={`Cancel ${reward.name} and refund it`}
-        action="Return the points"
+        label={t('common.refund')}
+        title={t('redemptions.cancelTitle', { name: reward.name })}
+        action={t('redemptions.returnThePoints')}
         danger
         confirm={(values) => describeRefund(redemption, values)}
-        done="Points returned"
+        done={t('redemptions.pointsReturned')}
       >
-        <ReasonInput helperText="The rider reads this." autoFocus />
+        <ReasonInput helperText={t('redemptions.theRiderReadsThis')} autoFocus />
         {status !== 'requested' && (
           <BooleanInput
             source="restock"
-            label="Put it back in stock"
-            helperText={
-              code ? 'The rider has seen this code, and could still use it.' : 'Only if the parcel came back.'
-            }
+            label={t('redemptions.restock')}
+            helperText={code ? t('redemptions.restockCodeHelp') : t('redemptions.restockParcelHelp')}
           />
         )}
       </Command>
@@ -110,7 +118,7 @@ function actions(redemption) {
 
 export const RedemptionTable = (props) => (
   <PagedTable
-    label="Redemptions"
+    label={t('common.redemptions')}
     endpoint="listAllRedemptions"
     columns={columns}
     actions={actions}

@@ -1,25 +1,27 @@
-import { Chips, FilterBar, Page, SearchFilter, useFilters } from '../../kit/index.js';
+import { Chips, FilterBar, nameOfCode, Page, SearchFilter, t, useFilters } from '../../kit/index.js';
 import { RedemptionTable, STATUS_NAMES } from './RedemptionTable.jsx';
 
 function describeEmpty({ status, code }) {
-  if (code) return 'Nobody has been given this code. Check that it is whole.';
-  return status === 'requested' ? 'Nothing is waiting to be shipped.' : `Nothing has been ${status} yet.`;
+  if (code) return t('redemptions.noSuchCode');
+  return status === 'requested'
+    ? t('redemptions.noneToShip')
+    : t('redemptions.noneYet', { status: nameOfCode(status).toLowerCase() });
 }
 
 export default function RedemptionsPage() {
   const [filters, setFilters] = useFilters({ status: 'requested', code: undefined });
   const { status, code } = filters;
   return (
-    <Page title="Redemptions" intro="Parcels to ship, oldest first, and every code that was given out.">
+    <Page title={t('common.redemptions')} intro={t('redemptions.intro')}>
       <FilterBar>
         <SearchFilter
-          label="Find a voucher code"
+          label={t('redemptions.findAVoucherCode')}
           value={code}
           onChange={(typed) => setFilters({ code: typed })}
         />
         {!code && (
           <Chips
-            label="Status"
+            label={t('common.status')}
             choices={STATUS_NAMES}
             value={status}
             onChange={(chosen) => setFilters({ status: chosen })}

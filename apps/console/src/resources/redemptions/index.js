@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/LocalShippingOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'redemptions',
-  label: 'Redemptions',
+  label: t('common.redemptions'),
   icon: Icon,
-  group: 'Points',
+  group: 'points',
   needs: 'listAllRedemptions',
   pages: {
     '': lazy(() => import('./RedemptionsPage.jsx')),

@@ -10,11 +10,12 @@ import {
   Facts,
   Row,
   SIDE_BUTTON,
+  t,
   UploadInput,
 } from '../../kit/index.js';
 import { useCommand } from '../../kit/useCommand.js';
 
-const SOURCES = { paste: 'Paste them', file: 'From a file' };
+const SOURCES = { paste: t('rewards.pasteThem'), file: t('rewards.fromAFile') };
 
 const toUpload = ({ from, pasted, file }) => ({
   file: from === 'file' ? file : new File([pasted ?? ''], 'codes.txt'),
@@ -24,26 +25,26 @@ function Review({ id, file, added, skipped, sample, onClose }) {
   const command = useCommand('importCodes', { id });
   const notify = useNotify();
   function finish(reply) {
-    notify(`${counted(reply.added, 'code')} added`, { type: 'success' });
+    notify(t('rewards.codesAdded', { codes: counted(reply.added, 'code') }), { type: 'success' });
     onClose();
   }
   return (
     <Dialog open fullWidth maxWidth="xs" scroll="body">
       <DialogTitle variant="h3" component="h2" sx={{ pt: 3, pb: 1 }}>
-        Are these the codes?
+        {t('rewards.areTheseTheCodes')}
       </DialogTitle>
       <Stack gap={2} sx={{ px: 3, pb: 3 }}>
         <Facts
           of={{
-            'First and last': sample.map((code) => <div key={code}>{code}</div>),
-            New: count(added),
-            'Repeated or already held': skipped > 0 && count(skipped),
+            [t('rewards.firstAndLast')]: sample.map((code) => <div key={code}>{code}</div>),
+            [t('common.new')]: count(added),
+            [t('rewards.repeatedOrAlreadyHeld')]: skipped > 0 && count(skipped),
           }}
         />
         {command.isError && <Alert severity="error">{describeError(command.error)}</Alert>}
         <Row sx={{ justifyContent: 'end' }}>
           <Button disabled={command.isPending} onClick={onClose}>
-            Cancel
+            {t('common.cancel')}
           </Button>
           <Button
             variant="contained"
@@ -51,7 +52,7 @@ function Review({ id, file, added, skipped, sample, onClose }) {
             loading={command.isPending}
             onClick={() => command.mutate({ file }, { onSuccess: finish })}
           >
-            Add {counted(added, 'code')}
+            {t('rewards.addCounted', { codes: counted(added, 'code') })}
           </Button>
         </Row>
       </Stack>
@@ -67,31 +68,31 @@ export function AddCodes({ reward: { id, name } }) {
       <Command
         endpoint="importCodes"
         input={{ id, preview: true }}
-        label="Add codes"
-        title={`Add codes to ${name}`}
-        action="Review"
+        label={t('rewards.addCodes')}
+        title={t('rewards.addCodesToName', { name })}
+        action={t('common.review')}
         defaults={{ from: 'paste' }}
         prepare={toUpload}
         button={SIDE_BUTTON}
         onDone={(reply, { file }) => setPreview({ ...reply, file })}
       >
-        <ChoiceInput source="from" label="Your partner's codes" choices={SOURCES} />
+        <ChoiceInput source="from" label={t('rewards.yourPartnersCodes')} choices={SOURCES} />
         <FormDataConsumer>
           {({ formData }) =>
             formData.from === 'file' ? (
               <UploadInput
-                label="Choose a CSV or text file"
+                label={t('rewards.chooseFile')}
                 accept=".csv,.tsv,.txt,text/csv,text/plain"
-                helperText="One code on each line, or a table with a column named Code or Kode."
+                helperText={t('rewards.fileHelp')}
               />
             ) : (
               <TextInput
                 source="pasted"
-                label="Codes"
+                label={t('common.codes')}
                 multiline
                 minRows={5}
                 maxRows={10}
-                helperText="One on each line."
+                helperText={t('rewards.oneOnEachLine')}
               />
             )
           }

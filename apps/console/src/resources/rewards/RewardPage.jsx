@@ -17,6 +17,7 @@ import {
   PublishedPill,
   Section,
   SIDE_BUTTON,
+  t,
   WholeNumberInput,
 } from '../../kit/index.js';
 import { RedemptionTable } from '../redemptions/RedemptionTable.jsx';
@@ -25,10 +26,13 @@ import { REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
 
 function describeChange(reward, change) {
   const size = Math.abs(change);
-  if (isShipped(reward)) return `This ${change > 0 ? 'adds' : 'removes'} ${counted(size, 'unit')}.`;
+  if (isShipped(reward))
+    return t(change > 0 ? 'rewards.addUnitsConfirm' : 'rewards.removeUnitsConfirm', {
+      units: counted(size, 'unit'),
+    });
   return change > 0
-    ? `This makes up ${counted(size, 'code')} of our own, which you or your partner must honour.`
-    : `This deletes ${counted(size, 'unused code')}, newest first.`;
+    ? t('rewards.makeCodesConfirm', { codes: counted(size, 'code') })
+    : t('rewards.deleteCodesConfirm', { codes: counted(size, 'unusedCode') });
 }
 
 function RewardActions({ reward }) {
@@ -38,30 +42,30 @@ function RewardActions({ reward }) {
       <Command
         endpoint="updateReward"
         input={{ id }}
-        label="Edit"
-        title="Edit reward"
-        action="Save"
+        label={t('common.edit')}
+        title={t('rewards.editReward')}
+        action={t('common.save')}
         defaults={reward}
         prepare={(values) => ({ ...values, published: undefined })}
         button={SIDE_BUTTON}
         asksToDiscard
-        done="Reward saved"
+        done={t('rewards.rewardSaved')}
       >
         <TermsInputs hasCodes={!isShipped(reward)} />
       </Command>
       <Command
         endpoint="changeStock"
         input={{ id }}
-        label="Change stock"
+        label={t('rewards.changeStock')}
         button={SIDE_BUTTON}
         confirm={({ change }) => describeChange(reward, change)}
-        done="Stock changed"
+        done={t('rewards.stockChanged')}
       >
         <WholeNumberInput
           source="change"
           signed
-          label={isShipped(reward) ? 'Units to add' : 'Codes to make up'}
-          helperText={`A minus removes them. In stock now: ${count(stock)}.`}
+          label={isShipped(reward) ? t('rewards.unitsToAdd') : t('rewards.codesToMakeUp')}
+          helperText={t('rewards.stockHelp', { stock: count(stock) })}
           autoFocus
         />
       </Command>
@@ -70,16 +74,16 @@ function RewardActions({ reward }) {
         endpoint="updateReward"
         input={{ id, published: !published }}
         basedOn={{ costPoints }}
-        label={published ? 'Hide' : 'Publish'}
-        title={`${published ? 'Hide' : 'Publish'} ${name}?`}
+        label={published ? t('rewards.hide') : t('common.publish')}
+        title={`${published ? t('rewards.hide') : t('common.publish')} ${name}?`}
         danger={published}
         button={published ? SIDE_BUTTON : MAIN_BUTTON}
         confirm={() =>
           published
-            ? 'Nobody can redeem it any more. Redemptions already made stand.'
-            : `Riders see it at once, for ${counted(costPoints, 'point')}, with ${count(stock)} in stock.`
+            ? t('rewards.hideConfirm')
+            : t('rewards.publishConfirm', { points: counted(costPoints, 'point'), stock: count(stock) })
         }
-        done={published ? 'Reward hidden' : 'Reward published'}
+        done={published ? t('rewards.rewardHidden') : t('rewards.rewardPublished')}
       />
     </>
   );
@@ -90,9 +94,11 @@ function Presentation({ reward: { coverUrl, description, instructions } }) {
   return (
     <Panel>
       <Stack direction={{ xs: 'column', sm: 'row' }} gap={2.5} alignItems={{ sm: 'start' }}>
-        {coverUrl && <Cover url={coverUrl} alt="The reward's picture" width={{ xs: '100%', sm: 220 }} />}
+        {coverUrl && (
+          <Cover url={coverUrl} alt={t('rewards.theRewardsPicture')} width={{ xs: '100%', sm: 220 }} />
+        )}
         <Typography component="div" sx={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
-          <Noted note={instructions && `Beside the code: ${instructions}`}>{description}</Noted>
+          <Noted note={instructions && t('rewards.besideCode', { instructions })}>{description}</Noted>
         </Typography>
       </Stack>
     </Panel>
@@ -104,8 +110,8 @@ export default function RewardPage() {
   const { data: reward } = query;
   return (
     <Page
-      title={reward?.name ?? 'Reward'}
-      back={{ to: '/rewards', label: 'Rewards' }}
+      title={reward?.name ?? t('common.reward')}
+      back={{ to: '/rewards', label: t('rewards.rewards') }}
       intro={
         reward && (
           <>
@@ -121,16 +127,20 @@ export default function RewardPage() {
             <Columns minWidth={140}>
               <Figure
                 gold
-                label="In stock"
+                label={t('rewards.inStock')}
                 value={count(reward.stock)}
-                note={isShipped(reward) ? 'Units' : 'Unused codes'}
+                note={isShipped(reward) ? t('rewards.units') : t('rewards.unusedCodes')}
               />
-              <Figure label="Cost" value={count(reward.costPoints)} note="Points" />
-              <Figure label="Redeemed" value={count(reward.redeemed)} note="Not counting cancelled" />
+              <Figure label={t('rewards.cost')} value={count(reward.costPoints)} note={t('common.points')} />
+              <Figure
+                label={t('rewards.redeemed')}
+                value={count(reward.redeemed)}
+                note={t('rewards.notCountingCancelled')}
+              />
             </Columns>
             <Presentation reward={reward} />
-            <Section title="Redemptions">
-              <RedemptionTable input={{ rewardId: reward.id }} empty="Nobody has redeemed this yet." />
+            <Section title={t('common.redemptions')}>
+              <RedemptionTable input={{ rewardId: reward.id }} empty={t('rewards.noRedemptions')} />
             </Section>
           </>
         )}

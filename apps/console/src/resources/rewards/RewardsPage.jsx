@@ -13,6 +13,7 @@ import {
   PagedTable,
   Pill,
   PublishedPill,
+  t,
   TextLink,
   useFilters,
 } from '../../kit/index.js';
@@ -20,21 +21,21 @@ import { REWARD_TYPE_NAMES, TermsInputs } from './rewardParts.jsx';
 
 const columns = [
   {
-    label: 'Reward',
+    label: t('common.reward'),
     render: (reward) => (
       <Noted note={REWARD_TYPE_NAMES[reward.type]}>
         <TextLink to={reward.id}>{reward.name}</TextLink>
       </Noted>
     ),
   },
-  { label: 'Points', numeric: true, render: (reward) => count(reward.costPoints) },
+  { label: t('common.points'), numeric: true, render: (reward) => count(reward.costPoints) },
   {
-    label: 'In stock',
+    label: t('rewards.inStock'),
     numeric: true,
-    render: ({ stock }) => (stock > 0 ? count(stock) : <Pill tone="bad">None</Pill>),
+    render: ({ stock }) => (stock > 0 ? count(stock) : <Pill tone="bad">{t('common.none')}</Pill>),
   },
-  { label: 'Redeemed', numeric: true, render: (reward) => count(reward.redeemed) },
-  { label: 'Status', render: (reward) => <PublishedPill published={reward.published} /> },
+  { label: t('rewards.redeemed'), numeric: true, render: (reward) => count(reward.redeemed) },
+  { label: t('common.status'), render: (reward) => <PublishedPill published={reward.published} /> },
 ];
 
 export default function RewardsPage() {
@@ -44,20 +45,20 @@ export default function RewardsPage() {
   if (added) return <Navigate to={added.id} />;
   return (
     <Page
-      title="Rewards"
-      intro="What riders can spend points on. Open one to stock it, change it or publish it."
+      title={t('rewards.rewards')}
+      intro={t('rewards.intro')}
       actions={
         <Command
           endpoint="createReward"
-          label="Add reward"
-          action="Save as hidden"
+          label={t('rewards.addReward')}
+          action={t('rewards.saveAsHidden')}
           defaults={{ type: type ?? 'merch' }}
           button={MAIN_BUTTON}
           asksToDiscard
-          done="Saved. Add stock, then publish it."
+          done={t('rewards.added')}
           onDone={setAdded}
         >
-          <ChoiceInput source="type" label="Type" choices={REWARD_TYPE_NAMES} />
+          <ChoiceInput source="type" label={t('common.type')} choices={REWARD_TYPE_NAMES} />
           <FormDataConsumer>
             {({ formData }) => <TermsInputs hasCodes={!isShipped(formData)} />}
           </FormDataConsumer>
@@ -65,18 +66,18 @@ export default function RewardsPage() {
       }
     >
       <Chips
-        label="Type"
-        all="All"
+        label={t('common.type')}
+        all={t('common.all')}
         choices={REWARD_TYPE_NAMES}
         value={type}
         onChange={(chosen) => setFilters({ type: chosen })}
       />
       <PagedTable
-        label="Rewards"
+        label={t('rewards.rewards')}
         endpoint="listAllRewards"
         input={{ type }}
         columns={columns}
-        empty="There are no rewards here yet. Choose Add reward."
+        empty={t('rewards.empty')}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/CardGiftcardOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'rewards',
-  label: 'Rewards',
+  label: t('rewards.rewards'),
   icon: Icon,
-  group: 'Points',
+  group: 'points',
   needs: 'listAllRewards',
   pages: {
     '': lazy(() => import('./RewardsPage.jsx')),

@@ -1,19 +1,27 @@
 import { TextInput } from 'react-admin';
-import { CoverInput, WholeNumberInput } from '../../kit/index.js';
+import { CoverInput, t, WholeNumberInput } from '../../kit/index.js';
 
-export const REWARD_TYPE_NAMES = { merch: 'Merchandise', voucher: 'Voucher', experience: 'Experience' };
+export const REWARD_TYPE_NAMES = {
+  merch: t('rewards.merchandise'),
+  voucher: t('rewards.voucher'),
+  experience: t('rewards.experience'),
+};
 
 export const TermsInputs = ({ hasCodes }) => (
   <>
-    <TextInput source="name" label="Name" autoFocus />
-    <WholeNumberInput source="costPoints" label="Cost, in points" helperText="A bus ride earns 10." />
-    <TextInput source="description" label="Description" multiline minRows={2} />
+    <TextInput source="name" label={t('common.name')} autoFocus />
+    <WholeNumberInput
+      source="costPoints"
+      label={t('rewards.costInPoints')}
+      helperText={t('rewards.costHelp')}
+    />
+    <TextInput source="description" label={t('common.description')} multiline minRows={2} />
     {hasCodes && (
       <TextInput
         source="instructions"
-        label="How to use the code"
+        label={t('rewards.instructions')}
         multiline
-        helperText="Shown beside the code, after redeeming."
+        helperText={t('rewards.instructionsHelp')}
       />
     )}
     <CoverInput stacked />

@@ -1,6 +1,6 @@
-import { say, TextLink } from '../../kit/index.js';
+import { t, TextLink } from '../../kit/index.js';
 
-export const riderName = (name) => name ?? say('Unnamed rider', 'Penumpang tanpa nama');
+export const riderName = (name) => name ?? t('riders.unnamedRider');
 
 export const RiderLink = ({ userId, name }) => (
   <TextLink to={`/riders/${userId}`}>{riderName(name)}</TextLink>

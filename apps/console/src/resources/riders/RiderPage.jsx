@@ -16,8 +16,8 @@ import {
   Page,
   Panel,
   Row,
-  say,
   SIDE_BUTTON,
+  t,
   useFilters,
 } from '../../kit/index.js';
 import { AdjustBalance, CashTopUp, ConcessionCommands, concessionNames } from './riderCommands.jsx';
@@ -26,39 +26,32 @@ import { riderTabs } from './riderTabs.jsx';
 import { AccountState, LiftSuspension, SuspendRider } from './suspension.jsx';
 
 function describeConcession(concession) {
-  if (!concession)
-    return say('No concession: pays the full fare.', 'Tanpa tarif khusus: membayar tarif umum.');
+  if (!concession) return t('riders.noConcession');
   const name = concessionNames()[concession.kind];
-  const lastDay = formatDate(Date.parse(concession.validUntil) - 1, WIB, language());
-  return say(`${name} concession through ${lastDay}.`, `Tarif ${name.toLowerCase()} sampai ${lastDay}.`);
+  const lastDay = formatDate(Date.parse(concession.validUntil) - 1, WIB, language);
+  return t('riders.concessionThrough', { name, lastDay });
 }
 
 function PassSummary({ rider }) {
   const { user, pass } = rider;
   return (
     <>
-      {pass.owedIdr > 0 && (
-        <Alert severity="warning">
-          {say(
-            `Owes ${idr(pass.owedIdr)} for riding offline. The next top-up pays it.`,
-            `Ongkos offline ${idr(pass.owedIdr)} belum lunas, dan dipotong dari isi saldo berikutnya.`,
-          )}
-        </Alert>
-      )}
+      {pass.owedIdr > 0 && <Alert severity="warning">{t('riders.owes', { owed: idr(pass.owedIdr) })}</Alert>}
       {pass.pendingPayments.length > 0 && (
         <Alert severity="info">
-          {say(
-            `${counted(pass.pendingPayments.length, 'payment')} waiting for the provider to confirm.`,
-            `${pass.pendingPayments.length} pembayaran masih menunggu konfirmasi.`,
-          )}
+          {t('riders.pendingPayments', { payments: counted(pass.pendingPayments.length, 'payment') })}
         </Alert>
       )}
       <Columns minWidth={136}>
-        <Figure gold label="Total" value={idr(pass.totalIdr)} />
+        <Figure gold label={t('common.total')} value={idr(pass.totalIdr)} />
         {Object.entries(NETWORK_NAMES).map(([code, name]) => (
           <Figure key={code} label={name} value={idr(balanceOn(pass.accounts, code))} />
         ))}
-        <Figure label={say('Points', 'Poin')} value={count(user.points)} note={`Level ${user.level}`} />
+        <Figure
+          label={t('common.points')}
+          value={count(user.points)}
+          note={t('riders.level', { level: user.level })}
+        />
       </Columns>
       <Panel sx={{ py: 1.5 }}>
         <Row sx={{ justifyContent: 'space-between' }}>
@@ -83,12 +76,7 @@ function History({ user }) {
         sx={{ borderBottom: 1, borderColor: 'divider' }}
       >
         {tabs.map((tab) => (
-          <Tab
-            key={tab.label}
-            value={tab.label}
-            label={say(tab.label, tab.staffLabel)}
-            sx={{ px: { xs: 1, sm: 2 } }}
-          />
+          <Tab key={tab.label} value={tab.label} label={tab.label} sx={{ px: { xs: 1, sm: 2 } }} />
         ))}
       </Tabs>
       <Stack role="tabpanel" aria-label={label} gap={2}>
@@ -99,8 +87,8 @@ function History({ user }) {
 }
 
 function titleOf(user) {
-  if (!user) return say('Rider', 'Penumpang');
-  return user.deletedAt ? say('Deleted account', 'Akun terhapus') : riderName(user.displayName);
+  if (!user) return t('common.rider');
+  return user.deletedAt ? t('common.deletedAccount') : riderName(user.displayName);
 }
 
 export default function RiderPage() {
@@ -112,14 +100,10 @@ export default function RiderPage() {
   return (
     <Page
       title={titleOf(user)}
-      back={{ to: '/riders', label: say('Find another rider', 'Cari penumpang lain') }}
+      back={{ to: '/riders', label: t('riders.findAnotherRider') }}
       intro={
         user &&
-        [
-          user.phone,
-          user.email,
-          `${say('Joined', 'Terdaftar')} ${formatDate(user.createdAt, WIB, language())}`,
-        ]
+        [user.phone, user.email, `${t('riders.joined')} ${formatDate(user.createdAt, WIB, language)}`]
           .filter(Boolean)
           .join(' · ')
       }

@@ -1,12 +1,12 @@
 import Icon from '@mui/icons-material/PersonSearchOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'riders',
-  label: 'Riders',
-  staffLabel: 'Penumpang',
+  label: t('riders.riders'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'findRider',
   pages: {
     '': lazy(() => import('./FindRiderPage.jsx')),

@@ -9,46 +9,40 @@ import {
   NetworkInput,
   ReasonInput,
   RupiahInput,
-  say,
   SIDE_BUTTON,
+  t,
 } from '../../kit/index.js';
 import { riderName } from './RiderLink.jsx';
 
 export const concessionNames = () => ({
-  student: say('Student', 'Pelajar'),
-  senior: say('Senior', 'Lansia'),
+  student: t('riders.student'),
+  senior: t('riders.senior'),
 });
 
 /** With no home network, staff must choose one: a visitor's cash must not land on the wrong island. */
 const homeNetwork = (user) => networkOfCity(user.city) ?? null;
 const balanceName = (user, networkCode) =>
-  `the ${NETWORK_NAMES[networkCode]} balance of ${riderName(user.displayName)}`;
+  t('riders.balanceOf', { network: NETWORK_NAMES[networkCode], name: riderName(user.displayName) });
 
 export function CashTopUp({ rider: { user, pass } }) {
   return (
     <Command
       endpoint="takeCashTopUp"
       input={{ userId: user.id }}
-      label={say('Cash top-up', 'Isi saldo tunai')}
-      action={say('Cash received', 'Uang diterima')}
+      label={t('riders.cashTopUp')}
+      action={t('riders.cashReceived')}
       defaults={{ networkCode: homeNetwork(user) }}
       button={MAIN_BUTTON}
       confirm={({ networkCode, amountIdr }) =>
-        say(
-          `Have you received ${idr(amountIdr)} in cash? It goes onto ${balanceName(user, networkCode)}, recorded under your name.`,
-          `Sudah terima uang tunai ${idr(amountIdr)}? Uangnya masuk ke saldo ${NETWORK_NAMES[networkCode]} milik ${riderName(user.displayName)}, dan dicatat atas nama Anda.`,
-        )
+        t('riders.cashConfirm', { amount: idr(amountIdr), balance: balanceName(user, networkCode) })
       }
-      done={say('Top-up recorded', 'Isi saldo tercatat')}
+      done={t('riders.topUpRecorded')}
     >
       <NetworkInput />
       <RupiahInput
         source="amountIdr"
-        label={say('Amount', 'Nominal')}
-        helperText={say(
-          `The pass has room for ${idr(pass.topUpRoomIdr)}.`,
-          `Masih bisa diisi ${idr(pass.topUpRoomIdr)}.`,
-        )}
+        label={t('riders.amount')}
+        helperText={t('riders.roomHelp', { topUpRoom: idr(pass.topUpRoomIdr) })}
         autoFocus
       />
     </Command>
@@ -60,18 +54,26 @@ export function AdjustBalance({ rider: { user } }) {
     <Command
       endpoint="adjustBalance"
       input={{ userId: user.id }}
-      label="Adjust balance"
+      label={t('riders.adjustBalance')}
       defaults={{ networkCode: homeNetwork(user), direction: 'credit' }}
       button={SIDE_BUTTON}
       confirm={({ networkCode, direction, amountIdr, reason }) =>
-        `${direction === 'credit' ? `Add ${idr(amountIdr)} to` : `Take ${idr(amountIdr)} off`} ${balanceName(user, networkCode)}? They will read: “${reason}”`
+        t(direction === 'credit' ? 'riders.creditConfirm' : 'riders.debitConfirm', {
+          amount: idr(amountIdr),
+          balance: balanceName(user, networkCode),
+          reason,
+        })
       }
-      done="Balance adjusted"
+      done={t('riders.balanceAdjusted')}
     >
       <NetworkInput />
-      <ChoiceInput source="direction" label="Direction" choices={{ credit: 'Add', debit: 'Take off' }} />
-      <RupiahInput source="amountIdr" label="Amount" />
-      <ReasonInput helperText="The rider sees this on their statement." />
+      <ChoiceInput
+        source="direction"
+        label={t('riders.direction')}
+        choices={{ credit: t('riders.add'), debit: t('riders.takeOff') }}
+      />
+      <RupiahInput source="amountIdr" label={t('common.amount')} />
+      <ReasonInput helperText={t('riders.adjustReasonHelp')} />
     </Command>
   );
 }
@@ -83,46 +85,31 @@ export function ConcessionCommands({ rider: { user, pass } }) {
         endpoint="grantConcession"
         input={{ userId: user.id }}
         basedOn={{ pass: { concession: pass.concession } }}
-        label={
-          pass.concession
-            ? say('Change concession', 'Ubah tarif khusus')
-            : say('Grant concession', 'Beri tarif khusus')
-        }
+        label={pass.concession ? t('riders.changeConcession') : t('riders.grantConcession')}
         defaults={{ kind: pass.concession?.kind ?? 'student' }}
-        done={say('Concession granted', 'Tarif khusus diberikan')}
+        done={t('riders.concessionGranted')}
       >
         <ChoiceInput
           source="kind"
-          label={say('Kind', 'Jenis')}
+          label={t('common.kind')}
           choices={concessionNames()}
-          helperText={say(
-            'See their student or identity card first.',
-            'Periksa dulu kartu pelajar atau KTP-nya.',
-          )}
+          helperText={t('riders.concessionHelp')}
         />
         <DateInput
           source="lastDate"
-          label={say('Last day', 'Berlaku sampai')}
-          helperText={say(
-            'It holds to the end of this day, WIB, on both networks.',
-            'Berlaku hingga akhir tanggal tersebut (WIB), di Bali dan Jogja.',
-          )}
+          label={t('riders.lastDay')}
+          helperText={t('riders.concessionUntilHelp')}
         />
       </Command>
       {pass.concession && (
         <Command
           endpoint="endConcession"
           input={{ userId: user.id }}
-          label={say('End concession', 'Akhiri tarif khusus')}
-          title={say('End this concession?', 'Akhiri tarif khusus ini?')}
+          label={t('riders.endConcession')}
+          title={t('riders.endThisConcession')}
           danger
-          confirm={() =>
-            say(
-              `${riderName(user.displayName)} pays the full fare from now on.`,
-              `Mulai sekarang ${riderName(user.displayName)} membayar tarif umum.`,
-            )
-          }
-          done={say('Concession ended', 'Tarif khusus diakhiri')}
+          confirm={() => t('riders.endConcessionConfirm', { name: riderName(user.displayName) })}
+          done={t('riders.concessionEnded')}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { localMonth, WIB } from '@bus-ticket-running/rules';
-import { formatMonth, messages } from '@bus-ticket-running/text';
+import { formatMonth } from '@bus-ticket-running/text';
 import { Box } from '@mui/material';
 import { mayCall } from '../../api/session.js';
 import {
@@ -15,58 +15,61 @@ import {
   Noted,
   PagedTable,
   ReasonInput,
-  say,
   SelectFilter,
   signedIdr,
   StatusPill,
+  t,
   useFilters,
   useToday,
+  wording,
   zoneOf,
 } from '../../kit/index.js';
 import { PaymentTable } from '../payments/PaymentTable.jsx';
 import { RefundTrip, tripColumns, TripStatus } from './trips.jsx';
 
 const ENTRY_NAMES = {
-  top_up: 'Top-up',
-  counter_top_up: 'Cash top-up',
-  top_up_refund: 'Top-up refunded',
-  move_in: 'Moved in',
-  move_out: 'Moved out',
-  fare: 'Fare',
-  fare_refund: 'Fare refunded',
-  ticket: 'Ticket',
-  ticket_refund: 'Ticket refunded',
-  adjustment: 'Adjustment',
-  claim: 'Moved to a refund claim',
-  part_fare: 'Kept for an owed ride',
+  top_up: t('common.topUp'),
+  counter_top_up: t('riders.cashTopUp'),
+  top_up_refund: t('riders.topUpRefunded'),
+  move_in: t('common.movedIn'),
+  move_out: t('common.movedOut'),
+  fare: t('common.fare'),
+  fare_refund: t('riders.fareRefunded'),
+  ticket: t('common.ticket'),
+  ticket_refund: t('riders.ticketRefunded'),
+  adjustment: t('riders.adjustment'),
+  claim: t('riders.movedToClaim'),
+  part_fare: t('riders.keptForOwedRide'),
 };
 
 const statementColumns = [
   {
-    label: 'Entry',
+    label: t('riders.entry'),
     render: (entry) => (
-      <Noted note={entry.kind.startsWith('fare') ? `Route ${entry.note}` : entry.note}>
+      <Noted
+        note={entry.kind.startsWith('fare') ? t('common.routeNamed', { routeCode: entry.note }) : entry.note}
+      >
         {ENTRY_NAMES[entry.kind]}
       </Noted>
     ),
   },
-  { label: 'When', render: (entry) => dateTime(entry.occurredAt, entry.networkCode) },
-  { label: 'Network', render: (entry) => NETWORK_NAMES[entry.networkCode] },
+  { label: t('common.when'), render: (entry) => dateTime(entry.occurredAt, entry.networkCode) },
+  { label: t('common.network'), render: (entry) => NETWORK_NAMES[entry.networkCode] },
   {
-    label: 'Amount',
+    label: t('common.amount'),
     numeric: true,
     render: ({ deltaIdr }) => (
       <Box sx={{ color: deltaIdr > 0 ? colors.good : null, fontWeight: 600 }}>{signedIdr(deltaIdr)}</Box>
     ),
   },
-  { label: 'Balance after', numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
+  { label: t('riders.balanceAfter'), numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
 ];
 
 function monthsSince(instant, today) {
   const first = localMonth(Date.parse(instant), WIB);
   const months = [];
   for (let month = today.slice(0, 7); month >= first; month = lastDateBefore(month).slice(0, 7)) {
-    months.push({ id: month, name: formatMonth(month, 'en') });
+    months.push({ id: month, name: formatMonth(month, language) });
   }
   return months;
 }
@@ -79,24 +82,24 @@ function Statement({ userId, joinedAt }) {
     <>
       <FilterBar>
         <NetworkChips
-          all="Both"
+          all={t('common.both')}
           value={filters.networkCode}
           onChange={(networkCode) => setFilters({ networkCode })}
         />
         <SelectFilter
-          label="Month"
-          all="All months"
+          label={t('riders.month')}
+          all={t('riders.allMonths')}
           choices={monthsSince(joinedAt, today)}
           value={filters.month}
           onChange={(month) => setFilters({ month })}
         />
       </FilterBar>
       <PagedTable
-        label="Statement"
+        label={t('riders.statement')}
         endpoint="listRiderStatement"
         input={{ userId, ...filters }}
         columns={statementColumns}
-        empty="No money has moved here."
+        empty={t('riders.noMoney')}
       />
     </>
   );
@@ -104,37 +107,37 @@ function Statement({ userId, joinedAt }) {
 
 const ticketColumns = () => [
   {
-    label: say('Ticket', 'Tiket'),
+    label: t('common.ticket'),
     render: (ticket) => <Noted note={NETWORK_NAMES[ticket.networkCode]}>{ticket.name}</Noted>,
   },
   {
-    label: say('Runs', 'Berlaku'),
+    label: t('riders.runs'),
     render: ({ validFrom, validUntil, networkCode }) => (
-      <Noted note={`${say('until', 'sampai')} ${dateTime(validUntil, networkCode)}`}>
+      <Noted note={`${t('riders.until')} ${dateTime(validUntil, networkCode)}`}>
         {dateTime(validFrom, networkCode)}
       </Noted>
     ),
   },
   {
-    label: say('Rides', 'Perjalanan'),
+    label: t('common.rides'),
     render: ({ ridesTaken, ridesLeft }) =>
       [
-        say(`${ridesTaken} taken`, `${ridesTaken} dipakai`),
-        ridesLeft !== null && say(`${ridesLeft} left`, `sisa ${ridesLeft}`),
+        t('riders.ridestakenTaken', { ridesTaken }),
+        ridesLeft !== null && t('riders.ridesleftLeft', { ridesLeft }),
       ]
         .filter(Boolean)
         .join(', '),
   },
   {
-    label: say('Price', 'Harga'),
+    label: t('common.price'),
     numeric: true,
-    render: (ticket) => (ticket.paidWith === 'grant' ? say('Free', 'Gratis') : idr(ticket.priceIdr)),
+    render: (ticket) => (ticket.paidWith === 'grant' ? t('common.free') : idr(ticket.priceIdr)),
   },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: (ticket) => {
       const state = ticket.phase === 'upcoming' ? 'upcoming' : ticket.status;
-      return <StatusPill status={state} label={messages[language()].pass.tickets.states[state]} />;
+      return <StatusPill status={state} label={wording.pass.tickets.states[state]} />;
     },
   },
 ];
@@ -145,12 +148,15 @@ const refundButton = (ticket) =>
     <Command
       endpoint="refundRiderTicket"
       input={{ id: ticket.id }}
-      label="Refund"
-      title={`Refund ${ticket.name}`}
+      label={t('common.refund')}
+      title={t('riders.refundName', { name: ticket.name })}
       confirm={() =>
-        `The ticket stops working, and ${idr(ticket.priceIdr)} goes back ${ticket.paidWith === 'balance' ? 'to the balance' : 'the way it was paid'}.`
+        t('riders.refundTicketConfirm', {
+          price: idr(ticket.priceIdr),
+          way: ticket.paidWith === 'balance' ? t('riders.toTheBalance') : t('riders.sameWayBack'),
+        })
       }
-      done="Ticket refunded"
+      done={t('riders.ticketRefunded')}
     >
       <ReasonInput autoFocus />
     </Command>
@@ -158,39 +164,37 @@ const refundButton = (ticket) =>
 
 const Tickets = ({ userId }) => (
   <PagedTable
-    label="Tickets"
+    label={t('common.tickets')}
     endpoint="listRiderTickets"
     input={{ userId }}
     columns={ticketColumns()}
     actions={mayCall('refundRiderTicket') && refundButton}
-    empty={say('This rider has bought no tickets.', 'Penumpang ini belum pernah membeli tiket.')}
+    empty={t('riders.noTickets')}
   />
 );
 
 const riderTripColumns = [
   ...tripColumns,
-  { label: 'Points', numeric: true, render: (trip) => trip.pointsEarned },
-  { label: 'Status', render: (trip) => <TripStatus trip={trip} /> },
+  { label: t('common.points'), numeric: true, render: (trip) => trip.pointsEarned },
+  { label: t('common.status'), render: (trip) => <TripStatus trip={trip} /> },
 ];
 
 const Trips = ({ userId }) => (
   <PagedTable
-    label="Trips"
+    label={t('riders.trips')}
     endpoint="listRiderTrips"
     input={{ userId }}
     columns={riderTripColumns}
     actions={(trip) => <RefundTrip trip={trip} />}
-    empty="This rider has not boarded yet."
+    empty={t('riders.noTrips')}
   />
 );
 
-const Payments = ({ userId }) => (
-  <PaymentTable filters={{ userId }} empty="This rider has made no payments." />
-);
+const Payments = ({ userId }) => <PaymentTable filters={{ userId }} empty={t('riders.noPayments')} />;
 
 export const riderTabs = [
-  { label: 'Statement', needs: 'listRiderStatement', Content: Statement },
-  { label: 'Tickets', staffLabel: 'Tiket', needs: 'listRiderTickets', Content: Tickets },
-  { label: 'Trips', needs: 'listRiderTrips', Content: Trips },
-  { label: 'Payments', needs: 'listAllPayments', Content: Payments },
+  { label: t('riders.statement'), needs: 'listRiderStatement', Content: Statement },
+  { label: t('common.tickets'), needs: 'listRiderTickets', Content: Tickets },
+  { label: t('riders.trips'), needs: 'listRiderTrips', Content: Trips },
+  { label: t('common.payments'), needs: 'listAllPayments', Content: Payments },
 ];

@@ -1,5 +1,5 @@
 import { Alert } from '@mui/material';
-import { Command, dateTime, ReasonInput, say } from '../../kit/index.js';
+import { Command, dateTime, ReasonInput, t } from '../../kit/index.js';
 import { riderName } from './RiderLink.jsx';
 
 /** @param user needs `id` and `displayName` */
@@ -8,16 +8,14 @@ export const SuspendRider = ({ user, button }) => (
     endpoint="suspendRider"
     input={{ userId: user.id }}
     basedOn={{ suspendedAt: null }}
-    label="Suspend"
-    title={`Suspend ${riderName(user.displayName)}?`}
+    label={t('common.suspend')}
+    title={t('riders.suspendName', { name: riderName(user.displayName) })}
     danger
     button={button}
-    confirm={({ reason }) =>
-      `They are signed out everywhere and their posts are hidden. Their money stays theirs. They will read: “${reason}”`
-    }
-    done="Rider suspended"
+    confirm={({ reason }) => t('riders.suspendConfirm', { reason })}
+    done={t('riders.riderSuspended')}
   >
-    <ReasonInput helperText="The rider reads this when they try to sign in." />
+    <ReasonInput helperText={t('riders.suspendReasonHelp')} />
   </Command>
 );
 
@@ -25,27 +23,22 @@ export const LiftSuspension = ({ user, button }) => (
   <Command
     endpoint="liftSuspension"
     input={{ userId: user.id }}
-    label="Lift suspension"
-    title="Lift this suspension?"
+    label={t('riders.liftSuspension')}
+    title={t('riders.liftThisSuspension')}
     button={button}
-    confirm={() => `${riderName(user.displayName)} can sign in again, and their posts come back.`}
-    done="Suspension lifted"
+    confirm={() => t('riders.liftConfirm', { name: riderName(user.displayName) })}
+    done={t('riders.suspensionLifted')}
   />
 );
 
 export function AccountState({ user: { deletedAt, suspendedAt, suspensionReason } }) {
   if (deletedAt) {
-    return (
-      <Alert severity="info">
-        Deleted by its owner on {dateTime(deletedAt)}. These records stay for the accounts, and no money can
-        be added.
-      </Alert>
-    );
+    return <Alert severity="info">{t('riders.deletedNotice', { deletedAt: dateTime(deletedAt) })}</Alert>;
   }
   if (!suspendedAt) return null;
   return (
     <Alert severity="error" sx={{ overflowWrap: 'anywhere' }}>
-      {say('Suspended since', 'Ditangguhkan sejak')} {dateTime(suspendedAt)}: {suspensionReason}
+      {t('riders.suspendedSince')} {dateTime(suspendedAt)}: {suspensionReason}
     </Alert>
   );
 }

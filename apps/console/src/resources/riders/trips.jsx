@@ -8,17 +8,18 @@ import {
   Noted,
   ReasonInput,
   StatusPill,
+  t,
 } from '../../kit/index.js';
 
 // How a trip reads wherever the console lists one.
 
 const BASIS_NAMES = {
-  day_ticket: 'Unlimited ticket',
-  transfer: 'Free transfer',
-  ticket: 'Ticket',
-  fare: 'Full fare',
-  concession: 'Concession',
-  cap: 'Daily cap',
+  day_ticket: t('riders.unlimitedTicket'),
+  transfer: t('riders.freeTransfer'),
+  ticket: t('common.ticket'),
+  fare: t('riders.fullFare'),
+  concession: t('riders.concession'),
+  cap: t('common.dailyCap'),
 };
 
 export const describeRoute = (trip) => `${NETWORK_NAMES[trip.networkCode]} ${trip.routeCode}`;
@@ -28,47 +29,55 @@ export const describeBasis = (trip) =>
     .filter(Boolean)
     .join(' + ');
 
-const OUTCOME_NAMES = { written_off: 'Written off', returned: 'Back on ticket', cancelled: 'Cancelled' };
+const OUTCOME_NAMES = {
+  written_off: t('riders.writtenOff'),
+  returned: t('riders.backOnTicket'),
+  cancelled: t('common.cancelled'),
+};
 
 export const TripStatus = ({ trip }) => (
   <StatusPill status={trip.status} label={OUTCOME_NAMES[tripOutcome(trip)]} />
 );
 
 export const tripColumns = [
-  { label: 'Route', render: (trip) => <Noted note={trip.validatorLabel}>{describeRoute(trip)}</Noted> },
-  { label: 'Boarded', render: (trip) => dateTime(trip.boardedAt, trip.networkCode) },
   {
-    label: 'Fare',
+    label: t('common.route'),
+    render: (trip) => <Noted note={trip.validatorLabel}>{describeRoute(trip)}</Noted>,
+  },
+  { label: t('common.boarded'), render: (trip) => dateTime(trip.boardedAt, trip.networkCode) },
+  {
+    label: t('common.fare'),
     numeric: true,
     render: (trip) => <Noted note={describeBasis(trip)}>{idr(trip.fareIdr)}</Noted>,
   },
 ];
 
 export function describeRefund(trip) {
-  if (trip.status === 'owed') return `The ${idr(trip.fareIdr)} owed is written off.`;
+  if (trip.status === 'owed') return t('riders.writeOffConfirm', { fare: idr(trip.fareIdr) });
   return (
     [
-      trip.fareIdr > 0 && `${idr(trip.fareIdr)} goes back to the ${NETWORK_NAMES[trip.networkCode]} balance.`,
-      trip.basis === 'ticket' && 'The ride goes back onto its ticket.',
-      trip.pointsEarned > 0 && `Its ${trip.pointsEarned} points are taken back.`,
+      trip.fareIdr > 0 &&
+        t('riders.refundFareConfirm', { fare: idr(trip.fareIdr), network: NETWORK_NAMES[trip.networkCode] }),
+      trip.basis === 'ticket' && t('riders.refundRideConfirm'),
+      trip.pointsEarned > 0 && t('riders.pointsTakenBack', { pointsEarned: trip.pointsEarned }),
     ]
       .filter(Boolean)
-      .join(' ') || 'The ride cost and earned nothing, so it is only marked as cancelled.'
+      .join(' ') || t('riders.freeRideConfirm')
   );
 }
 
 export function RefundTrip({ trip }) {
   const isOwed = trip.status === 'owed';
-  const label = isOwed ? 'Write off' : 'Refund';
+  const label = isOwed ? t('riders.writeOff') : t('common.refund');
   return (
     trip.status !== 'refunded' && (
       <Command
         endpoint="refundTrip"
         input={{ id: trip.id }}
         label={label}
-        title={`${label} the ride on ${describeRoute(trip)}`}
+        title={t('riders.undoRideTitle', { action: label, route: describeRoute(trip) })}
         confirm={() => describeRefund(trip)}
-        done={isOwed ? 'Ride written off' : 'Ride refunded'}
+        done={isOwed ? t('riders.rideWrittenOff') : t('riders.rideRefunded')}
       >
         <ReasonInput autoFocus />
       </Command>

@@ -16,11 +16,12 @@ import {
   Page,
   PeriodFilter,
   Section,
+  t,
   useReportFilters,
 } from '../../kit/index.js';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const SERIES = [{ key: 'riders', name: 'People boarding', color: colors.accentBright }];
+const SERIES = [{ key: 'riders', name: t('ridership.peopleBoarding'), color: colors.accentBright }];
 // Light text keeps its contrast on gold up to this strength.
 const STRONGEST_TINT = 0.5;
 
@@ -54,33 +55,34 @@ function Ridership({ cells, zoneName }) {
       <Columns minWidth={190}>
         <Figure
           gold
-          label="People boarding"
+          label={t('ridership.peopleBoarding')}
           value={count(ridersIn(cells))}
-          note={`From ${counted(
-            sumOf(cells, (cell) => cell.rides),
-            'scan',
-          )}, with companions`}
+          note={t('ridership.fromScansWithCompanions', {
+            scans: counted(
+              sumOf(cells, (cell) => cell.rides),
+              'scan',
+            ),
+          })}
         />
-        <Figure label="Busiest route" value={routes[0].code} note={counted(routes[0].riders, 'boarding')} />
         <Figure
-          label="Busiest hour"
+          label={t('ridership.busiestRoute')}
+          value={routes[0].code}
+          note={counted(routes[0].riders, 'boarding')}
+        />
+        <Figure
+          label={t('ridership.busiestHour')}
           value={`${peak.name} ${zoneName}`}
           note={counted(peak.riders, 'boarding')}
         />
       </Columns>
-      <Section title="By hour">
-        <Chart
-          label="People boarding by hour, as in the table below"
-          rows={hours}
-          series={SERIES}
-          format={count}
-        />
+      <Section title={t('ridership.byHour')}>
+        <Chart label={t('ridership.hourChart')} rows={hours} series={SERIES} format={count} />
       </Section>
-      <Section title="By route and hour">
+      <Section title={t('ridership.byRouteAndHour')}>
         <Grid
-          label="People boarding by route and hour"
-          corner="Route"
-          headings={['All', ...HOURS.map(twoDigits)]}
+          label={t('ridership.grid')}
+          corner={t('common.route')}
+          headings={[t('common.all'), ...HOURS.map(twoDigits)]}
           cellSx={{ px: 1, minWidth: 36, textAlign: 'center' }}
           rows={routes.map(({ code, riders, byHour }) => ({
             id: code,
@@ -98,10 +100,7 @@ export default function RidershipPage() {
   const query = useRead('getRidership', filters);
   const zoneName = zoneOfNetwork(filters.networkCode).name;
   return (
-    <Page
-      title="Ridership"
-      intro={`People boarding by route and hour (${zoneName}). It holds no identities.`}
-    >
+    <Page title={t('ridership.ridership')} intro={t('ridership.intro', { zoneName })}>
       <FilterBar>
         <NetworkChips value={filters.networkCode} onChange={(networkCode) => setFilters({ networkCode })} />
         <PeriodFilter {...period} />
@@ -109,7 +108,7 @@ export default function RidershipPage() {
       <Loaded query={query}>
         {({ cells }) =>
           cells.length === 0 ? (
-            <Empty>Nobody boarded in this period. Try a longer one.</Empty>
+            <Empty>{t('ridership.empty')}</Empty>
           ) : (
             <Ridership cells={cells} zoneName={zoneName} />
           )

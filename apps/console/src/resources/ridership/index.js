@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/GroupsOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'ridership',
-  label: 'Ridership',
+  label: t('ridership.ridership'),
   icon: Icon,
-  group: 'Finance',
+  group: 'finance',
   needs: 'getRidership',
   pages: {
     '': lazy(() => import('./RidershipPage.jsx')),

@@ -11,6 +11,7 @@ import {
   PagedTable,
   Pill,
   SIDE_BUTTON,
+  t,
   TextLink,
   useNetworkFilters,
 } from '../../kit/index.js';
@@ -19,28 +20,33 @@ import { UndoImport } from '../networks/UndoImport.jsx';
 
 const columns = [
   {
-    label: 'Route',
+    label: t('common.route'),
     render: (route) => (
       <Box sx={{ borderLeft: 4, borderColor: route.color ?? colors.fieldEdge, pl: 1.25, fontWeight: 700 }}>
         {route.code}
       </Box>
     ),
   },
-  { label: 'Name', render: (route) => route.name },
+  { label: t('common.name'), render: (route) => route.name },
   {
-    label: 'Fare now',
+    label: t('common.fareNow'),
     numeric: true,
-    render: (route) => (route.fareIdr === null ? 'Not set' : idr(route.fareIdr)),
+    render: (route) => (route.fareIdr === null ? t('common.notSet') : idr(route.fareIdr)),
   },
   {
-    label: 'Status',
-    render: (route) => (route.inService ? <Pill tone="good">In service</Pill> : <Pill>Suspended</Pill>),
+    label: t('common.status'),
+    render: (route) =>
+      route.inService ? (
+        <Pill tone="good">{t('routes.inService')}</Pill>
+      ) : (
+        <Pill>{t('common.suspended')}</Pill>
+      ),
   },
   {
-    label: 'Codes',
+    label: t('common.codes'),
     render: ({ networkCode, code }) => (
       <TextLink to={`/validators?${new URLSearchParams({ networkCode, routeCode: code })}`}>
-        Validators
+        {t('common.validators')}
       </TextLink>
     ),
   },
@@ -48,12 +54,12 @@ const columns = [
 
 const RouteInputs = () => (
   <>
-    <TextInput source="name" label="Name" />
+    <TextInput source="name" label={t('common.name')} />
     <TextInput
       source="color"
-      label="Colour"
+      label={t('routes.colour')}
       placeholder="#0072B2"
-      helperText="Optional. Riders see it on the route map."
+      helperText={t('routes.colourHelp')}
     />
   </>
 );
@@ -64,26 +70,22 @@ function RouteActions({ route: { id, code, name, color, inService } }) {
       <Command
         endpoint="updateRoute"
         input={{ id }}
-        label="Edit"
-        title={`Edit route ${code}`}
-        action="Save"
+        label={t('common.edit')}
+        title={t('routes.editRouteCode', { code })}
+        action={t('common.save')}
         defaults={{ name, color }}
-        done="Route saved"
+        done={t('routes.routeSaved')}
       >
         <RouteInputs />
       </Command>
       <Command
         endpoint="updateRoute"
         input={{ id, inService: !inService }}
-        label={inService ? 'Suspend' : 'Resume'}
-        title={`${inService ? 'Suspend' : 'Resume'} route ${code}?`}
+        label={inService ? t('common.suspend') : t('routes.resume')}
+        title={inService ? t('routes.suspendTitle', { code }) : t('routes.resumeTitle', { code })}
         danger={inService}
-        confirm={() =>
-          inService
-            ? 'It leaves the app, and its validators board nobody until you resume it.'
-            : 'It returns to the app, and its validators work again.'
-        }
-        done={inService ? 'Route suspended' : 'Route resumed'}
+        confirm={() => (inService ? t('routes.suspendConfirm') : t('routes.resumeConfirm'))}
+        done={inService ? t('routes.routeSuspended') : t('routes.routeResumed')}
       />
     </>
   );
@@ -94,8 +96,8 @@ export default function RoutesPage() {
 
   return (
     <Page
-      title="Routes"
-      intro="Stops and maps come from a GTFS feed. A route added by hand can be boarded, but lists no stops."
+      title={t('common.routes')}
+      intro={t('routes.intro')}
       actions={
         <>
           <UndoImport networkCode={networkCode} button={SIDE_BUTTON} />
@@ -103,17 +105,12 @@ export default function RoutesPage() {
           <Command
             endpoint="createRoute"
             input={{ networkCode }}
-            label="Add route"
-            title={`Add a route to ${NETWORK_NAMES[networkCode]}`}
+            label={t('routes.addRoute')}
+            title={t('routes.addTitle', { network: NETWORK_NAMES[networkCode] })}
             button={MAIN_BUTTON}
-            done="Route added, with its first validator"
+            done={t('routes.added')}
           >
-            <TextInput
-              source="code"
-              label="Code"
-              helperText="As shown on the bus, such as 1A. It cannot be changed."
-              autoFocus
-            />
+            <TextInput source="code" label={t('common.code')} helperText={t('routes.codeHelp')} autoFocus />
             <RouteInputs />
           </Command>
         </>
@@ -121,12 +118,12 @@ export default function RoutesPage() {
     >
       <NetworkChips value={networkCode} onChange={(code) => setFilters({ networkCode: code })} />
       <PagedTable
-        label="Routes"
+        label={t('common.routes')}
         endpoint="listRoutes"
         input={{ networkCode }}
         columns={columns}
         actions={(route) => <RouteActions route={route} />}
-        empty="No routes yet. Import a GTFS feed, or add a route by hand."
+        empty={t('routes.empty')}
       />
     </Page>
   );

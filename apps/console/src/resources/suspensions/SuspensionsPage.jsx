@@ -1,25 +1,22 @@
-import { dateTime, Page, PagedTable } from '../../kit/index.js';
+import { dateTime, Page, PagedTable, t } from '../../kit/index.js';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { LiftSuspension } from '../riders/suspension.jsx';
 
 const columns = [
-  { label: 'Rider', render: (user) => <RiderLink userId={user.id} name={user.displayName} /> },
-  { label: 'Since', render: (user) => dateTime(user.suspendedAt) },
-  { label: 'Reason', render: (user) => user.suspensionReason },
+  { label: t('common.rider'), render: (user) => <RiderLink userId={user.id} name={user.displayName} /> },
+  { label: t('common.since'), render: (user) => dateTime(user.suspendedAt) },
+  { label: t('common.reason'), render: (user) => user.suspensionReason },
 ];
 
 export default function SuspensionsPage() {
   return (
-    <Page
-      title="Suspensions"
-      intro="These riders cannot sign in. When they try, they read the reason and get a claim code for their balance."
-    >
+    <Page title={t('suspensions.suspensions')} intro={t('suspensions.intro')}>
       <PagedTable
-        label="Suspended riders"
+        label={t('suspensions.suspendedRiders')}
         endpoint="listSuspended"
         columns={columns}
         actions={(user) => <LiftSuspension user={user} />}
-        empty="Nobody is suspended. To suspend a rider, open their page under Riders."
+        empty={t('suspensions.empty')}
       />
     </Page>
   );

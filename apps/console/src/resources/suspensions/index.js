@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/PersonOffOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'suspensions',
-  label: 'Suspensions',
+  label: t('suspensions.suspensions'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'listSuspended',
   pages: { '': lazy(() => import('./SuspensionsPage.jsx')) },
 };

@@ -15,30 +15,31 @@ import {
   Page,
   PeriodFilter,
   Section,
+  t,
   useReportFilters,
 } from '../../kit/index.js';
 
-const ZONE_NAMES = { WIB: 'Jogja time', WITA: 'Bali time' };
+const ZONE_NAMES = { WIB: t('takings.jogjaTime'), WITA: t('takings.baliTime') };
 const PURPOSE_NAMES = {
-  topup: 'Top-ups',
-  ticket: 'Tickets',
-  event: 'Event fees',
-  attraction: 'Attractions',
-  late: 'Paid too late',
+  topup: t('common.topUps'),
+  ticket: t('common.tickets'),
+  event: t('takings.eventFees'),
+  attraction: t('common.attractions'),
+  late: t('takings.paidTooLate'),
 };
 
 const checkoutLines = (row) => ({
-  Payments: count(row.payments),
-  Received: idr(row.receivedIdr),
-  Refunded: idr(row.refundedIdr),
-  Net: idr(row.netIdr),
+  [t('common.payments')]: count(row.payments),
+  [t('takings.received')]: idr(row.receivedIdr),
+  [t('common.refunded')]: idr(row.refundedIdr),
+  [t('common.net')]: idr(row.netIdr),
 });
 const cashLines = (row) => ({
-  'Top-ups': count(row.payments),
-  Taken: idr(row.receivedIdr),
-  Refunded: idr(row.refundedIdr),
-  'Claims paid': idr(row.claimsPaidIdr),
-  Net: idr(row.netIdr),
+  [t('common.topUps')]: count(row.payments),
+  [t('takings.taken')]: idr(row.receivedIdr),
+  [t('common.refunded')]: idr(row.refundedIdr),
+  [t('takings.claimsPaid')]: idr(row.claimsPaidIdr),
+  [t('common.net')]: idr(row.netIdr),
 });
 
 function Part({ title, hint, corner, part: { rows, total }, linesOf, namesOf }) {
@@ -50,7 +51,7 @@ function Part({ title, hint, corner, part: { rows, total }, linesOf, namesOf }) 
         {hint}
       </Typography>
       <Grid
-        label={`${title}, in figures`}
+        label={t('takings.titleInFigures', { title })}
         corner={corner}
         headings={Object.keys(linesOf(total))}
         rows={[
@@ -59,7 +60,7 @@ function Part({ title, hint, corner, part: { rows, total }, linesOf, namesOf }) 
             heading: namesOf(row).filter(Boolean).join(', '),
             cells: cellsOf(row),
           })),
-          { id: 'total', heading: 'Total', cells: cellsOf(total), strong: true },
+          { id: 'total', heading: t('common.total'), cells: cellsOf(total), strong: true },
         ]}
       />
     </Section>
@@ -70,45 +71,48 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
   return (
     <>
       {unsentRefundsIdr > 0 && (
-        <Alert severity="warning">
-          The payment provider has not yet accepted {idr(unsentRefundsIdr)} of refunds, so its statement will
-          not show them.
-        </Alert>
+        <Alert severity="warning">{t('takings.unsentRefunds', { amount: idr(unsentRefundsIdr) })}</Alert>
       )}
       <Columns minWidth={190}>
         <Figure
           gold
-          label="Net takings"
+          label={t('takings.netTakings')}
           value={idr(checkout.total.netIdr + cash.total.netIdr)}
-          note="All money in, less all money out"
+          note={t('takings.netNote')}
         />
-        <Figure label="By checkout" value={idr(checkout.total.netIdr)} note="Before the provider's fees" />
-        <Figure label="In cash" value={idr(cash.total.netIdr)} note="After refunds and claims" />
-        <Figure label="Claims to pay" value={idr(openClaimsIdr)} note="To deleted accounts, as of now" />
+        <Figure
+          label={t('takings.byCheckout')}
+          value={idr(checkout.total.netIdr)}
+          note={t('takings.beforeTheProvidersFees')}
+        />
+        <Figure
+          label={t('takings.inCash')}
+          value={idr(cash.total.netIdr)}
+          note={t('takings.afterRefundsAndClaims')}
+        />
+        <Figure label={t('takings.claimsToPay')} value={idr(openClaimsIdr)} note={t('takings.claimsNote')} />
       </Columns>
-      {checkout.rows.length + cash.rows.length === 0 && (
-        <Empty>No money came in or went out in this period.</Empty>
-      )}
+      {checkout.rows.length + cash.rows.length === 0 && <Empty>{t('takings.empty')}</Empty>}
       <Part
-        title="Checkout"
-        hint="Compare the total with the payment provider's statement."
-        corner="For"
+        title={t('common.checkout')}
+        hint={t('takings.checkoutHint')}
+        corner={t('common.for')}
         part={checkout}
         linesOf={checkoutLines}
         namesOf={(row) => [PURPOSE_NAMES[row.purpose], NETWORK_NAMES[row.networkCode]]}
       />
       <Part
-        title="Cash"
-        hint="Each person's net is what their drawer should have gained."
-        corner="Handled by"
+        title={t('takings.cash')}
+        hint={t('takings.cashHint')}
+        corner={t('takings.handledBy')}
         part={cash}
         linesOf={cashLines}
-        namesOf={(row) => [row.operatorName ?? 'Not recorded']}
+        namesOf={(row) => [row.operatorName ?? t('takings.notRecorded')]}
       />
       <Part
-        title="Event fees"
-        hint="The checkout's event fees, by event and organiser."
-        corner="Event"
+        title={t('takings.eventFees')}
+        hint={t('takings.feesHint')}
+        corner={t('common.event')}
         part={events}
         linesOf={checkoutLines}
         namesOf={(row) => [row.eventName, row.organiserName]}
@@ -123,8 +127,8 @@ export default function TakingsPage() {
   const query = useRead('getTakings', input);
   return (
     <Page
-      title="Takings"
-      intro={`All money that came in or went out, on the day that it did. Days end at midnight ${zone}. The CSV lists each payment, refund and claim.`}
+      title={t('takings.takings')}
+      intro={t('takings.intro', { zone })}
       actions={
         <DownloadCsv
           endpoint="exportTakings"
@@ -136,7 +140,7 @@ export default function TakingsPage() {
     >
       <FilterBar>
         <Chips
-          label="Clock"
+          label={t('takings.clock')}
           choices={ZONE_NAMES}
           value={zone}
           onChange={(name) => setFilters({ zone: name })}

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/PointOfSaleOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'takings',
-  label: 'Takings',
+  label: t('takings.takings'),
   icon: Icon,
-  group: 'Finance',
+  group: 'finance',
   needs: 'getTakings',
   pages: {
     '': lazy(() => import('./TakingsPage.jsx')),

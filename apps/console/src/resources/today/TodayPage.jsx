@@ -10,12 +10,14 @@ import {
   count,
   Figure,
   idr,
+  language,
   Loaded,
   NETWORK_NAMES,
   Page,
   Panel,
   Row,
   Section,
+  t,
   useToday,
 } from '../../kit/index.js';
 import { toppedUpIdr } from '../finance/figures.js';
@@ -32,20 +34,20 @@ function NetworkToday({ networkCode }) {
       title={NETWORK_NAMES[networkCode]}
       actions={
         <Button size="small" component={Link} to={`/finance?${new URLSearchParams(period)}`}>
-          Report for {formatDate(serverNow(), zoneOfNetwork(networkCode), 'en')}
+          {t('today.reportFor', { date: formatDate(serverNow(), zoneOfNetwork(networkCode), language) })}
         </Button>
       }
     >
       <Loaded query={finance}>
         {({ total }) => (
           <Columns minWidth={136}>
-            <Figure gold label="Sales" value={idr(total.salesIdr)} />
+            <Figure gold label={t('common.sales')} value={idr(total.salesIdr)} />
             <Figure
-              label="Boardings"
+              label={t('today.boardings')}
               value={ridership.data ? count(sumOf(ridership.data.cells, (cell) => cell.riders)) : '–'}
             />
-            <Figure label="Topped up" value={idr(toppedUpIdr(total))} />
-            <Figure label="Held for riders" value={idr(total.closingIdr)} />
+            <Figure label={t('common.toppedUp')} value={idr(toppedUpIdr(total))} />
+            <Figure label={t('common.heldForRiders')} value={idr(total.closingIdr)} />
           </Columns>
         )}
       </Loaded>
@@ -66,8 +68,13 @@ function Waiting({ label, endpoint, input, to }) {
               {nextCursor && '+'}
             </Typography>
 
-            <Button size="small" component={Link} to={to} aria-label={`See ${label.toLowerCase()}`}>
-              See
+            <Button
+              size="small"
+              component={Link}
+              to={to}
+              aria-label={t('today.seeLabel', { label: label.toLowerCase() })}
+            >
+              {t('today.see')}
             </Button>
           </Row>
         </Panel>
@@ -78,19 +85,19 @@ function Waiting({ label, endpoint, input, to }) {
 
 export default function TodayPage() {
   return (
-    <Page title="Today" intro="Each network's day so far, on its own clock.">
+    <Page title={t('common.today')} intro={t('today.intro')}>
       {Object.keys(NETWORK_NAMES).map((networkCode) => (
         <NetworkToday key={networkCode} networkCode={networkCode} />
       ))}
-      <Section title="Waiting">
+      <Section title={t('common.waiting')}>
         <Columns>
           <Waiting
-            label="Problems to answer"
+            label={t('today.problemsToAnswer')}
             endpoint="listProblems"
             input={{ status: 'open' }}
             to="/problems"
           />
-          <Waiting label="Rides still owed" endpoint="listOwedRides" to="/owed-rides" />
+          <Waiting label={t('today.ridesStillOwed')} endpoint="listOwedRides" to="/owed-rides" />
         </Columns>
       </Section>
     </Page>

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/TodayOutlined';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'today',
-  label: 'Today',
+  label: t('common.today'),
   icon: Icon,
-  group: 'Service',
+  group: 'service',
   needs: 'getFinanceReport',
   homeOf: 'admin',
   pages: {

@@ -2,7 +2,9 @@ import PrintIcon from '@mui/icons-material/PrintOutlined';
 import { Box, Button, GlobalStyles } from '@mui/material';
 import { QRCode } from 'react-qr-code';
 import { useWholeList } from '../../api/reads.js';
-import { counted, Empty, Loaded, Page, useNetworkFilters } from '../../kit/index.js';
+import { counted, Empty, inBoth, Loaded, Page, t, useNetworkFilters } from '../../kit/index.js';
+
+const SCAN_TO_BOARD = inBoth('validators.scanToBoard');
 
 const printStyles = (
   <GlobalStyles
@@ -39,7 +41,11 @@ const signStyle = {
 /** The fare is left off, so that a fare change needs no reprint. */
 function Sign({ validator, networkName }) {
   return (
-    <Box component="article" aria-label={`Validator ${validator.shortCode}`} sx={signStyle}>
+    <Box
+      component="article"
+      aria-label={t('validators.validatorShortcode', { shortCode: validator.shortCode })}
+      sx={signStyle}
+    >
       <Box sx={{ maxWidth: '100%' }}>
         <Box sx={{ fontSize: 12, fontWeight: 700, letterSpacing: 1.5, textTransform: 'uppercase' }}>
           {networkName}
@@ -55,7 +61,7 @@ function Sign({ validator, networkName }) {
         <QRCode
           value={validator.qr}
           level="M"
-          title="QR code"
+          title={t('validators.qrCode')}
           style={{ display: 'block', width: '100%', height: 'auto' }}
         />
       </Box>
@@ -66,7 +72,7 @@ function Sign({ validator, networkName }) {
           {validator.shortCode}
         </Box>
         <Box sx={{ fontSize: 14, fontWeight: 700 }}>
-          <span lang="id">Pindai untuk naik</span> · Scan to board
+          <span lang="id">{SCAN_TO_BOARD.id}</span> · {SCAN_TO_BOARD.en}
         </Box>
         <Box sx={{ fontSize: 12 }}>{validator.label}</Box>
       </div>
@@ -85,9 +91,13 @@ export default function SheetPage() {
   const validators = query.data?.filter((validator) => !shortCode || validator.shortCode === shortCode) ?? [];
   return (
     <Page
-      title="Validator sheets"
-      intro={`${query.data ? `${counted(validators.length, 'sign')}, four` : 'Four signs'} to an A4 page. Cut along the dashes.`}
-      back={{ to: `/validators?networkCode=${networkCode}`, label: 'Validators' }}
+      title={t('validators.validatorSheets')}
+      intro={
+        query.data
+          ? t('validators.countedSheetIntro', { signs: counted(validators.length, 'sign') })
+          : t('validators.sheetIntro')
+      }
+      back={{ to: `/validators?networkCode=${networkCode}`, label: t('common.validators') }}
       actions={
         <Button
           variant="contained"
@@ -95,7 +105,7 @@ export default function SheetPage() {
           disabled={validators.length === 0}
           onClick={() => window.print()}
         >
-          Print
+          {t('validators.print')}
         </Button>
       }
     >
@@ -103,7 +113,7 @@ export default function SheetPage() {
       <Loaded query={query}>
         {() =>
           validators.length === 0 ? (
-            <Empty>No validator is in use here, so there is nothing to print.</Empty>
+            <Empty>{t('validators.nothingToPrint')}</Empty>
           ) : (
             <Box sx={sheetStyle}>
               {validators.map((validator) => (

@@ -15,22 +15,23 @@ import {
   Page,
   PagedTable,
   SelectFilter,
+  t,
   useNetworkFilters,
 } from '../../kit/index.js';
 import { useRouteChoices } from '../routes/routeChoices.js';
 
 const sharedColumns = [
   {
-    label: 'Route',
+    label: t('common.route'),
     render: (validator) => (
       <Noted note={validator.routeName}>
         <b>{validator.routeCode}</b>
       </Noted>
     ),
   },
-  { label: 'Vehicle or stop', render: (validator) => validator.label },
+  { label: t('validators.vehicleOrStop'), render: (validator) => validator.label },
   {
-    label: 'Short code',
+    label: t('validators.shortCode'),
     render: (validator) => (
       <Box component="code" sx={{ whiteSpace: 'nowrap' }}>
         {validator.shortCode}
@@ -39,12 +40,12 @@ const sharedColumns = [
   },
 ];
 const fareColumn = {
-  label: 'Fare now',
+  label: t('common.fareNow'),
   numeric: true,
-  render: ({ fareIdr }) => (fareIdr === null ? 'Not set' : idr(fareIdr)),
+  render: ({ fareIdr }) => (fareIdr === null ? t('common.notSet') : idr(fareIdr)),
 };
 const revokedColumn = {
-  label: 'Revoked',
+  label: t('validators.revoked'),
   render: (validator) => dateTime(validator.revokedAt, validator.networkCode),
 };
 
@@ -55,18 +56,16 @@ function sheetAddress(filters) {
 const validatorActions = ({ id, networkCode, routeCode, label, shortCode }) => (
   <>
     <Button size="small" component={Link} to={sheetAddress({ networkCode, routeCode, shortCode })}>
-      Print
+      {t('validators.print')}
     </Button>
     <Command
       endpoint="revokeValidator"
       input={{ id }}
-      label="Revoke"
-      title={`Revoke ${shortCode}?`}
+      label={t('validators.revoke')}
+      title={t('validators.revokeShortcode', { shortCode })}
       danger
-      confirm={() =>
-        `The code of ${label} on route ${routeCode} stops boarding anyone, for good. Put up a new one first.`
-      }
-      done="Validator revoked"
+      confirm={() => t('validators.revokeConfirm', { label, routeCode })}
+      done={t('validators.validatorRevoked')}
     />
   </>
 );
@@ -80,34 +79,34 @@ export default function ValidatorsPage() {
   const showsRevoked = revoked === 'true';
   return (
     <Page
-      title="Validators"
-      intro="The printed codes that riders scan. Give each vehicle or stop its own, so that one can be revoked alone."
+      title={t('common.validators')}
+      intro={t('validators.intro')}
       actions={
         <>
           <Button component={Link} to={sheetAddress({ networkCode, routeCode })} startIcon={<PrintIcon />}>
-            Print sheets
+            {t('validators.printSheets')}
           </Button>
           <Command
             endpoint="createValidator"
             input={{ networkCode }}
-            label="Add validator"
-            title={`Add a ${NETWORK_NAMES[networkCode]} validator`}
+            label={t('validators.addValidator')}
+            title={t('validators.addANetworkValidator', { network: NETWORK_NAMES[networkCode] })}
             defaults={{ routeCode }}
             button={MAIN_BUTTON}
-            done="Validator added"
+            done={t('validators.validatorAdded')}
             onDone={(validator) => setFilters({ routeCode: validator.routeCode, revoked: undefined })}
           >
             <SelectInput
               source="routeCode"
-              label="Route"
+              label={t('common.route')}
               choices={routes}
               translateChoice={false}
               isRequired
             />
             <TextInput
               source="label"
-              label="Vehicle or stop"
-              helperText="Such as a number plate. It shows on the rider's proof."
+              label={t('validators.vehicleOrStop')}
+              helperText={t('validators.labelHelp')}
             />
           </Command>
         </>
@@ -119,26 +118,26 @@ export default function ValidatorsPage() {
           onChange={(code) => setFilters({ networkCode: code, routeCode: undefined })}
         />
         <Chips
-          label="Status"
-          choices={{ false: 'In use', true: 'Revoked' }}
+          label={t('common.status')}
+          choices={{ false: t('validators.inUse'), true: t('validators.revoked') }}
           value={revoked}
           onChange={(value) => setFilters({ revoked: value })}
         />
         <SelectFilter
-          label="Route"
-          all="All routes"
+          label={t('common.route')}
+          all={t('validators.allRoutes')}
           choices={routes}
           value={routeCode}
           onChange={(code) => setFilters({ routeCode: code })}
         />
       </FilterBar>
       <PagedTable
-        label="Validators"
+        label={t('common.validators')}
         endpoint="listValidators"
         input={{ networkCode, routeCode, revoked }}
         columns={[...sharedColumns, showsRevoked ? revokedColumn : fareColumn]}
         actions={!showsRevoked && validatorActions}
-        empty={showsRevoked ? 'None has been revoked.' : 'No validator is in use here. Choose Add validator.'}
+        empty={showsRevoked ? t('validators.noneHasBeenRevoked') : t('validators.empty')}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import Icon from '@mui/icons-material/QrCode2';
 import { lazy } from 'react';
+import { t } from '../../kit/language.js';
 
 export default {
   name: 'validators',
-  label: 'Validators',
+  label: t('common.validators'),
   icon: Icon,
-  group: 'Buses',
+  group: 'buses',
   needs: 'listValidators',
   pages: {
     '': lazy(() => import('./ValidatorsPage.jsx')),

@@ -3,7 +3,7 @@ import { Box, Button, ButtonBase, Stack, Typography } from '@mui/material';
 import { useState } from 'react';
 import { Link } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
-import { count, Empty, Loaded, Noted, Panel, Pill, SearchFilter } from '../../../kit/index.js';
+import { count, Empty, Loaded, Noted, Panel, Pill, SearchFilter, t } from '../../../kit/index.js';
 import { DESKS } from '../../checking/bibWording.js';
 import { DeskChips, useThisDesk } from '../../checking/ThisDesk.jsx';
 import { EntryPill, runnerName } from '../eventWording.jsx';
@@ -13,8 +13,8 @@ import { EntrantVerdict } from './EntrantVerdict.jsx';
 
 const MATCHES_SHOWN = 10;
 const TALLIES = {
-  pack: { counted: 'packsCollected', words: 'packs collected', done: 'Collected' },
-  start: { counted: 'checkedIn', words: 'runners at the start', done: 'Checked in' },
+  pack: { counted: 'packsCollected', words: t('entrants.packsCollected'), done: t('entrants.collected') },
+  start: { counted: 'checkedIn', words: t('entrants.runnersAtTheStart'), done: t('entrants.checkedIn') },
 };
 
 function Tally({ event, point }) {
@@ -24,7 +24,8 @@ function Tally({ event, point }) {
       {({ total }) => (
         <Box>
           <Typography variant="body2">
-            <b>{count(total[counted])}</b> of {count(total.confirmed)} {words}
+            <b>{count(total[counted])}</b>{' '}
+            {t('entrants.outOf', { total: count(total.confirmed), what: words })}
           </Typography>
           <Meter part={total[counted]} whole={total.confirmed} />
         </Box>
@@ -42,7 +43,10 @@ function Match({ entrant, point, onChoose }) {
     >
       <Box sx={{ flex: 1, minWidth: 0, overflowWrap: 'anywhere' }}>
         <Noted
-          note={[`Shirt ${entrant.shirtSize}`, entrant.runnerPhone ?? entrant.runnerEmail]
+          note={[
+            t('entrants.shirtOfSize', { shirtSize: entrant.shirtSize }),
+            entrant.runnerPhone ?? entrant.runnerEmail,
+          ]
             .filter(Boolean)
             .join(' · ')}
         >
@@ -64,12 +68,12 @@ function Matches({ event, search, ...match }) {
   return (
     <Loaded query={query}>
       {({ items, nextCursor }) => (
-        <Stack role="group" aria-label="Matches" gap={1}>
+        <Stack role="group" aria-label={t('entrants.matches')} gap={1}>
           {items.map((entrant) => (
             <Match key={entrant.id} entrant={entrant} {...match} />
           ))}
-          {items.length === 0 && <Empty>Nobody matches. Try the BIB's number or part of the name.</Empty>}
-          {nextCursor && <Empty>More runners match. Type more of the name.</Empty>}
+          {items.length === 0 && <Empty>{t('entrants.noRunnerMatches')}</Empty>}
+          {nextCursor && <Empty>{t('entrants.moreMatch')}</Empty>}
         </Stack>
       )}
     </Loaded>
@@ -98,13 +102,13 @@ export function DeskTab({ event }) {
         to="/checking"
         onClick={() => serve(event)}
       >
-        Scan BIBs
+        {t('entrants.scanBibs')}
       </Button>
       <SearchFilter
         key={served}
         autoFocus={served > 0}
-        label="Or find a runner"
-        placeholder="BIB, name, phone or e-mail"
+        label={t('entrants.orFindARunner')}
+        placeholder={t('entrants.searchHint')}
         value={search}
         onChange={setSearch}
         sx={null}

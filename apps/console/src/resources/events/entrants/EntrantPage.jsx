@@ -5,42 +5,54 @@ import { useState } from 'react';
 import { useParams } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
-import { asLabel, Columns, count, Figure, idr, Loaded, Page, TextLink } from '../../../kit/index.js';
+import {
+  Columns,
+  count,
+  Figure,
+  idr,
+  language,
+  Loaded,
+  nameOfCode,
+  Page,
+  t,
+  TextLink,
+} from '../../../kit/index.js';
 import { atVenue, DETAIL_NAMES, EntryPill, km, RESULT_NAMES, runnerName } from '../eventWording.jsx';
 import { FactPanels } from '../FactPanels.jsx';
 import { CancelEntry, CorrectName, SetResult } from './entrantCommands.jsx';
 import { EntrantVerdict } from './EntrantVerdict.jsx';
 
 const CANCELLED_BY = {
-  runner: 'Cancelled by the runner',
-  unpaid: 'Lapsed unpaid',
-  organiser: 'Cancelled by the organiser',
-  event_cancelled: 'Cancelled with the event',
+  runner: t('entrants.cancelledByTheRunner'),
+  unpaid: t('entrants.lapsedUnpaid'),
+  organiser: t('entrants.cancelledByTheOrganiser'),
+  event_cancelled: t('entrants.cancelledWithTheEvent'),
 };
 
 const phoneLink = (phone) => phone && <Link href={`tel:${phone}`}>{phone}</Link>;
 
 const runnerFacts = (entrant) => ({
-  Phone: phoneLink(entrant.runnerPhone),
+  [t('common.phone')]: phoneLink(entrant.runnerPhone),
   'E-mail': entrant.runnerEmail,
   [DETAIL_NAMES.bibName]: entrant.bibName,
-  [DETAIL_NAMES.birthDate]: entrant.birthDate && formatDate(startOfDate(entrant.birthDate, WIB), WIB, 'en'),
-  [DETAIL_NAMES.gender]: entrant.gender && asLabel(entrant.gender),
-  [DETAIL_NAMES.bloodType]: entrant.bloodType === 'unknown' ? 'Not known' : entrant.bloodType,
-  'Emergency contact': entrant.emergencyName,
-  'Emergency phone': phoneLink(entrant.emergencyPhone),
+  [DETAIL_NAMES.birthDate]:
+    entrant.birthDate && formatDate(startOfDate(entrant.birthDate, WIB), WIB, language),
+  [DETAIL_NAMES.gender]: entrant.gender && nameOfCode(entrant.gender),
+  [DETAIL_NAMES.bloodType]: entrant.bloodType === 'unknown' ? t('entrants.notKnown') : entrant.bloodType,
+  [t('entrants.emergencyContact')]: entrant.emergencyName,
+  [t('entrants.emergencyPhone')]: phoneLink(entrant.emergencyPhone),
 });
 
 const history = (entrant) => ({
-  Entered: atVenue(entrant.createdAt, entrant),
-  'Waiver accepted': atVenue(entrant.waiverAcceptedAt, entrant),
-  Confirmed: atVenue(entrant.confirmedAt, entrant),
-  'Pack collected': atVenue(entrant.packCollectedAt, entrant),
-  'Collected by proxy': entrant.packCollectedBy,
-  'Checked in at the start': atVenue(entrant.checkedInAt, entrant),
+  [t('entrants.entered')]: atVenue(entrant.createdAt, entrant),
+  [t('entrants.waiverAccepted')]: atVenue(entrant.waiverAcceptedAt, entrant),
+  [t('common.confirmed')]: atVenue(entrant.confirmedAt, entrant),
+  [t('entrants.packCollected')]: atVenue(entrant.packCollectedAt, entrant),
+  [t('entrants.collectedByProxy')]: entrant.packCollectedBy,
+  [t('entrants.checkedInAtStart')]: atVenue(entrant.checkedInAt, entrant),
   [CANCELLED_BY[entrant.cancelReason]]: atVenue(entrant.cancelledAt, entrant),
-  Payment: entrant.paymentId && mayCall('listAllPayments') && (
-    <TextLink to={`/payments/${entrant.paymentId}`}>See the payment</TextLink>
+  [t('common.payment')]: entrant.paymentId && mayCall('listAllPayments') && (
+    <TextLink to={`/payments/${entrant.paymentId}`}>{t('entrants.seeThePayment')}</TextLink>
   ),
 });
 
@@ -58,25 +70,31 @@ function Details({ entrant, event }) {
       <Columns minWidth={136}>
         <Figure
           gold={holdsBib(entrant)}
-          label="BIB"
-          value={bib ?? 'None'}
-          note={bib && !holdsBib(entrant) && 'No longer good'}
+          label={t('common.bib')}
+          value={bib ?? t('common.none')}
+          note={bib && !holdsBib(entrant) && t('entrants.void')}
         />
-        <Figure label="Shirt" value={entrant.shirtSize} />
+        <Figure label={t('common.shirt')} value={entrant.shirtSize} />
         <Figure
-          label="Fee"
-          value={feeIdr === 0 ? 'Free' : idr(feeIdr)}
-          note={refundedIdr > 0 && `${idr(refundedIdr)} refunded`}
+          label={t('common.fee')}
+          value={feeIdr === 0 ? t('common.free') : idr(feeIdr)}
+          note={refundedIdr > 0 && t('common.amountRefunded', { refunded: idr(refundedIdr) })}
         />
         <Figure
-          label="Result"
+          label={t('common.result')}
           value={wordResult(entrant, event)}
           note={
-            rank && `Rank ${count(rank)} in ${categoryCode}${resultSource === 'official' ? '' : ', by phone'}`
+            rank &&
+            t(resultSource === 'official' ? 'entrants.officialRank' : 'entrants.phoneRank', {
+              rank: count(rank),
+              categoryCode,
+            })
           }
         />
       </Columns>
-      <FactPanels of={{ Runner: runnerFacts(entrant), History: history(entrant) }} />
+      <FactPanels
+        of={{ [t('common.runner')]: runnerFacts(entrant), [t('entrants.history')]: history(entrant) }}
+      />
     </>
   );
 }
@@ -89,8 +107,8 @@ export default function EntrantPage() {
   const { data: entrant } = query;
   return (
     <Page
-      title={entrant ? runnerName(entrant.runnerName) : 'Entrant'}
-      back={{ to: `/events/${id}/entrants`, label: 'Entrants' }}
+      title={entrant ? runnerName(entrant.runnerName) : t('entrants.entrant')}
+      back={{ to: `/events/${id}/entrants`, label: t('common.entrants') }}
       intro={
         entrant && (
           <>
@@ -106,12 +124,14 @@ export default function EntrantPage() {
             {holdsBib(entrant) && event?.kind === 'race' && (
               <SetResult
                 entrant={entrant}
-                label={entrant.resultSource === 'official' ? 'Correct result' : 'Add result'}
+                label={
+                  entrant.resultSource === 'official' ? t('entrants.correctResult') : t('entrants.addResult')
+                }
               />
             )}
             {holdsBib(entrant) && (
               <Button variant="contained" onClick={() => setAtDesk(true)}>
-                Check in
+                {t('common.checkIn')}
               </Button>
             )}
           </>

@@ -5,6 +5,7 @@ import {
   PagedTable,
   SearchFilter,
   SelectFilter,
+  t,
   TextLink,
   toChoices,
   useFilters,
@@ -20,18 +21,20 @@ import {
 import { ExportRunners } from '../ExportRunners.jsx';
 
 const DESK_FILTERS = {
-  no_pack: { name: 'Pack not collected', input: { packCollected: false } },
-  pack: { name: 'Pack collected', input: { packCollected: true } },
-  not_at_start: { name: 'Not at the start', input: { checkedIn: false } },
-  at_start: { name: 'At the start', input: { checkedIn: true } },
+  no_pack: { name: t('entrants.packNotCollected'), input: { packCollected: false } },
+  pack: { name: t('entrants.packCollected'), input: { packCollected: true } },
+  not_at_start: { name: t('entrants.notAtTheStart'), input: { checkedIn: false } },
+  at_start: { name: t('entrants.atTheStart'), input: { checkedIn: true } },
 };
 
 const describeDesks = (entrant) =>
-  [entrant.packCollectedAt && 'Pack', entrant.checkedInAt && 'Start'].filter(Boolean).join(', ') || '–';
+  [entrant.packCollectedAt && t('entrants.pack'), entrant.checkedInAt && t('common.start')]
+    .filter(Boolean)
+    .join(', ') || '–';
 
 const columns = [
   {
-    label: 'Runner',
+    label: t('common.runner'),
     render: (entrant) => (
       <Noted note={entrant.runnerPhone ?? entrant.runnerEmail}>
         <TextLink to={`/events/${entrant.eventId}/entrants/${entrant.id}`}>
@@ -41,15 +44,19 @@ const columns = [
     ),
   },
   {
-    label: 'BIB',
+    label: t('common.bib'),
     render: (entrant) =>
-      entrant.bib ? <Unbroken>{entrant.bib}</Unbroken> : `None yet (${entrant.categoryCode})`,
+      entrant.bib ? (
+        <Unbroken>{entrant.bib}</Unbroken>
+      ) : (
+        t('entrants.noBibYet', { categoryCode: entrant.categoryCode })
+      ),
   },
-  { label: 'Shirt', render: (entrant) => entrant.shirtSize },
-  { label: 'Entered', render: (entrant) => atVenue(entrant.createdAt, entrant) },
-  { label: 'Checked in', render: describeDesks },
+  { label: t('common.shirt'), render: (entrant) => entrant.shirtSize },
+  { label: t('entrants.entered'), render: (entrant) => atVenue(entrant.createdAt, entrant) },
+  { label: t('entrants.checkedIn'), render: describeDesks },
   {
-    label: 'Status',
+    label: t('common.status'),
     render: ({ status, resultSec }) => (
       <>
         <EntryPill status={status} /> {resultSec !== null && formatDuration(resultSec)}
@@ -71,44 +78,42 @@ export function EntrantsTab({ event }) {
     <>
       <FilterBar sx={{ gap: 2 }}>
         <SearchFilter
-          label="Search"
-          placeholder="BIB, name, phone or e-mail"
+          label={t('common.search')}
+          placeholder={t('entrants.searchHint')}
           value={filters.search}
           onChange={(search) => setFilters({ search })}
         />
         <SelectFilter
-          label="Category"
-          all="All"
+          label={t('common.category')}
+          all={t('common.all')}
           choices={categoryChoices(event)}
           value={categoryCode}
           onChange={(code) => setFilters({ categoryCode: code })}
         />
         <SelectFilter
-          label="Status"
-          all="All"
+          label={t('common.status')}
+          all={t('common.all')}
           choices={toChoices(ENTRY_STATUS_NAMES)}
           value={filters.status}
           onChange={(status) => setFilters({ status })}
         />
         <SelectFilter
-          label="Check-in"
-          all="All"
+          label={t('common.checkInLabel')}
+          all={t('common.all')}
           choices={Object.entries(DESK_FILTERS).map(([id, { name }]) => ({ id, name }))}
           value={desk}
           onChange={(chosen) => setFilters({ desk: chosen })}
         />
       </FilterBar>
-      <ExportRunners event={event} categoryCode={categoryCode} sheet="start list">
-        A CSV file of everyone with a good BIB{categoryCode && ` in ${categoryCode}`}.
+      <ExportRunners event={event} categoryCode={categoryCode} sheet={t('entrants.startList')}>
+        {t(categoryCode ? 'entrants.exportCategoryHelp' : 'entrants.exportHelp', { categoryCode })}
       </ExportRunners>
       <PagedTable
-        label="Entrant list"
+        label={t('entrants.entrantList')}
         endpoint="listEntrants"
         input={{ id: event.id, ...filters, ...DESK_FILTERS[desk]?.input }}
         columns={columns}
-        empty={
-          isFiltered ? 'Nobody matches. Try part of a name, or clear a filter.' : 'Nobody has entered yet.'
-        }
+        empty={isFiltered ? t('entrants.noEntrantMatches') : t('entrants.nobodyHasEnteredYet')}
       />
     </>
   );

@@ -1,16 +1,20 @@
 import { formatDuration } from '@bus-ticket-running/text';
 import { BooleanInput, TextInput } from 'react-admin';
 import { useFormState, useWatch } from 'react-hook-form';
-import { ChoiceInput, Command, idr, ReasonInput, SIDE_BUTTON } from '../../../kit/index.js';
+import { ChoiceInput, Command, idr, ReasonInput, SIDE_BUTTON, t } from '../../../kit/index.js';
 import { RESULT_NAMES, runnerName } from '../eventWording.jsx';
 
 export function CancelEntry({ entrant }) {
   const paidIdr = entrant.confirmedAt ? entrant.feeIdr - entrant.refundedIdr : 0;
   const describe = ({ refund }) =>
     [
-      `${runnerName(entrant.runnerName)} loses the place${entrant.bib ? ` and BIB ${entrant.bib}` : ''}.`,
-      paidIdr > 0 && (refund ? `${idr(paidIdr)} is refunded.` : 'Nothing is refunded.'),
-      'This cannot be undone.',
+      t(entrant.bib ? 'entrants.losesBib' : 'entrants.losesPlace', {
+        name: runnerName(entrant.runnerName),
+        bib: entrant.bib,
+      }),
+      paidIdr > 0 &&
+        (refund ? t('entrants.paidIsRefunded', { paid: idr(paidIdr) }) : t('common.nothingIsRefunded')),
+      t('entrants.thisCannotBeUndone'),
     ]
       .filter(Boolean)
       .join(' ');
@@ -19,15 +23,21 @@ export function CancelEntry({ entrant }) {
       endpoint="cancelEntrant"
       input={{ id: entrant.id }}
       defaults={{ refund: true }}
-      label="Cancel entry"
+      label={t('entrants.cancelEntry')}
       danger
       asksToDiscard
       button={SIDE_BUTTON}
       confirm={describe}
-      done="Entry cancelled"
+      done={t('entrants.entryCancelled')}
     >
-      <ReasonInput autoFocus helperText="The runner is told this." />
-      {paidIdr > 0 && <BooleanInput source="refund" label={`Refund ${idr(paidIdr)}`} helperText={false} />}
+      <ReasonInput autoFocus helperText={t('entrants.reasonHelp')} />
+      {paidIdr > 0 && (
+        <BooleanInput
+          source="refund"
+          label={t('entrants.refundPaid', { paid: idr(paidIdr) })}
+          helperText={false}
+        />
+      )}
     </Command>
   );
 }
@@ -37,17 +47,12 @@ export const CorrectName = ({ entrant }) => (
     endpoint="renameEntrant"
     input={{ id: entrant.id }}
     defaults={{ runnerName: entrant.runnerName }}
-    label="Correct name"
-    action="Save"
+    label={t('entrants.correctName')}
+    action={t('common.save')}
     button={SIDE_BUTTON}
-    done="Name saved"
+    done={t('entrants.nameSaved')}
   >
-    <TextInput
-      source="runnerName"
-      label="Name"
-      autoFocus
-      helperText="For the start list, the results and the certificate."
-    />
+    <TextInput source="runnerName" label={t('common.name')} autoFocus helperText={t('entrants.nameHelp')} />
   </Command>
 );
 
@@ -59,12 +64,12 @@ function FinishingTime() {
       <>
         <TextInput
           source="time"
-          label="Time"
+          label={t('common.time')}
           autoComplete="off"
-          helperText="Such as 45:28 or 2:24:31. A fraction goes up to the next second."
+          helperText={t('entrants.timeHelp')}
         />
         {(isDoubted || allowSlow) && (
-          <BooleanInput source="allowSlow" label="Allow slow times" helperText={false} />
+          <BooleanInput source="allowSlow" label={t('common.allowSlowTimes')} helperText={false} />
         )}
       </>
     )
@@ -85,15 +90,15 @@ export function SetResult({ entrant, label }) {
       }}
       prepare={(values) => (values.status === 'finished' ? values : { status: values.status })}
       label={label}
-      title={`The result of ${bib}`}
-      action="Save"
+      title={t('entrants.theResultOfBib', { bib })}
+      action={t('common.save')}
       button={SIDE_BUTTON}
-      done="Result saved"
+      done={t('entrants.resultSaved')}
     >
       <ChoiceInput
         source="status"
-        label="Status"
-        choices={{ ...RESULT_NAMES, ...(isOfficial && { confirmed: 'No result' }) }}
+        label={t('common.status')}
+        choices={{ ...RESULT_NAMES, ...(isOfficial && { confirmed: t('entrants.noResult') }) }}
       />
       <FinishingTime />
     </Command>

@@ -1,6 +1,6 @@
 import { useParams } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
-import { Loaded, Page, Placeholder } from '../../../kit/index.js';
+import { Loaded, Page, Placeholder, t } from '../../../kit/index.js';
 import { EventForm } from './EventForm.jsx';
 import { valuesOf } from './formValues.js';
 
@@ -10,9 +10,9 @@ export default function EditEventPage() {
   const { data: event } = query;
   return (
     <Page
-      title="Edit event"
-      back={{ to: `/events/${id}`, label: event?.name ?? 'Event' }}
-      intro={event?.published && 'It is published: runners see your changes as soon as you save.'}
+      title={t('eventForm.editEvent')}
+      back={{ to: `/events/${id}`, label: event?.name ?? t('common.event') }}
+      intro={event?.published && t('eventForm.publishedIntro')}
     >
       <Loaded query={query}>
         {/* The form starts from the event as it is now, not as an earlier page read it. */}

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Form, useNotify } from 'react-admin';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Link, Navigate } from 'react-router-dom';
-import { asLabel, colors, describeError, LeaveGuard, NoAnswer, Row } from '../../../kit/index.js';
+import { asLabel, colors, describeError, LeaveGuard, NoAnswer, Row, t } from '../../../kit/index.js';
 import { isStaleSave } from '../../../kit/staleSaves.jsx';
 import { useCommand } from '../../../kit/useCommand.js';
 import { CategoriesSection } from './CategoriesSection.jsx';
@@ -43,14 +43,13 @@ function TheirChanges({ current, onTake }) {
   const parts = Object.keys(current).map((name) => asLabel(name.replace(/(At|Url)$/, '')));
   return (
     <Alert severity="warning">
-      Not saved. Someone else has also changed: {parts.join(', ')}. Load their version of that and make your
-      change again. The rest of what you typed stays.
+      {t('eventForm.stale', { parts: parts.join(', ') })}
       <Button
         size="small"
         sx={{ display: 'flex', mt: 1 }}
         onClick={() => reset({ ...getValues(), ...onTake(current) })}
       >
-        Load their version
+        {t('eventForm.loadTheirVersion')}
       </Button>
     </Alert>
   );
@@ -59,7 +58,12 @@ function TheirChanges({ current, onTake }) {
 function Problem({ command: { isInDoubt, error }, onTakeTheirs }) {
   if (isInDoubt) return <NoAnswer />;
   if (isStaleSave(error)) return <TheirChanges current={error.details.current} onTake={onTakeTheirs} />;
-  return error && !error.fields && <Alert severity="error">Not saved. {describeError(error)}</Alert>;
+  return (
+    error &&
+    !error.fields && (
+      <Alert severity="error">{t('eventForm.notSavedError', { error: describeError(error) })}</Alert>
+    )
+  );
 }
 
 function SaveBar({ saved, opened, unsaved, command, label, backTo, onTakeTheirs }) {
@@ -78,7 +82,7 @@ function SaveBar({ saved, opened, unsaved, command, label, backTo, onTakeTheirs 
 
   return (
     <Stack ref={bar} gap={1} sx={barStyle}>
-      {hasErrors && <Alert severity="error">Not saved. Correct the fields marked in red.</Alert>}
+      {hasErrors && <Alert severity="error">{t('eventForm.invalid')}</Alert>}
       <Problem command={command} onTakeTheirs={onTakeTheirs} />
       <Row sx={{ justifyContent: 'end' }}>
         <Typography
@@ -86,13 +90,13 @@ function SaveBar({ saved, opened, unsaved, command, label, backTo, onTakeTheirs 
           color="textSecondary"
           sx={{ flex: 1, display: { xs: 'none', sm: 'block' } }}
         >
-          {!isEmpty(changes) && 'Unsaved changes'}
+          {!isEmpty(changes) && t('eventForm.unsavedChanges')}
         </Typography>
         <Button component={Link} to={backTo}>
-          Cancel
+          {t('common.cancel')}
         </Button>
         <Button type="submit" variant="contained" loading={isBusy} sx={{ flexGrow: { xs: 1, sm: 0 } }}>
-          {command.isInDoubt ? 'Try again' : label}
+          {command.isInDoubt ? t('common.tryAgain') : label}
         </Button>
       </Row>
       {!isEmpty(changes) && <LeaveGuard onDiscard={unsaved.clear} />}
@@ -137,7 +141,7 @@ export function EventForm({ name, event, values }) {
   async function save(input) {
     try {
       const { id } = await command.mutateAsync(event ? editOf(input) : input);
-      notify(event ? 'Changes saved' : 'Draft saved', { type: 'success' });
+      notify(event ? t('eventForm.changesSaved') : t('common.draftSaved'), { type: 'success' });
       setSavedId(id);
     } catch (error) {
       return error.fields;
@@ -155,9 +159,7 @@ export function EventForm({ name, event, values }) {
       disableInvalidFormNotification
     >
       <Stack gap={3} sx={formStyle}>
-        {!isEmpty(restored) && (
-          <Alert severity="info">Your unsaved changes are back. Save them, or cancel to discard them.</Alert>
-        )}
+        {!isEmpty(restored) && <Alert severity="info">{t('eventForm.restored')}</Alert>}
         {/* A retry sends what was sent before, so anything typed meanwhile would be lost. */}
         <Stack gap={3} inert={Boolean(command.unanswered)} sx={{ '&[inert]': { opacity: 0.5 } }}>
           <AboutSection event={event} />
@@ -174,7 +176,7 @@ export function EventForm({ name, event, values }) {
           onTakeTheirs={takeTheirs}
           unsaved={unsaved}
           command={command}
-          label={event ? 'Save changes' : 'Save draft'}
+          label={event ? t('eventForm.saveChanges') : t('eventForm.saveDraft')}
           backTo={event ? `/events/${event.id}` : '/events'}
         />
       </Stack>

@@ -1,6 +1,6 @@
 import { useSearchParams } from 'react-router-dom';
 import { useRead } from '../../../api/reads.js';
-import { Loaded, Page } from '../../../kit/index.js';
+import { Loaded, Page, t } from '../../../kit/index.js';
 import { EventForm } from './EventForm.jsx';
 import { BLANK_EVENT, copyOf } from './formValues.js';
 
@@ -16,9 +16,9 @@ export default function NewEventPage() {
   const copiedId = useSearchParams()[0].get('copy');
   return (
     <Page
-      title="New event"
-      back={{ to: '/events', label: 'Events' }}
-      intro="It is saved as a draft. You add its courses and publish it afterwards."
+      title={t('common.newEvent')}
+      back={{ to: '/events', label: t('common.events') }}
+      intro={t('eventForm.newIntro')}
     >
       {copiedId ? <Copy key={copiedId} id={copiedId} /> : <EventForm name="new" values={BLANK_EVENT} />}
     </Page>

@@ -1,12 +1,12 @@
 import { CategoryInput, EventInput } from '@bus-ticket-running/contract';
 import { EVENT_TIMES, parseWholeNumber, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
 import { z } from 'zod';
-import { count } from '../../../kit/index.js';
+import { count, t } from '../../../kit/index.js';
 
 // The form holds every field as it is typed: times on the venue's clock, and `distanceM` in kilometres.
 
 const FIELDS = Object.keys(EventInput.shape).filter((name) => name !== 'published');
-const DISTANCE_PROBLEM = 'Enter kilometres, such as 10 or 21.1.';
+const DISTANCE_PROBLEM = t('eventForm.badDistance');
 
 const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 const asText = (number) => (number === null ? null : String(number));

@@ -3,25 +3,24 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { BooleanInput, CheckboxGroupInput, SelectInput, TextInput } from 'react-admin';
 import { useWholeList } from '../../../api/reads.js';
 import { mayCall } from '../../../api/session.js';
-import { ChoiceInput, CITY_NAMES, CoverInput, TimeZoneInput, toChoices } from '../../../kit/index.js';
+import { ChoiceInput, CITY_NAMES, CoverInput, t, TimeZoneInput, toChoices } from '../../../kit/index.js';
 import { DETAIL_NAMES, KIND_NAMES } from '../eventWording.jsx';
 import { AmountInput, FormSection, SideBySide, TimeInput, useZone } from './fields.jsx';
 
-const fixedByEntries = (event) =>
-  event?.hasEntries && { readOnly: true, helperText: 'Fixed, now that runners have entered.' };
+const fixedByEntries = (event) => event?.hasEntries && { readOnly: true, helperText: t('eventForm.fixed') };
 
 function OrganiserInput() {
   const { data: operators = [], isPending } = useWholeList('listOperators');
   return (
     <SelectInput
       source="organiserId"
-      label="Organiser"
+      label={t('common.organiser')}
       isPending={isPending}
       choices={operators.filter(({ role }) => role === 'organiser')}
       optionText="displayName"
       translateChoice={false}
-      emptyText="Admins only"
-      helperText="The account that runs it and sees its entrants. Empty leaves it to admins."
+      emptyText={t('eventForm.adminsOnly')}
+      helperText={t('eventForm.organiserHelp')}
     />
   );
 }
@@ -30,23 +29,29 @@ const TimingInput = () =>
   useWatch({ name: 'kind' }) === 'race' && (
     <BooleanInput
       source="officiallyTimed"
-      label="Officially timed"
-      helperText="Only your results finish an entry and earn its points. Otherwise a run recorded in the app does too."
+      label={t('eventForm.officiallyTimed')}
+      helperText={t('eventForm.timedHelp')}
     />
   );
 
 export const AboutSection = ({ event }) => (
-  <FormSection title="About">
-    <TextInput source="name" label="Name" autoFocus={!event} />
+  <FormSection title={t('common.about')}>
+    <TextInput source="name" label={t('common.name')} autoFocus={!event} />
     <ChoiceInput
       source="kind"
-      label="Kind"
+      label={t('common.kind')}
       choices={KIND_NAMES}
-      helperText="A race has timed results. A challenge is a distance to cover between two dates."
+      helperText={t('eventForm.kindHelp')}
       {...fixedByEntries(event)}
     />
     <TimingInput />
-    <TextInput source="description" label="Description" multiline minRows={3} helperText="Optional." />
+    <TextInput
+      source="description"
+      label={t('common.description')}
+      multiline
+      minRows={3}
+      helperText={t('eventForm.optional')}
+    />
     {mayCall('listOperators') && <OrganiserInput />}
     <CoverInput />
   </FormSection>
@@ -66,139 +71,135 @@ function LatitudeInput() {
   return (
     <AmountInput
       source="venueLat"
-      label="Latitude"
+      label={t('common.latitude')}
       inputMode="text"
       onPaste={takePair}
-      helperText="Optional, such as -7.7956. You can paste both numbers from a map."
+      helperText={t('eventForm.latitudeHelp')}
     />
   );
 }
 
 export const VenueSection = ({ event }) => (
-  <FormSection title="Venue">
+  <FormSection title={t('eventForm.venue')}>
     <ChoiceInput
       source="city"
-      label="City"
+      label={t('common.city')}
       choices={CITY_NAMES}
-      helperText="It sets the clock: WITA in Bali and WIB in Jogja."
+      helperText={t('eventForm.cityHelp')}
       {...fixedByEntries(event)}
     />
     <TimeZoneInput />
-    <TextInput source="venueName" label="Venue name" helperText="Optional." />
+    <TextInput source="venueName" label={t('eventForm.venueName')} helperText={t('eventForm.optional')} />
     <SideBySide>
       <LatitudeInput />
       <AmountInput
         source="venueLng"
-        label="Longitude"
+        label={t('common.longitude')}
         inputMode="text"
-        helperText="With both, runners see the nearest bus stops."
+        helperText={t('eventForm.longitudeHelp')}
       />
     </SideBySide>
   </FormSection>
 );
 
 export function DatesSection({ event }) {
-  const moving = event?.hasEntries
-    ? ' Entrants are told if their start changes; to move the whole event, use Postpone.'
-    : '';
+  const moving = event?.hasEntries ? t('eventForm.movingHint') : '';
   return (
     <FormSection
-      title="Dates"
-      hint={`Every time is on the venue's clock, ${useZone().name}, wherever you are.${moving}`}
+      title={t('eventForm.dates')}
+      hint={t('eventForm.datesHint', { zone: useZone().name, moving })}
     >
       <SideBySide>
-        <TimeInput source="startsAt" label="Starts" />
-        <TimeInput source="endsAt" label="Ends" />
+        <TimeInput source="startsAt" label={t('common.starts')} />
+        <TimeInput source="endsAt" label={t('common.ends')} />
         <TimeInput
           source="registrationOpensAt"
-          label="Registration opens"
-          helperText="Empty opens it on publishing."
+          label={t('common.registrationOpens')}
+          helperText={t('eventForm.opensHelp')}
         />
-        <TimeInput source="registrationClosesAt" label="Registration closes" />
+        <TimeInput source="registrationClosesAt" label={t('common.registrationCloses')} />
       </SideBySide>
     </FormSection>
   );
 }
 
 export const QuestionsSection = () => (
-  <FormSection
-    title="Questions and waiver"
-    hint="Every runner gives a shirt size and an emergency contact. Ask for more only if you need it."
-  >
+  <FormSection title={t('eventForm.questionsAndWaiver')} hint={t('eventForm.questionsHint')}>
     <CheckboxGroupInput
       source="asks"
-      label="Also ask for"
+      label={t('eventForm.alsoAskFor')}
       choices={toChoices(DETAIL_NAMES)}
       translateChoice={false}
     />
     <AmountInput
       source="minAge"
-      label="Minimum age"
-      unit="years"
-      helperText="Optional. Age on race day; runners are then asked for a birth date."
+      label={t('common.minimumAge')}
+      unit={t('eventForm.years')}
+      helperText={t('eventForm.minimumAgeHelp')}
     />
     <TextInput
       source="waiverText"
-      label="Waiver"
+      label={t('common.waiver')}
       multiline
       minRows={3}
       maxRows={14}
-      helperText="Optional. Runners must accept it to enter."
+      helperText={t('eventForm.waiverHelp')}
     />
   </FormSection>
 );
 
 export const RefundsSection = ({ event }) => (
   <FormSection
-    title="Refunds and waiting list"
-    hint={
-      event?.hasEntries &&
-      'Runners have entered on these refund terms, so they can only become more generous.'
-    }
+    title={t('eventForm.refundsAndWaitingList')}
+    hint={event?.hasEntries && t('eventForm.termsFixedHint')}
   >
     <SideBySide>
       <AmountInput
         source="refundPercent"
-        label="Refund on cancelling"
+        label={t('eventForm.refundOnCancelling')}
         unit="%"
-        helperText="Of the fee. 0 means no refunds."
+        helperText={t('eventForm.refundHelp')}
       />
       <TimeInput
         source="refundUntil"
-        label="Refunds until"
-        helperText="Empty means until registration closes."
+        label={t('eventForm.refundsUntil')}
+        helperText={t('eventForm.refundsUntilHelp')}
       />
       <AmountInput
         source="offerHours"
-        label="A waiting-list offer stands for"
-        unit="hours"
-        helperText="1 to 168. Then the next in line gets it."
+        label={t('eventForm.offerHours')}
+        unit={t('eventForm.hours')}
+        helperText={t('eventForm.offerHoursHelp')}
       />
     </SideBySide>
   </FormSection>
 );
 
 export const PackSection = () => (
-  <FormSection title="Race pack and free bus days">
+  <FormSection title={t('eventForm.packAndBus')}>
     <SideBySide>
-      <TimeInput source="packFrom" label="Collection from" helperText="Optional." />
+      <TimeInput
+        source="packFrom"
+        label={t('eventForm.collectionFrom')}
+        helperText={t('eventForm.optional')}
+      />
       <TimeInput
         source="packUntil"
-        label="Collection until"
-        helperText={`Within ${MAX_PACK_DAYS} days of its start.`}
+        label={t('eventForm.collectionUntil')}
+        helperText={t('eventForm.collectionUntilHelp', { maxPackDays: MAX_PACK_DAYS })}
       />
     </SideBySide>
     <TextInput
       source="packDetails"
-      label="Pack details"
+      label={t('eventForm.packDetails')}
       multiline
       minRows={2}
-      helperText="Optional. Where to collect it, what to bring and what is inside."
+      helperText={t('eventForm.packDetailsHelp')}
     />
     <BooleanInput
       source="freeRides"
-      label="Free bus rides with the BIB"
-      helperText="Confirmed runners get a day ticket for each collection day and race day. Rides taken come off a refund. Bali and Jogja only."
+      label={t('eventForm.freeRides')}
+      helperText={t('eventForm.freeRidesHelp')}
     />
   </FormSection>
 );

@@ -10,39 +10,49 @@ import {
   Noted,
   Panel,
   Section,
+  t,
   Table,
 } from '../../../kit/index.js';
 import { atVenue, DETAIL_NAMES, km } from '../eventWording.jsx';
 import { FactPanels } from '../FactPanels.jsx';
 
 const categoryColumns = (event) => [
-  { label: 'Category', render: ({ code, name }) => <Noted note={name}>{code}</Noted> },
-  { label: 'Distance', numeric: true, render: ({ distanceM }) => km(distanceM) },
-  { label: 'Fee', numeric: true, render: ({ feeIdr }) => (feeIdr === 0 ? 'Free' : idr(feeIdr)) },
-  { label: 'Quota', numeric: true, render: ({ quota }) => count(quota) },
-  { label: 'Starts', render: ({ startsAt }) => atVenue(startsAt ?? event.startsAt, event) },
+  { label: t('common.category'), render: ({ code, name }) => <Noted note={name}>{code}</Noted> },
+  { label: t('common.distance'), numeric: true, render: ({ distanceM }) => km(distanceM) },
   {
-    label: 'Cut-off',
-    render: ({ cutOffMinutes }) => (cutOffMinutes ? `${count(cutOffMinutes)} min` : 'None'),
+    label: t('common.fee'),
+    numeric: true,
+    render: ({ feeIdr }) => (feeIdr === 0 ? t('common.free') : idr(feeIdr)),
+  },
+  { label: t('common.quota'), numeric: true, render: ({ quota }) => count(quota) },
+  { label: t('common.starts'), render: ({ startsAt }) => atVenue(startsAt ?? event.startsAt, event) },
+  {
+    label: t('common.cutOff'),
+    render: ({ cutOffMinutes }) =>
+      cutOffMinutes ? t('eventOverview.minutesShort', { minutes: count(cutOffMinutes) }) : t('common.none'),
   },
 ];
 
 const schedule = (event) => ({
-  'Registration opens': atVenue(event.registrationOpensAt, event) ?? 'On publishing',
-  'Registration closes': atVenue(event.registrationClosesAt, event),
-  'Packs from': atVenue(event.packFrom, event),
-  'Packs until': atVenue(event.packUntil, event),
-  Starts: atVenue(event.startsAt, event),
-  Ends: atVenue(event.endsAt, event),
-  'Postponed from': atVenue(event.postponedFrom, event),
+  [t('common.registrationOpens')]:
+    atVenue(event.registrationOpensAt, event) ?? t('eventOverview.onPublishing'),
+  [t('common.registrationCloses')]: atVenue(event.registrationClosesAt, event),
+  [t('eventOverview.packsFrom')]: atVenue(event.packFrom, event),
+  [t('eventOverview.packsUntil')]: atVenue(event.packUntil, event),
+  [t('common.starts')]: atVenue(event.startsAt, event),
+  [t('common.ends')]: atVenue(event.endsAt, event),
+  [t('eventOverview.postponedFrom')]: atVenue(event.postponedFrom, event),
 });
 
 function describeFreeRides(event) {
-  if (!event.freeRides) return 'None';
+  if (!event.freeRides) return t('common.none');
   const issuedAt = freeRidesIssuedAt(event);
-  const issued = issuedAt === 0 ? 'on confirmation' : `from ${atVenue(toIso(issuedAt), event)}`;
+  const issued =
+    issuedAt === 0
+      ? t('eventOverview.onConfirmation')
+      : t('eventOverview.fromIssuedat', { issuedAt: atVenue(toIso(issuedAt), event) });
   return (
-    <Noted note={`In ${CITY_NAMES[event.city]}, issued ${issued}`}>
+    <Noted note={t('eventOverview.freeRidesNote', { city: CITY_NAMES[event.city], issued })}>
       {event.freeRideDates.map((date) => (
         <div key={date}>{day(date)}</div>
       ))}
@@ -51,20 +61,27 @@ function describeFreeRides(event) {
 }
 
 function describeFinishing({ kind, officiallyTimed }) {
-  if (kind === 'challenge') return 'Recorded runs that reach the goal';
-  return officiallyTimed ? 'Your results only' : 'Your results, or a recorded run';
+  if (kind === 'challenge') return t('eventOverview.finishedByGoal');
+  return officiallyTimed ? t('eventOverview.yourResultsOnly') : t('eventOverview.finishedByEither');
 }
 
 const terms = (event) => ({
-  Organiser: event.organiserName,
-  'Finished by': describeFinishing(event),
-  Refunds:
-    event.refundPercent === 0 ? 'None' : `${event.refundPercent}% until ${atVenue(event.refundUntil, event)}`,
-  'Waiting list': `An offer stands for ${counted(event.offerHours, 'hour')}`,
-  'Also asks for': event.asks.map((name) => DETAIL_NAMES[name]).join(', '),
-  'Minimum age': event.minAge,
+  [t('common.organiser')]: event.organiserName,
+  [t('eventOverview.finishedBy')]: describeFinishing(event),
+  [t('common.refunds')]:
+    event.refundPercent === 0
+      ? t('common.none')
+      : t('eventOverview.refundTerms', {
+          refundPercent: event.refundPercent,
+          refundUntil: atVenue(event.refundUntil, event),
+        }),
+  [t('eventOverview.waitingList')]: t('eventOverview.offerStands', {
+    hours: counted(event.offerHours, 'hour'),
+  }),
+  [t('eventOverview.alsoAsksFor')]: event.asks.map((name) => DETAIL_NAMES[name]).join(', '),
+  [t('common.minimumAge')]: event.minAge,
 
-  'Free bus days': describeFreeRides(event),
+  [t('eventOverview.freeBusDays')]: describeFreeRides(event),
 });
 
 const firstLines = {
@@ -77,9 +94,13 @@ const firstLines = {
 };
 
 function Texts({ event: { coverUrl, description, packDetails, waiverText } }) {
-  const texts = { Description: description, 'Race pack': packDetails, Waiver: waiverText };
+  const texts = {
+    [t('common.description')]: description,
+    [t('common.racePack')]: packDetails,
+    [t('common.waiver')]: waiverText,
+  };
   return (
-    <Section title="What runners read">
+    <Section title={t('eventOverview.whatRunnersRead')}>
       <Panel>
         <Stack direction={{ xs: 'column', sm: 'row' }} alignItems={{ sm: 'start' }} gap={2.5}>
           <Cover url={coverUrl} width={{ xs: '100%', sm: 280 }} />
@@ -90,7 +111,7 @@ function Texts({ event: { coverUrl, description, packDetails, waiverText } }) {
                   {heading}
                 </Typography>
                 <Typography variant="body2" sx={firstLines}>
-                  {text ?? 'None'}
+                  {text ?? t('common.none')}
                 </Typography>
               </Box>
             ))}
@@ -104,14 +125,16 @@ function Texts({ event: { coverUrl, description, packDetails, waiverText } }) {
 export function EventFacts({ event }) {
   return (
     <>
-      <Section title="Categories">
+      <Section title={t('common.categories')}>
         <Table
-          label="Category details"
+          label={t('eventOverview.categoryDetails')}
           rows={event.categories.map((category) => ({ ...category, id: category.code }))}
           columns={categoryColumns(event)}
         />
       </Section>
-      <FactPanels of={{ Schedule: schedule(event), Terms: terms(event) }} />
+      <FactPanels
+        of={{ [t('eventOverview.schedule')]: schedule(event), [t('eventOverview.terms')]: terms(event) }}
+      />
       <Texts event={event} />
     </>
   );

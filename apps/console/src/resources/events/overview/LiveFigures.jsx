@@ -1,23 +1,28 @@
 import { SHIRT_SIZES } from '@bus-ticket-running/contract';
-import { Columns, count, Figure, Grid, idr, Section } from '../../../kit/index.js';
+import { Columns, count, Figure, Grid, idr, Section, t } from '../../../kit/index.js';
 import { RESULT_NAMES } from '../eventWording.jsx';
 
 const counts = (names) => Object.entries(names).map(([key, name]) => [name, (row) => count(row[key])]);
 
 const PLACES = [
   ...counts({
-    quota: 'Quota',
-    confirmed: 'Confirmed',
-    pending: 'Paying',
-    offered: 'Offered',
-    placesLeft: 'Left',
-    waiting: 'Waiting',
-    cancelled: 'Cancelled',
+    quota: t('common.quota'),
+    confirmed: t('common.confirmed'),
+    pending: t('common.paying'),
+    offered: t('eventOverview.offered'),
+    placesLeft: t('eventOverview.left'),
+    waiting: t('common.waiting'),
+    cancelled: t('common.cancelled'),
   }),
-  ['Revenue', (row) => idr(row.revenueIdr)],
+  [t('eventOverview.revenue'), (row) => idr(row.revenueIdr)],
 ];
 const SHIRTS = SHIRT_SIZES.map((size) => [size, (row) => count(row.shirts[size])]);
-const RACE_DAY = counts({ packsCollected: 'Packs', checkedIn: 'Start', ...RESULT_NAMES, disqualified: 'DQ' });
+const RACE_DAY = counts({
+  packsCollected: t('eventOverview.packs'),
+  checkedIn: t('common.start'),
+  ...RESULT_NAMES,
+  disqualified: 'DQ',
+});
 
 /** @param columns `[heading, read(counts)]` pairs */
 function ByCategory({ title, figures: { categories, total }, columns }) {
@@ -27,12 +32,12 @@ function ByCategory({ title, figures: { categories, total }, columns }) {
     cells: columns.map(([, read]) => ({ text: read(row) })),
   });
   const rows = categories.map((category) => toRow(category.code, category));
-  if (rows.length > 1) rows.push({ ...toRow('Total', total), strong: true });
+  if (rows.length > 1) rows.push({ ...toRow(t('common.total'), total), strong: true });
   return (
     <Section title={title}>
       <Grid
-        label={`${title} by category`}
-        corner="Category"
+        label={t('eventOverview.titleByCategory', { title })}
+        corner={t('common.category')}
         headings={columns.map(([heading]) => heading)}
         rows={rows}
         cellSx={{ px: 1.25, '&:last-child': { pr: 2 } }}
@@ -42,7 +47,7 @@ function ByCategory({ title, figures: { categories, total }, columns }) {
 }
 
 export const RaceDayCounts = ({ figures }) => (
-  <ByCategory title="Race day" figures={figures} columns={RACE_DAY} />
+  <ByCategory title={t('eventOverview.raceDay')} figures={figures} columns={RACE_DAY} />
 );
 
 export function LiveFigures({ figures }) {
@@ -52,29 +57,32 @@ export function LiveFigures({ figures }) {
       <Columns minWidth={136}>
         <Figure
           gold
-          label="Confirmed"
+          label={t('common.confirmed')}
           value={count(total.confirmed)}
-          note={`Of ${count(total.quota)} places`}
+          note={t('eventOverview.ofQuotaPlaces', { quota: count(total.quota) })}
         />
         <Figure
-          label="Revenue"
+          label={t('eventOverview.revenue')}
           value={idr(total.revenueIdr)}
-          note={`After ${idr(total.refundedIdr)} refunded`}
+          note={t('eventOverview.afterRefunds', { refunded: idr(total.refundedIdr) })}
         />
         <Figure
-          label="Places left"
+          label={t('eventOverview.placesLeft')}
           value={count(total.placesLeft)}
-          note={`${count(total.pending)} paying, ${count(total.waiting)} waiting`}
+          note={t('eventOverview.payingAndWaiting', {
+            pending: count(total.pending),
+            waiting: count(total.waiting),
+          })}
         />
         <Figure
-          label="Packs out"
+          label={t('eventOverview.packsOut')}
           value={count(total.packsCollected)}
-          note={`${count(total.checkedIn)} at the start`}
+          note={t('eventOverview.countAtStart', { checkedIn: count(total.checkedIn) })}
         />
       </Columns>
-      <ByCategory title="Places" figures={figures} columns={PLACES} />
+      <ByCategory title={t('eventOverview.places')} figures={figures} columns={PLACES} />
       <Columns minWidth={480} sx={{ gap: 3 }}>
-        <ByCategory title="Shirts" figures={figures} columns={SHIRTS} />
+        <ByCategory title={t('eventOverview.shirts')} figures={figures} columns={SHIRTS} />
         <RaceDayCounts figures={figures} />
       </Columns>
     </>

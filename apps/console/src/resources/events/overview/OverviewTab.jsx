@@ -1,6 +1,6 @@
 import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router-dom';
-import { Loaded, Panel, Row, Section } from '../../../kit/index.js';
+import { Loaded, Panel, Row, Section, t } from '../../../kit/index.js';
 import { HeldRunsNotice } from '../../heldRuns/HeldRunsNotice.jsx';
 import { CancelEvent, DeleteEvent, Postpone, Unpublish } from '../eventCommands.jsx';
 import { useFigures } from '../useFigures.js';
@@ -20,30 +20,30 @@ function Manage({ event, total }) {
   const isOn = event.published && event.status !== 'cancelled';
   const canCallOff = isOn && !event.hasResults;
   return (
-    <Section title="Manage">
+    <Section title={t('eventOverview.manage')}>
       <Panel sx={{ py: 0.75 }}>
-        <Choice what="Start another edition from these details.">
+        <Choice what={t('eventOverview.copyHelp')}>
           <Button size="small" component={Link} to={`/events/new?copy=${event.id}`}>
-            Copy
+            {t('eventOverview.copy')}
           </Button>
         </Choice>
         {canCallOff && (
-          <Choice what="Move it to a later date. Entries and BIBs stay good.">
+          <Choice what={t('eventOverview.postponeHelp')}>
             <Postpone event={event} total={total} />
           </Choice>
         )}
         {isOn && !event.hasEntries && (
-          <Choice what="Take it out of the app, while nobody has entered.">
+          <Choice what={t('eventOverview.unpublishHelp')}>
             <Unpublish event={event} />
           </Choice>
         )}
         {canCallOff && (
-          <Choice what="Call it off and refund every entrant in full.">
+          <Choice what={t('eventOverview.cancelHelp')}>
             <CancelEvent event={event} total={total} />
           </Choice>
         )}
         {!event.hasEntries && (
-          <Choice what="Delete it for good, while nobody has entered.">
+          <Choice what={t('eventOverview.deleteHelp')}>
             <DeleteEvent event={event} />
           </Choice>
         )}
@@ -57,19 +57,13 @@ export function OverviewTab({ event }) {
     <Loaded query={useFigures(event)}>
       {(figures) => (
         <Stack gap={3}>
-          {event.status === 'draft' && (
-            <Alert severity="info">This is a draft. Runners see nothing until you publish it.</Alert>
-          )}
+          {event.status === 'draft' && <Alert severity="info">{t('eventOverview.draftNotice')}</Alert>}
           {event.status === 'cancelled' && (
             <Alert severity="error" sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-              Cancelled: {event.cancelMessage}
+              {t('eventOverview.cancelledNotice', { cancelMessage: event.cancelMessage })}
             </Alert>
           )}
-          {figures.isWorking && (
-            <Alert severity="info">
-              Messages, refunds, tickets or points are still going out. You can leave this page.
-            </Alert>
-          )}
+          {figures.isWorking && <Alert severity="info">{t('eventOverview.workingNotice')}</Alert>}
           <HeldRunsNotice />
           {event.published && <LiveFigures figures={figures} />}
           <EventFacts event={event} />

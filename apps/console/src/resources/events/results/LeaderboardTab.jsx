@@ -1,11 +1,21 @@
 import { formatDuration, formatPace } from '@bus-ticket-running/text';
 import { Stack, Typography } from '@mui/material';
-import { Chips, count, counted, Noted, PagedTable, Row, TextLink, useFilters } from '../../../kit/index.js';
+import {
+  Chips,
+  count,
+  counted,
+  Noted,
+  PagedTable,
+  Row,
+  t,
+  TextLink,
+  useFilters,
+} from '../../../kit/index.js';
 import { km, runnerName, SOURCE_NAMES, Unbroken } from '../eventWording.jsx';
 import { ExportRunners } from '../ExportRunners.jsx';
 
 const timeColumn = (category) => ({
-  label: 'Time',
+  label: t('common.time'),
   numeric: true,
   render: ({ value }) => (
     <Unbroken>
@@ -15,18 +25,20 @@ const timeColumn = (category) => ({
 });
 
 const distanceColumn = (category) => ({
-  label: 'Distance',
+  label: t('common.distance'),
   numeric: true,
   render: ({ value }) => (
     <Unbroken>
-      <Noted note={`${Math.floor((100 * value) / category.distanceM)}% of goal`}>{km(value)}</Noted>
+      <Noted note={t('results.shareOfGoal', { percent: Math.floor((100 * value) / category.distanceM) })}>
+        {km(value)}
+      </Noted>
     </Unbroken>
   ),
 });
 
 const columnsOf = (event, category) => [
   {
-    label: 'Rank',
+    label: t('results.rank'),
     render: ({ rank }) => (
       <Unbroken>
         <b>#{count(rank)}</b>
@@ -34,7 +46,7 @@ const columnsOf = (event, category) => [
     ),
   },
   {
-    label: 'Runner',
+    label: t('common.runner'),
     render: ({ displayName, bib, source }) => (
       <Noted note={`${bib} · ${SOURCE_NAMES[source]}`}>
         <TextLink to={`/events/${event.id}/entrants?${new URLSearchParams({ search: bib })}`}>
@@ -53,7 +65,7 @@ export function LeaderboardTab({ event }) {
     <Stack gap={2.5} sx={{ maxWidth: 720 }}>
       <Row sx={{ justifyContent: 'space-between' }}>
         <Chips
-          label="Category"
+          label={t('common.category')}
           choices={Object.fromEntries(event.categories.map(({ code }) => [code, code]))}
           value={category.code}
           onChange={(categoryCode) => setFilters({ categoryCode })}
@@ -64,21 +76,17 @@ export function LeaderboardTab({ event }) {
       </Row>
       {category.finishers > 0 && (
         <ExportRunners event={event} categoryCode={category.code} sheet="results">
-          Everyone in {category.code}, with their time and rank, for prize-giving.
+          {t('results.exportHelp', { code: category.code })}
         </ExportRunners>
       )}
       <PagedTable
-        label={`${category.code} ranking`}
+        label={t('results.codeRanking', { code: category.code })}
         endpoint="getLeaderboard"
         fitsPhone
         input={{ id: event.id, categoryCode: category.code }}
         idOf={(entry) => entry.bib}
         columns={columnsOf(event, category)}
-        empty={
-          event.kind === 'race'
-            ? 'Nobody is ranked yet. Import the times under Results.'
-            : 'Nobody is ranked yet. Runners appear as they record runs.'
-        }
+        empty={event.kind === 'race' ? t('results.noTimes') : t('results.noRuns')}
       />
     </Stack>
   );

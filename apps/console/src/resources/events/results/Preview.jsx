@@ -11,11 +11,16 @@ import {
   MAIN_BUTTON,
   Row,
   SelectFilter,
+  t,
 } from '../../../kit/index.js';
 import { categoryChoices } from '../eventWording.jsx';
 import { PreviewRows, Problems } from './previewTables.jsx';
 
-const COLUMN_LABELS = { bibColumn: 'BIB column', timeColumn: 'Time column', statusColumn: 'Status column' };
+const COLUMN_LABELS = {
+  bibColumn: t('results.bibColumn'),
+  timeColumn: t('results.timeColumn'),
+  statusColumn: t('results.statusColumn'),
+};
 
 /** Not one of the page's reads, which reload after every command: each load sends the whole file. */
 const usePreview = (input, upload) =>
@@ -42,8 +47,8 @@ function Choices({ event, preview, choices, onChange }) {
     <Stack gap={1}>
       <FilterBar sx={{ gap: 2 }}>
         <SelectFilter
-          label="Category"
-          all="As in file"
+          label={t('common.category')}
+          all={t('results.asInFile')}
           choices={categoryChoices(event)}
           value={choices.categoryCode}
           onChange={(code) => onChange({ categoryCode: code || undefined })}
@@ -52,15 +57,15 @@ function Choices({ event, preview, choices, onChange }) {
           <SelectFilter
             key={name}
             label={label}
-            all={!choices[name] && preview.chosen[name] ? null : 'Not chosen'}
+            all={!choices[name] && preview.chosen[name] ? null : t('results.notChosen')}
             choices={headings}
             value={choices[name] ?? preview.chosen[name]}
             onChange={(heading) => onChange({ [name]: heading || undefined })}
           />
         ))}
       </FilterBar>
-      {hasUnmatched && tick('skipUnmatched', 'Leave out unknown and cancelled BIBs')}
-      {hasDoubtful && tick('allowSlow', 'Allow slow times')}
+      {hasUnmatched && tick('skipUnmatched', t('results.skipUnmatched'))}
+      {hasDoubtful && tick('allowSlow', t('common.allowSlowTimes'))}
     </Stack>
   );
 }
@@ -70,24 +75,26 @@ function Outcome({ preview: { rows, problemCount }, input, isCurrent, onSaved, o
     (change) => rows.filter((row) => row.change === change).length,
   );
   const isReady = problemCount === 0 && added + changed > 0;
-  const summary = `${count(added)} new, ${count(changed)} changed${unmatched > 0 ? `, ${count(unmatched)} left out` : ''}.`;
+  const summary = t('results.summary', {
+    added: count(added),
+    changed: count(changed),
+    unmatched: unmatched > 0 ? t('results.unmatchedLeftOut', { unmatched: count(unmatched) }) : '',
+  });
   return (
     <Row sx={{ gap: 2 }}>
       <Alert severity={problemCount > 0 ? 'error' : isReady ? 'success' : 'info'} sx={{ flex: '1 1 320px' }}>
-        {problemCount > 0 &&
-          `${counted(problemCount, 'problem')}, so nothing can be saved. Change the choices above, or correct the file and choose it again.`}
-        {problemCount === 0 && (isReady ? `Ready to save: ${summary}` : 'This file changes no result.')}
+        {problemCount > 0 && t('results.blocked', { problems: counted(problemCount, 'problem') })}
+        {problemCount === 0 &&
+          (isReady ? t('results.readyToSaveSummary', { summary }) : t('results.noChange'))}
       </Alert>
       <Command
         endpoint="importResults"
         input={input}
-        label="Save results"
-        title={`Save ${counted(added + changed, 'result')}?`}
-        action="Save"
+        label={t('results.saveResults')}
+        title={t('results.saveTitle', { results: counted(added + changed, 'result') })}
+        action={t('common.save')}
         button={{ ...MAIN_BUTTON, disabled: !isReady || !isCurrent, sx: { flexGrow: { xs: 1, sm: 0 } } }}
-        confirm={() =>
-          `${summary} These runners are told, the leaderboard changes at once, and finishers get their points.`
-        }
+        confirm={() => t('results.saveConfirm', { summary })}
         onDone={() => onSaved(added + changed)}
         onFailed={onFailed}
       />
@@ -109,7 +116,7 @@ export function Preview({ event, upload, onSaved }) {
             choices={choices}
             onChange={(changes) => setChoices({ ...choices, ...changes })}
           />
-          {query.isFetching && <LinearProgress aria-label="Reading the file" />}
+          {query.isFetching && <LinearProgress aria-label={t('results.readingTheFile')} />}
           <Outcome
             preview={preview}
             input={{ ...input, file: upload.file }}

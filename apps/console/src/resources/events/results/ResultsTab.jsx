@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router-dom';
 import { v4 as randomId } from 'uuid';
-import { counted, FilePicker, Loaded, Section } from '../../../kit/index.js';
+import { counted, FilePicker, Loaded, Section, t } from '../../../kit/index.js';
 import { atVenue } from '../eventWording.jsx';
 import { RaceDayCounts } from '../overview/LiveFigures.jsx';
 import { useFigures } from '../useFigures.js';
@@ -12,8 +12,7 @@ import { Preview } from './Preview.jsx';
 
 /** A copy in memory, so that what is saved is what was previewed even if the file is edited meanwhile. */
 async function takeCopy(file) {
-  if (file.size > endpoints.importResults.upload)
-    throw new Error('This file is over 10 MB. Split it by category.');
+  if (file.size > endpoints.importResults.upload) throw new Error(t('results.fileTooLarge'));
   return { id: randomId(), file: new File([await file.arrayBuffer()], file.name) };
 }
 
@@ -32,28 +31,26 @@ export function ResultsTab({ event }) {
           severity="success"
           action={
             <Button size="small" component={Link} to={`/events/${event.id}/leaderboard`}>
-              See ranks
+              {t('results.seeRanks')}
             </Button>
           }
         >
-          {counted(savedCount, 'result')} saved.
+          {t('results.resultsSaved', { results: counted(savedCount, 'result') })}
         </Alert>
       )}
       {event.status === 'upcoming' && (
         <Alert severity="warning">
-          This race starts on {atVenue(event.startsAt, event)}. You can try a file in the preview, but saving
-          it tells runners that they have finished, and gives them their points.
+          {t('results.notStarted', { startsAt: atVenue(event.startsAt, event) })}
         </Alert>
       )}
-      <Section title="Import results">
-        <FilePicker label="Choose a results file" accept=".csv,.tsv,.txt" onFile={picked.mutate}>
-          {picked.data && `${picked.data.file.name} · choose another`}
+      <Section title={t('results.importResults')}>
+        <FilePicker label={t('results.chooseAResultsFile')} accept=".csv,.tsv,.txt" onFile={picked.mutate}>
+          {picked.data && t('results.nameChooseAnother', { name: picked.data.file.name })}
         </FilePicker>
         {picked.isError && <Alert severity="error">{picked.error.message}</Alert>}
         {!picked.data && (
           <Typography variant="body2" color="textSecondary">
-            Your timing company's CSV, with a BIB and a time, DNF, DNS or DQ on each line. You see a preview
-            first. Importing again corrects results and never gives points twice.
+            {t('results.fileHelp')}
           </Typography>
         )}
       </Section>

@@ -1,5 +1,5 @@
 import { holdsWords } from '@bus-ticket-running/rules';
-import { formatDuration, messages } from '@bus-ticket-running/text';
+import { formatDuration } from '@bus-ticket-running/text';
 import { Button, Typography } from '@mui/material';
 import { useState } from 'react';
 import {
@@ -11,32 +11,34 @@ import {
   Row,
   SearchFilter,
   Section,
+  t,
   Table,
+  wording,
 } from '../../../kit/index.js';
 import { RESULT_NAMES, Unbroken } from '../eventWording.jsx';
 
 const CHANGES = {
-  new: { name: 'New', tone: 'good' },
-  changed: { name: 'Changed', tone: 'warn' },
-  same: { name: 'Same', tone: 'plain' },
-  unmatched: { name: 'Unmatched', tone: 'bad' },
+  new: { name: t('common.new'), tone: 'good' },
+  changed: { name: t('results.changed'), tone: 'warn' },
+  same: { name: t('results.same'), tone: 'plain' },
+  unmatched: { name: t('results.unmatched'), tone: 'bad' },
 };
 
-const lineColumn = { label: 'Line', render: ({ line }) => <Unbroken>{line}</Unbroken> };
+const lineColumn = { label: t('results.line'), render: ({ line }) => <Unbroken>{line}</Unbroken> };
 const problemColumns = [
   lineColumn,
   {
-    label: 'Problem',
+    label: t('common.problem'),
     render: ({ code, message, value }) => (
-      <Noted note={value && `In the file: ${value}`}>{messages.en.fields[code] ?? message}</Noted>
+      <Noted note={value && t('results.inTheFileValue', { value })}>{wording.fields[code] ?? message}</Noted>
     ),
   },
 ];
 const rowColumns = [
   lineColumn,
-  { label: 'Runner', render: ({ bib, runnerName }) => <Noted note={runnerName}>{bib}</Noted> },
+  { label: t('common.runner'), render: ({ bib, runnerName }) => <Noted note={runnerName}>{bib}</Noted> },
   {
-    label: 'Result',
+    label: t('common.result'),
     numeric: true,
     render: ({ status, resultSec, change }) => (
       <Row sx={{ justifyContent: 'end', columnGap: 2, rowGap: 0.25 }}>
@@ -60,13 +62,17 @@ function TableInPages({ rows, pageSize, ...table }) {
       {lastPage > 0 && (
         <Row sx={{ justifyContent: 'end' }}>
           <Typography variant="body2" color="textSecondary" role="status" sx={{ flex: 1 }}>
-            {count(first + 1)}–{count(first + shown.length)} of {count(rows.length)}
+            {t('results.range', {
+              first: count(first + 1),
+              last: count(first + shown.length),
+              total: count(rows.length),
+            })}
           </Typography>
           <Button size="small" disabled={page === 0} onClick={() => setPage(page - 1)}>
-            Previous
+            {t('results.previous')}
           </Button>
           <Button size="small" disabled={page === lastPage} onClick={() => setPage(page + 1)}>
-            Next
+            {t('common.next')}
           </Button>
         </Row>
       )}
@@ -75,13 +81,18 @@ function TableInPages({ rows, pageSize, ...table }) {
 }
 
 export const Problems = ({ problems, problemCount }) => (
-  <Section title="Problems">
+  <Section title={t('results.problems')}>
     {problemCount > problems.length && (
       <Typography variant="body2" color="textSecondary">
-        The first {count(problems.length)} of {count(problemCount)} are listed.
+        {t('results.firstProblems', { shown: count(problems.length), problemCount: count(problemCount) })}
       </Typography>
     )}
-    <TableInPages label="Problems by line" rows={problems} pageSize={10} columns={problemColumns} />
+    <TableInPages
+      label={t('results.problemsByLine')}
+      rows={problems}
+      pageSize={10}
+      columns={problemColumns}
+    />
   </Section>
 );
 
@@ -95,29 +106,29 @@ export function PreviewRows({ rows }) {
   const isWanted = (row) =>
     (!change || row.change === change) && isSought(`${row.bib} ${row.runnerName ?? ''}`);
   return (
-    <Section title="Preview">
+    <Section title={t('common.preview')}>
       <FilterBar sx={{ gap: 2, my: 0.5 }}>
         <Chips
-          label="Change"
-          all={`All ${count(rows.length)}`}
+          label={t('results.change')}
+          all={t('results.allRows', { rows: count(rows.length) })}
           choices={Object.fromEntries(tallies.map(([key, name, tally]) => [key, `${name} ${count(tally)}`]))}
           value={change}
           onChange={setChange}
         />
         <SearchFilter
-          label="Find in the file"
-          placeholder="BIB or name"
+          label={t('results.findInTheFile')}
+          placeholder={t('results.bibOrName')}
           value={search}
           onChange={setSearch}
         />
       </FilterBar>
       <TableInPages
         key={`${change} ${search}`}
-        label="Results in the file"
+        label={t('results.resultsInTheFile')}
         rows={rows.filter(isWanted)}
         pageSize={25}
         columns={rowColumns}
-        empty="No line matches."
+        empty={t('results.noLineMatches')}
       />
     </Section>
   );

@@ -1,0 +1,26 @@
+export default {
+  busRides: 'Bus rides',
+  networksRidden: 'Networks ridden',
+  kilometresRun: 'Kilometres run',
+  eventsFinished: 'Events finished',
+  bookingsUsed: 'Bookings used',
+  ruleText: '{{measure}}: {{threshold}} or more',
+  publishConfirm:
+    '{{name}} goes to everyone who meets its rule, now or later, and they are told. It is not taken back if you change the rule again. {{rule}}.',
+  hideConfirm: '{{name}} is hidden from riders, and nobody earns it.',
+  badge: 'Badge',
+  iconNamed: '{{icon}} icon',
+  rule: 'Rule',
+  earnedBy: 'Earned by',
+  stillAwarding: 'Still awarding',
+  badgeSaved: 'Badge saved',
+  measure: 'Measure',
+  threshold: 'Threshold',
+  thresholdHelp: 'The badge is earned at this figure.',
+  icon: 'Icon',
+  badges: 'Badges',
+  intro:
+    "A badge is earned when a rider's figure reaches its threshold. The app words the rule in the rider's language.",
+  addBadge: 'Add badge',
+  empty: 'There are no badges yet. Choose Add badge.',
+};

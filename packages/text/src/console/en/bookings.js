@@ -1,0 +1,23 @@
+export default {
+  byTheVisitor: 'By the visitor',
+  notPaid: 'Not paid',
+  byAnAdmin: 'By an admin',
+  booking: 'Booking',
+  visitor: 'Visitor',
+  visitDate: 'Visit date',
+  didNotCome: 'Did not come',
+  goesBack: '{{total}} goes back to them',
+  checkoutClosed: 'Their unpaid checkout is closed',
+  admitVisitorname: 'Admit {{visitorName}}?',
+  admitConfirm: '{{people}} at {{attractionName}}. The booking is used up, and this cannot be undone.',
+  bookingAdmitted: 'Booking admitted',
+  cancelThisBooking: 'Cancel this booking',
+  cancelBooking: 'Cancel booking',
+  cancelConfirm:
+    'The visit of {{visitorName}} to {{attractionName}} is cancelled. {{outcome}}, and they are told.',
+  bookingCancelled: 'Booking cancelled',
+  intro: "Visits booked with money or points, newest first. Dates are each attraction's own.",
+  noMatch: 'No booking matches these filters.',
+  empty: 'Nobody has booked a visit yet.',
+  thisVisitor: 'this visitor',
+};

@@ -1,0 +1,21 @@
+export default {
+  account: 'Account',
+  allClaims: 'All claims',
+  owed: 'Owed',
+  refundClaims: 'Refund claims',
+  empty: 'There is no claim here.',
+  intro:
+    'The balance of a deleted or suspended account is paid in cash, once, to whoever brings its claim code.',
+  suspendedAccount: 'Suspended account',
+  handOver: 'Recorded. Hand over {{amount}} now.',
+  alreadyPaid: 'Do not pay. {{paidByName}} paid out {{amount}} on {{paidAt}}.',
+  nothingLeft: 'Nothing is left to pay on this claim.',
+  toPayOut: 'To pay out',
+  payOut: 'Pay out',
+  recordPayout: 'Record payout',
+  payConfirm: 'Record {{amount}} as paid in cash, under your name? Hand it over only once it is recorded.',
+  claimCode: 'Claim code',
+  codeHelp: "12 letters and digits, from the rider's phone.",
+  findClaim: 'Find claim',
+  noMatch: 'No claim has that code. Check it with them.',
+};

@@ -1,0 +1,22 @@
+export default {
+  sendingARefund: 'Sending a refund',
+  askingAboutACheckout: 'Asking about a checkout',
+  updatingAnEventsEntrants: 'Updating an event’s entrants',
+  sendingARun: 'Sending a run',
+  openThePayment: 'Open the payment',
+  openTheEvent: 'Open the event',
+  openTheAttraction: 'Open the attraction',
+  openTheRider: 'Open the rider',
+  work: 'Work',
+  lastError: 'Last error',
+  attempts: 'Attempts',
+  waitingSince: 'Waiting since',
+  nextAttempt: 'Next attempt',
+  onItsTimer: 'On its timer',
+  retryConfirm: 'Try this again without waiting? Nothing is paid or refunded twice.',
+  retried: 'It is due again, and leaves this list once it succeeds',
+  failedWork: 'Failed work',
+  intro:
+    'What the server could not finish in the background. It keeps trying, so mend the cause and the list empties.',
+  nothingIsFailing: 'Nothing is failing.',
+};

@@ -1,0 +1,22 @@
+export default {
+  stillShowing: 'Still showing',
+  noneHidden: 'No hidden post is waiting for review.',
+  noneShowing: 'No other post has been reported.',
+  reportedPosts: 'Reported posts',
+  intro: 'Oldest first. Reports from {{reportsToHide}} accounts hide a post until you restore or remove it.',
+  restore: 'Restore',
+  keep: 'Keep',
+  restoreThisPost: 'Restore this post?',
+  keepThisPost: 'Keep this post?',
+  postRestored: 'Post restored',
+  reportsCleared: 'Reports cleared',
+  removeThisPost: 'Remove this post?',
+  removeConfirm: 'It is deleted for good, with its photos and comments. Its author will read: “{{body}}”',
+  postRemoved: 'Post removed',
+  ground: 'Ground',
+  linkedRun: 'Linked run: {{runTitle}}',
+  openPhoto: 'Photo {{number}}, in a new tab',
+  restoreConfirm:
+    'It shows again, and its author is told. Its reports are cleared, and the same accounts cannot report it again.',
+  keepConfirm: 'Its reports are cleared, and the same accounts cannot report it again.',
+};

@@ -1,0 +1,26 @@
+export default {
+  busRides: 'Perjalanan bus',
+  networksRidden: 'Jaringan yang dinaiki',
+  kilometresRun: 'Kilometer lari',
+  eventsFinished: 'Event yang diselesaikan',
+  bookingsUsed: 'Pesanan yang dipakai',
+  ruleText: '{{measure}}: {{threshold}} atau lebih',
+  publishConfirm:
+    '{{name}} diberikan kepada semua yang memenuhi aturannya, sekarang atau nanti, dan mereka diberi tahu. Lencana tidak ditarik jika aturannya diubah lagi. {{rule}}.',
+  hideConfirm: '{{name}} disembunyikan dari penumpang, dan tidak ada yang meraihnya.',
+  badge: 'Lencana',
+  iconNamed: 'Ikon {{icon}}',
+  rule: 'Aturan',
+  earnedBy: 'Diraih oleh',
+  stillAwarding: 'Masih dibagikan',
+  badgeSaved: 'Lencana disimpan',
+  measure: 'Ukuran',
+  threshold: 'Ambang',
+  thresholdHelp: 'Lencana diraih pada angka ini.',
+  icon: 'Ikon',
+  badges: 'Lencana',
+  intro:
+    'Lencana diraih saat angka penumpang mencapai ambangnya. Aplikasi menjelaskan aturannya dalam bahasa penumpang.',
+  addBadge: 'Tambah lencana',
+  empty: 'Belum ada lencana. Pilih Tambah lencana.',
+};

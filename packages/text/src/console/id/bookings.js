@@ -1,0 +1,23 @@
+export default {
+  byTheVisitor: 'Oleh pengunjung',
+  notPaid: 'Tidak dibayar',
+  byAnAdmin: 'Oleh admin',
+  booking: 'Pesanan',
+  visitor: 'Pengunjung',
+  visitDate: 'Tanggal kunjungan',
+  didNotCome: 'Tidak datang',
+  goesBack: '{{total}} dikembalikan kepadanya',
+  checkoutClosed: 'Pembayarannya yang belum lunas ditutup',
+  admitVisitorname: 'Izinkan {{visitorName}} masuk?',
+  admitConfirm: '{{people}} di {{attractionName}}. Pesanan menjadi terpakai, dan ini tidak bisa diurungkan.',
+  bookingAdmitted: 'Pesanan dipakai',
+  cancelThisBooking: 'Batalkan pesanan ini',
+  cancelBooking: 'Batalkan pesanan',
+  cancelConfirm:
+    'Kunjungan {{visitorName}} ke {{attractionName}} dibatalkan. {{outcome}}, dan ia diberi tahu.',
+  bookingCancelled: 'Pesanan dibatalkan',
+  intro: 'Kunjungan yang dipesan dengan uang atau poin, dari yang terbaru. Tanggal mengikuti waktu setempat.',
+  noMatch: 'Tidak ada pesanan yang cocok dengan filter ini.',
+  empty: 'Belum ada yang memesan kunjungan.',
+  thisVisitor: 'pengunjung ini',
+};

@@ -1,0 +1,21 @@
+export default {
+  account: 'Akun',
+  allClaims: 'Semua klaim',
+  owed: 'Belum dibayar',
+  refundClaims: 'Klaim dana',
+  empty: 'Tidak ada klaim di sini.',
+  intro:
+    'Saldo akun yang dihapus atau ditangguhkan dibayarkan tunai, satu kali, kepada pembawa kode klaimnya.',
+  suspendedAccount: 'Akun ditangguhkan',
+  handOver: 'Tercatat. Serahkan {{amount}} sekarang.',
+  alreadyPaid: 'Jangan dibayar. {{paidByName}} sudah membayarkan {{amount}} pada {{paidAt}}.',
+  nothingLeft: 'Tidak ada sisa dana pada klaim ini.',
+  toPayOut: 'Harus dibayarkan',
+  payOut: 'Bayarkan',
+  recordPayout: 'Catat pembayaran',
+  payConfirm: 'Catat pembayaran tunai {{amount}} atas nama Anda? Serahkan uangnya hanya setelah tercatat.',
+  claimCode: 'Kode klaim',
+  codeHelp: '12 huruf dan angka, dari HP penumpang.',
+  findClaim: 'Cari klaim',
+  noMatch: 'Kode klaim tidak ditemukan. Periksa lagi bersama pemiliknya.',
+};

@@ -1,0 +1,22 @@
+export default {
+  sendingARefund: 'Mengirim pengembalian',
+  askingAboutACheckout: 'Menanyakan pembayaran',
+  updatingAnEventsEntrants: 'Memperbarui peserta event',
+  sendingARun: 'Mengirim lari',
+  openThePayment: 'Buka pembayaran',
+  openTheEvent: 'Buka event',
+  openTheAttraction: 'Buka wisata',
+  openTheRider: 'Buka penumpang',
+  work: 'Pekerjaan',
+  lastError: 'Galat terakhir',
+  attempts: 'Percobaan',
+  waitingSince: 'Menunggu sejak',
+  nextAttempt: 'Percobaan berikutnya',
+  onItsTimer: 'Sesuai jadwalnya',
+  retryConfirm: 'Coba lagi tanpa menunggu? Tidak ada yang dibayar atau dikembalikan dua kali.',
+  retried: 'Akan dicoba lagi, dan hilang dari daftar ini setelah berhasil',
+  failedWork: 'Pekerjaan gagal',
+  intro:
+    'Pekerjaan latar yang belum bisa diselesaikan server. Server terus mencoba, jadi perbaiki penyebabnya dan daftar ini akan kosong.',
+  nothingIsFailing: 'Tidak ada yang gagal.',
+};

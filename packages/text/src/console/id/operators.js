@@ -1,0 +1,37 @@
+export default {
+  invitationTitle: 'Berikan tautan ini kepada {{name}}',
+  invitationHelp:
+    'Ia masuk di sana dengan kata sandinya, lalu menyiapkan autentikator. Kirim tautan dan kata sandi lewat jalur yang berbeda.',
+  invitationLink: 'Tautan undangan',
+  invitationLasts: 'Berlaku sekali, sampai {{expiresAt}}, dan hanya ditampilkan sekarang.',
+  done: 'Selesai',
+  disabled: 'Nonaktif',
+  notSetUp: 'Belum disiapkan',
+  active: 'Aktif',
+  role: 'Peran',
+  withAnAuthenticator: 'Dengan autentikator',
+  added: 'Ditambahkan',
+  roleHelp:
+    'Petugas memeriksa kode dan menjaga loket. Panitia mengelola event-nya sendiri. Admin bisa melakukan semuanya.',
+  operatorSaved: 'Operator disimpan',
+  newPasswordHelp: 'Kosongkan agar tidak berubah.',
+  resetTitle: 'Atur ulang autentikator {{name}}?',
+  resetConfirm:
+    'Ia dikeluarkan, dan Anda mendapat tautan undangan agar ia bisa menyiapkan yang baru. Pastikan memang ia sendiri yang meminta.',
+  authenticatorReset: 'Autentikator diatur ulang',
+  inviteAgain: 'Undang lagi',
+  inviteTitle: 'Buat undangan baru untuk {{name}}?',
+  inviteConfirm: 'Tautan sebelumnya tidak berlaku lagi.',
+  enable: 'Aktifkan',
+  disable: 'Nonaktifkan',
+  enableConfirm: 'Ia bisa masuk lagi dengan kata sandinya.',
+  disableConfirm: 'Ia dikeluarkan dan tidak bisa masuk. Tindakannya tetap tercatat di log audit.',
+  operatorEnabled: 'Operator diaktifkan',
+  operatorDisabled: 'Operator dinonaktifkan',
+  operators: 'Operator',
+  intro:
+    'Semua yang bisa masuk ke konsol ini. Beri tiap orang akunnya sendiri agar namanya tercatat di log audit.',
+  addOperator: 'Tambah operator',
+  operatorAdded: 'Operator ditambahkan',
+  passwordHelp: 'Minimal 8 karakter.',
+};
