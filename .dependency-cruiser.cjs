@@ -10,23 +10,40 @@ const MOBILE_LAYERS = [
   'styles',
   'config',
 ];
+const SCREEN_AREAS = [
+  'inbox',
+  'home',
+  'settings',
+  'account',
+  'pass',
+  'boarding',
+  'events',
+  'community',
+  'explore',
+  'runs',
+  'rewards',
+];
 
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to });
 
-const mobileLayerRules = MOBILE_LAYERS.slice(1).map((layer, index) =>
-  forbid(
-    `mobile-${layer}`,
-    `A folder imports only those to its right: ${MOBILE_LAYERS.join(' > ')}.`,
-    { path: `^apps/mobile/src/${layer}/` },
-    { path: `^apps/mobile/src/(${MOBILE_LAYERS.slice(0, index + 1).join('|')})/` },
-  ),
-);
+const oneWayRules = (parent, folders) =>
+  folders
+    .slice(1)
+    .map((folder, index) =>
+      forbid(
+        `one-way-${folder}`,
+        `A folder imports only those to its right: ${folders.join(' > ')}.`,
+        { path: `^${parent}/${folder}/` },
+        { path: `^${parent}/(${folders.slice(0, index + 1).join('|')})/` },
+      ),
+    );
 
 module.exports = {
   forbidden: [
     forbid('no-cycles', 'No import runs in a circle.', {}, { circular: true }),
     forbid('resolvable', 'Every relative import exists.', {}, { couldNotResolve: true, path: '^\\.' }),
-    ...mobileLayerRules,
+    ...oneWayRules('apps/mobile/src', MOBILE_LAYERS),
+    ...oneWayRules('apps/mobile/src/screens', SCREEN_AREAS),
     forbid(
       'first-screens-stay-small',
       "Welcome, Home and Pass load before a browser draws: no sheet, form or schema. Use the contract's /client.",

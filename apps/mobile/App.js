@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import CrashGuard from './src/components/CrashGuard';
+import CrashGuard from './src/components/frame/CrashGuard';
 import { startApp, useStarted } from './src/context/startup';
 import Root from './src/navigation/Root';
-import './src/services/language';
-import { queryClient } from './src/services/queryCache';
+import './src/services/wording/language';
+import { queryClient } from './src/services/server/queryCache';
 import { colors } from './src/styles/colors';
 import { COLUMN_WIDTH } from './src/styles/metrics';
 

@@ -6,17 +6,17 @@ import { BackHandler, Platform } from 'react-native';
 // Compiling screens is slow, so it happens here and not inside the test's time limit.
 import '../src/navigation/Root';
 import '../src/screens/home/HomeScreen';
-import '../src/screens/pass/BuyTicketScreen';
-import '../src/screens/pass/PassScreen';
-import { accountKey } from '../src/services/storage';
-import { vault } from '../src/services/vault';
+import '../src/screens/pass/tickets/BuyTicketScreen';
+import '../src/screens/pass/overview/PassScreen';
+import { accountKey } from '../src/services/storage/storage';
+import { vault } from '../src/services/storage/vault';
 
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
 jest.mock('react-native-modal-datetime-picker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.config') }));
-jest.mock('../src/services/api', () => {
+jest.mock('../src/services/server/api', () => {
   const { ApiError } = require('@bus-ticket-running/contract');
   const noSignal = async () => Promise.reject(new ApiError({ code: 'no_connection' }));
   return { isExpired: () => true, api: new Proxy({}, { get: () => noSignal }) };

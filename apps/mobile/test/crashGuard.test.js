@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import CrashGuard from '../src/components/CrashGuard';
-import { queryClient } from '../src/services/queryCache';
+import CrashGuard from '../src/components/frame/CrashGuard';
+import { queryClient } from '../src/services/server/queryCache';
 
 const TicketCount = () => <Text>{queryClient.getQueryData(['pass'])?.tickets.length ?? 'Loading'}</Text>;
 

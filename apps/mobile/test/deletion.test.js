@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { checkClaims, deleteAccount, restoreClaims, useClaims } from '../src/context/deletion';
-import { api } from '../src/services/api';
-import { session } from '../src/services/session';
-import { eraseSharedFiles, shareTextFile } from '../src/services/textFiles';
+import { api } from '../src/services/server/api';
+import { session } from '../src/services/server/session';
+import { eraseSharedFiles, shareTextFile } from '../src/services/files/textFiles';
 
 const mockFiles = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

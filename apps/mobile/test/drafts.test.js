@@ -3,9 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { discardDraft, findDraft, restoreDrafts, sendDraft, submitDraft } from '../src/context/drafts';
-import { api } from '../src/services/api';
-import { pickPhotos } from '../src/services/photoPicker';
-import { eraseAccountStorage } from '../src/services/storage';
+import { api } from '../src/services/server/api';
+import { pickPhotos } from '../src/services/files/photoPicker';
+import { eraseAccountStorage } from '../src/services/storage/storage';
 
 const mockDisk = new Set();
 jest.mock('expo-file-system', () => {
@@ -29,8 +29,8 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('../src/services/api', () => ({ api: { uploadMedia: jest.fn(), createPost: jest.fn() } }));
-jest.mock('../src/services/reads', () => ({ markStale() {} }));
+jest.mock('../src/services/server/api', () => ({ api: { uploadMedia: jest.fn(), createPost: jest.fn() } }));
+jest.mock('../src/services/server/reads', () => ({ markStale() {} }));
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 const noSignal = () => new ApiError({ code: 'no_connection' });

@@ -4,15 +4,15 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { PaperProvider } from 'react-native-paper';
 import { useOverlays } from '../src/context/overlays';
 import BibCard from '../src/screens/events/entry/BibCard';
-import { sharePdf } from '../src/services/documents';
-import '../src/services/language';
-import { sharePicture } from '../src/services/pictures';
-import { queryClient } from '../src/services/queryCache';
-import { readOptions } from '../src/services/reads';
+import { sharePdf } from '../src/services/files/documents';
+import '../src/services/wording/language';
+import { sharePicture } from '../src/services/files/pictures';
+import { queryClient } from '../src/services/server/queryCache';
+import { readOptions } from '../src/services/server/reads';
 
-jest.mock('../src/services/brightness', () => ({ holdScreenBright: () => () => {} }));
-jest.mock('../src/services/documents', () => ({ sharePdf: jest.fn() }));
-jest.mock('../src/services/pictures', () => ({ sharePicture: jest.fn() }));
+jest.mock('../src/services/device/brightness', () => ({ holdScreenBright: () => () => {} }));
+jest.mock('../src/services/files/documents', () => ({ sharePdf: jest.fn() }));
+jest.mock('../src/services/files/pictures', () => ({ sharePicture: jest.fn() }));
 
 const ENTRY = {
   status: 'confirmed',

@@ -3,9 +3,9 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { addToCalendar } from '../src/services/calendar';
-import { sharePdf } from '../src/services/documents';
-import { sharePicture } from '../src/services/pictures';
+import { addToCalendar } from '../src/services/device/calendar';
+import { sharePdf } from '../src/services/files/documents';
+import { sharePicture } from '../src/services/files/pictures';
 
 const mockMoves = [];
 

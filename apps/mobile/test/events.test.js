@@ -6,7 +6,7 @@ import { wordPeriod } from '../src/screens/events/eventWords';
 import { eventKinds } from '../src/screens/events/notificationKinds';
 import { readBirthDate, showBirthDate } from '../src/screens/events/register/birthDates';
 import { presentNotification } from '../src/screens/inbox/kinds';
-import { i18n } from '../src/services/language';
+import { i18n } from '../src/services/wording/language';
 
 const wordsIn = (language) => {
   const t = i18n.getFixedT(language);

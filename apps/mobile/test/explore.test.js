@@ -2,12 +2,12 @@ import { AttractionScene } from '@bus-ticket-running/contract';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import DateTimeInput from '../src/components/DateTimeInput';
+import DateTimeInput from '../src/components/forms/DateTimeInput';
 import { settings } from '../src/config/settings';
 import PinMap from '../src/screens/explore/map/PinMap';
 import { SCENES } from '../src/screens/explore/scenes';
-import { findAllowedPosition } from '../src/services/allowedPosition';
-import '../src/services/language';
+import { findAllowedPosition } from '../src/services/location/allowedPosition';
+import '../src/services/wording/language';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },

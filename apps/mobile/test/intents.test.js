@@ -1,10 +1,10 @@
 import { ApiError } from '@bus-ticket-running/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { awaitReply, newIntent, restoreIntents, sendIntent, useIntents } from '../src/context/intents';
-import { api } from '../src/services/api';
+import { api } from '../src/services/server/api';
 
-jest.mock('../src/services/api', () => ({ api: { moveMoney: jest.fn() } }));
-jest.mock('../src/services/session', () => ({ session: { read: () => ({ userId: 'u1' }) } }));
+jest.mock('../src/services/server/api', () => ({ api: { moveMoney: jest.fn() } }));
+jest.mock('../src/services/server/session', () => ({ session: { read: () => ({ userId: 'u1' }) } }));
 
 const aMove = () => newIntent({ name: 'moveMoney', input: { amountIdr: 1000 } });
 const move = (shouldRetry = () => false) => awaitReply(aMove(), shouldRetry);

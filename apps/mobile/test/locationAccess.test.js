@@ -5,9 +5,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import RecorderScreen from '../src/screens/runs/recorder/RecorderScreen';
-import '../src/services/language';
-import { locationAccess } from '../src/services/locationAccess';
-import { queryClient } from '../src/services/queryCache';
+import '../src/services/wording/language';
+import { locationAccess } from '../src/services/location/locationAccess';
+import { queryClient } from '../src/services/server/queryCache';
 
 jest.mock('react-native-maps', () => ({}));
 jest.mock('../src/hooks/useRead', () => ({ useRead: () => ({}) }));

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
-import PagedList from '../src/components/PagedList';
-import '../src/services/language';
+import PagedList from '../src/components/layout/PagedList';
+import '../src/services/wording/language';
 
 jest.mock('../src/hooks/usePullToRefresh', () => ({ usePullToRefresh: () => undefined }));
 

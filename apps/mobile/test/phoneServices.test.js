@@ -9,11 +9,11 @@ import * as Sharing from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { settings } from '../src/config/settings';
-import { holdScreenBright } from '../src/services/brightness';
-import { watchConnectivity } from '../src/services/connectivity';
-import { startCrashReports } from '../src/services/crashReports';
-import { sharePdf } from '../src/services/documents';
-import { readInstallId, restoreSession, session } from '../src/services/session';
+import { holdScreenBright } from '../src/services/device/brightness';
+import { watchConnectivity } from '../src/services/server/connectivity';
+import { startCrashReports } from '../src/services/device/crashReports';
+import { sharePdf } from '../src/services/files/documents';
+import { readInstallId, restoreSession, session } from '../src/services/server/session';
 
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn() }));
 jest.mock('expo-brightness', () => ({

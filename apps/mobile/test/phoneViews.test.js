@@ -1,13 +1,13 @@
 import { WITA } from '@bus-ticket-running/rules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import DateTimeInput from '../src/components/DateTimeInput';
+import DateTimeInput from '../src/components/forms/DateTimeInput';
 import DrawnMap from '../src/components/map/DrawnMap';
-import RouteMap from '../src/components/RouteMap';
+import RouteMap from '../src/components/map/RouteMap';
 import { settings } from '../src/config/settings';
-import '../src/services/language';
-import { queryClient } from '../src/services/queryCache';
-import { readOptions } from '../src/services/reads';
+import '../src/services/wording/language';
+import { queryClient } from '../src/services/server/queryCache';
+import { readOptions } from '../src/services/server/reads';
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');

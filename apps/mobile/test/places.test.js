@@ -1,9 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { queryClient } from '../src/services/queryCache';
-import { readOptions } from '../src/services/reads';
+import { queryClient } from '../src/services/server/queryCache';
+import { readOptions } from '../src/services/server/reads';
 import { showPlaces } from '../src/services/realtime/places';
 
-jest.mock('../src/services/api', () => ({ api: {} }));
+jest.mock('../src/services/server/api', () => ({ api: {} }));
 
 const FAR_OFF = '2100-01-01T00:00:00.000Z';
 const OPEN = {

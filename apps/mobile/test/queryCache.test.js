@@ -1,4 +1,4 @@
-import { serializeCache } from '../src/services/queryCache';
+import { serializeCache } from '../src/services/server/queryCache';
 
 const read = (name, dataUpdatedAt, data, state) => ({
   queryKey: [name],

@@ -1,7 +1,7 @@
-import { queryClient } from '../src/services/queryCache';
-import { markStale, readOptions } from '../src/services/reads';
+import { queryClient } from '../src/services/server/queryCache';
+import { markStale, readOptions } from '../src/services/server/reads';
 
-jest.mock('../src/services/api', () => ({ api: {} }));
+jest.mock('../src/services/server/api', () => ({ api: {} }));
 
 const READS = [['getEvent', { id: 'e1' }], ['getEvent', { id: 'e2' }], ['listEvents'], ['getPass']];
 const keys = READS.map((read) => readOptions(...read).queryKey);

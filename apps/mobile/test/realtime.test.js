@@ -1,11 +1,11 @@
 import { SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract';
 import { onlineManager } from '@tanstack/react-query';
-import { api } from '../src/services/api';
+import { api } from '../src/services/server/api';
 import { openLocalChannel } from '../src/services/realtime/localChannel';
 import { backoffMs, openSocketChannel } from '../src/services/realtime/socketChannel';
 
-jest.mock('../src/services/session', () => ({ session: { read: () => ({ accessToken: 'first' }) } }));
-jest.mock('../src/services/api', () => ({
+jest.mock('../src/services/server/session', () => ({ session: { read: () => ({ accessToken: 'first' }) } }));
+jest.mock('../src/services/server/api', () => ({
   isExpired: () => false,
   api: { renewSession: jest.fn(async () => ({ accessToken: 'second' })) },
 }));

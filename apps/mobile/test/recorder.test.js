@@ -22,8 +22,8 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: (...input) => mockStartGps(...input),
   stopLocationUpdatesAsync: async () => (mockGpsOptions = null),
 }));
-jest.mock('../src/services/api', () => ({ api: mockApi }));
-jest.mock('../src/services/vault', () => ({
+jest.mock('../src/services/server/api', () => ({ api: mockApi }));
+jest.mock('../src/services/storage/vault', () => ({
   vault: {
     read: async () => mockSession,
     write: async (_, session) => (mockSession = session),
@@ -57,7 +57,7 @@ function launchUnseen() {
     require('../src/context/rides'),
     require('../src/context/runs'),
     require('../src/context/runUploads'),
-    require('../src/services/session'),
+    require('../src/services/server/session'),
   );
   app.watchPositions();
 }

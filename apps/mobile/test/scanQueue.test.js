@@ -5,13 +5,13 @@ import { onlineManager } from '@tanstack/react-query';
 import { restoreAccount } from '../src/context/account';
 import { readScan, restoreRides, useRides } from '../src/context/rides';
 import { board, catchUp } from '../src/context/scanQueue';
-import { api } from '../src/services/api';
-import { session } from '../src/services/session';
+import { api } from '../src/services/server/api';
+import { session } from '../src/services/server/session';
 import { isValidatorQr } from '../src/utils/rides';
 import { busQr, signInOf, snapshotOf } from './support/boarding';
 
 // The browser tests run this queue against the real server. These reach the moments that they cannot.
-jest.mock('../src/services/api', () => ({ api: { scan: jest.fn(), getBoardingSnapshot: jest.fn() } }));
+jest.mock('../src/services/server/api', () => ({ api: { scan: jest.fn(), getBoardingSnapshot: jest.fn() } }));
 
 const failing = (code, status) => () => Promise.reject(new ApiError({ code }, status));
 const noSignal = failing('no_connection');

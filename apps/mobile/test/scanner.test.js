@@ -10,11 +10,11 @@ import { remember } from '../src/context/rides';
 import boarding from '../src/navigation/areas/boarding';
 import Frame from '../src/navigation/Frame';
 // Compiling the scanner is slow, so it happens here and not inside a test's wait.
-import '../src/screens/boarding/ScanScreen';
-import { api } from '../src/services/api';
-import { queryClient } from '../src/services/queryCache';
-import { readOptions } from '../src/services/reads';
-import { session } from '../src/services/session';
+import '../src/screens/boarding/scanner/ScanScreen';
+import { api } from '../src/services/server/api';
+import { queryClient } from '../src/services/server/queryCache';
+import { readOptions } from '../src/services/server/reads';
+import { session } from '../src/services/server/session';
 import { busQr, signInOf, snapshotOf } from './support/boarding';
 
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.config') }));
@@ -29,7 +29,7 @@ jest.mock('expo-camera', () => {
     CameraView: (props) => <View testID="camera" {...props} />,
   };
 });
-jest.mock('../src/services/api', () => {
+jest.mock('../src/services/server/api', () => {
   const { ApiError } = require('@bus-ticket-running/contract');
   const noSignal = async () => Promise.reject(new ApiError({ code: 'no_connection' }));
   return { api: new Proxy({ scan: jest.fn(noSignal) }, { get: (calls, name) => calls[name] ?? noSignal }) };

@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@bus-ticket-running/rules';
-import { createServerClock } from '../src/services/serverClock';
+import { createServerClock } from '../src/services/server/serverClock';
 
 const NOON = Date.parse('2031-03-01T12:00:00+07:00');
 

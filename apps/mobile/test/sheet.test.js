@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import Overlays from '../src/components/Overlays';
-import Sheet from '../src/components/Sheet';
+import Overlays from '../src/components/overlays/Overlays';
+import Sheet from '../src/components/overlays/Sheet';
 import { ask } from '../src/context/overlays';
-import '../src/services/language';
+import '../src/services/wording/language';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { messages } from '@bus-ticket-running/text';
-import { i18n } from '../src/services/language';
+import { i18n } from '../src/services/wording/language';
 
 const flatten = (words, prefix = '') =>
   Object.entries(words).flatMap(([key, value]) =>

@@ -14,13 +14,13 @@ import { passFeature } from './features/pass/index.js';
 import { addPaymentPurposes, paymentsFeature } from './features/payments/index.js';
 import { rewardsFeature } from './features/rewards/index.js';
 import { linkedRuns, runsFeature } from './features/runs/index.js';
-import { settingsFeature } from './features/settings/index.js';
-import { forgetOldAttempts } from './platform/attempts.js';
+import { personalDataFeature } from './features/personalData/index.js';
+import { forgetOldAttempts } from './platform/counting/attempts.js';
 import { createJobStore } from './platform/background/index.js';
 import { createHttpServer } from './platform/http/index.js';
-import { sweepOfOldAnswers } from './platform/oldAnswers.js';
-import { createRealtime } from './platform/realtime.js';
-import { createCalls } from './platform/work.js';
+import { sweepOfOldAnswers } from './platform/calls/oldAnswers.js';
+import { createRealtime } from './platform/calls/realtime.js';
+import { createCalls } from './platform/calls/work.js';
 
 const FEATURES = [
   accountFeature,
@@ -41,7 +41,7 @@ const FEATURES = [
 
 /**
  * Wires the features together without listening. A feature gives its `routes`, and any of `queues`, `sweeps`,
- * `bookChecks`, `paymentPurposes`, `qrCheckers`, `crowdFigures`, `eraseUser`, `exportUser` and `plugins`
+ * `invariants`, `paymentPurposes`, `qrCheckers`, `crowdFigures`, `eraseUser`, `exportUser` and `plugins`
  * (Fastify routes outside the endpoint table).
  */
 export async function buildApp({ settings, database, clock, log, gateway, codeSenders }) {
@@ -56,10 +56,10 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
   const features = FEATURES.map((createFeature) => createFeature({ settings, transact }));
   const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
   const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
-  const bookChecks = merged('bookChecks');
+  const invariants = merged('invariants');
   features.push(
-    settingsFeature({ erasers: listed('eraseUser'), exporters: listed('exportUser') }),
-    operationsFeature({ bookChecks, qrCheckers: merged('qrCheckers') }),
+    personalDataFeature({ erasers: listed('eraseUser'), exporters: listed('exportUser') }),
+    operationsFeature({ invariants, qrCheckers: merged('qrCheckers') }),
   );
   for (const queue of listed('queues')) queues.set(queue.name, queue);
   Object.assign(crowdFigures, merged('crowdFigures'));
@@ -85,5 +85,5 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
     sweepOfOldAnswers(),
     { name: 'database upkeep', everyMs: 5 * MINUTE_MS, run: database.maintain },
   ];
-  return { http, realtime, newCall, sweeps, queues, jobStore, bookChecks };
+  return { http, realtime, newCall, sweeps, queues, jobStore, invariants };
 }

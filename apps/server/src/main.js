@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { loadSettings } from './platform/settings.js';
-import { StartupError } from './platform/startupError.js';
-import { version } from './platform/version.js';
+import { loadSettings } from './platform/setup/settings.js';
+import { StartupError } from './platform/errors/startupError.js';
+import { version } from './platform/setup/version.js';
 
 // Loaded when needed: the process that only supervises workers should stay small.
 const from =

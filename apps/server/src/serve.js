@@ -7,8 +7,8 @@ import { loadSamples } from './demo/samples.js';
 import { ensureFirstAdmin, hasAdmin, inviteFirstAdmin } from './features/account/index.js';
 import { createMetrics } from './monitoring/metrics.js';
 import { createBackground } from './platform/background/index.js';
-import { addSecurityHeaders } from './platform/securityHeaders.js';
-import { explainListenError } from './platform/startupError.js';
+import { addSecurityHeaders } from './platform/http/securityHeaders.js';
+import { explainListenError } from './platform/errors/startupError.js';
 
 function chooseGateway(settings, watch) {
   if (settings.gateway) return createHttpGateway(settings.gateway, watch);

@@ -1,6 +1,6 @@
 import { openDatabase } from './platform/database/index.js';
-import { install } from './platform/installation.js';
-import { createLog } from './platform/log.js';
+import { install } from './platform/setup/installation.js';
+import { createLog } from './platform/setup/log.js';
 
 /** Opens and migrates the database, fills an empty demo, and serves. `close()` undoes it all in order. */
 export async function startServer(

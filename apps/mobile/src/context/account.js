@@ -1,10 +1,10 @@
 import { create } from 'zustand';
-import { api } from '../services/api';
-import { i18n } from '../services/language';
-import { keepCacheFor, queryClient } from '../services/queryCache';
-import { restoreSession, session } from '../services/session';
-import { eraseAccountCopies, eraseAccountStorage } from '../services/storage';
-import { eraseSharedFiles } from '../services/textFiles';
+import { api } from '../services/server/api';
+import { i18n } from '../services/wording/language';
+import { keepCacheFor, queryClient } from '../services/server/queryCache';
+import { restoreSession, session } from '../services/server/session';
+import { eraseAccountCopies, eraseAccountStorage } from '../services/storage/storage';
+import { eraseSharedFiles } from '../services/files/textFiles';
 import { restoreDrafts } from './drafts';
 import { restoreIntents } from './intents';
 import { resetOverlays, toast } from './overlays';

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { api } from '../services/api';
-import { session } from '../services/session';
-import { eraseEverythingOf } from '../services/storage';
-import { eraseSharedFiles } from '../services/textFiles';
-import { vault } from '../services/vault';
+import { api } from '../services/server/api';
+import { session } from '../services/server/session';
+import { eraseEverythingOf } from '../services/storage/storage';
+import { eraseSharedFiles } from '../services/files/textFiles';
+import { vault } from '../services/storage/vault';
 import { forgetUnusedPhotos } from './drafts';
 import { dismissToast } from './overlays';
 import { eraseRunsOf } from './runs';

@@ -1,9 +1,15 @@
 import { ApiError } from '@bus-ticket-running/contract/client';
 import { create } from 'zustand';
-import { api } from '../services/api';
-import { findKeptPhoto, forgetPhoto, keepPhoto, listKeptPhotos, toUpload } from '../services/photoFiles';
-import { markStale } from '../services/reads';
-import { accountKey, readOfEveryAccount, readStored, writeStored } from '../services/storage';
+import { api } from '../services/server/api';
+import {
+  findKeptPhoto,
+  forgetPhoto,
+  keepPhoto,
+  listKeptPhotos,
+  toUpload,
+} from '../services/files/photoFiles';
+import { markStale } from '../services/server/reads';
+import { accountKey, readOfEveryAccount, readStored, writeStored } from '../services/storage/storage';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 

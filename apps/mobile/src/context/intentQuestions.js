@@ -1,6 +1,6 @@
-import { api } from '../services/api';
-import { describeError, i18n } from '../services/language';
-import { markOwnDataStale } from '../services/reads';
+import { api } from '../services/server/api';
+import { describeError, i18n } from '../services/wording/language';
+import { markOwnDataStale } from '../services/server/reads';
 import { withdrawIntent } from './intents';
 import { ask } from './overlays';
 

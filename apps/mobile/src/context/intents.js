@@ -1,11 +1,11 @@
 import { createIntentSender, replyOf } from '@bus-ticket-running/contract/client';
 import { DAY_MS } from '@bus-ticket-running/rules';
 import { create } from 'zustand';
-import { api } from '../services/api';
-import { randomId } from '../services/randomId';
-import { serverClock } from '../services/serverClock';
-import { session } from '../services/session';
-import { accountKey, readStored, writeStored } from '../services/storage';
+import { api } from '../services/server/api';
+import { randomId } from '../services/device/randomId';
+import { serverClock } from '../services/server/serverClock';
+import { session } from '../services/server/session';
+import { accountKey, readStored, writeStored } from '../services/storage/storage';
 
 /** Money calls that have no answer yet, and the keys of those that a screen is still waiting for. */
 export const useIntents = create(() => ({ intents: [], awaitedKeys: [] }));

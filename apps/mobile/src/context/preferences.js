@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { i18n } from '../services/language';
-import { readStored, writeStored } from '../services/storage';
+import { i18n } from '../services/wording/language';
+import { readStored, writeStored } from '../services/storage/storage';
 
 const KEY = 'preferences';
 

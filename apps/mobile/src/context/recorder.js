@@ -9,10 +9,10 @@ import {
   toIso,
 } from '@bus-ticket-running/rules';
 import { AppState } from 'react-native';
-import { gps } from '../services/gps';
-import { randomId } from '../services/randomId';
-import { addFixes, MOST_STORED_FIXES } from '../services/runStorage';
-import { session } from '../services/session';
+import { gps } from '../services/location/gps';
+import { randomId } from '../services/device/randomId';
+import { addFixes, MOST_STORED_FIXES } from '../services/storage/runStorage';
+import { session } from '../services/server/session';
 import {
   extendTrace,
   newRecording,

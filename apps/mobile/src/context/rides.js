@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { session } from '../services/session';
-import { accountKey, readStored, writeStored } from '../services/storage';
+import { session } from '../services/server/session';
+import { accountKey, readStored, writeStored } from '../services/storage/storage';
 import { withAnswer } from '../utils/rides';
 
 const NOTHING_KNOWN = { snapshot: null, latest: null, news: null };

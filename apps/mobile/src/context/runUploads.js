@@ -1,9 +1,9 @@
 import { MINUTE_MS, packFixes } from '@bus-ticket-running/rules';
-import { api } from '../services/api';
-import { queryClient } from '../services/queryCache';
-import { markOwnDataStale, readOptions } from '../services/reads';
-import { readFixes } from '../services/runStorage';
-import { session } from '../services/session';
+import { api } from '../services/server/api';
+import { queryClient } from '../services/server/queryCache';
+import { markOwnDataStale, readOptions } from '../services/server/reads';
+import { readFixes } from '../services/storage/runStorage';
+import { session } from '../services/server/session';
 import { saveRuns, saveWithoutRun, useRuns } from './runs';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -1,7 +1,13 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { create } from 'zustand';
-import { gps } from '../services/gps';
-import { readFixes, readRunList, removeFixes, removeRunList, writeRuns } from '../services/runStorage';
+import { gps } from '../services/location/gps';
+import {
+  readFixes,
+  readRunList,
+  removeFixes,
+  removeRunList,
+  writeRuns,
+} from '../services/storage/runStorage';
 import { pausedAt, traceOf, viewOf } from '../utils/recording';
 
 /** A recording that was silent for longer than this comes back paused, so that the gap is not counted. */

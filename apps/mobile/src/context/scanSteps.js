@@ -1,11 +1,11 @@
 import { signScan } from '@bus-ticket-running/contract/client';
 import { DUPLICATE_WINDOW_MS, toIso } from '@bus-ticket-running/rules';
 import { onlineManager } from '@tanstack/react-query';
-import { api } from '../services/api';
-import { randomId } from '../services/randomId';
-import { markOwnDataStale } from '../services/reads';
-import { serverClock } from '../services/serverClock';
-import { session } from '../services/session';
+import { api } from '../services/server/api';
+import { randomId } from '../services/device/randomId';
+import { markOwnDataStale } from '../services/server/reads';
+import { serverClock } from '../services/server/serverClock';
+import { session } from '../services/server/session';
 import { findUnheardTrip, judgeOffline } from '../utils/rides';
 import { within } from '../utils/within';
 import { isSignedIn, readScan, remember, rememberAnswer, storeScan, useRides } from './rides';

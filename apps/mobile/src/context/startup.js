@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import * as SplashScreen from 'expo-splash-screen';
 import { create } from 'zustand';
-import { watchConnectivity } from '../services/connectivity';
-import { startCrashReports } from '../services/crashReports';
-import { restoreServerClock } from '../services/serverClock';
+import { watchConnectivity } from '../services/server/connectivity';
+import { startCrashReports } from '../services/device/crashReports';
+import { restoreServerClock } from '../services/server/serverClock';
 import { restoreAccount } from './account';
 import { restoreClaims } from './deletion';
 import { restorePreferences } from './preferences';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { cameraAccess } from '../services/cameraAccess';
+import { cameraAccess } from '../services/device/cameraAccess';
 
 const UNASKED = { granted: false, status: 'undetermined', canAskAgain: true };
 

@@ -2,9 +2,9 @@ import { calls } from '@bus-ticket-running/contract/client';
 import { useRef, useState } from 'react';
 import { askToRetry, resolveEarlier } from '../context/intentQuestions';
 import { awaitReply, newIntent, useIntents } from '../context/intents';
-import { api } from '../services/api';
-import { describeError } from '../services/language';
-import { markOwnDataStale, markStale } from '../services/reads';
+import { api } from '../services/server/api';
+import { describeError } from '../services/wording/language';
+import { markOwnDataStale, markStale } from '../services/server/reads';
 
 /** Puts a refusal under the fields that it concerns, and says whether there were any. */
 function showOnFields(error, form, fieldOf) {

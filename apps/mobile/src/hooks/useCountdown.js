@@ -1,7 +1,7 @@
 import { DAY_MS } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import { useEffect } from 'react';
-import { markStale } from '../services/reads';
+import { markStale } from '../services/server/reads';
 import { useFormat } from './useFormat';
 import { useNow } from './useNow';
 

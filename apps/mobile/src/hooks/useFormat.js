@@ -3,8 +3,8 @@ import * as text from '@bus-ticket-running/text';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queryClient } from '../services/queryCache';
-import { readOptions } from '../services/reads';
+import { queryClient } from '../services/server/queryCache';
+import { readOptions } from '../services/server/reads';
 
 /** A length of time in its two largest units, cut and not rounded: `2 days 3 h`, `3 h 20 min`, `20 min`. */
 function wordSpan(ms, t) {

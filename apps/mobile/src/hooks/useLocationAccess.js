@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { locationAccess } from '../services/locationAccess';
+import { locationAccess } from '../services/location/locationAccess';
 
 const UNASKED = { obstacle: 'unasked', isWhileUsingOnly: true };
 

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { serverClock } from '../services/serverClock';
+import { serverClock } from '../services/server/serverClock';
 
 /** The server's time in milliseconds, drawn again every `everyMs`. Judge every expiry by it, never by `Date`. */
 export function useNow(everyMs = 15_000) {

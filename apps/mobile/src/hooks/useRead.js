@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { pagedReadOptions, readOptions } from '../services/reads';
+import { pagedReadOptions, readOptions } from '../services/server/reads';
 import { watchTopic } from '../services/realtime';
 
 /** A read of the endpoint table, by name: shown at once from the phone's copy, then kept fresh. */

@@ -1,5 +1,5 @@
 import { useRides } from '../context/rides';
-import { session } from '../services/session';
+import { session } from '../services/server/session';
 import { whyNoProof } from '../utils/rides';
 import { useNow } from './useNow';
 

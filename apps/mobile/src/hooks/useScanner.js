@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useRides } from '../context/rides';
 import { board } from '../context/scanQueue';
-import { buzzNo, buzzYes } from '../services/haptics';
-import { markOwnDataStale } from '../services/reads';
+import { buzzNo, buzzYes } from '../services/device/haptics';
+import { markOwnDataStale } from '../services/server/reads';
 import { holdNews } from '../services/realtime';
 import { afterPaint } from '../utils/afterPaint';
 import { isValidatorQr } from '../utils/rides';

@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import Overlays from '../components/Overlays';
+import Overlays from '../components/overlays/Overlays';
 import { colors } from '../styles/colors';
 import { paperTheme } from '../styles/paperTheme';
 import { screenNamed } from './screens';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { findPaymentByRef, presentPayment } from '../features/payments/index.js';
-import { orNotFound } from '../platform/refusal.js';
+import { orNotFound } from '../platform/errors/refusal.js';
 
 /** The schema of every page under `/checkout/:providerRef`. */
 export const CHECKOUT = {

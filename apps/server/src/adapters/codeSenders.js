@@ -1,5 +1,5 @@
 import { messages } from '@bus-ticket-running/text';
-import { isLoopbackUrl } from '../platform/environment.js';
+import { isLoopbackUrl } from '../platform/setup/environment.js';
 import { callService, signNotice } from './outgoing.js';
 
 // The library would wait for minutes, long after the app has given up.

@@ -1,6 +1,6 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { z } from 'zod';
-import { SafeAddress } from '../platform/environment.js';
+import { SafeAddress } from '../platform/setup/environment.js';
 import { gatewayPages } from './gatewayPages.js';
 import { callService } from './outgoing.js';
 

@@ -3,9 +3,9 @@ import { link, mkdir, mkdtemp, readdir, readFile, rename, rm, stat, writeFile } 
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import * as tar from 'tar';
-import { install } from '../platform/installation.js';
-import { StartupError } from '../platform/startupError.js';
-import { version } from '../platform/version.js';
+import { install } from '../platform/setup/installation.js';
+import { StartupError } from '../platform/errors/startupError.js';
+import { version } from '../platform/setup/version.js';
 import { databaseCopier } from './databaseCopies.js';
 import { reportOnBooks, withDatabase } from './tasks.js';
 

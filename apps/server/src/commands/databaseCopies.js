@@ -4,7 +4,7 @@ import { cp, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { StartupError } from '../platform/startupError.js';
+import { StartupError } from '../platform/errors/startupError.js';
 import { requireInstalled, withDatabase } from './tasks.js';
 
 async function runPostgresTool(tool, { databaseUrl }, options) {

@@ -3,9 +3,9 @@ import { buildApp } from '../app.js';
 import { makeAdmin } from '../features/account/index.js';
 import { checkBooks } from '../features/operations/index.js';
 import { openDatabase } from '../platform/database/index.js';
-import { checkInstallation, install } from '../platform/installation.js';
-import { createLog } from '../platform/log.js';
-import { StartupError } from '../platform/startupError.js';
+import { checkInstallation, install } from '../platform/setup/installation.js';
+import { createLog } from '../platform/setup/log.js';
+import { StartupError } from '../platform/errors/startupError.js';
 
 export async function withDatabase(settings, action) {
   const database = await openDatabase(settings, createLog(settings.logLevel));
@@ -53,7 +53,7 @@ Sign in first at this link, to set up an authenticator app. It works once, withi
 export async function reportOnBooks(settings) {
   const { balanced, checks, problems } = await withDatabase(settings, async (database) => {
     await requireInstalled(database, settings);
-    return runService(settings, database, (call, { bookChecks }) => checkBooks(call, bookChecks));
+    return runService(settings, database, (call, { invariants }) => checkBooks(call, invariants));
   });
   if (balanced) return console.log(`The books hold: ${checks.length} checks passed.`);
   console.log(['The books do not hold:', ...problems.map(({ check, id }) => `  ${check}: ${id}`)].join('\n'));

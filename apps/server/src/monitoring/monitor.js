@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { AggregatorRegistry, prometheusContentType } from 'prom-client';
-import { explainListenError } from '../platform/startupError.js';
+import { explainListenError } from '../platform/errors/startupError.js';
 
 /** In a worker: answers the first process's scrapes from this registry. */
 export function shareMetrics(registry) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatBib } from '@bus-ticket-running/rules';
 import { signNotice } from '../../src/adapters/outgoing.js';
-import { loadSettings } from '../../src/platform/settings.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { createTestClient } from '../support/client.js';
 import { holdPlace, raceInput } from '../support/events.js';
 import { spawnServer } from '../support/process.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { signNotice } from '../../src/adapters/outgoing.js';
-import { createLog } from '../../src/platform/log.js';
+import { createLog } from '../../src/platform/setup/log.js';
 import { createDice } from '../support/dice.js';
 import { startNewDay, startSuiteServer } from '../support/suite.js';
 import { spoil, spoilFile, valueFor } from './values.js';

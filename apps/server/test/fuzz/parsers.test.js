@@ -4,7 +4,7 @@ import * as contract from '@bus-ticket-running/contract';
 import { parseIdr, readBib, readRaceTime, readResult, unpackFixes } from '@bus-ticket-running/rules';
 import fc from 'fast-check';
 import { readIdentifier } from '../../src/features/account/identifiers.js';
-import { Refusal } from '../../src/platform/refusal.js';
+import { Refusal } from '../../src/platform/errors/refusal.js';
 
 const { FUZZ_SEED = '1', FUZZ_ROUNDS = '3' } = process.env;
 const RUNS = { seed: Number(FUZZ_SEED), numRuns: 3000 * FUZZ_ROUNDS };

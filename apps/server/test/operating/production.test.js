@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { signNotice } from '../../src/adapters/outgoing.js';
-import { newSigningSecret } from '../../src/platform/dataFolder.js';
-import { createLog } from '../../src/platform/log.js';
+import { newSigningSecret } from '../../src/platform/setup/dataFolder.js';
+import { createLog } from '../../src/platform/setup/log.js';
 import { createRace, holdPlace } from '../support/events.js';
 import { setUpBus, startProductionServer } from '../support/production.js';
 import { buy, refused } from '../support/suite.js';

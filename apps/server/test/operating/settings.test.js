@@ -3,11 +3,11 @@ import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { newSigningSecret } from '../../src/platform/dataFolder.js';
+import { newSigningSecret } from '../../src/platform/setup/dataFolder.js';
 import { openDatabase } from '../../src/platform/database/index.js';
-import { install } from '../../src/platform/installation.js';
-import { createLog } from '../../src/platform/log.js';
-import { loadSettings } from '../../src/platform/settings.js';
+import { install } from '../../src/platform/setup/installation.js';
+import { createLog } from '../../src/platform/setup/log.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { PRODUCTION } from '../support/production.js';
 import { createStorage } from '../support/storage.js';
 

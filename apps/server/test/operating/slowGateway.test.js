@@ -7,7 +7,7 @@ import {
   startPayments,
   watchCheckout,
 } from '../../src/features/payments/index.js';
-import { lockUsers } from '../../src/platform/work.js';
+import { lockUsers } from '../../src/platform/calls/work.js';
 import { eventually } from '../support/backgroundWork.js';
 import { createRace, holdPlace } from '../support/events.js';
 import { openCheckout, startTestGateway } from '../support/gateway.js';

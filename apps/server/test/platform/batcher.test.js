@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { createBatcher } from '../../src/platform/batcher.js';
+import { createBatcher } from '../../src/platform/calls/batcher.js';
 
 function recording(options, answer = (item) => item) {
   const batches = [];

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { endpoints } from '@bus-ticket-running/contract';
 import { sql } from 'kysely';
 import { RATES } from '../../src/platform/http/rates.js';
-import { createLog } from '../../src/platform/log.js';
+import { createLog } from '../../src/platform/setup/log.js';
 import { startSuiteServer } from '../support/suite.js';
 
 const logLines = [];

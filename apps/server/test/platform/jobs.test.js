@@ -8,9 +8,9 @@ import {
   PRIORITY,
   unfinishedWork,
 } from '../../src/platform/background/index.js';
-import { install } from '../../src/platform/installation.js';
-import { createLog } from '../../src/platform/log.js';
-import { createCalls } from '../../src/platform/work.js';
+import { install } from '../../src/platform/setup/installation.js';
+import { createLog } from '../../src/platform/setup/log.js';
+import { createCalls } from '../../src/platform/calls/work.js';
 import { eventually } from '../support/backgroundWork.js';
 import { createTestClock } from '../support/clock.js';
 import { openSuiteDatabase } from '../support/database.js';

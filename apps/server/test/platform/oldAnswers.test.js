@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { ANSWERS_KEPT_MS } from '../../src/platform/oldAnswers.js';
+import { ANSWERS_KEPT_MS } from '../../src/platform/calls/oldAnswers.js';
 import { balancesOf, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { insertMany, insertManyReturning, updateMany } from '../../src/platform/database/index.js';
-import { lockUsers } from '../../src/platform/work.js';
+import { lockUsers } from '../../src/platform/calls/work.js';
 import { ON_POSTGRES, openSuiteDatabase } from '../support/database.js';
 
 const PIPELINED = { isPipelined: true };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { foldName } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { loadSettings } from '../../src/platform/settings.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { book, publishAttraction, riderWithPoints } from '../support/attractions.js';
 import { createRace, enterRace } from '../support/events.js';
 import { publishReward } from '../support/rewards.js';

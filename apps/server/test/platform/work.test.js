@@ -6,13 +6,13 @@ import { startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
 
-test('a call and a work carry what platform/work.js says, and nothing of any feature', async () => {
+test('a call and a work carry what platform/calls/work.js says, and nothing of any feature', async () => {
   const both = ['db', 'now', 'settings', 'log', 'tokens', 'gateway', 'codeSenders'];
   const partsOf = (value) => new Set(Object.keys(value));
   assert.deepEqual(partsOf(server.newCall()), new Set([...both, 'transact']));
   assert.deepEqual(
     await server.transact(partsOf),
-    new Set([...both, 'lockedUserIds', 'announce', 'broadcast', 'enqueue']),
+    new Set([...both, 'lockedUserIds', 'markStale', 'broadcast', 'enqueue']),
   );
 });
 

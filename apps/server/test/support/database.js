@@ -1,7 +1,7 @@
 import { after } from 'node:test';
 import { openDatabase } from '../../src/platform/database/index.js';
-import { createLog } from '../../src/platform/log.js';
-import { loadSettings } from '../../src/platform/settings.js';
+import { createLog } from '../../src/platform/setup/log.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { createStorage } from './storage.js';
 
 /** A test's options, for one that needs two connections. */

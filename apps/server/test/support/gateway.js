@@ -4,7 +4,7 @@ import { html } from '@bus-ticket-running/text';
 import formbody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { signNotice } from '../../src/adapters/outgoing.js';
-import { newSigningSecret } from '../../src/platform/dataFolder.js';
+import { newSigningSecret } from '../../src/platform/setup/dataFolder.js';
 
 /**
  * A payment gateway on loopback that keeps to docs/payment-gateway.md and misbehaves on request.

@@ -3,7 +3,7 @@ import { text as readText } from 'node:stream/consumers';
 import Fastify from 'fastify';
 import { SMTPServer } from 'smtp-server';
 import { Webhook } from 'standardwebhooks';
-import { newSigningSecret } from '../../src/platform/dataFolder.js';
+import { newSigningSecret } from '../../src/platform/setup/dataFolder.js';
 
 const ACCOUNT = { username: 'codes', password: 'sample p@ss/word' };
 

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@bus-ticket-running/rules';
 import { URI } from 'otpauth';
-import { loadSettings } from '../../src/platform/settings.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { startServer } from '../../src/server.js';
 import { createTestClient } from './client.js';
 import { createTestClock } from './clock.js';

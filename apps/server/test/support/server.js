@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { signNotice } from '../../src/adapters/outgoing.js';
-import { loadSettings } from '../../src/platform/settings.js';
+import { loadSettings } from '../../src/platform/setup/settings.js';
 import { startServer } from '../../src/server.js';
 import { createTestClient } from './client.js';
 import { createTestClock } from './clock.js';

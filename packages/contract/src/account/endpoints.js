@@ -9,7 +9,7 @@ import {
   NewPassword,
   Notification,
   Operator,
-  PointsEntry,
+  PointsLine,
   Preferences,
   SavedOperator,
   Session,
@@ -112,7 +112,7 @@ export const accountEndpoints = {
     path: '/points',
     summary: 'Your points ledger, newest first',
     query: PageQuery,
-    reply: pageOf(PointsEntry),
+    reply: pageOf(PointsLine),
     resource: 'me',
   },
 

@@ -90,7 +90,7 @@ export const SavedOperator = Operator.extend({
     .describe('For a new admin or a reset authenticator. It is given only here'),
 });
 
-export const PointsEntry = z.object({
+export const PointsLine = z.object({
   id: z.int(),
   userId: Id,
   delta: z.int(),

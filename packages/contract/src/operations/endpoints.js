@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMINS, ById, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
-import { AuditEntry, FailedWork, FinanceReport, TakingsReport } from './schemas.js';
+import { AuditLine, FailedWork, FinanceReport, TakingsReport } from './schemas.js';
 
 const FinanceQuery = z.object({
   networkCode: NetworkCode,
@@ -80,7 +80,7 @@ export const operationsEndpoints = {
     summary: 'What operators did, newest first',
     access: ADMINS,
     query: PageQuery.extend({ operatorId: Id.optional() }),
-    reply: pageOf(AuditEntry),
+    reply: pageOf(AuditLine),
   },
   listFailedWork: {
     method: 'GET',

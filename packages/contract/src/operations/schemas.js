@@ -60,7 +60,7 @@ export const TakingsReport = z.object({
   openClaimsIdr: z.int().describe('What deleted accounts have yet to collect, now'),
 });
 
-export const AuditEntry = z.object({
+export const AuditLine = z.object({
   id: Id,
   operatorId: Id,
   operatorName: z.string(),

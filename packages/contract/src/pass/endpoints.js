@@ -22,7 +22,7 @@ import { Checkout, Payment } from '../payments/schemas.js';
 import {
   ConcessionKind,
   FareProduct,
-  LedgerEntry,
+  LedgerLine,
   OperatorFareProduct,
   Pass,
   StatementSummary,
@@ -81,7 +81,7 @@ const riderEndpoints = {
     path: '/pass/statement',
     summary: "Every change of your balances, newest first; a month is in each network's zone",
     query: StatementQuery,
-    reply: pageOf(LedgerEntry),
+    reply: pageOf(LedgerLine),
     resource: 'pass',
   },
   summariseStatement: {
@@ -171,7 +171,7 @@ const counterEndpoints = {
     access: ADMINS,
     params: ByRider,
     query: StatementQuery,
-    reply: pageOf(LedgerEntry),
+    reply: pageOf(LedgerLine),
   },
   listRiderTickets: {
     method: 'GET',

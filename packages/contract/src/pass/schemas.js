@@ -16,7 +16,7 @@ export const PassAccount = z.object({
 
 export const Concession = z.object({ kind: ConcessionKind, validFrom: Instant, validUntil: Instant });
 
-export const LedgerEntry = z.object({
+export const LedgerLine = z.object({
   id: z.int(),
   networkCode: NetworkCode,
   kind: z.enum([
@@ -101,5 +101,5 @@ export const Pass = z.object({
   concession: Concession.nullable(),
   tickets: z.array(Ticket).describe('Running and upcoming'),
   pendingPayments: z.array(Payment),
-  recentEntries: z.array(LedgerEntry),
+  recentEntries: z.array(LedgerLine),
 });

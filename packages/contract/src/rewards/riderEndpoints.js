@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { blankable, ById, Id, pageOf, PageQuery } from '../common.js';
 import { CostPoints, RewardType, ShippingAddress } from './inputs.js';
-import { Badge, OwnBadge, Redemption, Reward, XpEntry } from './schemas.js';
+import { Badge, OwnBadge, Redemption, Reward, XpLine } from './schemas.js';
 
 export const riderEndpoints = {
   listRewards: {
@@ -77,7 +77,7 @@ export const riderEndpoints = {
     path: '/xp',
     summary: 'Every change of your XP, newest first',
     query: PageQuery,
-    reply: pageOf(XpEntry),
+    reply: pageOf(XpLine),
     resource: 'me',
   },
 };

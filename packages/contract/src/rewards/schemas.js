@@ -64,7 +64,7 @@ export const ManagedBadge = Badge.extend({
   isCatchingUp: z.boolean().describe('Still reaching those who already qualify'),
 });
 
-export const XpEntry = z.object({
+export const XpLine = z.object({
   id: z.int(),
   xpDelta: z.int(),
   xpAfter: z.int(),

@@ -25,7 +25,7 @@ function describeInput([name, value]) {
   return [label, typeof value === 'object' ? JSON.stringify(value) : String(value)];
 }
 
-function Details({ entry: { input, recordName, person } }) {
+function Details({ line: { input, recordName, person } }) {
   const { id, resultId, userId, priceId, ticketId, passwordSet, ...fields } = input;
   const record = id ?? resultId;
   return Object.entries({ ...fields, ...(record && !recordName && !person && { record }) })
@@ -65,11 +65,11 @@ function describeSubject({ recordName, person }) {
 const columns = [
   { label: t('audit.action'), render: describeAction },
   { label: t('common.about'), render: describeSubject },
-  { label: t('common.when'), render: (entry) => dateTime(entry.createdAt) },
-  { label: t('common.by'), render: (entry) => entry.operatorName },
+  { label: t('common.when'), render: (line) => dateTime(line.createdAt) },
+  { label: t('common.by'), render: (line) => line.operatorName },
   {
     label: t('common.details'),
-    render: (entry) => <Details entry={entry} />,
+    render: (line) => <Details line={line} />,
   },
 ];
 

@@ -27,7 +27,7 @@ import {
 import { PaymentTable } from '../payments/PaymentTable.jsx';
 import { RefundTrip, tripColumns, TripStatus } from './trips.jsx';
 
-const ENTRY_NAMES = {
+const LINE_NAMES = {
   top_up: t('common.topUp'),
   counter_top_up: t('riders.cashTopUp'),
   top_up_refund: t('riders.topUpRefunded'),
@@ -45,16 +45,16 @@ const ENTRY_NAMES = {
 const statementColumns = [
   {
     label: t('riders.entry'),
-    render: (entry) => (
+    render: (line) => (
       <Noted
-        note={entry.kind.startsWith('fare') ? t('common.routeNamed', { routeCode: entry.note }) : entry.note}
+        note={line.kind.startsWith('fare') ? t('common.routeNamed', { routeCode: line.note }) : line.note}
       >
-        {ENTRY_NAMES[entry.kind]}
+        {LINE_NAMES[line.kind]}
       </Noted>
     ),
   },
-  { label: t('common.when'), render: (entry) => dateTime(entry.occurredAt, entry.networkCode) },
-  { label: t('common.network'), render: (entry) => NETWORK_NAMES[entry.networkCode] },
+  { label: t('common.when'), render: (line) => dateTime(line.occurredAt, line.networkCode) },
+  { label: t('common.network'), render: (line) => NETWORK_NAMES[line.networkCode] },
   {
     label: t('common.amount'),
     numeric: true,
@@ -62,7 +62,7 @@ const statementColumns = [
       <Box sx={{ color: deltaIdr > 0 ? colors.good : null, fontWeight: 600 }}>{signedIdr(deltaIdr)}</Box>
     ),
   },
-  { label: t('riders.balanceAfter'), numeric: true, render: (entry) => idr(entry.balanceAfterIdr) },
+  { label: t('riders.balanceAfter'), numeric: true, render: (line) => idr(line.balanceAfterIdr) },
 ];
 
 function monthsSince(instant, today) {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { gutters, radii } from '../../styles/metrics';
-import Button from '../Button';
-import ErrorState from '../ErrorState';
-import IconButton from '../IconButton';
-import Line from '../Line';
-import Notice from '../Notice';
+import Button from '../buttons/Button';
+import ErrorState from '../states/ErrorState';
+import IconButton from '../buttons/IconButton';
+import Line from '../layout/Line';
+import Notice from '../states/Notice';
 import CheckoutPage from './CheckoutPage';
 
 /**

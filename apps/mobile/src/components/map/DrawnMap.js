@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, inks } from '../../styles/colors';
 import { fitToFrame, outlineOf } from '../../utils/mapFrame';
-import Text from '../Text';
+import Text from '../basics/Text';
 
 const GRID_STEP = 32;
 const SCALE_BARS_M = {

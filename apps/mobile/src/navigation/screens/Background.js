@@ -1,8 +1,8 @@
-import KeepReadyToBoard from '../../screens/boarding/KeepReadyToBoard';
+import KeepReadyToBoard from '../../screens/boarding/offline/KeepReadyToBoard';
 import KeepBibsOffline from '../../screens/events/entry/KeepBibsOffline';
 import KeepBookingsOffline from '../../screens/explore/KeepBookingsOffline';
 import PushToasts from '../../screens/inbox/PushToasts';
-import KeepRoutesOffline from '../../screens/pass/KeepRoutesOffline';
+import KeepRoutesOffline from '../../screens/pass/routes/KeepRoutesOffline';
 import KeepRunsGoing from '../../screens/runs/KeepRunsGoing';
 
 /** What draws nothing, and is mounted for as long as someone is signed in. */

@@ -5,5 +5,5 @@
 export const firstScreens = {
   Welcome: () => require('../../screens/account/WelcomeScreen').default,
   Home: () => require('../../screens/home/HomeScreen').default,
-  Pass: () => require('../../screens/pass/PassScreen').default,
+  Pass: () => require('../../screens/pass/overview/PassScreen').default,
 };

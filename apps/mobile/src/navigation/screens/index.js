@@ -1,6 +1,6 @@
 import { createElement } from 'react';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
+import Loaded from '../../components/states/Loaded';
+import Screen from '../../components/frame/Screen';
 import { firstScreens } from './first';
 import { useRest } from './useRest';
 

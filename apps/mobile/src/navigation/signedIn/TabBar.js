@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../../components/Icon';
+import Icon from '../../components/basics/Icon';
 import { inks } from '../../styles/colors';
 import { areas } from '../areas';
 import { screenNamed } from '../screens';

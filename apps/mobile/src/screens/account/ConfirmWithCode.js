@@ -1,9 +1,9 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Sheet from '../../components/Sheet';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/states/Notice';
+import Sheet from '../../components/overlays/Sheet';
+import Text from '../../components/basics/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import CodeField from './CodeField';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
+import Button from '../../components/buttons/Button';
+import Screen from '../../components/frame/Screen';
 import { toast } from '../../context/overlays';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';

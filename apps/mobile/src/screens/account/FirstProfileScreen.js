@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
+import Button from '../../components/buttons/Button';
+import Screen from '../../components/frame/Screen';
 import { signOut } from '../../context/account';
 import Greeting from './Greeting';
 import ProfileFields, { useProfileForm } from './ProfileFields';

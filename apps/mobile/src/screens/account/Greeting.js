@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Text from '../../components/Text';
+import Text from '../../components/basics/Text';
 
 /** The large opening words of a step of signing in. */
 export default function Greeting({ title, message }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Chips from '../../components/Chips';
+import Chips from '../../components/forms/Chips';
 import { setPreference } from '../../context/preferences';
-import { LANGUAGES } from '../../services/language';
+import { LANGUAGES } from '../../services/wording/language';
 
 export default function LanguageChips() {
   const { t, i18n } = useTranslation();

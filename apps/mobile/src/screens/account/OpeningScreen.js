@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import Loaded from '../../components/Loaded';
+import Loaded from '../../components/states/Loaded';
 import { gutters } from '../../styles/metrics';
 
 /** Shown between signing in and the first copy of the profile. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
-import TextField from '../../components/TextField';
+import IconButton from '../../components/buttons/IconButton';
+import TextField from '../../components/forms/TextField';
 
 export default function PasswordField(field) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/states/Notice';
+import Screen from '../../components/frame/Screen';
+import Text from '../../components/basics/Text';
 import { toast } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useMe } from '../../hooks/useMe';

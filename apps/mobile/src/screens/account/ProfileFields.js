@@ -1,13 +1,13 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { CITIES } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import ChoiceField from '../../components/ChoiceField';
-import Notice from '../../components/Notice';
-import TextField from '../../components/TextField';
+import ChoiceField from '../../components/forms/ChoiceField';
+import Notice from '../../components/states/Notice';
+import TextField from '../../components/forms/TextField';
 import { useCommand } from '../../hooks/useCommand';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { queryClient } from '../../services/queryCache';
-import { readOptions } from '../../services/reads';
+import { queryClient } from '../../services/server/queryCache';
+import { readOptions } from '../../services/server/reads';
 
 const ProfileForm = endpoints.updateMe.body.pick({ displayName: true, city: true }).required();
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
+import IconButton from '../../components/buttons/IconButton';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/frame/Screen';
 import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
 import ProfilePage from '../community/people/ProfilePage';

@@ -1,10 +1,10 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Screen from '../../components/Screen';
-import TextField from '../../components/TextField';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/states/Notice';
+import Screen from '../../components/frame/Screen';
+import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import Greeting from './Greeting';
 import PasswordField from './PasswordField';

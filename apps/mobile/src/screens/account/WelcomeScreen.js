@@ -2,16 +2,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import emblem from '../../../assets/emblem.png';
-import Button from '../../components/Button';
-import IconDisc from '../../components/IconDisc';
-import Line from '../../components/Line';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import IconDisc from '../../components/basics/IconDisc';
+import Line from '../../components/layout/Line';
+import Screen from '../../components/frame/Screen';
+import Text from '../../components/basics/Text';
 import { setPreference } from '../../context/preferences';
-import { LANGUAGES } from '../../services/language';
+import { LANGUAGES } from '../../services/wording/language';
 import { colors, fades } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
-import ClaimNotice from '../settings/ClaimNotice';
+import ClaimNotice from './ClaimNotice';
 
 const PROMISES = { pass: 'wallet-outline', scan: 'scan-outline', events: 'ribbon-outline' };
 

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useAccount } from '../../context/account';
 import { useCommand } from '../../hooks/useCommand';
-import { api } from '../../services/api';
-import { i18n } from '../../services/language';
-import { serverClock } from '../../services/serverClock';
-import { readInstallId, session } from '../../services/session';
+import { api } from '../../services/server/api';
+import { i18n } from '../../services/wording/language';
+import { serverClock } from '../../services/server/serverClock';
+import { readInstallId, session } from '../../services/server/session';
 
 /** Asks for a code and remembers the request in memory, so that a phone number never stands in a link. */
 export function useCodeRequest(options) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Fact from '../../components/Fact';
+import Fact from '../../components/facts/Fact';
 import { useFormat } from '../../hooks/useFormat';
 import { explainFare } from './rideWords';
 

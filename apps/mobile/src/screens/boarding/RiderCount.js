@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
+import Text from '../../components/basics/Text';
+import Touchable from '../../components/basics/Touchable';
 import { colors } from '../../styles/colors';
 import { radii, TOUCH_TARGET } from '../../styles/metrics';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
+import EmptyState from '../../components/states/EmptyState';
+import Loaded from '../../components/states/Loaded';
+import Screen from '../../components/frame/Screen';
 
 /** A copy on the phone must not outlive a deletion, a block or a hiding. */
 export const isAtHand = (query) => query.data !== undefined && query.error?.code !== 'not_found';

@@ -1,6 +1,6 @@
 import { ask, toast } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
-import { describeError } from '../../services/language';
+import { describeError } from '../../services/wording/language';
 
 /** A command with no form to show its outcome: it may `confirm` first, and says `done` or why not in passing. */
 export function useAction(name) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../context/overlays';
-import { pickPhotos } from '../../services/photoPicker';
+import { pickPhotos } from '../../services/files/photoPicker';
 
 /** `pick(limit)` gives the chosen photos' temporary addresses, and says so if any were left out. */
 export function usePhotoPicker() {

@@ -1,7 +1,7 @@
 import { MINUTE_MS, toIso } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import TaskButton from '../../components/TaskButton';
-import { addToCalendar } from '../../services/calendar';
+import TaskButton from '../../components/buttons/TaskButton';
+import { addToCalendar } from '../../services/device/calendar';
 import { wordPlace } from './eventWords';
 
 const OPENING_MS = 30 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/Notice';
+import Notice from '../../components/states/Notice';
 import { useFormat } from '../../hooks/useFormat';
 
 /** Says that an event was cancelled, or that it is still to come on a new date. `more` follows a cancellation. */

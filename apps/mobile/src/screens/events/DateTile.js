@@ -1,7 +1,7 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatInZone } from '@bus-ticket-running/text';
 import { StyleSheet, View } from 'react-native';
-import Text from '../../components/Text';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { colors } from '../../styles/colors';
 

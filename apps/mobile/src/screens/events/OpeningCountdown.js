@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Text from '../../components/Text';
+import Text from '../../components/basics/Text';
 import { useCountdown } from '../../hooks/useCountdown';
 
 /** Counts down to the opening of registration, then has the event read again. */

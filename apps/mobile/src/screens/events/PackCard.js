@@ -1,8 +1,8 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { wordPeriod } from './eventWords';
 

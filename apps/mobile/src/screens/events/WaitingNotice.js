@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/states/Notice';
 import { ask } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useCountdown } from '../../hooks/useCountdown';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { colors } from '../../styles/colors';

@@ -1,8 +1,8 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/states/Notice';
+import Text from '../../components/basics/Text';
 import { ask } from '../../context/overlays';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';

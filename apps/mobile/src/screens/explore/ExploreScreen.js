@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
-import PagedList from '../../components/PagedList';
-import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
+import IconButton from '../../components/buttons/IconButton';
+import PagedList from '../../components/layout/PagedList';
+import Screen from '../../components/frame/Screen';
+import SearchBox from '../../components/forms/SearchBox';
 import { PASSING, usePagedRead } from '../../hooks/useRead';
 import AttractionCard from './AttractionCard';
 import NoPlaces from './NoPlaces';

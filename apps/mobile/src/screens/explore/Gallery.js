@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/basics/Touchable';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 import AttractionCover from './AttractionCover';

@@ -2,11 +2,11 @@ import { nearbyAttractions } from '@bus-ticket-running/rules';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Section from '../../components/Section';
-import Shelf from '../../components/Shelf';
+import Section from '../../components/layout/Section';
+import Shelf from '../../components/layout/Shelf';
 import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
-import { findAllowedPosition } from '../../services/allowedPosition';
+import { findAllowedPosition } from '../../services/location/allowedPosition';
 import AttractionCard from './AttractionCard';
 
 const MOST_SHOWN = 6;

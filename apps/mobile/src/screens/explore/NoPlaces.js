@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/states/EmptyState';
 
 export default function NoPlaces({ filters, search = '', onClear }) {
   const { t } = useTranslation();

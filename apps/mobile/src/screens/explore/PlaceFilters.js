@@ -2,7 +2,7 @@ import { AttractionCategory } from '@bus-ticket-running/contract';
 import { CITIES } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Chips from '../../components/Chips';
+import Chips from '../../components/forms/Chips';
 
 const ANY = 'any';
 

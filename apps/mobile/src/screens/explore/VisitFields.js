@@ -2,12 +2,12 @@ import { DAY_MS, localDate, MAX_BOOKING_QTY, startOfDate } from '@bus-ticket-run
 import { formatInZone } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Chips from '../../components/Chips';
-import DateTimeInput from '../../components/DateTimeInput';
-import FieldFrame from '../../components/FieldFrame';
-import IconButton from '../../components/IconButton';
-import Line from '../../components/Line';
-import Text from '../../components/Text';
+import Chips from '../../components/forms/Chips';
+import DateTimeInput from '../../components/forms/DateTimeInput';
+import FieldFrame from '../../components/forms/FieldFrame';
+import IconButton from '../../components/buttons/IconButton';
+import Line from '../../components/layout/Line';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';

@@ -2,14 +2,14 @@ import { balanceOn } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Line from '../../components/Line';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Card from '../../components/layout/Card';
+import Line from '../../components/layout/Line';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { SHOWN_NETWORKS } from '../../hooks/useNetworks';
 import { inks } from '../../styles/colors';
-import PendingFare from '../boarding/PendingFare';
+import PendingFare from '../boarding/offline/PendingFare';
 
 export default function BalanceCard({ pass }) {
   const { t } = useTranslation();

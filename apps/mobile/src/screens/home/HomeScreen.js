@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../components/Avatar';
-import Loaded from '../../components/Loaded';
-import ScanButton from '../../components/ScanButton';
-import Screen from '../../components/Screen';
-import Touchable from '../../components/Touchable';
+import Avatar from '../../components/basics/Avatar';
+import Loaded from '../../components/states/Loaded';
+import ScanButton from '../../components/buttons/ScanButton';
+import Screen from '../../components/frame/Screen';
+import Touchable from '../../components/basics/Touchable';
 import { useHomeZone, useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import { partOfDay } from '../../utils/partOfDay';
-import PassNotices from '../pass/PassNotices';
+import PassNotices from '../pass/overview/PassNotices';
 import BalanceCard from './BalanceCard';
-import ProgressCard from './ProgressCard';
+import ProgressCard from '../rewards/ProgressCard';
 import { homeSections } from './sections';
 
 export default function HomeScreen({ navigation }) {

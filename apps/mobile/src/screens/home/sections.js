@@ -1,6 +1,6 @@
 import HomeEvents from '../events/discover/HomeEvents';
 import HomeAttractions from '../explore/HomeAttractions';
-import HomeTickets from '../pass/HomeTickets';
+import HomeTickets from '../pass/tickets/HomeTickets';
 import HomeRuns from '../runs/HomeRuns';
 
 /** What Home shows under the balance, the scan button and the level, from the top. An area adds its section here. */

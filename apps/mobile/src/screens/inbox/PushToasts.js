@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast, useOverlays } from '../../context/overlays';
 import { useFormat } from '../../hooks/useFormat';
-import { PushChannel } from '../../services/pushChannel';
+import { PushChannel } from '../../services/device/pushChannel';
 import { presentNotification } from './kinds';
 
 /** Shows a notification that arrives while the app is open, unless the screen in front already says it or asks something. */

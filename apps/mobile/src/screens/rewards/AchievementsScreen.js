@@ -1,14 +1,14 @@
 import { localDate } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card';
-import EmptyState from '../../components/EmptyState';
-import LedgerRow from '../../components/LedgerRow';
-import PagedList from '../../components/PagedList';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import Tabs from '../../components/Tabs';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import EmptyState from '../../components/states/EmptyState';
+import LedgerRow from '../../components/money/LedgerRow';
+import PagedList from '../../components/layout/PagedList';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/frame/Screen';
+import Tabs from '../../components/layout/Tabs';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone, useMe } from '../../hooks/useMe';
 import { usePagedRead } from '../../hooks/useRead';
@@ -45,7 +45,7 @@ export default function AchievementsScreen({ navigation }) {
     history: {
       list: history,
       groupOf: ({ createdAt }) => format.day(localDate(Date.parse(createdAt), zone)),
-      renderItem: (entry) => <XpRow entry={entry} />,
+      renderItem: (line) => <XpRow line={line} />,
       empty: (
         <EmptyState
           icon="trending-up-outline"
@@ -85,7 +85,7 @@ export default function AchievementsScreen({ navigation }) {
   );
 }
 
-function XpRow({ entry: { reason, xpDelta, xpAfter, createdAt } }) {
+function XpRow({ line: { reason, xpDelta, xpAfter, createdAt } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const zone = useHomeZone();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import ProgressBar from '../../components/ProgressBar';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import ProgressBar from '../../components/facts/ProgressBar';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone } from '../../hooks/useMe';
 import Medal from './Medal';

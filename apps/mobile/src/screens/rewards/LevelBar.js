@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Line from '../../components/Line';
-import ProgressBar from '../../components/ProgressBar';
-import Text from '../../components/Text';
+import Line from '../../components/layout/Line';
+import ProgressBar from '../../components/facts/ProgressBar';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function LevelBar({ progress: { xp, level, levelStartXp, nextLevelXp } }) {

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
+import Icon from '../../components/basics/Icon';
 import { colors, fades, tints } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 

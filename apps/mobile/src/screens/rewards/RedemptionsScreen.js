@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import PagedList from '../../components/PagedList';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import StatusPill from '../../components/StatusPill';
+import EmptyState from '../../components/states/EmptyState';
+import PagedList from '../../components/layout/PagedList';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/frame/Screen';
+import StatusPill from '../../components/facts/StatusPill';
 import { useFormat } from '../../hooks/useFormat';
 import { useHomeZone } from '../../hooks/useMe';
 import { usePagedRead } from '../../hooks/useRead';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import Line from '../../components/Line';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Line from '../../components/layout/Line';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useMe } from '../../hooks/useMe';

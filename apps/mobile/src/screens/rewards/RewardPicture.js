@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
+import Icon from '../../components/basics/Icon';
 import { tints } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 

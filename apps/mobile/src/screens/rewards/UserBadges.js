@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import Loaded from '../../components/Loaded';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
+import EmptyState from '../../components/states/EmptyState';
+import Loaded from '../../components/states/Loaded';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';

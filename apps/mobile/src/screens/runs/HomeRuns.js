@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
-import Skeleton from '../../components/Skeleton';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
+import Section from '../../components/layout/Section';
+import Skeleton from '../../components/states/Skeleton';
 import { useRuns } from '../../context/runs';
 import { useRead } from '../../hooks/useRead';
 import RunCard from './RunCard';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import Icon from '../../components/Icon';
+import Icon from '../../components/basics/Icon';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 import { fitToFrame, outlineOf } from '../../utils/mapFrame';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 import { useRuns } from '../../context/runs';
 
 /** Opens the recorder, to start a run or go back to the one under way. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/Button';
-import Loaded from '../../components/Loaded';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
+import Button from '../../components/buttons/Button';
+import Loaded from '../../components/states/Loaded';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
 import { usePagedRead } from '../../hooks/useRead';
 import RunCard from './RunCard';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Chips from '../../components/Chips';
-import FieldFrame from '../../components/FieldFrame';
+import Chips from '../../components/forms/Chips';
+import FieldFrame from '../../components/forms/FieldFrame';
 import { visibilityOptions } from './runWords';
 
 export default function VisibilityChoice({ value, onChange }) {

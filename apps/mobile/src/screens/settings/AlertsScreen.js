@@ -1,13 +1,13 @@
 import { MUTABLE_KINDS } from '@bus-ticket-running/contract';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import SwitchRow from '../../components/SwitchRow';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/frame/Screen';
+import SwitchRow from '../../components/forms/SwitchRow';
+import Text from '../../components/basics/Text';
 import { toast } from '../../context/overlays';
-import { describeError } from '../../services/language';
-import { PushChannel } from '../../services/pushChannel';
+import { describeError } from '../../services/wording/language';
+import { PushChannel } from '../../services/device/pushChannel';
 import { useSettings } from './useSettings';
 
 const ICONS = {

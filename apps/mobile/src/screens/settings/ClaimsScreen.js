@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import Button from '../../components/buttons/Button';
+import EmptyState from '../../components/states/EmptyState';
+import Screen from '../../components/frame/Screen';
 import { forgetClaim, useClaims } from '../../context/deletion';
 import { ask } from '../../context/overlays';
 import ClaimCard from './ClaimCard';

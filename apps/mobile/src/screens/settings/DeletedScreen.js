@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
+import Button from '../../components/buttons/Button';
+import Screen from '../../components/frame/Screen';
 import { markSeen, useUnseenClaim } from '../../context/deletion';
 import ClaimCard from './ClaimCard';
 import Outcome from './Outcome';

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import { toast } from '../../context/overlays';
-import { api } from '../../services/api';
-import { describeError } from '../../services/language';
-import { shareTextFile } from '../../services/textFiles';
+import { api } from '../../services/server/api';
+import { describeError } from '../../services/wording/language';
+import { shareTextFile } from '../../services/files/textFiles';
 import { colors } from '../../styles/colors';
 
 const FILE = { fileName: 'bus-ticket-running-data.json', mimeType: 'application/json', UTI: 'public.json' };

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import IconDisc from '../../components/IconDisc';
-import Text from '../../components/Text';
+import IconDisc from '../../components/basics/IconDisc';
+import Text from '../../components/basics/Text';
 
 /** `Confirmation` without its motion, which a browser has not loaded while nobody is signed in. */
 export default function Outcome({ icon, tone, title, message, children }) {

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import Chips from '../../components/Chips';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
-import Section from '../../components/Section';
-import SwitchRow from '../../components/SwitchRow';
+import Chips from '../../components/forms/Chips';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/frame/Screen';
+import Section from '../../components/layout/Section';
+import SwitchRow from '../../components/forms/SwitchRow';
 import { signOut } from '../../context/account';
 import { useDrafts } from '../../context/drafts';
 import { ask } from '../../context/overlays';
 import { useHasUnsentRuns } from '../../context/runs';
 import { useFormat } from '../../hooks/useFormat';
 import LanguageChips from '../account/LanguageChips';
-import ClaimNotice from './ClaimNotice';
+import ClaimNotice from '../account/ClaimNotice';
 import DownloadRow from './DownloadRow';
 import { useSettings } from './useSettings';
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Card from '../../components/layout/Card';
+import Screen from '../../components/frame/Screen';
+import Text from '../../components/basics/Text';
 import { useAccount } from '../../context/account';
 import ClaimCard from './ClaimCard';
 import Outcome from './Outcome';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card';
-import Divider from '../../components/Divider';
-import Fact from '../../components/Fact';
-import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import RowGroup from '../../components/RowGroup';
-import Section from '../../components/Section';
-import Text from '../../components/Text';
+import Card from '../../components/layout/Card';
+import Divider from '../../components/layout/Divider';
+import Fact from '../../components/facts/Fact';
+import Notice from '../../components/states/Notice';
+import Row from '../../components/layout/Row';
+import RowGroup from '../../components/layout/RowGroup';
+import Section from '../../components/layout/Section';
+import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 
 const ICONS = {

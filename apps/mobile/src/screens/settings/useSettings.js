@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { toast } from '../../context/overlays';
 import { useMe } from '../../hooks/useMe';
-import { api } from '../../services/api';
-import { describeError } from '../../services/language';
-import { queryClient } from '../../services/queryCache';
-import { markOwnDataStale, readOptions } from '../../services/reads';
+import { api } from '../../services/server/api';
+import { describeError } from '../../services/wording/language';
+import { queryClient } from '../../services/server/queryCache';
+import { markOwnDataStale, readOptions } from '../../services/server/reads';
 
 /** `[settings, change]`. A change shows at once, is sent in its turn, and goes back with a message if it fails. */
 export function useSettings() {

@@ -1,6 +1,6 @@
 import { createRefetcher } from '@bus-ticket-running/contract/client';
 import { settings } from '../../config/settings';
-import { markStale } from '../reads';
+import { markStale } from '../server/reads';
 import { openLocalChannel } from './localChannel';
 import { showPlaces } from './places';
 import { openSocketChannel } from './socketChannel';

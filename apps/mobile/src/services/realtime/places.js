@@ -1,7 +1,7 @@
 import { choicesIn, whyNotTakingEntries } from '@bus-ticket-running/rules';
-import { queryClient } from '../queryCache';
-import { readOptions } from '../reads';
-import { serverClock } from '../serverClock';
+import { queryClient } from '../server/queryCache';
+import { readOptions } from '../server/reads';
+import { serverClock } from '../server/serverClock';
 
 function withPlaces(known, placesLeft, now) {
   const { myRegistration: entry, myWaiting } = known;

@@ -1,8 +1,8 @@
 import { SOCKET_PATH, SOCKET_SIGN_IN_NEEDED } from '@bus-ticket-running/contract/client';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { settings } from '../../config/settings';
-import { api, isExpired } from '../api';
-import { session } from '../session';
+import { api, isExpired } from '../server/api';
+import { session } from '../server/session';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;

@@ -4,9 +4,9 @@ import { claimableIdr, sumOf, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { nameOfUser } from '../../platform/userRows.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { findAccounts, withWallet } from '../ledger/index.js';
 import { collectOwedRides } from '../trips/index.js';
 

@@ -1,8 +1,8 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
-import { answerInBatches } from '../../platform/idempotency.js';
+import { answerInBatches } from '../../platform/calls/idempotency.js';
 import { indexBy } from '../../platform/lists.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 export const findDevices = compiledOnce((db, ids) =>
   db

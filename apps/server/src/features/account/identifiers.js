@@ -1,5 +1,5 @@
 import parsePhoneNumber from 'libphonenumber-js';
-import { invalidField } from '../../platform/refusal.js';
+import { invalidField } from '../../platform/errors/refusal.js';
 
 /** `0812…`, `62812…` and `+62 812-…` become `+62812…`. A number from abroad needs its `+`. */
 export function normalisePhone(typed, field) {

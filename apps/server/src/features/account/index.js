@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
-import { accountChecks } from './books.js';
+import { accountInvariants } from './invariants.js';
 import { findClaim, listClaims, payClaim } from './claims.js';
 import { confirmCode, forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
 import { createOperator, getOperator, listOperators, updateOperator } from './operators.js';
@@ -47,7 +47,7 @@ export const accountFeature = () => ({
     createOperator,
     updateOperator,
   },
-  bookChecks: accountChecks,
+  invariants: accountInvariants,
   exportUser: exportAccount,
   sweeps: [{ name: 'expired codes', everyMs: HOUR_MS, run: forgetExpiredCodes }],
 });

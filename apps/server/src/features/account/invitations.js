@@ -1,7 +1,7 @@
 import { INVITATION_HOURS } from '@bus-ticket-running/contract';
 import { HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { isSameSecret, newToken } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 // Until an admin has an authenticator, an invitation stands in for it. So it lives in the same row.
 

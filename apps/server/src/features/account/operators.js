@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { recordOperatorAction } from '../../platform/audit.js';
+import { recordOperatorAction } from '../../platform/audit/audit.js';
 import { paginate } from '../../platform/database/index.js';
 import { newToken } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
-import { StartupError } from '../../platform/startupError.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
+import { StartupError } from '../../platform/errors/startupError.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { forgetPasswordTries, hashPassword, isRightPassword } from './passwords.js';
 import { findInvitation, needsSecondFactor, resetSecondFactor } from './secondFactor.js';
 import { signOutElsewhere, signOutEverywhere } from './sessions.js';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { hash, verify } from '@node-rs/argon2';
-import { forgetAttempts, tryGuess } from '../../platform/attempts.js';
-import { Refusal } from '../../platform/refusal.js';
+import { forgetAttempts, tryGuess } from '../../platform/counting/attempts.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { hasJustUsedCode } from './codes.js';
 import { readIdentifier } from './identifiers.js';
 import { checkSecondFactor, needsSecondFactor } from './secondFactor.js';

@@ -1,7 +1,7 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/index.js';
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 import { changeUser, getUser } from './users.js';
 
 const PROFILE = ['id', 'displayName', 'phone', 'email', 'city', 'avatarUrl', 'points', 'xp', 'level'];

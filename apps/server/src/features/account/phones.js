@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 
 const LATEST_FIRST = { by: ['signedInAt', 'id'], direction: 'desc' };
 
@@ -19,7 +19,7 @@ async function changeOwnPhone(work, id, changes) {
   const own = db.updateTable('devices').set(changes).where('id', '=', id).where('userId', '=', caller.id);
   orNotFound(await own.returning('id').executeTakeFirst());
   // A phone that has been signed out finds out as it fetches.
-  work.announce(caller.id, 'me');
+  work.markStale(caller.id, 'me');
 }
 
 export const nameThisPhone = (work, { name }) => changeOwnPhone(work, work.caller.deviceId, { name });

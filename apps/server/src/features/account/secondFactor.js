@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Secret, TOTP } from 'otpauth';
-import { countAttempt, forgetAttempts } from '../../platform/attempts.js';
+import { countAttempt, forgetAttempts } from '../../platform/counting/attempts.js';
 import { newToken } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { checkInvitation, invitationOf, newInvitation, NO_INVITATION } from './invitations.js';
 
 const KEY_BYTES = 20;

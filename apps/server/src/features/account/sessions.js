@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
 import { compiledOnce } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const idleLimitMs = (role) => (role === 'rider' ? 180 * DAY_MS : 12 * HOUR_MS);
 

@@ -1,8 +1,8 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { paginate } from '../../platform/database/index.js';
-import { Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { claimCodeOf, findClaimableIdr, openSuspensionClaim } from './claims.js';
 import { signOutElsewhere } from './sessions.js';
 import { changeUser, getUser } from './users.js';

@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@bus-ticket-running/rules';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { isSameSecret } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { openAccounts, progressOf } from '../ledger/index.js';
 import { mediaUrl } from '../media/index.js';
 import { readIdentifier } from './identifiers.js';
@@ -36,7 +36,7 @@ export async function getUser({ db, origin }, id) {
 export async function changeUser(work, id, changes) {
   if (Object.values(changes).every((value) => value === undefined)) return;
   await work.db.updateTable('users').set(changes).where('id', '=', id).execute();
-  work.announce(id, 'me');
+  work.markStale(id, 'me');
 }
 
 export async function updateMe(work, { displayName, city, units, hideRunEnds, mutedKinds }) {

@@ -1,7 +1,7 @@
 import { signScan } from '@bus-ticket-running/contract';
 import { believedScanTime, decideBoarding, MINUTE_MS } from '@bus-ticket-running/rules';
 import { isSameSecret } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { answerCallersInBatches, recordContact } from '../account/index.js';
 import { openWallets, saveWallets } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';

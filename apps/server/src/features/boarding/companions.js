@@ -1,6 +1,6 @@
 import { findShortfall, MAX_COMPANIONS, priceCompanions, rideEndsAt } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { withWallet } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
 import { findRecentTrips, findTrip } from '../trips/index.js';
@@ -32,6 +32,6 @@ export const addCompanions = (work, { id, count, expectedFareIdr }) =>
     const writer = new TripWriter();
     writer.charge(wallet, trip, fareIdr);
     await Promise.all([updateMany(work.db, 'trips', [grown]), writer.save(work)]);
-    work.announce(wallet.userId, 'pass');
+    work.markStale(wallet.userId, 'pass');
     return scanResult(wallet, networkCode, { status: 'ok', trip: { ...trip, ...grown } });
   });

@@ -9,7 +9,7 @@ import {
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { localTime, paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { findRouteName } from '../networks/index.js';
 import { findTicket } from '../pass/index.js';
 import { findTrip, trips, tripsForOperators } from '../trips/index.js';

@@ -1,7 +1,7 @@
 import { OPERATOR_ROLES, QR_KINDS, STAFF } from '@bus-ticket-running/contract';
 import { batched, transactional } from '../../platform/http/index.js';
 import { createScanner } from './board.js';
-import { boardingChecks } from './books.js';
+import { boardingInvariants } from './invariants.js';
 import { addCompanions } from './companions.js';
 import { getTrip, listOwedRides, listTrips } from './history.js';
 import { eraseTripProblems, exportTrips } from './personalData.js';
@@ -38,7 +38,7 @@ export function boardingFeature(platform) {
       [QR_KINDS.ticket]: { access: STAFF, check: checkTicket },
       [QR_KINDS.validator]: { access: OPERATOR_ROLES, check: checkSign },
     },
-    bookChecks: boardingChecks,
+    invariants: boardingInvariants,
     eraseUser: eraseTripProblems,
     exportUser: exportTrips,
   };

@@ -1,4 +1,4 @@
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 
 const isOnTripOf = (db, userId) => (where) =>
   where('tripId', 'in', db.selectFrom('trips').select('id').where('userId', '=', userId));

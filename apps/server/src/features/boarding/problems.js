@@ -2,8 +2,8 @@ import { toIso } from '@bus-ticket-running/rules';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { indexBy } from '../../platform/lists.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { notify } from '../inbox/index.js';
 import { tripMessage, tripsForOperators } from '../trips/index.js';
 import { getTrip } from './history.js';
@@ -32,7 +32,7 @@ export async function reportProblem(work, { id, kind, text }) {
   if ((await getTrip(work, { id })).problem) throw new Refusal('already_exists');
   const problem = { id: newId(), tripId: id, kind, text, status: 'open', createdAt: toIso(work.now) };
   await work.db.insertInto('tripProblems').values(problem).execute();
-  work.announce(work.caller.id, 'pass');
+  work.markStale(work.caller.id, 'pass');
   return getTrip(work, { id });
 }
 
@@ -57,6 +57,6 @@ export async function answerProblem(work, { id, reply, refund }) {
     .where('id', '=', id)
     .execute();
   await notify(work, [tripMessage(trip, 'problem_answered', { reply })]);
-  work.announce(trip.userId, 'pass');
+  work.markStale(trip.userId, 'pass');
   return getProblem(work.db, id);
 }

@@ -1,8 +1,8 @@
 import { Id, readProof, Scan, sealProof } from '@bus-ticket-running/contract';
 import { isProofFresh, rideEndsAt } from '@bus-ticket-running/rules';
-import { createIntent } from '../../platform/idempotency.js';
+import { createIntent } from '../../platform/calls/idempotency.js';
 import { isSameSecret } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { findDevices } from '../account/index.js';
 import { findConcessions } from '../pass/index.js';
 import { findTrip } from '../trips/index.js';

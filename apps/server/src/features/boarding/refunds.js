@@ -1,6 +1,6 @@
 import { tripOutcome } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { returnTicketRide } from '../pass/index.js';
@@ -29,7 +29,7 @@ export async function refundTrip(work, { id, reason }) {
     await notify(work, [
       tripMessage(trip, 'trip_refunded', { reason, outcome, amountIdr: undone.writtenOff ? 0 : fareIdr }),
     ]);
-    work.announce(userId, 'pass');
+    work.markStale(userId, 'pass');
   });
   return findTrip(work.db, { id });
 }

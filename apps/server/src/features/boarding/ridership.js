@@ -1,7 +1,7 @@
 import { zoneOfNetwork } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isWithin, localTime } from '../../platform/database/index.js';
-import { reportSpan } from '../../platform/reportSpan.js';
+import { reportSpan } from '../../platform/database/reportSpan.js';
 
 export async function getRidership({ db }, { networkCode, from, to }) {
   const zone = zoneOfNetwork(networkCode);

@@ -1,5 +1,5 @@
 import { decideBoarding, rideEndsAt } from '@bus-ticket-running/rules';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { findValidators, loadNetworks } from '../networks/index.js';

@@ -4,7 +4,7 @@ import { newId } from '../../platform/ids.js';
 import { notify } from '../inbox/index.js';
 import { progressOf } from '../ledger/index.js';
 import { takeTicketRides } from '../pass/index.js';
-import { fareEntry, tripMessage } from '../trips/index.js';
+import { fareLine, tripMessage } from '../trips/index.js';
 
 const LOW_BALANCE_RIDES = 2;
 
@@ -59,7 +59,7 @@ export class TripWriter {
   /** Takes a fare, and warns once as the balance falls under a round trip. */
   charge(wallet, trip, fareIdr) {
     const { userId, networkCode, fullFareIdr } = trip;
-    wallet.post(fareEntry(trip, fareIdr));
+    wallet.post(fareLine(trip, fareIdr));
     const balanceIdr = balanceOn(wallet.accounts, networkCode);
     const lowIdr = LOW_BALANCE_RIDES * fullFareIdr;
     if (balanceIdr < lowIdr && balanceIdr + fareIdr >= lowIdr) {
@@ -68,7 +68,7 @@ export class TripWriter {
   }
 
   save(work) {
-    this.#trips.forEach((trip) => work.announce(trip.userId, 'pass'));
+    this.#trips.forEach((trip) => work.markStale(trip.userId, 'pass'));
     return Promise.all([
       insertMany(work.db, 'trips', this.#trips),
       takeTicketRides(work.db, this.#ticketRides),

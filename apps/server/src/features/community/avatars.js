@@ -1,4 +1,4 @@
-import { lockUsers } from '../../platform/work.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { getUser } from '../account/index.js';
 import { attachPictures, releasePictures } from '../media/index.js';
 
@@ -13,6 +13,6 @@ export async function setAvatar(work, { avatarUrl }) {
     .where('id', '=', caller.id)
     .execute();
   if (before.avatar) await releasePictures(work, [before.avatar]);
-  work.announce(caller.id, 'me');
+  work.markStale(caller.id, 'me');
   return getUser(work, caller.id);
 }

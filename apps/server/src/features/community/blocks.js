@@ -1,9 +1,9 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { endFollow } from './follows.js';
-import { announceTies } from './news.js';
+import { markTiesStale } from './news.js';
 
 export async function block(work, { id }) {
   const { db, caller, now } = work;
@@ -19,11 +19,11 @@ export async function block(work, { id }) {
     .execute();
   await endFollow(work, caller.id, id);
   await endFollow(work, id, caller.id);
-  announceTies(work, [caller.id]);
+  markTiesStale(work, [caller.id]);
 }
 
 export async function unblock(work, { id }) {
   const { db, caller } = work;
   await db.deleteFrom('blocks').where('blockerId', '=', caller.id).where('blockedId', '=', id).execute();
-  announceTies(work, [caller.id]);
+  markTiesStale(work, [caller.id]);
 }

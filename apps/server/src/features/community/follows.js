@@ -2,10 +2,10 @@ import { MAX_FOLLOWED } from '@bus-ticket-running/contract';
 import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { addToTallies } from '../../platform/tallies.js';
-import { lockUsers } from '../../platform/work.js';
-import { announceTies, notifyOnce } from './news.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { addToTallies } from '../../platform/counting/tallies.js';
+import { lockUsers } from '../../platform/calls/work.js';
+import { markTiesStale, notifyOnce } from './news.js';
 import { findPerson } from './people.js';
 import { followedBy } from './relations.js';
 
@@ -32,15 +32,15 @@ export async function follow(work, { id }) {
     .execute();
   await addToTallies(db, [id], 1);
   await notifyOnce(work, { userId: id, kind: 'new_follower', data: { userId: caller.id } });
-  work.announce(id, 'people');
-  announceTies(work, [caller.id]);
+  work.markStale(id, 'people');
+  markTiesStale(work, [caller.id]);
 }
 
 export async function acceptFollower(work, { id }) {
   const { db, caller } = work;
   const tie = db.updateTable('follows').where('followerId', '=', id).where('followeeId', '=', caller.id);
   orNotFound(await tie.set({ accepted: true }).returning('id').executeTakeFirst());
-  announceTies(work, [caller.id, id]);
+  markTiesStale(work, [caller.id, id]);
 }
 
 export async function endFollow(work, followerId, followeeId) {
@@ -51,7 +51,7 @@ export async function endFollow(work, followerId, followeeId) {
     .executeTakeFirst();
   if (numDeletedRows === 0n) return;
   await addToTallies(work.db, [followeeId], -1);
-  announceTies(work, [followerId, followeeId]);
+  markTiesStale(work, [followerId, followeeId]);
 }
 
 export const unfollow = (work, { id }) => endFollow(work, work.caller.id, id);

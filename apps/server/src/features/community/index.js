@@ -1,6 +1,6 @@
 import { transactional } from '../../platform/http/index.js';
 import { removeUnusedPictures } from '../media/index.js';
-import { communityChecks } from './books.js';
+import { communityInvariants } from './invariants.js';
 import { setAvatar } from './avatars.js';
 import { block, unblock } from './blocks.js';
 import { addComment, deleteComment, listComments } from './comments.js';
@@ -22,7 +22,7 @@ import { createPost, deletePost } from './posts.js';
 import { getPost } from './postViews.js';
 
 export { findLinkedRunsWith } from './linkedRuns.js';
-export { announcePostsOfRun } from './news.js';
+export { markPostsOfRunStale } from './news.js';
 export { findPerson } from './people.js';
 export { followedBy, isAcceptedFollower, isBlockedEitherWay, isFollowing, isVisibleTo } from './relations.js';
 
@@ -66,7 +66,7 @@ export const communityFeature = () => ({
     restorePost: transactional(restorePost),
     removePost: releasingPictures(removePost),
   },
-  bookChecks: communityChecks,
+  invariants: communityInvariants,
   eraseUser: eraseCommunity,
   exportUser: exportCommunity,
 });

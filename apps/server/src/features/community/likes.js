@@ -1,5 +1,5 @@
 import { toIso } from '@bus-ticket-running/rules';
-import { lockUsers } from '../../platform/work.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { changeCount } from './posts.js';
 import { lockReadablePost } from './postViews.js';
 

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@bus-ticket-running/rules';
-import { countAttempt } from '../../platform/attempts.js';
+import { countAttempt } from '../../platform/counting/attempts.js';
 
 const ALLOWED = {
   post: { limit: 300, windowMs: DAY_MS },

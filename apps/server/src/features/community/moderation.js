@@ -3,10 +3,10 @@ import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { notify } from '../inbox/index.js';
-import { announcePost } from './news.js';
+import { markPostStale } from './news.js';
 import { destroyPost } from './posts.js';
 import { lockPost, lockReadablePost, postsWithAuthors, presentContent } from './postViews.js';
 
@@ -18,7 +18,7 @@ async function setHidden(work, post, hidden) {
   await work.db.updateTable('posts').set({ hidden }).where('id', '=', post.id).execute();
   const kind = hidden ? 'post_hidden' : 'post_restored';
   await notify(work, [{ userId: post.authorId, kind, data: { postId: post.id } }]);
-  await announcePost(work, post);
+  await markPostStale(work, post);
 }
 
 export async function reportPost(work, { id, reason }) {

@@ -5,7 +5,7 @@ import { notify } from '../inbox/index.js';
 const MAX_FOLLOWERS_TOLD = 10_000;
 
 /** Tells the feeds that hold this author's posts that they went stale. */
-export async function announcePosts(work, authorId) {
+export async function markPostsStale(work, authorId) {
   const followers = await work.db
     .selectFrom('follows')
     .select('followerId')
@@ -13,18 +13,18 @@ export async function announcePosts(work, authorId) {
     .orderBy('id', 'desc')
     .limit(MAX_FOLLOWERS_TOLD)
     .execute();
-  work.announce(authorId, 'posts');
-  for (const { followerId } of followers) work.announce(followerId, 'posts');
+  work.markStale(authorId, 'posts');
+  for (const { followerId } of followers) work.markStale(followerId, 'posts');
 }
 
 /** For a post that came, went or came back. */
-export function announcePost(work, { id, authorId }) {
+export function markPostStale(work, { id, authorId }) {
   work.broadcast('post', id);
-  return announcePosts(work, authorId);
+  return markPostsStale(work, authorId);
 }
 
 /** For a run that was changed or deleted, and may no longer show where it did. */
-export async function announcePostsOfRun(work, { id, userId }) {
+export async function markPostsOfRunStale(work, { id, userId }) {
   const posts = await work.db
     .selectFrom('posts')
     .select('id')
@@ -32,12 +32,12 @@ export async function announcePostsOfRun(work, { id, userId }) {
     .where('runId', '=', id)
     .execute();
   for (const post of posts) work.broadcast('post', post.id);
-  if (posts.length > 0) await announcePosts(work, userId);
+  if (posts.length > 0) await markPostsStale(work, userId);
 }
 
-export function announceTies(work, userIds) {
+export function markTiesStale(work, userIds) {
   for (const userId of userIds) {
-    for (const resource of ['people', 'posts', 'leaderboard']) work.announce(userId, resource);
+    for (const resource of ['people', 'posts', 'leaderboard']) work.markStale(userId, resource);
   }
 }
 

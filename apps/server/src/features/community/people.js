@@ -1,8 +1,8 @@
 import { levelOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isNamedLike, paginate, wholeList } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { tallyOf } from '../../platform/tallies.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { tallyOf } from '../../platform/counting/tallies.js';
 import { mediaUrl } from '../media/index.js';
 import { hasBlocked, hiddenFrom, isAcceptedFollower, isBlockedEitherWay, isFollowing } from './relations.js';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { addToTallies } from '../../platform/tallies.js';
+import { addToTallies } from '../../platform/counting/tallies.js';
 import { mediaUrl } from '../media/index.js';
-import { announcePosts } from './news.js';
+import { markPostsStale } from './news.js';
 
 const POST_COLUMNS = [
   'id',
@@ -31,7 +31,7 @@ export async function eraseCommunity(work, userId) {
   const eraseWhere = (table, ...columns) =>
     db.deleteFrom(table).where((row) => row.or(columns.map((column) => row(column, '=', userId))));
 
-  await announcePosts(work, userId);
+  await markPostsStale(work, userId);
   await eraseWhere('posts', 'authorId').execute();
   await eraseCounted(db, 'likes', 'userId', 'likeCount', userId);
   await eraseCounted(db, 'comments', 'authorId', 'commentCount', userId);

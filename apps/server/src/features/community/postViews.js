@@ -1,7 +1,7 @@
 import { localDate, zoneOfNetwork } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { distinct } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { mediaUrl } from '../media/index.js';
 import { findLinkedRuns } from './linkedRuns.js';
 import { presentAuthor } from './people.js';

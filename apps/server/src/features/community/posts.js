@@ -1,10 +1,10 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { attachPictures, releasePictures } from '../media/index.js';
 import { findLinkedRuns } from './linkedRuns.js';
-import { announcePost } from './news.js';
+import { markPostStale } from './news.js';
 import { getPost, lockReadablePost } from './postViews.js';
 
 /** The row of `table` that the caller's draft already became, if it did. Lock the caller first. */
@@ -42,7 +42,7 @@ export async function createPost(work, { type, text, mediaUrls, runId, tripId, d
     .insertInto('posts')
     .values({ ...post, createdAt: toIso(now) })
     .execute();
-  await announcePost(work, post);
+  await markPostStale(work, post);
   return getPost(work, post);
 }
 
@@ -53,7 +53,7 @@ export async function destroyPost(work, post) {
     work,
     post.photos.map(({ name }) => name),
   );
-  await announcePost(work, post);
+  await markPostStale(work, post);
 }
 
 export async function deletePost(work, { id }) {

@@ -1,7 +1,7 @@
 import { choicesIn, monthSpan, networkOfCity, toIso, ZONES } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { hasWords, paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { findStopsNear } from '../networks/index.js';
 import { withBib } from './entries.js';
 import { categoryOf, findEvents, findPublishedEvent, findVisibleEvent, presentEvent } from './events.js';

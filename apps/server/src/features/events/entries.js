@@ -13,11 +13,11 @@ import {
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { distinct } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { faresRiddenOnGrant } from '../pass/index.js';
 import {
-  announceStanding,
+  markStandingStale,
   eventMessage,
   findEvents,
   lockEvents,
@@ -85,7 +85,7 @@ export async function lockEntries(work, known, { locksEvents = true } = {}) {
 export function changeEntries(work, changed, changesOf) {
   const rows = changed.map((entry) => {
     const changes = changesOf(entry);
-    announceStanding(work, Object.assign(entry, changes));
+    markStandingStale(work, Object.assign(entry, changes));
     return { id: entry.id, ...changes };
   });
   return updateMany(work.db, 'registrations', rows);

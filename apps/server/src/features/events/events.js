@@ -2,8 +2,8 @@ import { eventStatus, freeRideDates, whyNotTakingEntries } from '@bus-ticket-run
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
-import { invalidField, orNotFound } from '../../platform/refusal.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { invalidField, orNotFound } from '../../platform/errors/refusal.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 import { mediaUrl } from '../media/index.js';
 
 const events = (db) =>
@@ -94,8 +94,8 @@ export const eventMessage = ({ userId, event }, kind, more) => ({
 });
 
 /** Tells a user's phones, and everyone watching the event, that an entry or a place has changed. */
-export function announceStanding(work, { userId, eventId }) {
-  work.announce(userId, 'registrations');
-  work.announce(userId, 'events', eventId);
+export function markStandingStale(work, { userId, eventId }) {
+  work.markStale(userId, 'registrations');
+  work.markStale(userId, 'events', eventId);
   work.broadcast('events', eventId);
 }

@@ -1,6 +1,6 @@
 import { OPERATOR_ROLES, QR_KINDS } from '@bus-ticket-running/contract';
 import { transactional } from '../../platform/http/index.js';
-import { eventChecks } from './books.js';
+import { eventInvariants } from './invariants.js';
 import {
   getCourse,
   getEvent,
@@ -85,7 +85,7 @@ export function eventsFeature(platform) {
     crowdFigures: { events: crowdFiguresOfEvent },
     queues: [eventTaskQueue],
     sweeps: [lapsedOfferSweep],
-    bookChecks: eventChecks,
+    invariants: eventInvariants,
     eraseUser: eraseEntries,
     exportUser: exportEntries,
   };

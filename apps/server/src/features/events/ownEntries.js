@@ -1,6 +1,6 @@
 import { refundOnCancelling, whyNotCancel, whyNotEdit } from '@bus-ticket-running/rules';
 import { paginate } from '../../platform/database/index.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { normalisePhone } from '../account/index.js';
 import {
   changeEntries,

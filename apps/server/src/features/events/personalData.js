@@ -1,5 +1,5 @@
 import { refundOnCancelling, whyNotCancel } from '@bus-ticket-running/rules';
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 import { entries, isLive, lockEntries } from './entries.js';
 import { lockEvents, placeIn, withEvents } from './events.js';
 import { cancelEntries } from './lifeCycle.js';

@@ -2,10 +2,10 @@ import { offerDeadline, toIso, whyNotOpen } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { distinct } from '../../platform/lists.js';
-import { returnToQuota, takeFromQuota } from '../../platform/quota.js';
+import { returnToQuota, takeFromQuota } from '../../platform/counting/quota.js';
 
 import { notify } from '../inbox/index.js';
-import { announceStanding, eventMessage, placeIn } from './events.js';
+import { markStandingStale, eventMessage, placeIn } from './events.js';
 import { findWaitingOf } from './standings.js';
 
 // A place is held by a live entry or by a waiting-list offer. Everything here needs the event locked.
@@ -37,7 +37,7 @@ export async function offerFreePlaces(work, event) {
   const offerUntil = toIso(offerDeadline(event, work.now));
   for (const waiting of chosen) {
     waiting.category.placesLeft -= 1;
-    announceStanding(work, waiting);
+    markStandingStale(work, waiting);
   }
   await takePlaces(work, chosen);
   const offers = chosen.map(({ id }) => ({ id, status: 'offered', offerUntil }));
@@ -60,7 +60,7 @@ export async function endWaiting(work, rows) {
   if (rows.length === 0) return;
   const ids = rows.map((waiting) => waiting.id);
   await work.db.deleteFrom('waitingList').where(isAnyOf('id', ids)).execute();
-  rows.forEach((waiting) => announceStanding(work, waiting));
+  rows.forEach((waiting) => markStandingStale(work, waiting));
   await freePlaces(
     work,
     rows.filter((waiting) => waiting.status === 'offered'),

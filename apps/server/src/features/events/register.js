@@ -6,11 +6,11 @@ import { compiledOnce, insertMany } from '../../platform/database/index.js';
 import { batched } from '../../platform/http/index.js';
 import { newId, newToken } from '../../platform/ids.js';
 import { indexBy } from '../../platform/lists.js';
-import { invalidField, invalidInput, Refusal } from '../../platform/refusal.js';
+import { invalidField, invalidInput, Refusal } from '../../platform/errors/refusal.js';
 import { answerCallersInBatches, normalisePhone } from '../account/index.js';
 import { startPayments, toCheckout } from '../payments/index.js';
 import { presentRegistration } from './entries.js';
-import { announceStanding, lockEvents, placeIn } from './events.js';
+import { markStandingStale, lockEvents, placeIn } from './events.js';
 import { confirmEntries } from './lifeCycle.js';
 import { endWaiting, markWaiting, takePlaces } from './places.js';
 import { findStandings } from './standings.js';
@@ -135,7 +135,7 @@ async function enterLoaded(work, requests, [events, standingOf, users]) {
   );
   const rows = accepted.map(({ entry: { event, category, ...row } }) => row);
   await insertMany(work.db, 'registrations', rows);
-  rows.forEach((row) => announceStanding(work, row));
+  rows.forEach((row) => markStandingStale(work, row));
   await confirmEntries(
     work,
     entriesWhere(({ payment }) => !payment),

@@ -2,8 +2,8 @@ import { SECOND_MS, toIso, whyNotWait } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { notify } from '../inbox/index.js';
 import {
   categoryOf,
@@ -65,8 +65,8 @@ export async function joinWaitingList(work, { id, categoryCode }) {
     .insertInto('waitingList')
     .values({ eventId: id, categoryId: category.id, userId, status: 'waiting' })
     .execute();
-  work.announce(userId, 'registrations');
-  work.announce(userId, 'events', id);
+  work.markStale(userId, 'registrations');
+  work.markStale(userId, 'events', id);
   return findOwnWaiting(work, id);
 }
 

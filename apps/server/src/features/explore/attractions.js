@@ -2,7 +2,7 @@ import { localDate, refundDeadline, toIso, whyNotVisit, WIB } from '@bus-ticket-
 import { sql } from 'kysely';
 import { hasWords, isAnyOf, paginate } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { mediaUrl } from '../media/index.js';
 import { findDays } from './places.js';
 

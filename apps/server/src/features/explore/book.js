@@ -11,8 +11,8 @@ import {
 } from '@bus-ticket-running/rules';
 import { insertMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { withWallet } from '../ledger/index.js';
 import { findPendingPayments, startPayments, toCheckout } from '../payments/index.js';
 import { lockOffer } from './attractions.js';
@@ -84,7 +84,7 @@ export async function createBooking(work, input) {
     ? { status: 'pending', paymentId: payment.id, holdUntil: payment.expiresAt }
     : { status: 'confirmed', confirmedAt: row.createdAt };
   await insertMany(work.db, 'bookings', [{ ...row, ...standing }]);
-  work.announce(userId, 'bookings', row.id);
+  work.markStale(userId, 'bookings', row.id);
 
   const booking = await getBooking(work, row);
   if (!payment) await tellConfirmed(work, [booking]);

@@ -9,8 +9,8 @@ import {
 } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isAnyOf, paginate, updateMany } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { mediaUrl } from '../media/index.js';
 import { inOwnZone } from './zones.js';
 
@@ -46,7 +46,7 @@ export function changeBookings(work, changed, changesOf) {
   const rows = changed.map((booking) => {
     const changes = changesOf(booking);
     Object.assign(booking, changes);
-    work.announce(booking.userId, 'bookings', booking.id);
+    work.markStale(booking.userId, 'bookings', booking.id);
     return { id: booking.id, ...changes };
   });
   return updateMany(work.db, 'bookings', rows);

@@ -1,10 +1,10 @@
 import { SECOND_MS, visitDateRange } from '@bus-ticket-running/rules';
 import { rowSweep } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
-import { invalidField } from '../../platform/refusal.js';
+import { invalidField } from '../../platform/errors/refusal.js';
 import { getAnyAttraction, lockAttraction } from './attractions.js';
 import { bookings, isHeld, lockBookings } from './bookings.js';
-import { announceTerms } from './editing.js';
+import { markTermsStale } from './editing.js';
 import { cancelForVisitors } from './lifeCycle.js';
 
 const CANCEL_AT_ONCE = 200;
@@ -16,14 +16,14 @@ export async function closeAttraction(work, { id, date }) {
   const attraction = await lockAttraction(work, id);
   if (date < visitDateRange(attraction, work.now).first) throw invalidField('date', 'closure_in_past');
   await insertMany(work.db, 'attractionClosures', [{ attractionId: id, date }], 'on conflict do nothing');
-  announceTerms(work, id);
+  markTermsStale(work, id);
   return getAnyAttraction(work, { id });
 }
 
 export async function reopenAttraction(work, { id, date }) {
   await lockAttraction(work, id);
   await work.db.deleteFrom('attractionClosures').where(closureOn(id, date)).execute();
-  announceTerms(work, id);
+  markTermsStale(work, id);
   return getAnyAttraction(work, { id });
 }
 

@@ -3,8 +3,8 @@ import { toIso, whyNotAdmit } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isNamedLike } from '../../platform/database/index.js';
 import { isSameSecret } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { bookings, changeBookings, findBooking, isHeld, pageOfBookings, presentBooking } from './bookings.js';
 import { cancelForVisitors } from './lifeCycle.js';
 

@@ -4,15 +4,15 @@ import { sql } from 'kysely';
 import { insertMany, updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { distinct } from '../../platform/lists.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 import { requireMediaName } from '../media/index.js';
 import { getAnyAttraction, lockAttraction, lockOffer } from './attractions.js';
 import { resizeDays } from './places.js';
 
 const SCENE_OF_CATEGORY = { cultural: 'gate', adventure_park: 'wheel', activity: 'forest' };
 
-export function announceTerms(work, attractionId) {
+export function markTermsStale(work, attractionId) {
   work.broadcast('attractions');
   work.broadcast('visitDays', attractionId);
 }
@@ -81,7 +81,7 @@ export async function updateAttraction(work, { id, photos, ...changes }) {
   if (moved && (await wasBooked(work.db, id))) throw invalidField(moved, 'fixed_by_bookings');
   const pictures = photos && { photos: await findPhotoNames(work.db, photos) };
   await updateMany(work.db, 'attractions', [{ id, ...changes, ...pictures, timeZone }]);
-  announceTerms(work, id);
+  markTermsStale(work, id);
   return getAnyAttraction(work, { id });
 }
 
@@ -89,7 +89,7 @@ export async function deleteAttraction(work, { id }) {
   await lockAttraction(work, id);
   if (await wasBooked(work.db, id)) throw new Refusal('attraction_has_bookings');
   await work.db.deleteFrom('attractions').where('id', '=', id).execute();
-  announceTerms(work, id);
+  markTermsStale(work, id);
 }
 
 export async function createOffer(work, { id, ...input }) {
@@ -97,7 +97,7 @@ export async function createOffer(work, { id, ...input }) {
   if (offers.length >= MAX_ATTRACTION_OFFERS) throw new Refusal('too_many_offers');
   const offer = newOffer(id, input);
   await insertMany(work.db, 'attractionOffers', [offer]);
-  announceTerms(work, id);
+  markTermsStale(work, id);
   return offer;
 }
 
@@ -109,6 +109,6 @@ export async function updateOffer(work, { id, ...changes }) {
     await resizeDays(work.db, id, visitDateRange(attraction, work.now).first, changed.dailyQuota);
   }
   await updateMany(work.db, 'attractionOffers', [changed]);
-  announceTerms(work, attraction.id);
+  markTermsStale(work, attraction.id);
   return changed;
 }

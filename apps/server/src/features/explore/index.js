@@ -3,7 +3,7 @@ import { transactional } from '../../platform/http/index.js';
 import * as attractions from './attractions.js';
 import { cancelBooking, createBooking } from './book.js';
 import { getBooking, listBookings } from './bookings.js';
-import { bookingChecks } from './books.js';
+import { bookingInvariants } from './invariants.js';
 import { closeAttraction, closedDateSweep, reopenAttraction } from './closures.js';
 import { admitBooking, cancelAnyBooking, checkBooking, listAllBookings } from './desk.js';
 import * as editing from './editing.js';
@@ -43,7 +43,7 @@ export const exploreFeature = () => ({
   paymentPurposes: { attraction: bookingPayments },
   qrCheckers: { [QR_KINDS.booking]: { access: STAFF, check: checkBooking } },
   sweeps: [closedDateSweep],
-  bookChecks: bookingChecks,
+  invariants: bookingInvariants,
   eraseUser,
   exportUser,
 });

@@ -1,7 +1,7 @@
 import { Booking } from '@bus-ticket-running/contract';
 import { isRefundedOnCancelling } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { lockUsers } from '../../platform/work.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { bookingsOf, isCurrentAt, presentBooking } from './bookings.js';
 import { cancelBookings } from './lifeCycle.js';
 

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { insertMany, isAnyOf } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
-import { openQuotas, resizeQuota, returnToQuota, takeFromQuota } from '../../platform/quota.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
+import { openQuotas, resizeQuota, returnToQuota, takeFromQuota } from '../../platform/counting/quota.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
 
 // An offer has a quota for each date that anyone has booked. Places are taken under the attraction's
 // lock; returning them needs none, as it can only leave more.

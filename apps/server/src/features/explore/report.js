@@ -1,9 +1,9 @@
 import { BOOKING_FIGURES } from '@bus-ticket-running/contract';
 import { sumOf } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { csvFile } from '../../platform/csvFile.js';
+import { csvFile } from '../../platform/csv/csvFile.js';
 import { isWithin } from '../../platform/database/index.js';
-import { reportSpan } from '../../platform/reportSpan.js';
+import { reportSpan } from '../../platform/database/reportSpan.js';
 import { inOwnZone } from './zones.js';
 
 const HEADINGS = {

@@ -1,8 +1,8 @@
 import { HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import { countAttempt } from '../../platform/attempts.js';
+import { countAttempt } from '../../platform/counting/attempts.js';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 import { settingThatMutes } from './mutedKinds.js';
 
 const MAX_UNREAD_COUNTED = 100;
@@ -22,7 +22,7 @@ const DELIVER = `
 export async function notify(work, messages) {
   if (messages.length === 0) return;
   const userIds = messages.map(({ userId }) => userId);
-  userIds.forEach((userId) => work.announce(userId, 'inbox'));
+  userIds.forEach((userId) => work.markStale(userId, 'inbox'));
   const rows = messages.map(({ userId, kind, data }) => ({
     id: newId(),
     userId,
@@ -54,7 +54,7 @@ export async function markRead(work, { throughId }) {
     .where('readAt', 'is', null)
     .where('id', '<=', throughId)
     .execute();
-  work.announce(work.caller.id, 'inbox');
+  work.markStale(work.caller.id, 'inbox');
 }
 
 export async function sendTestNotification(call) {

@@ -1,5 +1,5 @@
 import { transactional } from '../../platform/http/index.js';
-import { isAnswered, refuseUnlessAnswered } from '../../platform/idempotency.js';
+import { isAnswered, refuseUnlessAnswered } from '../../platform/calls/idempotency.js';
 
 /** Lets a client that lost a reply learn what became of its call, without making it happen. */
 export const intentsFeature = () => ({

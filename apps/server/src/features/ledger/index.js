@@ -1,4 +1,4 @@
-import { ledgerChecks } from './books.js';
+import { ledgerInvariants } from './invariants.js';
 import { listPoints } from './statements.js';
 
 export { listStatement, listXp, summariseStatement } from './statements.js';
@@ -7,5 +7,5 @@ export { findAccounts, openAccounts, openWallets, saveWallets, withWallet, withW
 
 export const ledgerFeature = () => ({
   routes: { listPoints: (call, input) => listPoints(call, call.caller.id, input) },
-  bookChecks: ledgerChecks,
+  invariants: ledgerInvariants,
 });

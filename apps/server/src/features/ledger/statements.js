@@ -4,7 +4,7 @@ import { pageQuery, paginate, toPage } from '../../platform/database/index.js';
 
 const AS_RECORDED = { by: ['createdAt', 'id'], direction: 'desc' };
 
-const entriesOf = (db, userId, networkCode) =>
+const linesOf = (db, userId, networkCode) =>
   db.selectFrom('moneyLedger').where('userId', '=', userId).where('networkCode', '=', networkCode);
 
 function inMonth(query, month, networkCode) {
@@ -16,7 +16,7 @@ function inMonth(query, month, networkCode) {
 /** Takes a page from each network's index and merges them, so its cost ignores the ledger's length. */
 export async function listStatement({ db }, userId, { networkCode, month, ...page }) {
   const pageOn = (code) =>
-    pageQuery(inMonth(entriesOf(db, userId, code), month, code).selectAll(), page, AS_RECORDED);
+    pageQuery(inMonth(linesOf(db, userId, code), month, code).selectAll(), page, AS_RECORDED);
   const pages = await Promise.all(
     (networkCode ? [networkCode] : NETWORK_CODES).map((code) => pageOn(code).execute()),
   );
@@ -28,13 +28,13 @@ export async function listStatement({ db }, userId, { networkCode, month, ...pag
 
 async function summariseNetwork(db, userId, networkCode, month) {
   const { from } = monthSpan(month, zoneOfNetwork(networkCode));
-  const lastBefore = entriesOf(db, userId, networkCode)
+  const lastBefore = linesOf(db, userId, networkCode)
     .select('balanceAfterIdr')
     .where('createdAt', '<', toIso(from))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(1);
-  const { openingIdr, inIdr, outIdr } = await inMonth(entriesOf(db, userId, networkCode), month, networkCode)
+  const { openingIdr, inIdr, outIdr } = await inMonth(linesOf(db, userId, networkCode), month, networkCode)
     .select([
       sql`coalesce(${lastBefore}, 0)`.as('openingIdr'),
       sql`coalesce(sum(greatest(delta_idr, 0)), 0)`.as('inIdr'),
@@ -63,9 +63,9 @@ export async function listXp({ db }, userId, input) {
     .select(sql`xp - ${since}`.as('xp'))
     .where('id', '=', userId)
     .executeTakeFirst();
-  for (const entry of page.items) {
-    entry.xpAfter = xp;
-    xp -= entry.xpDelta;
+  for (const line of page.items) {
+    line.xpAfter = xp;
+    xp -= line.xpDelta;
   }
   return page;
 }

@@ -1,13 +1,13 @@
 import { levelOf, sumOf, toIso } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 export const progressOf = ({ points, xp }) => ({ points, xp, ...levelOf(xp) });
 
 /** One locked rider's money and points. Its methods are the only way to change either. */
 export class Wallet {
-  moneyEntries = [];
-  pointsEntries = [];
+  moneyLines = [];
+  pointsLines = [];
   changedAccounts = new Set();
 
   constructor({ userId, points, xp, deletedAt }, accounts, now) {
@@ -39,7 +39,7 @@ export class Wallet {
     account.balanceIdr += deltaIdr;
     // The time was read before the lock was won, yet a statement must run in the order of its balances.
     if (this.now > account.updatedAt) account.updatedAt = this.now;
-    this.moneyEntries.push({
+    this.moneyLines.push({
       userId: this.userId,
       networkCode,
       kind,
@@ -62,14 +62,14 @@ export class Wallet {
     this.#change(networkCode).owedIdr += deltaIdr;
   }
 
-  #postPoints(entry) {
-    this.points += entry.delta;
-    this.xp += entry.xpDelta;
-    this.pointsEntries.push({
+  #postPoints(line) {
+    this.points += line.delta;
+    this.xp += line.xpDelta;
+    this.pointsLines.push({
       userId: this.userId,
       balanceAfter: this.points,
       createdAt: this.now,
-      ...entry,
+      ...line,
     });
   }
 

@@ -2,8 +2,8 @@ import { NETWORK_CODES, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { compiledOnce, insertMany, updateMany } from '../../platform/database/index.js';
 import { groupBy } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { collectOwedRides } from '../trips/index.js';
 import { Wallet } from './wallet.js';
 
@@ -41,7 +41,7 @@ export async function openWallets(work, userIds) {
 export async function saveWallets(work, walletsByUser) {
   const wallets = [...walletsByUser.values()];
   for (const wallet of wallets) {
-    const wasCredited = wallet.moneyEntries.some((entry) => entry.deltaIdr > 0);
+    const wasCredited = wallet.moneyLines.some((line) => line.deltaIdr > 0);
     if (wasCredited && wallet.owedIdr > 0) await collectOwedRides(work, wallet);
   }
 
@@ -55,7 +55,7 @@ export async function saveWallets(work, walletsByUser) {
       updatedAt,
     }));
   const earners = wallets
-    .filter((wallet) => wallet.pointsEntries.length > 0)
+    .filter((wallet) => wallet.pointsLines.length > 0)
     .map(({ userId, points, xp }) => ({ id: userId, points, xp }));
   await Promise.all([
     updateMany(work.db, 'passAccounts', accounts, ['userId', 'networkCode']),
@@ -63,16 +63,16 @@ export async function saveWallets(work, walletsByUser) {
     insertMany(
       work.db,
       'moneyLedger',
-      wallets.flatMap((wallet) => wallet.moneyEntries),
+      wallets.flatMap((wallet) => wallet.moneyLines),
     ),
     insertMany(
       work.db,
       'pointsLedger',
-      wallets.flatMap((wallet) => wallet.pointsEntries),
+      wallets.flatMap((wallet) => wallet.pointsLines),
     ),
   ]);
-  accounts.forEach((account) => work.announce(account.userId, 'pass'));
-  earners.forEach((user) => work.announce(user.id, 'me'));
+  accounts.forEach((account) => work.markStale(account.userId, 'pass'));
+  earners.forEach((user) => work.markStale(user.id, 'me'));
 }
 
 export async function withWallets(work, userIds, action) {

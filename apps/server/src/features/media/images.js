@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 // A camera sold as 64 or 16 megapixels has a few more.

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import { countAttempt } from '../../platform/attempts.js';
+import { countAttempt } from '../../platform/counting/attempts.js';
 import { newToken } from '../../platform/ids.js';
-import { invalidField } from '../../platform/refusal.js';
+import { invalidField } from '../../platform/errors/refusal.js';
 import { mediaUrl, nameInUrl, writePicture } from './files.js';
 import { cleanImage } from './images.js';
 

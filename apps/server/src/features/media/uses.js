@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf } from '../../platform/database/index.js';
 import { distinct } from '../../platform/lists.js';
-import { invalidField } from '../../platform/refusal.js';
+import { invalidField } from '../../platform/errors/refusal.js';
 import { mediaUrl, nameInUrl, removePicture } from './files.js';
 
 const AT_ONCE = toIso(0);

@@ -2,7 +2,7 @@ import { localDate, startOfDate, toIso, zoneOfNetwork } from '@bus-ticket-runnin
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { lockNetwork } from './networks.js';
 import { requireRoute } from './routes.js';
 

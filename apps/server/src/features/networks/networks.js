@@ -1,7 +1,7 @@
 import { fareAt } from '@bus-ticket-running/rules';
 import { compiledOnce, wholeList } from '../../platform/database/index.js';
-import { invalidField } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { invalidField } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 
 const selectWithFares = compiledOnce((db) =>
   db

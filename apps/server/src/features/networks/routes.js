@@ -1,7 +1,7 @@
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { invalidField, orNotFound, Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { invalidField, orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 import { giveFirstValidators } from './newValidators.js';
 import { loadFareLookup, lockNetwork } from './networks.js';
 

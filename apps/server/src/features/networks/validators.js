@@ -2,7 +2,7 @@ import { readShortCode, readValidatorQr, writeValidatorQr } from '@bus-ticket-ru
 import { toIso } from '@bus-ticket-running/rules';
 import { compiledOnce, isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { loadFareLookup } from './networks.js';
 import { newValidator } from './newValidators.js';
 import { requireRoute } from './routes.js';

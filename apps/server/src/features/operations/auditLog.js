@@ -1,15 +1,15 @@
-import { findSubjects, subjectIdOf } from '../../platform/auditSubjects.js';
+import { findSubjects, subjectIdOf } from '../../platform/audit/auditSubjects.js';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 
 /** People's names are looked up as the log is read, so that a deleted account leaves none behind. */
-async function nameSubjects(db, entries) {
+async function nameSubjects(db, lines) {
   const subjects = await findSubjects(
     db,
-    entries.flatMap(({ input }) => subjectIdOf(input) ?? []),
+    lines.flatMap(({ input }) => subjectIdOf(input) ?? []),
   );
-  const named = entries.map(({ input: { subject, ...input }, ...entry }) => ({
-    ...entry,
+  const named = lines.map(({ input: { subject, ...input }, ...line }) => ({
+    ...line,
     input,
     recordName: null,
     ...(subject ?? subjects.get(subjectIdOf(input))),
@@ -20,15 +20,15 @@ async function nameSubjects(db, entries) {
     .select(['id', 'displayName', 'role'])
     .where(isAnyOf('id', personIds))
     .execute();
-  return named.map((entry) => ({ ...entry, person: people.find(({ id }) => id === entry.personId) ?? null }));
+  return named.map((line) => ({ ...line, person: people.find(({ id }) => id === line.personId) ?? null }));
 }
 
 export async function listAuditLog({ db }, { operatorId, ...page }) {
-  const entries = db
+  const lines = db
     .selectFrom('auditLog')
     .selectAll()
     .select(nameOfUser('operatorId').as('operatorName'))
     .$if(operatorId, (all) => all.where('operatorId', '=', operatorId));
-  const { items, nextCursor } = await paginate(entries, page);
+  const { items, nextCursor } = await paginate(lines, page);
   return { items: await nameSubjects(db, items), nextCursor };
 }

@@ -1,5 +1,5 @@
 import { QR_KINDS, readQr, readShortCode } from '@bus-ticket-running/contract';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const NOT_OURS = { subject: 'unknown', verdict: 'not_valid', reason: 'not_ours' };
 const NOT_KNOWN = ['not_ours', 'forged', 'unknown_sign', 'unknown_bib', 'unknown_booking'];

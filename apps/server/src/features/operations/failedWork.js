@@ -1,6 +1,6 @@
 import { retryNow, unfinishedWork } from '../../platform/background/index.js';
 import { paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 
 const LONGEST_DUE_FIRST = { by: ['dueAt', 'id'], direction: 'asc' };
 

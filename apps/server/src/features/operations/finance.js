@@ -3,7 +3,7 @@ import { DAY_MS, localDate, sumOf, zoneOfNetwork } from '@bus-ticket-running/rul
 import { sql } from 'kysely';
 import { isWithin, localTime } from '../../platform/database/index.js';
 import { distinct, groupBy } from '../../platform/lists.js';
-import { reportSpan } from '../../platform/reportSpan.js';
+import { reportSpan } from '../../platform/database/reportSpan.js';
 
 const FIGURE_OF_KIND = {
   top_up: 'topUpsIdr',

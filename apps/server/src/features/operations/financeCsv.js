@@ -1,4 +1,4 @@
-import { csvFile } from '../../platform/csvFile.js';
+import { csvFile } from '../../platform/csv/csvFile.js';
 import { loadNetworks } from '../networks/index.js';
 import { getFinanceReport } from './finance.js';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { transactional } from '../../platform/http/index.js';
 import { listAuditLog } from './auditLog.js';
-import { checkBooks } from './books.js';
+import { checkBooks } from './checkBooks.js';
 import { checkCode } from './checking.js';
 import { listFailedWork, retryFailedWork } from './failedWork.js';
 import { getFinanceReport } from './finance.js';
@@ -21,10 +21,10 @@ async function getHealth({ db, settings, gateway }) {
   };
 }
 
-export const operationsFeature = ({ bookChecks, qrCheckers }) => ({
+export const operationsFeature = ({ invariants, qrCheckers }) => ({
   routes: {
     getHealth,
-    checkBooks: (call) => checkBooks(call, bookChecks),
+    checkBooks: (call) => checkBooks(call, invariants),
     checkCode: (call, input) => checkCode(call, input, qrCheckers),
     getFinanceReport,
     exportFinanceReport,

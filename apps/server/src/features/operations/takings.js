@@ -1,8 +1,8 @@
 import { sumOf, WIB, WITA } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isWithin } from '../../platform/database/index.js';
-import { reportSpan } from '../../platform/reportSpan.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { reportSpan } from '../../platform/database/reportSpan.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 
 export const ZONES = { WIB, WITA };
 const FIGURES = ['payments', 'receivedIdr', 'refundedIdr', 'claimsPaidIdr', 'netIdr'];

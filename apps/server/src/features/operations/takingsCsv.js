@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { csvFile } from '../../platform/csvFile.js';
+import { csvFile } from '../../platform/csv/csvFile.js';
 import { localTime } from '../../platform/database/index.js';
-import { invalidField } from '../../platform/refusal.js';
-import { reportSpan } from '../../platform/reportSpan.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { invalidField } from '../../platform/errors/refusal.js';
+import { reportSpan } from '../../platform/database/reportSpan.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 import { movementsIn, ZONES } from './takings.js';
 
 const MAX_LINES = 100_000;

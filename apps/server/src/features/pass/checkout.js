@@ -1,4 +1,4 @@
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { findPendingPayments, startPayments, toCheckout } from '../payments/index.js';
 
 const MAX_PENDING_PAYMENTS = 50;

@@ -1,8 +1,8 @@
 import { dateSpan, toIso, WIB } from '@bus-ticket-running/rules';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { findUserByIdentifier, getUser } from '../account/index.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
@@ -49,7 +49,7 @@ export async function grantConcession(work, { userId, kind, lastDate }) {
   if (running?.kind !== kind || Date.parse(running.validUntil) !== until) {
     await notify(work, [{ userId, kind: 'concession_granted', data: { concession: kind, lastDate } }]);
   }
-  work.announce(userId, 'pass');
+  work.markStale(userId, 'pass');
   return getRider(work, { userId });
 }
 
@@ -63,6 +63,6 @@ export async function endConcession(work, { userId }) {
     .returning('kind')
     .executeTakeFirst();
   if (ended) await notify(work, [{ userId, kind: 'concession_ended', data: { concession: ended.kind } }]);
-  work.announce(userId, 'pass');
+  work.markStale(userId, 'pass');
   return getRider(work, { userId });
 }

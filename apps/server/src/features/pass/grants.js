@@ -27,7 +27,7 @@ export async function withdrawGrantedTickets(work, grants) {
     .where('status', '=', 'active')
     .returning('userId')
     .execute();
-  withdrawn.forEach((ticket) => work.announce(ticket.userId, 'pass'));
+  withdrawn.forEach((ticket) => work.markStale(ticket.userId, 'pass'));
 }
 
 /** For a select: what the rides taken on the tickets of the grant in this column would have cost. */

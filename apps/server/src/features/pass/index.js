@@ -1,6 +1,6 @@
 import { transactional } from '../../platform/http/index.js';
 import { listStatement, summariseStatement } from '../ledger/index.js';
-import { passChecks } from './books.js';
+import { passInvariants } from './invariants.js';
 import { adjustBalance, endConcession, findRider, getRider, grantConcession } from './counter.js';
 import { getPass, moveMoney } from './pass.js';
 import { erasePass, exportPass } from './personalData.js';
@@ -54,7 +54,7 @@ export const passFeature = () => ({
   },
   paymentPurposes: { topup: { onPaid: creditTopUps }, ticket: { onPaid: issuePaidTickets } },
   sweeps: [reminderSweep],
-  bookChecks: passChecks,
+  invariants: passInvariants,
   eraseUser: erasePass,
   exportUser: exportPass,
 });

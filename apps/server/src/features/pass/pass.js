@@ -4,7 +4,7 @@ import { findPendingPayments, presentPayment } from '../payments/index.js';
 import { findRunningConcession } from './concessions.js';
 import { findLiveTickets, presentTicket } from './tickets.js';
 
-const RECENT_ENTRIES = 8;
+const RECENT_LINES = 8;
 
 export function topUpRoomIdr({ settings }, accounts, pendingPayments) {
   const pendingTopUps = pendingPayments.filter((payment) => payment.purpose === 'topup');
@@ -19,7 +19,7 @@ export async function getPass(call, userId) {
     findRunningConcession(call, userId),
     findLiveTickets(call.db, [userId], call.now),
     findPendingPayments(call, userId),
-    listStatement(call, userId, { limit: RECENT_ENTRIES }),
+    listStatement(call, userId, { limit: RECENT_LINES }),
   ]);
   return {
     totalIdr: sumOf(accounts, (account) => account.balanceIdr),

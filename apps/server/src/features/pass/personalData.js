@@ -1,6 +1,6 @@
 import { whyNotRefundable } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 import { refundOwnTicket } from './ticketSales.js';
 import { findLiveTickets } from './tickets.js';
 

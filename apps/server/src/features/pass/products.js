@@ -2,8 +2,8 @@ import { changeInForce, riderFare, ridesToPayOff } from '@bus-ticket-running/rul
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { groupBy } from '../../platform/lists.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 import { loadNetworks, startOfChange } from '../networks/index.js';
 import { findRunningConcession } from './concessions.js';
 

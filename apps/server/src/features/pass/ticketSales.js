@@ -1,7 +1,7 @@
 import { isStartTooFar, ticketValidity, whyNotRefundable } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { withWallet } from '../ledger/index.js';
 import { findPayments, refundPayments } from '../payments/index.js';
 import { startCheckout } from './checkout.js';

@@ -12,8 +12,8 @@ import {
 import { sql } from 'kysely';
 import { compiledOnce, insertMany, isAnyOf, paginate, updateMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { reminderTime } from './reminders.js';
 
 const tickets = (db) => db.selectFrom('tickets').selectAll();
@@ -90,7 +90,7 @@ export async function issueTickets(work, orders) {
     createdAt: toIso(work.now),
   }));
   await insertMany(work.db, 'tickets', rows);
-  rows.forEach((ticket) => work.announce(ticket.userId, 'pass'));
+  rows.forEach((ticket) => work.markStale(ticket.userId, 'pass'));
 }
 
 export async function moveTicket(work, { id }) {
@@ -98,7 +98,7 @@ export async function moveTicket(work, { id }) {
   const whyNot = whyNotMovable(await findOwnTicket(work, id), work.caller.deviceId, work.now);
   if (whyNot) throw new Refusal(whyNot);
   await updateMany(work.db, 'tickets', [{ id, deviceId: work.caller.deviceId, movedAt: toIso(work.now) }]);
-  work.announce(work.caller.id, 'pass');
+  work.markStale(work.caller.id, 'pass');
   return getTicket(work, { id });
 }
 

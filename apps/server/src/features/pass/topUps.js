@@ -1,5 +1,5 @@
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { findAccounts, withWallet, withWallets } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
 import { findPendingPayments, getAnyPayment, recordCashPayment, refundPayments } from '../payments/index.js';

@@ -20,13 +20,13 @@ export function saveAndTell(work, payments, kind, detailsOf) {
       ...detailsOf?.(payment, index),
     },
   }));
-  announcePayments(work, payments);
+  markPaymentsStale(work, payments);
   return Promise.all([updateMany(work.db, 'payments', states), notify(work, messages)]);
 }
 
-export function announcePayments(work, payments) {
+export function markPaymentsStale(work, payments) {
   for (const { id, userId } of payments) {
-    work.announce(userId, 'payments', id);
-    work.announce(userId, 'pass');
+    work.markStale(userId, 'payments', id);
+    work.markStale(userId, 'pass');
   }
 }

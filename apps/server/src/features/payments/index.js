@@ -1,5 +1,5 @@
 import { transactional } from '../../platform/http/index.js';
-import { paymentChecks } from './books.js';
+import { paymentInvariants } from './invariants.js';
 import { abandonPayment, overduePaymentSweep } from './lifeCycle.js';
 import { createCheckoutQueue } from './openCheckouts.js';
 import { anonymisePayments, exportPayments } from './personalData.js';
@@ -34,7 +34,7 @@ export function paymentsFeature({ settings, transact }) {
     },
     queues: [createCheckoutQueue(transact, applyNotice), refundQueue],
     sweeps: [overduePaymentSweep],
-    bookChecks: paymentChecks,
+    invariants: paymentInvariants,
     eraseUser: anonymisePayments,
     exportUser: exportPayments,
   };

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { rowSweep } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
-import { announcePayments, saveAndTell } from './changes.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
+import { markPaymentsStale, saveAndTell } from './changes.js';
 import { tellPurposes } from './purposes.js';
 import { findOwnPayment, findPayments, presentPayment } from './queries.js';
 
@@ -34,7 +34,7 @@ export async function startPayments(work, orders) {
   }));
   if (!work.gateway && started.some(({ method }) => method === 'checkout')) throw new Refusal('no_checkout');
   await insertMany(work.db, 'payments', started);
-  announcePayments(work, started);
+  markPaymentsStale(work, started);
   return started;
 }
 

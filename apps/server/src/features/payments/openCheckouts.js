@@ -1,9 +1,9 @@
 import { graceUntilOf, isCheckoutOver, lastAskAt, nextAskAt } from '@bus-ticket-running/rules';
 import { v5 as idFrom } from 'uuid';
 import { PRIORITY } from '../../platform/background/index.js';
-import { createBatcher } from '../../platform/batcher.js';
+import { createBatcher } from '../../platform/calls/batcher.js';
 import { insertMany, updateMany } from '../../platform/database/index.js';
-import { lockUsers } from '../../platform/work.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { payments } from './queries.js';
 
 const QUEUE = 'checkouts';

@@ -1,4 +1,4 @@
-import { listsOfUser } from '../../platform/userRows.js';
+import { listsOfUser } from '../../platform/database/userRows.js';
 import { failPayments } from './lifeCycle.js';
 import { payments } from './queries.js';
 

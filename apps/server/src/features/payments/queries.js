@@ -1,8 +1,8 @@
 import { isOverdue, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 
 export const payments = (db) => db.selectFrom('payments').selectAll('payments');
 

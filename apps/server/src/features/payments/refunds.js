@@ -2,7 +2,7 @@ import { toIso } from '@bus-ticket-running/rules';
 import { PRIORITY } from '../../platform/background/index.js';
 import { insertMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { saveAndTell } from './changes.js';
 
 // More at once come from a cancelled event or a closed date, and nobody is watching for those.
@@ -35,7 +35,9 @@ export async function refundPayments(work, refunds) {
     reason: refunds[index].reason,
   });
   const priority = rows.length > MOST_WAITED_FOR ? PRIORITY.bulk : PRIORITY.riderWaits;
-  const jobs = rows.filter((row) => !row.sentAt).map(({ id, paymentId }) => ({ id, data: { paymentId }, priority }));
+  const jobs = rows
+    .filter((row) => !row.sentAt)
+    .map(({ id, paymentId }) => ({ id, data: { paymentId }, priority }));
   await Promise.all([
     insertMany(work.db, 'refunds', rows),
     work.enqueue(refundQueue.name, jobs),
@@ -60,7 +62,11 @@ async function sendRefund({ db, now, gateway }, { id, signal }) {
   if (!refund) return;
   if (!gateway) throw new Error('No payment gateway is set');
   await gateway.refund(refund, signal);
-  await db.updateTable('refunds').set({ sentAt: toIso(now) }).where('id', '=', id).execute();
+  await db
+    .updateTable('refunds')
+    .set({ sentAt: toIso(now) })
+    .where('id', '=', id)
+    .execute();
 }
 
 export const refundQueue = { name: 'refunds', concurrency: 20, run: sendRefund };

@@ -1,11 +1,11 @@
 import { judgeNotice, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
-import { createBatcher } from '../../platform/batcher.js';
+import { createBatcher } from '../../platform/calls/batcher.js';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockingUsersOf } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockingUsersOf } from '../../platform/calls/work.js';
 import { confirmPayments, failOverdue, failPayments } from './lifeCycle.js';
 import { payments } from './queries.js';
 import { refundPayments } from './refunds.js';

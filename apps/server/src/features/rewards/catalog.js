@@ -2,9 +2,9 @@ import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { openQuotas } from '../../platform/quota.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { refuseStaleSave } from '../../platform/staleSaves.js';
+import { openQuotas } from '../../platform/counting/quota.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 import { mediaUrl, requireMediaName } from '../media/index.js';
 import { adjustStock } from './stock.js';
 

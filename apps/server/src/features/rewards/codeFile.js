@@ -1,6 +1,6 @@
 import { MAX_CODES_PER_FILE } from '@bus-ticket-running/contract';
-import { readCsv, tidyCell } from '../../platform/csvReader.js';
-import { Refusal } from '../../platform/refusal.js';
+import { readCsv, tidyCell } from '../../platform/csv/csvReader.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const SURE_HEADING =
   /^((e?vouchers?|coupon|promo|redeem|redemption|gift|unique)codes?|kode(e?voucher|voucer|kupon|promo|unik))$/;

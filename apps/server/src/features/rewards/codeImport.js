@@ -1,7 +1,7 @@
 import { isShipped } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { distinct } from '../../platform/lists.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { getManagedReward, lockReward } from './catalog.js';
 import { readCodeFile } from './codeFile.js';
 import { addCodes } from './stock.js';

@@ -2,7 +2,7 @@ import { transactional } from '../../platform/http/index.js';
 import { listXp } from '../ledger/index.js';
 import { badgeSweeps } from './badges/awards.js';
 import { createBadge, listAllBadges, listBadges, listUserBadges, updateBadge } from './badges/badges.js';
-import { rewardChecks } from './books.js';
+import { rewardInvariants } from './invariants.js';
 import * as catalog from './catalog.js';
 import { importCodes } from './codeImport.js';
 import { cancelRedemption, redeem, refundRedemption, shipRedemption } from './lifeCycle.js';
@@ -38,7 +38,7 @@ export const rewardsFeature = () => ({
     updateBadge: transactional(updateBadge),
   },
   sweeps: badgeSweeps,
-  bookChecks: rewardChecks,
+  invariants: rewardInvariants,
   eraseUser,
   exportUser,
 });

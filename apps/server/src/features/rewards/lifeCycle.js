@@ -1,8 +1,8 @@
 import { isShipped, toIso, whyNotCancelRedemption, whyNotRedeem } from '@bus-ticket-running/rules';
 import { updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { lockReward } from './catalog.js';
@@ -34,7 +34,7 @@ export async function redeem(work, { rewardId, ...request }) {
       .execute();
     await takeUnit(work, reward, id);
   });
-  work.announce(userId, 'redemptions');
+  work.markStale(userId, 'redemptions');
   return getRedemption(work, { id });
 }
 
@@ -51,7 +51,7 @@ function refuseUnlessWaiting(redemption) {
 
 async function change(work, { id, userId }, changes) {
   await updateMany(work.db, 'redemptions', [{ id, ...changes }]);
-  work.announce(userId, 'redemptions');
+  work.markStale(userId, 'redemptions');
 }
 
 const tellRider = (work, { id, userId, name, costPoints }, kind) =>

@@ -1,4 +1,4 @@
-import { addToTallies } from '../../platform/tallies.js';
+import { addToTallies } from '../../platform/counting/tallies.js';
 import { undoRedemption } from './lifeCycle.js';
 import { presentToRider, redemptionsOf } from './redemptions.js';
 

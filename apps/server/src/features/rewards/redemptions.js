@@ -1,8 +1,8 @@
 import { whyNotCancelRedemption } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 import { mediaUrl } from '../media/index.js';
 
 const inOrder = (direction) => ({ by: ['redemptions.id'], direction });

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { isShipped } from '@bus-ticket-running/rules';
 import { insertManyReturning } from '../../platform/database/index.js';
-import { resizeQuota, returnToQuota, takeFromQuota } from '../../platform/quota.js';
-import { invalidField } from '../../platform/refusal.js';
+import { resizeQuota, returnToQuota, takeFromQuota } from '../../platform/counting/quota.js';
+import { invalidField } from '../../platform/errors/refusal.js';
 
 // A reward's stock is the quota with its id. Unless it is shipped, each unit is also a row of
 // `voucher_codes`. Everything here needs the reward locked.

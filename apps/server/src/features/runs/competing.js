@@ -11,7 +11,7 @@ import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { groupBy } from '../../platform/lists.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import {
   hasGoodBib,
   lockEntries,
@@ -79,7 +79,7 @@ export async function recount(work, entries, options) {
     if (holdsBib(entry)) results.push({ entry, ...phoneResultOf(entry, counted) });
   }
   await saveRunLinks(work, entries, links);
-  for (const link of links) if (link.isChanged) work.announce(link.userId, 'runs');
+  for (const link of links) if (link.isChanged) work.markStale(link.userId, 'runs');
   await savePhoneResults(work, results, options);
 }
 
@@ -147,7 +147,7 @@ async function setEntered(work, { id, registrationId }, isEntered) {
   if (!link || (isEntered && !isEligible)) throw new Refusal('run_not_eligible');
   await setRunEntered(work, link.id, isEntered);
   await recount(work, entries, { keepsPoints: true });
-  work.announce(run.userId, 'runs');
+  work.markStale(run.userId, 'runs');
 }
 
 export const enterRun = (work, input) => setEntered(work, input, true);

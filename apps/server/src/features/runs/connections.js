@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { platformsOffered } from '../../adapters/localFitness.js';
 import { insertMany, wholeList } from '../../platform/database/index.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { enqueueSyncs, linksOf } from './syncing.js';
 
 const NEVER_LINKED = { status: null, lastSyncAt: null, pending: 0, synced: 0, failed: 0 };
@@ -29,7 +29,7 @@ const changeLink = (call, platform, change) =>
   call.transact(async (work) => {
     await lockUsers(work, [work.caller.id]);
     await change(work);
-    work.announce(work.caller.id, 'runs');
+    work.markStale(work.caller.id, 'runs');
     return (await listConnections(work)).items.find((link) => link.platform === platform);
   });
 

@@ -1,7 +1,7 @@
 import { RunFigures } from '@bus-ticket-running/contract';
 import { cutZones, toIso, unpackFixes } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { findEntriesOfRun } from './competing.js';
 import { presentRun, runsShownTo } from './runs.js';
 import { findBests } from './stats.js';

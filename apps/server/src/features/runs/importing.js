@@ -1,6 +1,6 @@
 import { liesInFuture } from '@bus-ticket-running/rules';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { bringHeartRate, findRunCovering } from './joining.js';
 import { readRunFile } from './readingFiles.js';
 import { findOwnRun } from './runs.js';

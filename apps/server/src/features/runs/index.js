@@ -1,5 +1,5 @@
 import { transactional } from '../../platform/http/index.js';
-import { runChecks } from './books.js';
+import { runInvariants } from './invariants.js';
 import { enterRun, staleEntrySweep, withdrawRun } from './competing.js';
 import { linkPlatform, listConnections, retryPlatform, unlinkPlatform } from './connections.js';
 import { getRun } from './detail.js';
@@ -41,7 +41,7 @@ export const runsFeature = () => ({
   },
   queues: [runSyncQueue],
   sweeps: [staleEntrySweep, uncutRunSweep],
-  bookChecks: runChecks,
+  invariants: runInvariants,
   eraseUser,
   exportUser,
 });

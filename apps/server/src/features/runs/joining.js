@@ -51,6 +51,6 @@ export async function bringHeartRate(work, run, file) {
   if (!joined) return false;
   await updateMany(work.db, 'runs', [{ id: run.id, avgHr: joined.run.avgHr, maxHr: joined.run.maxHr }]);
   await saveTrack(work.db, run.id, joined.track);
-  work.announce(run.userId, 'runs');
+  work.markStale(run.userId, 'runs');
   return true;
 }

@@ -11,7 +11,7 @@ import {
   withHeartRate,
 } from '@bus-ticket-running/rules';
 import { messages } from '@bus-ticket-running/text';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 import { hasPlace, readTrackFile } from '../../trackFiles/index.js';
 
 const MAX_GAP_BETWEEN_TRACKS_MS = 2 * HOUR_MS;

@@ -1,7 +1,7 @@
 import { formatBib } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../platform/database/index.js';
-import { orNotFound } from '../../platform/refusal.js';
+import { orNotFound } from '../../platform/errors/refusal.js';
 import { eventMessage, hasGoodBib, lockEntries, setRunReview } from '../events/index.js';
 import { notify } from '../inbox/index.js';
 import { recount } from './competing.js';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { indexBy } from '../../platform/lists.js';
-import { orNotFound, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { findPerson, isAcceptedFollower, isVisibleTo } from '../community/index.js';
 
 const LATEST_FIRST = { by: ['runs.startedAt', 'runs.id'], direction: 'desc' };

@@ -11,10 +11,10 @@ import {
 import { sql } from 'kysely';
 import { insertMany, updateMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
-import { invalidField, Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { invalidField, Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { getUser } from '../account/index.js';
-import { announcePostsOfRun } from '../community/index.js';
+import { markPostsOfRunStale } from '../community/index.js';
 import { withWallet } from '../ledger/index.js';
 import { recountAround } from './competing.js';
 import { addHeartRate, findImportCoveredBy } from './joining.js';
@@ -79,8 +79,8 @@ export async function addRun(work, fresh, choices) {
   await saveTrack(db, run.id, measured.track);
   if (run.pointsEarned > 0) await payRun(work, run, day);
   await recountAround(work, covered ? sharedBy(run, covered.run) : run);
-  if (covered) await announcePostsOfRun(work, run);
-  work.announce(caller.id, 'runs');
+  if (covered) await markPostsOfRunStale(work, run);
+  work.markStale(caller.id, 'runs');
   return run.id;
 }
 
@@ -110,8 +110,8 @@ export async function updateRun(work, { id, ...changes }) {
   const { title, visibility } = { ...run, ...changes };
   await updateMany(work.db, 'runs', [{ id, title, visibility }]);
   if (visibility !== run.visibility) await recountAround(work, run);
-  await announcePostsOfRun(work, run);
-  work.announce(run.userId, 'runs');
+  await markPostsOfRunStale(work, run);
+  work.markStale(run.userId, 'runs');
   return findOwnRun(work, id);
 }
 
@@ -119,6 +119,6 @@ export async function deleteRun(work, { id }) {
   const run = await lockOwnRun(work, id);
   await work.db.deleteFrom('runs').where('id', '=', id).execute();
   await recountAround(work, run);
-  await announcePostsOfRun(work, run);
-  work.announce(run.userId, 'runs');
+  await markPostsOfRunStale(work, run);
+  work.markStale(run.userId, 'runs');
 }

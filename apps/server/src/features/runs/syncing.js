@@ -2,8 +2,8 @@ import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { fitnessPlatforms } from '../../adapters/localFitness.js';
 import { insertMany } from '../../platform/database/index.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockUsers } from '../../platform/work.js';
+import { Refusal } from '../../platform/errors/refusal.js';
+import { lockUsers } from '../../platform/calls/work.js';
 import { notify } from '../inbox/index.js';
 import { writeGpx } from './exporting.js';
 import { findOwnRun, lockOwnRun, withRoute } from './runs.js';
@@ -54,7 +54,7 @@ export async function syncRun(work, { id }) {
   const { userId } = withRoute(await lockOwnRun(work, id));
   if (!(await linksOf(work.db, userId).executeTakeFirst())) throw new Refusal('not_linked');
   await queueSyncs(work, id);
-  work.announce(userId, 'runs');
+  work.markStale(userId, 'runs');
   return findOwnRun(work, id);
 }
 
@@ -64,7 +64,7 @@ async function recordOutcome(work, { runId, platform, userId }, status) {
   await lockUsers(work, [userId]);
   const sync = db.updateTable('runSyncs').where('runId', '=', runId).where('platform', '=', platform);
   if (!(await sync.set({ status }).returning('runId').executeTakeFirst())) return;
-  work.announce(userId, 'runs');
+  work.markStale(userId, 'runs');
   if (status === 'failed') return notify(work, [{ userId, kind: 'sync_failed', data: { runId, platform } }]);
   await db
     .updateTable('fitnessLinks')

@@ -19,7 +19,7 @@ import {
 } from '@bus-ticket-running/rules';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { insertMany } from '../../platform/database/index.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal } from '../../platform/errors/refusal.js';
 
 const FIXES_AT_ONCE = 5000;
 

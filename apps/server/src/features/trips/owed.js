@@ -2,7 +2,7 @@ import { balanceOn, otherNetwork, pointsForRide } from '@bus-ticket-running/rule
 import { updateMany } from '../../platform/database/index.js';
 import { notify } from '../inbox/index.js';
 import { loadNetworks } from '../networks/index.js';
-import { fareEntry, findRecentTrips, tripMessage, trips } from './trips.js';
+import { fareLine, findRecentTrips, tripMessage, trips } from './trips.js';
 
 /** Pays the owed rides that a wallet can now cover, oldest first, drawing on the other network if need be. */
 export async function collectOwedRides(work, wallet) {
@@ -27,7 +27,7 @@ export async function collectOwedRides(work, wallet) {
       networks.get(networkCode),
       at,
     );
-    wallet.post(fareEntry(trip, fareIdr));
+    wallet.post(fareLine(trip, fareIdr));
     wallet.changeDebt(networkCode, -fareIdr);
     wallet.earn(pointsEarned, 'trip', id);
     await updateMany(db, 'trips', [{ id, status: 'paid', pointsEarned }]);

@@ -1,6 +1,6 @@
 import { BOARDING_MEMORY_MS, toIso } from '@bus-ticket-running/rules';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
-import { nameOfUser } from '../../platform/userRows.js';
+import { nameOfUser } from '../../platform/database/userRows.js';
 
 export const trips = (db) =>
   db.selectFrom('trips').selectAll('trips').select('trips.networkCode as networkId');
@@ -30,7 +30,7 @@ export const tripMessage = ({ id, userId, networkCode, routeCode, fareIdr }, kin
   data: { tripId: id, networkCode, routeCode, amountIdr: fareIdr, ...more },
 });
 
-export const fareEntry = ({ id, networkCode, routeCode, boardedAt }, fareIdr) => ({
+export const fareLine = ({ id, networkCode, routeCode, boardedAt }, fareIdr) => ({
   networkCode,
   kind: 'fare',
   deltaIdr: -fareIdr,

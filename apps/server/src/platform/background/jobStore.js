@@ -1,7 +1,7 @@
 import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import { createBatcher } from '../batcher.js';
+import { createBatcher } from '../calls/batcher.js';
 import { takeStartupTurn } from '../database/index.js';
 import { newId } from '../ids.js';
 import { distinct } from '../lists.js';
@@ -62,13 +62,20 @@ export function createJobStore({ database, clock, queues }) {
     const now = clock.now();
     for (const name of distinct(outcomes.map(({ job }) => job.name))) {
       const own = outcomes.filter(({ job }) => job.name === name);
-      await boss.deleteJob(name, own.map(({ job }) => job.id), through(db, now));
+      await boss.deleteJob(
+        name,
+        own.map(({ job }) => job.id),
+        through(db, now),
+      );
       const repeats = own.flatMap(({ job: { id, data }, next }) => (next ? { id, data, ...next } : []));
       await enqueue({ db, now }, name, repeats);
     }
     return outcomes;
   }
-  const finish = createBatcher({ lanes: 1, run: (outcomes) => database.transaction((db) => finishAll(db, outcomes)) });
+  const finish = createBatcher({
+    lanes: 1,
+    run: (outcomes) => database.transaction((db) => finishAll(db, outcomes)),
+  });
 
   return {
     enqueue,
@@ -78,7 +85,11 @@ export function createJobStore({ database, clock, queues }) {
         await takeStartupTurn(db);
         for (const name of queues.keys()) {
           await bossOn(db).createQueue(name);
-          const left = await db.deleteFrom('jobsToEnqueue').where('queue', '=', name).returningAll().execute();
+          const left = await db
+            .deleteFrom('jobsToEnqueue')
+            .where('queue', '=', name)
+            .returningAll()
+            .execute();
           const jobs = left.map((job) => ({ ...job, dueAt: Date.parse(job.dueAt) }));
           await enqueue({ db, now: clock.now() }, name, jobs);
         }
@@ -98,5 +109,7 @@ export async function tendJobs({ db, now, transact }) {
   const latest = sql`started_on + ${LONGEST_WAIT_MS} * interval '1 millisecond'`;
   // Its script begins a transaction, which somebody must roll back if it fails.
   await transact((work) => new PgBoss(through(work.db, now)).expire());
-  await sql`update pgboss.job set start_after = ${latest} where state = 'retry' and start_after > ${latest}`.execute(db);
+  await sql`update pgboss.job set start_after = ${latest} where state = 'retry' and start_after > ${latest}`.execute(
+    db,
+  );
 }

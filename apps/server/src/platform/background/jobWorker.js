@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@bus-ticket-running/rules';
 import pLimit from 'p-limit';
-import { Outage } from '../outage.js';
+import { Outage } from '../errors/outage.js';
 import { logFailure } from './failures.js';
 import { LEASE_MS } from './jobStore.js';
 

@@ -2,7 +2,7 @@ import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { newId } from '../ids.js';
-import { Outage } from '../outage.js';
+import { Outage } from '../errors/outage.js';
 import { describeError, FIRST_WAIT_MS, logFailure, LONGEST_WAIT_MS } from './failures.js';
 
 const WHOLE_SWEEP = { rowKey: '', subject: {} };

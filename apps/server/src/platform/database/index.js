@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { Outage } from '../outage.js';
+import { Outage } from '../errors/outage.js';
 import { createDb, runTransaction } from './session.js';
 
 export { insertMany, insertManyReturning, isAnyOf, updateMany } from './bulk.js';

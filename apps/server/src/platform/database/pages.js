@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { invalidField } from '../refusal.js';
+import { invalidField } from '../errors/refusal.js';
 
 // Pages go by the last row's sort key, not by offset, so new rows cause no gaps or repeats.
 // An order is `{by: ['trips.boardedAt', 'trips.id'], direction}`; together the columns are unique.

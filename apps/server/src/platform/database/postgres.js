@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { Outage } from '../outage.js';
-import { StartupError } from '../startupError.js';
+import { Outage } from '../errors/outage.js';
+import { StartupError } from '../errors/startupError.js';
 import { openHeartbeatConnection } from './heartbeatConnection.js';
 import { createPipelinedRunner } from './roundTrips.js';
 import { createRunner, getTypeParser } from './statements.js';

@@ -1,9 +1,9 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import multipart from '@fastify/multipart';
-import { recordOperatorAction, withSubject } from '../audit.js';
-import { answerOnce, createIntent } from '../idempotency.js';
-import { Refusal } from '../refusal.js';
-import { holdCaller } from '../work.js';
+import { recordOperatorAction, withSubject } from '../audit/audit.js';
+import { answerOnce, createIntent } from '../calls/idempotency.js';
+import { Refusal } from '../errors/refusal.js';
+import { holdCaller } from '../calls/work.js';
 import { routeSchema } from './routeSchema.js';
 import { createUploads } from './uploads.js';
 import { checkInput } from './validation.js';

@@ -1,6 +1,6 @@
 import { messages } from '@bus-ticket-running/text';
-import { Outage } from '../outage.js';
-import { invalidField, Refusal } from '../refusal.js';
+import { Outage } from '../errors/outage.js';
+import { invalidField, Refusal } from '../errors/refusal.js';
 
 const CODE_OF_STATUS = { 404: 'not_found', 413: 'too_large' };
 const RETRY_AFTER_SEC = 1;

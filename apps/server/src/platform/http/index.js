@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER } from '@bus-ticket-running/contract';
 import Fastify, { LogController } from 'fastify';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../errors/refusal.js';
 import { registerDocs } from './docs.js';
 import { registerEndpoints } from './endpoints.js';
 import { sendError } from './errors.js';

@@ -1,5 +1,5 @@
 import { errorCodes } from 'fastify';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../errors/refusal.js';
 
 const MAX_DEPTH = 20;
 // A route may be sent as many values as real data of its greatest length would have.

@@ -4,7 +4,7 @@ import { endpoints } from '@bus-ticket-running/contract';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { version } from '../version.js';
+import { version } from '../setup/version.js';
 import { routeSchema } from './routeSchema.js';
 
 const idempotencyHeader = ({ idempotent }) => ({

@@ -1,7 +1,7 @@
 import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import ipaddr from 'ipaddr.js';
-import { createRateCounter } from '../rateCounter.js';
-import { Refusal } from '../refusal.js';
+import { createRateCounter } from '../counting/rateCounter.js';
+import { Refusal } from '../errors/refusal.js';
 
 // Requests a minute. A mobile carrier puts a whole city behind a few addresses.
 export const RATES = { user: 1200, address: 60_000, costly: 3000 };

@@ -1,7 +1,7 @@
 import { MAX_WATCHED, SOCKET_PATH, SOCKET_SIGN_IN_NEEDED, SocketRequest } from '@bus-ticket-running/contract';
 import websocket from '@fastify/websocket';
-import { watchersOf } from '../realtime.js';
-import { Refusal } from '../refusal.js';
+import { watchersOf } from '../calls/realtime.js';
+import { Refusal } from '../errors/refusal.js';
 import { createPerHolderLimit } from './perHolderLimit.js';
 import { addressOf } from './rates.js';
 

@@ -1,7 +1,7 @@
 import { finished, Transform } from 'node:stream';
 import pLimit from 'p-limit';
-import { Outage } from '../outage.js';
-import { invalidField, Refusal } from '../refusal.js';
+import { Outage } from '../errors/outage.js';
+import { invalidField, Refusal } from '../errors/refusal.js';
 import { createPerHolderLimit } from './perHolderLimit.js';
 
 const MEGABYTE = 2 ** 20;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { invalidInput } from '../refusal.js';
+import { invalidInput } from '../errors/refusal.js';
 
 const MAX_FIELDS_NAMED = 20;
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../errors/refusal.js';
 
 const BUILDS = { '/app': '../../../../mobile/dist', '/console': '../../../../console/dist' };
 const HASHED_FOLDERS = /[\\/]dist[\\/](_expo|assets)[\\/]/;

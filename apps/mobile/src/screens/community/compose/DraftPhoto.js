@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Image } from 'react-native';
-import { findKeptPhoto } from '../../../services/photoFiles';
+import { findKeptPhoto } from '../../../services/files/photoFiles';
 import { colors } from '../../../styles/colors';
 
 /** A photo that was just picked and has a `uri`, or one that a stored draft keeps by `id`. */

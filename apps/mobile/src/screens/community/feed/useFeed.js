@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { usePagedRead } from '../../../hooks/useRead';
-import { api } from '../../../services/api';
-import { queryClient } from '../../../services/queryCache';
-import { pagedReadOptions } from '../../../services/reads';
+import { api } from '../../../services/server/api';
+import { queryClient } from '../../../services/server/queryCache';
+import { pagedReadOptions } from '../../../services/server/reads';
 
 const READING_BELOW_Y = 160;
 const { queryKey } = pagedReadOptions('getFeed');

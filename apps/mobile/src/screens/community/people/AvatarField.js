@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Button from '../../../components/Button';
-import Line from '../../../components/Line';
-import Notice from '../../../components/Notice';
+import Avatar from '../../../components/basics/Avatar';
+import Button from '../../../components/buttons/Button';
+import Line from '../../../components/layout/Line';
+import Notice from '../../../components/states/Notice';
 import { ask, toast } from '../../../context/overlays';
 import { useMe } from '../../../hooks/useMe';
-import { api } from '../../../services/api';
-import { describeError } from '../../../services/language';
-import { toUpload } from '../../../services/photoFiles';
-import { markOwnDataStale } from '../../../services/reads';
+import { api } from '../../../services/server/api';
+import { describeError } from '../../../services/wording/language';
+import { toUpload } from '../../../services/files/photoFiles';
+import { markOwnDataStale } from '../../../services/server/reads';
 import { usePhotoPicker } from '../usePhotoPicker';
 
 async function saveAvatar(uri) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
 import { usePagedRead } from '../../../hooks/useRead';
 import PersonRow from './PersonRow';
 import UnblockButton from './UnblockButton';

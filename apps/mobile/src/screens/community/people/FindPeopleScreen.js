@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import SearchBox from '../../../components/SearchBox';
+import EmptyState from '../../../components/states/EmptyState';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
+import SearchBox from '../../../components/forms/SearchBox';
 import { usePagedRead } from '../../../hooks/useRead';
 import { gutters } from '../../../styles/metrics';
 import PersonRow from './PersonRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
+import Button from '../../../components/buttons/Button';
+import IconButton from '../../../components/buttons/IconButton';
 import { useAction } from '../useAction';
 import { nameOf } from '../words';
 

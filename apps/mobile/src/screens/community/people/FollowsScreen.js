@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
-import Notice from '../../../components/Notice';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import IconButton from '../../../components/buttons/IconButton';
+import Notice from '../../../components/states/Notice';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
 import { useMe } from '../../../hooks/useMe';
 import { usePagedRead } from '../../../hooks/useRead';
 import { nameOf } from '../words';

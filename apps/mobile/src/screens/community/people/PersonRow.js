@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Card from '../../../components/Card';
-import Row from '../../../components/Row';
+import Avatar from '../../../components/basics/Avatar';
+import Card from '../../../components/layout/Card';
+import Row from '../../../components/layout/Row';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useMe } from '../../../hooks/useMe';
 import { nameOf } from '../words';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../../components/IconButton';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import Sheet from '../../../components/Sheet';
+import IconButton from '../../../components/buttons/IconButton';
+import Notice from '../../../components/states/Notice';
+import Row from '../../../components/layout/Row';
+import RowGroup from '../../../components/layout/RowGroup';
+import Screen from '../../../components/frame/Screen';
+import Sheet from '../../../components/overlays/Sheet';
 import { useMe } from '../../../hooks/useMe';
 import { useRead } from '../../../hooks/useRead';
 import Missing, { isAtHand } from '../Missing';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Line from '../../../components/Line';
-import StatusPill from '../../../components/StatusPill';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Avatar from '../../../components/basics/Avatar';
+import Line from '../../../components/layout/Line';
+import StatusPill from '../../../components/facts/StatusPill';
+import Text from '../../../components/basics/Text';
+import Touchable from '../../../components/basics/Touchable';
 import { useFormat } from '../../../hooks/useFormat';
 import { nameOf } from '../words';
 

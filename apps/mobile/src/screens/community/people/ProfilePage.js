@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Tabs from '../../../components/Tabs';
+import EmptyState from '../../../components/states/EmptyState';
+import PagedList from '../../../components/layout/PagedList';
+import Tabs from '../../../components/layout/Tabs';
 import { useMe } from '../../../hooks/useMe';
 import { usePagedRead } from '../../../hooks/useRead';
 import UserBadges from '../../rewards/UserBadges';

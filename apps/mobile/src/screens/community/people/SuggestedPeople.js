@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Loaded from '../../../components/Loaded';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
+import Loaded from '../../../components/states/Loaded';
+import Section from '../../../components/layout/Section';
+import Text from '../../../components/basics/Text';
 import { useRead } from '../../../hooks/useRead';
 import PersonRow from './PersonRow';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Line from '../../../components/Line';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Avatar from '../../../components/basics/Avatar';
+import Line from '../../../components/layout/Line';
+import Text from '../../../components/basics/Text';
+import Touchable from '../../../components/basics/Touchable';
 import { TOUCH_TARGET } from '../../../styles/metrics';
 import { nameOf, useAge } from '../words';
 

@@ -2,13 +2,13 @@ import { MAX_COMMENT_LENGTH, NewComment } from '@bus-ticket-running/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import IconButton from '../../../components/IconButton';
-import Input from '../../../components/Input';
-import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import Input from '../../../components/forms/Input';
+import Notice from '../../../components/states/Notice';
+import Text from '../../../components/basics/Text';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { randomId } from '../../../services/randomId';
+import { randomId } from '../../../services/device/randomId';
 
 const COUNTED_FROM = MAX_COMMENT_LENGTH - 100;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import Touchable from '../../../components/Touchable';
+import Touchable from '../../../components/basics/Touchable';
 import { colors } from '../../../styles/colors';
 import { radii } from '../../../styles/metrics';
 

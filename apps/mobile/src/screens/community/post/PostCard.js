@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
-import Notice from '../../../components/Notice';
-import RouteBadge from '../../../components/RouteBadge';
-import Row from '../../../components/Row';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import IconButton from '../../../components/buttons/IconButton';
+import Notice from '../../../components/states/Notice';
+import RouteBadge from '../../../components/facts/RouteBadge';
+import Row from '../../../components/layout/Row';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import RunCard from '../../runs/RunCard';
 import Byline from './Byline';

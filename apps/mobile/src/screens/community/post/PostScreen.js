@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../../components/IconButton';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
+import IconButton from '../../../components/buttons/IconButton';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
+import Text from '../../../components/basics/Text';
 import { usePagedRead, useRead, useWatch } from '../../../hooks/useRead';
 import Missing, { isAtHand } from '../Missing';
 import { useAction } from '../useAction';

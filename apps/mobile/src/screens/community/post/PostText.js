@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Text from '../../../components/basics/Text';
+import Touchable from '../../../components/basics/Touchable';
 import { TOUCH_TARGET } from '../../../styles/metrics';
 
 const LONG_FROM = { characters: 400, lines: 9 };

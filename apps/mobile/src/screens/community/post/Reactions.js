@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../../components/Icon';
-import Line from '../../../components/Line';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Icon from '../../../components/basics/Icon';
+import Line from '../../../components/layout/Line';
+import Text from '../../../components/basics/Text';
+import Touchable from '../../../components/basics/Touchable';
 import { useFormat } from '../../../hooks/useFormat';
 import { TOUCH_TARGET } from '../../../styles/metrics';
 import { useLike } from './useLike';

@@ -1,5 +1,5 @@
-import { queryClient } from '../../../services/queryCache';
-import { readOptions } from '../../../services/reads';
+import { queryClient } from '../../../services/server/queryCache';
+import { readOptions } from '../../../services/server/reads';
 
 /** Changes one post wherever it is shown. A like is not worth fetching a whole feed again. */
 export function changePost(id, changes) {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { toast } from '../../../context/overlays';
-import { api } from '../../../services/api';
-import { describeError } from '../../../services/language';
+import { api } from '../../../services/server/api';
+import { describeError } from '../../../services/wording/language';
 import { changePost } from './shownPosts';
 
 /** A like shows at once, and is taken back if the server does not confirm it. Quick taps go in order. */

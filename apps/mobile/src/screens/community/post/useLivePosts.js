@@ -1,7 +1,7 @@
 import { createRefetcher } from '@bus-ticket-running/contract/client';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { api } from '../../../services/api';
+import { api } from '../../../services/server/api';
 import { watchTopic } from '../../../services/realtime';
 import { changePost } from './shownPosts';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import SearchBox from '../../../components/SearchBox';
+import EmptyState from '../../../components/states/EmptyState';
+import PagedList from '../../../components/layout/PagedList';
+import Row from '../../../components/layout/Row';
+import RowGroup from '../../../components/layout/RowGroup';
+import Screen from '../../../components/frame/Screen';
+import SearchBox from '../../../components/forms/SearchBox';
 import { PASSING, usePagedRead } from '../../../hooks/useRead';
 import { useEntries } from '../entry/useEntries';
 import EventCard from './EventCard';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Section from '../../../components/Section';
-import Shelf from '../../../components/Shelf';
+import Section from '../../../components/layout/Section';
+import Shelf from '../../../components/layout/Shelf';
 import { usePagedRead, useRead } from '../../../hooks/useRead';
 import EntryCard from '../entry/EntryCard';
 import { useEntries } from '../entry/useEntries';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Line from '../../../components/Line';
-import QrTile from '../../../components/QrTile';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Line from '../../../components/layout/Line';
+import QrTile from '../../../components/facts/QrTile';
+import Text from '../../../components/basics/Text';
 import BibFace from './BibFace';
 import { bibPage } from './bibPage';
 import PdfButton from './PdfButton';

@@ -1,8 +1,8 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { colors } from '../../../styles/colors';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Fact from '../../../components/Fact';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Fact from '../../../components/facts/Fact';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { wordFee } from '../eventWords';
 import { showBirthDate } from '../register/birthDates';

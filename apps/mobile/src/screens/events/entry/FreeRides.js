@@ -1,10 +1,10 @@
 import { localDate, networkOfCity, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Notice from '../../../components/states/Notice';
+import Row from '../../../components/layout/Row';
+import RowGroup from '../../../components/layout/RowGroup';
+import Section from '../../../components/layout/Section';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import Tabs from '../../../components/Tabs';
+import EmptyState from '../../../components/states/EmptyState';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
+import Tabs from '../../../components/layout/Tabs';
 import { useRead } from '../../../hooks/useRead';
 import WaitingNotice from '../WaitingNotice';
 import EntryCard from './EntryCard';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import TaskButton from '../../../components/TaskButton';
+import TaskButton from '../../../components/buttons/TaskButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useRead } from '../../../hooks/useRead';
-import { sharePdf } from '../../../services/documents';
+import { sharePdf } from '../../../services/files/documents';
 
 /** Shares `page`, which is `bibPage` or `certificatePage`, as `<name>.pdf`. */
 export default function PdfButton({ entry, page, name, orientation, ...button }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
-import Divider from '../../../components/Divider';
-import Figures from '../../../components/Figures';
-import IconDisc from '../../../components/IconDisc';
-import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Divider from '../../../components/layout/Divider';
+import Figures from '../../../components/facts/Figures';
+import IconDisc from '../../../components/basics/IconDisc';
+import Notice from '../../../components/states/Notice';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { certificatePage } from './certificatePage';
 import { figuresOfResult } from './entryWords';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Figures from '../../../components/Figures';
-import ProgressBar from '../../../components/ProgressBar';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Figures from '../../../components/facts/Figures';
+import ProgressBar from '../../../components/facts/ProgressBar';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { howRunsCount } from '../eventWords';
 import { figuresOfResult } from './entryWords';

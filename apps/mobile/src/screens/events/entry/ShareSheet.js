@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Figures from '../../../components/Figures';
-import Sheet from '../../../components/Sheet';
-import TaskButton from '../../../components/TaskButton';
-import Text from '../../../components/Text';
+import Figures from '../../../components/facts/Figures';
+import Sheet from '../../../components/overlays/Sheet';
+import TaskButton from '../../../components/buttons/TaskButton';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
-import { sharePicture } from '../../../services/pictures';
+import { sharePicture } from '../../../services/files/pictures';
 import { colors } from '../../../styles/colors';
 import Cover from '../Cover';
 import { wordPlace } from '../eventWords';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Icon from '../../../components/basics/Icon';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, inks } from '../../../styles/colors';
 import { stepsOfEntry } from './entryWords';

@@ -1,7 +1,7 @@
 import { zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/Card';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** `lines` cuts the message short. */

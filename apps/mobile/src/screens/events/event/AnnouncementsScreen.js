@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import Loaded from '../../../components/Loaded';
-import PagedList from '../../../components/PagedList';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
+import EmptyState from '../../../components/states/EmptyState';
+import Loaded from '../../../components/states/Loaded';
+import PagedList from '../../../components/layout/PagedList';
+import Screen from '../../../components/frame/Screen';
+import Text from '../../../components/basics/Text';
 import { usePagedRead, useRead, useWatch } from '../../../hooks/useRead';
 import AnnouncementCard from './AnnouncementCard';
 

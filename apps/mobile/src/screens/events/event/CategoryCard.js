@@ -1,11 +1,11 @@
 import { MINUTE_MS, zoneOfPlace } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Line from '../../../components/Line';
-import ProgressBar from '../../../components/ProgressBar';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Icon from '../../../components/basics/Icon';
+import Line from '../../../components/layout/Line';
+import ProgressBar from '../../../components/facts/ProgressBar';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 import { nameOfCategory, wordFee } from '../eventWords';

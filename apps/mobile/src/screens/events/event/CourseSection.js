@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Loaded from '../../../components/Loaded';
-import RouteMap from '../../../components/RouteMap';
-import Section from '../../../components/Section';
+import Loaded from '../../../components/states/Loaded';
+import RouteMap from '../../../components/map/RouteMap';
+import Section from '../../../components/layout/Section';
 import { useRead } from '../../../hooks/useRead';
 import { nameOfCategory } from '../eventWords';
 import ElevationCard from './ElevationCard';

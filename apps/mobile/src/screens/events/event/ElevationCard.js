@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import Card from '../../../components/Card';
-import Figures from '../../../components/Figures';
-import Line from '../../../components/Line';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Figures from '../../../components/facts/Figures';
+import Line from '../../../components/layout/Line';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AgeNote from '../../../components/AgeNote';
-import Card from '../../../components/Card';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
+import AgeNote from '../../../components/states/AgeNote';
+import Card from '../../../components/layout/Card';
+import Loaded from '../../../components/states/Loaded';
+import Screen from '../../../components/frame/Screen';
+import Section from '../../../components/layout/Section';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useRead, useWatch } from '../../../hooks/useRead';

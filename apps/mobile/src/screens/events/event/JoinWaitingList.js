@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/states/Notice';
 import { toast } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
 import { usePagedRead } from '../../../hooks/useRead';
 import AnnouncementCard from './AnnouncementCard';
 

@@ -1,7 +1,7 @@
 import { formatDuration } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Text from '../../../components/Text';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { colors, tints } from '../../../styles/colors';

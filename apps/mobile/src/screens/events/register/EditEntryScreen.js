@@ -1,9 +1,9 @@
 import { detailsFormOf } from '@bus-ticket-running/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
+import Button from '../../../components/buttons/Button';
+import Loaded from '../../../components/states/Loaded';
+import Screen from '../../../components/frame/Screen';
 import { toast } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
+import Notice from '../../../components/states/Notice';
+import Text from '../../../components/basics/Text';
 
 /** Stands beside the button of a long form, whose wrong fields may have scrolled out of sight. */
 export default function FormProblem({ form, problem }) {

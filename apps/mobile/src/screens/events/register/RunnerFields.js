@@ -1,9 +1,9 @@
 import { BLOOD_TYPES, EXTRA_DETAILS, GENDERS, SHIRT_SIZES } from '@bus-ticket-running/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ChoiceField from '../../../components/ChoiceField';
-import Text from '../../../components/Text';
-import TextField from '../../../components/TextField';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import Text from '../../../components/basics/Text';
+import TextField from '../../../components/forms/TextField';
 import { readBirthDate, showBirthDate } from './birthDates';
 
 const BIB_NAME_LENGTH = 16;

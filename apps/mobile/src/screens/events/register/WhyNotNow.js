@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
+import Notice from '../../../components/states/Notice';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { nameOfCategory, opensLater } from '../eventWords';
 import OpeningCountdown from '../OpeningCountdown';

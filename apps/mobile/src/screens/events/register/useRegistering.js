@@ -10,7 +10,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useMe } from '../../../hooks/useMe';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { serverClock } from '../../../services/serverClock';
+import { serverClock } from '../../../services/server/serverClock';
 import { nameOfCategory, wordRefundTerms } from '../eventWords';
 import { detailsFor } from './RunnerFields';
 

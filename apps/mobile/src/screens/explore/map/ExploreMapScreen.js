@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
+import Loaded from '../../../components/states/Loaded';
+import Screen from '../../../components/frame/Screen';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useRead } from '../../../hooks/useRead';
 import { colors } from '../../../styles/colors';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Loaded from '../../../components/Loaded';
-import Notice from '../../../components/Notice';
-import Screen from '../../../components/Screen';
-import Section from '../../../components/Section';
+import Loaded from '../../../components/states/Loaded';
+import Notice from '../../../components/states/Notice';
+import Screen from '../../../components/frame/Screen';
+import Section from '../../../components/layout/Section';
 import { useRead } from '../../../hooks/useRead';
 import ImportCard from './ImportCard';
 import PlatformCard from './PlatformCard';

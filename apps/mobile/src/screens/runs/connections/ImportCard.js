@@ -2,14 +2,14 @@ import { MAX_RUN_FILE_BYTES } from '@bus-ticket-running/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Notice from '../../../components/states/Notice';
+import Text from '../../../components/basics/Text';
 import { toast } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
-import { describeError } from '../../../services/language';
-import { pickFile } from '../../../services/pickFile';
+import { describeError } from '../../../services/wording/language';
+import { pickFile } from '../../../services/files/pickFile';
 
 export default function ImportCard() {
   const { t } = useTranslation();

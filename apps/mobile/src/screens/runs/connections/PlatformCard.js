@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Figures from '../../../components/Figures';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import Text from '../../../components/Text';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Figures from '../../../components/facts/Figures';
+import Notice from '../../../components/states/Notice';
+import Row from '../../../components/layout/Row';
+import Text from '../../../components/basics/Text';
 import { ask } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormat } from '../../../hooks/useFormat';

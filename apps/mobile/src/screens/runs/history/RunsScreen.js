@@ -1,11 +1,11 @@
 import { localMonth, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import Loaded from '../../../components/Loaded';
-import PagedList from '../../../components/PagedList';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import Loaded from '../../../components/states/Loaded';
+import PagedList from '../../../components/layout/PagedList';
+import Row from '../../../components/layout/Row';
+import RowGroup from '../../../components/layout/RowGroup';
+import Screen from '../../../components/frame/Screen';
 import { useRuns } from '../../../context/runs';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHomeZone } from '../../../hooks/useMe';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import IconDisc from '../../../components/IconDisc';
+import IconDisc from '../../../components/basics/IconDisc';
 import MapCanvas from '../../../components/map/MapCanvas';
-import Text from '../../../components/Text';
+import Text from '../../../components/basics/Text';
 import { useRuns } from '../../../context/runs';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { gutters } from '../../../styles/metrics';

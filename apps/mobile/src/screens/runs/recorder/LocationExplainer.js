@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import Button from '../../../components/buttons/Button';
+import EmptyState from '../../../components/states/EmptyState';
 import { ask } from '../../../context/overlays';
-import { locationAccess } from '../../../services/locationAccess';
+import { locationAccess } from '../../../services/location/locationAccess';
 
 /** Stands where the map would: why a run cannot be recorded, and the way to Settings. */
 export default function LocationExplainer({ obstacle, askForLocation }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Button from '../../../components/Button';
-import Line from '../../../components/Line';
-import TaskButton from '../../../components/TaskButton';
+import Button from '../../../components/buttons/Button';
+import Line from '../../../components/layout/Line';
+import TaskButton from '../../../components/buttons/TaskButton';
 import { pauseRun, resumeRun, startRun } from '../../../context/recorder';
 import { useFinishing } from './useFinishing';
 

@@ -1,7 +1,7 @@
 import { MAX_RUN_FIXES, MAX_RUN_HOURS } from '@bus-ticket-running/rules';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
+import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/states/Notice';
 import { useRuns } from '../../../context/runs';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/frame/Screen';
 import { useRuns } from '../../../context/runs';
 import { useLocationAccess } from '../../../hooks/useLocationAccess';
 import { colors } from '../../../styles/colors';

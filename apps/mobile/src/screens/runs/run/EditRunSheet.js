@@ -1,10 +1,10 @@
 import { MAX_RUN_TITLE, RunChanges } from '@bus-ticket-running/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
-import TextField from '../../../components/TextField';
+import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/states/Notice';
+import Sheet from '../../../components/overlays/Sheet';
+import TextField from '../../../components/forms/TextField';
 import { useCommand } from '../../../hooks/useCommand';
 import { askToDropTyping } from '../../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';

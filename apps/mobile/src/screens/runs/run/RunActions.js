@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import RowGroup from '../../../components/RowGroup';
-import TaskButton from '../../../components/TaskButton';
+import Button from '../../../components/buttons/Button';
+import Notice from '../../../components/states/Notice';
+import Row from '../../../components/layout/Row';
+import RowGroup from '../../../components/layout/RowGroup';
+import TaskButton from '../../../components/buttons/TaskButton';
 import { ask, toast } from '../../../context/overlays';
 import { useCommand } from '../../../hooks/useCommand';
-import { api } from '../../../services/api';
-import { shareTextFile } from '../../../services/textFiles';
+import { api } from '../../../services/server/api';
+import { shareTextFile } from '../../../services/files/textFiles';
 import { fileNameOf, VISIBILITY_ICONS } from '../runWords';
 
 const SYNC_TONES = { none: 'soft', pending: 'info', synced: 'good', failed: 'bad' };

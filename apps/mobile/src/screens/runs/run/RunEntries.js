@@ -1,11 +1,11 @@
 import { formatDuration } from '@bus-ticket-running/text';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import Section from '../../../components/Section';
+import Button from '../../../components/buttons/Button';
+import Card from '../../../components/layout/Card';
+import Notice from '../../../components/states/Notice';
+import Row from '../../../components/layout/Row';
+import Section from '../../../components/layout/Section';
 import { useCommand } from '../../../hooks/useCommand';
 
 const TONES = { counted: 'good', private: 'accent', held: 'info', rejected: 'bad' };

@@ -2,12 +2,12 @@ import { RUN_ARRIVAL_DAYS, RUN_POINTS_PER_DAY } from '@bus-ticket-running/rules'
 import { formatDuration } from '@bus-ticket-running/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Card from '../../../components/Card';
-import Divider from '../../../components/Divider';
-import Figures from '../../../components/Figures';
-import Line from '../../../components/Line';
-import StatusPill from '../../../components/StatusPill';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Divider from '../../../components/layout/Divider';
+import Figures from '../../../components/facts/Figures';
+import Line from '../../../components/layout/Line';
+import StatusPill from '../../../components/facts/StatusPill';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { figuresOfRun, wordDistance, wordStart } from '../runWords';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import RouteMap from '../../../components/RouteMap';
-import Text from '../../../components/Text';
+import RouteMap from '../../../components/map/RouteMap';
+import Text from '../../../components/basics/Text';
 import { legsOf } from '../runWords';
 
 /** With `marksEnds` off, the route has been cut, and where it begins is not where the run did. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import IconButton from '../../../components/buttons/IconButton';
+import Loaded from '../../../components/states/Loaded';
+import Screen from '../../../components/frame/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { wordDistance } from '../runWords';

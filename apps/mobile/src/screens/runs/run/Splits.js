@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../components/Card';
-import Line from '../../../components/Line';
-import Section from '../../../components/Section';
-import Text from '../../../components/Text';
+import Card from '../../../components/layout/Card';
+import Line from '../../../components/layout/Line';
+import Section from '../../../components/layout/Section';
+import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 import { radii } from '../../../styles/metrics';

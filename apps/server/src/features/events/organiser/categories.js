@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
 import { indexBy } from '../../../platform/lists.js';
-import { openQuotas, removeQuotas, resizeQuota } from '../../../platform/quota.js';
-import { invalidField, Refusal } from '../../../platform/refusal.js';
+import { openQuotas, removeQuotas, resizeQuota } from '../../../platform/counting/quota.js';
+import { invalidField, Refusal } from '../../../platform/errors/refusal.js';
 import { hasPlace, readTrackFile } from '../../../trackFiles/index.js';
 import { categoryOf, findOwnEvent, lockOwnEvent } from '../events.js';
 

@@ -1,7 +1,7 @@
 import { BibCheck, Id } from '@bus-ticket-running/contract';
 import { toIso, whyNotCheckIn } from '@bus-ticket-running/rules';
 import { isSameSecret } from '../../../platform/ids.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { Refusal } from '../../../platform/errors/refusal.js';
 import { changeEntries } from '../entries.js';
 import { mayManage, withEvents } from '../events.js';
 import { entrants, lockEntrant, presentEntrant } from './entrants.js';

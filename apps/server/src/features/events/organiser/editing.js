@@ -13,8 +13,8 @@ import {
 } from '@bus-ticket-running/rules';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
-import { invalidField, invalidInput, Refusal } from '../../../platform/refusal.js';
-import { refuseStaleSave } from '../../../platform/staleSaves.js';
+import { invalidField, invalidInput, Refusal } from '../../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../../platform/calls/staleSaves.js';
 import { requireMediaName } from '../../media/index.js';
 import { entries, hasGoodBib, isLive } from '../entries.js';
 import { lockOwnEvent } from '../events.js';

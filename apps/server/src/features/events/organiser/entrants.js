@@ -1,8 +1,8 @@
 import { whyNotCheckIn } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { paginate } from '../../../platform/database/index.js';
-import { Refusal } from '../../../platform/refusal.js';
-import { refuseStaleSave } from '../../../platform/staleSaves.js';
+import { Refusal } from '../../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../../platform/calls/staleSaves.js';
 import { notify } from '../../inbox/index.js';
 import {
   changeEntries,

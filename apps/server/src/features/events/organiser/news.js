@@ -1,8 +1,8 @@
 import { readVenueTime, toIso, zoneOfPlace } from '@bus-ticket-running/rules';
 import { insertMany, updateMany } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
-import { invalidField, Refusal } from '../../../platform/refusal.js';
-import { refuseStaleSave } from '../../../platform/staleSaves.js';
+import { invalidField, Refusal } from '../../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../../platform/calls/staleSaves.js';
 import { lockOwnEvent } from '../events.js';
 import { queueTask } from '../tasks.js';
 import { closeWaitingList } from '../waitingList.js';

@@ -1,7 +1,7 @@
 import { formatBib, writeVenueTime, zoneOfPlace } from '@bus-ticket-running/rules';
 import { formatDuration } from '@bus-ticket-running/text';
 import parsePhoneNumber from 'libphonenumber-js';
-import { csvFile } from '../../../platform/csvFile.js';
+import { csvFile } from '../../../platform/csv/csvFile.js';
 import { mapWithoutBlocking } from '../../../platform/mapWithoutBlocking.js';
 import { hasGoodBib, inOrderOfBib } from '../entries.js';
 import { categoryOf, findOwnEvent } from '../events.js';

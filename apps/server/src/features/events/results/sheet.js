@@ -1,5 +1,5 @@
 import { MAX_RESULT_ROWS } from '@bus-ticket-running/contract';
-import { readCsv, tidyCell } from '../../../platform/csvReader.js';
+import { readCsv, tidyCell } from '../../../platform/csv/csvReader.js';
 
 /** A problem that stops a file being read any further. */
 export class SheetProblem extends Error {

@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import { constants, inflateRaw } from 'node:zlib';
 import { endpoints } from '@bus-ticket-running/contract';
 import yauzl from 'yauzl';
-import { readCsv } from '../../../platform/csvReader.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { readCsv } from '../../../platform/csv/csvReader.js';
+import { Refusal } from '../../../platform/errors/refusal.js';
 import { someOf } from './notes.js';
 
 const MEGABYTE = 2 ** 20;

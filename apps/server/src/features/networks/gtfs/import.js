@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { Refusal } from '../../../platform/refusal.js';
+import { Refusal } from '../../../platform/errors/refusal.js';
 import { lockNetwork } from '../networks.js';
 import { giveFirstValidators, withoutValidators } from '../newValidators.js';
 import { describeChanges } from './changes.js';

@@ -1,7 +1,7 @@
 import { toIso } from '@bus-ticket-running/rules';
 import { isAnyOf, wholeList } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { Refusal } from '../../../platform/errors/refusal.js';
 import { lockNetwork } from '../networks.js';
 import { describeChanges } from './changes.js';
 import { byId, loadLayout, saveLayout } from './layout.js';

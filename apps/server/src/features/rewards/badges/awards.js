@@ -4,7 +4,7 @@ import { v7 as idAt } from 'uuid';
 import { isFaultOfRows, rowSweep } from '../../../platform/background/index.js';
 import { insertMany } from '../../../platform/database/index.js';
 import { distinct } from '../../../platform/lists.js';
-import { addToTallies } from '../../../platform/tallies.js';
+import { addToTallies } from '../../../platform/counting/tallies.js';
 import { notify } from '../../inbox/index.js';
 import { MEASURES } from './measures.js';
 
@@ -37,7 +37,7 @@ async function awardOn(work, measure, userIds) {
     rows.map((row) => row.badgeId),
     1,
   );
-  for (const { userId } of rows) ['me', 'badges'].forEach((resource) => work.announce(userId, resource));
+  for (const { userId } of rows) ['me', 'badges'].forEach((resource) => work.markStale(userId, resource));
   await notify(
     work,
     rows.map(({ userId, ...data }) => ({ userId, kind: 'badge_earned', data })),

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { NIL as BEFORE_ALL_IDS } from 'uuid';
 import { wholeList } from '../../../platform/database/index.js';
 import { newId } from '../../../platform/ids.js';
-import { invalidField, orNotFound, Refusal } from '../../../platform/refusal.js';
-import { refuseStaleSave } from '../../../platform/staleSaves.js';
-import { tallyOf } from '../../../platform/tallies.js';
+import { invalidField, orNotFound, Refusal } from '../../../platform/errors/refusal.js';
+import { refuseStaleSave } from '../../../platform/calls/staleSaves.js';
+import { tallyOf } from '../../../platform/counting/tallies.js';
 import { isVisibleTo } from '../../community/index.js';
 import { awardBadges } from './awards.js';
 import { measureUser } from './measures.js';
@@ -71,7 +71,7 @@ function catchUpPointOf(badge, before) {
 
 const getManagedBadge = ({ db }, id) => managedBadges(db).where('id', '=', id).executeTakeFirst();
 
-function announceBadge(work, id) {
+function markBadgeStale(work, id) {
   work.broadcast('badges');
   return getManagedBadge(work, id);
 }
@@ -82,7 +82,7 @@ export async function createBadge(work, input) {
   if (existing.length >= MAX_BADGES) throw new Refusal('too_many_badges');
   const badge = { id: newId(), ...input, catchUpAfterId: catchUpPointOf(input) };
   await work.db.insertInto('badges').values(badge).execute();
-  return announceBadge(work, badge.id);
+  return markBadgeStale(work, badge.id);
 }
 
 export async function updateBadge(work, { id, ...changes }) {
@@ -96,5 +96,5 @@ export async function updateBadge(work, { id, ...changes }) {
     .set({ ...changes, catchUpAfterId: catchUpPointOf(badge, before) })
     .where('id', '=', id)
     .execute();
-  return announceBadge(work, id);
+  return markBadgeStale(work, id);
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../../platform/refusal.js';
+import { Refusal } from '../../../../platform/errors/refusal.js';
 import { noteOn } from '../notes.js';
 import { flatFareOf } from './flatFare.js';
 import { readFaresV1 } from './v1.js';
