@@ -55,11 +55,11 @@ test('one whole race, from publishing to 100 points', async ({ page, camera, ser
     await goToCheckout(page);
     await payForBib(page);
     await expect(bib(page)).toHaveText('10K-0001');
-    await expect(shown(page, /when refunds close, on 10 Mar 2059, 12:00 WIB/)).toBeVisible();
+    await expect(shown(page, 'Free today. Scan to board as usual.')).toBeVisible();
     await enterRunners(server, event, 1);
   });
 
-  await test.step('once refunds close, the BIB rides the bus with an empty pass', async () => {
+  await test.step('the BIB rides the bus with an empty pass', async () => {
     server.clock.set('2059-03-10T14:00:00+07:00');
     await server.sweep();
     await button(page, /Free today/).click();

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   ageOn,
   describeCourse,
   distanceBetweenM,
   formatBib,
   freeRideDates,
+  keptForFreeRides,
   readBib,
   readRaceTime,
   readVenueTime,
+  refundOnCancelling,
   WITA,
   writeVenueTime,
 } from '../src/index.js';
@@ -71,4 +74,19 @@ test('a course counts a slow climb whole, and no jitter', () => {
   );
   assert.equal(courseOf((step) => (step % 2) * 5).elevGainM, 0);
   assert.equal(Math.round(distanceBetweenM({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })), 111_195);
+});
+
+test('a refund and the free rides taken never come to more than the share on offer', () => {
+  const amount = fc.nat(500_000);
+  const property = fc.property(amount, amount, fc.nat(100), (feeIdr, riddenFreeIdr, refundPercent) => {
+    const terms = [
+      { refundPercent, refundUntil: '2027-03-01T00:00:00Z' },
+      { status: 'confirmed', feeIdr, riddenFreeIdr },
+      1,
+    ];
+    const [refundIdr, shareIdr] = [refundOnCancelling(...terms), Math.floor((feeIdr * refundPercent) / 100)];
+    assert.equal(refundIdr, Math.max(0, shareIdr - riddenFreeIdr));
+    assert.equal(refundIdr + keptForFreeRides(...terms), shareIdr);
+  });
+  fc.assert(property, { seed: Number(process.env.TEST_SEED ?? 20270106) });
 });

@@ -238,6 +238,8 @@ test("a race's time runs from the first step to its distance, through stops, and
   const timeOf = (...legs) => raceTimeSec(pathOf(trackOf(along(...legs))), 5000);
   assert.equal(timeOf([120, 0], [500, 4], [60, 0], [1000, 4]), 1310);
   assert.equal(timeOf([1225, 4]), 1250);
+  assert.equal(timeOf([1300, 4.1]), 1220);
+  assert.equal(timeOf([1400, 3.7]), 1352);
 });
 
 test('any whole kilometre faster than 2:30 is doubted, wherever it begins', () => {

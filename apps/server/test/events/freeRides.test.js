@@ -115,3 +115,14 @@ test("a race cancelled on pack day leaves that day's rides, and names the days t
   assert.deepEqual(await ticketDatesOf(runner), [day(9)]);
   assert.deepEqual((await messagesOf(runner, 'free_rides_cancelled'))[0].dates, [day(10)]);
 });
+
+test('free rides that are turned off are told of once, whether or not their tickets were out', async () => {
+  for (const areIssued of [false, true]) {
+    const { event, day } = await raceWithFreeRides();
+    const [runner] = await enterRunners(server, event, 1);
+    if (areIssued) await arriveAt(`${day(3)}T10:00`);
+    await (await server.admin()).updateEvent({ id: event.id, freeRides: false });
+    const told = (await messagesOf(runner, 'free_rides_cancelled')).map(({ dates }) => dates);
+    assert.deepEqual([told, await ticketDatesOf(runner)], [[[day(9), day(10)]], []]);
+  }
+});

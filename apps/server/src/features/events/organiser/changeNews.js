@@ -1,3 +1,4 @@
+import { freeRideDates, freeRidesIssuedAt, networkOfCity } from '@bus-ticket-running/rules';
 import { queueTask } from '../tasks.js';
 
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
@@ -16,8 +17,20 @@ const FACTS = {
   event_distance_changed: (event, category) => pick(category, ['distanceM', 'cutOffMinutes']),
 };
 
+/** Once tickets are out, withdrawing them tells their holders. */
+async function tellOfRidesCalledOff(work, before, event) {
+  if (!before.freeRides || event.freeRides || work.now >= freeRidesIssuedAt(before)) return;
+  const data = {
+    kind: 'free_rides_cancelled',
+    networkCode: networkOfCity(event.city),
+    dates: freeRideDates(before),
+  };
+  await queueTask(work, event, 'tell', { data });
+}
+
 /** Tells each category's runners what changed for them. A `postponement` moves every time, in one message. */
 export async function tellOfChanges(work, before, event, postponement) {
+  await tellOfRidesCalledOff(work, before, event);
   for (const kind of postponement ? ['event_postponed'] : Object.keys(FACTS)) {
     const byCategory = {};
     for (const category of event.categories) {
