@@ -60,7 +60,7 @@ const PARSERS = {
   'a top-up': [by(contract.TopUpAmount), (idr) => isWhole(idr) && idr >= 10_000 && idr <= 1_000_000],
   'an instant': [by(contract.InstantInput), isInstant],
   'a date': [by(contract.DateInput), (date) => new Date(date).toISOString().startsWith(date)],
-  'a race time': [readRaceTime, isWhole],
+  'a race time': [readRaceTime, (seconds) => isWhole(Math.ceil(seconds))],
   'a result': [
     (time) => readResult({ time, status: '' }, 10_000),
     ({ code, resultSec }) => Boolean(code) || resultSec === null || isWhole(resultSec),
