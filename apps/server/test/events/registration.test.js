@@ -165,6 +165,7 @@ test('what the organiser asks is required and remembered, and nothing else is ke
   await holdPlace(rider, await createRace(server), { shirtSize: 'S' });
   assert.deepEqual((await rider.getRunnerDetails()).details, {
     ...RUNNER_DETAILS,
+    runnerName: 'Sample Rider',
     shirtSize: 'S',
     emergencyPhone: '+6281234567890',
     bibName: 'SAMPLE',

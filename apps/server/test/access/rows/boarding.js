@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@bus-ticket-running/rules';
 import { ride } from '../../support/everyFeature.js';
 import { byId, reason, reportSpan, theOwner } from '../inputs.js';
 import { ADMIN, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
@@ -6,11 +5,6 @@ import { ADMIN, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
 const aTrip = ({ server, owner }) => ride(server, owner);
 const aProblem = async (scene) =>
   (await scene.owner.reportProblem({ id: (await aTrip(scene)).id, kind: 'did_not_ride' })).problem;
-
-async function nextBus({ server }) {
-  server.clock.advance(6 * MINUTE_MS);
-  return (await server.validators('jogja_bus'))[0].qr;
-}
 
 async function busOnNewRoute({ server, owner }) {
   const ridden = (await owner.getBoardingSnapshot()).trips.map(({ routeCode }) => routeCode);
