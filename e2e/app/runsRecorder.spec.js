@@ -56,10 +56,8 @@ test('check 7: with location denied there is an explainer and no run; a short ru
   await expect(button(page, 'Start')).toBeHidden();
   await button(page, 'Open Settings').click();
   await expect(question(page)).toContainText('allow Location');
-  expect([(await rider.listRuns()).items, await page.evaluate(() => localStorage.runs)]).toEqual([
-    [],
-    undefined,
-  ]);
+  const { recording, unsent } = await page.evaluate(() => JSON.parse(localStorage.runs));
+  expect([(await rider.listRuns()).items, recording, unsent]).toEqual([[], null, []]);
 
   // From here the positions are Chromium's own.
   await context.setGeolocation({ latitude: -7.7829, longitude: 110.3671, accuracy: 5 });

@@ -140,6 +140,10 @@ test('a gentle climb counts whole, ripples of 2 m do not, and the live figure la
 
   const lastWall = withHeights((atM) => Math.max(0, atM - 4975));
   assert.ok(liveFiguresOf(lastWall).elevGainM < figuresOf(lastWall).elevGainM);
+  const summit = trackOf(
+    along([300, 2], [30, 0]).map((fix, second) => ({ ...fix, altM: Math.min(second, 300) })),
+  );
+  assert.equal(liveFiguresOf(summit).elevGainM, figuresOf(summit).elevGainM);
 });
 
 /** Whole metres that drift and jump by several, as a phone's GPS gives them. */

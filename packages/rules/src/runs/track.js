@@ -140,12 +140,12 @@ function currentPace(path, latest) {
   return distanceM >= MIN_PACE_M ? paceOf((latest.movingMs - from.movingMs) / SECOND_MS, distanceM) : null;
 }
 
-/** What the recorder shows. Its elevation gain leaves out the last stretch, which smoothing may yet change. */
+/** What the recorder shows. On the move, its climb leaves out the last stretch, which smoothing may yet change. */
 export function liveFiguresOf({ motion, line }) {
   const ended = endedCopy(motion);
   return {
     ...figuresFrom(ended),
-    elevGainM: Math.round(motion.climb.gainM),
+    elevGainM: Math.round((motion.isStopped ? ended : motion).climb.gainM),
     currentPaceSecPerKm: line && !motion.isStopped ? currentPace(motion.path, ended.path.at(-1)) : null,
     isAutoPaused: motion.isStopped,
   };
