@@ -10,10 +10,17 @@ import { MAX_PAGE_SIZE } from './limits.js';
 
 // A schema's own error messages are keys of `fields` in packages/text, so forms can translate them.
 
-export const OPERATOR_ROLES = ['admin', 'organiser', 'staff'];
+export const OPERATOR_ROLES = ['admin', 'organiser', 'staff', 'crew', 'gate', 'cashier', 'finance'];
 export const ADMINS = ['admin'];
 export const ORGANISERS = ['admin', 'organiser'];
-export const STAFF = ['admin', 'staff'];
+export const FINANCE = ['admin', 'finance'];
+// Staff are crew and cashier in one.
+export const CREW = ['admin', 'staff', 'crew'];
+export const CASHIERS = ['admin', 'staff', 'cashier'];
+export const CASHIERS_AND_FINANCE = [...CASHIERS, 'finance'];
+export const GATES = [...CREW, 'gate'];
+export const RACE_DESKS = [...CREW, 'organiser'];
+export const CHECKERS = [...CREW, 'gate', 'organiser'];
 
 const MAX_AMOUNT_IDR = 100_000_000;
 

@@ -11,7 +11,15 @@ import { language, t, wording } from './language.js';
 
 export const NETWORK_NAMES = { jogja_bus: 'Jogja', bali_bus: 'Bali' };
 export const CITY_NAMES = wording.common.cities;
-export const ROLE_NAMES = { admin: t('kit.admin'), organiser: t('common.organiser'), staff: t('kit.staff') };
+export const ROLE_NAMES = {
+  crew: t('kit.crew'),
+  gate: t('kit.gate'),
+  cashier: t('kit.cashier'),
+  staff: t('kit.staff'),
+  organiser: t('common.organiser'),
+  finance: t('kit.finance'),
+  admin: t('kit.admin'),
+};
 
 export const idr = (amountIdr) => formatIdr(amountIdr, language);
 export const signedIdr = (amountIdr) => formatSignedIdr(amountIdr, language);

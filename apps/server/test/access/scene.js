@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { publishAttraction } from '../support/attractions.js';
 import { riders } from '../support/community.js';
 import { EMERGENCY_PHONE, HOME, useEveryFeature } from '../support/everyFeature.js';
-import { RIDERS } from './outcomes.js';
+import { RIDERS, STAFF_ROLES } from './outcomes.js';
 
 const words = (label) => `Owned ${label}`;
 
@@ -22,6 +23,10 @@ export async function setScene(server) {
     anonymous: server.anonymous,
     ...(await castRiders(server)),
     staff: await server.operator('staff'),
+    crew: await server.operator('crew'),
+    gate: await server.operator('gate', { attractionId: (await publishAttraction(server)).id }),
+    cashier: await server.operator('cashier'),
+    finance: await server.operator('finance'),
     organiser: await server.operator('organiser'),
     otherOrganiser: await server.operator('organiser'),
     admin: await server.admin(),
@@ -31,11 +36,11 @@ export async function setScene(server) {
   return { ...scene, made: await useEveryFeature(server, { rider, friend, foe, organiser, words }) };
 }
 
-const ALL_BUT_BLOCKED = ['stranger', 'follower', 'staff', 'organiser', 'otherOrganiser', 'admin'];
+const ALL_BUT_BLOCKED = ['stranger', 'follower', ...STAFF_ROLES, 'organiser', 'otherOrganiser', 'admin'];
 
 /** Each of the owner's things, as text that gives it away, with the only others whom any reply may show it to. */
 export const secretsOf = ({ owner, made }) => ({
-  'e-mail': [[owner.identifier], ['staff', 'organiser', 'admin']],
+  'e-mail': [[owner.identifier], ['staff', 'cashier', 'finance', 'organiser', 'admin']],
   'emergency contact': [
     [words('emergency'), EMERGENCY_PHONE],
     ['organiser', 'admin'],
@@ -43,13 +48,13 @@ export const secretsOf = ({ owner, made }) => ({
   'shipping address': [[words('address')], ['admin']],
   'top-up and ticket': [
     [made.payment.id, made.ticket.id],
-    ['staff', 'admin'],
+    ['staff', 'crew', 'cashier', 'finance', 'admin'],
   ],
   'unshared trip': [
     [made.trip.id, words('problem')],
-    ['staff', 'admin'],
+    ['staff', 'crew', 'finance', 'admin'],
   ],
-  booking: [[made.booking.id], ['staff', 'admin']],
+  booking: [[made.booking.id], ['staff', 'crew', 'finance', 'admin']],
   'phone and its key': [[words('phone'), owner.session.scanKey], []],
   'start of a run': [[String(HOME.lat).slice(0, -1)], []],
   'private run': [[words('private run')], []],

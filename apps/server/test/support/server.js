@@ -65,13 +65,14 @@ export async function startTestServer(environment = {}, { log, startsAt } = {}) 
   }
 
   /** A new operator's client, with `id` and the `credentials` to sign in with. */
-  async function operator(role) {
+  async function operator(role, more) {
     const credentials = { identifier: `${role}-${randomUUID()}@example.test`, password: OPERATOR_PASSWORD };
     const account = {
       email: credentials.identifier,
       password: OPERATOR_PASSWORD,
       displayName: `Sample ${role}`,
       role,
+      ...more,
     };
     const { id } = await (await admin()).createOperator(account);
     return Object.assign(await signIn(credentials), { id, credentials });

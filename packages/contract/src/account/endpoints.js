@@ -23,6 +23,7 @@ const Password = z.string('required').min(1, 'required').max(200, 'too_long');
 const OperatorFields = z.object({
   displayName: DisplayName,
   role: z.enum(OPERATOR_ROLES, 'required'),
+  attractionId: Id.nullish().describe('The one attraction that a gate checks; other roles have none'),
   password: NewPassword,
 });
 

@@ -72,6 +72,8 @@ export const Operator = z.object({
   email: z.string(),
   displayName: z.string(),
   role: z.enum(OPERATOR_ROLES),
+  attractionId: Id.nullable(),
+  attractionName: z.string().nullable(),
   disabled: z.boolean(),
   hasSecondFactor: z.boolean(),
   needsInvitation: z.boolean().describe('An admin who must still set up an authenticator'),

@@ -3,14 +3,15 @@ import { z } from 'zod';
 import {
   ADMINS,
   ById,
+  CHECKERS,
+  CREW,
   DateInput,
+  FINANCE,
   Id,
   NetworkCode,
-  OPERATOR_ROLES,
-  PageQuery,
   pageOf,
+  PageQuery,
   Reason,
-  STAFF,
   typedText,
 } from '../common.js';
 import {
@@ -89,7 +90,7 @@ export const boardingEndpoints = {
     method: 'POST',
     path: '/admin/checks',
     summary: 'Check a proof, ticket, BIB, booking or bus sign; a pending ride is settled by it',
-    access: OPERATOR_ROLES,
+    access: CHECKERS,
     audited: false,
     body: z.object({ qr: QrText }),
     reply: CheckResult,
@@ -98,7 +99,7 @@ export const boardingEndpoints = {
     method: 'POST',
     path: '/admin/checks/rides',
     summary: "Board the holder of a ticket's QR at this validator",
-    access: STAFF,
+    access: CREW,
     idempotent: true,
     body: z.object({
       ticketId: Id,
@@ -158,7 +159,7 @@ export const boardingEndpoints = {
     method: 'GET',
     path: '/admin/ridership',
     summary: 'People boarding by route and local hour, with no identities; a year at most',
-    access: ADMINS,
+    access: FINANCE,
     slow: true,
     query: z.object({ networkCode: NetworkCode, from: DateInput, to: DateInput }),
     reply: z.object({

@@ -12,6 +12,7 @@ export const exploreRefusals = {
   last_entry_passed: 409,
   sold_out: 409,
   booking_unpaid: 409,
+  other_attraction: 403,
   booking_used: 409,
   booking_cancelled: 409,
   visit_not_today: 409,

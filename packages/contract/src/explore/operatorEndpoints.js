@@ -1,5 +1,17 @@
 import { z } from 'zod';
-import { ADMINS, ById, DateInput, edit, Id, pageOf, PageQuery, Reason, STAFF, typedText } from '../common.js';
+import {
+  ADMINS,
+  ById,
+  DateInput,
+  edit,
+  FINANCE,
+  GATES,
+  Id,
+  pageOf,
+  PageQuery,
+  Reason,
+  typedText,
+} from '../common.js';
 import { AttractionInput, BookingStatus, MAX_ATTRACTION_OFFERS, OfferInput } from './inputs.js';
 import { AttractionFilters } from './riderEndpoints.js';
 import { Attraction, AttractionOffer, BookingReport, OperatorBooking, SoldVisit, Visit } from './schemas.js';
@@ -115,7 +127,7 @@ export const operatorEndpoints = {
     method: 'POST',
     path: '/admin/bookings/:id/admit',
     summary: 'Let a booking in: once, on its date',
-    access: STAFF,
+    access: GATES,
     idempotent: true,
     params: ById,
     reply: Visit,
@@ -124,7 +136,7 @@ export const operatorEndpoints = {
     method: 'GET',
     path: '/admin/reports/bookings',
     summary: "Each attraction's people, money and points over these dates, in its own zone; a year at most",
-    access: ADMINS,
+    access: FINANCE,
     slow: true,
     query: ReportQuery,
     reply: BookingReport,
@@ -133,7 +145,7 @@ export const operatorEndpoints = {
     method: 'GET',
     path: '/admin/reports/bookings.csv',
     summary: 'The bookings report for a spreadsheet',
-    access: ADMINS,
+    access: FINANCE,
     query: ReportQuery,
     download: 'text/csv',
   },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMINS, ById, DateInput, Id, NetworkCode, PageQuery, pageOf } from '../common.js';
+import { ADMINS, ById, DateInput, FINANCE, Id, NetworkCode, pageOf, PageQuery } from '../common.js';
 import { AuditLine, FailedWork, FinanceReport, TakingsReport } from './schemas.js';
 
 const FinanceQuery = z.object({
@@ -32,7 +32,7 @@ export const operationsEndpoints = {
     method: 'GET',
     path: '/admin/books',
     summary: 'Check every ledger, quota and BIB invariant now',
-    access: ADMINS,
+    access: FINANCE,
     slow: true,
     reply: z.object({
       balanced: z.boolean(),
@@ -44,7 +44,7 @@ export const operationsEndpoints = {
     method: 'GET',
     path: '/admin/reports/finance',
     summary: "A network's money by day or month, both dates included; a year at most",
-    access: ADMINS,
+    access: FINANCE,
     slow: true,
     query: FinanceQuery,
     reply: FinanceReport,
@@ -53,7 +53,7 @@ export const operationsEndpoints = {
     method: 'GET',
     path: '/admin/reports/finance.csv',
     summary: 'The finance report for a spreadsheet',
-    access: ADMINS,
+    access: FINANCE,
     query: FinanceQuery,
     download: 'text/csv',
   },
@@ -61,7 +61,7 @@ export const operationsEndpoints = {
     method: 'GET',
     path: '/admin/reports/takings',
     summary: 'Money in and out, by checkout and in cash, both dates included; a year at most',
-    access: ADMINS,
+    access: FINANCE,
     slow: true,
     query: TakingsQuery,
     reply: TakingsReport,
@@ -70,7 +70,7 @@ export const operationsEndpoints = {
     method: 'GET',
     path: '/admin/reports/takings.csv',
     summary: 'Every payment, refund and claim payout behind the takings; 100,000 lines at most',
-    access: ADMINS,
+    access: FINANCE,
     query: TakingsQuery,
     download: 'text/csv',
   },

@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { ADMINS, ById, Id, NetworkCode, PageQuery, pageOf, Reason, rupiah, typedText } from '../common.js';
+import {
+  ADMINS,
+  ById,
+  FINANCE,
+  Id,
+  NetworkCode,
+  pageOf,
+  PageQuery,
+  Reason,
+  rupiah,
+  typedText,
+} from '../common.js';
 import { OperatorPayment, Payment, PaymentWithRefunds, PaymentPurpose, PaymentStatus } from './schemas.js';
 
 export const paymentEndpoints = {
@@ -44,7 +55,7 @@ export const paymentEndpoints = {
     method: 'GET',
     path: '/admin/payments',
     summary: "Everyone's payments, newest first",
-    access: ADMINS,
+    access: FINANCE,
     query: PageQuery.extend({
       status: PaymentStatus.optional(),
       purpose: PaymentPurpose.optional(),
@@ -59,7 +70,7 @@ export const paymentEndpoints = {
     method: 'GET',
     path: '/admin/payments/:id',
     summary: 'One payment, with its refunds',
-    access: ADMINS,
+    access: FINANCE,
     params: ById,
     reply: PaymentWithRefunds,
   },

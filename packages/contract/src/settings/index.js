@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { User } from '../account/schemas.js';
-import { ADMINS, ById, edit, Id, pageOf, PageQuery, Reason, rupiah, STAFF, typedText } from '../common.js';
+import {
+  ADMINS,
+  ById,
+  CASHIERS,
+  edit,
+  FINANCE,
+  Id,
+  pageOf,
+  PageQuery,
+  Reason,
+  rupiah,
+  typedText,
+} from '../common.js';
 import {
   ClaimCode,
   ClaimStatus,
@@ -70,7 +82,7 @@ export const settingsEndpoints = {
     method: 'GET',
     path: '/admin/refund-claims',
     summary: 'Refunds owed and paid, newest first and without their codes',
-    access: ADMINS,
+    access: FINANCE,
     query: PageQuery.extend({ status: z.enum(['owed', 'paid']).optional() }),
     reply: pageOf(RefundClaim),
   },
@@ -78,7 +90,7 @@ export const settingsEndpoints = {
     method: 'POST',
     path: '/admin/refund-claims/find',
     summary: 'The claim that a code belongs to',
-    access: STAFF,
+    access: CASHIERS,
     body: ByClaimCode,
     reply: RefundClaim,
   },
@@ -86,7 +98,7 @@ export const settingsEndpoints = {
     method: 'POST',
     path: '/admin/refund-claims/pay',
     summary: 'Record that a claim is being paid out in cash, once',
-    access: STAFF,
+    access: CASHIERS,
     idempotent: true,
     body: ByClaimCode.extend({ amountIdr: rupiah({ min: 1 }).describe('The amount that was shown') }),
     reply: RefundClaim,

@@ -11,7 +11,7 @@ import { useThisGate } from './served.js';
 import { Verdict, VERDICT_BUTTON } from './Verdict.jsx';
 
 const UNKNOWN = inBoth('checking.unknownBooking');
-const ELSEWHERE = inBoth('checking.otherAttraction');
+const ELSEWHERE = reasonFor('other_attraction');
 
 const factsOf = (booking) => ({
   [sideBySide('checking.place')]: booking.attractionName,
@@ -69,7 +69,10 @@ function Admission({ qr, result, onResult, onAdmitted, onNext }) {
 export function BookingVerdict({ qr, result, onResult, onNext }) {
   const [gate, setGate] = useThisGate();
   const { booking } = result;
-  if (!booking) return <Verdict tone="bad" headline={REFUSED} reason={UNKNOWN} onNext={onNext} />;
+  if (!booking) {
+    const reason = result.reason === 'other_attraction' ? ELSEWHERE : UNKNOWN;
+    return <Verdict tone="bad" headline={REFUSED} reason={reason} onNext={onNext} />;
+  }
 
   const serveItsGate = () => setGate({ id: booking.attractionId, name: booking.attractionName });
   if (gate && gate.id !== booking.attractionId) {

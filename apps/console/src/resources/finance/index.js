@@ -8,6 +8,7 @@ export default {
   icon: Icon,
   group: 'finance',
   needs: 'getFinanceReport',
+  homeOf: 'finance',
   pages: {
     '': lazy(() => import('./FinancePage.jsx')),
   },

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { PasswordInput, TextInput } from 'react-admin';
 import { currentOperator } from '../../api/session.js';
 import {
-  ChoiceInput,
   Command,
   language,
   MAIN_BUTTON,
@@ -16,6 +15,7 @@ import {
   t,
 } from '../../kit/index.js';
 import { InvitationDialog } from './InvitationDialog.jsx';
+import { RoleInput } from './RoleInput.jsx';
 
 function statusOf({ disabled, needsInvitation }) {
   if (disabled) return <Pill tone="bad">{t('operators.disabled')}</Pill>;
@@ -26,6 +26,11 @@ function statusOf({ disabled, needsInvitation }) {
   );
 }
 
+function roleNote({ role, attractionName, hasSecondFactor }) {
+  if (role === 'gate') return attractionName ?? t('operators.noAttraction');
+  return hasSecondFactor && t('operators.withAnAuthenticator');
+}
+
 const columns = [
   {
     label: t('common.name'),
@@ -33,9 +38,7 @@ const columns = [
   },
   {
     label: t('operators.role'),
-    render: ({ role, hasSecondFactor }) => (
-      <Noted note={hasSecondFactor && t('operators.withAnAuthenticator')}>{ROLE_NAMES[role]}</Noted>
-    ),
+    render: (operator) => <Noted note={roleNote(operator)}>{ROLE_NAMES[operator.role]}</Noted>,
   },
   {
     label: t('common.status'),
@@ -44,17 +47,8 @@ const columns = [
   { label: t('operators.added'), render: (operator) => formatDate(operator.createdAt, WIB, language) },
 ];
 
-const RoleInput = () => (
-  <ChoiceInput
-    source="role"
-    label={t('operators.role')}
-    choices={ROLE_NAMES}
-    helperText={t('operators.roleHelp')}
-  />
-);
-
 function OperatorActions({ operator, onSaved }) {
-  const { id, displayName, role, disabled, hasSecondFactor, needsInvitation } = operator;
+  const { id, displayName, role, attractionId, disabled, hasSecondFactor, needsInvitation } = operator;
   const isSelf = id === currentOperator()?.id;
   return (
     <>
@@ -64,7 +58,7 @@ function OperatorActions({ operator, onSaved }) {
         label={t('common.edit')}
         title={t('common.editName', { name: displayName })}
         action={t('common.save')}
-        defaults={isSelf ? { displayName } : { displayName, role }}
+        defaults={isSelf ? { displayName } : { displayName, role, attractionId }}
         prepare={({ password, ...others }) => (password ? { ...others, password } : others)}
         done={t('operators.operatorSaved')}
         onDone={onSaved}
@@ -126,7 +120,7 @@ export default function OperatorsPage() {
         <Command
           endpoint="createOperator"
           label={t('operators.addOperator')}
-          defaults={{ role: 'staff' }}
+          defaults={{ role: 'crew' }}
           button={MAIN_BUTTON}
           done={t('operators.operatorAdded')}
           onDone={setSaved}

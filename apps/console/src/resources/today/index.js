@@ -7,7 +7,7 @@ export default {
   label: t('common.today'),
   icon: Icon,
   group: 'service',
-  needs: 'getFinanceReport',
+  needs: 'listProblems',
   homeOf: 'admin',
   pages: {
     '': lazy(() => import('./TodayPage.jsx')),

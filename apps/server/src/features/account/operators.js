@@ -14,7 +14,16 @@ import { changeUser, createUser, findUser } from './users.js';
 const operators = (db) =>
   db
     .selectFrom('users')
-    .select(['id', 'email', 'displayName', 'role', 'disabled', 'createdAt'])
+    .select([
+      'id',
+      'email',
+      'displayName',
+      'role',
+      'disabled',
+      'createdAt',
+      'gateAttractionId as attractionId',
+    ])
+    .select(sql`(select name from attractions where id = gate_attraction_id)`.as('attractionName'))
     .select(
       sql`exists (select from second_factors where user_id = id and last_step is not null)`.as(
         'hasSecondFactor',
@@ -33,10 +42,19 @@ export const listOperators = (call, page) =>
 export const getOperator = async (call, { id }) =>
   present(call, orNotFound(await operators(call.db).where('id', '=', id).executeTakeFirst()));
 
-export async function createOperator(call, { email, displayName, role, password }) {
+/** A gate must have an attraction, and no other role has one. */
+async function gateAttractionOf({ db }, role, attractionId = null) {
+  if (role !== 'gate') return null;
+  const named = db.selectFrom('attractions').select('id').where('id', '=', attractionId);
+  if (await named.forKeyShare().executeTakeFirst()) return attractionId;
+  throw new Refusal('invalid_input', { fields: { attractionId: 'required' } });
+}
+
+export async function createOperator(call, { email, displayName, role, attractionId, password }) {
   const passwordHash = await hashPassword(password);
   return call.transact(async (work) => {
-    const user = await createUser(work, { email, displayName, role, passwordHash });
+    const gateAttractionId = await gateAttractionOf(work, role, attractionId);
+    const user = await createUser(work, { email, displayName, role, gateAttractionId, passwordHash });
     if (!user) throw new Refusal('already_exists', { fields: { email: 'taken' } });
     const operator = await getOperator(work, user);
     return { ...operator, invitation: await resetSecondFactor(work, operator) };
@@ -45,7 +63,7 @@ export async function createOperator(call, { email, displayName, role, password 
 
 export async function updateOperator(
   call,
-  { id, displayName, role, disabled, password, resetSecondFactor: isReset },
+  { id, displayName, role, attractionId, disabled, password, resetSecondFactor: isReset },
 ) {
   if (id === call.caller.id && (disabled || isReset || (role ?? 'admin') !== 'admin'))
     throw new Refusal('own_account');
@@ -57,7 +75,11 @@ export async function updateOperator(
     if (actor.role !== 'admin' || actor.disabled) throw new Refusal('forbidden');
     const before = await getOperator(work, { id });
     await refuseStaleSave(work, () => before);
-    await changeUser(work, id, { displayName, role, disabled, passwordHash });
+    const gateAttractionId =
+      role || attractionId
+        ? await gateAttractionOf(work, role ?? before.role, attractionId ?? before.attractionId)
+        : undefined;
+    await changeUser(work, id, { displayName, role, gateAttractionId, disabled, passwordHash });
     // A new admin's sign-in was made with a password alone.
     const isPromoted = role !== before.role && needsSecondFactor(work, role);
     if (password || disabled || isReset || isPromoted) await signOutElsewhere(work, id);

@@ -1,4 +1,4 @@
-import { OPERATOR_ROLES, QR_KINDS, STAFF } from '@bus-ticket-running/contract';
+import { CREW, QR_KINDS, RACE_DESKS } from '@bus-ticket-running/contract';
 import { batched, transactional } from '../../platform/http/index.js';
 import { createScanner } from './board.js';
 import { boardingInvariants } from './invariants.js';
@@ -15,7 +15,7 @@ import { checkTicket, takeRideFromTicket } from './ticketChecks.js';
 
 export function boardingFeature(platform) {
   const board = createScanner(platform);
-  const proofChecker = { access: STAFF, check: (call, qr) => checkProof(call, qr, board) };
+  const proofChecker = { access: CREW, check: (call, qr) => checkProof(call, qr, board) };
   return {
     routes: {
       scan: batched(({ intent, caller }, scan) => board({ intent, caller, ...scan })),
@@ -35,8 +35,8 @@ export function boardingFeature(platform) {
     qrCheckers: {
       [QR_KINDS.proof]: proofChecker,
       [QR_KINDS.pendingProof]: proofChecker,
-      [QR_KINDS.ticket]: { access: STAFF, check: checkTicket },
-      [QR_KINDS.validator]: { access: OPERATOR_ROLES, check: checkSign },
+      [QR_KINDS.ticket]: { access: CREW, check: checkTicket },
+      [QR_KINDS.validator]: { access: RACE_DESKS, check: checkSign },
     },
     invariants: boardingInvariants,
     eraseUser: eraseTripProblems,

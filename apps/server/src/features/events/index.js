@@ -1,4 +1,4 @@
-import { OPERATOR_ROLES, QR_KINDS } from '@bus-ticket-running/contract';
+import { QR_KINDS, RACE_DESKS } from '@bus-ticket-running/contract';
 import { transactional } from '../../platform/http/index.js';
 import { eventInvariants } from './invariants.js';
 import {
@@ -81,7 +81,7 @@ export function eventsFeature(platform) {
       setResult: withTasks(transactional(setResult)),
     },
     paymentPurposes: { event: eventPayments },
-    qrCheckers: { [QR_KINDS.bib]: { access: OPERATOR_ROLES, check: checkBib } },
+    qrCheckers: { [QR_KINDS.bib]: { access: RACE_DESKS, check: checkBib } },
     crowdFigures: { events: crowdFiguresOfEvent },
     queues: [eventTaskQueue],
     sweeps: [lapsedOfferSweep],

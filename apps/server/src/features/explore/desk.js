@@ -18,17 +18,30 @@ async function lockAnyBooking(work, id) {
   return findBooking(bookings(work.db), id);
 }
 
+async function isForAnotherGate({ db, caller }, { attractionId }) {
+  if (caller.role !== 'gate') return false;
+  const gate = await db
+    .selectFrom('users')
+    .select('gateAttractionId')
+    .where('id', '=', caller.id)
+    .executeTakeFirst();
+  return gate.gateAttractionId !== attractionId;
+}
+
 export async function checkBooking(call, { fields: [id, token = ''] }) {
   const row =
     Id.safeParse(id).success &&
     (await withVisitors(call.db).where('bookings.id', '=', id).executeTakeFirst());
   const booking = row && isSameSecret(token, row.token) ? presentBooking(call, row) : undefined;
+  if (booking && (await isForAnotherGate(call, booking)))
+    return { subject: 'booking', verdict: 'not_valid', reason: 'other_attraction' };
   const reason = booking ? booking.whyNotAdmit : 'unknown_booking';
   return BookingCheck.parse({ subject: 'booking', verdict: reason ? 'not_valid' : 'valid', reason, booking });
 }
 
 export async function admitBooking(work, { id }) {
   const booking = await lockAnyBooking(work, id);
+  if (await isForAnotherGate(work, booking)) throw new Refusal('other_attraction');
   const whyNot = whyNotAdmit(booking, work.now);
   if (whyNot) throw new Refusal(whyNot);
   await changeBookings(work, [booking], () => ({ status: 'used', usedAt: toIso(work.now) }));

@@ -1,4 +1,4 @@
-import { QR_KINDS, STAFF } from '@bus-ticket-running/contract';
+import { GATES, QR_KINDS } from '@bus-ticket-running/contract';
 import { transactional } from '../../platform/http/index.js';
 import * as attractions from './attractions.js';
 import { cancelBooking, createBooking } from './book.js';
@@ -41,7 +41,7 @@ export const exploreFeature = () => ({
     exportBookingReport,
   },
   paymentPurposes: { attraction: bookingPayments },
-  qrCheckers: { [QR_KINDS.booking]: { access: STAFF, check: checkBooking } },
+  qrCheckers: { [QR_KINDS.booking]: { access: GATES, check: checkBooking } },
   sweeps: [closedDateSweep],
   invariants: bookingInvariants,
   eraseUser,

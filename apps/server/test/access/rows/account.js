@@ -1,5 +1,5 @@
 import { plantFailure } from '../../support/backgroundWork.js';
-import { ADMIN, ALONE, ANYONE, outcomes, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
+import { ADMIN, ALONE, ANYONE, CALLERS, CASHIERS, FINANCE, outcomes, OWNER, SIGNED_IN } from '../outcomes.js';
 
 const password = 'sample operator password';
 const newIdentifier = ({ unique }) => ({ identifier: `${unique()}@example.test` });
@@ -10,6 +10,9 @@ const RIDERS_ONLY = outcomes('operator_account', {
   blocked: 'ok',
   owner: 'ok',
 });
+const AFTER_TEN_GUESSES = Object.fromEntries(
+  CALLERS.slice(10).map((caller) => [caller, 'too_many_attempts']),
+);
 
 async function aClaim({ server }) {
   return (await (await server.rider({ balances: { bali_bus: 10_000 } })).deleteMe()).refund;
@@ -42,8 +45,9 @@ export const accountRows = {
   ],
   signIn: [ANYONE, ({ staff }) => staff.credentials],
   'signIn as the owner': [
-    outcomes('wrong_password', { anonymous: 'wrong_password' }),
+    outcomes('wrong_password', { anonymous: 'wrong_password', ...AFTER_TEN_GUESSES }),
     ({ owner }) => ({ identifier: owner.identifier, password }),
+    ALONE,
   ],
   refreshSession: [ANYONE, aSession],
   signOut: [ANYONE, aSession],
@@ -68,9 +72,9 @@ export const accountRows = {
   previewDeletion: [RIDERS_ONLY],
   deleteMe: [RIDERS_ONLY, undefined, ALONE],
   getClaimStatus: [ANYONE, aClaim],
-  listClaims: [ADMIN],
-  findClaim: [STAFF, aClaim],
-  payClaim: [STAFF, aClaim],
+  listClaims: [FINANCE],
+  findClaim: [CASHIERS, aClaim],
+  payClaim: [CASHIERS, aClaim],
   listSuspended: [ADMIN],
   suspendRider: [ADMIN, aRider],
   liftSuspension: [
@@ -88,5 +92,5 @@ export const accountRows = {
   listAuditLog: [ADMIN],
   listFailedWork: [ADMIN],
   retryFailedWork: [ADMIN, ({ server }) => plantFailure(server)],
-  checkBooks: [ADMIN],
+  checkBooks: [FINANCE],
 };

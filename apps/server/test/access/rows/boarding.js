@@ -1,6 +1,6 @@
 import { ride } from '../../support/everyFeature.js';
 import { byId, reason, reportSpan, theOwner } from '../inputs.js';
-import { ADMIN, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
+import { ADMIN, CREW, FINANCE, OWNER, SIGNED_IN } from '../outcomes.js';
 
 const aTrip = ({ server, owner }) => ride(server, owner);
 const aProblem = async (scene) =>
@@ -19,15 +19,15 @@ export const boardingRows = {
   getTrip: [OWNER, byId(({ made }) => made.trip)],
   reportProblem: [OWNER, byId(aTrip, { kind: 'did_not_ride' })],
 
-  'checkCode of a ticket': [STAFF, ({ made }) => ({ qr: made.ticket.qrToken })],
-  'checkCode of a booking': [STAFF, ({ made }) => ({ qr: made.booking.qrToken })],
+  'checkCode of a ticket': [CREW, ({ made }) => ({ qr: made.ticket.qrToken })],
+  'checkCode of a booking': [{ ...CREW, gate: 'ok' }, ({ made }) => ({ qr: made.booking.qrToken })],
   // Another organiser is told only that the BIB is not of their event.
   'checkCode of a BIB': [
-    { ...STAFF, organiser: 'ok', otherOrganiser: 'ok' },
+    { ...CREW, organiser: 'ok', otherOrganiser: 'ok' },
     ({ made }) => ({ qr: made.entry.qrToken }),
   ],
   takeRideFromTicket: [
-    STAFF,
+    CREW,
     async (scene) => ({ ticketId: scene.made.ticket.id, validator: await busOnNewRoute(scene) }),
   ],
   listRiderTrips: [ADMIN, theOwner()],
@@ -35,5 +35,5 @@ export const boardingRows = {
   listOwedRides: [ADMIN],
   listProblems: [ADMIN],
   answerProblem: [ADMIN, byId(aProblem, { reply: reason })],
-  getRidership: [ADMIN, reportSpan],
+  getRidership: [FINANCE, reportSpan],
 };

@@ -13,7 +13,7 @@ const course = {
     ]),
   ),
 };
-const AT_THE_DESK = { ...ITS_ORGANISER, staff: 'ok' };
+const AT_THE_DESK = { ...ITS_ORGANISER, staff: 'ok', crew: 'ok' };
 
 const aRace = ({ server, organiser }, fields) => createRace(server, { organiser, ...fields });
 const aDraft = (scene) => aRace(scene, { published: false });

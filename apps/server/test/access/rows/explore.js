@@ -1,6 +1,6 @@
 import { bookAndPay, dateIn, publishAttraction } from '../../support/attractions.js';
 import { byId, reason, reportSpan } from '../inputs.js';
-import { ADMIN, outcomes, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
+import { ADMIN, CREW, FINANCE, outcomes, OWNER, SIGNED_IN } from '../outcomes.js';
 
 const theAttraction = ({ made }) => made.attraction;
 const anAttraction = ({ server }) => publishAttraction(server);
@@ -63,7 +63,7 @@ export const exploreRows = {
   updateOffer: [ADMIN, byId(async (scene) => (await anAttraction(scene)).offer, { dailyQuota: 5 })],
   listAllBookings: [ADMIN],
   cancelAnyBooking: [ADMIN, byId(aBookingIn(3), { reason })],
-  admitBooking: [STAFF, byId(aBookingIn(0))],
-  getBookingReport: [ADMIN, reportSpan],
-  exportBookingReport: [ADMIN, reportSpan],
+  admitBooking: [{ ...CREW, gate: 'other_attraction' }, byId(aBookingIn(0))],
+  getBookingReport: [FINANCE, reportSpan],
+  exportBookingReport: [FINANCE, reportSpan],
 };

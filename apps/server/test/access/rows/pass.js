@@ -1,7 +1,16 @@
 import { dateIn } from '../../support/attractions.js';
 import { buy } from '../../support/suite.js';
 import { byId, nextMonth, reason, reportSpan, theOwner } from '../inputs.js';
-import { ADMIN, ALONE, outcomes, OWNER, SIGNED_IN, STAFF } from '../outcomes.js';
+import {
+  ADMIN,
+  ALONE,
+  CASHIERS,
+  CASHIERS_AND_FINANCE,
+  FINANCE,
+  outcomes,
+  OWNER,
+  SIGNED_IN,
+} from '../outcomes.js';
 
 const money = { networkCode: 'jogja_bus', amountIdr: 10_000 };
 const newProduct = () => ({
@@ -39,8 +48,8 @@ export const passRows = {
     outcomes('bad_signature', { anonymous: 'bad_signature' }),
     async (scene) => ({ ...(await aPendingPayment(scene)), status: 'paid' }),
   ],
-  listAllPayments: [ADMIN],
-  getAnyPayment: [ADMIN, byId(thePayment)],
+  listAllPayments: [FINANCE],
+  getAnyPayment: [FINANCE, byId(thePayment)],
   refundTopUp: [ADMIN, byId(thePayment, { amountIdr: 100, reason })],
 
   getPass: [SIGNED_IN],
@@ -66,15 +75,15 @@ export const passRows = {
   refundTicket: [OWNER, byId(aTicket)],
   moveTicket: [OWNER, byId(aTicketOnAnotherPhone), ALONE],
 
-  findRider: [STAFF, ({ owner }) => ({ identifier: owner.identifier })],
-  getRider: [STAFF, theOwner()],
-  listRiderStatement: [ADMIN, theOwner()],
-  listRiderTickets: [STAFF, theOwner()],
+  findRider: [CASHIERS_AND_FINANCE, ({ owner }) => ({ identifier: owner.identifier })],
+  getRider: [CASHIERS_AND_FINANCE, theOwner()],
+  listRiderStatement: [FINANCE, theOwner()],
+  listRiderTickets: [CASHIERS_AND_FINANCE, theOwner()],
   refundRiderTicket: [ADMIN, byId(aTicket, { reason })],
-  takeCashTopUp: [STAFF, theOwner(money)],
+  takeCashTopUp: [CASHIERS, theOwner(money)],
   adjustBalance: [ADMIN, theOwner({ ...money, direction: 'credit', reason })],
-  grantConcession: [STAFF, theOwner({ kind: 'senior', lastDate: '2199-01-01' })],
-  endConcession: [STAFF, theOwner()],
+  grantConcession: [CASHIERS, theOwner({ kind: 'senior', lastDate: '2199-01-01' })],
+  endConcession: [CASHIERS, theOwner()],
 
   listAllFareProducts: [ADMIN],
   getFareProduct: [ADMIN, byId(aProduct)],
@@ -88,8 +97,8 @@ export const passRows = {
       return { id, priceId: prices.find((price) => price.priceIdr === 9500).id };
     },
   ],
-  getFinanceReport: [ADMIN, reportSpan],
-  exportFinanceReport: [ADMIN, reportSpan],
-  getTakings: [ADMIN, reportSpan],
-  exportTakings: [ADMIN, reportSpan],
+  getFinanceReport: [FINANCE, reportSpan],
+  exportFinanceReport: [FINANCE, reportSpan],
+  getTakings: [FINANCE, reportSpan],
+  exportTakings: [FINANCE, reportSpan],
 };

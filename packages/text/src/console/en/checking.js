@@ -2,7 +2,6 @@ export default {
   thisDesk: 'This desk',
   switchEvent: 'Switch event',
   unknownBooking: 'This booking is not known.',
-  otherAttraction: 'This booking is for another attraction.',
   place: 'Place',
   admitted: 'Admitted',
   admittedShort: 'Admitted',

@@ -35,4 +35,8 @@ export default {
   staleClose: 'Close this to see their change.',
   admin: 'Admin',
   staff: 'Staff',
+  crew: 'Crew',
+  gate: 'Gate',
+  cashier: 'Cashier',
+  finance: 'Finance',
 };

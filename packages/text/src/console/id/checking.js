@@ -2,7 +2,6 @@ export default {
   thisDesk: 'Meja ini',
   switchEvent: 'Pindah event',
   unknownBooking: 'Pesanan ini tidak dikenal.',
-  otherAttraction: 'Pesanan ini untuk tempat lain.',
   place: 'Tempat',
   admitted: 'Masuk',
   admittedShort: 'Silakan masuk',

@@ -37,4 +37,8 @@ export default {
   staleClose: 'Tutup untuk melihat perubahannya.',
   admin: 'Admin',
   staff: 'Petugas',
+  crew: 'Kru',
+  gate: 'Gerbang',
+  cashier: 'Kasir',
+  finance: 'Keuangan',
 };

@@ -14,6 +14,7 @@ export const exploreRefusals = {
   last_entry_passed: "Today's last entry has passed. Choose another date.",
   sold_out: 'Not enough places are left on that date.',
   booking_unpaid: 'This booking has not been paid for.',
+  other_attraction: 'This booking is for another attraction.',
   booking_used: 'This booking has already been used.',
   booking_cancelled: 'This booking has been cancelled.',
   visit_not_today: 'This booking is for a later date.',

@@ -14,6 +14,7 @@ export const exploreRefusals = {
   last_entry_passed: 'Jam masuk terakhir hari ini sudah lewat. Pilih tanggal lain.',
   sold_out: 'Sisa tiket untuk tanggal itu tidak cukup.',
   booking_unpaid: 'Pesanan ini belum dibayar.',
+  other_attraction: 'Pesanan ini untuk tempat lain.',
   booking_used: 'Pesanan ini sudah dipakai.',
   booking_cancelled: 'Pesanan ini sudah dibatalkan.',
   visit_not_today: 'Pesanan ini untuk tanggal yang akan datang.',

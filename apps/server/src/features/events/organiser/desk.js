@@ -1,4 +1,4 @@
-import { BibCheck, Id } from '@bus-ticket-running/contract';
+import { BibCheck, CREW, Id } from '@bus-ticket-running/contract';
 import { toIso, whyNotCheckIn } from '@bus-ticket-running/rules';
 import { isSameSecret } from '../../../platform/ids.js';
 import { Refusal } from '../../../platform/errors/refusal.js';
@@ -6,8 +6,8 @@ import { changeEntries } from '../entries.js';
 import { mayManage, withEvents } from '../events.js';
 import { entrants, lockEntrant, presentEntrant } from './entrants.js';
 
-/** Staff serve any event's desks, but reach an entry only through its QR and see no private details. */
-const mayServe = (caller, event) => caller.role === 'staff' || mayManage(caller, event);
+/** Crew serve any event's desks, but reach an entry only through its QR and see no private details. */
+const mayServe = (caller, event) => CREW.includes(caller.role) || mayManage(caller, event);
 
 const verdict = (reason, entry) =>
   BibCheck.parse({
