@@ -38,3 +38,8 @@ test("a crowd's news shows the places left, and what the rider can then do", () 
     'event_cancelled',
   );
 });
+
+test('news of places does not invite in a rider whose alias has entered', () => {
+  const categories = [{ code: '10K', placesLeft: 5, whyNotRegister: 'mailbox_in_event' }];
+  expect(shownAfter(2, { categories })).toEqual([2, false, false, null]);
+});

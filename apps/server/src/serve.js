@@ -1,3 +1,4 @@
+import { withBusyPage } from './adapters/busyCheckout.js';
 import { createCodeSenders } from './adapters/codeSenders.js';
 import { createHttpGateway } from './adapters/httpGateway.js';
 import { createLocalGateway } from './adapters/localGateway.js';
@@ -17,7 +18,7 @@ function chooseGateway(settings, watch) {
 
 /** Serves from an open database, and adds to `cleanUps` whatever must be undone. */
 export async function serve({ settings, database, clock, log, onProgress, cleanUps }) {
-  const metrics = createMetrics({ database, clock });
+  const metrics = createMetrics({ settings, database, clock });
   const gateway = chooseGateway(settings, metrics.watch);
   const codeSenders = createCodeSenders(settings, metrics.watch);
   const parts = { settings, database, clock, log, gateway, codeSenders };
@@ -27,7 +28,7 @@ export async function serve({ settings, database, clock, log, onProgress, cleanU
   await jobStore.open();
   addSecurityHeaders(http, settings);
   if (settings.monitor) metrics.measure(http);
-  if (gateway) await http.register(gateway.checkoutPages, { newCall });
+  if (gateway) await http.register(withBusyPage(gateway.checkoutPages), { newCall });
 
   const adminPasswordWorks = Boolean(settings.admin) && (await ensureFirstAdmin(newCall()));
   const invitation = adminPasswordWorks && (await inviteFirstAdmin(newCall()));

@@ -36,9 +36,16 @@ function readReply(endpoint, { status, data }) {
  * @param session where the sign-in is kept: `read()` gives it or null, `write(session)` and `clear()`
  * @param isExpired lets a token be refreshed before it is refused
  * @param onServerTime hears the server's clock, in milliseconds, with every reply
+ * @param headers are added to every request
  */
-export function createApiClient({ baseUrl, session, isExpired = () => false, onServerTime = () => {} }) {
-  const http = axios.create({ baseURL: baseUrl, validateStatus: () => true });
+export function createApiClient({
+  baseUrl,
+  session,
+  isExpired = () => false,
+  onServerTime = () => {},
+  headers,
+}) {
+  const http = axios.create({ baseURL: baseUrl, headers, validateStatus: () => true });
   const signedOut = () => new ApiError({ code: 'sign_in_needed', message: 'Sign in to continue.' }, 401);
   let refreshing = null;
 

@@ -25,6 +25,8 @@ export const refusalStatuses = {
   current_password_needed: 403,
   own_account: 409,
   code_not_sent: 503,
+  phone_codes_paused: 429,
+  email_codes_paused: 429,
   invitation_needed: 401,
   second_factor_needed: 401,
   second_factor_setup_needed: 401,

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS, toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { readCodeBudgets } from '../features/account/index.js';
 import { addWorkMetrics, readWorkBacklog } from './workMetrics.js';
 
 // The first process gives the others five seconds to answer a scrape.
@@ -15,22 +16,26 @@ const BACKLOG = {
   refundAgeSec: ['btr_oldest_unsent_refund_seconds', 'How long the oldest of them has waited'],
 };
 
-async function readBacklog(db, now) {
+async function readBacklog(db, now, settings) {
   const { rows } = await sql`
     select (select count(*) from payments where status = 'pending') as pending_payments,
       (select count(*) from open_checkouts) as open_checkouts,
       count(*) as unsent_refunds,
       coalesce(extract(epoch from ${toIso(now)}::timestamptz - min(created_at)), 0)::integer as refund_age_sec
     from refunds where sent_at is null`.execute(db);
-  return { ...rows[0], work: await readWorkBacklog(db, now) };
+  return {
+    ...rows[0],
+    work: await readWorkBacklog(db, now),
+    codeBudgets: await readCodeBudgets({ db, now, settings }),
+  };
 }
 
 /** The gauges of one scrape share one reading, which is null while the database is away. */
-function createBacklogReader({ database, clock }) {
+function createBacklogReader({ database, clock, settings }) {
   let reading = null;
   return () =>
     (reading ??= Promise.race([
-      readBacklog(database.db, clock.now()).catch(() => null),
+      readBacklog(database.db, clock.now(), settings).catch(() => null),
       sleep(DATABASE_PATIENCE_MS, null, { ref: false }),
     ]).finally(() => (reading = null)));
 }
@@ -46,6 +51,16 @@ function addDatabaseGauges(registers, read) {
   addGauge(['btr_ready', '1 if every process reaches the database'], 'min', (backlog) => (backlog ? 1 : 0));
   for (const [field, about] of Object.entries(BACKLOG))
     addGauge(about, 'max', (backlog) => backlog?.[field] ?? 0);
+  new Gauge({
+    name: 'btr_code_budget_used_ratio',
+    help: 'How much of a budget for sign-in codes is spent, from 0 to 1',
+    labelNames: ['channel', 'period'],
+    aggregator: 'max',
+    registers,
+    async collect() {
+      for (const { labels, ratio } of (await read())?.codeBudgets ?? []) this.set(labels, ratio);
+    },
+  });
 }
 
 /** One process's figures. Labels are endpoint names and outcomes only: never a person, place or address. */

@@ -124,7 +124,7 @@ test('30 right passwords at once all sign in, and of 30 wrong ones only 10 are c
   assert.equal(codes.filter((code) => code === 'wrong_password').length, 10);
 });
 
-test('a flood of sign-ins from one address stops more sign-ins there, and nothing else', async () => {
+test('a flood of passwords from one address stops more of them there, and nothing else', async () => {
   const rider = await server.rider();
   async function statusOf(path, address, body = {}) {
     const headers = { 'x-forwarded-for': address, 'content-type': 'application/json' };
@@ -132,10 +132,11 @@ test('a flood of sign-ins from one address stops more sign-ins there, and nothin
     await response.arrayBuffer();
     return response.status;
   }
-  for (let sent = 0; sent < RATES.costly; sent += 1)
+  for (let sent = 0; sent < RATES.password; sent += 1)
     assert.equal(await statusOf('/auth/login', `2001:db8::${sent}`), 400);
-  assert.equal(await statusOf('/auth/otp/request', '2001:db8::ffff'), 429);
-  assert.equal(await statusOf('/auth/otp/request', '2001:db8:0:1::1'), 400);
+  assert.equal(await statusOf('/auth/login', '2001:db8::ffff'), 429);
+  assert.equal(await statusOf('/auth/otp/request', '2001:db8::ffff'), 400);
+  assert.equal(await statusOf('/auth/login', '2001:db8:0:1::1'), 400);
   assert.equal(await statusOf('/auth/refresh', '2001:db8::1', rider.session), 200);
 });
 

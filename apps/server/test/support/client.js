@@ -6,11 +6,14 @@ import { toIso } from '@bus-ticket-running/rules';
 // Tests send hundreds of calls at once to a database of one connection, and do not time them.
 const PATIENCE_MS = 120_000;
 
-/** The real API client, which makes a fresh idempotency key for any call that is not given one. */
-export function createTestClient(baseUrl, initialSession = null) {
+/**
+ * The real API client, which makes a fresh idempotency key for any call that is not given one. A server that
+ * trusts loopback as a proxy sees it at the network `address`.
+ */
+export function createTestClient(baseUrl, initialSession = null, { address } = {}) {
   let current = initialSession;
   const session = { read: () => current, write: (next) => (current = next), clear: () => (current = null) };
-  const api = createApiClient({ baseUrl, session });
+  const api = createApiClient({ baseUrl, session, headers: { 'x-forwarded-for': address } });
   const methods = Object.keys(endpoints).map((name) => [
     name,
     (input, options) =>

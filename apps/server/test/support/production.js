@@ -6,6 +6,7 @@ import { startServer } from '../../src/server.js';
 import { createTestClient } from './client.js';
 import { createTestClock } from './clock.js';
 import { startMailServer } from './messages.js';
+import { readMetric } from './metrics.js';
 import { ADMIN } from './server.js';
 import { createStorage } from './storage.js';
 
@@ -71,6 +72,7 @@ export async function startProductionServer(environment, { log } = {}) {
     rider,
     invitation: running.invitation,
     admin: () => (firstAdmin ??= enrol({ ...ADMIN, invitation: running.invitation.token })),
+    metric: (name) => readMetric(running.registry, name),
     newCall: running.newCall,
     sweep: running.sweepNow,
     async close() {

@@ -4,6 +4,7 @@ export const eventsRefusals = {
   registration_closed: 409,
   already_registered: 409,
   not_full: 409,
+  mailbox_in_event: 409,
   already_waiting: 409,
   event_cancelled: 409,
   entry_cancelled: 409,

@@ -17,14 +17,17 @@ export const holdsBib = (entry) => entry.status === 'confirmed' || hasResult(ent
 
 /**
  * Why a runner cannot enter a category, as a refusal code, or null if they can.
- * `standing` is their live `entry` and their `waiting`-list row in this event, if any.
+ * `standing` is their live `entry` and their `waiting`-list row in this event, if any, and
+ * `hasAliasIn` if another account of their mailbox has either.
  */
 export function whyNotRegister(event, category, standing, now) {
   const whyClosed = whyNotOpen(event, now);
   if (whyClosed === 'event_cancelled') return whyClosed;
   if (standing.entry) return 'already_registered';
   if (holdsOffer(standing.waiting, category, now)) return null;
-  return whyClosed ?? (category.placesLeft > 0 ? null : 'full');
+  if (whyClosed) return whyClosed;
+  if (standing.hasAliasIn) return 'mailbox_in_event';
+  return category.placesLeft > 0 ? null : 'full';
 }
 
 export const holdsOffer = (waiting, category, now) =>

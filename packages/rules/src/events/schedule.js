@@ -1,4 +1,5 @@
 import { networkOfCity } from '../networks.js';
+import { PAYMENT_WINDOW_MS } from '../payments.js';
 import {
   DAY_MS,
   HOUR_MS,
@@ -47,8 +48,11 @@ export function whyNotOpen(event, now) {
   return isEarly || !event.published ? 'registration_not_open' : null;
 }
 
-export const offerDeadline = (event, now) =>
-  Math.min(now + event.offerHours * HOUR_MS, Date.parse(event.registrationClosesAt));
+export const offerDeadline = (event, now, { isSetBack } = {}) =>
+  Math.min(
+    now + (isSetBack ? PAYMENT_WINDOW_MS : event.offerHours * HOUR_MS),
+    Date.parse(event.registrationClosesAt),
+  );
 
 /** From this moment a runner who cancels gets nothing back. */
 export const refundsCloseAt = (event) => (event.refundPercent === 0 ? 0 : Date.parse(event.refundUntil));

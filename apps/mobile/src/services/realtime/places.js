@@ -5,8 +5,13 @@ import { serverClock } from '../server/serverClock';
 
 function withPlaces(known, placesLeft, now) {
   const { myRegistration: entry, myWaiting } = known;
+  const hasAliasIn = known.categories.some(({ whyNotRegister }) => whyNotRegister === 'mailbox_in_event');
   // The phone knows a category by its code alone.
-  const standing = { entry, waiting: myWaiting && { ...myWaiting, categoryId: myWaiting.categoryCode } };
+  const standing = {
+    entry,
+    hasAliasIn,
+    waiting: myWaiting && { ...myWaiting, categoryId: myWaiting.categoryCode },
+  };
   const categories = known.categories.map((before) => {
     const category = { ...before, placesLeft: placesLeft[before.code] ?? before.placesLeft };
     return { ...category, ...choicesIn(known, { ...category, id: category.code }, standing, now) };

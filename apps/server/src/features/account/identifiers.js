@@ -9,6 +9,8 @@ export function normalisePhone(typed, field) {
   return phone.number;
 }
 
+export const countryOfPhone = (number) => parsePhoneNumber(number).country;
+
 /** `{column, value}`: the one spelling of what was typed, and the column of `users` that holds it. */
 export const readIdentifier = (typed) =>
   typed.includes('@')

@@ -12,6 +12,7 @@ import { liftSuspension, listSuspended, suspendRider } from './suspension.js';
 import { getUser, updateMe } from './users.js';
 
 export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
+export { readCodeBudgets } from './codeBudget.js';
 export { hasJustUsedCode } from './codes.js';
 export { answerCallersInBatches, findDevices, recordContact } from './devices.js';
 export { normalisePhone } from './identifiers.js';

@@ -55,7 +55,7 @@ export function eventsFeature(platform) {
       getRegistration: ownEntries.getRegistration,
       updateRegistration: transactional(ownEntries.updateRegistration),
       cancelRegistration: transactional(ownEntries.cancelRegistration),
-      joinWaitingList: transactional(joinWaitingList),
+      joinWaitingList,
       leaveWaitingList: transactional(leaveWaitingList),
       listWaiting,
 

@@ -53,6 +53,7 @@ export async function eraseEntries(work, userId) {
     .updateTable('registrations')
     .set({
       runnerName: null,
+      cohort: null,
       emergencyName: '',
       emergencyPhone: '',
       bibName: null,

@@ -5,6 +5,7 @@ import { distinct } from '../../platform/lists.js';
 import { returnToQuota, takeFromQuota } from '../../platform/counting/quota.js';
 
 import { notify } from '../inbox/index.js';
+import { noteWasted, orderLine } from './cohorts.js';
 import { markStandingStale, eventMessage, placeIn } from './events.js';
 import { findWaitingOf } from './standings.js';
 
@@ -24,26 +25,35 @@ export async function takePlaces({ db }, holders) {
 const selectNextInLine = compiledOnce(
   (db, categoryId, count) => sql`
     select * from waiting_list where category_id = ${categoryId} and status = 'waiting'
-    order by id limit ${count}`,
+    order by is_set_back, id limit ${count}`,
 );
 
-/** Offers every free place to those who have waited longest, so that nobody else can take it first. */
+async function findNextInLine(work, category) {
+  const select = () => selectNextInLine(work.db, category.id, category.placesLeft);
+  const [next, isReordered] = await Promise.all([select(), orderLine(work, category)]);
+  return isReordered ? select() : next;
+}
+
+/** Offers every free place to those first in line, so that nobody else can take it first. */
 export async function offerFreePlaces(work, event) {
   if (['event_cancelled', 'registration_closed'].includes(whyNotOpen(event, work.now))) return;
   const lines = event.categories
     .filter((category) => category.placesLeft > 0)
-    .map((category) => selectNextInLine(work.db, category.id, category.placesLeft));
+    .map((category) => findNextInLine(work, category));
   const chosen = (await Promise.all(lines)).flat().map((waiting) => placeIn(event, waiting));
-  const offerUntil = toIso(offerDeadline(event, work.now));
   for (const waiting of chosen) {
+    waiting.offerUntil = toIso(offerDeadline(event, work.now, waiting));
     waiting.category.placesLeft -= 1;
     markStandingStale(work, waiting);
   }
   await takePlaces(work, chosen);
-  const offers = chosen.map(({ id }) => ({ id, status: 'offered', offerUntil }));
+  const offers = chosen.map(({ id, offerUntil }) => ({ id, status: 'offered', offerUntil }));
   await updateMany(work.db, 'waitingList', offers);
   const offerTo = (waiting) =>
-    eventMessage(waiting, 'place_offered', { categoryCode: waiting.category.code, offerUntil });
+    eventMessage(waiting, 'place_offered', {
+      categoryCode: waiting.category.code,
+      offerUntil: waiting.offerUntil,
+    });
   await notify(work, chosen.map(offerTo));
 }
 
@@ -61,10 +71,9 @@ export async function endWaiting(work, rows) {
   const ids = rows.map((waiting) => waiting.id);
   await work.db.deleteFrom('waitingList').where(isAnyOf('id', ids)).execute();
   rows.forEach((waiting) => markStandingStale(work, waiting));
-  await freePlaces(
-    work,
-    rows.filter((waiting) => waiting.status === 'offered'),
-  );
+  const offers = rows.filter((waiting) => waiting.status === 'offered');
+  await noteWasted(work, offers, () => true);
+  await freePlaces(work, offers);
 }
 
 export function markWaiting({ db }, rows, status) {
@@ -84,7 +93,13 @@ export async function releaseEntries(work, entries, { keepsOffers }) {
   const unpaid = entries.filter((entry) => entry.bibNumber === null);
   const offers = (await findWaitingOf(work.db, unpaid)).filter((waiting) => waiting.status === 'paying');
   await (keepsOffers ? markWaiting(work, offers, 'offered') : endWaiting(work, offers));
-  const isKept = (entry) => keepsOffers && offers.some((waiting) => waiting.entry === entry);
+  const cameByOffer = (entry) => offers.some((waiting) => waiting.entry === entry);
+  const isKept = (entry) => keepsOffers && cameByOffer(entry);
+  await noteWasted(
+    work,
+    unpaid.filter((entry) => !isKept(entry)),
+    cameByOffer,
+  );
   await freePlaces(
     work,
     entries.filter((entry) => !isKept(entry)),

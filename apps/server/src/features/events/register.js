@@ -1,19 +1,19 @@
 import { EXTRA_DETAILS, Registration } from '@bus-ticket-running/contract';
 import { findDetailProblems, holdsOffer, toIso, whyNotRegister } from '@bus-ticket-running/rules';
-import { sql } from 'kysely';
 import { z } from 'zod';
-import { compiledOnce, insertMany } from '../../platform/database/index.js';
+import { insertMany } from '../../platform/database/index.js';
 import { batched } from '../../platform/http/index.js';
+import { addressOf } from '../../platform/http/rates.js';
 import { newId, newToken } from '../../platform/ids.js';
-import { indexBy } from '../../platform/lists.js';
 import { invalidField, invalidInput, Refusal } from '../../platform/errors/refusal.js';
 import { answerCallersInBatches, normalisePhone } from '../account/index.js';
 import { startPayments, toCheckout } from '../payments/index.js';
+import { cohortOf } from './cohorts.js';
 import { presentRegistration } from './entries.js';
 import { markStandingStale, lockEvents, placeIn } from './events.js';
 import { confirmEntries } from './lifeCycle.js';
 import { endWaiting, markWaiting, takePlaces } from './places.js';
-import { findStandings } from './standings.js';
+import { findPeople, findStandings } from './standings.js';
 
 /** What is kept of a runner's details: nothing that the organiser did not ask for. */
 export const detailsToKeep = (event, details) => ({
@@ -36,6 +36,7 @@ const newEntry = (request, event, category, now) => ({
   eventId: event.id,
   categoryId: category.id,
   userId: request.userId,
+  cohort: request.cohort,
   status: 'pending_payment',
   feeIdr: category.feeIdr,
   refundedIdr: 0,
@@ -61,12 +62,12 @@ const newEntry = (request, event, category, now) => ({
 });
 
 /** A `Refusal`, or `{entry, waiting, usesOffer}` with the entry's place counted off its category. */
-function decide(request, event, standingOf, now) {
+function decide(request, event, { standingOf, people }, now) {
   if (!event?.published) return new Refusal('not_found');
   const category = event.categories.find(({ code }) => code === request.categoryCode);
   if (!category) return invalidField('categoryCode', 'unknown_category');
 
-  const standing = standingOf(request.userId, event);
+  const standing = { ...standingOf(request.userId, event), hasAliasIn: people.hasAliasIn(request) };
   const whyNot = whyNotRegister(event, category, standing, now);
   if (whyNot)
     return new Refusal(whyNot, { details: standing.entry && { registrationId: standing.entry.id } });
@@ -79,6 +80,7 @@ function decide(request, event, standingOf, now) {
   const { waiting } = standing;
   const usesOffer = holdsOffer(waiting, category, now);
   if (!usesOffer) category.placesLeft -= 1;
+  people.noteIn(request);
   return { entry: placeIn(event, newEntry(request, event, category, now)), waiting, usesOffer };
 }
 
@@ -105,26 +107,24 @@ function toReply(call, { entry, payment }) {
   return { registration, ...(payment && toCheckout(call, payment)) };
 }
 
-const selectNames = compiledOnce((db, ids) => sql`select id, display_name from users where id = any(${ids})`);
-
 function lockAndLoad(work, requests) {
-  const each = (name) => requests.map((request) => request[name]);
+  const eventIds = requests.map((request) => request.eventId);
   return Promise.all([
-    lockEvents(work, each('eventId')),
+    lockEvents(work, eventIds),
     findStandings(work.db, requests),
-    selectNames(work.db, each('userId')),
+    findPeople(work.db, requests),
   ]);
 }
 
 /** Decides and writes one request each of several locked runners. With the lock and load, two round trips. */
-async function enterLoaded(work, requests, [events, standingOf, users]) {
-  const userOf = indexBy(users, (user) => user.id);
-  const withName = (request) => ({
-    ...request,
-    runnerName: request.runnerName ?? userOf.get(request.userId).displayName,
-  });
+async function enterLoaded(work, requests, [events, standingOf, people]) {
+  function withRunner(request) {
+    const { displayName, email } = people.runnerOf(request.userId);
+    const cohort = cohortOf(work, { eventId: request.eventId, address: request.address, email });
+    return { ...request, runnerName: request.runnerName ?? displayName, cohort };
+  }
   const outcomes = requests.map((request) =>
-    decide(withName(request), events.get(request.eventId), standingOf, work.now),
+    decide(withRunner(request), events.get(request.eventId), { standingOf, people }, work.now),
   );
   const accepted = outcomes.filter((outcome) => !(outcome instanceof Refusal));
   const entriesWhere = (isWanted) => accepted.filter(isWanted).map(({ entry }) => entry);
@@ -169,13 +169,14 @@ export const enterRunners = async (work, requests) =>
 export function createRegistrar({ transact }) {
   // An event's batches queue for its lock, so a second lane would only halve their size.
   const enter = answerCallersInBatches(transact, { load: lockAndLoad, handle: enterLoaded, lanes: 1 });
-  return batched(({ caller, intent, origin }, { id, ...input }) =>
+  return batched(({ caller, intent, origin, request }, { id, ...input }) =>
     enter({
       eventId: id,
       userId: caller.id,
       caller,
       intent,
       origin,
+      address: addressOf(request),
       ...input,
       emergencyPhone: normalisePhone(input.emergencyPhone, 'emergencyPhone'),
     }),

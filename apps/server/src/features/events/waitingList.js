@@ -4,7 +4,9 @@ import { rowSweep } from '../../platform/background/index.js';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { lockUsers } from '../../platform/calls/work.js';
+import { addressOf } from '../../platform/http/rates.js';
 import { notify } from '../inbox/index.js';
+import { cohortOf } from './cohorts.js';
 import {
   categoryOf,
   eventMessage,
@@ -26,7 +28,8 @@ const ownWaiting = ({ db, caller, now }) =>
       sql`(select code from event_categories where id = category_id)`.as('categoryCode'),
       sql`case when status = 'waiting' then (
         select count(*) from waiting_list line
-        where line.category_id = waiting_list.category_id and line.status = 'waiting' and line.id <= waiting_list.id
+        where line.category_id = waiting_list.category_id and line.status = 'waiting'
+          and (line.is_set_back, line.id) <= (waiting_list.is_set_back, waiting_list.id)
       ) end`.as('position'),
     ])
     .where('userId', '=', caller.id)
@@ -52,7 +55,7 @@ async function lockStanding(work, eventId) {
   return { event, ...(await findStanding(work, event)) };
 }
 
-export async function joinWaitingList(work, { id, categoryCode }) {
+async function joinLine(work, { id, categoryCode }, address) {
   const { event, ...standing } = await lockStanding(work, id);
   const category = categoryOf(event, categoryCode);
   const current = standing.waiting?.category === category && (await findOwnWaiting(work, id));
@@ -61,14 +64,18 @@ export async function joinWaitingList(work, { id, categoryCode }) {
   const whyNot = whyNotWait(event, category, standing, work.now);
   if (whyNot) throw new Refusal(whyNot);
   const userId = work.caller.id;
+  const cohort = cohortOf(work, { eventId: id, email: standing.runner.email, address });
   await work.db
     .insertInto('waitingList')
-    .values({ eventId: id, categoryId: category.id, userId, status: 'waiting' })
+    .values({ eventId: id, categoryId: category.id, userId, cohort, status: 'waiting' })
     .execute();
   work.markStale(userId, 'registrations');
   work.markStale(userId, 'events', id);
   return findOwnWaiting(work, id);
 }
+
+export const joinWaitingList = (call, input) =>
+  call.transact((work) => joinLine(work, input, addressOf(call.request)));
 
 export async function leaveWaitingList(work, { id }) {
   const { waiting } = await lockStanding(work, id);

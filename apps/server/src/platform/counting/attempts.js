@@ -2,16 +2,27 @@ import { toIso } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { Refusal } from '../errors/refusal.js';
 
-/** Counts one attempt, across servers, and refuses past `limit` in a window. Call it outside a transaction. */
-export async function countAttempt({ db, now }, subject, { limit, windowMs }) {
+/**
+ * Counts one attempt, across servers, and gives the count, or refuses past `limit` in a window. Inside a
+ * transaction, any later refusal undoes the count.
+ */
+export async function countAttempt({ db, now }, subject, { limit, windowMs, refusal = 'too_many_attempts' }) {
   const { rows } = await sql`
     insert into attempts values (${subject}, 1, ${toIso(now + windowMs)})
     on conflict (subject) do update set
       count = case when attempts.resets_at <= ${toIso(now)} then 1 else attempts.count + 1 end,
       resets_at = case when attempts.resets_at <= ${toIso(now)} then excluded.resets_at else attempts.resets_at end
     returning count, resets_at`.execute(db);
-  if (rows[0].count > limit)
-    throw new Refusal('too_many_attempts', { details: { retryAt: rows[0].resetsAt } });
+  if (rows[0].count > limit) throw new Refusal(refusal, { details: { retryAt: rows[0].resetsAt } });
+  return rows[0].count;
+}
+
+export const takeBackAttempt = (db, subject) =>
+  sql`update attempts set count = count - 1 where subject = ${subject} and count > 0`.execute(db);
+
+export async function readAttempts({ db, now }, subject) {
+  const current = db.selectFrom('attempts').select('count').where('resetsAt', '>', toIso(now));
+  return (await current.where('subject', '=', subject).executeTakeFirst())?.count ?? 0;
 }
 
 export const forgetAttempts = (db, subject) =>

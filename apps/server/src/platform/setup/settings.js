@@ -35,6 +35,11 @@ export async function loadSettings(environment) {
     localPaymentDelayMs: given.LOCAL_PAYMENT_DELAY_MS,
     mail: given.SMTP_URL && { url: given.SMTP_URL, from: given.MAIL_FROM },
     smsHook: given.SMS_HOOK_URL && { url: given.SMS_HOOK_URL, secret: given.SMS_HOOK_SECRET },
+    smsCountries: given.SMS_COUNTRIES ?? (isDemo ? undefined : ['ID']),
+    codeBudgets: {
+      phone: { hour: given.SMS_CODES_PER_HOUR, day: given.SMS_CODES_PER_DAY },
+      email: { hour: given.MAIL_CODES_PER_HOUR, day: given.MAIL_CODES_PER_DAY },
+    },
     passLimitIdr: given.PASS_LIMIT_IDR,
     admin: adminPassword && {
       email: given.ADMIN_EMAIL,

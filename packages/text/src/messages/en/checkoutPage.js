@@ -8,6 +8,7 @@ export default {
   payment: 'Payment',
   pending: 'Waiting for confirmation…',
   unavailable: 'The payment page cannot be reached right now.',
+  busy: 'This page is busy, and will try again by itself within a minute.',
   retry: 'Try again',
   reopen: 'Back to the payment page',
   pay: 'Pay',

@@ -49,6 +49,7 @@ export const eventRefusals = {
   registration_closed: 'Registration has closed.',
   already_registered: 'You already have an entry for this event.',
   not_full: 'A place is free for you. Register now.',
+  mailbox_in_event: 'Another account with your mailbox has entered or is waiting.',
   already_waiting: 'You are already on a waiting list for this event.',
   event_cancelled: 'This event has been cancelled.',
   entry_cancelled: 'This entry has been cancelled.',

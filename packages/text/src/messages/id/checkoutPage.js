@@ -8,6 +8,7 @@ export default {
   payment: 'Pembayaran',
   pending: 'Menunggu konfirmasi…',
   unavailable: 'Halaman pembayaran sedang tidak bisa dibuka.',
+  busy: 'Halaman ini sedang ramai, dan akan mencoba lagi sendiri dalam satu menit.',
   retry: 'Coba lagi',
   reopen: 'Kembali ke halaman pembayaran',
   pay: 'Bayar',

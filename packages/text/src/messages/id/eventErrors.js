@@ -49,6 +49,7 @@ export const eventRefusals = {
   registration_closed: 'Pendaftaran sudah ditutup.',
   already_registered: 'Anda sudah terdaftar di event ini.',
   not_full: 'Ada slot untuk Anda. Daftar sekarang.',
+  mailbox_in_event: 'Akun lain dengan email Anda sudah mendaftar atau mengantre.',
   already_waiting: 'Anda sudah masuk daftar tunggu event ini.',
   event_cancelled: 'Event ini dibatalkan.',
   entry_cancelled: 'Pendaftaran ini sudah dibatalkan.',
