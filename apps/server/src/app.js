@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
 import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
 import { boardingFeature } from './features/boarding/index.js';
 import { communityFeature, findLinkedRunsWith } from './features/community/index.js';
+import { drawersFeature } from './features/drawers/index.js';
 import { eventsFeature } from './features/events/index.js';
 import { exploreFeature } from './features/explore/index.js';
 import { inboxFeature } from './features/inbox/index.js';
@@ -30,6 +31,7 @@ const FEATURES = [
   networksFeature,
   paymentsFeature,
   passFeature,
+  drawersFeature,
   boardingFeature,
   mediaFeature,
   communityFeature,

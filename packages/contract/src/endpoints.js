@@ -1,6 +1,7 @@
 import { accountEndpoints } from './account/endpoints.js';
 import { boardingEndpoints } from './boarding/endpoints.js';
 import { communityEndpoints } from './community/index.js';
+import { drawerEndpoints } from './drawers/index.js';
 import { eventsEndpoints } from './events/index.js';
 import { exploreEndpoints } from './explore/index.js';
 import { intentEndpoints } from './intents/endpoints.js';
@@ -36,6 +37,7 @@ export const endpoints = {
   ...gtfsEndpoints,
   ...paymentEndpoints,
   ...passEndpoints,
+  ...drawerEndpoints,
   ...boardingEndpoints,
   ...mediaEndpoints,
   ...communityEndpoints,

@@ -1,4 +1,5 @@
 import { communityRefusals } from './community/index.js';
+import { drawerRefusals } from './drawers/index.js';
 import { eventsRefusals } from './events/index.js';
 import { exploreRefusals } from './explore/index.js';
 import { rewardsRefusals } from './rewards/index.js';
@@ -69,6 +70,7 @@ export const refusalStatuses = {
   too_many_companions: 409,
   already_answered: 409,
 
+  ...drawerRefusals,
   ...eventsRefusals,
   ...runsRefusals,
   ...exploreRefusals,

@@ -1,5 +1,6 @@
 export * from './amounts.js';
 export * from './boarding.js';
+export * from './drawers.js';
 export * from './events/index.js';
 export * from './explore/index.js';
 export * from './fares.js';

@@ -15,7 +15,7 @@ subscribe('fastify.initialization', ({ fastify }) =>
     [method].flat().forEach((one) => served.add(`${one} ${url}`)),
   ),
 );
-const server = await startSuiteServer({ LOCAL_PAYMENT_DELAY_MS: 'never' });
+const server = await startSuiteServer({ CASH_PAYOUT_WAIT_HOURS: '0', LOCAL_PAYMENT_DELAY_MS: 'never' });
 const scene = await setScene(server);
 const secrets = Object.entries(secretsOf(scene));
 

@@ -1,6 +1,7 @@
 import { accountRows } from './rows/account.js';
 import { boardingRows } from './rows/boarding.js';
 import { communityRows } from './rows/community.js';
+import { drawerRows } from './rows/drawers.js';
 import { eventRows } from './rows/events.js';
 import { exploreRows } from './rows/explore.js';
 import { networkRows } from './rows/networks.js';
@@ -16,6 +17,7 @@ export const ROWS = {
   ...accountRows,
   ...networkRows,
   ...passRows,
+  ...drawerRows,
   ...boardingRows,
   ...eventRows,
   ...runRows,

@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { createRace, enterRace } from '../support/events.js';
 import { buy, startNewDay, startSuiteServer } from '../support/suite.js';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ CASH_PAYOUT_WAIT_HOURS: '0' });
 const { clock } = server;
 
 test('the takings account for every rupiah that changed hands, and their file lists each', async () => {

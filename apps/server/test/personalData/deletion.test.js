@@ -6,7 +6,7 @@ import { createTestClient } from '../support/client.js';
 import { createRace, enterRace, enterRunners, holdPlace } from '../support/events.js';
 import { buy, refused, startNewDay, startSuiteServer } from '../support/suite.js';
 
-const server = await startSuiteServer({ LOCAL_PAYMENT_DELAY_MS: 'never' });
+const server = await startSuiteServer({ CASH_PAYOUT_WAIT_HOURS: '0', LOCAL_PAYMENT_DELAY_MS: 'never' });
 const [bus] = await server.validators('jogja_bus');
 const holding = (jogjaIdr, baliIdr) =>
   server.rider({ balances: { jogja_bus: jogjaIdr, ...(baliIdr && { bali_bus: baliIdr }) } });

@@ -15,10 +15,12 @@ const rowsOf = async (query) => (await query.execute(server.db)).rows;
 const KEPT = [
   'audit_log',
   'bookings',
+  'cash_movements',
   'money_ledger',
   'notifications',
   'pass_accounts',
   'payments',
+  'payout_requests',
   'points_ledger',
   'redemptions',
   'refund_claims',
@@ -28,7 +30,7 @@ const KEPT = [
   'users',
 ];
 /** Tables that point at users, but at no rider whose account stands. */
-const NOT_FOR_RIDERS = ['events', 'refund_claims', 'refunds', 'second_factors'];
+const NOT_FOR_RIDERS = ['events', 'refund_claims', 'refunds', 'second_factors', 'shifts'];
 
 async function tablesHolding(pattern) {
   const holding = [];

@@ -24,7 +24,13 @@ async function signInAsPrinted(server) {
 
 async function prepareRide(server) {
   const admin = await signInAsPrinted(server);
-  await admin.takeCashTopUp({ userId: admin.session.userId, networkCode: 'jogja_bus', amountIdr: 50_000 });
+  await admin.adjustBalance({
+    userId: admin.session.userId,
+    direction: 'credit',
+    reason: 'Sample reason',
+    networkCode: 'jogja_bus',
+    amountIdr: 50_000,
+  });
   return { admin, bus: (await admin.listValidators({ networkCode: 'jogja_bus' })).items[0] };
 }
 

@@ -37,7 +37,8 @@ export async function ride(server, rider) {
 async function usePass({ server, rider, admin, words }) {
   const about = { userId: rider.id, networkCode: 'jogja_bus' };
   const payment = await server.topUp(rider, 'jogja_bus', 200_000);
-  await admin.takeCashTopUp({ ...about, amountIdr: 10_000 });
+  const cash = await admin.takeCashTopUp({ ...about, amountIdr: 11_000 });
+  await admin.refundTopUp({ id: cash.id, amountIdr: 1000, reason: words('cash refund') });
   await admin.adjustBalance({ ...about, direction: 'credit', amountIdr: 500, reason: words('adjustment') });
   await admin.refundTopUp({ id: payment.id, amountIdr: 500, reason: words('top-up refund') });
   await admin.grantConcession({ ...about, kind: 'student', lastDate: dateIn(server, 300) });

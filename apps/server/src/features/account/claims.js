@@ -7,6 +7,7 @@ import { newId } from '../../platform/ids.js';
 import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { nameOfUser } from '../../platform/database/userRows.js';
 import { lockUsers } from '../../platform/calls/work.js';
+import { payOutCash } from '../drawers/index.js';
 import { findAccounts, withWallet } from '../ledger/index.js';
 import { collectOwedRides } from '../trips/index.js';
 
@@ -94,6 +95,7 @@ export async function payClaim(work, { claimCode, amountIdr }) {
   const { id, userId, cause, ...claim } = await findClaim(work, { claimCode });
   if (claim.paidAt) throw new Refusal('claim_paid');
   if (claim.amountIdr !== amountIdr) throw new Refusal('claim_changed');
+  await payOutCash(work, { kind: 'claim', refId: id, userId, amountIdr });
 
   await work.db
     .updateTable('refundClaims')

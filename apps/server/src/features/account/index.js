@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
+import { payingCash } from '../drawers/index.js';
 import { accountInvariants } from './invariants.js';
 import { findClaim, listClaims, payClaim } from './claims.js';
 import { confirmCode, forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
@@ -39,7 +40,7 @@ export const accountFeature = () => ({
     getClaimStatus: findClaim,
     listClaims,
     findClaim: transactional(findClaim),
-    payClaim: transactional(payClaim),
+    payClaim: payingCash(payClaim),
     listSuspended,
     suspendRider: transactional(suspendRider),
     liftSuspension: transactional(liftSuspension),

@@ -4,6 +4,7 @@ import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { refuseStaleSave } from '../../platform/calls/staleSaves.js';
 import { lockUsers } from '../../platform/calls/work.js';
 import { findUserByIdentifier, getUser } from '../account/index.js';
+import { refuseOwnPass } from '../drawers/index.js';
 import { notify } from '../inbox/index.js';
 import { withWallet } from '../ledger/index.js';
 import { findRunningConcession } from './concessions.js';
@@ -33,6 +34,7 @@ export async function adjustBalance(work, { userId, networkCode, direction, amou
 }
 
 export async function grantConcession(work, { userId, kind, lastDate }) {
+  refuseOwnPass(work, userId);
   // WIB's midnight is the later one, so the last date is whole on both networks.
   const { until } = dateSpan(lastDate, lastDate, WIB);
   if (until <= work.now) throw new Refusal('date_in_past');

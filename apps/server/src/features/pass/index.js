@@ -8,7 +8,7 @@ import * as products from './products.js';
 import { reminderSweep } from './reminders.js';
 import { buyTicket, issuePaidTickets, refundOwnTicket, refundRiderTicket } from './ticketSales.js';
 import { getTicket, listTickets, moveTicket } from './tickets.js';
-import { creditTopUps, refundTopUp, startTopUp, takeCashTopUp } from './topUps.js';
+import { checkCashTopUp, creditTopUps, refundTopUp, startTopUp, takeCashTopUp } from './topUps.js';
 
 export { findConcessions } from './concessions.js';
 export { faresRiddenOnGrant, grantDayTickets, withdrawGrantedTickets } from './grants.js';
@@ -39,6 +39,7 @@ export const passFeature = () => ({
     listRiderStatement: forRider(listStatement),
     listRiderTickets: forRider(listTickets),
     refundRiderTicket: transactional(refundRiderTicket),
+    checkCashTopUp: transactional(checkCashTopUp),
     takeCashTopUp: transactional(takeCashTopUp),
     refundTopUp: transactional(refundTopUp),
     adjustBalance: transactional(adjustBalance),

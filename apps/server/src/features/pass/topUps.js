@@ -1,5 +1,6 @@
 import { orNotFound, Refusal } from '../../platform/errors/refusal.js';
 import { lockUsers } from '../../platform/calls/work.js';
+import { payOutCash, requireDrawerRoom, takeInCash } from '../drawers/index.js';
 import { findAccounts, withWallet, withWallets } from '../ledger/index.js';
 import { loadNetworks } from '../networks/index.js';
 import { findPendingPayments, getAnyPayment, recordCashPayment, refundPayments } from '../payments/index.js';
@@ -29,8 +30,16 @@ async function orderTopUp(work, userId, { networkCode, amountIdr }) {
 export const startTopUp = async (work, topUp) =>
   startCheckout(work, await orderTopUp(work, work.caller.id, topUp));
 
-export const takeCashTopUp = async (work, topUp) =>
-  recordCashPayment(work, await orderTopUp(work, topUp.userId, topUp));
+export async function checkCashTopUp(work, topUp) {
+  await requireRoom(work, topUp.userId, topUp.amountIdr);
+  await requireDrawerRoom(work, topUp);
+}
+
+export async function takeCashTopUp(work, topUp) {
+  const payment = await recordCashPayment(work, await orderTopUp(work, topUp.userId, topUp));
+  await takeInCash(work, { ...topUp, id: payment.id });
+  return payment;
+}
 
 export const creditTopUps = (work, payments) =>
   withWallets(
@@ -50,6 +59,8 @@ export async function refundTopUp(work, { id, amountIdr, reason }) {
     const payment = await getAnyPayment(work, { id });
     if (payment.refundableIdr === 0) throw new Refusal('not_refundable');
     await refundPayments(work, [{ payment, amountIdr, reason }]);
+    if (payment.method === 'counter')
+      await payOutCash(work, { kind: 'top_up_refund', refId: id, userId, amountIdr });
     wallet.post({
       networkCode: payment.networkCode,
       kind: 'top_up_refund',

@@ -21,6 +21,8 @@ const SUBJECTS = {
   trips: ofRider(`'Ride on ' || route_code`),
   tripProblems: { person: '(select user_id from trips where id = trip_id)' },
   refundClaims: ofRider(),
+  shifts: { person: 'cashier_id' },
+  payoutRequests: ofRider(`'Payout of Rp' || amount_idr`),
   posts: { person: 'author_id' },
   events: NAMED,
   registrations: ofRider(nameIn('events', 'event_id')),

@@ -40,6 +40,9 @@ export async function loadSettings(environment) {
       phone: { hour: given.SMS_CODES_PER_HOUR, day: given.SMS_CODES_PER_DAY },
       email: { hour: given.MAIL_CODES_PER_HOUR, day: given.MAIL_CODES_PER_DAY },
     },
+    drawerLimitIdr: given.DRAWER_LIMIT_IDR,
+    cashPayoutLimitIdr: given.CASH_PAYOUT_LIMIT_IDR,
+    cashPayoutWaitHours: given.CASH_PAYOUT_WAIT_HOURS,
     passLimitIdr: given.PASS_LIMIT_IDR,
     admin: adminPassword && {
       email: given.ADMIN_EMAIL,

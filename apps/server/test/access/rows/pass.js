@@ -80,6 +80,7 @@ export const passRows = {
   listRiderStatement: [FINANCE, theOwner()],
   listRiderTickets: [CASHIERS_AND_FINANCE, theOwner()],
   refundRiderTicket: [ADMIN, byId(aTicket, { reason })],
+  checkCashTopUp: [CASHIERS, theOwner(money)],
   takeCashTopUp: [CASHIERS, theOwner(money)],
   adjustBalance: [ADMIN, theOwner({ ...money, direction: 'credit', reason })],
   grantConcession: [CASHIERS, theOwner({ kind: 'senior', lastDate: '2199-01-01' })],

@@ -1,4 +1,5 @@
 import { communityRefusals } from './communityErrors.js';
+import { drawerRefusals } from './drawerErrors.js';
 import { eventRefusals } from './eventErrors.js';
 import { exploreRefusals } from './exploreErrors.js';
 import { operationsRefusals } from './operationsErrors.js';
@@ -60,6 +61,7 @@ export default {
   ride_over: 'This ride is over. Scan again to board.',
   too_many_companions: 'A ride takes up to 5 companions.',
   already_answered: 'This report has been answered.',
+  ...drawerRefusals,
   ...eventRefusals,
   ...runsRefusals,
   ...exploreRefusals,

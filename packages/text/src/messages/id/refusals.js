@@ -1,4 +1,5 @@
 import { communityRefusals } from './communityErrors.js';
+import { drawerRefusals } from './drawerErrors.js';
 import { eventRefusals } from './eventErrors.js';
 import { exploreRefusals } from './exploreErrors.js';
 import { operationsRefusals } from './operationsErrors.js';
@@ -61,6 +62,7 @@ export default {
   ride_over: 'Perjalanan ini sudah selesai. Pindai lagi untuk naik.',
   too_many_companions: 'Satu perjalanan maksimal 5 pendamping.',
   already_answered: 'Laporan ini sudah dijawab.',
+  ...drawerRefusals,
   ...eventRefusals,
   ...runsRefusals,
   ...exploreRefusals,
