@@ -52,7 +52,7 @@ test('an admin adds staff, who see only their own pages until they are disabled'
   await press(dialog(page), 'Add operator');
   await expect(dialog(page).getByLabel('E-mail')).toHaveAccessibleDescription('This is already in use.');
   await expectAccessible(page);
-  await fill(page, { 'E-mail': credentials.identifier });
+  await fill(page, { 'E-mail': credentials.identifier, Staff: true });
   await finish(page, 'Add operator');
   await expect(row(page, 'Sample Counter')).toContainText('Staff');
   await expect(row(page, ADMIN.identifier).getByRole('button')).toHaveText(['Edit']);

@@ -2,7 +2,7 @@ import { Admin, Resource } from 'react-admin';
 import { Navigate, Outlet, Route } from 'react-router-dom';
 import { authProvider } from './api/authProvider.js';
 import { queryClient } from './api/reads.js';
-import { currentOperator, mayCall } from './api/session.js';
+import { currentOperator, mayCallAny } from './api/session.js';
 import { DeadEnd } from './frame/DeadEnd.jsx';
 import { Frame } from './frame/Frame.jsx';
 import { i18nProvider } from './frame/i18nProvider.js';
@@ -17,12 +17,12 @@ const NotFound = () => <DeadEnd title={t('frame.pageNotFound')}>{t('frame.nothin
 function Home() {
   const home =
     resources.find((resource) => resource.homeOf === currentOperator()?.role) ??
-    resources.find((resource) => mayCall(resource.needs));
+    resources.find((resource) => mayCallAny(resource.needs));
   return home && <Navigate to={`/${home.name}`} replace />;
 }
 
 function Guard({ needs }) {
-  if (mayCall(needs)) return <Outlet />;
+  if (mayCallAny(needs)) return <Outlet />;
   return <DeadEnd title={t('frame.notForYourRole')}>{t('frame.askAdmin')}</DeadEnd>;
 }
 

@@ -27,3 +27,5 @@ export function mayCall(endpointName) {
   const { access } = endpoints[endpointName];
   return !Array.isArray(access) || access.includes(currentOperator()?.role);
 }
+
+export const mayCallAny = (endpointNames) => [endpointNames].flat().some(mayCall);

@@ -2,7 +2,7 @@ import LogoutIcon from '@mui/icons-material/LogoutOutlined';
 import { alpha, Box, ButtonBase, IconButton, Stack, Tooltip, Typography } from '@mui/material';
 import { useLogout } from 'react-admin';
 import { NavLink } from 'react-router-dom';
-import { currentOperator, mayCall } from '../api/session.js';
+import { currentOperator, mayCallAny } from '../api/session.js';
 import { colors, ROLE_NAMES, t } from '../kit/index.js';
 import { Brand } from './Brand.jsx';
 import { ChangePassword } from './ChangePassword.jsx';
@@ -51,7 +51,7 @@ function SignedInAs() {
 }
 
 export function Navigation({ resources, onChoose }) {
-  const allowed = resources.filter((resource) => mayCall(resource.needs));
+  const allowed = resources.filter((resource) => mayCallAny(resource.needs));
   const groups = [...new Set(allowed.map((resource) => resource.group))];
   return (
     <Stack sx={{ height: '100%' }}>

@@ -1,9 +1,11 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Box, Button, Dialog, DialogTitle, Stack, Typography } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Form, useNotify } from 'react-admin';
 import { z } from 'zod';
+import { api } from '../api/client.js';
 import { refreshReads } from '../api/reads.js';
 import { mayCall } from '../api/session.js';
 import { Row } from './layout.jsx';
@@ -39,6 +41,7 @@ function CommandForm({
   defaults,
   basedOn,
   prepare,
+  checkWith,
   confirm,
   action,
   danger,
@@ -56,13 +59,22 @@ function CommandForm({
   const asked = command.unanswered ?? (confirm && reviewed);
   const { isInDoubt } = command;
   const notify = useNotify();
+  const check = useMutation({
+    mutationFn: (values) => api[checkWith]({ ...values, ...input }),
+    onError: () => void refreshReads(),
+  });
   const canGoBack = Boolean(asked && children && !command.unanswered);
 
-  async function submit(values) {
-    if (confirm && !asked) {
-      command.reset();
-      return setReviewed(values);
-    }
+  function review(values) {
+    command.reset();
+    if (checkWith) check.mutate(values, { onSuccess: () => setReviewed(values) });
+    else setReviewed(values);
+  }
+
+  async function submit(typed) {
+    if (confirm && !asked) return review(typed);
+    // The fields could still be changed during a check, and only what was confirmed may be sent.
+    const values = checkWith ? asked : typed;
     try {
       onSent(await command.mutateAsync({ ...values, ...opened }), command.unanswered ?? values);
     } catch (error) {
@@ -100,7 +112,7 @@ function CommandForm({
             {confirm(asked)}
           </Typography>
         )}
-        <Problem command={command} hasCaughtUp={Boolean(catchUp)} />
+        <Problem command={check.isError ? check : command} hasCaughtUp={Boolean(catchUp)} />
         <Row sx={{ justifyContent: 'end', '& > *': { flexGrow: { xs: 1, sm: 0 } } }}>
           <Button disabled={command.isPending} onClick={canGoBack ? () => setReviewed(null) : onClose}>
             {canGoBack ? t('common.back') : isInDoubt ? t('common.close') : t('common.cancel')}
@@ -112,7 +124,7 @@ function CommandForm({
             type="submit"
             variant="contained"
             color={danger && asked ? 'error' : 'primary'}
-            loading={command.isPending}
+            loading={command.isPending || check.isPending}
           >
             {isInDoubt ? t('common.tryAgain') : sendLabel}
           </Button>
@@ -161,6 +173,7 @@ function CommandDialog({ title, asksToDiscard, onFailed, onClose, ...form }) {
  * @param basedOn the fields of the record that an edit relies on, if they are not its `defaults`
  * @param prepare reshapes what was typed before it is checked
  * @param confirm `(values) => sentence` adds a step that asks first; all that moves money has one
+ * @param checkWith an endpoint that must accept the same input before `confirm` asks
  * @param action the final button's words, `label` unless given
  * @param done what to announce afterwards; `onDone(reply, values)` hears of it too
  * @param onFailed hears that the dialog was closed after a refusal or a lost reply

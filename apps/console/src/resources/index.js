@@ -4,8 +4,10 @@ import badges from './badges/index.js';
 import bookingReport from './bookingReport/index.js';
 import bookings from './bookings/index.js';
 import books from './books/index.js';
+import cashPayouts from './cashPayouts/index.js';
 import checking from './checking/index.js';
 import claims from './claims/index.js';
+import drawers from './drawers/index.js';
 import events from './events/index.js';
 import failedWork from './failedWork/index.js';
 import fares from './fares/index.js';
@@ -33,7 +35,7 @@ import validators from './validators/index.js';
  *
  * - `name`: its address, `#/<name>`, and `pages`: a component for each path under it
  * - `label`, `icon` and `group`: its place in the menu
- * - `needs`: an endpoint; only roles that may call it see the resource
+ * - `needs`: an endpoint, or several; only roles that may call one see the resource
  * - `homeOf`: a role that lands here after signing in
  */
 export const resources = [
@@ -59,6 +61,8 @@ export const resources = [
   badges,
   moderation,
   payments,
+  drawers,
+  cashPayouts,
   takings,
   finance,
   ridership,

@@ -56,7 +56,7 @@ function AllClaims() {
 export default function ClaimsPage() {
   return (
     <Page title={t('claims.refundClaims')} intro={t('claims.intro')}>
-      <PayOut />
+      {mayCall('findClaim') && <PayOut />}
       {mayCall('listClaims') && <AllClaims />}
     </Page>
   );

@@ -7,6 +7,6 @@ export default {
   label: t('claims.refundClaims'),
   icon: Icon,
   group: 'service',
-  needs: 'findClaim',
+  needs: ['findClaim', 'listClaims'],
   pages: { '': lazy(() => import('./ClaimsPage.jsx')) },
 };

@@ -28,6 +28,7 @@ export function CashTopUp({ rider: { user, pass } }) {
   return (
     <Command
       endpoint="takeCashTopUp"
+      checkWith="checkCashTopUp"
       input={{ userId: user.id }}
       label={t('riders.cashTopUp')}
       action={t('riders.cashReceived')}

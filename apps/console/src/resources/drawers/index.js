@@ -1,0 +1,12 @@
+import Icon from '@mui/icons-material/PointOfSaleOutlined';
+import { lazy } from 'react';
+import { t } from '../../kit/language.js';
+
+export default {
+  name: 'drawers',
+  label: t('drawers.drawers'),
+  icon: Icon,
+  group: 'finance',
+  needs: 'listShifts',
+  pages: { '': lazy(() => import('./DrawersPage.jsx')) },
+};
