@@ -44,6 +44,7 @@ test('one whole race, from publishing to 100 points', async ({ page, camera, ser
     await finish(desk.page, 'Publish');
   });
   const [event] = (await organiser.listOwnEvents()).items;
+  await (await server.admin()).approveEvent({ id: event.id });
   const eventPage = `events/${event.id}`;
 
   await test.step('the runner finds it, registers, pays and has a BIB', async () => {

@@ -41,3 +41,18 @@ test('an officially timed race shows a phone time until its results come', async
   await expect(shown(page, 'Official time')).toBeVisible();
   await expect(page.getByTestId('entry-runs')).toHaveCount(0);
 });
+
+test('a finish says that its points wait, and shows them once the event is approved', async ({
+  page,
+  server,
+}) => {
+  const event = await createOngoingEvent(server, { organiser: await server.operator('organiser') });
+  const [runner] = await enterRunners(server, event, 1);
+  await recordRun(server, runner);
+  await openApp(page, runner, `my-events/${runner.entry.id}`);
+  await expect(page.getByText(/Your points come once/)).toBeVisible();
+  await (await server.admin()).approveEvent({ id: event.id });
+  await server.sweep();
+  await expect(shown(page, '+100')).toBeVisible();
+  await expect(page.getByText(/Your points come once/)).toHaveCount(0);
+});

@@ -2,7 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@bus-ticket-running/rules';
 import { enterRace } from '../../apps/server/test/support/events.js';
 import { fit } from '../../apps/server/test/support/runFiles.js';
-import { createOngoingEvent, recordRun, runPoints } from '../../apps/server/test/support/runs.js';
+import {
+  createOngoingEvent,
+  backdateAccount,
+  recordRun,
+  runPoints,
+} from '../../apps/server/test/support/runs.js';
 import { button, choice, field, openApp, openTab, question, shown } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { runFigures } from '../support/gps.js';
@@ -124,6 +129,7 @@ test("a watch's files bring heart rate to a recorded run, and a treadmill run, b
   const hoursAgo = (hours) => server.clock.now() - hours * HOUR_MS;
   const importFit = (points) =>
     importFile(page, { name: 'sample.fit', mimeType: 'application/octet-stream', buffer: fit([points]) });
+  await backdateAccount(server, rider);
   const points = runPoints({ endsAt: hoursAgo(1) });
   await rider.saveRun({ title: 'Sample run', visibility: 'public', points: points.toSpliced(73, 71) });
 

@@ -68,6 +68,7 @@ test.describe('in Jakarta', () => {
     await finish(page, 'Publish');
     await expect(page.getByText('Opens later')).toBeVisible();
 
+    await (await server.admin()).approveEvent({ id });
     const event = await rider.getEvent({ id });
     expect(event).toMatchObject({
       registrationOpensAt: '2059-03-10T02:00:00.000Z',

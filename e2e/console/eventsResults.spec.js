@@ -57,6 +57,9 @@ test('a file with problems saves nothing; corrected, it fills the leaderboard on
   await save(page, '0 new, 1 changed.');
   await server.sweep();
   expect(await first.getRegistration(first.entry)).toMatchObject({ resultSec: 44 * 60, rank: 1 });
+  await (await server.admin()).approveEvent({ id: event.id });
+  server.clock.set(event.startsAt);
+  await server.sweep();
   expect(await first.getMe()).toMatchObject({ points: 100 });
 });
 

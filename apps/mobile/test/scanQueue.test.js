@@ -140,6 +140,15 @@ test('a refusal ends a queued scan, and is still news after a restart', async ()
   expect(useRides.getState()).toMatchObject({ queued: null, news: { refusal: 'validator_revoked' } });
 });
 
+test('a queued scan that the server will not add to a debt is told as not accepted', async () => {
+  await queueRide();
+  const shortfall = { networkCode: 'jogja_bus' };
+  api.scan.mockImplementation(async () => ({ status: 'top_up_needed', shortfall, balanceIdr: 0 }));
+  await catchUp();
+  const news = { ending: 'refused', refusal: 'ride_already_owed' };
+  expect(useRides.getState()).toMatchObject({ queued: null, news });
+});
+
 test('a queued ride waits through another account, and is sent when its own returns', async () => {
   await queueRide();
   await session.clear();

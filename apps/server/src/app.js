@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@bus-ticket-running/rules';
-import { accountFeature, createAuthenticator, createTokens } from './features/account/index.js';
+import { accountFeature, addHeirs, createAuthenticator, createTokens } from './features/account/index.js';
 import { boardingFeature } from './features/boarding/index.js';
 import { communityFeature, findLinkedRunsWith } from './features/community/index.js';
 import { drawersFeature } from './features/drawers/index.js';
@@ -43,8 +43,8 @@ const FEATURES = [
 
 /**
  * Wires the features together without listening. A feature gives its `routes`, and any of `queues`, `sweeps`,
- * `invariants`, `paymentPurposes`, `qrCheckers`, `crowdFigures`, `eraseUser`, `exportUser` and `plugins`
- * (Fastify routes outside the endpoint table).
+ * `invariants`, `paymentPurposes`, `qrCheckers`, `crowdFigures`, `eraseUser`, `exportUser`, `heirs` and
+ * `plugins` (Fastify routes outside the endpoint table).
  */
 export async function buildApp({ settings, database, clock, log, gateway, codeSenders }) {
   // These two are filled once the features exist.
@@ -66,6 +66,7 @@ export async function buildApp({ settings, database, clock, log, gateway, codeSe
   for (const queue of listed('queues')) queues.set(queue.name, queue);
   Object.assign(crowdFigures, merged('crowdFigures'));
   addPaymentPurposes(merged('paymentPurposes'));
+  addHeirs(merged('heirs'));
   findLinkedRunsWith(linkedRuns);
 
   const authenticate = createAuthenticator({ database, clock, tokens });

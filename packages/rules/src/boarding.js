@@ -64,12 +64,16 @@ function chooseHolderFare({ pass, network, tickets, transferring, fullFareIdr, a
   return fareFromBalance(pass, network, fullFareIdr, at);
 }
 
-/** The points that a ride earns, given the rider's other trips. */
-export function pointsForRide(ride, trips, network, at) {
+/** The rides that use up the daily number. `earlierFreeRides` are those of the rider's deleted account. */
+export const freeRidesThatEarned = ({ trips, accounts }) => [
+  ...trips.filter((trip) => isDiscounted(trip) && trip.pointsEarned > 0),
+  ...accounts.flatMap((account) => account.earlierFreeRides ?? []),
+];
+
+/** The points that a ride earns, given the `trips` and `accounts` of the rider's pass. */
+export function pointsForRide(ride, pass, network, at) {
   if (!isDiscounted(ride)) return POINTS_PER_RIDE;
-  const earnedToday = tripsOnSameDay(trips, network, at).filter(
-    (trip) => isDiscounted(trip) && trip.pointsEarned > 0,
-  );
+  const earnedToday = tripsOnSameDay(freeRidesThatEarned(pass), network, at);
   return earnedToday.length < network.freeRidesEarningPerDay ? POINTS_PER_RIDE : 0;
 }
 
@@ -107,7 +111,7 @@ function priceRide(pass, network, { fullFareIdr, companions }, at) {
     companions,
     paidCompanions,
     fareIdr: holder.holderFareIdr + paidCompanions * fullFareIdr,
-    pointsEarned: pointsForRide(holder, pass.trips, network, at),
+    pointsEarned: pointsForRide(holder, pass, network, at),
     transferUntil:
       network.transferMinutes && transferOpenedAt !== undefined
         ? toIso(transferEnd(network, transferOpenedAt))

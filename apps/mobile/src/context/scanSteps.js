@@ -44,10 +44,16 @@ export async function checkStorage({ userId }) {
 export async function settleQueued({ userId, scan }) {
   const { answer, error } = await send(userId, scan, { queued: true, waitMs: PATIENT_WAIT_MS });
   if (!isSignedIn(userId) || !(answer || error?.isAnswer)) return { event: 'unanswered' };
+  // The server records no second unpaid ride, as when another of the rider's phones has left one.
+  const refusal = answer?.status === 'top_up_needed' && !answer.trip ? 'ride_already_owed' : error?.code;
   const settled = {
     queued: null,
-    latest: { idempotencyKey: scan.idempotencyKey, ...answer, refusal: error?.code },
-    news: { ending: answer?.status ?? 'refused', ride: answer?.trip ?? scan.ride, refusal: error?.code },
+    latest: { idempotencyKey: scan.idempotencyKey, ...answer, refusal },
+    news: {
+      ending: refusal || !answer ? 'refused' : answer.status,
+      ride: answer?.trip ?? scan.ride,
+      refusal,
+    },
   };
   await (answer ? rememberAnswer(answer, settled) : remember(settled));
   await storeScan(userId, null);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, toIso } from '@bus-ticket-running/rules';
-import { createRace, enterRunners, messagesOf } from '../support/events.js';
+import { createRace, createStartedRace, enterRunners, messagesOf } from '../support/events.js';
 import { inboxOf, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -75,7 +75,7 @@ test('a new end is told where it is the deadline for recorded runs', async () =>
 });
 
 test('a runner is told that their result was removed, and of the points that went with it', async () => {
-  const [runner] = await enterRunners(server, await createRace(server), 1);
+  const [runner] = await enterRunners(server, await createStartedRace(server), 1);
   const { id } = runner.entry;
   await admin.setResult({ id, status: 'finished', time: '45:28' });
   await admin.setResult({ id, status: 'confirmed' });

@@ -38,7 +38,9 @@ test("a crowd's announcement, tickets and refunds each arrive once, across a res
 });
 
 test("a crowd's results fill the board in order and earn everyone's points", async () => {
-  const [admin, event] = [await server.admin(), await crowdedRace()];
+  const event = await crowdedRace();
+  server.clock.set(event.startsAt);
+  const admin = await server.admin();
   const lines = riders.map((_, index) => `${CROWD - index},${40 + Math.floor(index / 10)}:00`);
   await admin.importResults({ id: event.id, file: asFile(['bib,time', ...lines].join('\n')) });
   await server.sweep();

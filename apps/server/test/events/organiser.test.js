@@ -137,7 +137,8 @@ test("an organiser can neither read nor change another's event, by any call", as
   assert.ok(calls.length >= 17);
   for (const [name, { path }] of calls) {
     const id = path.includes('registrations') ? entry.id : event.id;
-    await assert.rejects(rival[name]({ ...anyInput, id }), { code: 'not_found' }, name);
+    const code = name === 'approveEvent' ? 'forbidden' : 'not_found';
+    await assert.rejects(rival[name]({ ...anyInput, id }), { code }, name);
   }
   const check = await rival.checkCode({ qr: entry.qrToken });
   assert.deepEqual(check, { subject: 'bib', verdict: 'not_valid', reason: 'other_event' });

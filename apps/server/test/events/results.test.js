@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
-import { asFile, createRace, enterRunners } from '../support/events.js';
+import { asFile, createRace, createStartedRace, enterRunners } from '../support/events.js';
 import { inboxOf, readAllPages, refused, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -15,7 +15,7 @@ async function boardOf(rider, event, options) {
 }
 
 test('results rank the finishers, equal ones alike, and earn 100 points', async () => {
-  const event = await createRace(server);
+  const event = await createStartedRace(server);
   const runners = await enterRunners(server, event, 7);
   const file = 'BIB,Net time\n1,50:00\n2,45:28\n3,0:45:28\n4,1:02:03\n5,DNF\n6,DNS\n7,DQ\n';
   const preview = await upload(event, file, { preview: true });
@@ -71,7 +71,7 @@ test('a time goes up to the next second, and its fraction orders those who share
 });
 
 test('importing again changes only what differs, and points come once', async () => {
-  const event = await createRace(server);
+  const event = await createStartedRace(server);
   const runners = await enterRunners(server, event, 3);
   const first = 'bib,time\n1,40:00\n2,41:00\n3,42:00';
   await Promise.all([upload(event, first), upload(event, first)]);

@@ -12,7 +12,7 @@ import {
   toIso,
   trackOf,
 } from '@bus-ticket-running/rules';
-import { recordRun, runPoints, TUGU } from '../support/runs.js';
+import { backdateAccount, recordRun, runPoints, TUGU } from '../support/runs.js';
 import { readAllPages, refused, startNewDay, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -173,6 +173,7 @@ test('a best is the fastest stretch of any run, and passes on when its run is de
 test("a Bali runner's day begins at midnight in Bali", async () => {
   const rider = await server.rider();
   await rider.updateMe({ city: 'bali' });
+  await backdateAccount(server, rider);
   const midnight = hoursAgo(20);
   await recordRun(server, rider, { startsAt: midnight - 5 * HOUR_MS, distanceM: 30_000, everySec: 60 });
   assert.equal((await recordRun(server, rider, { startsAt: midnight })).pointsEarned, 5);
@@ -193,6 +194,7 @@ test("a Jogja run on 1 March at 05:30 is in March's totals and that day's cap", 
   // A Monday, and still 28 February in UTC.
   clock.set(Date.parse('2100-03-01T09:00:00+07:00'));
   const rider = await server.rider();
+  await backdateAccount(server, rider);
   const runAt = (time, distanceM) =>
     recordRun(server, rider, { startsAt: Date.parse(`${time}+07:00`), distanceM });
   assert.equal((await runAt('2100-02-28T18:00', 30_000)).pointsEarned, 30);

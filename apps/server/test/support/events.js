@@ -26,6 +26,10 @@ export function raceInput(server, { quota = 100, feeIdr = 150_000, ...fields } =
 export const createRace = async (server, { organiser, ...fields } = {}) =>
   (organiser ?? (await server.admin())).createEvent(raceInput(server, fields));
 
+/** `createRace` for one that starts now and still takes entries, so that its results earn their points at once. */
+export const createStartedRace = (server, fields) =>
+  createRace(server, { startsAt: toIso(server.clock.now()), ...fields });
+
 /** Registers in the event's first category, without paying: `{registration, payment?}`. */
 export const holdPlace = (rider, event, details, options) =>
   rider.register(

@@ -40,3 +40,9 @@ export function createOngoingEvent(server, { distanceM = 5000, feeIdr = 0, ...fi
     ...fields,
   });
 }
+
+/** Dates a rider's account a week back, so that their runs from before midnight earn points. */
+export async function backdateAccount({ db, clock }, rider) {
+  const createdAt = toIso(clock.now() - 7 * DAY_MS);
+  await db.updateTable('users').set({ createdAt }).where('id', '=', rider.id).execute();
+}

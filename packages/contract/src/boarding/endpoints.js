@@ -35,7 +35,8 @@ export const boardingEndpoints = {
   scan: {
     method: 'POST',
     path: '/trips/scan',
-    summary: 'Board. `queued=true` says that the rider boarded with no answer, so an unpaid ride stays owed',
+    summary:
+      'Board. `queued=true` says that the rider boarded with no answer, so one unpaid ride may stay owed',
     idempotent: true,
     query: z.object({ queued: z.stringbool().default(false) }),
     body: Scan,

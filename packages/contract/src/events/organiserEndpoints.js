@@ -2,6 +2,7 @@ import { RESULT_STATUSES } from '@bus-ticket-running/rules';
 import { z } from 'zod';
 import { DisplayName } from '../account/schemas.js';
 import {
+  ADMINS,
   blankable,
   ById,
   edit,
@@ -19,8 +20,8 @@ import {
   DeskEntry,
   Entrant,
   EventFigures,
-  EventSummary,
   OrganiserEvent,
+  OrganiserEventSummary,
   RegistrationStatus,
   ResultsImport,
 } from './schemas.js';
@@ -40,8 +41,11 @@ export const organiserEndpoints = {
     path: '/admin/events',
     summary: "Your events, or everyone's for an admin, drafts included, latest start first",
     access: ORGANISERS,
-    query: PageQuery.extend({ search: typedText(0, 100).optional() }),
-    reply: pageOf(EventSummary),
+    query: PageQuery.extend({
+      search: typedText(0, 100).optional(),
+      awaitsApproval: z.stringbool().optional(),
+    }),
+    reply: pageOf(OrganiserEventSummary),
   },
   getOwnEvent: {
     method: 'GET',
@@ -67,6 +71,15 @@ export const organiserEndpoints = {
     access: ORGANISERS,
     params: ById,
     body: edit(EventInput.partial()),
+    reply: OrganiserEvent,
+  },
+  approveEvent: {
+    method: 'POST',
+    path: '/admin/events/:id/approval',
+    summary: 'Let an event give points and free rides, for the places and days that it has now',
+    access: ADMINS,
+    params: ById,
+    body: edit(z.object({})),
     reply: OrganiserEvent,
   },
   deleteEvent: {

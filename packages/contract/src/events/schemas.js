@@ -90,7 +90,24 @@ export const RiderEvent = WholeEvent.extend({
   myWaiting: Waiting.nullable(),
 });
 
+const Approval = {
+  isApproved: z.boolean().default(true).describe('Whether an admin has approved its points'),
+  approvedPlaces: z
+    .int()
+    .nullable()
+    .default(null)
+    .describe('The most that its organiser may offer, if limited'),
+  unapprovedRideDates: z
+    .array(z.string())
+    .default([])
+    .describe('Free days that it asks for and cannot yet give'),
+  awaitsApproval: z.boolean().default(false),
+};
+
+export const OrganiserEventSummary = EventSummary.extend(Approval);
+
 export const OrganiserEvent = WholeEvent.extend({
+  ...Approval,
   organiserId: Id.nullable(),
   hasEntries: z.boolean().describe('If so, it cannot be unpublished or deleted, or change kind or city'),
   hasResults: z.boolean().describe('Official ones. If so, it cannot be postponed or cancelled'),
@@ -167,6 +184,11 @@ export const Registration = WholeEntry.extend({
   holdUntil: Instant.nullable().describe('While pending: pay `paymentId` by then'),
   qrToken: Text.describe("The text of the BIB's QR; null unless the BIB is good"),
   pointsEarned: z.int(),
+  whyNoPoints: z
+    .enum(['waiting', 'already_paid', 'run_used', 'places_paid'])
+    .nullable()
+    .default(null)
+    .describe("Why a finish has earned nothing. `waiting` is for the event's start or its approval"),
   freeRideDates: z.array(z.string()),
   freeRidesFrom: Instant.nullable().describe('When its day tickets will be issued; null once they are'),
   canEdit: z.boolean(),

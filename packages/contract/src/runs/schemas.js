@@ -80,7 +80,7 @@ export const Run = z.object({
   eventId: Id.nullable().describe('An event that it counts for; its detail lists them all'),
   syncStatus: z.enum(['none', 'pending', 'synced', 'failed']).nullable(),
   pointsEarned: Count,
-  whyFewerPoints: z.enum(['imported', 'future', 'overlap', 'late', 'daily_cap']).nullable(),
+  whyFewerPoints: z.enum(['imported', 'future', 'overlap', 'late', 'before_account', 'daily_cap']).nullable(),
 });
 
 export const RunSummary = Run.extend({ outline: Route.describe('A small route; for others, less its ends') });

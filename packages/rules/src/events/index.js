@@ -1,3 +1,4 @@
+export * from './approval.js';
 export * from './cohorts.js';
 export * from './course.js';
 export * from './entries.js';

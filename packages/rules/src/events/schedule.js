@@ -57,8 +57,8 @@ export const offerDeadline = (event, now, { isSetBack } = {}) =>
 /** From this moment a runner who cancels gets nothing back. */
 export const refundsCloseAt = (event) => (event.refundPercent === 0 ? 0 : Date.parse(event.refundUntil));
 
-/** The dates at the venue on which a BIB rides the bus free: pack collection and race day. */
-export function freeRideDates(event) {
+/** The dates at the venue for which an event asks free rides: pack collection and race day. */
+export function askedRideDates(event) {
   if (!event.freeRides) return [];
   const zone = zoneOfPlace(event);
   const dates = new Set([localDate(Date.parse(event.startsAt), zone)]);
@@ -71,9 +71,13 @@ export function freeRideDates(event) {
   return [...dates].sort();
 }
 
+/** The dates on which a BIB rides the bus free. */
+export const freeRideDates = (event) =>
+  askedRideDates(event).filter((date) => !event.unapprovedRideDates?.includes(date));
+
 /** An event's free tickets wait for refunds to close, but never past the day before the first of them. */
 export const freeRidesIssuedAt = (event) =>
-  Math.min(refundsCloseAt(event), startOfDate(freeRideDates(event)[0], zoneOfPlace(event)) - DAY_MS);
+  Math.min(refundsCloseAt(event), startOfDate(askedRideDates(event)[0], zoneOfPlace(event)) - DAY_MS);
 
 /** A postponed event's full refund has no exceptions: not a collected pack, nor free rides taken. */
 export const offersFullRefund = (event, now) =>

@@ -25,14 +25,15 @@ export function doubtfulKmSec(path) {
   return seconds < REVIEW_SEC_PER_KM ? Math.floor(seconds) : null;
 }
 
+const sharesTimeWith = (run) => (other) => other.startedAt < run.endedAt && other.endedAt > run.startedAt;
+
 function standingOf(run, { event, category }, earlier) {
   if (run.source === 'import') return 'imported';
   if (run.whyFewerPoints === 'future') return 'future';
   // Otherwise a board would never be final.
   if (Date.parse(run.createdAt) > Date.parse(event.endsAt) + RUN_ARRIVAL_DAYS * DAY_MS) return 'late';
   if (event.kind === 'race' && !coversRace(run, category.distanceM)) return 'too_short';
-  if (earlier.some((other) => other.startedAt < run.endedAt && other.endedAt > run.startedAt))
-    return 'overlap';
+  if (earlier.some(sharesTimeWith(run))) return 'overlap';
   if (run.visibility === 'private' && !run.isEntered) return 'private';
   if (run.doubtfulKmSec === null || run.review === 'approved') return 'counted';
   return run.review === 'rejected' ? 'rejected' : 'held';
@@ -65,4 +66,13 @@ export function phoneResultOf({ event, category }, counted) {
   }
   const value = sumOf(counted, (run) => run.distanceM);
   return { value, isFinish: value >= category.distanceM };
+}
+
+/**
+ * The run that earns an entry's points, if any: the one that finishes it without those that have `earned` for
+ * another event. They are matched by their times, so deleting one and sending it again changes nothing.
+ */
+export function findEarningRun(entry, counted, earned) {
+  const unused = counted.filter((run) => !earned.some(sharesTimeWith(run)));
+  return unused.find((_run, index) => phoneResultOf(entry, unused.slice(0, index + 1)).isFinish);
 }

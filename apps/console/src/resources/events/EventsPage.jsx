@@ -16,6 +16,7 @@ import {
   useFilters,
 } from '../../kit/index.js';
 import { HeldRunsNotice } from '../heldRuns/HeldRunsNotice.jsx';
+import { AwaitingEventsNotice } from './approval.jsx';
 import { atVenue, EventPill, KIND_NAMES } from './eventWording.jsx';
 import { Meter } from './Meter.jsx';
 
@@ -48,11 +49,18 @@ const columns = [
   { label: t('common.event'), render: (event) => <EventName event={event} /> },
   { label: t('common.starts'), render: (event) => atVenue(event.startsAt, event) },
   { label: t('events.placesTaken'), render: (event) => <PlacesTaken categories={event.categories} /> },
-  { label: t('common.status'), render: (event) => <EventPill event={event} /> },
+  {
+    label: t('common.status'),
+    render: (event) => (
+      <Noted note={event.awaitsApproval && t('eventApproval.awaits')}>
+        <EventPill event={event} />
+      </Noted>
+    ),
+  },
 ];
 
 export default function EventsPage() {
-  const [filters, setFilters] = useFilters({ search: undefined });
+  const [filters, setFilters] = useFilters({ search: undefined, awaitsApproval: undefined });
   return (
     <Page
       title={t('common.events')}
@@ -64,6 +72,10 @@ export default function EventsPage() {
       }
     >
       <HeldRunsNotice />
+      <AwaitingEventsNotice
+        isNarrowed={Boolean(filters.awaitsApproval)}
+        onNarrow={(isOn) => setFilters({ awaitsApproval: isOn ? 'true' : undefined })}
+      />
       <FilterBar sx={{ maxWidth: 420 }}>
         <SearchFilter
           label={t('common.search')}
@@ -77,7 +89,7 @@ export default function EventsPage() {
         endpoint="listOwnEvents"
         input={filters}
         columns={columns}
-        empty={filters.search ? t('events.noMatch') : t('events.empty')}
+        empty={filters.search || filters.awaitsApproval ? t('events.noMatch') : t('events.empty')}
       />
     </Page>
   );

@@ -2,16 +2,19 @@ import { HOUR_MS } from '@bus-ticket-running/rules';
 import { transactional } from '../../platform/http/index.js';
 import { payingCash } from '../drawers/index.js';
 import { accountInvariants } from './invariants.js';
+import { forgetEndedLimits } from './carryOvers.js';
 import { findClaim, listClaims, payClaim } from './claims.js';
 import { confirmCode, forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
+import { forgetEndedDebts, inheritDebts } from './debts.js';
 import { createOperator, getOperator, listOperators, updateOperator } from './operators.js';
 import { setPassword, signIn } from './passwords.js';
-import { exportAccount } from './personalData.js';
+import { exportAccount, inheritAttempts } from './personalData.js';
 import { listPhones, nameThisPhone, signOutPhone } from './phones.js';
 import { refreshSession, signOut } from './sessions.js';
 import { liftSuspension, listSuspended, suspendRider } from './suspension.js';
 import { getUser, updateMe } from './users.js';
 
+export { addHeirs, carryOver } from './carryOvers.js';
 export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
 export { readCodeBudgets } from './codeBudget.js';
 export { hasJustUsedCode } from './codes.js';
@@ -51,5 +54,10 @@ export const accountFeature = () => ({
   },
   invariants: accountInvariants,
   exportUser: exportAccount,
-  sweeps: [{ name: 'expired codes', everyMs: HOUR_MS, run: forgetExpiredCodes }],
+  heirs: { attempts: inheritAttempts, owedRides: inheritDebts },
+  sweeps: [
+    { name: 'expired codes', everyMs: HOUR_MS, run: forgetExpiredCodes },
+    { name: 'ended limits', everyMs: HOUR_MS, run: forgetEndedLimits },
+    { name: 'ended debts', everyMs: HOUR_MS, run: forgetEndedDebts },
+  ],
 });

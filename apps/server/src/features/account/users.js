@@ -3,6 +3,7 @@ import { newId } from '../../platform/ids.js';
 import { orNotFound } from '../../platform/errors/refusal.js';
 import { openAccounts, progressOf } from '../ledger/index.js';
 import { mediaUrl } from '../media/index.js';
+import { inherit } from './carryOvers.js';
 import { readIdentifier } from './identifiers.js';
 
 export const findUser = (db, { column, value }) =>
@@ -19,6 +20,7 @@ export async function createUser(work, fields) {
     .returningAll()
     .executeTakeFirst();
   if (user) await openAccounts(work, user.id);
+  if (user?.role === 'rider') await inherit(work, user);
   return user;
 }
 

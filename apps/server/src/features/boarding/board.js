@@ -56,7 +56,9 @@ function answerScan(scan, { validator, networks, wallet, pass, writer }) {
   if (status === 'price_changed')
     return new Refusal(status, { details: { priceIdr: ride.fareIdr, networkCode } });
 
-  const hasRidden = status === 'ok' || (status === 'top_up_needed' && queued);
+  // Any client can say that a scan was queued, so a rider is trusted with one unpaid ride at a time.
+  const mayOwe = queued && wallet.owedIdr === 0;
+  const hasRidden = status === 'ok' || (status === 'top_up_needed' && mayOwe);
   const ticket = pass.tickets.find((candidate) => candidate.id === ride?.ticketId);
   const recorded = hasRidden
     ? writer.record({ wallet, validator, ride, ticket, deviceId, at, isOwed: status !== 'ok' })

@@ -4,7 +4,7 @@ import { createScanner } from './board.js';
 import { boardingInvariants } from './invariants.js';
 import { addCompanions } from './companions.js';
 import { getTrip, listOwedRides, listTrips } from './history.js';
-import { eraseTripProblems, exportTrips } from './personalData.js';
+import { eraseRider, exportTrips, setEarlierFreeRides } from './personalData.js';
 import { answerProblem, listProblems, reportProblem } from './problems.js';
 import { checkProof } from './proofChecks.js';
 import { refundTrip } from './refunds.js';
@@ -39,7 +39,8 @@ export function boardingFeature(platform) {
       [QR_KINDS.validator]: { access: RACE_DESKS, check: checkSign },
     },
     invariants: boardingInvariants,
-    eraseUser: eraseTripProblems,
+    heirs: { freeRides: setEarlierFreeRides },
+    eraseUser: eraseRider,
     exportUser: exportTrips,
   };
 }

@@ -26,7 +26,7 @@ async function settlePending(board, device, { idempotencyKey: key, body }) {
   try {
     const intent = createIntent({ userId: device.userId, key, endpointName: 'scan', body: scan });
     const caller = { deviceId: device.id, signInId: device.signInId };
-    return (await board({ ...scan, queued: true, intent, caller })).trip.id;
+    return (await board({ ...scan, queued: true, intent, caller })).trip?.id ?? null;
   } catch (error) {
     if (error instanceof Refusal) return null;
     throw error;

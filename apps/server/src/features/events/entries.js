@@ -112,6 +112,7 @@ export function presentRegistration(call, entry) {
     rank: null,
     ...withBib(entry),
     event: presentEvent(call, event),
+    whyNoPoints: entry.status === 'finished' ? entry.whyNoPoints : null,
     qrToken: isGood ? writeQr(QR_KINDS.bib, entry.id, entry.token) : null,
     freeRideDates: distinct([...entry.rideDates, ...promisedDates]).sort(),
     freeRidesFrom: areRidesToCome ? toIso(freeRidesIssuedAt(event)) : null,

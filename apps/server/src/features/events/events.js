@@ -1,4 +1,4 @@
-import { eventStatus, freeRideDates, whyNotTakingEntries } from '@bus-ticket-running/rules';
+import { awaitsApproval, eventStatus, freeRideDates, whyNotTakingEntries } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
 import { compiledOnce, isAnyOf } from '../../platform/database/index.js';
 import { distinct, groupBy, indexBy } from '../../platform/lists.js';
@@ -77,14 +77,23 @@ export async function withEvents(db, rows) {
 }
 
 export function presentEvent({ now, origin }, event) {
+  const rideDates = freeRideDates(event);
   return {
     status: eventStatus(event, now),
     coverUrl: mediaUrl(origin, event.cover),
     whyNotOpen: whyNotTakingEntries(event, now),
-    freeRideDates: freeRideDates(event),
+    freeRideDates: rideDates,
     ...event,
+    freeRides: rideDates.length > 0,
   };
 }
+
+/** Runners are promised only what is approved. An organiser also sees what they have asked for. */
+export const presentOwnEvent = (call, event) => ({
+  ...presentEvent(call, event),
+  freeRides: event.freeRides,
+  awaitsApproval: awaitsApproval(event),
+});
 
 /** The inbox message that tells a user something about an event. */
 export const eventMessage = ({ userId, event }, kind, more) => ({

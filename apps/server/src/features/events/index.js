@@ -12,7 +12,7 @@ import {
 import { eventPayments } from './lifeCycle.js';
 import { setCourse, uploadCourse } from './organiser/categories.js';
 import { checkBib, checkIn, undoCheckIn } from './organiser/desk.js';
-import { createEvent, deleteEvent, updateEvent } from './organiser/editing.js';
+import { approveEvent, createEvent, deleteEvent, updateEvent } from './organiser/editing.js';
 import { cancelEntrant, getEntrant, listEntrants, renameEntrant } from './organiser/entrants.js';
 import { announce, cancelEvent, postponeEvent } from './organiser/news.js';
 import { getEventFigures, getOwnEvent, listOwnEvents } from './organiser/overview.js';
@@ -20,8 +20,10 @@ import { exportStartList } from './organiser/startList.js';
 import * as ownEntries from './ownEntries.js';
 import { eraseEntries, exportEntries } from './personalData.js';
 import { createRegistrar } from './register.js';
+import { inheritEarnings } from './results/earnings.js';
 import { importResults, setResult } from './results/import.js';
 import { getLeaderboard } from './results/leaderboard.js';
+import { waitingPointsSweep } from './results/points.js';
 import { eventTaskQueue, startTasks } from './tasks.js';
 import { joinWaitingList, lapsedOfferSweep, leaveWaitingList, listWaiting } from './waitingList.js';
 
@@ -63,6 +65,7 @@ export function eventsFeature(platform) {
       getOwnEvent,
       createEvent: transactional(createEvent),
       updateEvent: withTasks(transactional(updateEvent)),
+      approveEvent: withTasks(transactional(approveEvent)),
       deleteEvent: transactional(deleteEvent),
       uploadCourse,
       removeCourse: transactional(setCourse),
@@ -84,8 +87,9 @@ export function eventsFeature(platform) {
     qrCheckers: { [QR_KINDS.bib]: { access: RACE_DESKS, check: checkBib } },
     crowdFigures: { events: crowdFiguresOfEvent },
     queues: [eventTaskQueue],
-    sweeps: [lapsedOfferSweep],
+    sweeps: [waitingPointsSweep, lapsedOfferSweep],
     invariants: eventInvariants,
+    heirs: { finishPoints: inheritEarnings },
     eraseUser: eraseEntries,
     exportUser: exportEntries,
   };

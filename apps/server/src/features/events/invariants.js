@@ -54,8 +54,13 @@ export const eventInvariants = {
     where points_earned <> coalesce(total, 0)`,
 
   'An event has paid each of its finishers once, however often they entered it': sql`
-    select event_id as id from registrations where points_earned > 0 or (status = 'finished' and not is_result_new)
+    select event_id as id from registrations
+    where points_earned > 0 or (status = 'finished' and not is_result_new and why_no_points is null)
     group by event_id, user_id having sum(points_earned) <> ${sql.lit(POINTS_PER_FINISH)}`,
+
+  'No event has given points or free rides without approval': sql`
+    select registrations.id from registrations join events on events.id = event_id
+    where not is_approved and (points_earned > 0 or ride_dates <> '[]')`,
 
   'Each leaderboard ranks its runners by their results': sql`
     select category_id as id from leaderboard_entries stored

@@ -4,6 +4,7 @@ import { entries, isLive, lockEntries } from './entries.js';
 import { lockEvents, placeIn, withEvents } from './events.js';
 import { cancelEntries } from './lifeCycle.js';
 import { endWaiting } from './places.js';
+import { eraseEarnings } from './results/earnings.js';
 
 const liveEntriesOf = (db, userId) => entries(db).where('userId', '=', userId).where(isLive);
 const waitingOf = (db, userId) =>
@@ -47,6 +48,7 @@ export async function eraseEntries(work, userId) {
   );
   const freed = (await lockEntries(work, known)).filter((entry) => isFreed(entry, now));
   await cancelEntries(work, freed, 'runner', (entry) => refundOf(entry, now));
+  await eraseEarnings(work, userId);
 
   // The rows stay, so that BIBs keep running without a gap and each fee has its entry.
   await db

@@ -23,7 +23,7 @@ export const findAccounts = (db, userId) =>
 
 const selectAccounts = compiledOnce(
   (db, userIds) => sql`
-    select user_id, network_code, balance_idr, owed_idr, updated_at, points, xp, deleted_at
+    select user_id, network_code, balance_idr, owed_idr, earlier_free_rides, updated_at, points, xp, deleted_at
     from users cross join lateral (select * from pass_accounts where user_id = users.id offset 0) account
     where id = any(${userIds})`,
 );

@@ -5,7 +5,7 @@ import { linkPlatform, listConnections, retryPlatform, unlinkPlatform } from './
 import { getRun } from './detail.js';
 import { exportRun } from './exporting.js';
 import { importRun } from './importing.js';
-import { eraseUser, exportUser } from './personalData.js';
+import { eraseUser, exportUser, inheritEarnings } from './personalData.js';
 import { getHeldRun, listHeldRuns, reviewRun } from './review.js';
 import { listRuns, listUserRuns } from './runs.js';
 import { deleteRun, saveRun, updateRun } from './saving.js';
@@ -42,6 +42,7 @@ export const runsFeature = () => ({
   queues: [runSyncQueue],
   sweeps: [staleEntrySweep, uncutRunSweep],
   invariants: runInvariants,
+  heirs: { runPoints: inheritEarnings },
   eraseUser,
   exportUser,
 });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 export const runInvariants = {
   "Each run's points are in its runner's ledger, once": sql`
-    select coalesce(run_id, ref_id) as id from run_earnings earning
+    select coalesce(run_id, ref_id) as id from (select * from run_earnings where not is_carried_over) earning
     full join (
       select ref_id, user_id, sum(delta) as total from points_ledger
       where reason = 'run' and user_id not in (select id from users where deleted_at is not null) group by 1, 2

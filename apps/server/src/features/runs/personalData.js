@@ -1,11 +1,34 @@
 import { Run } from '@bus-ticket-running/contract';
+import { DAY_MS, startOfDate, toIso, WIB } from '@bus-ticket-running/rules';
 import { sql } from 'kysely';
+import { insertMany } from '../../platform/database/index.js';
+import { newId } from '../../platform/ids.js';
+import { carryOver } from '../account/index.js';
 import { lockEntries } from '../events/index.js';
 import { entriesOf, recount } from './competing.js';
 import { runsOf } from './runs.js';
 
+async function carryEarningsOver(work, userId) {
+  const earnings = await work.db
+    .selectFrom('runEarnings')
+    .select(['day', 'points', 'startedAt', 'endedAt'])
+    .where('userId', '=', userId)
+    .execute();
+  // Of the zones that a runner's day can follow, WIB's ends last.
+  const toItem = (earning) => ({ ...earning, endsAt: toIso(startOfDate(earning.day, WIB) + DAY_MS) });
+  await carryOver(work, userId, 'runPoints', earnings.map(toItem));
+}
+
+export const inheritEarnings = ({ db }, userId, earnings) =>
+  insertMany(
+    db,
+    'runEarnings',
+    earnings.map((earning) => ({ runId: newId(), userId, isCarriedOver: true, ...earning })),
+  );
+
 export async function eraseUser(work, userId) {
   const { db } = work;
+  await carryEarningsOver(work, userId);
   for (const table of ['runs', 'runEarnings', 'fitnessLinks']) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }

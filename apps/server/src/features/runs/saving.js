@@ -1,7 +1,7 @@
 import { MAX_FIXES_PER_DAY, Run } from '@bus-ticket-running/contract';
 import {
   DAY_MS,
-  localDate,
+  earningDayOf,
   MAX_RUN_FIXES,
   pointsForRun,
   toIso,
@@ -67,13 +67,14 @@ const sharedBy = (run, other) => ({
  */
 export async function addRun(work, fresh, choices) {
   const { db, caller, now } = work;
-  const { city } = await getUser(work, caller.id);
+  const account = await getUser(work, caller.id);
+  const { city } = account;
   const covered = await findImportCoveredBy(work, fresh);
   const measured = (covered && (await addHeartRate(work, fresh, covered))) ?? fresh;
   const own = covered ? keptOf(covered.run, choices) : { id: newId() };
   const run = { ...choices, ...own, userId: caller.id, city, ...measured.run, createdAt: toIso(now) };
-  const day = localDate(Date.parse(run.startedAt), zoneOfCity(city));
-  Object.assign(run, pointsForRun(run, await findRivals(db, run, day), now));
+  const { day, isBeforeAccount } = earningDayOf(run, account, zoneOfCity(city));
+  Object.assign(run, pointsForRun(run, { ...(await findRivals(db, run, day)), isBeforeAccount }, now));
 
   await (covered ? updateMany : insertMany)(db, 'runs', [run]);
   await saveTrack(db, run.id, measured.track);

@@ -21,12 +21,8 @@ export async function collectOwedRides(work, wallet) {
     if (amountIdr > 0)
       wallet.move({ fromNetworkCode: otherNetwork(networkCode), toNetworkCode: networkCode, amountIdr });
     const at = Date.parse(trip.boardedAt);
-    const pointsEarned = pointsForRide(
-      trip,
-      await findRecentTrips(db, [wallet.userId], at),
-      networks.get(networkCode),
-      at,
-    );
+    const pass = { accounts: wallet.accounts, trips: await findRecentTrips(db, [wallet.userId], at) };
+    const pointsEarned = pointsForRide(trip, pass, networks.get(networkCode), at);
     wallet.post(fareLine(trip, fareIdr));
     wallet.changeDebt(networkCode, -fareIdr);
     wallet.earn(pointsEarned, 'trip', id);

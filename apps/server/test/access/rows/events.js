@@ -1,6 +1,6 @@
 import { asFile, createRace, enterRace, gpxOf, raceInput, RUNNER_DETAILS } from '../../support/events.js';
 import { byId, nextMonth, reason } from '../inputs.js';
-import { ITS_ORGANISER, ORGANISERS, outcomes, OWNER, SIGNED_IN } from '../outcomes.js';
+import { ADMIN, ITS_ORGANISER, ORGANISERS, outcomes, OWNER, SIGNED_IN } from '../outcomes.js';
 
 const categoryCode = '10K';
 const course = {
@@ -54,6 +54,7 @@ export const eventRows = {
   getOwnEvent: [ITS_ORGANISER, byId(theEvent)],
   createEvent: [ORGANISERS, ({ server }) => raceInput(server)],
   updateEvent: [ITS_ORGANISER, byId(aRace, { name: 'Sample Renamed Race' })],
+  approveEvent: [ADMIN, byId(aRace)],
   deleteEvent: [ITS_ORGANISER, byId(aDraft)],
   uploadCourse: [ITS_ORGANISER, byId(aRace, course)],
   removeCourse: [ITS_ORGANISER, byId(aRaceWithCourse, { categoryCode })],

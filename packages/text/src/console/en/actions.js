@@ -31,6 +31,7 @@ export default {
   removePost: 'Remove post',
   createEvent: 'Create event',
   updateEvent: 'Update event',
+  approveEvent: 'Approve event',
   deleteEvent: 'Delete event',
   uploadCourse: 'Upload course',
   removeCourse: 'Remove course',

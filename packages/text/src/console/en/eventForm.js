@@ -60,7 +60,7 @@ export default {
   packDetailsHelp: 'Optional. Where to collect it, what to bring and what is inside.',
   freeRides: 'Free bus rides with the BIB',
   freeRidesHelp:
-    'Confirmed runners get a day ticket for each collection day and race day. Rides taken come off a refund. Bali and Jogja only.',
+    'Confirmed runners get a day ticket for each collection day and race day. Rides taken come off a refund. Bali and Jogja only, with an admin’s approval.',
   km: 'km',
   places: 'places',
   minutes: 'minutes',

@@ -13,6 +13,7 @@ export { default as common } from './common.js';
 export { default as counted } from './counted.js';
 export { default as drawers } from './drawers.js';
 export { default as entrants } from './entrants.js';
+export { default as eventApproval } from './eventApproval.js';
 export { default as eventForm } from './eventForm.js';
 export { default as eventOverview } from './eventOverview.js';
 export { default as events } from './events.js';

@@ -20,13 +20,13 @@ export default {
   saveResults: 'Save results',
   saveTitle: 'Save {{results}}?',
   saveConfirm:
-    '{{summary}} These runners are told, the leaderboard changes at once, and finishers get their points.',
+    '{{summary}} These runners are told, the leaderboard changes at once, and finishers get their points once the event is approved and has started.',
   readingTheFile: 'Reading the file',
   fileTooLarge: 'This file is over 10 MB. Split it by category.',
   seeRanks: 'See ranks',
   resultsSaved: '{{results}} saved.',
   notStarted:
-    'This race starts on {{startsAt}}. You can try a file in the preview, but saving it tells runners that they have finished, and gives them their points.',
+    'This race starts on {{startsAt}}. You can try a file in the preview, but saving it tells runners that they have finished. Their points wait for the start.',
   importResults: 'Import results',
   chooseAResultsFile: 'Choose a results file',
   nameChooseAnother: '{{name}} · choose another',

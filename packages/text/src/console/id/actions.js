@@ -31,6 +31,7 @@ export default {
   removePost: 'Hapus kiriman',
   createEvent: 'Buat event',
   updateEvent: 'Ubah event',
+  approveEvent: 'Setujui event',
   deleteEvent: 'Hapus event',
   uploadCourse: 'Unggah rute lari',
   removeCourse: 'Hapus rute lari',

@@ -60,7 +60,7 @@ export default {
   packDetailsHelp: 'Opsional. Tempat mengambil, yang perlu dibawa, dan isinya.',
   freeRides: 'Naik bus gratis dengan BIB',
   freeRidesHelp:
-    'Pelari terkonfirmasi mendapat tiket harian untuk tiap hari pengambilan dan hari lomba. Perjalanan yang dipakai mengurangi pengembalian. Hanya di Bali dan Jogja.',
+    'Pelari terkonfirmasi mendapat tiket harian untuk tiap hari pengambilan dan hari lomba. Perjalanan yang dipakai mengurangi pengembalian. Hanya di Bali dan Jogja, dengan persetujuan admin.',
   km: 'km',
   places: 'tempat',
   minutes: 'menit',

@@ -20,13 +20,13 @@ export default {
   saveResults: 'Simpan hasil',
   saveTitle: 'Simpan {{results}}?',
   saveConfirm:
-    '{{summary}} Pelari ini diberi tahu, papan peringkat langsung berubah, dan yang finis mendapat poin.',
+    '{{summary}} Pelari ini diberi tahu, papan peringkat langsung berubah, dan yang finis mendapat poin setelah event disetujui dan dimulai.',
   readingTheFile: 'Membaca berkas',
   fileTooLarge: 'Berkas ini lebih dari 10 MB. Pisahkan per kategori.',
   seeRanks: 'Lihat peringkat',
   resultsSaved: '{{results}} disimpan.',
   notStarted:
-    'Lomba ini mulai pada {{startsAt}}. Anda bisa mencoba berkas di pratinjau, tetapi menyimpannya akan memberi tahu pelari bahwa mereka sudah finis dan memberi mereka poin.',
+    'Lomba ini mulai pada {{startsAt}}. Anda bisa mencoba berkas di pratinjau, tetapi menyimpannya akan memberi tahu pelari bahwa mereka sudah finis. Poin mereka menunggu lomba dimulai.',
   importResults: 'Impor hasil',
   chooseAResultsFile: 'Pilih berkas hasil',
   nameChooseAnother: '{{name}} · pilih yang lain',

@@ -13,6 +13,8 @@ export const eventFields = {
   unknown_media: 'Upload the picture first.',
   not_an_organiser: 'Choose an organiser account.',
   quota_below_taken: 'The quota cannot go under the places already taken.',
+  places_not_approved:
+    'These are more places than were approved for points and free rides. Ask an admin to add them.',
   category_has_entries: 'A category that has been entered cannot be removed or recoded.',
   fixed_by_entries: 'This cannot change once runners have entered.',
   terms_promised: 'Runners have paid on these terms. They can only become more generous.',

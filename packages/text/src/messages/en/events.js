@@ -286,6 +286,13 @@ export default {
     dnf: 'Did not finish',
     dns: 'Did not start',
     disqualified: 'Disqualified',
+    whyNoPoints: {
+      waiting: 'Your points come once this event has started and its points are approved.',
+      already_paid: 'You have already had this event’s points.',
+      run_used:
+        'Your run has earned its finish points in another event. Only another run during this one can earn them here.',
+      places_paid: 'This event has given all the points that were approved for it.',
+    },
     askOrganiser: "This is the organiser's official result. If it is wrong, ask them to correct it.",
   },
   board: {

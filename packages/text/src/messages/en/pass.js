@@ -231,6 +231,7 @@ export default {
     move_in: 'Moved from {{other}}',
     move_out: 'Moved to {{other}}',
     fare: 'Route {{note}}',
+    part_fare: 'Balance kept for an owed ride',
     fare_refund: 'Refund: route {{note}}',
     ticket: '{{note}}',
     ticket_refund: 'Refund: {{note}}',

@@ -52,6 +52,8 @@ export default {
   bad_feed: 'This GTFS feed cannot be read.',
   unknown_validator: 'That is not one of our bus codes.',
   validator_revoked: 'This code is out of use. Ask the crew for the current one.',
+  ride_already_owed:
+    'Your balance did not cover it, and another ride is still owed. Top up, then scan again.',
   forged_scan: 'This scan was not made by this phone.',
   fare_not_set: 'This route has no fare yet. Please tell the crew.',
   ticket_on_other_phone: 'Your ticket is on another phone.',

@@ -118,6 +118,7 @@ export default {
     future: "No points: this run is dated in the future. Check your phone's clock.",
     overlap: 'No points: it overlaps another of your runs.',
     late: 'No points: it arrived more than {{days}} days after it ended.',
+    before_account: 'No points: it ended before the day your account was made.',
     daily_cap: 'Runs earn at most {{most}} points a day.',
   },
   holdsBests: 'Personal best: {{names}}',

@@ -64,10 +64,11 @@ export default {
     erasedAbout:
       'Your name, phone, e-mail, runs, posts, comments, photos, follows, entry details and sign-ins.',
     kept: 'Kept without your name',
-    keptAbout: 'Payments, fares and bookings, for the accounts. BIB numbers and official race results.',
+    keptAbout:
+      'Payments, fares and bookings, for the accounts. BIB numbers and official race results. A ride still owed and the limits you have used stay under a scrambled form of your phone or e-mail, for as long as they last.',
     queuedRide: 'A ride on this phone has not reached us yet. Connect, and it settles by itself.',
     question: 'Delete your account?',
-    final: 'This cannot be undone. If you sign up again, you start from nothing.',
+    final: 'This cannot be undone. If you sign up again, only rides owed and limits used carry over.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
   },

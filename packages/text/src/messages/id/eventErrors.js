@@ -13,6 +13,8 @@ export const eventFields = {
   unknown_media: 'Unggah gambarnya dulu.',
   not_an_organiser: 'Pilih akun penyelenggara.',
   quota_below_taken: 'Kuota tidak boleh di bawah slot yang sudah terisi.',
+  places_not_approved:
+    'Kuota ini melebihi yang disetujui untuk poin dan naik bus gratis. Minta admin menambahkannya.',
   category_has_entries: 'Kategori yang sudah punya pendaftar tidak bisa dihapus atau diganti kodenya.',
   fixed_by_entries: 'Tidak bisa diubah setelah ada pendaftar.',
   terms_promised: 'Peserta sudah membayar dengan ketentuan ini. Ketentuan hanya boleh diperlonggar.',

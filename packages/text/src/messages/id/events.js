@@ -287,6 +287,13 @@ export default {
     dnf: 'Tidak finis',
     dns: 'Tidak start',
     disqualified: 'Didiskualifikasi',
+    whyNoPoints: {
+      waiting: 'Poin Anda masuk setelah event ini dimulai dan poinnya disetujui.',
+      already_paid: 'Anda sudah pernah mendapat poin event ini.',
+      run_used:
+        'Lari Anda sudah mendapat poin finis di event lain. Poin di sini hanya bisa didapat dengan lari lain selama event ini.',
+      places_paid: 'Semua poin yang disetujui untuk event ini sudah dibagikan.',
+    },
     askOrganiser: 'Ini hasil resmi dari panitia. Jika keliru, hubungi panitia untuk koreksi.',
   },
   board: {

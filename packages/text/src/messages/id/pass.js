@@ -237,6 +237,7 @@ export default {
     move_in: 'Pindahan dari {{other}}',
     move_out: 'Pindah ke {{other}}',
     fare: 'Rute {{note}}',
+    part_fare: 'Saldo yang ditahan untuk ongkos belum lunas',
     fare_refund: 'Pengembalian: rute {{note}}',
     ticket: '{{note}}',
     ticket_refund: 'Pengembalian: {{note}}',

@@ -53,6 +53,8 @@ export default {
   bad_feed: 'Berkas GTFS ini tidak bisa dibaca.',
   unknown_validator: 'Itu bukan kode bus kami.',
   validator_revoked: 'Kode ini sudah tidak berlaku. Tanyakan kode terbaru kepada petugas.',
+  ride_already_owed:
+    'Saldo Anda tidak cukup, dan masih ada ongkos yang belum lunas. Isi saldo, lalu pindai lagi.',
   forged_scan: 'Pindaian ini tidak berasal dari HP ini.',
   fare_not_set: 'Rute ini belum punya tarif. Mohon beri tahu petugas.',
   ticket_on_other_phone: 'Tiket Anda ada di HP lain.',

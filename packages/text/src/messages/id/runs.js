@@ -115,6 +115,7 @@ export default {
     future: 'Tanpa poin: tanggal lari ini di masa depan. Periksa jam HP Anda.',
     overlap: 'Tanpa poin: waktunya bertumpang tindih dengan lari Anda yang lain.',
     late: 'Tanpa poin: terunggah lebih dari {{days}} hari setelah selesai.',
+    before_account: 'Tanpa poin: selesai sebelum hari akun Anda dibuat.',
     daily_cap: 'Poin dari lari paling banyak {{most}} sehari.',
   },
   holdsBests: 'Rekor pribadi: {{names}}',

@@ -60,10 +60,12 @@ export default {
     erasedAbout:
       'Nama, nomor HP, email, lari, kiriman, komentar, foto, pengikut, data pendaftaran, dan sesi masuk.',
     kept: 'Disimpan tanpa nama Anda',
-    keptAbout: 'Pembayaran, ongkos, dan pesanan, untuk pembukuan. Nomor BIB dan hasil resmi lomba.',
+    keptAbout:
+      'Pembayaran, ongkos, dan pesanan, untuk pembukuan. Nomor BIB dan hasil resmi lomba. Ongkos belum lunas dan batas yang sudah terpakai disimpan dengan nomor HP atau email yang diacak, selama masih berlaku.',
     queuedRide: 'Ada perjalanan di HP ini yang belum sampai ke kami. Sambungkan internet agar terkirim.',
     question: 'Hapus akun Anda?',
-    final: 'Akun yang dihapus tidak bisa dipulihkan. Jika mendaftar lagi, Anda mulai dari nol.',
+    final:
+      'Akun yang dihapus tidak bisa dipulihkan. Jika mendaftar lagi, hanya ongkos belum lunas dan batas terpakai yang terbawa.',
     confirm: 'Hapus selamanya',
     keep: 'Tidak jadi',
   },

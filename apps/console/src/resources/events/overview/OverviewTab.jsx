@@ -2,6 +2,7 @@ import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router-dom';
 import { Loaded, Panel, Row, Section, t } from '../../../kit/index.js';
 import { HeldRunsNotice } from '../../heldRuns/HeldRunsNotice.jsx';
+import { ApprovalNotice } from '../approval.jsx';
 import { CancelEvent, DeleteEvent, Postpone, Unpublish } from '../eventCommands.jsx';
 import { useFigures } from '../useFigures.js';
 import { EventFacts } from './EventFacts.jsx';
@@ -64,6 +65,7 @@ export function OverviewTab({ event }) {
             </Alert>
           )}
           {figures.isWorking && <Alert severity="info">{t('eventOverview.workingNotice')}</Alert>}
+          <ApprovalNotice event={event} />
           <HeldRunsNotice />
           {event.published && <LiveFigures figures={figures} />}
           <EventFacts event={event} />

@@ -40,6 +40,11 @@ export default function ResultCard({ entry }) {
       </View>
       <Divider />
       <Figures figures={[...figures, ...points]} />
+      {entry.whyNoPoints && (
+        <Text variant="caption" tone="soft">
+          {t(`events.result.whyNoPoints.${entry.whyNoPoints}`)}
+        </Text>
+      )}
       <PdfButton
         entry={entry}
         page={certificatePage}

@@ -17,6 +17,7 @@ const KINDS = {
   move_out: { icon: 'swap-horizontal-outline' },
   fare: { icon: 'bus-outline', target: toTrip },
   fare_refund: { icon: 'arrow-undo-outline', target: toTrip },
+  part_fare: { icon: 'wallet-outline', target: toTrip },
   ticket: { icon: 'ticket-outline', target: toTicket },
   ticket_refund: { icon: 'arrow-undo-outline', target: toTicket },
   adjustment: { icon: 'create-outline' },

@@ -19,7 +19,8 @@ const FACTS = {
 
 /** Once tickets are out, withdrawing them tells their holders. */
 async function tellOfRidesCalledOff(work, before, event) {
-  if (!before.freeRides || event.freeRides || work.now >= freeRidesIssuedAt(before)) return;
+  const werePromised = freeRideDates(before).length > 0;
+  if (!werePromised || event.freeRides || work.now >= freeRidesIssuedAt(before)) return;
   const data = {
     kind: 'free_rides_cancelled',
     networkCode: networkOfCity(event.city),

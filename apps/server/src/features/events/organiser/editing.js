@@ -1,11 +1,14 @@
 import { EXTRA_DETAILS } from '@bus-ticket-running/contract';
 import {
+  approvalAfterChange,
   EVENT_TIMES,
   findEventProblems,
   freeRideDates,
   freeRidesIssuedAt,
+  fullApprovalOf,
   localDate,
   MINUTE_MS,
+  placesOf,
   readVenueTime,
   refundsCloseAt,
   toIso,
@@ -44,6 +47,8 @@ const DEFAULTS = {
   minAge: null,
   waiverText: null,
   postponedFrom: null,
+  isApproved: false,
+  approvedPlaces: null,
 };
 
 async function checkOrganiser({ db }, id) {
@@ -84,6 +89,10 @@ async function applyChanges(work, before, { coverUrl, organiserId, ...changes })
   return event;
 }
 
+/** Call it once an event has no problems, so that its days are few enough to list. */
+const approvalAfter = ({ caller, now }, before, event) =>
+  approvalAfterChange(before, event, { isByAdmin: caller.role === 'admin', now });
+
 function refuseProblems(problems) {
   if (Object.keys(problems).length > 0) throw invalidInput(problems);
 }
@@ -121,6 +130,10 @@ export async function createEvent(work, input) {
     input,
   );
   refuseProblems(findEventProblems(event));
+  Object.assign(
+    event,
+    caller.role === 'admin' ? fullApprovalOf(event) : approvalAfter(work, DEFAULTS, event),
+  );
   await insertMany(work.db, 'events', [toRow(event)]);
   await saveCategories(work.db, event, []);
   await scheduleFreeRides(work, null, event, { isEntered: false });
@@ -175,6 +188,9 @@ export async function changeEvent(work, before, changes, postponement) {
     ...(dropsEntered && { categories: 'category_has_entries' }),
     ...findEventProblems(event),
   });
+  Object.assign(event, approvalAfter(work, before, event));
+  if (placesOf(event) > (event.approvedPlaces ?? Infinity))
+    throw invalidField('categories', 'places_not_approved');
   await updateMany(work.db, 'events', [toRow(event)]);
   await saveCategories(work.db, event, before.categories);
 
@@ -196,6 +212,20 @@ export async function updateEvent(work, { id, ...changes }) {
   const event = await lockOwnEvent(work, id);
   await refuseStaleSave(work, () => getOwnEvent(work, event));
   return changeEvent(work, event, changes);
+}
+
+/** Tickets follow as a task, and the points of earlier finishes with the next sweep. */
+export async function approveEvent(work, { id }) {
+  const before = await lockOwnEvent(work, id);
+  if (before.cancelledAt) throw new Refusal('event_cancelled');
+  await refuseStaleSave(work, () => getOwnEvent(work, before));
+  const approval = fullApprovalOf(before);
+  await updateMany(work.db, 'events', [{ id, ...approval }]);
+  const isEntered = (await findEnteredCategories(work.db, before)).length > 0;
+  await scheduleFreeRides(work, before, { ...before, ...approval }, { isEntered });
+  if (before.published) work.broadcast('events');
+  if (isEntered) work.broadcast('registrations');
+  return getOwnEvent(work, before);
 }
 
 export async function deleteEvent(work, { id }) {

@@ -4,18 +4,21 @@ import { sql } from 'kysely';
 import { hasWords } from '../../../platform/database/index.js';
 import { pageOfEvents } from '../discovery.js';
 import { isOnRecord } from '../entries.js';
-import { findOwnEvent, presentEvent } from '../events.js';
+import { findOwnEvent, presentOwnEvent } from '../events.js';
 import { dueTasks } from '../tasks.js';
 import { findEnteredCategories } from './categories.js';
+
+const awaitsApproval = sql`cancelled_at is null and (not is_approved or unapproved_ride_dates <> '[]')`;
 
 export async function listOwnEvents(call, input) {
   const { db, caller } = call;
   const query = db
     .selectFrom('events')
     .$if(caller.role !== 'admin', (all) => all.where('organiserId', '=', caller.id))
+    .$if(input.awaitsApproval, (all) => all.where(awaitsApproval))
     .$if(input.search, (all) => all.where(hasWords(['name', 'venueName'], input.search)));
   const page = await pageOfEvents(db, query, input, 'desc');
-  return { ...page, items: page.items.map((event) => presentEvent(call, event)) };
+  return { ...page, items: page.items.map((event) => presentOwnEvent(call, event)) };
 }
 
 export async function hasResults(db, event) {
@@ -26,7 +29,7 @@ export async function hasResults(db, event) {
 export async function getOwnEvent(call, { id }) {
   const event = await findOwnEvent(call, id);
   return {
-    ...presentEvent(call, event),
+    ...presentOwnEvent(call, event),
     hasEntries: (await findEnteredCategories(call.db, event)).length > 0,
     hasResults: await hasResults(call.db, event),
   };

@@ -28,8 +28,11 @@ export async function savePhoneResults(work, results, { keepsPoints }) {
     changes.set(entry, { ...fields, isResultNew });
   }
   const changed = [...changes.keys()];
-  if (changed.length === 0) return;
-  await changeEntries(work, changed, (entry) => changes.get(entry));
-  await rankCategories(work, changed);
-  await rewardResults(work, changed);
+  if (changed.length > 0) {
+    await changeEntries(work, changed, (entry) => changes.get(entry));
+    await rankCategories(work, changed);
+  }
+  // A run that betters no result may still be the first that can earn its points.
+  const mayEarn = (entry) => changes.has(entry) || entry.whyNoPoints === 'run_used';
+  await rewardResults(work, results.map(({ entry }) => entry).filter(mayEarn));
 }

@@ -1,32 +1,22 @@
-import { hasResult, holdsBib, POINTS_PER_FINISH } from '@bus-ticket-running/rules';
-import { isAnyOf } from '../../../platform/database/index.js';
-import { groupBy } from '../../../platform/lists.js';
+import { hasResult, holdsBib, POINTS_PER_FINISH, SECOND_MS, toIso } from '@bus-ticket-running/rules';
+import { sql } from 'kysely';
+import { rowSweep } from '../../../platform/background/index.js';
 import { notify } from '../../inbox/index.js';
 import { withWallets } from '../../ledger/index.js';
-import { changeEntries, entryMessage } from '../entries.js';
+import { changeEntries, entryMessage, lockEntries } from '../entries.js';
+import { claimEarnings, releaseEarnings } from './earnings.js';
 
-/** Gives `prizeOf(entry)`: nothing where its runner's cancelled entry in the same event has kept the points. */
-async function findPrizes(db, userIds) {
-  const paid = await db
-    .selectFrom('registrations')
-    .select(['userId', 'eventId'])
-    .where(isAnyOf('userId', userIds))
-    .where('status', '=', 'cancelled')
-    .where('pointsEarned', '>', 0)
-    .execute();
-  const paidTo = groupBy(paid, (row) => row.userId);
-  return ({ userId, eventId }) =>
-    paidTo(userId).some((row) => row.eventId === eventId) ? 0 : POINTS_PER_FINISH;
-}
+const isUnpaidFinish = (entry) => entry.status === 'finished' && entry.pointsEarned === 0;
 
 /** Makes an entry's points match its result, and gives what it now holds. */
-function settlePoints(wallet, { id, status, pointsEarned }, prize) {
-  if (status === 'finished') {
-    wallet.earn(prize - pointsEarned, 'event', id);
-    return prize;
+function settlePoints(wallet, entry, whyNoPoints) {
+  const { id, status, pointsEarned } = entry;
+  if (isUnpaidFinish(entry) && !whyNoPoints) {
+    wallet.earn(POINTS_PER_FINISH, 'event', id);
+    return POINTS_PER_FINISH;
   }
   // Spent points stay counted as earned, so that no later correction pays them again.
-  if (wallet.points < pointsEarned) return pointsEarned;
+  if (status === 'finished' || wallet.points < pointsEarned) return pointsEarned;
   wallet.takeBack(pointsEarned, id);
   return 0;
 }
@@ -41,21 +31,44 @@ function resultMessage(entry, pointsGained) {
 
 /** Brings points and inboxes into line with the results of locked entries. */
 export async function rewardResults(work, entries) {
-  const changed = entries.filter((entry) => entry.isResultNew);
-  if (changed.length === 0) return;
-  const userIds = changed.map((entry) => entry.userId);
-  const prizeOf = await findPrizes(work.db, userIds);
-  const pointsBefore = new Map(changed.map((entry) => [entry, entry.pointsEarned]));
+  const open = entries.filter((entry) => entry.isResultNew || isUnpaidFinish(entry));
+  if (open.length === 0) return;
+  const before = new Map(open.map((entry) => [entry, { ...entry }]));
+  const verdicts = await claimEarnings(work, open.filter(isUnpaidFinish));
+  const userIds = open.map((entry) => entry.userId);
   await withWallets(work, userIds, (wallets) =>
-    changeEntries(work, changed, (entry) => ({
+    changeEntries(work, open, (entry) => ({
       isResultNew: false,
-      pointsEarned: settlePoints(wallets.get(entry.userId), entry, prizeOf(entry)),
+      whyNoPoints: verdicts.get(entry) ?? null,
+      pointsEarned: settlePoints(wallets.get(entry.userId), entry, verdicts.get(entry)),
     })),
+  );
+
+  const gainOf = (entry) => entry.pointsEarned - before.get(entry).pointsEarned;
+  const hasNews = (entry) => holdsBib(entry) && (before.get(entry).isResultNew || gainOf(entry) > 0);
+  await releaseEarnings(
+    work,
+    open.filter((entry) => gainOf(entry) < 0),
   );
   await notify(
     work,
-    changed
-      .filter(holdsBib)
-      .map((entry) => resultMessage(entry, entry.pointsEarned - pointsBefore.get(entry))),
+    open.filter(hasNews).map((entry) => resultMessage(entry, gainOf(entry))),
   );
 }
+
+/** Finishes from before their event started or was approved. */
+export const waitingPointsSweep = rowSweep({
+  name: 'points to give',
+  everyMs: 5 * SECOND_MS,
+  size: 200,
+  key: { eventId: 'eventId', registrationId: 'id' },
+  due: ({ db, now }) =>
+    db
+      .selectFrom('registrations')
+      .select(['id', 'userId', 'eventId'])
+      .where(sql`why_no_points = 'waiting' and status = 'finished'`)
+      .where(sql`event_id in (select id from events where is_approved and starts_at <= ${toIso(now)})`)
+      .orderBy('eventId')
+      .orderBy('id'),
+  handle: (call, known) => call.transact(async (work) => rewardResults(work, await lockEntries(work, known))),
+});
