@@ -1,4 +1,4 @@
-import Icon from '@mui/icons-material/PointOfSaleOutlined';
+import Icon from '@mui/icons-material/LocalAtmOutlined';
 import { lazy } from 'react';
 import { t } from '../../kit/language.js';
 
