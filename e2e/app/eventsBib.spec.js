@@ -97,7 +97,7 @@ test("news, a new date and a cancellation reach the runner, in the venue's time"
 
   await server.sweep();
   await page.goto('/app/inbox');
-  await expect(button(page, /is cancelled.*Rp150,000 is refunded to you\. No permit\./)).toBeVisible();
+  await expect(button(page, /is cancelled.*You get Rp150,000 back\. No permit\./)).toBeVisible();
   await expect(button(page, /is postponed.*6 Apr 2059, 05:30 WITA\. Storm warning\./)).toBeVisible();
   await button(page, /Parking.*Use the {{north}} gate\./).click();
   await expect(shown(page, 'Use the {{north}} gate.')).toBeVisible();

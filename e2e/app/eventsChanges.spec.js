@@ -10,7 +10,7 @@ test('an entry refunded in part says so after its event is cancelled too', async
   await openApp(page, rider, `my-events/${entry.id}`);
   await expect(shown(page, 'Flooded course')).toBeVisible();
   await expect(page.getByText(/in full|whole fee/)).toHaveCount(0);
-  await expect(shown(page, /Of your Rp150,000 fee, Rp120,000 is refunded/)).toBeVisible();
+  await expect(shown(page, /Of your Rp150,000 fee, you get Rp120,000 back/)).toBeVisible();
 });
 
 test("changes to a race in Lombok reach the inbox on the venue's clock", async ({ page, server }) => {

@@ -171,7 +171,7 @@ test('cancelling shows the refund first, and takes the QR away', async ({ page, 
   await expect(question(page)).toContainText(/You paid\s*Rp150,000\s*You get back\s*Rp120,000/);
   await button(question(page), 'Yes, cancel entry').click();
 
-  await expect(shown(page, /Rp120,000 is refunded to where you paid from/)).toBeVisible();
+  await expect(shown(page, /you get Rp120,000 back/)).toBeVisible();
   await expect(steps(page).last()).toContainText('Cancelled');
   await expect(page.getByRole('img', { name: 'QR code of your BIB' })).toBeHidden();
   expect(await rider.getPayment({ id: entry.paymentId })).toMatchObject({ refundedIdr: 120_000 });

@@ -106,6 +106,10 @@ test('a deletion whose reply is lost still ends with the claim code', async ({ p
   await page.unrouteAll();
   await page.reload();
   const claimCode = await shown(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
-  expect(await server.anonymous.getClaimStatus({ claimCode })).toEqual({ amountIdr: 20_000, paidAt: null });
+  expect(await server.anonymous.getClaimStatus({ claimCode })).toEqual({
+    amountIdr: 20_000,
+    paidAt: null,
+    openRefundsIdr: 0,
+  });
   await expect.poll(() => storedOn(page)).not.toContain(rider.id);
 });

@@ -54,7 +54,7 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
   await expect(page.getByRole('alert')).toContainText('by a year at most');
 
   await open(page, 'takings');
-  await expect(cellsOf(page, 'Tickets, Jogja')).toHaveText(['2', 'Rp30,500', '−Rp3,500', 'Rp27,000']);
+  await expect(cellsOf(page, 'Tickets, Jogja')).toHaveText(['2', 'Rp30,500', '−Rp3,500', 'Rp0', 'Rp27,000']);
   await expect(figure(page, 'Net takings')).toContainText('Rp127,000');
   await open(page, 'payments');
   await page.getByLabel('Reference').fill(` ${returned.payment.providerRef} `);

@@ -1,5 +1,6 @@
 import { namedRider } from '../../apps/server/test/support/community.js';
 import { runForAnHour, useEveryFeature } from '../../apps/server/test/support/everyFeature.js';
+import { oweRefund } from '../../apps/server/test/support/refunds.js';
 
 const words = (label) => `Sample ${label || 'BIB'}`;
 
@@ -24,10 +25,11 @@ export async function setTourScene(server) {
   await namedRider(server, 'Sample Stranger');
 
   const samples = await pickSamples(rider);
+  const refund = await oweRefund(server, rider);
   const { payment: unpaid } = await rider.startTopUp({ networkCode: 'bali_bus', amountIdr: 50_000 });
   const [{ qr }] = await server.validators('jogja_bus');
   const { trip: ride } = await rider.scan({ qr, companions: 1 });
   // A badge that arrived later would put a toast over some screen.
   await server.sweep();
-  return { ...made, ...samples, rider, friend, unpaid, ride };
+  return { ...made, ...samples, rider, friend, unpaid, refund, ride };
 }

@@ -25,6 +25,10 @@ export const ridersVisits = (scene, words) => ({
   Statement: { shows: 'Rp' },
   Payments: { shows: /Rp50.000/ },
   Payment: { params: { paymentId: scene.payment.id }, shows: /Rp200.000/ },
+  Refunds: { shows: /Rp10.000/ },
+  Refund: { params: { refundId: scene.refund.id }, shows: /Rp10.000/ },
+  RefundWay: { params: { refundId: scene.refund.id }, shows: /Rp10.000/ },
+  Withdraw: { shows: 'Rp' },
   Routes: { shows: scene.route.name },
   Route: { params: { networkCode: 'jogja_bus', routeId: scene.route.id }, shows: scene.route.name },
 

@@ -7,8 +7,8 @@ import { STOCK } from './shops.js';
 const RIDERS = `select id from users where email like 'rider-%'`;
 
 function keptIdr({ gateway }, providerRef) {
-  const { status, amountIdr, refundedIdr = 0 } = gateway.checkouts.get(providerRef) ?? {};
-  return status === 'paid' ? amountIdr - refundedIdr : 0;
+  const { status, amountIdr, refundedIdr = 0, refusedIdr = 0 } = gateway.checkouts.get(providerRef) ?? {};
+  return status === 'paid' ? amountIdr - refundedIdr - refusedIdr : 0;
 }
 
 async function* findStrayRows({ query }, { rows }) {
@@ -21,11 +21,10 @@ async function* findStrayRows({ query }, { rows }) {
   }
 }
 
-async function* findWrongBalances(site, { rows, changes, debtorIds }) {
+async function* findWrongBalances(site, { rows, changes, pooledIds }) {
   const gapsIdr = new Map();
   function add({ userId, networkCode }, amountIdr) {
-    // A debt is collected from either network, so a debtor's two balances are judged together.
-    const account = debtorIds.has(userId) ? userId : `${userId} ${networkCode}`;
+    const account = pooledIds.has(userId) ? userId : `${userId} ${networkCode}`;
     gapsIdr.set(account, (gapsIdr.get(account) ?? 0) + amountIdr);
   }
   for (const change of changes) add(change, -change.deltaIdr);
@@ -84,13 +83,29 @@ async function* findOversold({ query }) {
 }
 
 async function* findMoneyInDispute({ query, gateway }) {
-  const payments = await query(`select * from payments where user_id in (${RIDERS})`);
+  const payments = await query(`
+    select payments.*, coalesce(returned, 0) as returned, coalesce(refused, 0) as refused, sending from payments
+    left join (
+      select payment_id, sum(amount_idr) filter (where status = 'returned') as returned,
+        sum(amount_idr) filter (where owed_at is not null) as refused, bool_or(status = 'sending') as sending
+      from refunds group by 1) refunded on payment_id = id
+    where user_id in (${RIDERS})`);
   const ours = new Map(payments.map((payment) => [payment.provider_ref, payment]));
   for (const ref of new Set([...ours.keys(), ...gateway.checkouts.keys()])) {
     const [payment, checkout] = [ours.get(ref), gateway.checkouts.get(ref)];
-    const here = `${payment?.paid_at ? payment.amount_idr : 0} in, ${payment?.refunded_idr} back`;
-    const there = `${checkout?.status === 'paid' ? checkout.amountIdr : 0} in, ${checkout?.refundedIdr ?? 0} back`;
-    if (here !== there || payment.status === 'pending') yield `${ref}: ${here} here, ${there} at the gateway`;
+    const here = `${payment?.paid_at ? payment.amount_idr : 0} in, ${payment?.returned} back, ${payment?.refused} refused`;
+    const there = `${checkout?.status === 'paid' ? checkout.amountIdr : 0} in, ${checkout?.refundedIdr ?? 0} back, ${checkout?.refusedIdr ?? 0} refused`;
+    if (here !== there || payment.status === 'pending' || payment.sending)
+      yield `${ref}: ${here} here, ${there} at the gateway`;
+  }
+}
+
+async function* findWrongPayouts({ query }, { payouts }) {
+  const told = new Map();
+  for (const { id, way } of payouts) told.set(id, [...(told.get(id) ?? []), way]);
+  for (const { id, status, way } of await query(`select * from refunds where user_id in (${RIDERS})`)) {
+    const ways = (told.get(id) ?? []).join();
+    if (ways !== (status === 'paid_out' ? way : '')) yield `${id} is ${status}, and was paid by [${ways}]`;
   }
 }
 
@@ -102,6 +117,7 @@ export const MONEY_AGREES = "The gateway's money agrees with ours";
 
 export const CHECKS = {
   'Every acknowledged operation is there exactly once': findStrayRows,
+  'Each owed refund was paid at most once, in the way acknowledged': findWrongPayouts,
   'Each balance is what was paid, less what was acknowledged': findWrongBalances,
   'Points are what was earned, less what was acknowledged': findWrongPoints,
   'A purchase stands if and only if it is paid for': findUnfairPurchases,

@@ -5,9 +5,12 @@ export function createJournal() {
     rows: Object.fromEntries(
       ['trips', 'payments', 'registrations', 'bookings', 'redemptions'].map((table) => [table, new Map()]),
     ),
-    /** What fares and moves did to balances. */
+    /** What fares, moves and refunds did to balances. */
     changes: [],
-    debtorIds: new Set(),
+    /** Each `{id, way}` of a refund that someone was told is paid out. */
+    payouts: [],
+    /** Riders whose money the server moved between networks, for a debt or a withdrawal. */
+    pooledIds: new Set(),
     tallies: { faults: new Map(), mishaps: new Map(), done: new Map(), refused: new Map() },
     problems: new Map(),
     answered: 0,

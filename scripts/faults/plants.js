@@ -21,7 +21,7 @@ export const PLANTS = {
   'unsent-refunds': {
     caughtBy: MONEY_AGREES,
     statements: [
-      `create function skip() returns trigger language plpgsql as 'begin new.sent_at = now(); return new; end'`,
+      `create function skip() returns trigger language plpgsql as $$begin new.status = 'returned'; new.settled_at = now(); return new; end$$`,
       `create trigger skip before insert on refunds for each row execute function skip()`,
     ],
   },

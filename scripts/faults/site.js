@@ -28,9 +28,19 @@ function createServer(port, environment) {
   };
 }
 
+const LATE_REFUNDS_END_EVERY_MS = 1000;
+
 /** A throwaway PostgreSQL, a payment gateway and two servers, all on loopback and gone with this process. */
 export async function openSite() {
-  const [postgres, gateway] = await Promise.all([startPostgres(), startTestGateway()]);
+  const [postgres, gateway] = await Promise.all([
+    startPostgres(),
+    startTestGateway({ provider: 'midtrans' }),
+  ]);
+  setInterval(() => {
+    [...gateway.refunds.keys()].forEach((id, index) =>
+      gateway.endRefund(id, index % 3 ? 'succeeded' : 'failed'),
+    );
+  }, LATE_REFUNDS_END_EVERY_MS).unref();
   const ports = await Promise.all([findFreePort(), findFreePort()]);
   const environment = {
     ...gateway.environment,

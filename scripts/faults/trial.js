@@ -20,13 +20,22 @@ async function until(isSo, everyMs = 5) {
   while (!(await isSo())) await sleep(everyMs);
 }
 
+/** A long run outlasts an access token. A renewal that meets a fault is made up for by the next. */
+async function keepAdminSignedIn(site) {
+  const { session } = await site.admin();
+  const renew = async () => Object.assign(session, (await site.admin().catch(() => null))?.session);
+  setInterval(renew, MINUTE_MS).unref();
+  return session;
+}
+
 /** Each fault gets an equal share of the operations, and strikes while that share is under way. */
 async function runLoad(site, journal, { seed, faults, operations, plant }) {
   const { shops, buses } = await openShops(site, operations);
   for (const statement of plant?.statements ?? []) await site.query(statement);
+  const adminSession = await keepAdminSignedIn(site);
   let [allowed, begun, riders] = [0, 0, 0];
   const shop = () => shops[Math.floor((begun - 1) / OPERATIONS_A_SHOP)];
-  const world = { site, journal, buses, shop, network: createNetwork(site, journal) };
+  const world = { site, journal, buses, shop, adminSession, network: createNetwork(site, journal) };
 
   async function takeTurn() {
     while (begun === allowed && begun < operations) await sleep(20);

@@ -13,6 +13,7 @@ import { networksFeature } from './features/networks/index.js';
 import { operationsFeature } from './features/operations/index.js';
 import { passFeature } from './features/pass/index.js';
 import { addPaymentPurposes, paymentsFeature } from './features/payments/index.js';
+import { refundsFeature } from './features/refunds/index.js';
 import { rewardsFeature } from './features/rewards/index.js';
 import { linkedRuns, runsFeature } from './features/runs/index.js';
 import { personalDataFeature } from './features/personalData/index.js';
@@ -32,6 +33,7 @@ const FEATURES = [
   paymentsFeature,
   passFeature,
   drawersFeature,
+  refundsFeature,
   boardingFeature,
   mediaFeature,
   communityFeature,

@@ -11,6 +11,7 @@ import { gtfsEndpoints } from './networks/gtfsEndpoints.js';
 import { operationsEndpoints } from './operations/endpoints.js';
 import { passEndpoints } from './pass/endpoints.js';
 import { paymentEndpoints } from './payments/endpoints.js';
+import { refundEndpoints } from './refunds/endpoints.js';
 import { rewardsEndpoints } from './rewards/index.js';
 import { runsEndpoints } from './runs/index.js';
 import { settingsEndpoints } from './settings/index.js';
@@ -36,6 +37,7 @@ export const endpoints = {
   ...networkEndpoints,
   ...gtfsEndpoints,
   ...paymentEndpoints,
+  ...refundEndpoints,
   ...passEndpoints,
   ...drawerEndpoints,
   ...boardingEndpoints,

@@ -15,6 +15,7 @@ export * from './networks/schemas.js';
 export * from './operations/schemas.js';
 export * from './pass/schemas.js';
 export * from './payments/schemas.js';
+export * from './refunds/schemas.js';
 export * from './refusals.js';
 export * from './rewards/index.js';
 export * from './runs/index.js';

@@ -41,6 +41,12 @@ export const refusalStatuses = {
   not_refundable: 409,
   already_refunded: 409,
   refund_too_large: 409,
+  refund_not_owed: 409,
+  refund_at_bank: 409,
+  refund_changed: 409,
+  no_transfers: 409,
+  balance_changed: 409,
+  rides_owed: 409,
 
   over_pass_limit: 409,
   insufficient_balance: 409,

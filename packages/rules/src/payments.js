@@ -32,15 +32,20 @@ const LAST_ASK_BEFORE_DEADLINE_MS = 10 * SECOND_MS;
 
 export const lastAskAt = (payment) => Date.parse(payment.expiresAt) - LAST_ASK_BEFORE_DEADLINE_MS;
 
+/** When to ask the provider about a payment or refund again: less often as it ages. */
+export function nextAskByAge({ createdAt }, now, shortestWaitMs) {
+  const ageMs = now - Date.parse(createdAt);
+  return Math.round(now + Math.min(HOUR_MS, Math.max(shortestWaitMs, ageMs / 4)));
+}
+
 /**
- * When to ask the provider about a checkout again: less often as it ages, but once just before the
+ * When to ask the provider about a checkout again: by its age, but once just before the
  * deadline, so that a lost webhook does not cost the payer what they paid for in time.
  */
 export function nextAskAt(payment, now, shortestWaitMs) {
-  const ageMs = now - Date.parse(payment.createdAt);
-  const next = now + Math.min(HOUR_MS, Math.max(shortestWaitMs, ageMs / 4));
+  const next = nextAskByAge(payment, now, shortestWaitMs);
   const lastInTime = lastAskAt(payment);
-  return Math.round(now < lastInTime ? Math.min(next, lastInTime) : next);
+  return now < lastInTime ? Math.min(next, lastInTime) : next;
 }
 
 /** Whether there is no more to learn from a provider that says `status`, or has no such checkout. */
@@ -49,3 +54,13 @@ export function isCheckoutOver(payment, status, now) {
   // Money can still follow a decline, and a bank transfer may clear days late.
   return now > Date.parse(payment.expiresAt) + (status === 'pending' ? 7 * DAY_MS : HOUR_MS);
 }
+
+/** Its status, with `owed` told apart by whom it waits for: `to_choose`, `at_counter`, `to_transfer` or `at_bank`. */
+export function stageOfRefund({ status, way, batchId }) {
+  if (status !== 'owed') return status;
+  if (batchId) return 'at_bank';
+  return { counter: 'at_counter', account: 'to_transfer' }[way] ?? 'to_choose';
+}
+
+/** Neither the gateway nor the bank can be paying it, so it may be taken in any way. */
+export const isRefundFree = ({ status, batchId }) => status === 'owed' && !batchId;

@@ -21,6 +21,7 @@ import payments from './payments/index.js';
 import problems from './problems/index.js';
 import products from './products/index.js';
 import redemptions from './redemptions/index.js';
+import refunds from './refunds/index.js';
 import rewards from './rewards/index.js';
 import riders from './riders/index.js';
 import ridership from './ridership/index.js';
@@ -61,6 +62,7 @@ export const resources = [
   badges,
   moderation,
   payments,
+  refunds,
   drawers,
   cashPayouts,
   takings,

@@ -9,12 +9,15 @@ import { dismissToast } from './overlays';
 import { eraseRunsOf } from './runs';
 
 /**
- * The refund claims of accounts deleted on this phone: `{ claimCode, userId?, amountIdr?, isSeen? }`.
+ * The refund claims of accounts deleted on this phone: `{ claimCode, userId?, amountIdr?, openRefundsIdr?, isSeen? }`.
  * Until the server has said that the deletion happened, a claim has its `userId` and no amount.
  */
 export const useClaims = create(() => ({ claims: [] }));
 
 const isConfirmed = (claim) => claim.amountIdr !== undefined;
+
+/** Its code also collects a refund that the gateway turns out not to make. */
+export const isWorthKeeping = (claim) => claim?.amountIdr > 0 || claim?.openRefundsIdr > 0;
 
 /** A deletion whose outcome has yet to be shown. */
 export const useUnseenClaim = () =>
@@ -33,10 +36,10 @@ async function replaceClaim(claimCode, ...replacements) {
 export const forgetClaim = ({ claimCode }) => replaceClaim(claimCode);
 
 export const markSeen = (claim) =>
-  claim.amountIdr > 0 ? replaceClaim(claim.claimCode, { ...claim, isSeen: true }) : forgetClaim(claim);
+  isWorthKeeping(claim) ? replaceClaim(claim.claimCode, { ...claim, isSeen: true }) : forgetClaim(claim);
 
-async function clearPhone({ claimCode, userId }, amountIdr) {
-  const confirmed = { claimCode, amountIdr };
+async function clearPhone({ claimCode, userId }, amounts) {
+  const confirmed = { claimCode, ...amounts };
   // Shown at once but stored last, so that an interrupted clearing is done again.
   useClaims.setState({ claims: [confirmed, ...othersThan(claimCode)] });
   if (session.read()?.userId === userId) await session.clear();
@@ -53,15 +56,16 @@ async function clearPhone({ claimCode, userId }, amountIdr) {
 export async function deleteAccount(claimCode) {
   const claim = { claimCode, userId: session.read().userId };
   await replaceClaim(claimCode, claim);
-  const { refund } = await api.deleteMe();
-  await clearPhone(claim, refund?.amountIdr ?? 0);
+  const { refund, openRefundsIdr } = await api.deleteMe();
+  await clearPhone(claim, { amountIdr: refund?.amountIdr ?? 0, openRefundsIdr });
 }
 
 async function checkClaim(claim) {
   try {
-    const { amountIdr, paidAt } = await api.getClaimStatus({ claimCode: claim.claimCode });
-    if (!isConfirmed(claim)) await clearPhone(claim, amountIdr);
-    else if (paidAt) await forgetClaim(claim);
+    const { amountIdr, paidAt, openRefundsIdr } = await api.getClaimStatus({ claimCode: claim.claimCode });
+    const amounts = { amountIdr: paidAt ? 0 : amountIdr, openRefundsIdr };
+    if (!isConfirmed(claim)) await clearPhone(claim, amounts);
+    else if (claim.isSeen) await markSeen({ ...claim, ...amounts });
   } catch (error) {
     // With no answer the claim is kept, and asked about again.
     const neverDeleted = error.code === 'not_found' && !isConfirmed(claim) && !session.read();

@@ -41,7 +41,7 @@ export function createLocalGateway({ webhookSecret, localPaymentDelayMs }) {
   return {
     checkoutPages,
     /** No money was taken, so there is none to send back. */
-    async refund() {},
+    refund: async () => 'succeeded',
     /** Delivers what was paid just before a shutdown. */
     close: () => Promise.all([...unsent.values()].map((send) => send?.())),
   };

@@ -25,13 +25,17 @@ export function signNotice(secret, notice) {
  * With a job's `signal` it sends once, and waits for as long as the job may, since its queue tries again.
  * Its errors are fit for the log: they hold no address, header or body.
  */
-export async function callService(service, url, { expected = [], signal, ...request }) {
+export async function callService(
+  service,
+  url,
+  { expected = [], signal, timeoutMs = TIMEOUT_MS, ...request },
+) {
   const pausesMs = signal ? [] : PAUSES_MS;
   for (let tries = 0; ; tries += 1) {
     const { status, text, fault } = await fetch(url, {
       ...request,
       redirect: 'manual',
-      signal: signal ?? AbortSignal.timeout(TIMEOUT_MS),
+      signal: signal ?? AbortSignal.timeout(timeoutMs),
     })
       .then(async (response) => ({ status: response.status, text: await response.text() }))
       .catch((error) => ({ fault: error.cause?.code ?? error.name }));

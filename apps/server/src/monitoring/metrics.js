@@ -22,7 +22,7 @@ async function readBacklog(db, now, settings) {
       (select count(*) from open_checkouts) as open_checkouts,
       count(*) as unsent_refunds,
       coalesce(extract(epoch from ${toIso(now)}::timestamptz - min(created_at)), 0)::integer as refund_age_sec
-    from refunds where sent_at is null`.execute(db);
+    from refunds where settled_at is null and status = 'sending' and sent_at is null`.execute(db);
   return {
     ...rows[0],
     work: await readWorkBacklog(db, now),

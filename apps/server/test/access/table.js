@@ -6,6 +6,7 @@ import { eventRows } from './rows/events.js';
 import { exploreRows } from './rows/explore.js';
 import { networkRows } from './rows/networks.js';
 import { passRows } from './rows/pass.js';
+import { refundRows } from './rows/refunds.js';
 import { rewardRows } from './rows/rewards.js';
 import { runRows } from './rows/runs.js';
 
@@ -18,6 +19,7 @@ export const ROWS = {
   ...networkRows,
   ...passRows,
   ...drawerRows,
+  ...refundRows,
   ...boardingRows,
   ...eventRows,
   ...runRows,

@@ -68,7 +68,7 @@ test('the work that a database of 0.1.0 still owed is done after the upgrade, on
     const { rows } = await sql`
       select (select status from payments where id = ${open.id}) as payment,
         (select status from run_syncs where run_id = ${sync.runId}) as sync,
-        (select count(*) from refunds where sent_at is null) as unsent_refunds,
+        (select count(*) from refunds where status <> 'returned') as unsent_refunds,
         array(select distinct data ->> 'title' from notifications where data ->> 'message' = 'Carried' order by 1) as news`.execute(
       server.db,
     );

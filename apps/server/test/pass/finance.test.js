@@ -64,6 +64,8 @@ test("a day's report accounts for every rupiah, and its CSV says the same", asyn
     eventTickets: 0,
     eventTicketRides: 0,
     salesIdr: 42_500,
+    owedRefundsInIdr: 0,
+    withdrawalsIdr: 0,
   };
   assert.deepEqual((await admin.getFinanceReport(query)).rows, [expected]);
   const bali = (await admin.getFinanceReport({ ...query, networkCode: 'bali_bus' })).total;

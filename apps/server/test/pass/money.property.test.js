@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE_MS, NETWORK_CODES, otherNetwork, sumOf } from '@bus-ticket-running/rules';
 import fc from 'fast-check';
+import { BANK_ACCOUNT, enterFreshCode, oweRefund } from '../support/refunds.js';
 import { readAllPages, startSuiteServer } from '../support/suite.js';
 
 const server = await startSuiteServer();
@@ -10,6 +11,31 @@ const buses = (await Promise.all(NETWORK_CODES.map(server.validators))).flatMap(
 const products = (await (await server.rider()).listFareProducts()).items;
 
 const pick = (items, number) => items[number % items.length];
+
+/** The refunds that the provider really made. It refuses some, and ends others late. */
+const returnedIds = new Set();
+const lateAnswers = new Map();
+function report(id, word) {
+  if (word === 'succeeded') returnedIds.add(id);
+  return word;
+}
+server.gateway.askRefund = async (id) => report(id, lateAnswers.get(id));
+server.gateway.refund = async ({ id, amountIdr }) => {
+  const fates = [['succeeded'], ['pending', 'succeeded'], ['pending', 'failed']];
+  const [now, later] = fates[amountIdr % 7] ?? ['failed'];
+  lateAnswers.set(id, later);
+  return report(id, now);
+};
+
+/** Mostly a refund that is owed, and otherwise any. */
+const withRefund = (act) => async (world, a, b) => {
+  const { items } = await world.rider.listRefunds();
+  const refund = pick(
+    items.filter(({ status }) => status === 'owed' || b % 5 === 0),
+    a,
+  );
+  if (refund) await act(world, refund.id, b);
+};
 
 /** Each step is handed the rider's world and two random numbers. A refusal is a fair outcome. */
 const STEPS = {
@@ -66,11 +92,36 @@ const STEPS = {
       });
   },
   sweep: () => server.sweep(),
+  async withdraw(world) {
+    const { totalIdr } = await world.rider.getPass();
+    if (totalIdr > 0) await world.call('withdrawBalance', { amountIdr: totalIdr });
+  },
+  refundToPass: withRefund((world, id, b) =>
+    world.call('takeRefundToPass', { id, networkCode: pick(NETWORK_CODES, b) }),
+  ),
+  refundInCash: withRefund(async (world, id) => {
+    const { claimCode } = await world.call('takeRefundAtCounter', { id });
+    const paid = claimCode && (await world.call('payRefundInCash', { id, claimCode }, world.admin));
+    if (paid?.status === 'paid_out') world.handedOverIdr += paid.amountIdr;
+  }),
+  refundByBank: withRefund(async (world, id, b) => {
+    await world.call('takeRefundToAccount', { id, ...BANK_ACCOUNT });
+    const { id: batchId, totalIdr } = await world.call('startTransfers', {}, world.admin);
+    if (!batchId) return;
+    const isSent = b % 4 > 0;
+    if (isSent) world.handedOverIdr += totalIdr;
+    const { items } = await world.admin.listAllRefunds({ stage: 'at_bank' });
+    for (const refund of items.filter((item) => item.batchId === batchId)) {
+      const transfer = { id: refund.id, batchId, reference: 'Test' };
+      await world.call(isSent ? 'markTransferPaid' : 'markTransferFailed', transfer, world.admin);
+    }
+  }),
 };
 
 async function createWorld() {
   const [rider, admin] = [await server.rider(), await server.admin()];
   const first = await server.topUp(rider, 'jogja_bus', 30_000);
+  const owed = await oweRefund(server, rider, 10_000);
   const world = {
     rider,
     admin,
@@ -78,7 +129,11 @@ async function createWorld() {
     ticketIds: [],
     tripIds: [],
     calls: [],
-    receivedIdr: new Map([[first.id, 30_000]]),
+    handedOverIdr: 0,
+    receivedIdr: new Map([
+      [first.id, 30_000],
+      [owed.id, 10_000],
+    ]),
   };
 
   world.call = async (name, input, client = rider) => {
@@ -96,15 +151,16 @@ async function createWorld() {
     if (payment) world.payments.push(payment);
     if (ticket?.id ?? payment?.refId) world.ticketIds.push(ticket?.id ?? payment.refId);
     if (trip) world.tripIds.push(trip.id);
+    return answer;
   };
   return world;
 }
 
-/** What the provider took, by the test's own count, is held, spent or sent back. */
-async function assertNoMoneyMadeOrLost({ rider, receivedIdr }) {
-  const [pass, payments, tickets, trips] = await Promise.all([
+/** What the provider took, by the test's own count, is held, spent, sent back or still owed. */
+async function assertNoMoneyMadeOrLost({ rider, receivedIdr, handedOverIdr }) {
+  const [pass, refunds, tickets, trips] = await Promise.all([
     rider.getPass(),
-    ...[rider.listPayments, rider.listTickets, rider.listTrips].map((list) =>
+    ...[rider.listRefunds, rider.listTickets, rider.listTrips].map((list) =>
       readAllPages(list, { limit: 100 }),
     ),
   ]);
@@ -117,13 +173,16 @@ async function assertNoMoneyMadeOrLost({ rider, receivedIdr }) {
       trips.filter((trip) => trip.status === 'paid'),
       (trip) => trip.fareIdr,
     );
-  const sentBackIdr = sumOf(payments, (payment) => payment.refundedIdr);
-  assert.equal(pass.totalIdr + spentIdr + sentBackIdr, sumOf([...receivedIdr.values()], Number));
+  const sumOfRefunds = (isCounted) => sumOf(refunds.filter(isCounted), (refund) => refund.amountIdr);
+  const sentBackIdr =
+    sumOfRefunds(({ id, status }) => returnedIds.has(id) || status === 'sending') + handedOverIdr;
+  const owedIdr = sumOfRefunds(({ status }) => status === 'owed');
+  assert.equal(pass.totalIdr + spentIdr + sentBackIdr + owedIdr, sumOf([...receivedIdr.values()], Number));
   assert.ok(pass.accounts.every((account) => account.balanceIdr >= 0));
 }
 
-test('no interleaving of payments, moves, purchases, refunds, scans and retries makes or loses money', async () => {
-  const likelier = ['topUp', 'paid', 'paid', 'paid', 'buy', 'scan', 'retry'];
+test('no interleaving of payments, moves, purchases, refunds, withdrawals, scans and retries makes or loses money', async () => {
+  const likelier = ['topUp', 'paid', 'paid', 'paid', 'buy', 'scan', 'retry', 'refundTopUp'];
   const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS), ...likelier), fc.nat(999), fc.nat(999));
   const moment = fc.record({
     together: fc.array(step, { minLength: 1, maxLength: 5 }),
@@ -135,10 +194,18 @@ test('no interleaving of payments, moves, purchases, refunds, scans and retries 
       for (const { together, thenMinutes } of moments) {
         await Promise.all(together.map(([name, a, b]) => STEPS[name](world, a, b)));
         server.clock.advance(thenMinutes * MINUTE_MS);
+        if (thenMinutes > 15) await enterFreshCode(server, world.rider);
       }
       await assertNoMoneyMadeOrLost(world);
       assert.deepEqual((await world.admin.checkBooks()).problems, []);
     }),
     { seed: Number(process.env.TEST_SEED ?? 20270106), numRuns: 20, endOnFailure: true },
   );
+  const ways = await server.db
+    .selectFrom('refunds')
+    .select('way')
+    .distinct()
+    .where('status', '=', 'paid_out')
+    .execute();
+  assert.equal(ways.length, 3, 'refunds were paid in every way');
 });

@@ -24,13 +24,14 @@ const KEPT = [
   'points_ledger',
   'redemptions',
   'refund_claims',
+  'refunds',
   'registrations',
   'tickets',
   'trips',
   'users',
 ];
 /** Tables that point at users, but at no rider whose account stands. */
-const NOT_FOR_RIDERS = ['events', 'refund_claims', 'refunds', 'second_factors', 'shifts'];
+const NOT_FOR_RIDERS = ['events', 'refund_claims', 'second_factors', 'shifts'];
 
 async function tablesHolding(pattern) {
   const holding = [];

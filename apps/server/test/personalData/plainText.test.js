@@ -7,6 +7,7 @@ import { dateIn, bookAndPay, publishAttraction } from '../support/attractions.js
 import { riders } from '../support/community.js';
 import { createRace, holdPlace } from '../support/events.js';
 import { useEveryFeature } from '../support/everyFeature.js';
+import { BANK_ACCOUNT, oweRefund } from '../support/refunds.js';
 import { startSuiteServer } from '../support/suite.js';
 
 const words = (label) => `=1,<b>"&🏃 ${label}`;
@@ -27,6 +28,12 @@ function assertSheetKeeps(csv, labels) {
 }
 
 const DOWNLOADS = {
+  async exportTransfers() {
+    const owed = await server.rider();
+    const account = { ...BANK_ACCOUNT, provider: words('bank'), holder: words('holder') };
+    await owed.takeRefundToAccount({ ...(await oweRefund(server, owed)), ...account });
+    assertSheetKeeps(await admin.exportTransfers(await admin.startTransfers()), ['bank', 'holder']);
+  },
   async exportStartList() {
     assertSheetKeeps(await admin.exportStartList({ id: made.event.id, withContacts: true }), [
       'name',

@@ -5,23 +5,33 @@ import formbody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { signNotice } from '../../src/adapters/outgoing.js';
 import { newSigningSecret } from '../../src/platform/setup/dataFolder.js';
+import { PROVIDERS } from './providers.js';
 
 /**
  * A payment gateway on loopback that keeps to docs/payment-gateway.md and misbehaves on request.
  *
+ * With a `provider`, a key of `PROVIDERS`, it treats refunds as that provider would by the time that `now` gives.
+ * Without one it has only the calls that a gateway must have, and every refund succeeds at once.
+ *
  * - `environment`: the settings that point a server at it.
  * - `checkouts` by `providerRef` and `refunds` by `refundId`: its own books. `calls`: every API request.
- * - `settle(providerRef, status, {deliveries, to})`: the payer pays or is declined, once their `checkoutUrl`
- *   has been opened. A webhook goes after each delay in `deliveries`: `[]` loses it, `[0, 0, 500]` repeats it.
+ * - `settle(providerRef, status, {deliveries, to, channel})`: the payer pays or is declined, once their
+ *   `checkoutUrl` has been opened. A webhook goes after each delay in `deliveries`: `[]` loses it, `[0, 0, 500]` repeats it.
+ * - `endRefund(refundId, refundStatus)`: a pending refund has `succeeded` or `failed`.
  * - `notify(providerRef, {to})`: one webhook now. Gives its HTTP status, or null if nobody answered.
  * - `interfere`: set it to `(call) => fault`. A status answers with that and does nothing, `'hang'` never
  *   answers, and `'drop'` does the work but loses the reply.
  * - `delayMs`: how long it takes to reply, once it has done the work.
  */
-export async function startTestGateway({ webhookSecret = newSigningSecret() } = {}) {
+export async function startTestGateway({
+  webhookSecret = newSigningSecret(),
+  provider,
+  now = Date.now,
+} = {}) {
   const key = randomUUID();
   const checkouts = new Map();
   const refunds = new Map();
+  const refusedIds = new Set();
   const firstBodies = new Map();
   const http = Fastify({ forceCloseConnections: true });
 
@@ -37,11 +47,29 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
       .catch(() => null);
   }
 
-  async function settle(providerRef, status = 'paid', { deliveries = [0], to } = {}) {
+  async function settle(providerRef, status = 'paid', { deliveries = [0], to, channel = 'gopay' } = {}) {
     const checkout = checkouts.get(providerRef);
-    if (checkout.status !== 'paid') checkout.status = status;
+    if (checkout.status !== 'paid') Object.assign(checkout, { status, channel, settledAt: now() });
     return Promise.all(deliveries.map((delayMs) => sleep(delayMs).then(() => notify(providerRef, { to }))));
   }
+
+  function refuse({ refundId, providerRef, amountIdr }) {
+    const checkout = checkouts.get(providerRef);
+    if (!refusedIds.has(refundId)) checkout.refusedIdr = (checkout.refusedIdr ?? 0) + amountIdr;
+    refusedIds.add(refundId);
+  }
+
+  function endRefund(refundId, refundStatus) {
+    const refund = refunds.get(refundId);
+    if (refund.refundStatus !== 'pending') return;
+    refund.refundStatus = refundStatus;
+    if (refundStatus !== 'failed') return;
+    checkouts.get(refund.providerRef).refundedIdr -= refund.amountIdr;
+    refuse(refund);
+  }
+
+  const stateOfRefund = (refundId) =>
+    gateway.provider ? { refundStatus: refunds.get(refundId).refundStatus } : {};
 
   async function api(scope) {
     scope.addHook('preHandler', async (request, reply) => {
@@ -71,12 +99,28 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
       return status ? { status, amountIdr } : reply.code(404).send();
     });
     scope.post('/refunds', async ({ body }, reply) => {
-      if (refunds.has(body.refundId)) return {};
+      if (refunds.has(body.refundId)) return stateOfRefund(body.refundId);
       const checkout = checkouts.get(body.providerRef);
       const refundedIdr = (checkout?.refundedIdr ?? 0) + body.amountIdr;
       if (checkout?.status !== 'paid' || refundedIdr > checkout.amountIdr) return reply.code(409).send();
+      const paid = { channel: checkout.channel, ageMs: now() - checkout.settledAt, now: now() };
+      const refundStatus = PROVIDERS[gateway.provider]?.(paid) ?? 'succeeded';
+      if (refundStatus === 'never') {
+        refuse(body);
+        return reply.code(422).send();
+      }
+      if (refundStatus === 'later') return reply.code(503).send();
       checkout.refundedIdr = refundedIdr;
-      refunds.set(body.refundId, body);
+      refunds.set(body.refundId, { ...body, refundStatus });
+      return stateOfRefund(body.refundId);
+    });
+    scope.get('/refunds/:refundId', async ({ params: { refundId } }, reply) =>
+      gateway.provider && refunds.has(refundId) ? stateOfRefund(refundId) : reply.code(404).send(),
+    );
+    scope.post('/checkouts/:providerRef/cancel', async ({ params }, reply) => {
+      const checkout = checkouts.get(params.providerRef);
+      if (!gateway.provider || !checkout) return reply.code(404).send();
+      if (checkout.status === 'pending') Object.assign(checkout, { status: 'failed', isCancelled: true });
       return {};
     });
   }
@@ -97,6 +141,7 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
     return reply.type('text/html; charset=utf-8').send(String(page));
   });
   http.post('/pay/:providerRef', async ({ params, body }, reply) => {
+    if (checkouts.get(params.providerRef).isCancelled) return reply.code(410).send('Cancelled');
     await settle(params.providerRef, body.status, { deliveries: gateway.pageDeliveries });
     return reply.redirect(checkouts.get(params.providerRef).returnUrl, 303);
   });
@@ -111,6 +156,7 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
     },
     checkouts,
     refunds,
+    provider,
     calls: [],
     interfere: () => null,
     delayMs: 0,
@@ -118,6 +164,7 @@ export async function startTestGateway({ webhookSecret = newSigningSecret() } = 
     pageDeliveries: [0],
     settle,
     notify,
+    endRefund,
     close: () => http.close(),
   };
   return gateway;

@@ -105,6 +105,7 @@ export const PointsLine = z.object({
 /**
  * The app words each kind from its `data`:
  * `payment_paid`, `payment_failed`, `payment_refunded` `{paymentId, purpose, amountIdr, reason?}`;
+ * `payment_returned`, `payment_paid_out`, `refund_owed`, `refund_transfer_failed` `{refundId, amountIdr}`;
  * `low_balance` `{networkCode, balanceIdr}`; `balance_adjusted` `{networkCode, amountIdr, reason}`;
  * `ticket_expiring` `{ticketId, name, networkCode, validUntil, ridesLeft}`;
  * `ride_owed`, `owed_ride_paid`, `trip_refunded` `{tripId, networkCode, routeCode, amountIdr, outcome?}`;

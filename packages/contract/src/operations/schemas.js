@@ -14,6 +14,8 @@ export const BALANCE_MOVEMENTS = [
   'refundsOutIdr',
   'adjustmentsIdr',
   'claimsIdr',
+  'owedRefundsInIdr',
+  'withdrawalsIdr',
 ];
 
 const FinanceRow = z.object({
@@ -44,6 +46,7 @@ const Takings = z.object({
   payments: z.int(),
   receivedIdr: z.int(),
   refundedIdr: z.int(),
+  refusedIdr: z.int().describe('Refunds that the provider turned out not to make'),
   claimsPaidIdr: z.int(),
   netIdr: z.int(),
 });
@@ -55,8 +58,10 @@ export const TakingsReport = z.object({
     networkCode: NetworkCode.nullable(),
   }),
   cash: takingsBy({ operatorId: Id.nullable(), operatorName: z.string().nullable() }),
+  transfers: takingsBy({ operatorId: Id, operatorName: z.string().nullable() }),
   events: takingsBy({ eventId: Id, eventName: z.string(), organiserName: z.string().nullable() }),
   unsentRefundsIdr: z.int().describe('Refunds that the provider has yet to accept, now'),
+  owedRefundsIdr: z.int().describe('Refunds to be paid in another way, now'),
   openClaimsIdr: z.int().describe('What deleted accounts have yet to collect, now'),
 });
 

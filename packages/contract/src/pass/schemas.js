@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id, Instant, NetworkCode } from '../common.js';
-import { Payment } from '../payments/schemas.js';
+import { Payment, Refund } from '../payments/schemas.js';
 
 export const TicketType = z.enum(['single', 'day', 'multi'], 'required');
 export const TicketPhase = z.enum(['active', 'upcoming', 'past']);
@@ -32,10 +32,12 @@ export const LedgerLine = z.object({
     'adjustment',
     'claim',
     'part_fare',
+    'owed_refund',
+    'withdrawal',
   ]),
   deltaIdr: z.int(),
   balanceAfterIdr: z.int(),
-  refId: Id.describe('The payment, trip or ticket; both halves of a move share one'),
+  refId: Id.describe('The payment, trip, ticket or refund; both halves of a move share one'),
   note: z.string().nullable().describe("The route's code, the ticket's name or the operator's reason"),
   occurredAt: Instant,
   createdAt: Instant.describe('When it was recorded; later than occurredAt for a ride made offline'),
@@ -101,5 +103,6 @@ export const Pass = z.object({
   concession: Concession.nullable(),
   tickets: z.array(Ticket).describe('Running and upcoming'),
   pendingPayments: z.array(Payment),
+  openRefunds: z.array(Refund).default([]).describe('Those that are being sent or are owed'),
   recentEntries: z.array(LedgerLine),
 });

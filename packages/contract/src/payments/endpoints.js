@@ -11,7 +11,14 @@ import {
   rupiah,
   typedText,
 } from '../common.js';
-import { OperatorPayment, Payment, PaymentWithRefunds, PaymentPurpose, PaymentStatus } from './schemas.js';
+import {
+  OperatorPayment,
+  OwnPayment,
+  Payment,
+  PaymentWithRefunds,
+  PaymentPurpose,
+  PaymentStatus,
+} from './schemas.js';
 
 export const paymentEndpoints = {
   listPayments: {
@@ -19,7 +26,7 @@ export const paymentEndpoints = {
     path: '/payments',
     summary: 'Your payments, newest first',
     query: PageQuery,
-    reply: pageOf(Payment),
+    reply: pageOf(OwnPayment),
     resource: 'payments',
   },
   getPayment: {
@@ -27,7 +34,7 @@ export const paymentEndpoints = {
     path: '/payments/:id',
     summary: 'One of your payments',
     params: ById,
-    reply: Payment,
+    reply: OwnPayment,
     resource: 'payments',
   },
   abandonPayment: {

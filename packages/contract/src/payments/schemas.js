@@ -4,6 +4,18 @@ import { Id, Instant, NetworkCode } from '../common.js';
 export const PaymentPurpose = z.enum(['topup', 'ticket', 'attraction', 'event']);
 export const PaymentStatus = z.enum(['pending', 'paid', 'failed', 'refunded']);
 
+export const Refund = z.object({
+  id: Id,
+  amountIdr: z.int(),
+  status: z
+    .enum(['sending', 'returned', 'owed', 'paid_out'])
+    .describe('With the gateway, returned by it, to be paid in another way, or paid in that way'),
+  way: z.enum(['pass', 'counter', 'account']).nullable(),
+  batchId: Id.nullable().describe('Set once finance has begun its transfer. Its way is then fixed'),
+  settledAt: Instant.nullable(),
+  createdAt: Instant,
+});
+
 export const Payment = z.object({
   id: Id,
   userId: Id,
@@ -26,7 +38,9 @@ export const Payment = z.object({
     .describe('The ticket, visit or entry that was ordered, so that it can be ordered again'),
   networkCode: NetworkCode.nullable(),
   amountIdr: z.int(),
-  refundedIdr: z.int().describe('The status becomes refunded once this is the whole amount'),
+  refundedIdr: z
+    .int()
+    .describe('Its refunds, ended or not. The status becomes refunded once this is the whole amount'),
   method: z.enum(['checkout', 'counter']),
   providerRef: z.string(),
   status: PaymentStatus,
@@ -37,6 +51,8 @@ export const Payment = z.object({
   createdAt: Instant,
 });
 
+export const OwnPayment = Payment.extend({ refunds: z.array(Refund) });
+
 export const OperatorPayment = Payment.extend({
   payerName: z.string().nullable(),
   recordedByName: z.string().nullable().describe('The staff member who took the cash'),
@@ -46,12 +62,10 @@ export const OperatorPayment = Payment.extend({
 
 export const PaymentWithRefunds = OperatorPayment.extend({
   refunds: z.array(
-    z.object({
-      id: Id,
-      amountIdr: z.int(),
+    Refund.extend({
       reason: z.string().describe("A code, or an operator's own words"),
       sentAt: Instant.nullable(),
-      createdAt: Instant,
+      reference: z.string().nullable(),
     }),
   ),
 });

@@ -22,6 +22,10 @@ export const SignedInPhone = z.object({
   lastUsedAt: Instant.describe('To within 15 minutes'),
 });
 
+const OpenRefundsIdr = z
+  .int()
+  .describe('Refunds that have yet to end. The claim code collects any that are owed');
+
 export const DeletionPreview = z.object({
   balanceIdr: z.int(),
   owedIdr: z.int().describe('For rides made offline'),
@@ -30,6 +34,7 @@ export const DeletionPreview = z.object({
   claimCode: z.string().describe('Works once this sign-in has deleted the account. Keep it before you do.'),
   needsCode: z.boolean().describe('Money would be paid out, and no code was entered in the last 15 minutes'),
   pendingIdr: z.int().describe('Payments under way: closed, and refunded if their money still arrives'),
+  openRefundsIdr: OpenRefundsIdr,
   points: z.int(),
   holdings: z.array(
     z.object({
@@ -44,11 +49,16 @@ export const DeletionPreview = z.object({
 
 export const DeletedUser = User.extend({
   refund: z.object({ claimCode: z.string(), amountIdr: z.int() }).nullable(),
+  openRefundsIdr: OpenRefundsIdr,
 });
 
-export const ClaimStatus = z.object({ amountIdr: z.int(), paidAt: Instant.nullable() });
+export const ClaimStatus = z.object({
+  amountIdr: z.int(),
+  paidAt: Instant.nullable(),
+  openRefundsIdr: OpenRefundsIdr,
+});
 
-export const RefundClaim = ClaimStatus.extend({
+export const RefundClaim = ClaimStatus.omit({ openRefundsIdr: true }).extend({
   id: Id,
   userId: Id,
   cause: z.enum(['deleted', 'suspended']),

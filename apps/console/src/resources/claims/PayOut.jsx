@@ -16,6 +16,7 @@ import {
   Panel,
   t,
 } from '../../kit/index.js';
+import { CounterRefund } from '../refunds/CounterRefund.jsx';
 
 export const causeName = (cause) =>
   cause === 'deleted' ? t('common.deletedAccount') : t('claims.suspendedAccount');
@@ -57,8 +58,17 @@ function Claim({ found, claimCode, onFailed }) {
   );
 }
 
+/** A code stands for a claim, for refunds, or for both. */
+async function findByCode(values) {
+  const { items: refunds } = await api.findCounterRefunds(values);
+  const claim = await api.findClaim(values).catch((error) => {
+    if (error.code !== 'not_found' || refunds.length === 0) throw error;
+  });
+  return { refunds, claim: refunds.length > 0 && !claim?.amountIdr ? null : claim };
+}
+
 export function PayOut() {
-  const search = useMutation({ mutationFn: (values) => api.findClaim(values) });
+  const search = useMutation({ mutationFn: findByCode });
   const { data: found, error, variables } = search;
   return (
     <Columns minWidth={280} sx={{ alignItems: 'start' }}>
@@ -88,21 +98,29 @@ export function PayOut() {
           </Button>
         </Form>
       </Panel>
-      <div>
+      <Stack gap={2}>
         {error && (
           <Alert severity="error">
             {error.code === 'not_found' ? t('claims.noMatch') : describeError(error)}
           </Alert>
         )}
-        {found && (
+        {found?.claim && (
           <Claim
             key={search.submittedAt}
-            found={found}
+            found={found.claim}
             claimCode={variables.claimCode}
             onFailed={() => search.mutate(variables)}
           />
         )}
-      </div>
+        {found?.refunds.map((refund) => (
+          <CounterRefund
+            key={`${search.submittedAt} ${refund.id}`}
+            refund={refund}
+            claimCode={variables.claimCode}
+            onFailed={() => search.mutate(variables)}
+          />
+        ))}
+      </Stack>
     </Columns>
   );
 }

@@ -12,6 +12,8 @@ export const MOVEMENT_NAMES = {
   refundsOutIdr: t('finance.topUpsRefunded'),
   adjustmentsIdr: t('finance.adjustments'),
   claimsIdr: t('finance.movedToRefundClaims'),
+  owedRefundsInIdr: t('refunds.takenToBalances'),
+  withdrawalsIdr: t('refunds.withdrawals'),
 };
 
 export const toppedUpIdr = (row) => row.topUpsIdr + row.counterTopUpsIdr;

@@ -21,6 +21,7 @@ import {
   t,
   Table,
 } from '../../kit/index.js';
+import { RefundState } from '../refunds/RefundState.jsx';
 import { RiderLink } from '../riders/RiderLink.jsx';
 import { METHOD_NAMES, PURPOSE_NAMES } from './PaymentTable.jsx';
 
@@ -37,18 +38,15 @@ const REFUND_REASONS = new Map([
   ['entry_cancelled', t('payments.theEntryWasCancelled')],
   ['event_cancelled', t('payments.theEventWasCancelled')],
   ['booking_cancelled', t('payments.theBookingWasCancelled')],
+  ['balance_withdrawn', t('refunds.withdrawn')],
   ['erased', t('payments.erasedWithTheAccount')],
 ]);
 
-function Refunds({ payment: { refunds, networkCode, method } }) {
-  const wordSent = ({ sentAt }) =>
-    sentAt
-      ? t('payments.acceptedSentat', { sentAt: dateTime(sentAt, networkCode) })
-      : t('payments.notYetAccepted');
+function Refunds({ payment: { refunds, networkCode } }) {
   const columns = [
     { label: t('common.when'), render: (refund) => dateTime(refund.createdAt, networkCode) },
     { label: t('payments.why'), render: ({ reason }) => REFUND_REASONS.get(reason) ?? reason },
-    ...(method === 'checkout' ? [{ label: t('payments.provider'), render: wordSent }] : []),
+    { label: t('common.status'), render: (refund) => <RefundState refund={refund} /> },
     { label: t('common.amount'), numeric: true, render: (refund) => idr(refund.amountIdr) },
   ];
   return (

@@ -28,12 +28,15 @@ const PURPOSE_NAMES = {
   late: t('takings.paidTooLate'),
 };
 
-const checkoutLines = (row) => ({
+const feeLines = (row, more) => ({
   [t('common.payments')]: count(row.payments),
   [t('takings.received')]: idr(row.receivedIdr),
   [t('common.refunded')]: idr(row.refundedIdr),
+  ...more,
   [t('common.net')]: idr(row.netIdr),
 });
+const checkoutLines = (row) => feeLines(row, { [t('refunds.notMade')]: idr(row.refusedIdr) });
+const transferLines = (row) => ({ [t('common.refunded')]: idr(row.refundedIdr) });
 const cashLines = (row) => ({
   [t('common.topUps')]: count(row.payments),
   [t('takings.taken')]: idr(row.receivedIdr),
@@ -67,7 +70,9 @@ function Part({ title, hint, corner, part: { rows, total }, linesOf, namesOf }) 
   );
 }
 
-function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaimsIdr } }) {
+function Report({
+  report: { checkout, cash, transfers, events, unsentRefundsIdr, owedRefundsIdr, openClaimsIdr },
+}) {
   return (
     <>
       {unsentRefundsIdr > 0 && (
@@ -77,7 +82,7 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
         <Figure
           gold
           label={t('takings.netTakings')}
-          value={idr(checkout.total.netIdr + cash.total.netIdr)}
+          value={idr(checkout.total.netIdr + cash.total.netIdr + transfers.total.netIdr)}
           note={t('takings.netNote')}
         />
         <Figure
@@ -91,8 +96,13 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
           note={t('takings.afterRefundsAndClaims')}
         />
         <Figure label={t('takings.claimsToPay')} value={idr(openClaimsIdr)} note={t('takings.claimsNote')} />
+        {owedRefundsIdr > 0 && (
+          <Figure label={t('refunds.owedFigure')} value={idr(owedRefundsIdr)} note={t('refunds.owedNote')} />
+        )}
       </Columns>
-      {checkout.rows.length + cash.rows.length === 0 && <Empty>{t('takings.empty')}</Empty>}
+      {checkout.rows.length + cash.rows.length + transfers.rows.length === 0 && (
+        <Empty>{t('takings.empty')}</Empty>
+      )}
       <Part
         title={t('common.checkout')}
         hint={t('takings.checkoutHint')}
@@ -110,11 +120,19 @@ function Report({ report: { checkout, cash, events, unsentRefundsIdr, openClaims
         namesOf={(row) => [row.operatorName ?? t('takings.notRecorded')]}
       />
       <Part
+        title={t('refunds.transfers')}
+        hint={t('refunds.transfersHint')}
+        corner={t('takings.handledBy')}
+        part={transfers}
+        linesOf={transferLines}
+        namesOf={(row) => [row.operatorName]}
+      />
+      <Part
         title={t('takings.eventFees')}
         hint={t('takings.feesHint')}
         corner={t('common.event')}
         part={events}
-        linesOf={checkoutLines}
+        linesOf={feeLines}
         namesOf={(row) => [row.eventName, row.organiserName]}
       />
     </>

@@ -23,6 +23,10 @@ export const screens = {
   Statement: () => require('../../screens/pass/balance/StatementScreen').default,
   Payments: () => require('../../screens/pass/payments/PaymentsScreen').default,
   Payment: () => require('../../screens/pass/payments/PaymentScreen').default,
+  Refunds: () => require('../../screens/pass/refunds/RefundsScreen').default,
+  Refund: () => require('../../screens/pass/refunds/RefundScreen').default,
+  RefundWay: () => require('../../screens/pass/refunds/RefundWayScreen').default,
+  Withdraw: () => require('../../screens/pass/refunds/WithdrawScreen').default,
   Routes: () => require('../../screens/pass/routes/RouteSearchScreen').default,
   Route: () => require('../../screens/pass/routes/RouteDetailScreen').default,
 

@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import CancelBooking from './CancelBooking';
 import { BOOKING_TONES, wordParty, wordTotal } from './exploreWords';
+import { RefundsOfPayment } from '../pass/refunds/RefundRows';
 import { useBooking } from './useBookings';
 
 const STATE_ICONS = {
@@ -49,6 +50,7 @@ export default function BookingScreen({ navigation, route: { params } }) {
         {(booking) => (
           <>
             <BookingFace booking={booking} state={state} />
+            {state === 'cancelled' && paymentId && <RefundsOfPayment paymentId={paymentId} />}
             <BookingFacts booking={booking} />
             <RowGroup>
               <Row

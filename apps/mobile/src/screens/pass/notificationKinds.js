@@ -1,6 +1,12 @@
 import { startOfDate, WIB } from '@bus-ticket-running/rules';
 
 const toPayment = ({ paymentId }) => ['Payment', { paymentId }];
+const aboutRefund = (words, tone) => ({
+  icon: 'arrow-undo-outline',
+  tone,
+  words: `refunds.inbox.${words}`,
+  target: ({ refundId }) => ['Refund', { refundId }],
+});
 
 export const passKinds = {
   payment_paid: {
@@ -21,6 +27,10 @@ export const passKinds = {
     words: 'pass.inbox.refunded',
     target: toPayment,
   },
+  payment_returned: aboutRefund('returned', 'good'),
+  payment_paid_out: aboutRefund('paidOut', 'good'),
+  refund_owed: aboutRefund('owed', 'accent'),
+  refund_transfer_failed: aboutRefund('transferFailed', 'bad'),
   low_balance: {
     icon: 'wallet-outline',
     tone: 'accent',

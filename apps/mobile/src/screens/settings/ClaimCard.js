@@ -4,13 +4,13 @@ import Card from '../../components/layout/Card';
 import Text from '../../components/basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 
-export default function ClaimCard({ claim: { claimCode, amountIdr } }) {
+export default function ClaimCard({ claim: { claimCode, amountIdr, openRefundsIdr } }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Card solid label={t('settings.claim.amount')} style={styles.card}>
+    <Card solid label={t(amountIdr > 0 ? 'settings.claim.amount' : 'refunds.underWay')} style={styles.card}>
       <Text variant="hero" tone="onAccent">
-        {format.idr(amountIdr)}
+        {format.idr(amountIdr || openRefundsIdr)}
       </Text>
       <Text variant="label" tone="onAccentSoft" style={styles.codeLabel}>
         {t('settings.claim.code')}
@@ -21,6 +21,11 @@ export default function ClaimCard({ claim: { claimCode, amountIdr } }) {
       <Text tone="onAccentSoft" style={styles.codeLabel}>
         {t('settings.claim.how')}
       </Text>
+      {openRefundsIdr > 0 && (
+        <Text tone="onAccentSoft" style={styles.codeLabel}>
+          {t('refunds.keepCode', { amount: format.idr(openRefundsIdr) })}
+        </Text>
+      )}
     </Card>
   );
 }

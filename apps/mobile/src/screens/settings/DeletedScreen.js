@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/buttons/Button';
 import Screen from '../../components/frame/Screen';
-import { markSeen, useUnseenClaim } from '../../context/deletion';
+import { isWorthKeeping, markSeen, useUnseenClaim } from '../../context/deletion';
 import ClaimCard from './ClaimCard';
 import Outcome from './Outcome';
 
 export default function DeletedScreen() {
   const { t } = useTranslation();
   const claim = useUnseenClaim();
-  const hasRefund = claim?.amountIdr > 0;
+  const hasRefund = isWorthKeeping(claim);
   return (
     <Screen form header={false} footer={<Button label={t('common.done')} onPress={() => markSeen(claim)} />}>
       <Outcome

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/buttons/Button';
 import Card from '../../components/layout/Card';
 import Divider from '../../components/layout/Divider';
 import Fact from '../../components/facts/Fact';
@@ -20,6 +22,7 @@ const ICONS = {
 export default function WhatIsLeft({ preview }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const { balanceIdr, returnedIdr, owedIdr, claimIdr, pendingIdr, points, holdings } = preview;
   const fateOf = ({ refundIdr, refundTo }) =>
     refundIdr > 0
@@ -38,6 +41,28 @@ export default function WhatIsLeft({ preview }) {
         <Fact total label={t('settings.claim.amount')} value={format.idr(claimIdr)} />
         {claimIdr > 0 && <Text tone="soft">{t('settings.deletion.howRefunded')}</Text>}
       </Card>
+      <Notice message={balanceIdr > 0 && owedIdr === 0 && t('refunds.withdraw.beforeDeleting')}>
+        <Button
+          kind="secondary"
+          size="small"
+          label={t('refunds.withdraw.title')}
+          onPress={() => navigation.navigate('Withdraw')}
+        />
+      </Notice>
+      <Notice
+        tone="accent"
+        message={
+          preview.openRefundsIdr > 0 &&
+          t('refunds.beforeDeleting', { amount: format.idr(preview.openRefundsIdr) })
+        }
+      >
+        <Button
+          kind="secondary"
+          size="small"
+          label={t('refunds.title')}
+          onPress={() => navigation.navigate('Refunds')}
+        />
+      </Notice>
       <Notice
         tone="accent"
         message={pendingIdr > 0 && t('settings.deletion.pending', { amount: format.idr(pendingIdr) })}

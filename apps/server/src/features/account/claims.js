@@ -20,7 +20,7 @@ export function claimCodeOf({ tokens }, seed) {
   return ClaimCode.parse(letters.join(''));
 }
 
-const hashOf = (claimCode) => hash('sha256', claimCode, 'base64url');
+export const hashOfClaimCode = (claimCode) => hash('sha256', claimCode, 'base64url');
 
 /** A suspended rider's money stays on their pass until it is paid out, in case they are let back in. */
 const worthNow = sql`case when cause = 'suspended' and paid_at is null
@@ -41,8 +41,14 @@ export async function findClaimableIdr(db, userId) {
   });
 }
 
+const OPEN_REFUNDS = sql`(select coalesce(sum(amount_idr), 0) from refunds
+  where user_id = refund_claims.user_id and settled_at is null)`;
+
 export const findClaimByCode = (db, claimCode) =>
-  claims(db).where('codeHash', '=', hashOf(claimCode)).executeTakeFirst();
+  claims(db)
+    .select(OPEN_REFUNDS.as('openRefundsIdr'))
+    .where('codeHash', '=', hashOfClaimCode(claimCode))
+    .executeTakeFirst();
 
 export const findClaim = async ({ db }, { claimCode }) => orNotFound(await findClaimByCode(db, claimCode));
 
@@ -56,7 +62,7 @@ export function listClaims({ db }, { status, ...page }) {
 const openClaim = (work, { seed, ...claim }) =>
   work.db
     .insertInto('refundClaims')
-    .values({ ...claim, codeHash: hashOf(claimCodeOf(work, seed)), createdAt: toIso(work.now) })
+    .values({ ...claim, codeHash: hashOfClaimCode(claimCodeOf(work, seed)), createdAt: toIso(work.now) })
     .execute();
 
 export function openSuspensionClaim(work, userId) {

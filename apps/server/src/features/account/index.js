@@ -15,7 +15,7 @@ import { liftSuspension, listSuspended, suspendRider } from './suspension.js';
 import { getUser, updateMe } from './users.js';
 
 export { addHeirs, carryOver } from './carryOvers.js';
-export { claimCodeOf, closePass, findClaimByCode } from './claims.js';
+export { claimCodeOf, closePass, findClaimByCode, hashOfClaimCode } from './claims.js';
 export { readCodeBudgets } from './codeBudget.js';
 export { hasJustUsedCode } from './codes.js';
 export { answerCallersInBatches, findDevices, recordContact } from './devices.js';

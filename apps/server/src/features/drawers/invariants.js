@@ -14,7 +14,8 @@ export const drawerInvariants = {
       union all
       select id, paid_by, -amount_idr from refund_claims where paid_by is not null
       union all
-      select payment_id, recorded_by, -amount_idr from refunds where recorded_by is not null
+      select case when owed_at is null then payment_id else id end, recorded_by, -amount_idr
+      from refunds where way = 'counter' and recorded_by is not null
       union all
       select ref_id, cashier_id, -delta_idr from cash_movements join shifts on shifts.id = shift_id) cash
     group by id, cashier_id having sum(delta_idr) <> 0`,

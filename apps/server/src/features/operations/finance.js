@@ -18,6 +18,8 @@ const FIGURE_OF_KIND = {
   adjustment: 'adjustmentsIdr',
   claim: 'claimsIdr',
   part_fare: 'faresIdr',
+  owed_refund: 'owedRefundsInIdr',
+  withdrawal: 'withdrawalsIdr',
 };
 const OTHER_FIGURES = [
   'checkoutTicketsIdr',

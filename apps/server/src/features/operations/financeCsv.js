@@ -22,6 +22,8 @@ const HEADINGS = {
   eventTickets: 'Event tickets',
   eventTicketRides: 'Rides on event tickets',
   salesIdr: 'Sales (IDR)',
+  owedRefundsInIdr: 'Owed refunds taken to balance (IDR)',
+  withdrawalsIdr: 'Withdrawn as owed refunds (IDR)',
 };
 
 export async function exportFinanceReport(call, input) {

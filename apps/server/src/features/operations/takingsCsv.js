@@ -11,9 +11,11 @@ const LINES_AT_ONCE = 500;
 const WORDS = {
   payment: 'Payment',
   refund: 'Refund',
+  refused: 'Refund not made',
   claim: 'Claim payout',
   checkout: 'Checkout',
   counter: 'Cash',
+  account: 'Transfer',
   topup: 'Top-up',
   ticket: 'Ticket',
   event: 'Event',

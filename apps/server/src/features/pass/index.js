@@ -16,6 +16,7 @@ export { getPass } from './pass.js';
 export { findHeldTickets } from './personalData.js';
 export { createFareProduct } from './products.js';
 export { findLiveTickets, findTicket, presentTicket, returnTicketRide, takeTicketRides } from './tickets.js';
+export { requireRoom, returnTopUp } from './topUps.js';
 
 const forCaller = (service) => (call, input) => service(call, call.caller.id, input);
 const forRider = (service) => (call, input) => service(call, input.userId, input);

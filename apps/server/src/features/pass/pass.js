@@ -1,6 +1,6 @@
 import { sumOf } from '@bus-ticket-running/rules';
 import { findAccounts, listStatement, withWallet } from '../ledger/index.js';
-import { findPendingPayments, presentPayment } from '../payments/index.js';
+import { findOpenRefunds, findPendingPayments, presentPayment } from '../payments/index.js';
 import { findRunningConcession } from './concessions.js';
 import { findLiveTickets, presentTicket } from './tickets.js';
 
@@ -14,11 +14,12 @@ export function topUpRoomIdr({ settings }, accounts, pendingPayments) {
 }
 
 export async function getPass(call, userId) {
-  const [accounts, concession, tickets, pendingPayments, recent] = await Promise.all([
+  const [accounts, concession, tickets, pendingPayments, openRefunds, recent] = await Promise.all([
     findAccounts(call.db, userId),
     findRunningConcession(call, userId),
     findLiveTickets(call.db, [userId], call.now),
     findPendingPayments(call, userId),
+    findOpenRefunds(call.db, userId),
     listStatement(call, userId, { limit: RECENT_LINES }),
   ]);
   return {
@@ -30,6 +31,7 @@ export async function getPass(call, userId) {
     concession,
     tickets: tickets.map((ticket) => presentTicket(call, ticket)),
     pendingPayments: pendingPayments.map((payment) => presentPayment(call, payment)),
+    openRefunds,
     recentEntries: recent.items,
   };
 }

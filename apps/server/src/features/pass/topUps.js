@@ -53,21 +53,22 @@ export const creditTopUps = (work, payments) =>
     },
   );
 
+/** Takes some of a top-up off its balance and refunds it. Gives the refund's id. */
+export async function returnTopUp(work, wallet, { payment, amountIdr, reason, note }) {
+  const [refundId] = await refundPayments(work, [{ payment, amountIdr, reason }]);
+  const { id: refId, networkCode } = payment;
+  wallet.post({ networkCode, kind: 'top_up_refund', deltaIdr: -amountIdr, refId, note });
+  return refundId;
+}
+
 export async function refundTopUp(work, { id, amountIdr, reason }) {
   const { userId } = await getAnyPayment(work, { id });
   await withWallet(work, userId, async (wallet) => {
     const payment = await getAnyPayment(work, { id });
     if (payment.refundableIdr === 0) throw new Refusal('not_refundable');
-    await refundPayments(work, [{ payment, amountIdr, reason }]);
+    await returnTopUp(work, wallet, { payment, amountIdr, reason, note: reason });
     if (payment.method === 'counter')
       await payOutCash(work, { kind: 'top_up_refund', refId: id, userId, amountIdr });
-    wallet.post({
-      networkCode: payment.networkCode,
-      kind: 'top_up_refund',
-      deltaIdr: -amountIdr,
-      refId: id,
-      note: reason,
-    });
   });
   return getAnyPayment(work, { id });
 }

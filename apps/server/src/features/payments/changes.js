@@ -1,4 +1,4 @@
-import { updateMany } from '../../platform/database/index.js';
+import { isAnyOf, updateMany } from '../../platform/database/index.js';
 import { notify } from '../inbox/index.js';
 
 /** Writes these payments' new state and puts a `kind` of message in each payer's inbox. */
@@ -29,4 +29,20 @@ export function markPaymentsStale(work, payments) {
     work.markStale(userId, 'payments', id);
     work.markStale(userId, 'pass');
   }
+}
+
+/** Makes one change to refunds of locked riders and, with a `kind`, puts that message in each one's inbox. */
+export async function changeRefunds(work, refunds, change, kind) {
+  if (refunds.length === 0) return;
+  const ids = refunds.map((refund) => refund.id);
+  await work.db.updateTable('refunds').set(change).where(isAnyOf('id', ids)).execute();
+  for (const { userId } of refunds) {
+    work.markStale(userId, 'payments');
+    work.markStale(userId, 'pass');
+  }
+  if (!kind) return;
+  await notify(
+    work,
+    refunds.map(({ id, userId, amountIdr }) => ({ userId, kind, data: { refundId: id, amountIdr } })),
+  );
 }

@@ -4,17 +4,20 @@ import { abandonPayment, overduePaymentSweep } from './lifeCycle.js';
 import { createCheckoutQueue } from './openCheckouts.js';
 import { anonymisePayments, exportPayments } from './personalData.js';
 import { getPayment, getPaymentWithRefunds, listAllPayments, listPayments } from './queries.js';
-import { refundQueue } from './refunds.js';
+import { createRefundQueue } from './refundQueue.js';
 import { createNoticeQueue, createWebhook } from './webhook.js';
 
 export { settleCancelled } from './cancelling.js';
+export { changeRefunds } from './changes.js';
 export { recordCashPayment, startPayments } from './lifeCycle.js';
 export { askAboutCheckoutNow, rememberCheckoutPage, watchCheckout } from './openCheckouts.js';
 export { addPaymentPurposes } from './purposes.js';
 export {
+  findOpenRefunds,
   findPaymentByRef,
   findPayments,
   findPendingPayments,
+  findRefunds,
   getAnyPayment,
   presentPayment,
   toCheckout,
@@ -32,7 +35,7 @@ export function paymentsFeature({ settings, transact }) {
       listAllPayments,
       getAnyPayment: getPaymentWithRefunds,
     },
-    queues: [createCheckoutQueue(transact, applyNotice), refundQueue],
+    queues: [createCheckoutQueue(transact, applyNotice), createRefundQueue(transact)],
     sweeps: [overduePaymentSweep],
     invariants: paymentInvariants,
     eraseUser: anonymisePayments,

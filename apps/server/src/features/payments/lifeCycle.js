@@ -6,6 +6,7 @@ import { newId, newToken } from '../../platform/ids.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { lockUsers } from '../../platform/calls/work.js';
 import { markPaymentsStale, saveAndTell } from './changes.js';
+import { cancelCheckouts } from './openCheckouts.js';
 import { tellPurposes } from './purposes.js';
 import { findOwnPayment, findPayments, presentPayment } from './queries.js';
 
@@ -49,6 +50,7 @@ export async function failPayments(work, failed, failure) {
   failed.forEach((payment) => Object.assign(payment, { status: 'failed', failure }));
   await saveAndTell(work, failed, 'payment_failed', () => ({ reason: failure }));
   await tellPurposes(work, failed, 'onFailed');
+  if (failure === 'abandoned') await cancelCheckouts(work, failed);
 }
 
 export const failOverdue = (work, candidates) =>

@@ -2,7 +2,7 @@ import { graceUntilOf, isCheckoutOver, lastAskAt, nextAskAt } from '@bus-ticket-
 import { v5 as idFrom } from 'uuid';
 import { PRIORITY } from '../../platform/background/index.js';
 import { createBatcher } from '../../platform/calls/batcher.js';
-import { insertMany, updateMany } from '../../platform/database/index.js';
+import { insertMany, isAnyOf, updateMany } from '../../platform/database/index.js';
 import { lockUsers } from '../../platform/calls/work.js';
 import { payments } from './queries.js';
 
@@ -38,6 +38,21 @@ export const rememberCheckoutPage = ({ db }, payment, pageUrl) =>
 export const askAboutCheckoutNow = (work, { id }) =>
   work.enqueue(QUEUE, [{ id: idFrom('extra', id), data: { paymentId: id }, priority: PRIORITY.riderWaits }]);
 
+/** Asks about these given-up payments at once, which cancels the checkouts that can still be paid. */
+export async function cancelCheckouts(work, abandoned) {
+  const ids = abandoned.map((payment) => payment.id);
+  if (ids.length === 0) return;
+  const opened = await work.db
+    .selectFrom('openCheckouts')
+    .select('paymentId')
+    .where(isAnyOf('paymentId', ids))
+    .execute();
+  await work.enqueue(
+    QUEUE,
+    opened.map((data) => ({ id: idFrom('cancel', data.paymentId), data })),
+  );
+}
+
 async function endGraces(work, answered) {
   await lockUsers(
     work,
@@ -62,8 +77,10 @@ export function createCheckoutQueue(transact, applyNotice) {
   async function ask({ gateway, now }, payment, signal) {
     if (!gateway?.askStatus) throw new Error('No payment gateway is set');
     const { providerRef } = payment;
+    const isGivenUpEarly = payment.failure === 'abandoned' && now < Date.parse(payment.expiresAt);
     const state = await gateway.askStatus(providerRef, signal);
     if (state && state.status !== 'pending') await applyNotice({ ...state, providerRef });
+    else if (state && isGivenUpEarly) await gateway.cancelCheckout(providerRef, signal);
     else if (payment.graceUntil && now >= lastAskAt(payment)) await endGrace(payment);
     return isCheckoutOver(payment, state?.status, now);
   }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { isAnyOf, paginate } from '../../platform/database/index.js';
 import { orNotFound } from '../../platform/errors/refusal.js';
 import { nameOfUser } from '../../platform/database/userRows.js';
+import { groupBy } from '../../platform/lists.js';
 
 export const payments = (db) => db.selectFrom('payments').selectAll('payments');
 
@@ -19,6 +20,13 @@ export const findPendingPayments = ({ db, now }, userId) =>
     .orderBy('id', 'desc')
     .execute();
 
+const refunds = (db) => db.selectFrom('refunds').selectAll().orderBy('id');
+
+export const findRefunds = (db, ids) => refunds(db).where(isAnyOf('id', ids)).execute();
+
+export const findOpenRefunds = (db, userId) =>
+  refunds(db).where('userId', '=', userId).where('settledAt', 'is', null).execute();
+
 /** A payment past its deadline reads as failed at once, though the sweep may be a moment behind. */
 export function presentPayment({ now, origin }, payment) {
   if (isOverdue(payment, now)) return { ...payment, status: 'failed', failure: 'expired', checkoutUrl: null };
@@ -34,19 +42,33 @@ export function toCheckout(call, started) {
 
 const ownPayments = ({ db, caller }) => payments(db).where('userId', '=', caller.id);
 
-export const listPayments = (call, page) =>
-  paginate(ownPayments(call), page, { present: (payment) => presentPayment(call, payment) });
+async function withRefunds(db, found) {
+  const ids = found.filter((payment) => payment.refundedIdr > 0).map((payment) => payment.id);
+  const rows = ids.length > 0 ? await refunds(db).where(isAnyOf('paymentId', ids)).execute() : [];
+  const refundsOf = groupBy(rows, (refund) => refund.paymentId);
+  return found.map((payment) => ({ ...payment, refunds: refundsOf(payment.id) }));
+}
+
+export async function listPayments(call, input) {
+  const page = await paginate(ownPayments(call), input, {
+    present: (payment) => presentPayment(call, payment),
+  });
+  return { ...page, items: await withRefunds(call.db, page.items) };
+}
 
 export const findOwnPayment = async (call, id) =>
   orNotFound(await ownPayments(call).where('id', '=', id).executeTakeFirst());
 
-export const getPayment = async (call, { id }) => presentPayment(call, await findOwnPayment(call, id));
+export async function getPayment(call, { id }) {
+  const [payment] = await withRefunds(call.db, [await findOwnPayment(call, id)]);
+  return presentPayment(call, payment);
+}
 
 const paymentsForOperators = (db) =>
   payments(db).select([
     nameOfUser('userId').as('payerName'),
     nameOfUser('recordedBy').as('recordedByName'),
-    sql`(select coalesce(sum(amount_idr), 0) from refunds where payment_id = payments.id and sent_at is null)`.as(
+    sql`(select coalesce(sum(amount_idr), 0) from refunds where payment_id = payments.id and refunds.status = 'sending' and sent_at is null)`.as(
       'unsentRefundIdr',
     ),
   ]);
@@ -69,7 +91,6 @@ export async function getAnyPayment(call, { id }) {
 }
 
 export async function getPaymentWithRefunds(call, { id }) {
-  const payment = await getAnyPayment(call, { id });
-  const refunds = call.db.selectFrom('refunds').selectAll().where('paymentId', '=', id).orderBy('id');
-  return { ...payment, refunds: await refunds.execute() };
+  const [payment] = await withRefunds(call.db, [await getAnyPayment(call, { id })]);
+  return payment;
 }

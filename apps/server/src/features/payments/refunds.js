@@ -4,13 +4,23 @@ import { insertMany } from '../../platform/database/index.js';
 import { newId } from '../../platform/ids.js';
 import { Refusal } from '../../platform/errors/refusal.js';
 import { saveAndTell } from './changes.js';
+import { REFUND_QUEUE } from './refundQueue.js';
 
 // More at once come from a cancelled event or a closed date, and nobody is watching for those.
 const MOST_WAITED_FOR = 10;
 
+/** Cash goes back across the counter. */
+const handedOver = ({ now, caller }) => ({
+  status: 'paid_out',
+  way: 'counter',
+  sentAt: toIso(now),
+  settledAt: toIso(now),
+  recordedBy: caller.id,
+});
+
 /**
  * Returns money to where it came from: each is `{payment, amountIdr, reason}`, of a locked payer.
- * The caller takes back whatever the money bought.
+ * The caller takes back whatever the money bought. Gives the refunds' ids.
  */
 export async function refundPayments(work, refunds) {
   const now = toIso(work.now);
@@ -25,9 +35,8 @@ export async function refundPayments(work, refunds) {
     paymentId: payment.id,
     amountIdr,
     reason,
-    // Cash goes back across the counter.
-    sentAt: payment.method === 'counter' ? now : null,
-    recordedBy: payment.method === 'counter' ? work.caller.id : null,
+    userId: payment.userId,
+    ...(payment.method === 'counter' && handedOver(work)),
     createdAt: now,
   }));
   const detailsOf = (payment, index) => ({
@@ -40,7 +49,7 @@ export async function refundPayments(work, refunds) {
     .map(({ id, paymentId }) => ({ id, data: { paymentId }, priority }));
   await Promise.all([
     insertMany(work.db, 'refunds', rows),
-    work.enqueue(refundQueue.name, jobs),
+    work.enqueue(REFUND_QUEUE, jobs),
     saveAndTell(
       work,
       refunds.map((refund) => refund.payment),
@@ -48,25 +57,5 @@ export async function refundPayments(work, refunds) {
       detailsOf,
     ),
   ]);
+  return rows.map((row) => row.id);
 }
-
-/** Hands a refund to the provider. The refund's id, which is also its job's, lets the provider spot a repeat. */
-async function sendRefund({ db, now, gateway }, { id, signal }) {
-  const refund = await db
-    .selectFrom('refunds')
-    .innerJoin('payments', 'payments.id', 'paymentId')
-    .select(['refunds.id', 'refunds.amountIdr', 'providerRef'])
-    .where('refunds.id', '=', id)
-    .where('sentAt', 'is', null)
-    .executeTakeFirst();
-  if (!refund) return;
-  if (!gateway) throw new Error('No payment gateway is set');
-  await gateway.refund(refund, signal);
-  await db
-    .updateTable('refunds')
-    .set({ sentAt: toIso(now) })
-    .where('id', '=', id)
-    .execute();
-}
-
-export const refundQueue = { name: 'refunds', concurrency: 20, run: sendRefund };

@@ -31,19 +31,25 @@ async function getRider(call) {
 
 export async function previewDeletion(call) {
   const { id, points } = await getRider(call);
-  const { totalIdr: balanceIdr, owedIdr, pendingPayments } = await getPass(call, id);
+  const { totalIdr: balanceIdr, owedIdr, pendingPayments, openRefunds } = await getPass(call, id);
   const holdings = (await Promise.all(FINDERS_OF_HOLDINGS.map((find) => find(call, id)))).flat();
   const returnedIdr = sumOf(holdings, ({ refundTo, refundIdr }) => (refundTo === 'claim' ? refundIdr : 0));
   const claimIdr = claimableIdr({ balanceIdr: balanceIdr + returnedIdr, owedIdr });
+  const openRefundsIdr = sumOf(openRefunds, (refund) => refund.amountIdr);
+  const mayPayOut =
+    claimIdr > 0 ||
+    openRefundsIdr > 0 ||
+    holdings.some(({ refundTo, refundIdr }) => refundTo === 'payment' && refundIdr > 0);
   return {
     balanceIdr,
     owedIdr,
     returnedIdr,
     claimIdr,
     // A claim code is as good as cash, so a phone that was only left signed in is not enough to get one.
-    needsCode: claimIdr > 0 && !(await hasJustUsedCode(call)),
+    needsCode: mayPayOut && !(await hasJustUsedCode(call)),
     claimCode: claimCodeFor(call),
     pendingIdr: sumOf(pendingPayments, (payment) => payment.amountIdr),
+    openRefundsIdr,
     points,
     holdings,
   };
@@ -69,10 +75,11 @@ async function eraseOnce(work, erasers) {
   await lockOutCaller(work);
   const claimCode = claimCodeFor(work);
   if (!(await findClaimByCode(work.db, claimCode))) await erase(work, erasers);
-  const { amountIdr } = await findClaimByCode(work.db, claimCode);
+  const { amountIdr, openRefundsIdr } = await findClaimByCode(work.db, claimCode);
   return {
     ...(await getUser(work, work.caller.id)),
     refund: amountIdr > 0 ? { claimCode, amountIdr } : null,
+    openRefundsIdr,
   };
 }
 

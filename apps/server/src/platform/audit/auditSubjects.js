@@ -17,6 +17,7 @@ const SUBJECTS = {
   fareProducts: NAMED,
   fareProductPrices: { name: `${nameIn('fare_products', 'fare_product_id')} || ', Rp' || price_idr` },
   payments: ofRider(`'Payment of Rp' || amount_idr`),
+  refunds: ofRider(`'Refund of Rp' || amount_idr`),
   tickets: ofRider('name'),
   trips: ofRider(`'Ride on ' || route_code`),
   tripProblems: { person: '(select user_id from trips where id = trip_id)' },

@@ -65,6 +65,7 @@ const Environment = z.object({
     .regex(/^[!-~]+$/, 'must be visible characters with no space')
     .optional(),
   PAYMENT_PAGE_ORIGINS: listOf(Origin).optional(),
+  PAYMENT_TIMEOUT_MS: wholeNumber(100, 60_000).default(4000),
   PAYMENT_ASK_AFTER_MS: wholeNumber(100, 600_000).default(15_000),
   LOCAL_PAYMENT_DELAY_MS: z
     .union([z.literal('never'), wholeNumber(0, 3_600_000)], 'must be milliseconds or "never"')

@@ -6,6 +6,7 @@ const gatewayOf = (given) =>
   given.PAYMENT_GATEWAY_URL && {
     url: given.PAYMENT_GATEWAY_URL.replace(/\/$/, ''),
     key: given.PAYMENT_GATEWAY_KEY,
+    timeoutMs: given.PAYMENT_TIMEOUT_MS,
     pageOrigins: given.PAYMENT_PAGE_ORIGINS ?? [new URL(given.PAYMENT_GATEWAY_URL).origin],
   };
 

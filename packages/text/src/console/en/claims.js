@@ -5,7 +5,7 @@ export default {
   refundClaims: 'Refund claims',
   empty: 'There is no claim here.',
   intro:
-    'The balance of a deleted or suspended account is paid in cash, once, to whoever brings its claim code.',
+    'An owed refund, or the balance of a deleted or suspended account, is paid in cash, once, to whoever brings its claim code.',
   suspendedAccount: 'Suspended account',
   handOver: 'Recorded. Hand over {{amount}} now.',
   alreadyPaid: 'Do not pay. {{paidByName}} paid out {{amount}} on {{paidAt}}.',

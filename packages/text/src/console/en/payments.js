@@ -11,7 +11,6 @@ export default {
   acceptedSentat: 'Accepted {{sentAt}}',
   notYetAccepted: 'Not yet accepted',
   why: 'Why',
-  provider: 'Provider',
   refundsOfThisPayment: 'Refunds of this payment',
   inCash: 'Hand it to them in cash.',
   sameWayBack: 'It goes back the way it was paid.',

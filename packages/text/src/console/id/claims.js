@@ -5,7 +5,7 @@ export default {
   refundClaims: 'Klaim dana',
   empty: 'Tidak ada klaim di sini.',
   intro:
-    'Saldo akun yang dihapus atau ditangguhkan dibayarkan tunai, satu kali, kepada pembawa kode klaimnya.',
+    'Refund terutang dan saldo akun yang dihapus atau ditangguhkan dibayarkan tunai, satu kali, kepada pembawa kode klaimnya.',
   suspendedAccount: 'Akun ditangguhkan',
   handOver: 'Tercatat. Serahkan {{amount}} sekarang.',
   alreadyPaid: 'Jangan dibayar. {{paidByName}} sudah membayarkan {{amount}} pada {{paidAt}}.',

@@ -33,6 +33,7 @@ export { default as problems } from './problems.js';
 export { default as products } from './products.js';
 export { default as redemptions } from './redemptions.js';
 export { default as results } from './results.js';
+export { default as refunds } from './refunds.js';
 export { default as rewards } from './rewards.js';
 export { default as riders } from './riders.js';
 export { default as ridership } from './ridership.js';

@@ -11,7 +11,6 @@ export default {
   acceptedSentat: 'Diterima {{sentAt}}',
   notYetAccepted: 'Belum diterima',
   why: 'Sebab',
-  provider: 'Penyedia',
   refundsOfThisPayment: 'Pengembalian pembayaran ini',
   inCash: 'Serahkan kepadanya secara tunai.',
   sameWayBack: 'Uang kembali lewat cara pembayarannya.',

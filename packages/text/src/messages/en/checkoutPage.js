@@ -17,5 +17,5 @@ export default {
   notSent: 'No connection, so nothing was confirmed. Try again.',
   paid: 'Paid. You can return to the app.',
   failed: 'This payment was not completed.',
-  refunded: 'This payment was refunded.',
+  refunded: 'This payment has a refund. Follow it in the app.',
 };

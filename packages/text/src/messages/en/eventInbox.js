@@ -3,12 +3,12 @@ export default {
   entryCancelled: { title: 'Your entry for {{eventName}} was cancelled', body: '{{message}}' },
   entryCancelledRefunded: {
     title: 'Your entry for {{eventName}} was cancelled',
-    body: '{{refund}} is refunded to you. {{message}}',
+    body: 'You get {{refund}} back. {{message}}',
   },
   eventCancelled: { title: '{{eventName}} is cancelled', body: '{{message}}' },
   eventCancelledRefunded: {
     title: '{{eventName}} is cancelled',
-    body: '{{refund}} is refunded to you. {{message}}',
+    body: 'You get {{refund}} back. {{message}}',
   },
   offered: {
     title: 'A place opened up for you',

@@ -7,6 +7,7 @@ export { default as explore } from './explore.js';
 export { default as fields } from './fields.js';
 export { default as operations } from './operations.js';
 export { default as pass } from './pass.js';
+export { default as refunds } from './refunds.js';
 export { default as refusals } from './refusals.js';
 export { default as rewards } from './rewards.js';
 export { default as runs } from './runs.js';

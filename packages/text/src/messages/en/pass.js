@@ -88,9 +88,14 @@ export default {
     },
     partlyRefunded: {
       title: 'Payment partly refunded',
-      message: '{{refunded}} of this payment was refunded, and goes back the way it was paid.',
+      message: '{{refunded}} of this payment was refunded.',
     },
-    refunded: { title: 'Payment refunded', message: 'The money goes back the way it was paid.' },
+    refunded: { title: 'Payment refunded', message: 'All of it was refunded.' },
+    refundSending: { title: 'Refund on its way', message: 'The money is going back the way it was paid.' },
+    refundOwed: {
+      title: 'Refund owed',
+      message: 'It cannot go back the way it was paid, so you get it another way.',
+    },
   },
   payments: {
     title: 'Payments',
@@ -100,7 +105,7 @@ export default {
     methods: { checkout: 'Checkout', counter: 'Cash at a counter' },
     startedAt: 'Started',
     paidAt: 'Paid on',
-    refunded: 'Refunded',
+    refunded: 'Refund',
     reference: 'Reference',
     states: {
       pending: 'Pending',
@@ -109,6 +114,8 @@ export default {
       expired: 'Expired',
       abandoned: 'Given up',
       partlyRefunded: 'Partly refunded',
+      refundSending: 'Refund on its way',
+      refundOwed: 'Refund owed',
       refunded: 'Refunded',
     },
     empty: 'No payments yet',
@@ -162,7 +169,7 @@ export default {
       upcoming: 'Upcoming',
       used: 'Used',
       expired: 'Expired',
-      refunded: 'Refunded',
+      refunded: 'Cancelled',
       withdrawn: 'Withdrawn',
     },
     empty: { active: 'No active tickets', upcoming: 'No upcoming tickets', past: 'No past tickets' },
@@ -200,7 +207,7 @@ export default {
     },
     confirm: 'Refund {{amount}}',
     keep: 'Keep ticket',
-    done: '{{amount}} refunded.',
+    done: 'You get {{amount}} back.',
     not: 'No refund:',
   },
   moveTicket: {
@@ -227,7 +234,9 @@ export default {
   entries: {
     top_up: 'Top-up',
     counter_top_up: 'Cash top-up',
-    top_up_refund: 'Top-up refunded',
+    top_up_refund: 'Refund of a top-up',
+    owed_refund: 'Refund added',
+    withdrawal: 'Withdrawal',
     move_in: 'Moved from {{other}}',
     move_out: 'Moved to {{other}}',
     fare: 'Route {{note}}',
@@ -292,7 +301,7 @@ export default {
     toppedUp: { title: 'Top-up confirmed', body: '{{amount}} is on your pass.' },
     paid: { title: 'Payment confirmed', body: 'We received {{amount}}.' },
     failed: { title: 'Payment not completed', body: 'Your payment of {{amount}} did not go through.' },
-    refunded: { title: 'Payment refunded', body: '{{amount}} goes back the way it was paid.' },
+    refunded: { title: 'Refund started', body: 'You get {{amount}} back.' },
     lowBalance: {
       title: 'Balance is low',
       body: '{{balance}} is left in {{network}}. Top up before your next ride.',

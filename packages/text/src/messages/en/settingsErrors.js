@@ -1,5 +1,6 @@
 export const settingsFields = {
   claim_code: 'A claim code has 12 letters and digits.',
+  account_number: 'Enter 6 to 20 digits, or an IBAN.',
 };
 
 export const settingsRefusals = {

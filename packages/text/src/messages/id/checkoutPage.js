@@ -17,5 +17,5 @@ export default {
   notSent: 'Tidak ada koneksi, jadi belum terkonfirmasi. Coba lagi.',
   paid: 'Lunas. Silakan kembali ke aplikasi.',
   failed: 'Pembayaran ini tidak diselesaikan.',
-  refunded: 'Dana pembayaran ini sudah dikembalikan.',
+  refunded: 'Pantau pengembalian dana pembayaran ini di aplikasi.',
 };

@@ -3,12 +3,12 @@ export default {
   entryCancelled: { title: 'Pendaftaran {{eventName}} dibatalkan', body: '{{message}}' },
   entryCancelledRefunded: {
     title: 'Pendaftaran {{eventName}} dibatalkan',
-    body: 'Dana {{refund}} dikembalikan. {{message}}',
+    body: 'Dana {{refund}} akan dikembalikan. {{message}}',
   },
   eventCancelled: { title: '{{eventName}} dibatalkan', body: '{{message}}' },
   eventCancelledRefunded: {
     title: '{{eventName}} dibatalkan',
-    body: 'Dana {{refund}} dikembalikan. {{message}}',
+    body: 'Dana {{refund}} akan dikembalikan. {{message}}',
   },
   offered: {
     title: 'Ada slot untuk Anda',

@@ -90,9 +90,17 @@ export default {
     abandoned: { title: 'Pembayaran dibatalkan', message: 'Dana yang terlanjur dibayar akan dikembalikan.' },
     partlyRefunded: {
       title: 'Dana dikembalikan sebagian',
-      message: '{{refunded}} dari pembayaran ini dikembalikan ke metode pembayaran semula.',
+      message: '{{refunded}} dari pembayaran ini sudah dikembalikan.',
     },
-    refunded: { title: 'Dana dikembalikan', message: 'Dana kembali ke metode pembayaran semula.' },
+    refunded: { title: 'Dana dikembalikan', message: 'Seluruh dana sudah dikembalikan.' },
+    refundSending: {
+      title: 'Dana sedang dikirim',
+      message: 'Dana sedang dikirim ke metode pembayaran semula.',
+    },
+    refundOwed: {
+      title: 'Dana belum kembali',
+      message: 'Dana tidak bisa kembali ke metode pembayaran semula, jadi Anda menerimanya dengan cara lain.',
+    },
   },
   payments: {
     title: 'Pembayaran',
@@ -102,7 +110,7 @@ export default {
     methods: { checkout: 'Bayar online', counter: 'Tunai di loket' },
     startedAt: 'Dibuat',
     paidAt: 'Dibayar',
-    refunded: 'Dikembalikan',
+    refunded: 'Pengembalian',
     reference: 'No. referensi',
     states: {
       pending: 'Menunggu',
@@ -111,6 +119,8 @@ export default {
       expired: 'Kedaluwarsa',
       abandoned: 'Dibatalkan',
       partlyRefunded: 'Dikembalikan sebagian',
+      refundSending: 'Dana sedang dikirim',
+      refundOwed: 'Dana belum kembali',
       refunded: 'Dikembalikan',
     },
     empty: 'Belum ada pembayaran',
@@ -164,7 +174,7 @@ export default {
       upcoming: 'Belum mulai',
       used: 'Terpakai',
       expired: 'Kedaluwarsa',
-      refunded: 'Dikembalikan',
+      refunded: 'Dibatalkan',
       withdrawn: 'Ditarik',
     },
     empty: {
@@ -206,7 +216,7 @@ export default {
     },
     confirm: 'Kembalikan {{amount}}',
     keep: 'Tidak jadi',
-    done: 'Dana {{amount}} dikembalikan.',
+    done: 'Anda mendapat kembali {{amount}}.',
     not: 'Tidak bisa dibatalkan.',
   },
   moveTicket: {
@@ -233,7 +243,9 @@ export default {
   entries: {
     top_up: 'Isi saldo',
     counter_top_up: 'Isi saldo di loket',
-    top_up_refund: 'Isi saldo dikembalikan',
+    top_up_refund: 'Pengembalian isi saldo',
+    owed_refund: 'Pengembalian dana masuk',
+    withdrawal: 'Penarikan saldo',
     move_in: 'Pindahan dari {{other}}',
     move_out: 'Pindah ke {{other}}',
     fare: 'Rute {{note}}',
@@ -298,7 +310,7 @@ export default {
     toppedUp: { title: 'Isi saldo berhasil', body: '{{amount}} sudah masuk ke kartu Anda.' },
     paid: { title: 'Pembayaran berhasil', body: '{{amount}} sudah kami terima.' },
     failed: { title: 'Pembayaran tidak selesai', body: 'Pembayaran {{amount}} tidak berhasil.' },
-    refunded: { title: 'Dana dikembalikan', body: '{{amount}} kembali ke metode pembayaran semula.' },
+    refunded: { title: 'Pengembalian dana dimulai', body: '{{amount}} akan dikembalikan.' },
     lowBalance: {
       title: 'Saldo menipis',
       body: 'Saldo {{network}} tinggal {{balance}}. Isi dulu sebelum naik lagi.',

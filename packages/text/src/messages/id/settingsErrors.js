@@ -1,5 +1,6 @@
 export const settingsFields = {
   claim_code: 'Kode klaim terdiri dari 12 huruf dan angka.',
+  account_number: 'Isi 6 sampai 20 angka, atau IBAN.',
 };
 
 export const settingsRefusals = {

@@ -17,6 +17,7 @@ import ChangeNotice from '../ChangeNotice';
 import LatestAnnouncement from '../event/LatestAnnouncement';
 import { ENTRY_TONES, wordPlace } from '../eventWords';
 import PackCard from '../PackCard';
+import { RefundsOfPayment } from '../../pass/refunds/RefundRows';
 import BibCard from './BibCard';
 import CancelEntry from './CancelEntry';
 import EntryDetails from './EntryDetails';
@@ -55,6 +56,7 @@ function Entry({ entry }) {
       <ChangeNotice event={event} />
       {status === 'pending_payment' && <HoldNotice entry={entry} />}
       {status === 'cancelled' && <CancelledNotice entry={entry} />}
+      {entry.refundedIdr > 0 && <RefundsOfPayment paymentId={entry.paymentId} />}
       {hasResult(entry) && <ResultCard entry={entry} />}
       {isRunning && <RunsCard entry={entry} />}
       {entry.qrToken && <BibCard entry={entry} />}

@@ -8,6 +8,7 @@ import { serverClock } from '../../../services/server/serverClock';
 const toPayment = (paymentId) => ['Payment', { paymentId }];
 const toTrip = (tripId) => ['Trip', { tripId }];
 const toTicket = (ticketId) => ['Ticket', { ticketId }];
+const toRefund = (refundId) => ['Refund', { refundId }];
 
 const KINDS = {
   top_up: { icon: 'add-outline', target: toPayment },
@@ -21,6 +22,8 @@ const KINDS = {
   ticket: { icon: 'ticket-outline', target: toTicket },
   ticket_refund: { icon: 'arrow-undo-outline', target: toTicket },
   adjustment: { icon: 'create-outline' },
+  owed_refund: { icon: 'arrow-undo-outline', target: toRefund },
+  withdrawal: { icon: 'cash-outline', target: toRefund },
   claim: { icon: 'cash-outline' },
 };
 

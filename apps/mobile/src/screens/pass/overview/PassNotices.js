@@ -1,4 +1,4 @@
-import { isOverdue } from '@bus-ticket-running/rules';
+import { isOverdue, stageOfRefund, sumOf } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
@@ -34,6 +34,7 @@ export default function PassNotices({ pass }) {
           />
         </Notice>
       )}
+      <OwedRefundsNotice refunds={pass?.openRefunds} />
       {pass?.pendingPayments
         .filter((payment) => !isOverdue(payment, now))
         .map((payment) => (
@@ -56,5 +57,30 @@ export default function PassNotices({ pass }) {
           </Notice>
         ))}
     </>
+  );
+}
+
+function OwedRefundsNotice({ refunds = [] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const owed = refunds.filter((refund) => stageOfRefund(refund) === 'to_choose');
+  if (owed.length === 0) return null;
+  const target = owed.length === 1 ? ['RefundWay', { refundId: owed[0].id }] : ['Refunds'];
+  const amount = format.idr(sumOf(owed, (refund) => refund.amountIdr));
+  return (
+    <Notice
+      tone="accent"
+      icon="cash-outline"
+      title={t('refunds.inbox.owed.title', { amount })}
+      message={t('refunds.inbox.owed.body')}
+    >
+      <Button
+        kind="secondary"
+        size="small"
+        label={t('refunds.choose')}
+        onPress={() => navigation.navigate(...target)}
+      />
+    </Notice>
   );
 }

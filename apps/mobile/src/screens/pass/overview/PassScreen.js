@@ -21,6 +21,8 @@ const LINKS = [
   { screen: 'Trips', icon: 'bus-outline', title: 'pass.trips' },
   { screen: 'Statement', icon: 'list-outline', title: 'pass.statement.title' },
   { screen: 'Payments', icon: 'receipt-outline', title: 'pass.payments.link' },
+  { screen: 'Refunds', icon: 'arrow-undo-outline', title: 'refunds.title' },
+  { screen: 'Withdraw', icon: 'cash-outline', title: 'refunds.withdraw.title' },
   { screen: 'PassHelp', icon: 'information-circle-outline', title: 'pass.help.title' },
 ];
 

@@ -32,6 +32,8 @@ const ICONS = {
   paid: 'checkmark',
   refunded: 'arrow-undo',
   partlyRefunded: 'arrow-undo',
+  refundSending: 'arrow-undo',
+  refundOwed: 'arrow-undo',
   declined: 'close',
   expired: 'time-outline',
   abandoned: 'close',
@@ -131,7 +133,7 @@ function Settled({ query, state, tone, navigation }) {
   const payment = query.data;
   const { words, paidTarget, retryTarget } = purposeOf(payment);
   const paid = state === 'paid';
-  const target = state !== 'partlyRefunded' && (paid ? paidTarget : retryTarget)?.(payment);
+  const target = (paid || payment.status !== 'paid') && (paid ? paidTarget : retryTarget)?.(payment);
 
   // Polling may have heard it while the socket was down.
   useEffect(() => {

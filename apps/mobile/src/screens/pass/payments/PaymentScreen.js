@@ -11,6 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useHomeZone } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';
+import RefundRows from '../refunds/RefundRows';
 import { explainState, factsOfPayment, stateOfPayment } from './paymentState';
 import { purposeOf } from './purposes';
 import ReceiptButton from './ReceiptButton';
@@ -46,6 +47,7 @@ function PaymentDetail({ payment, navigation }) {
           </Text>
         )}
       </Card>
+      <RefundRows refunds={payment.refunds} />
       <Card label={t('pass.details')}>
         {factsOfPayment(payment, { t, format, homeZone }).map((fact) => (
           <Fact key={fact.label} {...fact} />

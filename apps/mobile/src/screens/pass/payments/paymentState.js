@@ -6,6 +6,8 @@ const TONES = {
   paid: 'good',
   refunded: 'info',
   partlyRefunded: 'info',
+  refundSending: 'info',
+  refundOwed: 'accent',
   declined: 'bad',
   expired: 'soft',
   abandoned: 'soft',
@@ -14,6 +16,9 @@ const TONES = {
 function nameOfState(payment, now) {
   if (isOverdue(payment, now)) return 'expired';
   if (payment.status === 'failed') return payment.failure ?? 'declined';
+  const hasRefund = (status) => payment.refunds?.some((refund) => refund.status === status);
+  if (hasRefund('owed')) return 'refundOwed';
+  if (hasRefund('sending')) return 'refundSending';
   return payment.status === 'paid' && payment.refundedIdr > 0 ? 'partlyRefunded' : payment.status;
 }
 

@@ -16,6 +16,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useNetwork } from '../../../hooks/useNetworks';
 import { useNow } from '../../../hooks/useNow';
 import { newerRead, useRead } from '../../../hooks/useRead';
+import { RefundsOfPayment } from '../refunds/RefundRows';
 import { MoveHere, Refund } from './TicketActions';
 import { stateOfTicket, wordRides, wordTime } from './ticketWords';
 
@@ -51,6 +52,9 @@ export default function TicketScreen({ navigation, route: { params } }) {
                 label={t('pass.tickets.seePayment')}
                 onPress={() => navigation.navigate('Payment', { paymentId: ticket.paymentId })}
               />
+            )}
+            {ticket.status === 'refunded' && ticket.paymentId && (
+              <RefundsOfPayment paymentId={ticket.paymentId} />
             )}
             {live && <Refund ticket={ticket} />}
           </>

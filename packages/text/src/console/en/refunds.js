@@ -1,0 +1,42 @@
+export default {
+  intro:
+    'Refunds that the payment provider cannot make are owed. Riders choose their pass, a counter or a transfer, and you make the transfers.',
+  stages: {
+    owed: 'All owed',
+    to_transfer: 'To transfer',
+    at_bank: 'At the bank',
+    at_counter: 'For a counter',
+    to_choose: 'Rider to choose',
+    sending: 'With the provider',
+    paid_out: 'Paid out',
+    returned: 'Returned',
+  },
+  ways: { pass: 'To the pass', counter: 'In cash', account: 'By transfer' },
+  stopping: 'Being stopped',
+  account: 'Account',
+  withdrawn: 'Withdrawn balance',
+  empty: 'There is no refund here.',
+  start: 'Start a batch',
+  startConfirm:
+    'Put the waiting transfers ({{waiting}}) into a batch for the bank, up to 500? Their riders then cannot choose another way.',
+  batches: 'Batches for the bank',
+  batchesHint: 'Give each batch to the bank once. Its file lists the transfers that are not yet marked.',
+  batch: 'Batch',
+  transfers: 'Transfers',
+  markPaid: 'Mark paid',
+  reference: 'Bank reference',
+  paidConfirm: 'Record that the bank sent {{amount}} to {{account}}?',
+  markFailed: 'Mark failed',
+  failedConfirm:
+    'Are you sure that the bank did not and will not send {{amount}} to {{account}}? The rider can then take it another way.',
+  stop: 'Stop sending',
+  stopConfirm:
+    "First check in the provider's dashboard that it has not refunded {{amount}}. Within two minutes the refund becomes owed, and the rider can take it another way.",
+  doNotPay: 'Do not pay this refund of {{amount}}. {{state}}',
+  owedFigure: 'Refunds owed',
+  owedNote: 'To be paid by hand, as of now',
+  notMade: 'Refunds not made',
+  transfersHint: "Refunds paid by hand. Compare the total with the bank's statement.",
+  takenToBalances: 'Owed refunds taken',
+  withdrawals: 'Withdrawn, not by checkout',
+};
