@@ -238,3 +238,11 @@ test('a profile takes a one-word name and nothing else of the account', async ()
   for (const displayName of ['S', 'S'.repeat(41), 'a\0b'])
     await refused(rider.updateMe({ displayName }), 'invalid_input');
 });
+
+test("deleting an account does not renew its address's codes for the day", async () => {
+  const rider = await server.rider();
+  const { identifier } = rider;
+  for (let count = 1; count < 20; count += 1) await server.rider({ identifier });
+  await rider.deleteMe();
+  await assert.rejects(server.anonymous.requestCode({ identifier }), { code: 'too_many_attempts' });
+});

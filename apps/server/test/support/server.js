@@ -4,6 +4,7 @@ import { loadSettings } from '../../src/platform/setup/settings.js';
 import { startServer } from '../../src/server.js';
 import { createTestClient } from './client.js';
 import { createTestClock } from './clock.js';
+import { readMetric } from './metrics.js';
 import { createStorage } from './storage.js';
 
 export const ADMIN = { identifier: 'admin@example.test', password: 'sample admin password' };
@@ -96,11 +97,7 @@ export async function startTestServer(environment = {}, { log, startsAt } = {}) 
     get gateway() {
       return running.gateway;
     },
-    /** The value of one line of the metrics, such as `btr_ready`. */
-    async metric(name) {
-      const lines = (await running.registry.metrics()).split('\n');
-      return Number(lines.find((line) => line.startsWith(`${name} `))?.slice(name.length));
-    },
+    metric: (name) => readMetric(running.registry, name),
     newCall: () => running.newCall(),
     /** Runs a service directly, for set-up that would take too long through the API. */
     transact: (action) => running.newCall().transact(action),

@@ -20,9 +20,10 @@ const WARN_AT = 0.8;
 
 // A `request` is `{column, value, sender}`: where a code goes, and the sealed network that asked for it.
 
-const ofRecipient = ({ value }) => [
-  { subject: `code burst ${value}`, ...BURST_OF_CODES },
-  { subject: `code day ${value}`, ...DAY_OF_CODES },
+// Sealed, so that they name nobody and can outlast the deletion of an account.
+const ofRecipient = ({ tokens }, { value }) => [
+  { subject: tokens.seal('code burst', value), ...BURST_OF_CODES },
+  { subject: tokens.seal('code day', value), ...DAY_OF_CODES },
 ];
 
 const sharesOf = ({ settings, codeSenders }, column, holder, share) =>
@@ -51,12 +52,12 @@ function alertOn({ log }, { labels, limit }, sent) {
 
 /** Counts a code that is only shown, as in a demo. */
 export async function countShownCode(call, request) {
-  for (const allowance of ofRecipient(request)) await countAttempt(call, allowance.subject, allowance);
+  for (const allowance of ofRecipient(call, request)) await countAttempt(call, allowance.subject, allowance);
 }
 
 /** Gives what `send()` gives, whether the message was accepted, or refuses. Only an accepted one is paid for. */
 export async function sendWithinBudget(call, request, send) {
-  const [recipient, everyone] = [ofRecipient(request), ofEveryone(call, request)];
+  const [recipient, everyone] = [ofRecipient(call, request), ofEveryone(call, request)];
   const sender = [...unusedOfSender(call, request), ...ofSender(call, request)];
   // A refusal undoes every count. The rows that all share come last, so a refused flood never locks them.
   await call.transact(async (work) => {
@@ -76,7 +77,7 @@ export async function sendWithinBudget(call, request, send) {
 }
 
 export async function noteCodeUsed(work, request) {
-  const [burst] = ofRecipient(request);
+  const [burst] = ofRecipient(work, request);
   await forgetAttempts(work.db, burst.subject);
   if (request.sender) await takeBack(work.db, unusedOfSender(work, request));
 }
