@@ -83,6 +83,7 @@ test("a day earns 30 at most, and deleting a run keeps its points and its share 
 
 test('a run earns nothing if it overlaps, lies in the future or is over 3 days late', async () => {
   const rider = await server.rider();
+  await backdateAccount(server, rider);
   const endingAt = async (endsAt) => earningOf(await recordRun(server, rider, { endsAt }));
   assert.deepEqual(await endingAt(hoursAgo(1)), [5, null]);
   assert.deepEqual(await endingAt(hoursAgo(1) + 29 * MINUTE_MS), [0, 'overlap']);
