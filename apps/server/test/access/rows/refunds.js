@@ -1,8 +1,9 @@
-import { BANK_ACCOUNT, oweRefund } from '../../support/refunds.js';
+import { BANK_ACCOUNT, enterFreshCode, oweRefund } from '../../support/refunds.js';
 import { byId } from '../inputs.js';
 import { CASHIERS, FINANCE, outcomes, OWNER, SIGNED_IN } from '../outcomes.js';
 
 const ownRefund = ({ server, owner }) => oweRefund(server, owner);
+const withFreshCode = (scene) => enterFreshCode(scene.server, scene.owner).then(() => ownRefund(scene));
 
 async function atCounter({ server }) {
   const rider = await server.rider();
@@ -24,8 +25,8 @@ export const refundRows = {
   listRefunds: [SIGNED_IN],
   getRefund: [OWNER, byId(ownRefund)],
   takeRefundToPass: [OWNER, byId(ownRefund, { networkCode: 'jogja_bus' })],
-  takeRefundAtCounter: [OWNER, byId(ownRefund)],
-  takeRefundToAccount: [OWNER, byId(ownRefund, BANK_ACCOUNT)],
+  takeRefundAtCounter: [OWNER, byId(withFreshCode)],
+  takeRefundToAccount: [OWNER, byId(withFreshCode, BANK_ACCOUNT)],
   // It is the caller's own balance that must match, and nobody's does.
   withdrawBalance: [outcomes('balance_changed'), () => ({ amountIdr: 1 })],
   findCounterRefunds: [CASHIERS, atCounter],
