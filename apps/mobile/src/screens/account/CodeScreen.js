@@ -8,8 +8,8 @@ import Screen from '../../components/frame/Screen';
 import { useAccount } from '../../context/account';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import CodeField from './CodeField';
-import DemoCode from './DemoCode';
+import CodeField from '../../components/codes/CodeField';
+import DemoCode from '../../components/codes/DemoCode';
 import Greeting from './Greeting';
 import { useCodeRequest, useSignIn } from './signInSteps';
 

@@ -17,7 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import CancelBooking from './CancelBooking';
 import { BOOKING_TONES, wordParty, wordTotal } from './exploreWords';
-import { RefundsOfPayment } from '../pass/refunds/RefundRows';
+import { RefundsOfPayment } from '../../components/money/RefundRows';
 import { useBooking } from './useBookings';
 
 const STATE_ICONS = {

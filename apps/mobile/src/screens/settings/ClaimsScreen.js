@@ -5,7 +5,7 @@ import EmptyState from '../../components/states/EmptyState';
 import Screen from '../../components/frame/Screen';
 import { forgetClaim, useClaims } from '../../context/deletion';
 import { ask } from '../../context/overlays';
-import ClaimCard from './ClaimCard';
+import ClaimCard from '../../components/money/ClaimCard';
 
 export default function ClaimsScreen() {
   const { t } = useTranslation();

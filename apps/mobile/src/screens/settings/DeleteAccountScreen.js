@@ -16,7 +16,7 @@ import { useMe } from '../../hooks/useMe';
 import { useRead } from '../../hooks/useRead';
 import { api } from '../../services/server/api';
 import { describeError } from '../../services/wording/language';
-import ConfirmWithCode from '../account/ConfirmWithCode';
+import ConfirmWithCode from '../../components/codes/ConfirmWithCode';
 import DownloadRow from './DownloadRow';
 import WhatIsLeft from './WhatIsLeft';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/buttons/Button';
 import Screen from '../../components/frame/Screen';
 import { isWorthKeeping, markSeen, useUnseenClaim } from '../../context/deletion';
-import ClaimCard from './ClaimCard';
+import ClaimCard from '../../components/money/ClaimCard';
 import Outcome from './Outcome';
 
 export default function DeletedScreen() {

@@ -5,7 +5,7 @@ import Card from '../../components/layout/Card';
 import Screen from '../../components/frame/Screen';
 import Text from '../../components/basics/Text';
 import { useAccount } from '../../context/account';
-import ClaimCard from './ClaimCard';
+import ClaimCard from '../../components/money/ClaimCard';
 import Outcome from './Outcome';
 
 export default function SuspendedScreen({ navigation }) {

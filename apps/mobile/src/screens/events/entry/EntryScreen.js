@@ -17,7 +17,7 @@ import ChangeNotice from '../ChangeNotice';
 import LatestAnnouncement from '../event/LatestAnnouncement';
 import { ENTRY_TONES, wordPlace } from '../eventWords';
 import PackCard from '../PackCard';
-import { RefundsOfPayment } from '../../pass/refunds/RefundRows';
+import { RefundsOfPayment } from '../../../components/money/RefundRows';
 import BibCard from './BibCard';
 import CancelEntry from './CancelEntry';
 import EntryDetails from './EntryDetails';

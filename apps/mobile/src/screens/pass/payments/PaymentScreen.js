@@ -11,7 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useHomeZone } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';
-import RefundRows from '../refunds/RefundRows';
+import RefundRows from '../../../components/money/RefundRows';
 import { explainState, factsOfPayment, stateOfPayment } from './paymentState';
 import { purposeOf } from './purposes';
 import ReceiptButton from './ReceiptButton';

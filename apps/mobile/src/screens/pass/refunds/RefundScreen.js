@@ -10,8 +10,8 @@ import Text from '../../../components/basics/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { useHomeZone } from '../../../hooks/useMe';
-import ClaimCard from '../../settings/ClaimCard';
-import { REFUND_TONES, wordsOfRefund } from './RefundRows';
+import ClaimCard from '../../../components/money/ClaimCard';
+import { REFUND_TONES, wordsOfRefund } from '../../../components/money/RefundRows';
 
 export default function RefundScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();

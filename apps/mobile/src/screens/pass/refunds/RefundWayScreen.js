@@ -18,7 +18,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useRead } from '../../../hooks/useRead';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useChosenNetwork } from '../../../hooks/useNetworks';
-import { useCommandWithCode } from '../../account/useCommandWithCode';
+import { useCommandWithCode } from '../../../components/codes/useCommandWithCode';
 
 export default function RefundWayScreen({ navigation, route }) {
   const { refundId } = route.params;

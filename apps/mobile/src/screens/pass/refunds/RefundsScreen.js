@@ -3,7 +3,7 @@ import EmptyState from '../../../components/states/EmptyState';
 import PagedList from '../../../components/layout/PagedList';
 import Screen from '../../../components/frame/Screen';
 import { usePagedRead } from '../../../hooks/useRead';
-import RefundRows from './RefundRows';
+import RefundRows from '../../../components/money/RefundRows';
 
 export default function RefundsScreen() {
   const { t } = useTranslation();

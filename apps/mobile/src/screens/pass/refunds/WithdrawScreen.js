@@ -10,7 +10,7 @@ import Text from '../../../components/basics/Text';
 import { ask } from '../../../context/overlays';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
-import { useCommandWithCode } from '../../account/useCommandWithCode';
+import { useCommandWithCode } from '../../../components/codes/useCommandWithCode';
 
 export default function WithdrawScreen({ navigation }) {
   const { t } = useTranslation();

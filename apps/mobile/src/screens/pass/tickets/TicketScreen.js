@@ -16,7 +16,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useNetwork } from '../../../hooks/useNetworks';
 import { useNow } from '../../../hooks/useNow';
 import { newerRead, useRead } from '../../../hooks/useRead';
-import { RefundsOfPayment } from '../refunds/RefundRows';
+import { RefundsOfPayment } from '../../../components/money/RefundRows';
 import { MoveHere, Refund } from './TicketActions';
 import { stateOfTicket, wordRides, wordTime } from './ticketWords';
 

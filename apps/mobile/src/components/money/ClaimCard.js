@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Card from '../../components/layout/Card';
-import Text from '../../components/basics/Text';
+import Card from '../layout/Card';
+import Text from '../basics/Text';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function ClaimCard({ claim: { claimCode, amountIdr, openRefundsIdr } }) {

@@ -1,8 +1,8 @@
 import { CODE_LENGTH } from '@bus-ticket-running/contract';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import FieldFrame from '../../components/forms/FieldFrame';
-import Text from '../../components/basics/Text';
+import FieldFrame from '../forms/FieldFrame';
+import Text from '../basics/Text';
 import { colors, inks, tints } from '../../styles/colors';
 
 const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);

@@ -1,9 +1,9 @@
 import { endpoints } from '@bus-ticket-running/contract';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/buttons/Button';
-import Notice from '../../components/states/Notice';
-import Sheet from '../../components/overlays/Sheet';
-import Text from '../../components/basics/Text';
+import Button from '../buttons/Button';
+import Notice from '../states/Notice';
+import Sheet from '../overlays/Sheet';
+import Text from '../basics/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import CodeField from './CodeField';

@@ -1,10 +1,10 @@
 import { stageOfRefund } from '@bus-ticket-running/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Row from '../../../components/layout/Row';
-import RowGroup from '../../../components/layout/RowGroup';
-import { useFormat } from '../../../hooks/useFormat';
-import { useRead } from '../../../hooks/useRead';
+import Row from '../layout/Row';
+import RowGroup from '../layout/RowGroup';
+import { useFormat } from '../../hooks/useFormat';
+import { useRead } from '../../hooks/useRead';
 
 export const REFUND_TONES = { sending: 'info', owed: 'accent', returned: 'good', paid_out: 'good' };
 
