@@ -20,7 +20,9 @@ const assertWorded = (keys, words) =>
 
 test("the console's pages ask for exactly the wording that they have", () => {
   const written = Object.entries(pages).flatMap(([page, words]) =>
-    Object.keys(words).map((key) => `${page}.${key}`),
+    Object.keys(words)
+      .filter((key) => typeof words[key] === 'string')
+      .map((key) => `${page}.${key}`),
   );
   const asked = foundInSource(
     new RegExp(`(?<!useStore\\(|olor: )'((?:${Object.keys(pages).join('|')})\\.\\w+)'`, 'g'),

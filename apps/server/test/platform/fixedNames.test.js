@@ -61,14 +61,14 @@ function assertHas(reply, expected) {
 }
 
 const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
-const createRace = (quota) =>
+const createRace = (quota, startsInHours = 1) =>
   admin('POST /admin/events', {
     name: 'Sample Race',
     kind: 'race',
     city: 'jogja',
-    startsAt: inHours(1),
+    startsAt: inHours(startsInHours),
     endsAt: inHours(2),
-    registrationClosesAt: inHours(0.5),
+    registrationClosesAt: inHours(startsInHours),
     categories: [{ code: '10K', distanceM: 10_000, feeIdr: 150_000, quota }],
     published: true,
   });
@@ -132,7 +132,7 @@ test('a script cancels an entry with no body, however its HTTP library labels th
 });
 
 test('a script runs a race from publishing to its leaderboard', async () => {
-  const event = await createRace(1_000_000);
+  const event = await createRace(1_000_000, 0.02);
   const [runner, fan] = [await signIn('runner@example.test'), await signIn('fan@example.test')];
   const { registration, payment } = await register(runner, event);
   await pay(payment);
@@ -149,6 +149,9 @@ test('a script runs a race from publishing to its leaderboard', async () => {
   assert.deepEqual(await admin(results, formOf(file, choices)), preview);
   await admin(results, formOf('bib,time\n10K-0001,45:28\n'));
 
+  assert.equal((await runner('GET /me')).points, 0);
+  server.clock.advance(Date.parse(event.startsAt) - server.clock.now());
+  await server.sweep();
   const { id: userId, points } = await runner('GET /me');
   assert.equal(points, 100);
   await fan(`PUT /users/${userId}/follow`);
