@@ -1,3 +1,4 @@
+import { DAY_MS } from '@bus-ticket-running/rules';
 import { shown, signInWithCode } from '../support/app.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { confirm, fill, figure, finish, open, press, row, signIn } from './support.js';
@@ -8,6 +9,8 @@ test('a suspended rider reads why, and staff pay their balance out once', async 
   openDevice,
 }) => {
   const rider = await server.rider({ balances: { jogja_bus: 30_000 } });
+  // A payout of money that has just come in would wait for finance.
+  server.clock.advance(3 * DAY_MS);
   const reason = 'Abuse in <b>comments</b>';
   await signIn(page, { path: `riders/${rider.id}` });
   await press(page, 'Suspend');

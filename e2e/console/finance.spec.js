@@ -26,7 +26,7 @@ test('the finance report and its CSV agree with the day, to the rupiah', async (
   await expect(page.getByLabel('From', { exact: true })).toHaveValue('2059-03-01');
   await expect(figure(page, 'Jogja owes Bali')).toContainText('Rp30,000');
   const day =
-    'Rp0 +Rp100,000 Rp0 Rp0 −Rp30,000 −Rp14,000 Rp0 Rp0 Rp0 Rp0 Rp0 Rp56,000 Rp30,500 −Rp3,500 Rp0 Rp30,000 0 0 Rp41,000';
+    'Rp0 +Rp100,000 Rp0 Rp0 −Rp30,000 −Rp14,000 Rp0 Rp0 Rp0 Rp0 Rp0 Rp0 Rp0 Rp56,000 Rp30,500 −Rp3,500 Rp0 Rp30,000 0 0 Rp41,000';
   await expect(cellsOf(page, '10 Mar')).toHaveText(day.split(' '));
   await expect(
     page.getByRole('img', { name: 'Top-ups and sales' }).locator('.recharts-rectangle'),

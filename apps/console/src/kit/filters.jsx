@@ -93,6 +93,7 @@ export function DateFilter({ label, value, onChange }) {
 }
 
 const TYPING_PAUSE_MS = 250;
+const pageInAddress = () => location.hash.split('?')[0];
 
 /** Reports its text when typing pauses, or at once on Enter. Give it a new `key` to empty it. */
 export function SearchFilter({ value = '', onChange, ...field }) {
@@ -100,7 +101,9 @@ export function SearchFilter({ value = '', onChange, ...field }) {
   const send = () => text.trim() !== value && onChange(text.trim());
   const sendAfterPause = useEffectEvent(send);
   useEffect(() => {
-    const timer = setTimeout(() => sendAfterPause(), TYPING_PAUSE_MS);
+    // A page stays mounted while the next one loads, and its search must not lead back to it.
+    const page = pageInAddress();
+    const timer = setTimeout(() => page === pageInAddress() && sendAfterPause(), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
   return (
