@@ -16,7 +16,13 @@ const skip = Boolean(process.env.TEST_DATABASE_URL) && 'this is about the embedd
 
 const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'bus-ticket-running-'));
 let server;
-const start = () => spawnServer({ DATA_DIR, ADMIN_EMAIL: ADMIN.identifier, ADMIN_PASSWORD: ADMIN.password });
+const start = () =>
+  spawnServer({
+    DATA_DIR,
+    ADMIN_EMAIL: ADMIN.identifier,
+    ADMIN_PASSWORD: ADMIN.password,
+    DRAWER_LIMIT_IDR: '1000000000',
+  });
 const as = (session) => createTestClient(server.url, session);
 after(async () => {
   await server?.stop('SIGKILL');
