@@ -86,7 +86,7 @@ function startLoad(server, admin, bus) {
       await admin.takeCashTopUp({
         userId: rider.session.userId,
         networkCode: 'jogja_bus',
-        amountIdr: 50_000,
+        amountIdr: 10_000,
       });
       const { url } = await rider.uploadMedia({ file: new Blob([picture]) });
       await rider.updateMe({ displayName: 'Sample Rider', avatarUrl: url });
@@ -138,7 +138,7 @@ test('a backup restores into an empty database with the books balanced and photo
 
   const restored = await target.start();
   for (const { session, photo } of before) {
-    assert.equal((await createTestClient(restored.url, session).getPass()).totalIdr, 46_500);
+    assert.equal((await createTestClient(restored.url, session).getPass()).totalIdr, 6500);
     assert.equal((await fetch(restored.url + photo)).status, 200);
   }
   if (!isPostgres) await restored.stop();
